@@ -1,0 +1,96 @@
+// What riders type, declared once for the app's forms and the API's routes. Each message is a
+// problem code.
+/** @import { CountryCode } from 'libphonenumber-js/min' */
+/** @import { ProblemCode } from './messages.js' */
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { object, string } from 'yup';
+import { LIMITS } from './limits.js';
+
+// Control characters and halves of surrogate pairs cannot be stored or shown. Direction overrides
+// and zero-width spaces come along unseen when text is pasted.
+// eslint-disable-next-line no-control-regex
+const UNSEEN = /[\u0000-\u0008\u000b-\u001f\u007f\u200b\u202a-\u202e\u2066-\u2069\ufeff\ud800-\udfff]/gu;
+
+/** @param {string} text */
+const tidyText = (text) => text.replace(UNSEEN, '').normalize('NFC').trim();
+
+/** @param {string} text */
+const tidyLine = (text) => tidyText(text).replace(/[^\S ]\s*| \s+/g, ' ');
+
+/**
+ * Also turns the full-width letters and digits of East Asian keyboards into plain ones.
+ * @param {string} text
+ */
+const tidyAscii = (text) => tidyText(text.normalize('NFKC').replace(/[\u200e\u200f]/g, ''));
+
+/**
+ * Counts an emoji as one character, where `length` counts two.
+ * @param {string} text
+ */
+export const characterCount = (text) => [...text].length;
+
+/**
+ * A string that is tidied but never made from another type, as yup would by default.
+ * @param {(text: string) => string} tidy
+ */
+const typed = (tidy) =>
+  string().transform((_coerced, given) => (typeof given === 'string' ? tidy(given) : given));
+
+/**
+ * @param {(text: string) => string} tidy
+ * @param {number} most
+ * @param {ProblemCode} code
+ */
+const bounded = (tidy, most, code) =>
+  typed(tidy).test('length', code, (text) => !text || text.length <= most || characterCount(text) <= most);
+
+/**
+ * @param {string} text
+ * @param {CountryCode} [country] Where a number without a country code belongs.
+ * @returns {string | null} The number in E.164, or null if it is not a valid one.
+ */
+export function toE164(text, country) {
+  const phone = parsePhoneNumberFromString(
+    tidyAscii(text).replace(/^00(?=[1-9])/, country ? '00' : '+'),
+    country,
+  );
+  return phone?.isValid() && !phone.ext ? phone.number : null;
+}
+
+const EMAIL =
+  /^[a-z0-9!#$%&'*+/=?^_`{|}~-]+(\.[a-z0-9!#$%&'*+/=?^_`{|}~-]+)*@([a-z0-9-]+\.)+[a-z][a-z0-9-]+$/;
+
+export const emailField = typed((text) => tidyAscii(text).toLowerCase())
+  .required('EMAIL_INVALID')
+  .test(
+    'email',
+    'EMAIL_INVALID',
+    (email) => !email || (email.length <= LIMITS.emailLength && EMAIL.test(email)),
+  );
+
+export const codeField = typed((text) => tidyAscii(text).replace(/[\s-]/g, ''))
+  .required('CODE_INVALID')
+  .matches(new RegExp(`^\\d{${LIMITS.codeLength}}$`), 'CODE_INVALID');
+
+export const nameField = bounded(tidyLine, LIMITS.nameLength, 'NAME_TOO_LONG').min(1, 'NAME_REQUIRED');
+
+/** Reads national numbers too when validated with `{context: {country}}`. */
+export const phoneField = string()
+  .when('$country', ([country]) => typed((text) => toE164(text, country) ?? text))
+  .test('phone', 'PHONE_INVALID', (phone) => phone === undefined || toE164(phone) === phone);
+
+export const noteField = bounded(tidyText, LIMITS.noteLength, 'NOTE_TOO_LONG');
+
+export const labelField = bounded(tidyLine, LIMITS.labelLength, 'LABEL_TOO_LONG').required('LABEL_REQUIRED');
+
+export const addressField = bounded(tidyLine, LIMITS.addressLength, 'ADDRESS_TOO_LONG').required();
+
+export const searchField = bounded(tidyLine, LIMITS.searchLength, 'SEARCH_TOO_LONG')
+  .required('SEARCH_TOO_SHORT')
+  .min(2, 'SEARCH_TOO_SHORT');
+
+export const profileSchema = object({
+  firstName: nameField.required('NAME_REQUIRED'),
+  lastName: nameField.required('NAME_REQUIRED'),
+  phoneE164: phoneField.required('PHONE_INVALID'),
+});

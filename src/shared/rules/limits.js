@@ -1,0 +1,16 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const LIMITS = Object.freeze({
+  addressLength: 300,
+  cards: 10,
+  codeLength: 6,
+  emailLength: 254,
+  labelLength: 30,
+  nameLength: 60,
+  noteLength: 250,
+  savedPlaces: 50,
+  searchLength: 200,
+});

@@ -1,0 +1,93 @@
+/** @import { CancelReason, LineKind } from './types.js' */
+import { LIMITS } from './limits.js';
+
+/** English for the codes that rules return. The API sends these, and the app loads them into i18next. */
+export const PROBLEM_MESSAGES = Object.freeze({
+  BAD_REQUEST: 'The request could not be read',
+  UNAUTHENTICATED: 'Sign in to continue',
+  BAD_SIGNATURE: 'The signature is missing, wrong or more than 5 minutes old',
+  NOT_FOUND: 'That could not be found',
+  TOO_LARGE: 'The request is too large',
+  RATE_LIMITED: 'Too many tries. Wait a little and try again',
+  INVALID: 'That value is not valid',
+  INTERNAL: 'Something went wrong on our side',
+  UNAVAILABLE: 'The service is briefly unavailable. Try again shortly',
+
+  EMAIL_INVALID: 'Enter an email address such as name@example.com',
+  CODE_INVALID: `Enter the ${LIMITS.codeLength}-digit code`,
+  CODE_WRONG: 'That code is not right. Check it and try again',
+  CODE_EXPIRED: 'That code is no longer valid. Ask for a new one',
+  MAIL_UNAVAILABLE: 'We could not send the email. Try again shortly',
+  NAME_REQUIRED: 'Enter your name',
+  NAME_TOO_LONG: `A name can have up to ${LIMITS.nameLength} characters`,
+  PHONE_INVALID: 'Enter a valid mobile number with its country code',
+  PROFILE_INCOMPLETE: 'Add your name and mobile number before booking',
+
+  SEARCH_TOO_SHORT: 'Type at least 2 characters',
+  SEARCH_TOO_LONG: `A search can have up to ${LIMITS.searchLength} characters`,
+  SEARCH_UNAVAILABLE: 'Search unavailable',
+  ADDRESS_TOO_LONG: `An address can have up to ${LIMITS.addressLength} characters`,
+  LABEL_REQUIRED: 'Give this place a name',
+  LABEL_TOO_LONG: `A place name can have up to ${LIMITS.labelLength} characters`,
+  LABEL_TAKEN: 'You already have a place with that name',
+  TOO_MANY_PLACES: `You can save up to ${LIMITS.savedPlaces} places. Remove one first`,
+
+  NO_MARKET: 'Service not available at this pickup',
+  NO_ROUTE: 'There is no driving route between these places',
+  ROUTES_UNAVAILABLE: 'Prices are unavailable right now. Try again shortly',
+  TOO_CLOSE: 'Pickup and drop-off must be at least 0.3 km apart',
+  PICKUP_TOO_SOON: 'Choose a time at least 60 minutes ahead',
+  PICKUP_TOO_FAR: 'Choose a time within the next 365 days',
+  TOO_MANY_PASSENGERS: 'Too many passengers for this class',
+  TOO_MANY_BAGS: 'Too many bags for this class',
+  NOTE_TOO_LONG: `A note can have up to ${LIMITS.noteLength} characters`,
+  QUOTE_EXPIRED: 'This price has expired. Get a new one',
+  QUOTE_USED: 'This price can no longer be used. Get a new one',
+
+  CARD_DECLINED: 'Card declined, choose another method',
+  CARD_NOT_ACCEPTED: 'That card could not be verified. Check it or try another',
+  CARD_IN_USE: 'Rides depend on this card. Choose another card for them',
+  TOO_MANY_CARDS: `You can keep up to ${LIMITS.cards} cards. Remove one first`,
+  PAYMENTS_UNAVAILABLE: 'Payments are unavailable right now. You have not been charged',
+
+  VERSION_STALE: 'This ride has just changed. Check it and try again',
+  EDIT_LOCKED: 'A ride can be edited only until a chauffeur is assigned',
+  EDIT_TOO_LATE: 'A ride can be edited only until 60 minutes before pickup',
+  CANCEL_LOCKED: 'This ride can no longer be cancelled',
+  FEE_CHANGED: 'The cancellation fee has changed. Check it and confirm again',
+
+  EXTRAS_TOO_LATE: 'Extras must arrive within 24 hours of completion',
+  EXTRAS_LOWERED: 'An extra cannot be lowered once the ride is complete; refund it in Braintree',
+  EXTRAS_TOO_HIGH: 'Extras cannot exceed twice the fare; amounts are in minor units',
+});
+
+/** @typedef {keyof typeof PROBLEM_MESSAGES} ProblemCode */
+
+/**
+ * @param {unknown} code
+ * @returns {code is ProblemCode}
+ */
+export const isProblemCode = (code) => typeof code === 'string' && Object.hasOwn(PROBLEM_MESSAGES, code);
+
+/** @type {Record<LineKind, string>} */
+export const LINE_LABELS = {
+  BASE_FARE: 'Base fare',
+  DISTANCE: 'Distance',
+  GRATUITY: 'Gratuity',
+  TAXES_FEES: 'Taxes and fees',
+  CANCEL_FEE: 'Cancellation fee',
+  NO_SHOW_FEE: 'No-show fee',
+  TOLL: 'Tolls',
+  WAITING: 'Waiting time',
+  STOP: 'Extra stops',
+};
+
+/** @type {Record<CancelReason, string>} */
+export const CANCEL_REASONS = {
+  RIDER: 'You cancelled this ride.',
+  ACCOUNT_DELETED: 'This ride was cancelled with your account.',
+  DISPATCH: 'We are sorry: our dispatch team could not provide this ride.',
+  NOT_ACCEPTED: 'We are sorry: our dispatch team could not confirm this ride in time.',
+  NO_CHAUFFEUR: 'We are sorry: we could not assign a verified chauffeur in time.',
+  UNPAID: 'This ride was cancelled because we could not place a hold on your card.',
+};

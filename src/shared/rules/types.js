@@ -1,0 +1,139 @@
+/**
+ * The shapes that the app and the API exchange. Instants are ISO 8601 strings in UTC, and amounts
+ * are integers in the currency's minor unit.
+ *
+ * @typedef {'SEDAN' | 'SUV' | 'VAN' | 'STRETCH'} ClassCode
+ * @typedef {'ON_DEMAND' | 'PRE_ARRANGED'} RideType
+ * @typedef {'REQUESTED' | 'CONFIRMED' | 'ASSIGNED' | 'EN_ROUTE' | 'ARRIVED' | 'ON_BOARD' | 'COMPLETED' | 'CANCELLED' | 'NO_SHOW'} Status
+ * @typedef {'RIDER' | 'ACCOUNT_DELETED' | 'DISPATCH' | 'NOT_ACCEPTED' | 'NO_CHAUFFEUR' | 'UNPAID'} CancelReason
+ * @typedef {'TOLL' | 'WAITING' | 'STOP'} ExtraKind
+ * @typedef {'BASE_FARE' | 'DISTANCE' | 'GRATUITY' | 'TAXES_FEES' | 'CANCEL_FEE' | 'NO_SHOW_FEE' | ExtraKind} LineKind
+ * @typedef {Partial<Record<Status, string>>} Timeline When each status was reached. Skipped ones are absent.
+ * @typedef {{ lat: number, lng: number }} Point
+ * @typedef {Point & { address: string, timezone: string | null, countryCode: string | null }} Place
+ * @typedef {Place & { served: boolean }} FoundPlace
+ * @typedef {FoundPlace & { id: string, userId: string, label: string }} SavedPlace
+ * @typedef {{ distanceMeters: number, durationSeconds: number, polyline: string }} Route `polyline` is in Google's encoding.
+ * @typedef {{ brand: string, last4: string }} CardFace
+ * @typedef {CardFace & { id: string, userId: string, expMonth: number, expYear: number, isDefault: boolean }} PaymentMethod
+ * @typedef {{ name: string, address: string }} Operator
+ * @typedef {{ kind: LineKind, label: string, amount: number }} ChargeLine
+ */
+
+/**
+ * @typedef {object} User
+ * @property {string} id
+ * @property {string} email
+ * @property {string | null} firstName
+ * @property {string | null} lastName
+ * @property {string | null} phoneE164
+ * @property {string | null} defaultPaymentMethodId
+ * @property {string | null} deletionRequestedAt
+ * @property {string} createdAt
+ */
+
+/**
+ * @typedef {object} Fare
+ * @property {number} baseFare
+ * @property {number} distanceFare
+ * @property {number} gratuity
+ * @property {number} taxesFees
+ * @property {number} total
+ * @property {string} currency
+ */
+
+/**
+ * @typedef {Fare & {
+ *   id: string,
+ *   pickup: Place,
+ *   dropoff: Place,
+ *   classCode: ClassCode,
+ *   pickupAt: string | null,
+ *   expiresAt: string,
+ * }} Quote
+ */
+
+/**
+ * @typedef {object} Assignment
+ * @property {string} reservationId
+ * @property {string} chauffeurFirstName
+ * @property {string | null} chauffeurPhotoUrl
+ * @property {boolean} backgroundCheckVerified
+ * @property {string} vehicleMake
+ * @property {string} vehicleModel
+ * @property {string} vehicleColor
+ * @property {string} plate
+ */
+
+/**
+ * @typedef {Point & {
+ *   reservationId: string,
+ *   heading: number,
+ *   etaMinutes: number,
+ *   at: string,
+ *   sequence: number,
+ * }} VehiclePosition
+ */
+
+/**
+ * What the ride costs and how far payment has come.
+ *
+ * | `paymentStatus` | Open ride                                  | Closed ride               |
+ * | --------------- | ------------------------------------------ | ------------------------- |
+ * | AUTHORIZED      | The fare is held                           | The charge is on its way  |
+ * | CAPTURED        |                                            | Paid in full              |
+ * | VOIDED          | Nothing is held until a day before pickup  | Nothing is owed           |
+ * | FAILED          | The card was declined; another is needed   | The same                  |
+ *
+ * @typedef {object} Charge
+ * @property {string} reservationId
+ * @property {string} receiptNumber
+ * @property {Operator} operator
+ * @property {ChargeLine[]} lines
+ * @property {number} total
+ * @property {string} currency
+ * @property {string | null} capturedAt
+ * @property {'AUTHORIZED' | 'CAPTURED' | 'VOIDED' | 'FAILED'} paymentStatus
+ * @property {(CardFace & { amount: number })[]} payments What was taken from which card.
+ */
+
+/**
+ * Instants at which the rider's options change; null where time plays no part.
+ *
+ * @typedef {object} Deadlines
+ * @property {string | null} changeUntil The last instant to edit or cancel free.
+ * @property {string | null} carLateAt From here a car that has not arrived can be cancelled free.
+ */
+
+/**
+ * @typedef {object} Reservation
+ * @property {string} id
+ * @property {string} userId
+ * @property {number} version
+ * @property {RideType} type
+ * @property {Status} status
+ * @property {Place} pickup
+ * @property {Place} dropoff
+ * @property {string} pickupAt
+ * @property {string} pickupLocal The wall-clock time at the pickup, as `YYYY-MM-DDTHH:mm`.
+ * @property {string} pickupTimezone
+ * @property {ClassCode} classCode
+ * @property {string} quoteId
+ * @property {Fare} fare
+ * @property {Route | null} route Dropped when the ride closes.
+ * @property {number} passengers
+ * @property {number} bags
+ * @property {string} note
+ * @property {string} paymentMethodId
+ * @property {CardFace} card
+ * @property {number} cancelFee The cancellation or no-show fee incurred, else 0.
+ * @property {CancelReason | null} cancelReason
+ * @property {Timeline} timeline
+ * @property {Deadlines} deadlines
+ * @property {Assignment | null} assignment Null until a verified chauffeur is assigned.
+ * @property {Charge} charge
+ * @property {string} createdAt
+ * @property {string} updatedAt
+ */
+
+export {};
