@@ -1,0 +1,12 @@
+// Stands in for braintree-web's client.min.js.
+/// <reference lib="dom" />
+
+Object.assign(window, {
+  braintree: {
+    ...Reflect.get(window, 'braintree'),
+    client: {
+      /** @param {{ authorization: string }} options */
+      create: async ({ authorization }) => JSON.parse(atob(authorization)),
+    },
+  },
+});

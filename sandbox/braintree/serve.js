@@ -1,0 +1,117 @@
+import { CREDENTIALS } from '../credentials.js';
+import { serveHostedFields } from './hostedFields.js';
+import { openLedger } from './ledger.js';
+import { NotFound, Refusal } from './refusals.js';
+import { openVault } from './vault.js';
+import { toTransactionsXml, toXml } from './xml.js';
+
+/**
+ * @import { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
+ * @import { Operation } from '../faults.js'
+ * @import { Context } from '../types.js'
+ * @import { SaleRequest } from './ledger.js'
+ * @import { VaultRequest } from './vault.js'
+ */
+
+/**
+ * Each call's body holds one of these.
+ * @typedef {object} Body
+ * @property {{ id?: string }} customer
+ * @property {VaultRequest} payment_method
+ * @property {SaleRequest} transaction
+ * @property {{ order_id: { is: string }, ids: string[] }} search
+ */
+
+const AUTHORIZATION = `Basic ${btoa(`${CREDENTIALS.publicKey}:${CREDENTIALS.privateKey}`)}`;
+
+/**
+ * The part of Braintree's gateway that the API uses, as its SDK speaks it: JSON in, XML out.
+ * @param {FastifyInstance} app
+ * @param {Context} context
+ */
+export function serveBraintree(app, context) {
+  const vault = openVault(context);
+  const ledger = openLedger(context, vault);
+  const clientToken = serveHostedFields(app, vault);
+
+  /**
+   * @param {`${'GET' | 'POST' | 'PUT' | 'DELETE'} /${string}`} call
+   * @param {Operation | null} operation Null exempts the call from faults.
+   * @param {(call: { id: string, body: Body, declined: boolean }) => string | void} act
+   */
+  function route(call, operation, act) {
+    const [method, path] = call.split(' ');
+    /** @type {(request: FastifyRequest, reply: FastifyReply, declined?: boolean) => string} */
+    const handler = (request, reply, declined = false) => {
+      const { merchantId, id } = /** @type {{ merchantId: string, id: string }} */ (request.params);
+      reply.type('application/xml; charset=utf-8');
+      if (request.headers.authorization !== AUTHORIZATION || merchantId !== CREDENTIALS.merchantId) {
+        reply.code(401);
+        return '';
+      }
+      try {
+        return act({ id, body: /** @type {Body} */ (request.body), declined }) ?? '';
+      } catch (error) {
+        if (!(error instanceof Refusal || error instanceof NotFound)) throw error;
+        reply.code(error instanceof Refusal ? 422 : 404);
+        return error instanceof Refusal ? toXml('apiErrorResponse', error.response) : '';
+      }
+    };
+    app.route({
+      method,
+      url: `/merchants/:merchantId${path}`,
+      handler: operation ? context.faults.guard({ service: 'braintree', operation }, handler) : handler,
+    });
+  }
+
+  route('POST /client_token', 'clientToken', () => toXml('clientToken', { value: clientToken() }));
+  route('POST /customers', 'customer', ({ body }) => toXml('customer', vault.createCustomer(body.customer)));
+  route('DELETE /customers/:id', 'delete', ({ id }) => vault.deleteCustomer(id));
+  route('POST /payment_methods', 'vault', ({ body }) =>
+    toXml('creditCard', vault.addCard(body.payment_method)),
+  );
+  route('DELETE /payment_methods/any/:id', 'delete', ({ id }) => vault.deleteCard(id));
+  route('POST /transactions', 'sale', ({ body, declined }) =>
+    toXml('transaction', ledger.sell(body.transaction, declined)),
+  );
+  route('GET /transactions/:id', 'find', ({ id }) => toXml('transaction', ledger.find(id)));
+  route('PUT /transactions/:id/submit_for_settlement', 'capture', ({ id, body, declined }) =>
+    toXml('transaction', ledger.capture(id, body.transaction.amount, declined)),
+  );
+  route('PUT /transactions/:id/void', 'void', ({ id }) => toXml('transaction', ledger.void(id)));
+  route('POST /transactions/advanced_search_ids', 'search', ({ body }) => {
+    const orderId = body.search.order_id.is;
+    const matches = ledger.forRideOf(orderId).filter((transaction) => transaction.orderId === orderId);
+    return toXml('searchResults', { pageSize: 50, ids: matches.map(({ id }) => id) });
+  });
+  // The second half of a search, so that a fault's `times` counts whole searches.
+  route('POST /transactions/advanced_search', null, ({ body }) =>
+    toTransactionsXml(body.search.ids.map(ledger.find)),
+  );
+
+  app.get('/vault', async () => vault.list());
+  app.get('/transactions', async (request) => {
+    const { ride } = /** @type {{ ride?: string }} */ (request.query);
+    return (ride ? ledger.forRideOf(ride) : ledger.all()).map(
+      ({
+        id,
+        orderId,
+        status,
+        amount,
+        merchantAccountId,
+        authorizationExpiresAt,
+        transactionSource,
+        creditCard,
+      }) => ({
+        id,
+        orderId,
+        status,
+        amount,
+        merchantAccountId,
+        authorizationExpiresAt,
+        transactionSource,
+        last4: creditCard.last4,
+      }),
+    );
+  });
+}

@@ -1,0 +1,57 @@
+/**
+ * A card, less its full number.
+ * @typedef {object} Card
+ * @property {'Visa' | 'MasterCard' | 'American Express'} cardType
+ * @property {string} bin
+ * @property {string} last4
+ * @property {string} expirationMonth
+ * @property {string} expirationYear
+ * @property {'verification' | 'sale'} [fails]
+ */
+
+/** @type {{ number: string, nonce: string, cardType: Card['cardType'], fails?: Card['fails'] }[]} */
+const TEST_CARDS = [
+  { number: '4111111111111111', nonce: 'fake-valid-nonce', cardType: 'Visa' },
+  { number: '5555555555554444', nonce: 'fake-valid-mastercard-nonce', cardType: 'MasterCard' },
+  { number: '378282246310005', nonce: 'fake-valid-amex-nonce', cardType: 'American Express' },
+  {
+    number: '4000111111111115',
+    nonce: 'fake-processor-declined-visa-nonce',
+    cardType: 'Visa',
+    fails: 'verification',
+  },
+  { number: '4000000000000002', nonce: 'fake-declines-on-sale-nonce', cardType: 'Visa', fails: 'sale' },
+];
+
+/**
+ * The test card with this number or reusable nonce.
+ * @param {'number' | 'nonce'} key
+ * @param {string} value
+ * @returns {Card | undefined}
+ */
+export function findTestCard(key, value) {
+  const card = TEST_CARDS.find((candidate) => candidate[key] === value);
+  return (
+    card && {
+      cardType: card.cardType,
+      bin: card.number.slice(0, 6),
+      last4: card.number.slice(-4),
+      expirationMonth: '12',
+      expirationYear: String(new Date().getUTCFullYear() + 3),
+      fails: card.fails,
+    }
+  );
+}
+
+/**
+ * What the gateway's replies say about a card.
+ * @param {Card & { token: string }} card
+ */
+export const describeCard = ({ token, cardType, bin, last4, expirationMonth, expirationYear }) => ({
+  token,
+  cardType,
+  bin,
+  last4,
+  expirationMonth,
+  expirationYear,
+});

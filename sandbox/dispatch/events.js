@@ -1,0 +1,103 @@
+import { Webhook } from 'standardwebhooks';
+import { Agent, request } from 'undici';
+import { CREDENTIALS } from '../credentials.js';
+import { assignmentFor } from './fleet.js';
+
+/**
+ * @import { Table } from '../store.js'
+ * @import { Context } from '../types.js'
+ * @import { openRides } from './rides.js'
+ */
+
+/**
+ * @typedef {object} Order What an event should say.
+ * @property {string} [status]
+ * @property {object} [position]
+ * @property {object[]} [extras]
+ * @property {boolean} [backgroundCheckVerified]
+ * @property {object} [assignment] Overrides for the chauffeur and car that the fleet supplies.
+ * @property {number} [sequence]
+ * @property {string} [occurredAt]
+ *
+ * @typedef {Order & { reservationId: string, sequence: number }} DispatchEvent
+ */
+
+const REPLY_TIMEOUT_MS = 15_000;
+
+/**
+ * Numbers, signs and sends the dispatcher's events.
+ * @param {Context} context
+ * @param {ReturnType<typeof openRides>} rides
+ */
+export function openEvents({ store, now }, rides) {
+  /** @type {Table<number>} */
+  const sequences = store.table('sequences');
+  const webhook = new Webhook(CREDENTIALS.dispatchSecret);
+  const agent = new Agent({ headersTimeout: REPLY_TIMEOUT_MS, bodyTimeout: REPLY_TIMEOUT_MS });
+  /** @type {string | null} */
+  let apiUrl = null;
+
+  return {
+    /** @param {string} url */
+    setApiUrl(url) {
+      apiUrl = url;
+    },
+    close: () => agent.destroy(),
+
+    /**
+     * @param {string} reservationId
+     * @param {Order} order
+     * @returns {DispatchEvent}
+     */
+    compose(reservationId, { backgroundCheckVerified, assignment, ...order }) {
+      const last = sequences.get(reservationId) ?? 0;
+      const sequence = order.sequence ?? last + 1;
+      if (sequence > last) sequences.set(reservationId, sequence);
+
+      const event = { occurredAt: new Date(now()).toISOString(), ...order, reservationId, sequence };
+      if (order.status !== 'ASSIGNED' && !assignment && backgroundCheckVerified === undefined) return event;
+      return {
+        ...event,
+        assignment: {
+          ...assignmentFor(rides.get(reservationId)?.ride, `${reservationId} ${sequence}`),
+          backgroundCheckVerified: backgroundCheckVerified ?? true,
+          ...assignment,
+        },
+      };
+    },
+
+    /**
+     * One try. An API that cannot be reached is reported as 502.
+     * @param {DispatchEvent} event
+     * @returns {Promise<{ statusCode: number, body: object }>}
+     */
+    async send(event) {
+      const id = `evt_${event.reservationId}_${event.sequence}`;
+      const payload = JSON.stringify(event);
+      const sentAt = new Date();
+      try {
+        if (apiUrl === null) throw new Error('The sandbox has not been given its address.');
+        const response = await request(`${apiUrl}/dispatch/events`, {
+          dispatcher: agent,
+          method: 'POST',
+          headers: {
+            'content-type': 'application/json',
+            'webhook-id': id,
+            'webhook-timestamp': String(Math.floor(sentAt.getTime() / 1000)),
+            'webhook-signature': webhook.sign(id, sentAt, payload),
+          },
+          body: payload,
+        });
+        const body = JSON.parse((await response.body.text()) || '{}');
+        const status = body.status === 'CANCELLED' ? body.status : event.status;
+        if (response.statusCode === 200 && status) rides.move(event.reservationId, status);
+        return { statusCode: response.statusCode, body };
+      } catch (error) {
+        return {
+          statusCode: 502,
+          body: { code: 'API_UNREACHABLE', message: `No reply from the API. ${error}` },
+        };
+      }
+    },
+  };
+}

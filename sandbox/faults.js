@@ -1,0 +1,107 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { seededRandom } from './random.js';
+
+/** @import { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify' */
+
+const SERVICES = /** @type {const} */ (['braintree', 'opencage', 'routes', 'smtp', 'dispatch']);
+const MODES = /** @type {const} */ (['refuse', 'stall', 'lose', 'decline']);
+const OPERATIONS = /** @type {const} */ ([
+  'clientToken',
+  'customer',
+  'vault',
+  'delete',
+  'sale',
+  'capture',
+  'void',
+  'find',
+  'search',
+]);
+
+/**
+ * @typedef {(typeof SERVICES)[number]} Service
+ * @typedef {(typeof OPERATIONS)[number]} Operation
+ * @typedef {object} Fault
+ * @property {Service} service
+ * @property {(typeof MODES)[number]} mode
+ * @property {Operation} [operation]
+ * @property {number} [status]
+ * @property {number} ms
+ * @property {number} [times]
+ * @property {number} probability
+ * @property {number} seed
+ * @typedef {(request: FastifyRequest, reply: FastifyReply, declined: boolean) => unknown} Handler
+ */
+
+const FAULT_SCHEMA = {
+  type: 'object',
+  required: ['service', 'mode'],
+  properties: {
+    service: { enum: SERVICES },
+    mode: { enum: MODES },
+    operation: { enum: OPERATIONS },
+    status: { type: 'integer', minimum: 200, maximum: 599 },
+    ms: { type: 'number', minimum: 0, default: 60_000 },
+    times: { type: 'integer', minimum: 1 },
+    probability: { type: 'number', minimum: 0, maximum: 1, default: 1 },
+    seed: { type: 'number', default: 0 },
+  },
+};
+
+/**
+ * Rules that make a stand-in misbehave.
+ * @param {FastifyInstance} app
+ */
+export function serveFaults(app) {
+  /** @type {Set<{ fault: Fault, left: number, random: () => number }>} */
+  const rules = new Set();
+
+  app.post('/faults', { schema: { body: FAULT_SCHEMA } }, async (request) => {
+    const fault = /** @type {Fault} */ (request.body);
+    // Rules that share a seed would otherwise fire in step, and the first would hide the rest.
+    const random = seededRandom([fault.seed, fault.service, fault.mode, fault.operation].join());
+    rules.add({ fault, left: fault.times ?? Infinity, random });
+    return fault;
+  });
+  app.delete('/faults', async () => {
+    rules.clear();
+    return {};
+  });
+
+  /**
+   * The first rule that fires for this call, once any stall is over.
+   * @param {Service} service
+   * @param {Operation} [operation]
+   */
+  async function strike(service, operation) {
+    for (const rule of rules) {
+      const { fault } = rule;
+      if (fault.service !== service || (fault.operation && fault.operation !== operation)) continue;
+      if (fault.mode === 'decline' && operation !== 'sale' && operation !== 'capture') continue;
+      if (rule.random() >= fault.probability) continue;
+      if (--rule.left === 0) rules.delete(rule);
+      if (fault.mode === 'stall') await sleep(fault.ms, undefined, { ref: false });
+      return fault;
+    }
+    return null;
+  }
+
+  /**
+   * Subjects a route's handler to the rules.
+   * @param {{ service: Service, operation?: Operation }} call
+   * @param {Handler} handler
+   * @returns {(request: FastifyRequest, reply: FastifyReply) => Promise<unknown>}
+   */
+  const guard =
+    ({ service, operation }, handler) =>
+    async (request, reply) => {
+      const fault = await strike(service, operation);
+      if (fault?.mode === 'refuse') return reply.code(fault.status ?? 503).send({ message: 'Refused' });
+      const body = handler(request, reply, fault?.mode === 'decline');
+      if (fault?.mode !== 'lose') return body;
+      reply.hijack();
+      request.socket.destroy();
+      return undefined;
+    };
+
+  return { strike, guard };
+}
