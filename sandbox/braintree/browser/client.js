@@ -1,5 +1,4 @@
 // Stands in for braintree-web's client.min.js.
-/// <reference lib="dom" />
 
 Object.assign(window, {
   braintree: {

@@ -1,5 +1,4 @@
 // Stands in for braintree-web's hosted-fields.min.js, with plain inputs in place of its frames.
-/// <reference lib="dom" />
 
 (() => {
   /**

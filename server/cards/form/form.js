@@ -1,5 +1,4 @@
 // Card details go from Braintree's Hosted Fields straight to Braintree. This page sees only the nonce.
-/// <reference lib="dom" />
 
 /**
  * The parts of braintree-web that this page uses.
