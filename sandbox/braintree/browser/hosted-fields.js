@@ -75,7 +75,7 @@
 
   function showHint() {
     const hint = document.createElement('p');
-    hint.textContent = 'Sandbox: only test cards work. Use 4111 1111 1111 1111, any future date and any CVV.';
+    hint.textContent = 'Sandbox: use test card 4111 1111 1111 1111 with any future date and any CVV.';
     document.querySelector('form')?.prepend(hint);
   }
 
