@@ -6,6 +6,7 @@ export const PROBLEM_MESSAGES = Object.freeze({
   BAD_REQUEST: 'The request could not be read',
   UNAUTHENTICATED: 'Sign in to continue',
   BAD_SIGNATURE: 'The signature is missing, wrong or more than 5 minutes old',
+  HTTPS_REQUIRED: 'This service answers over HTTPS only',
   NOT_FOUND: 'That could not be found',
   TOO_LARGE: 'The request is too large',
   RATE_LIMITED: 'Too many tries. Wait a little and try again',
@@ -21,7 +22,6 @@ export const PROBLEM_MESSAGES = Object.freeze({
   NAME_REQUIRED: 'Enter your name',
   NAME_TOO_LONG: `A name can have up to ${LIMITS.nameLength} characters`,
   PHONE_INVALID: 'Enter a valid mobile number with its country code',
-  PROFILE_INCOMPLETE: 'Add your name and mobile number before booking',
 
   SEARCH_TOO_SHORT: 'Type at least 2 characters',
   SEARCH_TOO_LONG: `A search can have up to ${LIMITS.searchLength} characters`,
@@ -36,17 +36,21 @@ export const PROBLEM_MESSAGES = Object.freeze({
   NO_ROUTE: 'There is no driving route between these places',
   ROUTES_UNAVAILABLE: 'Prices are unavailable right now. Try again shortly',
   TOO_CLOSE: 'Pickup and drop-off must be at least 0.3 km apart',
+  TIME_INVALID: 'Give a real time with its offset, such as 2027-02-11T23:00:00Z',
   PICKUP_TOO_SOON: 'Choose a time at least 60 minutes ahead',
   PICKUP_TOO_FAR: 'Choose a time within the next 365 days',
+  TOO_FEW_PASSENGERS: 'A ride needs at least one passenger',
   TOO_MANY_PASSENGERS: 'Too many passengers for this class',
   TOO_MANY_BAGS: 'Too many bags for this class',
   NOTE_TOO_LONG: `A note can have up to ${LIMITS.noteLength} characters`,
   QUOTE_EXPIRED: 'This price has expired. Get a new one',
+  QUOTE_NEEDED: 'A new time, address or class needs a new quote',
   QUOTE_USED: 'This price can no longer be used. Get a new one',
 
   CARD_DECLINED: 'Card declined, choose another method',
   CARD_NOT_ACCEPTED: 'That card could not be verified. Check it or try another',
   CARD_IN_USE: 'Rides depend on this card. Choose another card for them',
+  CARD_LOCKED: 'This ride has ended, so its card can no longer be changed',
   TOO_MANY_CARDS: `You can keep up to ${LIMITS.cards} cards. Remove one first`,
   PAYMENTS_UNAVAILABLE: 'Payments are unavailable right now. You have not been charged',
 
@@ -56,9 +60,9 @@ export const PROBLEM_MESSAGES = Object.freeze({
   CANCEL_LOCKED: 'This ride can no longer be cancelled',
   FEE_CHANGED: 'The cancellation fee has changed. Check it and confirm again',
 
+  DISPATCH_UNAVAILABLE: 'Dispatch did not acknowledge the message',
   EXTRAS_TOO_LATE: 'Extras must arrive within 24 hours of completion',
   EXTRAS_LOWERED: 'An extra cannot be lowered once the ride is complete; refund it in Braintree',
-  EXTRAS_TOO_HIGH: 'Extras cannot exceed twice the fare; amounts are in minor units',
 });
 
 /** @typedef {keyof typeof PROBLEM_MESSAGES} ProblemCode */

@@ -1,0 +1,87 @@
+// Each part of an event has its own test for being news, so repeats and any order of arrival end
+// in the same ride. A part that is not news returns the very ride it was given.
+/** @import { Status } from '../../src/shared/rules/types.js' */
+/** @import { Ride } from '../rides/record.js' */
+/** @import { DispatchEvent } from './schema.js' */
+import { noShowFee } from '../../src/shared/rules/changes.js';
+import { DAY } from '../../src/shared/rules/limits.js';
+import { sumOf } from '../../src/shared/rules/money.js';
+import { canMove, JOURNEY } from '../../src/shared/rules/status.js';
+import { EXTRA_KINDS } from '../payments/charge.js';
+import { Problem } from '../problem.js';
+import { cancelled, movedTo, termsOf } from '../rides/lifecycle.js';
+import { iso } from '../time.js';
+
+const EXTRAS_WINDOW = DAY;
+
+/**
+ * @param {Ride} ride
+ * @param {DispatchEvent} event
+ * @returns {Ride}
+ */
+function withAssignment(ride, { assignment, sequence }) {
+  if (!assignment || sequence <= ride.assignmentSequence) return ride;
+  return {
+    ...ride,
+    assignment: assignment.backgroundCheckVerified ? assignment : null,
+    assignmentSequence: sequence,
+  };
+}
+
+/**
+ * @param {Ride} ride
+ * @param {Status | undefined} status
+ * @param {number} at
+ * @returns {Ride}
+ */
+function withStatus(ride, status, at) {
+  if (!status) return ride;
+  if (canMove(ride.status, status)) {
+    if (status === 'CANCELLED') return cancelled(ride, 'DISPATCH', at);
+    const moved = movedTo(ride, status, at);
+    return status === 'NO_SHOW' ? { ...moved, cancelFee: noShowFee(termsOf(ride), at) } : moved;
+  }
+  const fillsGap = JOURNEY.includes(status) && !ride.timeline[status];
+  return fillsGap ? { ...ride, timeline: { ...ride.timeline, [status]: iso(at) } } : ride;
+}
+
+/**
+ * @param {Ride} ride
+ * @param {DispatchEvent} event
+ * @param {number} now
+ * @returns {Ride}
+ */
+function withExtras(ride, { extras = [], sequence }, now) {
+  const news = EXTRA_KINDS.filter(
+    (kind) => extras.some((extra) => extra.kind === kind) && sequence > (ride.extras[kind]?.sequence ?? 0),
+  );
+  if (news.length === 0) return ride;
+
+  const completedAt = ride.timeline.COMPLETED;
+  if (completedAt && now > Date.parse(completedAt) + EXTRAS_WINDOW) throw new Problem('EXTRAS_TOO_LATE');
+  const stated = { ...ride.extras };
+  for (const kind of news) {
+    const amount = sumOf(extras.filter((extra) => extra.kind === kind));
+    if (completedAt && amount < (ride.extras[kind]?.amount ?? 0)) throw new Problem('EXTRAS_LOWERED');
+    stated[kind] = { amount, sequence };
+  }
+  return { ...ride, extras: stated };
+}
+
+/**
+ * @param {DispatchEvent} event
+ * @param {number} now
+ */
+export const timeOf = (event, now) => Math.min(Date.parse(event.occurredAt), now);
+
+/**
+ * @param {Ride} ride
+ * @param {DispatchEvent} event
+ * @param {number} now
+ */
+export function applyEvent(ride, event, now) {
+  if (!JOURNEY.includes(ride.status)) return ride;
+  const at = Math.max(timeOf(event, now), Date.parse(ride.createdAt));
+  const detailed = withExtras(withAssignment(ride, event), event, now);
+  return withStatus(withStatus(detailed, event.assignment && 'ASSIGNED', at), event.status, at);
+}

@@ -1,0 +1,71 @@
+/** @import { Charge, ExtraKind } from '../../src/shared/rules/types.js' */
+/** @import { Ride } from '../rides/record.js' */
+import { FREE_WAITING, waitedFor } from '../../src/shared/rules/changes.js';
+import { chargeLine, fareLines } from '../../src/shared/rules/lines.js';
+import { sumOf } from '../../src/shared/rules/money.js';
+import { isOpen } from '../../src/shared/rules/status.js';
+
+/** @type {ExtraKind[]} */
+export const EXTRA_KINDS = ['TOLL', 'WAITING', 'STOP'];
+
+/** @param {Ride} ride */
+function extraLines(ride) {
+  const boardedAt = ride.timeline.ON_BOARD;
+  const waitedLong = boardedAt !== undefined && waitedFor(ride, Date.parse(boardedAt)) > FREE_WAITING;
+  return EXTRA_KINDS.filter((kind) => kind !== 'WAITING' || waitedLong)
+    .map((kind) => chargeLine(kind, ride.extras[kind]?.amount ?? 0))
+    .filter((line) => line.amount > 0);
+}
+
+/**
+ * The one source of both the receipt and the amount taken from the card.
+ * @param {Ride} ride
+ */
+function linesOf(ride) {
+  if (isOpen(ride.status)) return fareLines(ride.fare);
+  if (ride.status === 'COMPLETED') return [...fareLines(ride.fare), ...extraLines(ride)];
+  if (ride.cancelFee === 0) return [];
+  return [chargeLine(ride.status === 'NO_SHOW' ? 'NO_SHOW_FEE' : 'CANCEL_FEE', ride.cancelFee)];
+}
+
+/** @param {Ride} ride */
+export const amountOwed = (ride) => sumOf(linesOf(ride)) - sumOf(ride.payment.captures);
+
+/**
+ * @param {Ride} ride
+ * @returns {Charge['paymentStatus']}
+ */
+export function paymentStatusOf(ride) {
+  const { hold, captures, declines } = ride.payment;
+  if (!isOpen(ride.status) && amountOwed(ride) <= 0) return captures.length > 0 ? 'CAPTURED' : 'VOIDED';
+  if (hold) return 'AUTHORIZED';
+  if (declines > 0) return 'FAILED';
+  return isOpen(ride.status) ? 'VOIDED' : 'AUTHORIZED';
+}
+
+/**
+ * The id's last twelve digits are its random ones.
+ * @param {string} rideId
+ */
+const receiptNumberOf = (rideId) =>
+  `${rideId.slice(-12, -8)}-${rideId.slice(-8, -4)}-${rideId.slice(-4)}`.toUpperCase();
+
+/**
+ * @param {Ride} ride
+ * @returns {Charge}
+ */
+export function chargeOf(ride) {
+  const lines = linesOf(ride);
+  const { captures } = ride.payment;
+  return {
+    reservationId: ride.id,
+    receiptNumber: receiptNumberOf(ride.id),
+    operator: ride.market.operator,
+    lines,
+    total: sumOf(lines),
+    currency: ride.fare.currency,
+    capturedAt: captures.at(-1)?.at ?? null,
+    paymentStatus: paymentStatusOf(ride),
+    payments: captures.map(({ card, amount }) => ({ brand: card.brand, last4: card.last4, amount })),
+  };
+}

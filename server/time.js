@@ -1,0 +1,2 @@
+/** @param {number} time */
+export const iso = (time) => new Date(time).toISOString();

@@ -1,0 +1,120 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { JFK, PLAZA } from './places.js';
+
+export async function call(url, method, { token, body, headers, signal } = {}) {
+  const response = await fetch(url, {
+    method,
+    signal,
+    headers: {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(body !== undefined && { 'content-type': 'application/json' }),
+      ...headers,
+    },
+    body: body === undefined || typeof body === 'string' ? body : JSON.stringify(body),
+  });
+  const text = await response.text();
+  const isJson = response.headers.get('content-type')?.includes('json');
+  return {
+    status: response.status,
+    headers: response.headers,
+    body: isJson && text ? JSON.parse(text) : text,
+  };
+}
+
+/** The body of a reply that must be 2xx. */
+export async function ok(pending) {
+  const { status, body } = await pending;
+  assert.ok(status < 300, `${status} ${JSON.stringify(body)}`);
+  return body;
+}
+
+/** The body of a reply that must be this refusal. */
+export async function refused(pending, status, code) {
+  const reply = await pending;
+  assert.deepEqual([reply.status, reply.body.code], [status, code], JSON.stringify(reply.body));
+  return reply.body;
+}
+
+/** Repeats `check` until it stops throwing. */
+export async function eventually(check, timeoutMs = 30_000) {
+  const giveUpAt = Date.now() + timeoutMs;
+  for (;;) {
+    try {
+      return await check();
+    } catch (error) {
+      if (Date.now() > giveUpAt) throw error;
+      await sleep(25);
+    }
+  }
+}
+
+function riderClient(api, session) {
+  const rider = {
+    ...session,
+    api: (method, path, body) => api(method, path, { token: session.token, body }),
+    addCard: (nonce = 'fake-valid-nonce') => ok(rider.api('POST', '/me/payment-methods', { nonce })),
+    async quote({ pickup = PLAZA, dropoff = JFK, pickupAt = null, classCode = 'SEDAN' } = {}) {
+      const { quotes } = await ok(rider.api('POST', '/quotes', { pickup, dropoff, pickupAt }));
+      return quotes.find((quote) => quote.classCode === classCode);
+    },
+    confirm: (quote, details) =>
+      rider.api('POST', '/reservations', {
+        quoteId: quote.id,
+        paymentMethodId: rider.card.id,
+        passengers: 1,
+        bags: 0,
+        note: '',
+        ...details,
+      }),
+    book: async (trip, details) => ok(rider.confirm(await rider.quote(trip), details)),
+    ride: ({ id }) => ok(rider.api('GET', `/reservations/${id}`)),
+    edit: async (ride, changes) =>
+      rider.api('PATCH', `/reservations/${ride.id}`, {
+        version: (await rider.ride(ride)).version,
+        ...changes,
+      }),
+    cancel: ({ id }, expectedFee = 0) => rider.api('POST', `/reservations/${id}/cancel`, { expectedFee }),
+  };
+  return rider;
+}
+
+/** Calls to a running API and its sandbox. */
+export function clientsFor(apiUrl, sandboxUrl) {
+  const api = (method, path, options) => call(apiUrl + path, method, options);
+  const sandbox = (method, path, body) => call(sandboxUrl + path, method, { body });
+  const mail = (email) => ok(sandbox('GET', `/mail?to=${encodeURIComponent(email)}`));
+  const lastCode = async (email) => (await mail(email)).at(-1).text.match(/\b\d{6}\b/)[0];
+
+  async function signIn(email = `rider-${randomUUID().slice(0, 8)}@example.com`) {
+    await ok(api('POST', '/auth/code', { body: { email } }));
+    const session = await ok(api('POST', '/auth/token', { body: { email, code: await lastCode(email) } }));
+    return riderClient(api, { ...session, email });
+  }
+
+  return {
+    apiUrl,
+    sandboxUrl,
+    api,
+    sandbox,
+    mail,
+    lastCode,
+    signIn,
+    asRider: (session) => riderClient(api, session),
+
+    /** A rider with a profile and, unless `nonce` is null, a card. */
+    async signUp({ email, nonce, profile } = {}) {
+      const rider = await signIn(email);
+      const details = { firstName: 'Ada', lastName: 'Lovelace', phoneE164: '+12125550123', ...profile };
+      rider.user = await ok(rider.api('PATCH', '/me', details));
+      if (nonce !== null) rider.card = await rider.addCard(nonce);
+      return rider;
+    },
+
+    dispatch: ({ id }, event) => sandbox('POST', `/dispatch/${id}`, event),
+    ledger: ({ id }) => ok(sandbox('GET', `/transactions?ride=${id}`)),
+    fault: (rule) => ok(sandbox('POST', '/faults', rule)),
+    heal: () => ok(sandbox('DELETE', '/faults')),
+  };
+}
