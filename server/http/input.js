@@ -2,7 +2,7 @@
 /** @import { Schema } from 'yup' */
 import { number, object, string, ValidationError } from 'yup';
 import { addressField } from '../../src/shared/rules/inputs.js';
-import { isTimezone } from '../../src/shared/rules/localTime.js';
+import { timezoneNamed } from '../../src/shared/rules/localTime.js';
 import { isProblemCode } from '../../src/shared/rules/messages.js';
 import { Problem } from '../problem.js';
 
@@ -64,7 +64,7 @@ export const placeSchema = object({
   timezone: string()
     .nullable()
     .default(null)
-    .transform((name) => (typeof name === 'string' && isTimezone(name) ? name : null)),
+    .transform((name) => (typeof name === 'string' ? timezoneNamed(name) : null)),
   countryCode: string()
     .nullable()
     .default(null)

@@ -1,5 +1,5 @@
 import { array, number, object, string } from 'yup';
-import { isTimezone } from '../../src/shared/rules/localTime.js';
+import { timezoneNamed } from '../../src/shared/rules/localTime.js';
 import { minorDigits } from '../../src/shared/rules/money.js';
 
 const MISSING = 'is missing';
@@ -27,13 +27,20 @@ const decimal = (least, most) =>
     .min(least, 'must be at least ${min}')
     .max(most, 'must be at most ${max}');
 
-const amount = decimal(0, 10_000_000);
-const percent = decimal(0, 100);
+/** @param {import('yup').TestContext} field */
+const digitsOfMarket = ({ from }) => minorDigits(from?.at(-1)?.value.currency);
 
-const wholeAmount = amount.test('minor-units', 'has more decimals than its currency', (value, { from }) => {
-  const digits = minorDigits(from?.at(-1)?.value.currency);
-  return !Number.isFinite(value) || Number(value.toFixed(digits)) === value;
-});
+const percent = decimal(0, 100);
+const amount = decimal(0, 10_000_000).test(
+  'thousands',
+  '${originalValue} could be thousands or a fraction; write it without the point',
+  (_value, field) => digitsOfMarket(field) > 0 || !/^[1-9]\d{0,2}\.\d{3}$/.test(field.originalValue),
+);
+const wholeAmount = amount.test(
+  'minor-units',
+  'has more decimals than its currency',
+  (value, field) => !Number.isFinite(value) || Number(value.toFixed(digitsOfMarket(field))) === value,
+);
 
 /**
  * @template {import('yup').ObjectShape} Shape
@@ -50,11 +57,13 @@ const rate = group({
 
 export const marketSchema = group({
   id: text('new-york'),
-  timezone: text('Europe/London').test(
-    'zone',
-    'must be an IANA zone such as Europe/London',
-    (name) => !name || isTimezone(name),
-  ),
+  timezone: text('Europe/London')
+    .transform((name) => (typeof name === 'string' && timezoneNamed(name)) || name)
+    .test(
+      'zone',
+      'must be an IANA zone such as Europe/London',
+      (name) => !name || timezoneNamed(name) !== null,
+    ),
   countryCode: text('US')
     .lowercase()
     .matches(/^[a-z]{2}$/, 'must be two letters, such as US'),

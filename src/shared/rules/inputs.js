@@ -50,11 +50,12 @@ const bounded = (tidy, most, code) =>
  * @returns {string | null} The number in E.164, or null if it is not a valid one.
  */
 export function toE164(text, country) {
-  const phone = parsePhoneNumberFromString(
-    tidyAscii(text).replace(/^00(?=[1-9])/, country ? '00' : '+'),
-    country,
-  );
-  return phone?.isValid() && !phone.ext ? phone.number : null;
+  const typedNumber = tidyAscii(text);
+  // Most of the world dials 00 for "+", and people keep writing it so wherever they are.
+  const phone = [typedNumber, typedNumber.replace(/^00/, '+')]
+    .map((candidate) => parsePhoneNumberFromString(candidate, country))
+    .find((parsed) => parsed?.isValid() && !parsed.ext);
+  return phone?.number ?? null;
 }
 
 const EMAIL =
@@ -75,8 +76,10 @@ export const codeField = typed((text) => tidyAscii(text).replace(/[\s-]/g, ''))
 export const nameField = bounded(tidyLine, LIMITS.nameLength, 'NAME_TOO_LONG').min(1, 'NAME_REQUIRED');
 
 /** Reads national numbers too when validated with `{context: {country}}`. */
-export const phoneField = string()
-  .when('$country', ([country]) => typed((text) => toE164(text, country) ?? text))
+export const phoneField = typed(tidyAscii)
+  .when('$country', ([country], field) =>
+    field.transform((text) => (typeof text === 'string' && toE164(text, country)) || text),
+  )
   .test('phone', 'PHONE_INVALID', (phone) => phone === undefined || toE164(phone) === phone);
 
 export const noteField = bounded(tidyText, LIMITS.noteLength, 'NOTE_TOO_LONG');

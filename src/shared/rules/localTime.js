@@ -5,8 +5,11 @@ import { DAY, MINUTE } from './limits.js';
 
 const WALL_CLOCK = 'YYYY-MM-DDTHH:mm';
 
-/** @param {string} name */
-export const isTimezone = (name) => moment.tz.zone(name) !== null;
+/**
+ * The zone's name as it is properly spelled, or null if there is no such zone.
+ * @param {string} name
+ */
+export const timezoneNamed = (name) => moment.tz.zone(name)?.name ?? null;
 
 /**
  * moment only logs an unknown zone and carries on in another.

@@ -1,0 +1,60 @@
+import fc from 'fast-check';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { applyEvent } from '../../../server/dispatch/applyEvent.js';
+import { amountOwed } from '../../../server/payments/charge.js';
+import { HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
+import { forAll } from '../../support/property.js';
+import { bookedRide } from '../../support/seed.js';
+
+const BOOKED_AT = Date.parse('2027-01-05T12:00:00Z');
+const RIDE = bookedRide({ bookedAt: BOOKED_AT });
+const chauffeur = (name) => ({ chauffeurFirstName: name, backgroundCheckVerified: true });
+const EVENTS = [
+  [0, { status: 'CONFIRMED' }],
+  [1, { status: 'ASSIGNED', assignment: chauffeur('Marcus') }],
+  [1, { assignment: chauffeur('Elena') }],
+  [2, { status: 'EN_ROUTE' }],
+  [10, { status: 'ARRIVED' }],
+  [30, { status: 'ON_BOARD', extras: [{ kind: 'WAITING', amount: 900 }] }],
+  [40, { extras: [{ kind: 'TOLL', amount: 650 }] }],
+  [
+    55,
+    {
+      status: 'COMPLETED',
+      extras: [
+        { kind: 'TOLL', amount: 650 },
+        { kind: 'TOLL', amount: 300 },
+      ],
+    },
+  ],
+].map(([minute, event], index) => ({
+  ...event,
+  sequence: index + 1,
+  occurredAt: new Date(BOOKED_AT + minute * MINUTE).toISOString(),
+}));
+
+const apply = (ride, event) => applyEvent(ride, event, BOOKED_AT + HOUR);
+const deliveries = fc
+  .array(fc.constantFrom(...EVENTS), { maxLength: 8 })
+  .chain((repeats) =>
+    fc.shuffledSubarray([...EVENTS, ...repeats], { minLength: EVENTS.length + repeats.length }),
+  );
+
+test('events in any order, with any repeats, end in the same ride', () => {
+  const inOrder = EVENTS.reduce(apply, RIDE);
+  assert.equal(inOrder.assignment.chauffeurFirstName, 'Elena');
+  assert.equal(amountOwed(inOrder), RIDE.fare.total + 900 + 950);
+  forAll(deliveries, (events) => assert.deepEqual(events.reduce(apply, RIDE), inOrder));
+});
+
+test('a repeat is not a change, and what a completed ride owes never falls', () => {
+  forAll(deliveries, (events) => {
+    events.reduce((ride, event) => {
+      const next = apply(ride, event);
+      assert.equal(apply(next, event), next);
+      if (ride.status === 'COMPLETED') assert.ok(amountOwed(next) >= amountOwed(ride));
+      return next;
+    }, RIDE);
+  });
+});

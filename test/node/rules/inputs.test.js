@@ -1,0 +1,86 @@
+import fc from 'fast-check';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  addressField,
+  codeField,
+  emailField,
+  nameField,
+  noteField,
+  phoneField,
+  toE164,
+} from '../../../src/shared/rules/inputs.js';
+import { forAll } from '../../support/property.js';
+
+test('an email address is the same however it was typed or pasted', () => {
+  for (const typed of [
+    ' Rider@Example.COM ',
+    'ｒｉｄｅｒ＠ｅｘａｍｐｌｅ．ｃｏｍ',
+    '\u202arider@example.com\u202c\n',
+    'rider@example.com\u00a0',
+  ]) {
+    assert.equal(emailField.validateSync(typed), 'rider@example.com');
+  }
+  assert.equal(emailField.validateSync("o'neil+car@mail.example.co.uk"), "o'neil+car@mail.example.co.uk");
+});
+
+test('what is not one email address is refused', () => {
+  for (const typed of [
+    '',
+    'rider',
+    'rider@example',
+    'a@example.com,b@example.com',
+    'a@example.com\r\nBcc: b@example.com',
+    `${'a'.repeat(250)}@example.com`,
+  ]) {
+    assert.throws(() => emailField.validateSync(typed), { message: 'EMAIL_INVALID' }, typed);
+  }
+});
+
+test('phone numbers are tidied to E.164', () => {
+  for (const [typed, country, expected] of [
+    ['(212) 555-0123', 'US', '+12125550123'],
+    ['+44 (0)7400 123456', 'US', '+447400123456'],
+    ['+44 (0)7400 123456', undefined, '+447400123456'],
+    ['0044 7400 123456', undefined, '+447400123456'],
+    ['0044 7400 123456', 'US', '+447400123456'],
+    ['０９０−１２３４−５６７８', 'JP', '+819012345678'],
+    ['\u202d+1 212‑555‑0123\u202c', undefined, '+12125550123'],
+  ]) {
+    assert.equal(phoneField.validateSync(typed, { context: { country } }), expected, typed);
+  }
+  for (const typed of ['', '2125550123', '+15555550123', '+1 212 555 0123 ext. 4', 'call me']) {
+    assert.equal(toE164(typed), null, typed);
+    assert.throws(() => phoneField.validateSync(typed), { message: 'PHONE_INVALID' });
+  }
+});
+
+test('a code may be spaced or full-width', () => {
+  assert.equal(codeField.validateSync(' 012 345 '), '012345');
+  assert.equal(codeField.validateSync('０１２３４５'), '012345');
+  assert.throws(() => codeField.validateSync('12345'), { message: 'CODE_INVALID' });
+});
+
+test('a note is counted in characters and keeps its lines', () => {
+  assert.equal(noteField.validateSync('🧳'.repeat(250)), '🧳'.repeat(250));
+  assert.equal(noteField.validateSync('Gate 4\r\n<b>&'), 'Gate 4\n<b>&');
+  assert.throws(() => noteField.validateSync('x'.repeat(251)), { message: 'NOTE_TOO_LONG' });
+});
+
+test('names keep their script and lose stray space', () => {
+  assert.equal(nameField.validateSync('  Zoe\u0308   O’Neil\t'), 'Zoë O’Neil');
+  assert.equal(addressField.validateSync('برج خليفة\nدبي'), 'برج خليفة دبي');
+  assert.throws(() => nameField.validateSync(' \u200b '), { message: 'NAME_REQUIRED' });
+  assert.throws(() => nameField.validateSync(42));
+});
+
+test('any text becomes storable, and tidying it again changes nothing', () => {
+  const units = fc.array(fc.oneof(fc.integer({ min: 0, max: 0xffff }), fc.integer({ min: 0, max: 64 })), {
+    maxLength: 40,
+  });
+  forAll(units, (codes) => {
+    const tidy = noteField.validateSync(String.fromCharCode(...codes));
+    assert.ok(tidy.isWellFormed() && !tidy.includes('\0'));
+    assert.equal(noteField.validateSync(tidy), tidy);
+  });
+});

@@ -1,0 +1,61 @@
+import fc from 'fast-check';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { fareFor } from '../../../server/quotes/pricing.js';
+import { formatMoney, fromDecimal, toDecimal } from '../../../src/shared/rules/money.js';
+import { forAll } from '../../support/property.js';
+
+const market = (rate, rest) => ({ currency: 'USD', taxPercent: 0, fees: 0, rates: { SEDAN: rate }, ...rest });
+
+test('amounts follow their currency', () => {
+  assert.deepEqual([formatMoney(18500, 'JPY'), toDecimal(18500, 'JPY')], ['¥18,500', '18500']);
+  assert.deepEqual([formatMoney(18505, 'USD'), toDecimal(18505, 'USD')], ['$185.05', '185.05']);
+  assert.deepEqual([formatMoney(5, 'GBP'), toDecimal(5, 'KWD')], ['£0.05', '0.005']);
+});
+
+test('an amount survives the trip to the gateway and back', () => {
+  forAll(fc.nat(1e9), fc.constantFrom('USD', 'JPY', 'KWD'), (amount, currency) => {
+    assert.equal(fromDecimal(toDecimal(amount, currency), currency), amount);
+  });
+});
+
+test('a fare worked by hand', () => {
+  const newYork = market({ base: 35, perKm: 2.9, gratuityPercent: 18 }, { taxPercent: 8.875, fees: 2.75 });
+  assert.deepEqual(fareFor(newYork, 'SEDAN', 23_734), {
+    baseFare: 3500,
+    distanceFare: 6883,
+    gratuity: 1869,
+    taxesFees: 1196,
+    total: 13448,
+    currency: 'USD',
+  });
+});
+
+test('an exact half rounds up, where floats would round down', () => {
+  assert.equal(
+    fareFor(market({ base: 1, perKm: 1.005, gratuityPercent: 0 }), 'SEDAN', 1000).distanceFare,
+    101,
+  );
+});
+
+test('lines are whole, sum to the total, and never fall with distance', () => {
+  const hundredths = (most) => fc.nat(most * 100).map((value) => value / 100);
+  const rates = fc.record({ base: fc.nat(20_000), perKm: hundredths(999), gratuityPercent: hundredths(30) });
+  forAll(
+    rates,
+    hundredths(25),
+    fc.constantFrom('USD', 'JPY'),
+    fc.nat(1e6),
+    fc.nat(1e4),
+    (rate, taxPercent, currency, meters, more) => {
+      const priced = market(rate, { taxPercent, currency });
+      const { baseFare, distanceFare, gratuity, taxesFees, total } = fareFor(priced, 'SEDAN', meters);
+      assert.ok([baseFare, distanceFare, gratuity, taxesFees].every(Number.isSafeInteger));
+      assert.equal(total, baseFare + distanceFare + gratuity + taxesFees);
+      assert.ok(
+        Math.abs(distanceFare - (meters / 1000) * rate.perKm * (currency === 'USD' ? 100 : 1)) <= 0.500001,
+      );
+      assert.ok(fareFor(priced, 'SEDAN', meters + more).total >= total);
+    },
+  );
+});

@@ -1,0 +1,139 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { sql } from 'kysely';
+import { DAY, HOUR } from '../../../src/shared/rules/limits.js';
+import { ok, refused } from '../../support/clients.js';
+import { JFK } from '../../support/places.js';
+import { dollars, useStack } from '../../support/useStack.js';
+
+describe('deletion and logs', () => {
+  const stack = useStack();
+  const isStored = async (rider) =>
+    (await stack.db.selectFrom('users').select('id').where('id', '=', rider.user.id).execute()).length > 0;
+  const requestDeletion = (rider, body) => rider.api('POST', '/me/deletion', body);
+
+  async function everythingStored() {
+    const { rows: tables } = await sql`
+      select schemaname, tablename from pg_tables where schemaname not in ('pg_catalog', 'information_schema')
+    `.execute(stack.db);
+    assert.ok(tables.some(({ schemaname }) => schemaname === 'pgboss'));
+    const dumps = [];
+    for (const { schemaname, tablename } of tables) {
+      dumps.push(
+        (
+          await sql`select row_to_json(t)::text as row from ${sql.id(schemaname, tablename)} t`.execute(
+            stack.db,
+          )
+        ).rows,
+      );
+    }
+    return JSON.stringify(dumps);
+  }
+
+  test('after erasure no table, log or vault holds anything of the rider', async () => {
+    const profile = { firstName: 'Philippa', lastName: 'Quarrington', phoneE164: '+447400123456' };
+    const home = { address: '77 Marrowbone Lane', lat: 40.712345, lng: -73.954321 };
+    const rider = await stack.signUp({ email: 'philippa.q@example.com', profile });
+    await ok(rider.api('POST', '/me/places', { ...home, label: 'Hideaway' }));
+    const finished = await rider.book({ pickup: home }, { note: 'Ring twice' });
+    await stack.drive(finished, 'ASSIGNED', 'COMPLETED');
+    const upcoming = await rider.book({ pickup: home, pickupAt: stack.ahead(3 * HOUR) });
+    await ok(stack.api('POST', '/auth/code', { body: { email: rider.email } }));
+    const code = await stack.lastCode(rider.email);
+
+    for (const service of ['smtp', 'opencage', 'routes', 'braintree'])
+      await stack.fault({ service, mode: 'refuse', times: 1 });
+    await refused(stack.api('POST', '/auth/code', { body: { email: rider.email } }), 503, 'MAIL_UNAVAILABLE');
+    await refused(rider.api('GET', '/places/search?q=Marrowbone'), 503, 'SEARCH_UNAVAILABLE');
+    await refused(rider.api('POST', '/quotes', { pickup: home, dropoff: JFK }), 503, 'ROUTES_UNAVAILABLE');
+    await refused(rider.api('GET', '/payments/status'), 503, 'PAYMENTS_UNAVAILABLE');
+    await stack.fault({ service: 'dispatch', mode: 'refuse', times: 1 });
+
+    const details = [
+      rider.email,
+      rider.user.id,
+      rider.card.id,
+      ...Object.values(profile),
+      'Marrowbone',
+      '40.712345',
+      'Hideaway',
+      'Ring twice',
+      finished.id,
+    ];
+    const before = await everythingStored();
+    assert.deepEqual(
+      details.filter((detail) => !before.includes(detail)),
+      [],
+    );
+    await ok(requestDeletion(rider));
+    await stack.drain();
+
+    const after = await everythingStored();
+    assert.deepEqual(
+      details.filter((detail) => after.includes(detail)),
+      [],
+    );
+    assert.ok(stack.logLines.length >= 5);
+    const logs = stack.logLines.join('');
+    assert.deepEqual(
+      [...details, rider.token].filter((detail) => logs.includes(detail)),
+      [],
+    );
+    assert.doesNotMatch(logs, new RegExp(`\\b${code}\\b`));
+    assert.deepEqual(await ok(stack.sandbox('GET', '/vault')), []);
+
+    assert.deepEqual(await stack.money(upcoming), [`voided ${dollars(upcoming.fare.total)}`]);
+    assert.equal((await ok(stack.sandbox('GET', `/dispatch/${upcoming.id}`))).reason, 'ACCOUNT_DELETED');
+    assert.deepEqual(await stack.db.selectFrom('chargeRecords').select(['receiptNumber', 'paid']).execute(), [
+      { receiptNumber: finished.charge.receiptNumber, paid: finished.fare.total },
+    ]);
+    assert.equal((await stack.db.selectFrom('erasures').selectAll().execute()).length, 1);
+  });
+
+  test('a fee needs consent; then every token ends and the fee is collected', async () => {
+    const rider = await stack.signUp();
+    const tablet = await stack.signIn(rider.email);
+    await ok(tablet.api('GET', '/me'));
+    const [assigned, free] = [await rider.book(), await rider.book()];
+    await stack.drive(assigned, 'ASSIGNED');
+    const { reservations } = await refused(requestDeletion(rider), 409, 'FEE_CHANGED');
+    assert.deepEqual(
+      reservations.map(({ id }) => id),
+      [assigned.id, free.id],
+    );
+    assert.equal((await rider.ride(free)).status, 'REQUESTED');
+
+    await ok(requestDeletion(rider, { expectedFees: { [assigned.id]: assigned.fare.baseFare } }));
+    for (const device of [rider, tablet]) await refused(device.api('GET', '/me'), 401, 'UNAUTHENTICATED');
+    assert.deepEqual(await stack.money(assigned), ['captured 35.00']);
+    assert.equal(await isStored(rider), false);
+  });
+
+  test('erasure waits for a ride on board, and signing in meanwhile starts afresh', async () => {
+    const rider = await stack.signUp();
+    const ride = await rider.book();
+    await stack.drive(ride, 'ON_BOARD');
+    await ok(requestDeletion(rider));
+    await stack.drain();
+    assert.equal(await isStored(rider), true);
+
+    const again = await stack.signIn(rider.email);
+    assert.equal(again.user.firstName, null);
+    await refused(again.api('GET', `/reservations/${ride.id}`), 404, 'NOT_FOUND');
+    await stack.drive(ride, 'COMPLETED');
+    assert.deepEqual([await isStored(rider), await isStored(again)], [false, true]);
+    assert.deepEqual(await stack.money(ride), [`captured ${dollars(ride.fare.total)}`]);
+  });
+
+  test('an unpaid debt does not hold erasure past 30 days', async () => {
+    const rider = await stack.signUp();
+    const ride = await rider.book();
+    await stack.fault({ service: 'braintree', operation: 'sale', mode: 'decline' });
+    await stack.drive(ride, { status: 'COMPLETED', extras: [{ kind: 'TOLL', amount: 650 }] });
+    await ok(requestDeletion(rider));
+    await stack.advance(28 * DAY);
+    assert.equal(await isStored(rider), true);
+    await stack.advance(DAY + HOUR);
+    assert.equal(await isStored(rider), false);
+  });
+});

@@ -1,0 +1,107 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { DAY, HOUR, LIMITS, MINUTE } from '../../../src/shared/rules/limits.js';
+import { ok, refused } from '../../support/clients.js';
+import { CUPERTINO, HANEDA, JFK, PLAZA, SAVOY, TOKYO_STATION } from '../../support/places.js';
+import { useStack } from '../../support/useStack.js';
+
+describe('places and quotes', () => {
+  const stack = useStack();
+  const search = (rider, text) => rider.api('GET', `/places/search?q=${encodeURIComponent(text)}`);
+  const ask = (rider, trip) =>
+    rider.api('POST', '/quotes', { pickup: PLAZA, dropoff: JFK, pickupAt: null, ...trip });
+
+  test('search says where rides can start, and when it finds nothing', async () => {
+    const rider = await stack.signIn();
+    const [tokyo] = (await ok(search(rider, ' 東京駅 '))).places;
+    assert.deepEqual([tokyo.served, tokyo.timezone, tokyo.countryCode], [true, 'Asia/Tokyo', 'jp']);
+    assert.equal((await ok(search(rider, '1 Infinite Loop'))).places[0].served, false);
+    assert.deepEqual(await ok(search(rider, 'nowhere&key=x#')), { places: [] });
+    await refused(search(rider, 'a'), 422, 'SEARCH_TOO_SHORT');
+  });
+
+  test('every market covers its airports', async () => {
+    const rider = await stack.signIn();
+    for (const code of 'JFK LGA EWR LAX BUR ORD MDW LHR LGW STN LTN LCY HND NRT'.split(' ')) {
+      assert.equal((await ok(search(rider, code))).places[0]?.served, true, code);
+    }
+  });
+
+  test('a reverse look-up keeps the spot where the rider stands', async () => {
+    const rider = await stack.signIn();
+    const { place } = await ok(rider.api('GET', '/places/reverse?lat=40.7647&lng=-73.9744'));
+    assert.match(place.address, /Plaza/);
+    assert.deepEqual([place.lat, place.lng, place.served], [40.7647, -73.9744, true]);
+  });
+
+  test("the geocoder's refusals, its 401 too, are 'Search unavailable'", async () => {
+    const rider = await stack.signIn();
+    for (const status of [401, 402, 403, 408, 429, 500]) {
+      await stack.fault({ service: 'opencage', mode: 'refuse', status, times: 1 });
+      assert.equal(
+        (await refused(search(rider, 'JFK'), 503, 'SEARCH_UNAVAILABLE')).message,
+        'Search unavailable',
+      );
+    }
+    await ok(rider.api('GET', '/me'));
+  });
+
+  test('saved places keep their text and order, up to the limit', async () => {
+    const rider = await stack.signIn();
+    const save = (label) => rider.api('POST', '/me/places', { ...JFK, address: "<b>& '; --", label });
+    const home = await ok(save(' Home '));
+    assert.deepEqual([home.label, home.address, home.timezone], ['Home', "<b>& '; --", 'America/New_York']);
+    await refused(save('home'), 422, 'LABEL_TAKEN');
+    await refused(save('x'.repeat(31)), 422, 'LABEL_TOO_LONG');
+    await Promise.all(Array.from({ length: LIMITS.savedPlaces + 5 }, (_, index) => save(`Place ${index}`)));
+    await refused(save('One more'), 422, 'TOO_MANY_PLACES');
+    const { places } = await ok(rider.api('GET', '/me/places'));
+    assert.deepEqual([places.length, places[0]], [LIMITS.savedPlaces, home]);
+    await ok(rider.api('DELETE', `/me/places/${home.id}`));
+    await ok(save('One more'));
+  });
+
+  test('one request prices four classes, the same at any hour', async () => {
+    const rider = await stack.signIn();
+    const totalsAt = async (pickupAt) =>
+      (await ok(ask(rider, { pickupAt }))).quotes.map((quote) => [quote.classCode, quote.total]);
+    const now = await totalsAt(null);
+    assert.deepEqual(
+      now.map(([classCode]) => classCode),
+      ['SEDAN', 'SUV', 'VAN', 'STRETCH'],
+    );
+    for (let hours = 2; hours < 50; hours += 5)
+      assert.deepEqual(await totalsAt(stack.ahead(hours * HOUR)), now);
+  });
+
+  test("the pickup's zone and currency come from its market, and the drop-off may lie outside", async () => {
+    const rider = await stack.signIn();
+    const lying = { ...TOKYO_STATION, timezone: 'America/New_York', countryCode: 'us' };
+    const tokyo = await rider.quote({ pickup: lying, dropoff: HANEDA });
+    assert.deepEqual(
+      [tokyo.currency, tokyo.pickup.timezone, tokyo.pickup.countryCode],
+      ['JPY', 'Asia/Tokyo', 'jp'],
+    );
+    const philadelphia = { address: 'Philadelphia', lat: 39.9526, lng: -75.1652 };
+    assert.equal((await rider.quote({ dropoff: philadelphia })).currency, 'USD');
+  });
+
+  test('each broken rule is named', async () => {
+    const rider = await stack.signIn();
+    for (const [trip, code] of [
+      [{ pickup: CUPERTINO }, 'NO_MARKET'],
+      [{ dropoff: SAVOY }, 'NO_ROUTE'],
+      [{ dropoff: { ...PLAZA, lat: PLAZA.lat + 0.002 } }, 'TOO_CLOSE'],
+      [{ pickupAt: stack.ahead(30 * MINUTE) }, 'PICKUP_TOO_SOON'],
+      [{ pickupAt: stack.ahead(366 * DAY) }, 'PICKUP_TOO_FAR'],
+      [{ pickupAt: stack.ahead(DAY).slice(0, 16) }, 'TIME_INVALID'],
+      [{ pickupAt: '2027-02-30T08:00:00Z' }, 'TIME_INVALID'],
+      [{ pickup: { ...PLAZA, lat: null } }, 'INVALID'],
+      [{ pickup: { ...PLAZA, address: 'x'.repeat(301) } }, 'ADDRESS_TOO_LONG'],
+    ]) {
+      await refused(ask(rider, trip), 422, code);
+    }
+    await stack.fault({ service: 'routes', mode: 'refuse', status: 403 });
+    await refused(ask(rider), 503, 'ROUTES_UNAVAILABLE');
+  });
+});

@@ -1,0 +1,186 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import fc from 'fast-check';
+import { RATES } from '../../../server/http/rateLimits.js';
+import { ok, refused } from '../../support/clients.js';
+import { JFK, PLAZA } from '../../support/places.js';
+import { useStack } from '../../support/useStack.js';
+
+const PUBLIC = [
+  'GET /card-form',
+  'GET /card-form/form.css',
+  'GET /card-form/form.js',
+  'GET /health',
+  'POST /auth/code',
+  'POST /auth/token',
+  'POST /dispatch/events',
+];
+const nameOf = ({ method, url }) => `${method} ${url}`;
+
+describe('every route', () => {
+  const stack = useStack();
+  const routes = () => stack.server.routeTable.filter(({ method }) => method !== 'HEAD');
+
+  /** A rider with one of everything, and a body that every route would accept from them. */
+  async function furnished() {
+    const rider = await stack.signUp();
+    const place = await ok(rider.api('POST', '/me/places', { ...PLAZA, label: 'Home' }));
+    const ride = await rider.book();
+    await stack.drive(ride, { status: 'ASSIGNED', position: { ...JFK, heading: 0, etaMinutes: 5 } });
+    const quote = await rider.quote();
+    const body = {
+      ...PLAZA,
+      label: 'Work',
+      email: rider.email,
+      code: '123456',
+      firstName: 'Ada',
+      phoneE164: '+12125550123',
+      nonce: 'fake-valid-nonce',
+      pickup: PLAZA,
+      dropoff: JFK,
+      pickupAt: null,
+      quoteId: quote.id,
+      paymentMethodId: rider.card.id,
+      version: 2,
+      passengers: 1,
+      bags: 0,
+      note: '',
+      expectedFee: 99_999,
+      expectedFees: {},
+    };
+    return { rider, ride, quote, body, ids: [ride.id, quote.id, place.id, rider.card.id] };
+  }
+  const send = (rider, { method, url }, id, body, query = '') =>
+    rider.api(method, url.replace(':id', id) + query, method === 'GET' ? undefined : body);
+
+  test('needs a token, but for the listed ones', async () => {
+    assert.deepEqual(
+      routes()
+        .filter(({ isPublic }) => isPublic)
+        .map(nameOf)
+        .sort(),
+      PUBLIC,
+    );
+    const { ride } = await furnished();
+    for (const { method, url } of stack.server.routeTable.filter(({ isPublic }) => !isPublic)) {
+      for (const token of [undefined, 'made-up']) {
+        assert.equal(
+          (await stack.api(method, url.replace(':id', ride.id), { token })).status,
+          401,
+          `${method} ${url}`,
+        );
+      }
+    }
+  });
+
+  test("treats another rider's ids as missing, and changes nothing of theirs", async () => {
+    const [owner, other] = [await furnished(), await furnished()];
+    const belongings = () =>
+      Promise.all(
+        ['/me', '/me/places', '/me/payment-methods', '/reservations?scope=upcoming'].map((path) =>
+          ok(owner.rider.api('GET', path)),
+        ),
+      );
+    const before = await belongings();
+    const outcome = async (pending) => {
+      const { status, body } = await pending;
+      return { status, body };
+    };
+
+    const withIds = routes().filter(({ url }) => url.includes(':'));
+    assert.ok(withIds.length >= 9);
+    for (const route of withIds) {
+      const missing = await outcome(send(other.rider, route, crypto.randomUUID(), other.body));
+      assert.ok(missing.status === 404 || missing.body.reservation === null, nameOf(route));
+      for (const id of owner.ids)
+        assert.deepEqual(await outcome(send(other.rider, route, id, other.body)), missing, nameOf(route));
+    }
+
+    const editable = await other.rider.book();
+    for (const theirs of [
+      { quoteId: owner.quote.id },
+      { quoteId: owner.ride.quoteId },
+      { paymentMethodId: owner.rider.card.id },
+    ]) {
+      await refused(other.rider.confirm(other.quote, theirs), 404, 'NOT_FOUND');
+      await refused(other.rider.edit(editable, theirs), 404, 'NOT_FOUND');
+    }
+    await refused(
+      other.rider.api(
+        'DELETE',
+        `/me/payment-methods/${other.rider.card.id}?replacementId=${owner.rider.card.id}`,
+      ),
+      404,
+      'NOT_FOUND',
+    );
+    assert.deepEqual(await belongings(), before);
+    await ok(owner.rider.confirm(owner.quote));
+  });
+
+  test('answers malformed input with a refusal, never a 500', async () => {
+    const odd = [
+      null,
+      '',
+      ' ',
+      '\0',
+      '\ud800',
+      -1,
+      1.5,
+      1e308,
+      true,
+      [],
+      [[]],
+      {},
+      { toString: 1 },
+      'x'.repeat(5000),
+    ];
+    const queries = [
+      '?scope=past&cursor=9999999999999_x',
+      '?scope=past&scope=upcoming',
+      '?q=%00%00&lat=x',
+      '?q[]=1&lat=1e999&lng=',
+      '?after=x&version=-1',
+      '?replacementId=%27',
+      '?q=%E0%A4',
+    ];
+    const bodies = [...odd, '{', '{"__proto__":{"a":1}}', '{"constructor":1}'];
+    let { rider, ride, body } = await furnished();
+    let sent = 0;
+    async function probe(route, id, probeBody, query) {
+      const reply = await send(rider, route, id, probeBody, query);
+      assert.ok(
+        reply.status < 500,
+        `${nameOf(route)} ${query ?? ''} ${JSON.stringify(probeBody)?.slice(0, 600)}`,
+      );
+      if (reply.status >= 400)
+        assert.deepEqual([typeof reply.body.code, typeof reply.body.message], ['string', 'string']);
+      sent += 1;
+    }
+
+    for (const [index, route] of routes().entries()) {
+      if (route.url === '/auth/code') body = { ...body, email: 'odd' };
+      for (const id of route.url.includes(':') ? ['x', '%00', '%', 'x'.repeat(300)] : [])
+        await probe(route, id, body);
+      for (const query of queries) await probe(route, ride.id, [], query);
+      if (route.method === 'GET') continue;
+      for (const probeBody of bodies) await probe(route, ride.id, probeBody);
+      const changes = fc.sample(fc.tuple(fc.constantFrom(...Object.keys(body)), fc.constantFrom(...odd)), {
+        seed: index,
+        numRuns: 40,
+      });
+      for (const [field, value] of changes) await probe(route, ride.id, { ...body, [field]: value });
+      ({ rider, ride, body } = await furnished());
+    }
+    assert.ok(sent > 1000);
+  });
+
+  test('refuses a large body, an unknown address and a rider who is too fast', async () => {
+    const rider = await stack.signIn();
+    await refused(rider.api('PATCH', '/me', { firstName: 'x'.repeat(17_000) }), 413, 'TOO_LARGE');
+    await refused(rider.api('GET', '/nowhere'), 404, 'NOT_FOUND');
+    for (let sent = 0; sent < RATES.searchesPerRider.points; sent += 1)
+      await ok(rider.api('GET', '/places/search?q=JFK'));
+    await refused(rider.api('GET', '/places/search?q=JFK'), 429, 'RATE_LIMITED');
+    await ok((await stack.signIn()).api('GET', '/places/search?q=JFK'));
+  });
+});
