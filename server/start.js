@@ -61,8 +61,8 @@ export async function startServer(settings, { webDir, now = Date.now, log = crea
       routeTable,
       async close() {
         context.tracker.close();
-        // A connection that turns idle only after closing began would otherwise be kept alive for a minute.
-        const hangUp = setInterval(() => app.server.closeIdleConnections(), 50);
+        // Clients keep connections open for a minute; only a payment under way is worth waiting for.
+        const hangUp = setInterval(() => context.locks.isBusy() || app.server.closeAllConnections(), 500);
         await app.close();
         clearInterval(hangUp);
         await stopBehindTheApi();

@@ -1,0 +1,126 @@
+// Riders book, edit and cancel at once while everything around the server fails, and then the books
+// are audited. The seed fixes what everyone tries and which calls fail; the timing between them varies.
+import { setTimeout as sleep } from 'node:timers/promises';
+import { parseArgs } from 'node:util';
+import { seededRandom } from '../../sandbox/random.js';
+import { DAY, HOUR, MINUTE } from '../../src/shared/rules/limits.js';
+import { isOpen } from '../../src/shared/rules/status.js';
+import { inParallel } from '../support/processes.js';
+import { audit } from './audit.js';
+import { createStory, DISTANT } from './story.js';
+import { startWorld } from './world.js';
+
+const RIDERS = 90;
+const AT_ONCE = 48;
+const DEATH_POINTS = ['authorize', 'capture', 'release', 'findByOrder', 'commitWith'].flatMap((step) => [
+  `after ${step}`,
+  `before ${step}`,
+]);
+
+const { values } = parseArgs({
+  options: {
+    rides: { type: 'string', default: '600' },
+    kills: { type: 'string', default: String(DEATH_POINTS.length) },
+    restarts: { type: 'string', default: '1' },
+    seed: { type: 'string', default: '1' },
+    'break-recovery': { type: 'boolean', default: false },
+  },
+});
+const [rides, kills, restarts, seed] = [values.rides, values.kills, values.restarts, values.seed].map(Number);
+
+async function signUpRiders(world) {
+  return inParallel(RIDERS, 8, async (index) => {
+    const rider = await world.signUp();
+    const nonces = [
+      'fake-valid-mastercard-nonce',
+      'fake-valid-amex-nonce',
+      ...(index % 5 ? [] : ['fake-declines-on-sale-nonce']),
+    ];
+    return Object.assign(rider, { cards: [rider.card, ...(await Promise.all(nonces.map(rider.addCard)))] });
+  });
+}
+
+/** Books until there are enough rides and every disaster has struck, spread evenly over them. */
+async function storm(world, riders) {
+  const stories = [];
+  let booked = 0;
+  let disastersOver = false;
+
+  async function ride() {
+    while (booked < rides || !disastersOver) {
+      const story = createStory(
+        world,
+        riders[stories.length % RIDERS],
+        seededRandom(seed * 1e6 + stories.length),
+      );
+      stories.push(story);
+      await story.begin();
+      if (story.booked) booked += 1;
+    }
+  }
+  async function strike() {
+    const disasters = Array.from(
+      { length: kills },
+      (_, index) => () => world.killAt(DEATH_POINTS[index % DEATH_POINTS.length]),
+    );
+    for (let index = 1; index <= restarts; index += 1)
+      disasters.splice((index * kills) / (restarts + 1), 0, world.restartDatabase);
+    for (const [index, disaster] of disasters.entries()) {
+      while (booked < (rides * (index + 1)) / (disasters.length + 1)) await sleep(20);
+      await disaster();
+    }
+    disastersOver = true;
+  }
+  await Promise.all([strike(), ...Array.from({ length: AT_ONCE }, ride)]);
+  return stories;
+}
+
+/** Lets lost holds be given up and declined cards be tried again, then audits. */
+async function settleAndAudit(world, stories) {
+  await world.calm();
+  for (const pause of [11 * MINUTE, HOUR + MINUTE, 6 * HOUR + MINUTE]) await world.advance(pause);
+  return audit(world, stories);
+}
+
+function tally(items) {
+  const counts = {};
+  for (const item of items) counts[item] = (counts[item] ?? 0) + 1;
+  return Object.entries(counts)
+    .map(([item, count]) => `${count} ${item}`)
+    .join(', ');
+}
+
+const world = await startWorld({ seed, breakRecovery: values['break-recovery'] });
+try {
+  const riders = await signUpRiders(world);
+  await world.misbehave();
+  const stories = await storm(world, riders);
+  const first = await settleAndAudit(world, stories);
+
+  await world.misbehave();
+  await world.advance(DISTANT - DAY);
+  const renewed = await settleAndAudit(world, stories);
+  const waiting = renewed.rides.filter(({ status }) => isOpen(status));
+  const unheld = waiting.filter(({ charge }) => charge.paymentStatus !== 'AUTHORIZED');
+
+  await world.misbehave();
+  const distant = stories.filter((story) => story.booked && story.distant);
+  await inParallel(distant.length, AT_ONCE, (index) => distant[index].finish());
+  const last = await settleAndAudit(world, stories);
+
+  const faults = [
+    ...new Set([...first.faults, ...renewed.faults, ...last.faults]),
+    ...unheld.map(({ id }) => `hold not renewed: ${id}`),
+  ];
+  console.log(
+    `Seed ${seed}: ${stories.length} Confirms, ${last.rides.length} rides, ${kills} kills, ${restarts} database crashes`,
+  );
+  console.log(`Rides: ${tally(last.rides.map(({ status }) => status))}; ${waiting.length} holds renewed`);
+  console.log(`Ledger: ${tally(last.ledger.map(({ status }) => status))}`);
+  console.log(`Faults: ${tally(faults.map((fault) => fault.split(':')[0])) || 'none'}`);
+  for (const fault of faults.slice(0, 10)) console.log(`  ${fault}`);
+  process.exitCode = faults.length > 0 ? 1 : 0;
+} finally {
+  await world.close();
+}
+process.exit();

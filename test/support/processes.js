@@ -1,0 +1,45 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { withStandIns } from '../../bin/sandboxed.js';
+
+/** Forks a module and waits for its first message. The child ends when this process does. */
+export async function forkReady(moduleUrl, env, execArgv = []) {
+  const child = fork(moduleUrl, { env, execArgv, stdio: ['ignore', 'ignore', 'inherit', 'ipc'] });
+  const exited = once(child, 'exit');
+  const died = exited.then(([code]) => Promise.reject(new Error(`${moduleUrl} ended with ${code}`)));
+  const nextMessage = async () => (await Promise.race([once(child, 'message'), died]))[0];
+  return {
+    ...(await nextMessage()),
+    exited,
+    tell: (message) => child.send(message),
+    ask: (message) => (child.send(message), nextMessage()),
+    async stop() {
+      if (child.connected) child.disconnect();
+      await exited;
+    },
+  };
+}
+
+export const forkSandbox = () =>
+  forkReady(new URL('../../sandbox/process.js', import.meta.url), { SANDBOX_DISPATCH: 'manual' });
+
+export async function forkServer(sandbox, env, execArgv) {
+  const settings = { ...withStandIns({}, sandbox.settings), PORT: '0', ...env };
+  const server = await forkReady(new URL('serverProcess.js', import.meta.url), settings, execArgv);
+  sandbox.tell({ apiUrl: server.url });
+  return server;
+}
+
+/** Runs `task(index)` for each index below `count`, `width` at a time. */
+export async function inParallel(count, width, task) {
+  let next = 0;
+  const results = [];
+  async function lane() {
+    while (next < count) {
+      const index = next++;
+      results[index] = await task(index);
+    }
+  }
+  await Promise.all(Array.from({ length: width }, lane));
+  return results;
+}
