@@ -59,6 +59,14 @@ export function found(value) {
 }
 
 /**
+ * What is someone else's is as missing as what does not exist.
+ * @template {{ userId: string }} T
+ * @param {T | undefined} thing
+ * @param {string} userId
+ */
+export const ownedBy = (thing, userId) => found(thing?.userId === userId ? thing : null);
+
+/**
  * A rejection handler that reports any failure as the named service being down.
  * @param {ProblemCode} code
  * @returns {(cause: unknown) => never}

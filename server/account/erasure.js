@@ -3,12 +3,12 @@
 /** @import { Ride } from '../rides/record.js' */
 import { DAY } from '../../src/shared/rules/limits.js';
 import { sumOf } from '../../src/shared/rules/money.js';
+import { insertRows } from '../database/batched.js';
 import { chargeOf } from '../payments/charge.js';
 import { iso } from '../time.js';
 
 // A day short of the promised thirty, to leave room for retries.
 const LONGEST_WAIT = 29 * DAY;
-const RECORDS_PER_INSERT = 1000;
 
 /**
  * Riders who asked for deletion, and whose rides and payments have closed or run out of time.
@@ -50,7 +50,7 @@ function chargeRecordOf(ride) {
     currency,
     total,
     paid: sumOf(ride.payment.captures),
-    lines: JSON.stringify(lines),
+    lines,
     transactionIds: ride.payment.captures.map((capture) => capture.transactionId),
     closedAt: ride.timeline[ride.status] ?? ride.updatedAt,
   };
@@ -65,9 +65,7 @@ async function replaceRidesWithRecords(trx, userId) {
   const records = rides
     .filter(({ record }) => record.payment.captures.length > 0)
     .map(({ record }) => chargeRecordOf(record));
-  while (records.length > 0) {
-    await trx.insertInto('chargeRecords').values(records.splice(0, RECORDS_PER_INSERT)).execute();
-  }
+  await insertRows(trx, 'chargeRecords', records);
 }
 
 /**
@@ -84,6 +82,7 @@ export const eraseRider = (context, userId) =>
     await context.db.transaction().execute(async (trx) => {
       await replaceRidesWithRecords(trx, userId);
       await trx.deleteFrom('signInCodes').where('email', '=', rider.email).execute();
+      await trx.deleteFrom('offers').where('userId', '=', userId).execute();
       await trx.deleteFrom('users').where('id', '=', userId).execute();
       await trx.insertInto('erasures').values(erasure).execute();
     });

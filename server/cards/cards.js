@@ -5,17 +5,14 @@ import { randomUUID } from 'node:crypto';
 import { v7 as newId } from 'uuid';
 import { LIMITS } from '../../src/shared/rules/limits.js';
 import { lockRider } from '../account/riders.js';
+import { anyOf, batchedById } from '../database/batched.js';
 import { found, Problem } from '../problem.js';
 
 /** @typedef {Tables['cards']} Card */
 
-/**
- * @param {Database} db
- * @param {string} userId
- * @param {string} id
- */
-export const findCard = (db, userId, id) =>
-  db.selectFrom('cards').selectAll().where('id', '=', id).where('userId', '=', userId).executeTakeFirst();
+export const findCard = batchedById((db, ids) =>
+  db.selectFrom('cards').selectAll().where('id', '=', anyOf(ids)).execute(),
+);
 
 /**
  * @param {Database} db

@@ -3,7 +3,7 @@
 /** @import { Card } from './cards.js' */
 import { canChangeCard } from '../../src/shared/rules/changes.js';
 import { lockRider } from '../account/riders.js';
-import { found, Problem } from '../problem.js';
+import { ownedBy, Problem } from '../problem.js';
 import { editRide } from '../rides/edit.js';
 import { changeRide } from '../rides/store.js';
 import { reservationOf } from '../rides/view.js';
@@ -52,9 +52,9 @@ async function moveRides(context, card, replacement) {
  * @param {{ userId: string, id: string, replacementId?: string }} request
  */
 export async function removeCard(context, { userId, id, replacementId }) {
-  const card = found(await findCard(context.db, userId, id));
+  const card = ownedBy(await findCard(context.db, id), userId);
   if (replacementId && replacementId !== id) {
-    await moveRides(context, card, found(await findCard(context.db, userId, replacementId)));
+    await moveRides(context, card, ownedBy(await findCard(context.db, replacementId), userId));
   }
   return context.jobs.commitWith(async (trx, jobs) => {
     const rider = await lockRider(trx, userId);

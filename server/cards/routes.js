@@ -3,7 +3,7 @@
 import { object } from 'yup';
 import { lockRider } from '../account/riders.js';
 import { idParam, knownId, parse, textField } from '../http/input.js';
-import { found } from '../problem.js';
+import { ownedBy } from '../problem.js';
 import { addCard, findCard, listCards, setDefaultCard } from './cards.js';
 import { removeCard } from './remove.js';
 
@@ -36,7 +36,7 @@ export function cardRoutes(api, context) {
     const { userId } = request;
     await db.transaction().execute(async (trx) => {
       await lockRider(trx, userId);
-      await setDefaultCard(trx, userId, found(await findCard(trx, userId, idParam(request))).id);
+      await setDefaultCard(trx, userId, ownedBy(await findCard(trx, idParam(request)), userId).id);
     });
     return wallet(userId);
   });

@@ -3,6 +3,7 @@
 import { Webhook } from 'standardwebhooks';
 import { isOpen } from '../../src/shared/rules/status.js';
 import { outage } from '../problem.js';
+import { findRideAndRider } from '../rides/store.js';
 
 /**
  * @param {Context} context
@@ -12,12 +13,7 @@ async function messageFor({ db }, { rideId, sequence, reason }) {
   // Needs no ride, so that it still goes out after the rider has been erased.
   if (reason) return { type: 'ride.cancelled', reservationId: rideId, sequence, reason };
 
-  const row = await db
-    .selectFrom('rides')
-    .innerJoin('users', 'users.id', 'rides.userId')
-    .select(['record', 'firstName', 'lastName', 'phoneE164'])
-    .where('rides.id', '=', rideId)
-    .executeTakeFirst();
+  const row = await findRideAndRider(db, rideId);
   if (!row || row.record.dispatchSequence > sequence || !isOpen(row.record.status)) return null;
 
   const ride = row.record;

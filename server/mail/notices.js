@@ -6,6 +6,7 @@ import { CANCEL_REASONS } from '../../src/shared/rules/messages.js';
 import { formatMoney } from '../../src/shared/rules/money.js';
 import { isOpen } from '../../src/shared/rules/status.js';
 import { amountOwed, paymentStatusOf } from '../payments/charge.js';
+import { findRideAndRider } from '../rides/store.js';
 
 /**
  * @param {Ride} ride
@@ -46,12 +47,7 @@ function cardNotice(ride) {
  * @param {import('../jobs/queue.js').JobData['notice']} notice
  */
 export async function sendNotice({ db, mailer }, { rideId, about }) {
-  const row = await db
-    .selectFrom('rides')
-    .innerJoin('users', 'users.id', 'rides.userId')
-    .select(['record', 'email'])
-    .where('rides.id', '=', rideId)
-    .executeTakeFirst();
+  const row = await findRideAndRider(db, rideId);
   if (!row) return;
   const ride = row.record;
   const notice = about === 'ending' ? endingNotice(ride) : cardNotice(ride);

@@ -2,15 +2,20 @@
 // the gateway is called, and leaves the list in the transaction that gives it to a ride.
 /** @import { Context } from '../context.js' */
 /** @import { Card } from '../cards/cards.js' */
+/** @import { Database, Tables } from '../database/tables.js' */
 /** @import { Hold, Ride } from '../rides/record.js' */
 import { randomUUID } from 'node:crypto';
 import { DAY } from '../../src/shared/rules/limits.js';
 import { toDecimal } from '../../src/shared/rules/money.js';
 import { faceOf } from '../cards/face.js';
+import { batched, insertRows } from '../database/batched.js';
 import { Problem } from '../problem.js';
 import { iso } from '../time.js';
 
 const SHORTEST_HOLD = 3 * DAY;
+
+/** @type {(db: Database, row: Tables['looseHolds']) => Promise<void>} */
+const recordAttempt = batched((db, rows) => insertRows(db, 'looseHolds', rows));
 
 /**
  * Makes the timer pick up an attempt now rather than when its call would have timed out. If the
@@ -43,16 +48,14 @@ export async function placeHold(context, ride, { card, amount, riderPresent }, a
   const now = context.now();
   // A new order id for each attempt keeps it clear of the gateway's duplicate check.
   const orderId = `${ride.id}-${randomUUID().slice(0, 8)}`;
-  await db
-    .insertInto('looseHolds')
-    .values({
-      orderId,
-      rideId: ride.id,
-      userId: ride.userId,
-      createdAt: iso(now),
-      dueAt: iso(now + settings.braintree.timeoutMs),
-    })
-    .execute();
+  await recordAttempt(db, {
+    hold: null,
+    orderId,
+    rideId: ride.id,
+    userId: ride.userId,
+    createdAt: iso(now),
+    dueAt: iso(now + settings.braintree.timeoutMs),
+  });
 
   try {
     const transaction = await gateway.authorize(

@@ -22,7 +22,7 @@ async function authorize(context, ride, amount) {
       withPayment(current, { hold, ...(isOpen(current.status) && NO_DECLINES) }),
     );
   try {
-    const card = await findCard(context.db, ride.userId, ride.paymentMethodId);
+    const card = await findCard(context.db, ride.paymentMethodId);
     if (!card) throw new Problem('CARD_DECLINED');
     return await placeHold(context, ride, { card, amount, riderPresent: false }, attach);
   } catch (error) {

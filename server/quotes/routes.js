@@ -13,7 +13,7 @@ import { reservationOf } from '../rides/view.js';
 import { iso } from '../time.js';
 import { drivingRoute } from './directions.js';
 import { fareFor } from './pricing.js';
-import { newOfferId, quoteIdOf, spendQuote } from './store.js';
+import { newOfferId, quoteIdOf, saveOffer, spendQuote } from './store.js';
 
 const quoteRequest = object({ pickup: placeSchema, dropoff: placeSchema, pickupAt: instantField.nullable() });
 
@@ -51,7 +51,7 @@ export function quoteRoutes(api, context) {
     const offer = await makeOffer(context, request);
     const id = newOfferId();
     const expiresAt = iso(now() + QUOTE_LIFE);
-    await db.insertInto('offers').values({ id, userId, expiresAt, offer }).execute();
+    await saveOffer(db, { id, userId, expiresAt, spent: [], offer });
 
     const { pickup, dropoff, pickupAt, route, fares } = offer;
     /** @type {Quote[]} */

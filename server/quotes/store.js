@@ -1,12 +1,13 @@
 // One request's four quotes are stored as one offer. A quote's id is the offer's with the class in
 // its last digit, and a ride takes the id of the quote that booked it: so a quote books once.
 /** @import { ClassCode, Fare, Place, Route } from '../../src/shared/rules/types.js' */
-/** @import { Database } from '../database/tables.js' */
+/** @import { Database, Tables } from '../database/tables.js' */
 /** @import { RideMarket } from '../rides/record.js' */
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { isQuoteExpired, pickupTimeProblem } from '../../src/shared/rules/trip.js';
 import { CLASS_CODES } from '../../src/shared/rules/vehicleClasses.js';
+import { anyOf, batched, batchedById, insertRows } from '../database/batched.js';
 import { found, Problem, refuseIf } from '../problem.js';
 
 /**
@@ -20,7 +21,6 @@ import { found, Problem, refuseIf } from '../problem.js';
  *
  * @typedef {Trip & { fares: Fare[] }} Offer Fares are in the order of CLASS_CODES.
  * @typedef {Trip & { id: string, classCode: ClassCode, fare: Fare }} PricedTrip
- * @typedef {{ offer: Offer, expiresAt: string, spent: string[] }} OfferRow
  */
 
 /**
@@ -30,19 +30,18 @@ import { found, Problem, refuseIf } from '../problem.js';
 export const quoteIdOf = (offerId, classIndex) => offerId.slice(0, -1) + classIndex;
 
 /** @param {string} quoteId */
-export const offerIdOf = (quoteId) => quoteIdOf(quoteId, 0);
+const offerIdOf = (quoteId) => quoteIdOf(quoteId, 0);
 
 export const newOfferId = () => offerIdOf(newId());
 
 /**
  * The trip that a quote prices, if the quote can still be taken up.
- * @param {OfferRow | null | undefined} row
+ * @param {Tables['offers']} row
  * @param {string} quoteId
  * @param {number} now
  * @returns {PricedTrip}
  */
-export function acceptQuote(row, quoteId, now) {
-  const { offer, spent, expiresAt } = found(row);
+export function acceptQuote({ offer, spent, expiresAt }, quoteId, now) {
   const { fares, ...trip } = offer;
   const classIndex = Number(quoteId.at(-1));
   const fare = found(fares[classIndex]);
@@ -52,18 +51,18 @@ export function acceptQuote(row, quoteId, now) {
   return { ...trip, id: quoteId, classCode: CLASS_CODES[classIndex], fare };
 }
 
+/** @type {(db: Database, row: Tables['offers']) => Promise<void>} */
+export const saveOffer = batched((db, rows) => insertRows(db, 'offers', rows));
+
+const offerRow = batchedById((db, ids) =>
+  db.selectFrom('offers').selectAll().where('id', '=', anyOf(ids)).execute(),
+);
+
 /**
  * @param {Database} db
- * @param {string} userId
  * @param {string} quoteId
  */
-export const findOffer = (db, userId, quoteId) =>
-  db
-    .selectFrom('offers')
-    .select(['offer', 'expiresAt', 'spent'])
-    .where('id', '=', offerIdOf(quoteId))
-    .where('userId', '=', userId)
-    .executeTakeFirst();
+export const findOffer = (db, quoteId) => offerRow(db, offerIdOf(quoteId));
 
 /**
  * Marks a quote that went into an edit, or was withdrawn, so that it cannot book.

@@ -11,10 +11,10 @@ import { faceOf } from '../cards/face.js';
 import { amountOwed, chargeOf } from '../payments/charge.js';
 import { placeHold } from '../payments/holds.js';
 import { holdCovers, NO_DECLINES, withPayment } from '../payments/plan.js';
-import { found, Problem, refuseIf } from '../problem.js';
+import { ownedBy, Problem, refuseIf } from '../problem.js';
 import { acceptQuote, findOffer, spendQuote } from '../quotes/store.js';
 import { termsOf, tripFields } from './lifecycle.js';
-import { findRide, ownedBy, withRides } from './store.js';
+import { findRide, withRides } from './store.js';
 import { reservationOf } from './view.js';
 
 /**
@@ -73,11 +73,11 @@ async function readEdit({ db, now }, ride, changes) {
   const { quoteId = ride.quoteId, paymentMethodId = ride.paymentMethodId } = changes;
   const { passengers = ride.passengers, bags = ride.bags, note = ride.note } = changes;
   const edit = {
-    card: found(await findCard(db, ride.userId, paymentMethodId)),
+    card: ownedBy(await findCard(db, paymentMethodId), ride.userId),
     party: { passengers, bags, note },
   };
   if (quoteId === ride.quoteId) return edit;
-  const trip = acceptQuote(await findOffer(db, ride.userId, quoteId), quoteId, now());
+  const trip = acceptQuote(ownedBy(await findOffer(db, quoteId), ride.userId), quoteId, now());
   if (await findRide(db, quoteId)) throw new Problem('QUOTE_USED');
   return { ...edit, trip };
 }
@@ -103,7 +103,7 @@ export const editRide = (context, { id, userId, version }, changes) =>
     const commit = (hold) =>
       withRides(context, async ({ trx, lockRide, save }) => {
         await lockRider(trx, userId);
-        found(await findCard(trx, userId, edit.card.id));
+        ownedBy(await findCard(trx, edit.card.id), userId);
         if (edit.trip) await spendQuote(trx, userId, edit.trip.id);
         // Dispatch may have moved the ride on while the gateway was answering.
         const current = await lockRide(id);

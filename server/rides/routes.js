@@ -4,12 +4,12 @@ import { object } from 'yup';
 import { canCancel } from '../../src/shared/rules/changes.js';
 import { noteField } from '../../src/shared/rules/inputs.js';
 import { countField, idParam, knownId, parse, textField } from '../http/input.js';
-import { Problem } from '../problem.js';
+import { ownedBy, Problem } from '../problem.js';
 import { bookRide } from './book.js';
 import { editRide } from './edit.js';
 import { cancelled, feeToCancel } from './lifecycle.js';
 import { CURSOR, listRides } from './list.js';
-import { changeRide, findRide, ownedBy } from './store.js';
+import { changeRide, findRide } from './store.js';
 import { reservationOf } from './view.js';
 
 const passengersField = countField.min(1, 'TOO_FEW_PASSENGERS');

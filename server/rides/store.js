@@ -2,6 +2,7 @@
 /** @import { Database } from '../database/tables.js' */
 /** @import { Job } from '../jobs/queue.js' */
 /** @import { Ride } from './record.js' */
+import { anyOf, batchedById } from '../database/batched.js';
 import { found } from '../problem.js';
 import { iso } from '../time.js';
 import { droppedHold, jobsAfter, rowFor } from './consequences.js';
@@ -18,18 +19,21 @@ import { droppedHold, jobsAfter, rowFor } from './consequences.js';
 /** @param {Database} db */
 const records = (db) => db.selectFrom('rides').select('record');
 
+const rideRow = batchedById((db, ids) => records(db).select('id').where('id', '=', anyOf(ids)).execute());
+
 /**
  * @param {Database} db
  * @param {string} id
  */
-export const findRide = async (db, id) => (await records(db).where('id', '=', id).executeTakeFirst())?.record;
+export const findRide = async (db, id) => (await rideRow(db, id))?.record;
 
-/**
- * Someone else's ride is as missing as one that does not exist.
- * @param {Ride | undefined} ride
- * @param {string} userId
- */
-export const ownedBy = (ride, userId) => found(ride?.userId === userId ? ride : null);
+export const findRideAndRider = batchedById((db, ids) =>
+  records(db)
+    .innerJoin('users', 'users.id', 'rides.userId')
+    .select(['rides.id', 'email', 'firstName', 'lastName', 'phoneE164'])
+    .where('rides.id', '=', anyOf(ids))
+    .execute(),
+);
 
 /**
  * @param {Database} trx

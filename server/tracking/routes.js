@@ -3,7 +3,7 @@
 import { number, object } from 'yup';
 import { bearerToken } from '../auth/routes.js';
 import { idParam, parse } from '../http/input.js';
-import { found, Problem } from '../problem.js';
+import { found, ownedBy, Problem } from '../problem.js';
 import { findRide } from '../rides/store.js';
 import { reservationOf } from '../rides/view.js';
 import { visiblePosition } from './tracker.js';
@@ -23,8 +23,7 @@ export function trackingRoutes(api, { db, tracker, sessions }) {
    * @param {{ version: number, after: number }} known What the caller has already.
    */
   async function news(request, reply, { version, after }) {
-    const tracked = await tracker.follow(idParam(request));
-    if (tracked.userId !== request.userId) throw new Problem('NOT_FOUND');
+    const tracked = ownedBy(await tracker.follow(idParam(request)), request.userId);
     const hasNews = () => tracked.version > version || (visiblePosition(tracked)?.sequence ?? 0) > after;
     await tracker.waitFor(tracked, hasNews, reply.raw);
     // The token may have been revoked during the wait.

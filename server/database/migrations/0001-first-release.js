@@ -56,11 +56,12 @@ const SCHEMA = `
   create index on "users" ("defaultPaymentMethodId");
 
   -- The four quotes of one request. Rows live about an hour, so the table stays small enough to scan.
+  -- They are inserted in batches, which a foreign key would let one erased rider fail.
   create table "offers" (
     "id" uuid primary key,
-    "userId" uuid not null references "users" on delete cascade,
+    "userId" uuid not null,
     "expiresAt" timestamptz not null,
-    "spent" uuid[] not null default '{}',
+    "spent" uuid[] not null,
     "offer" json not null
   );
 
