@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+import { App } from './App.js';
+import { createStore } from './src/redux/store.js';
+
+const store = createStore();
+
+registerRootComponent(function Root() {
+  return <App store={store} />;
+});

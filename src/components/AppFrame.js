@@ -1,0 +1,72 @@
+/** @import { ReactNode } from 'react' */
+/** @import { ToastConfigParams } from 'react-native-toast-message' */
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { colors, layout, size, space } from '../shared/theme.js';
+import { Icon } from './Icon.js';
+import { LiveRegion } from './LiveRegion.js';
+import { Notice } from './Notice.js';
+import { Text } from './Text.js';
+
+/** @param {ToastConfigParams<unknown>} params */
+const renderToast = ({ isVisible, type, text1 }) =>
+  isVisible && (
+    <View style={styles.toast}>
+      <Notice message={text1} tone={type === 'error' ? 'danger' : 'accent'} />
+    </View>
+  );
+
+const TOASTS = { info: renderToast, error: renderToast };
+
+/**
+ * What surrounds every screen: the status bar's room, the offline banner, the sandbox mark and toasts.
+ * @param {{ offline: boolean, sandbox: boolean, children: ReactNode }} props
+ */
+export function AppFrame({ offline, sandbox, children }) {
+  const { t } = useTranslation();
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View role="main" style={[layout.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      {offline && (
+        <LiveRegion
+          role="alert"
+          message={t('app.offline')}
+          style={[layout.row, layout.gutters, styles.banner]}
+        >
+          <Icon name="cloud-offline-outline" tone="ground" size={16} />
+          <Text variant="small" tone="ground" style={layout.shrink}>
+            {t('app.offline')}
+          </Text>
+        </LiveRegion>
+      )}
+      <View style={layout.fill}>
+        {children}
+        {sandbox && (
+          <Text variant="label" tone="muted" maxFontSizeMultiplier={1} style={styles.sandbox}>
+            {t('app.sandbox')}
+          </Text>
+        )}
+        <View style={styles.toasts}>
+          <Toast config={TOASTS} topOffset={space.sm} swipeable={false} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { justifyContent: 'center', gap: space.sm, paddingVertical: 6, backgroundColor: colors.text },
+  sandbox: { position: 'absolute', top: 1, alignSelf: 'center', fontSize: 10, pointerEvents: 'none' },
+  // Taps pass through a toast, and the back button stays uncovered.
+  toasts: { position: 'absolute', top: 0, left: size.control, right: size.control, pointerEvents: 'none' },
+  toast: {
+    padding: space.md,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: size.radius,
+    backgroundColor: colors.raised,
+    pointerEvents: 'none',
+  },
+});

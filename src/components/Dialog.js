@@ -1,0 +1,57 @@
+/** @import { ReactNode } from 'react' */
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomPadding } from '../shared/hooks/useBottomPadding.js';
+import { colors, layout, size, space } from '../shared/theme.js';
+import { IconButton } from './IconButton.js';
+import { Text } from './Text.js';
+
+/**
+ * A panel over the screen that holds focus for as long as it is rendered.
+ * @param {{ title: string, onClose: () => void, tall?: boolean, children: ReactNode }} props
+ *   `tall` fills the screen, for a list that would otherwise change height as it is filtered.
+ */
+export function Dialog({ title, onClose, tall, children }) {
+  const { t } = useTranslation();
+  const paddingTop = useSafeAreaInsets().top + space.xl;
+  const paddingBottom = useBottomPadding();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop }]}>
+        <View onAccessibilityEscape={onClose} style={[styles.panel, tall && layout.fill]}>
+          <View style={[layout.row, styles.header]}>
+            <Text role="heading" variant="heading" style={layout.fill}>
+              {title}
+            </Text>
+            <IconButton icon="close-outline" label={t('common.close')} onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <View style={[layout.gutters, styles.content, { paddingBottom }]}>{children}</View>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.column,
+    borderTopWidth: 1,
+    borderTopColor: colors.accent,
+    backgroundColor: colors.surface,
+  },
+  header: { paddingLeft: space.gutter, paddingRight: space.sm, paddingVertical: space.md },
+  content: { gap: space.lg },
+});

@@ -1,0 +1,40 @@
+/** @import { Fact } from '../shared/receipt/receiptOf.js' */
+import { StyleSheet, View } from 'react-native';
+import { layout, space } from '../shared/theme.js';
+import { Text } from './Text.js';
+
+/**
+ * Labels with their values, such as the lines of a charge, and perhaps a total beneath.
+ * @param {{ facts: Fact[], total?: Fact }} props
+ */
+export function Facts({ facts, total }) {
+  return (
+    <View style={styles.facts}>
+      {facts.map(({ label, value }, index) => (
+        <View key={index} accessible style={layout.spread}>
+          <Text tone="muted">{label}</Text>
+          <Text figures>{value}</Text>
+        </View>
+      ))}
+      {total && (
+        <View style={[layout.ruleAbove, styles.total]}>
+          <Total {...total} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** @param {Fact} props */
+export function Total({ label, value }) {
+  return (
+    <View accessible style={layout.spread}>
+      <Text>{label}</Text>
+      <Text variant="title" figures>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ facts: { gap: 6 }, total: { marginTop: space.sm, paddingTop: space.md } });

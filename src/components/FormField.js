@@ -1,0 +1,30 @@
+/** @import { Control, FieldValues, Path } from 'react-hook-form' */
+/** @import { TextFieldProps } from './TextField.js' */
+import { Controller } from 'react-hook-form';
+import { problemText } from '../shared/problem.js';
+import { TextField } from './TextField.js';
+
+/**
+ * A text field bound to a form whose error messages are problem codes.
+ * @template {FieldValues} Values
+ * @template Context
+ * @param {TextFieldProps & { control: Control<Values, Context>, name: Path<Values> }} props
+ */
+export function FormField({ control, name, ...rest }) {
+  return (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field, fieldState }) => (
+        <TextField
+          ref={field.ref}
+          value={field.value}
+          onChangeText={field.onChange}
+          onBlur={field.onBlur}
+          error={problemText(fieldState.error?.message)}
+          {...rest}
+        />
+      )}
+    />
+  );
+}

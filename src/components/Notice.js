@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, layout, space } from '../shared/theme.js';
+import { Button } from './Button.js';
+import { LiveRegion } from './LiveRegion.js';
+import { Text } from './Text.js';
+
+/**
+ * A message beside the thing it is about. Shows nothing without one.
+ * @param {object} props
+ * @param {string | null | undefined | false} props.message
+ * @param {'danger' | 'accent'} [props.tone]
+ * @param {{ title: string, onPress: () => unknown, disabled?: boolean, busy?: boolean }} [props.action]
+ */
+export function Notice({ message, tone = 'danger', action }) {
+  if (!message) return null;
+  return (
+    <View style={[layout.spread, styles.notice, { borderLeftColor: colors[tone] }]}>
+      <LiveRegion role="alert" message={message} style={layout.shrink}>
+        <Text variant="small" tone={tone === 'danger' ? 'danger' : 'text'}>
+          {message}
+        </Text>
+      </LiveRegion>
+      {action && <Button kind="link" {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { borderLeftWidth: 2, paddingLeft: space.md, paddingVertical: 2 },
+});

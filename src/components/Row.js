@@ -1,0 +1,72 @@
+/** @import { ReactNode } from 'react' */
+/** @import { IconName } from './Icon.js' */
+/** @import { Tone } from './Text.js' */
+import { StyleSheet, View } from 'react-native';
+import { layout, size, space } from '../shared/theme.js';
+import { Icon } from './Icon.js';
+import { Tappable } from './Tappable.js';
+import { Text } from './Text.js';
+
+/**
+ * One line of a list. With `checked` it is one of a group of choices.
+ * @param {object} props
+ * @param {string} props.title
+ * @param {string} [props.detail]
+ * @param {string} [props.label]
+ * @param {IconName} [props.icon]
+ * @param {Tone} [props.tone]
+ * @param {boolean} [props.checked]
+ * @param {boolean} [props.disabled]
+ * @param {() => unknown} [props.onPress]
+ * @param {ReactNode} [props.accessory] A control of its own, in place of the chevron.
+ * @param {ReactNode} [props.below] A lesser action, under the text.
+ */
+export function Row({ title, detail, label, icon, tone, checked, disabled, onPress, accessory, below }) {
+  const isChoice = checked !== undefined;
+  const style = [layout.row, styles.body, Boolean(below) && styles.above];
+  const content = (
+    <>
+      {icon && <Icon name={icon} tone={tone} />}
+      <View style={layout.fill}>
+        <Text tone={disabled ? 'muted' : tone}>{title}</Text>
+        {Boolean(detail) && (
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {isChoice && (
+        <Icon name={checked ? 'radio-button-on' : 'radio-button-off'} tone={checked ? 'accent' : 'muted'} />
+      )}
+      {onPress && !isChoice && !accessory && <Icon name="chevron-forward-outline" size={16} />}
+    </>
+  );
+  return (
+    <View style={layout.ruleBelow}>
+      <View style={layout.row}>
+        {onPress ? (
+          <Tappable
+            role={isChoice ? 'radio' : 'button'}
+            aria-checked={checked}
+            label={label ?? (detail ? `${title}, ${detail}` : title)}
+            disabled={disabled}
+            onPress={onPress}
+            style={style}
+          >
+            {content}
+          </Tappable>
+        ) : (
+          <View style={style}>{content}</View>
+        )}
+        {accessory}
+      </View>
+      {below && <View style={styles.below}>{below}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, minHeight: size.control, paddingVertical: space.md },
+  above: { paddingBottom: 0 },
+  below: { alignItems: 'flex-start', paddingLeft: 32 },
+});

@@ -1,0 +1,1 @@
+export { PlainMap as RideMap } from './PlainMap.js';

@@ -1,0 +1,111 @@
+/** @import { DateData } from 'react-native-calendars' */
+/** @import { DayProps } from 'react-native-calendars/src/calendar/day' */
+/** @import { CalendarHeaderProps } from 'react-native-calendars/src/calendar/header' */
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+// The package's main entry would bundle its agenda, timeline and list views too.
+import Calendar from 'react-native-calendars/src/calendar';
+import { formatWallClock } from '../../shared/text/format.js';
+import { colors, layout, size, space } from '../../shared/theme.js';
+import { IconButton } from '../IconButton.js';
+import { Tappable } from '../Tappable.js';
+import { Text } from '../Text.js';
+
+const THEME = { calendarBackground: colors.ground, weekVerticalMargin: 0 };
+
+const A_WEEK_FROM_SUNDAY = [1, 2, 3, 4, 5, 6, 7].map((day) => `2023-01-0${day}T00:00`);
+
+/** @param {CalendarHeaderProps} props */
+function MonthHeader({ month, addMonth, disableArrowLeft, disableArrowRight }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View style={[layout.row, styles.header]}>
+        <Text aria-live="polite" variant="action" style={layout.fill}>
+          {formatWallClock(`${month?.toString('yyyy-MM')}-01T00:00`, 'month')}
+        </Text>
+        <IconButton
+          icon="chevron-back-outline"
+          label={t('schedule.previousMonth')}
+          disabled={disableArrowLeft}
+          onPress={() => addMonth?.(-1)}
+        />
+        <IconButton
+          icon="chevron-forward-outline"
+          label={t('schedule.nextMonth')}
+          disabled={disableArrowRight}
+          onPress={() => addMonth?.(1)}
+        />
+      </View>
+      <View aria-hidden style={styles.weekdays}>
+        {A_WEEK_FROM_SUNDAY.map((day) => (
+          <Text
+            key={day}
+            variant="label"
+            tone="muted"
+            centred
+            maxFontSizeMultiplier={1.3}
+            style={layout.fill}
+          >
+            {formatWallClock(day, 'weekday')}
+          </Text>
+        ))}
+      </View>
+    </>
+  );
+}
+
+/** @param {Omit<DayProps, 'date'> & { date?: DateData }} props */
+function Day({ date, state, marking, onPress }) {
+  const selected = Boolean(marking?.selected);
+  const disabled = state === 'disabled';
+  return (
+    <Tappable
+      label={formatWallClock(`${date?.dateString}T00:00`, 'fullDay')}
+      aria-pressed={selected}
+      accessibilityState={{ selected }}
+      disabled={disabled}
+      onPress={() => onPress?.(date)}
+      style={[layout.target, styles.day, selected && styles.selected, disabled && styles.disabled]}
+    >
+      <Text tone={selected ? 'ground' : 'text'} figures maxFontSizeMultiplier={1.5}>
+        {date?.day}
+      </Text>
+    </Tappable>
+  );
+}
+
+/**
+ * Dates are `YYYY-MM-DD`. It runs nearly edge to edge, so that seven thumb-sized days fit a small phone.
+ * @param {{ value: string, earliest: string, latest: string, onChange: (value: string) => void }} props
+ */
+export function DatePicker({ value, earliest, latest, onChange }) {
+  const [month, setMonth] = useState(value.slice(0, 7));
+  return (
+    <Calendar
+      current={value}
+      minDate={earliest}
+      maxDate={latest}
+      markedDates={{ [value]: { selected: true } }}
+      disableArrowLeft={month <= earliest.slice(0, 7)}
+      disableArrowRight={month >= latest.slice(0, 7)}
+      onMonthChange={({ dateString }) => setMonth(dateString.slice(0, 7))}
+      onDayPress={({ dateString }) => onChange(dateString)}
+      hideExtraDays
+      customHeader={MonthHeader}
+      dayComponent={Day}
+      theme={THEME}
+      style={styles.calendar}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { marginHorizontal: -space.gutter },
+  header: { gap: 0, paddingLeft: 15 },
+  weekdays: { flexDirection: 'row', paddingVertical: space.sm },
+  day: { borderRadius: size.radius },
+  selected: { backgroundColor: colors.accent },
+  disabled: { opacity: 0.3 },
+});

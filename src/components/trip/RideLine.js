@@ -1,0 +1,29 @@
+/** @import { Reservation } from '../../shared/rules/types.js' */
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { addressLines, pickupTime } from '../../shared/text/format.js';
+import { layout, space } from '../../shared/theme.js';
+import { Text } from '../Text.js';
+
+/**
+ * Names a ride that an action would affect.
+ * @param {{ ride: Reservation, consequence?: string }} props
+ */
+export function RideLine({ ride, consequence }) {
+  const { t } = useTranslation();
+  return (
+    <View accessible style={[layout.ruleBelow, styles.line]}>
+      <Text figures>{pickupTime(ride)}</Text>
+      <Text variant="small" tone="muted">
+        {t('reservations.to', { place: addressLines(ride.dropoff.address).name })}
+      </Text>
+      {consequence && (
+        <Text variant="small" tone="accent" figures>
+          {consequence}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ line: { paddingVertical: space.md } });

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, layout, space } from '../../shared/theme.js';
+import { IconButton } from '../IconButton.js';
+import { Text } from '../Text.js';
+
+/** @param {{ name: 'passengers' | 'bags', value: number, least: number, most: number, onChange: (value: number) => void }} props */
+export function Stepper({ name, value, least, most, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <View style={[layout.spread, layout.ruleBelow, styles.stepper]}>
+      <View>
+        <Text>{t(`trip.${name}`)}</Text>
+        <Text variant="small" tone="muted">
+          {t('trip.upTo', { most })}
+        </Text>
+      </View>
+      <View style={styles.controls}>
+        <IconButton
+          icon="remove-outline"
+          label={t(`trip.fewer.${name}`)}
+          disabled={value <= least}
+          onPress={() => onChange(value - 1)}
+          style={styles.step}
+        />
+        <Text aria-live="polite" figures centred style={styles.value}>
+          {value}
+        </Text>
+        <IconButton
+          icon="add-outline"
+          label={t(`trip.more.${name}`)}
+          disabled={value >= most}
+          onPress={() => onChange(value + 1)}
+          style={styles.step}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { paddingVertical: space.sm },
+  controls: { flexDirection: 'row', alignItems: 'center' },
+  step: { borderWidth: 1, borderColor: colors.edge },
+  value: { minWidth: 44 },
+});

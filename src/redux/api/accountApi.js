@@ -1,0 +1,21 @@
+/** @import { User } from '../../shared/rules/types.js' */
+/** @import { ProfileValues } from '../../shared/types.js' */
+/** @import { Mutation, Query } from './baseApi.js' */
+import { baseApi } from './baseApi.js';
+
+export const accountApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    /** @type {Query<void, { sandbox: boolean }>} */
+    health: build.query({ query: () => ({ url: '/health' }) }),
+    /** @type {Mutation<{ email: string }, null>} */
+    sendCode: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/code', data }) }),
+    /** @type {Mutation<{ email: string, code: string }, { token: string, user: User }>} */
+    redeemCode: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/token', data }) }),
+    /** @type {Query<void, User>} */
+    profile: build.query({ query: () => ({ url: '/me' }) }),
+    /** @type {Mutation<ProfileValues, User>} */
+    saveProfile: build.mutation({ query: (data) => ({ method: 'PATCH', url: '/me', data }) }),
+    /** @type {Mutation<{ expectedFees: Record<string, number> }, unknown>} */
+    requestDeletion: build.mutation({ query: (data) => ({ method: 'POST', url: '/me/deletion', data }) }),
+  }),
+});

@@ -1,0 +1,37 @@
+/** @import { BaseQueryApi } from '@reduxjs/toolkit/query' */
+/** @import { Reservation } from '../../shared/rules/types.js' */
+/** @import { Problem } from '../../shared/types.js' */
+/** @import { RidePage } from './ridesApi.js' */
+import { isOpen } from '../../shared/rules/status.js';
+import { callApi } from '../http.js';
+
+/**
+ * Every upcoming ride, and the fate of each stored ride that has left that list.
+ * @param {BaseQueryApi} context
+ * @returns {Promise<{ data: { reservations: Reservation[], goneIds: string[] } } | { error: Problem }>}
+ */
+export async function fetchUpcomingRides(context) {
+  const { saved } = /** @type {{ saved: { rides: Record<string, Reservation> } }} */ (context.getState());
+  /** @type {Reservation[]} */
+  const reservations = [];
+  /** @type {string | null} */
+  let cursor = null;
+  do {
+    const reply = await callApi({ url: '/reservations', params: { scope: 'upcoming', cursor } }, context);
+    if (reply.error) return { error: reply.error };
+    const page = /** @type {RidePage} */ (reply.data);
+    reservations.push(...page.reservations);
+    cursor = page.nextCursor;
+  } while (cursor);
+
+  const listed = new Set(reservations.map(({ id }) => id));
+  const goneIds = [];
+  for (const { id, status } of Object.values(saved.rides)) {
+    if (!isOpen(status) || listed.has(id)) continue;
+    const reply = await callApi({ url: `/reservations/${id}` }, context);
+    if (reply.error?.code === 'NOT_FOUND') goneIds.push(id);
+    else if (reply.error) return { error: reply.error };
+    else reservations.push(/** @type {Reservation} */ (reply.data));
+  }
+  return { data: { reservations, goneIds } };
+}

@@ -1,0 +1,49 @@
+/** @import { Quote, Reservation, Route, VehiclePosition } from '../../shared/rules/types.js' */
+/** @import { RideDetails, Trip } from '../../shared/types.js' */
+/** @import { Mutation, Query } from './baseApi.js' */
+import { TIMEOUTS } from '../http.js';
+import { baseApi } from './baseApi.js';
+import { fetchUpcomingRides } from './fetchUpcomingRides.js';
+
+/**
+ * @typedef {RideDetails & { quoteId: string, paymentMethodId: string }} Booking
+ * @typedef {{ reservations: Reservation[], nextCursor: string | null }} RidePage
+ * @typedef {{ reservation: Reservation | null, position: VehiclePosition | null }} RideNews
+ */
+
+const timeout = TIMEOUTS.gateway;
+
+export const ridesApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    /** @type {Query<Trip, { quotes: Quote[], route: Route }>} */
+    quotes: build.query({
+      query: (data) => ({ method: 'POST', url: '/quotes', data }),
+      providesTags: ['Quotes'],
+    }),
+    /** @type {Mutation<Booking, Reservation>} */
+    book: build.mutation({ query: (data) => ({ method: 'POST', url: '/reservations', data, timeout }) }),
+    /** @type {Mutation<string, { reservation: Reservation | null }>} */
+    withdrawQuote: build.mutation({
+      query: (id) => ({ method: 'POST', url: `/quotes/${id}/withdraw`, data: {}, timeout }),
+    }),
+    /** @type {Query<void, { reservations: Reservation[], goneIds: string[] }>} */
+    upcomingRides: build.query({ queryFn: (_none, context) => fetchUpcomingRides(context) }),
+    /** @type {Query<string | null, RidePage>} */
+    pastRides: build.query({
+      query: (cursor) => ({ url: '/reservations', params: { scope: 'past', cursor } }),
+    }),
+    /** @type {Mutation<{ id: string, version: number } & Partial<Booking>, Reservation>} */
+    editRide: build.mutation({
+      query: ({ id, ...data }) => ({ method: 'PATCH', url: `/reservations/${id}`, data, timeout }),
+      invalidatesTags: (ride, _problem, { quoteId }) => (ride && quoteId ? ['Quotes'] : []),
+    }),
+    /** @type {Mutation<{ id: string, expectedFee: number }, Reservation>} */
+    cancelRide: build.mutation({
+      query: ({ id, ...data }) => ({ method: 'POST', url: `/reservations/${id}/cancel`, data }),
+    }),
+    /** @type {Mutation<{ id: string, version: number, after: number }, RideNews>} */
+    awaitRideNews: build.mutation({
+      query: ({ id, ...params }) => ({ url: `/reservations/${id}/live`, params, timeout: TIMEOUTS.longPoll }),
+    }),
+  }),
+});

@@ -1,0 +1,38 @@
+import { useEffect } from 'react';
+import { onNetworkChange } from '../../shared/device/network';
+import { useForeground } from '../../shared/hooks/useForeground.js';
+import { SECOND } from '../../shared/rules/limits.js';
+import { accountApi } from '../api/accountApi.js';
+import { baseApi } from '../api/baseApi.js';
+import { selectOnline } from '../selectors.js';
+import { useAppDispatch, useAppSelector } from './useStore.js';
+
+const PROBE_INTERVAL = 2 * SECOND;
+
+/** Asks the API whether it can be reached: when the network changes, and again and again while it cannot. */
+export function useConnectionWatch() {
+  const dispatch = useAppDispatch();
+  const online = useAppSelector(selectOnline);
+  const foreground = useForeground();
+
+  useEffect(() => {
+    if (!foreground) return;
+    const probe = () =>
+      dispatch(accountApi.endpoints.health.initiate(undefined, { subscribe: false, forceRefetch: true }));
+    probe();
+    const timer = online ? undefined : setInterval(probe, PROBE_INTERVAL);
+    const stopListening = onNetworkChange(probe);
+    return () => {
+      clearInterval(timer);
+      stopListening();
+    };
+  }, [dispatch, online, foreground]);
+
+  // These events are what `refetchOnReconnect` and `refetchOnFocus` answer to.
+  useEffect(() => {
+    dispatch(online ? baseApi.internalActions.onOnline() : baseApi.internalActions.onOffline());
+  }, [dispatch, online]);
+  useEffect(() => {
+    dispatch(foreground ? baseApi.internalActions.onFocus() : baseApi.internalActions.onFocusLost());
+  }, [dispatch, foreground]);
+}

@@ -1,0 +1,66 @@
+/** @import { Draft } from '../../shared/trips.js' */
+/** @import { DraftName, TripEnd } from '../../shared/types.js' */
+import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useTranslation } from 'react-i18next';
+import { asProblem } from '../../shared/problem.js';
+import { MINUTE, SECOND } from '../../shared/rules/limits.js';
+import { QUOTE_LIFE } from '../../shared/rules/trip.js';
+import { showMessage } from '../../shared/toast.js';
+import { draftProblem, timezoneOf, tripOf } from '../../shared/trips.js';
+import { ridesApi } from '../api/ridesApi.js';
+import { selectDraft } from '../selectors.js';
+import { draftChanged } from '../slices/drafts.js';
+import { useNow } from './useNow.js';
+import { useAppDispatch, useAppSelector } from './useStore.js';
+
+const PASSING_FAULTS = ['ROUTES_UNAVAILABLE', 'RATE_LIMITED', 'INTERNAL'];
+
+/**
+ * A draft trip, the ways to change it, and its prices for every class.
+ * @param {DraftName} name
+ */
+export function useTripPlanner(name) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const draft = useAppSelector((state) => selectDraft(state, name));
+  const refusal = draftProblem(draft, useNow(15 * SECOND));
+  const trip = refusal ? null : tripOf(draft);
+  const { currentData, error, isFetching, refetch } = ridesApi.useQuotesQuery(trip ?? skipToken, {
+    pollingInterval: QUOTE_LIFE - MINUTE,
+    skipPollingIfUnfocused: true,
+    refetchOnFocus: true,
+  });
+  const prices = trip ? currentData : undefined;
+  const failure = trip && !prices && !isFetching && error ? asProblem(error).code : null;
+  const quote = prices?.quotes.find(({ classCode }) => classCode === draft.classCode);
+
+  /** @param {Partial<Draft>} changes */
+  const change = (changes) => dispatch(draftChanged({ draft: name, ...changes }));
+
+  /** @param {TripEnd} end */
+  const chooseEnd = (end) => navigation.navigate('AddressSearch', { draft: name, end });
+
+  function chooseTime() {
+    const timezone = timezoneOf(draft.pickup);
+    if (timezone) navigation.navigate('Schedule', { draft: name, timezone });
+    else showMessage(t('trip.pickupFirst'));
+  }
+
+  return {
+    draft,
+    quotes: prices?.quotes,
+    offer: trip && prices && quote ? { trip, quote, route: prices.route } : null,
+    pricing: isFetching && !prices,
+    // Being offline has its own banner, and prices are fetched again when it ends.
+    problem: refusal ?? (failure === 'OFFLINE' ? null : failure),
+    retry:
+      failure && PASSING_FAULTS.includes(failure)
+        ? { title: t('common.retry'), onPress: refetch }
+        : undefined,
+    change,
+    chooseEnd,
+    chooseTime,
+  };
+}

@@ -1,0 +1,64 @@
+/** @import { BaseQueryApi, QueryReturnValue } from '@reduxjs/toolkit/query' */
+/** @import { AxiosRequestConfig, AxiosResponse } from 'axios' */
+/** @import { Problem } from '../shared/types.js' */
+import axios from 'axios';
+import { API_ADDRESS } from '../shared/device/apiAddress';
+import { asProblem } from '../shared/problem.js';
+import { SECOND } from '../shared/rules/limits.js';
+import { apiAnswered, apiUnreachable, tokenRejected } from './events.js';
+
+export const TIMEOUTS = {
+  /** An API slower than this counts as offline. */
+  ordinary: 10 * SECOND,
+  /** The API holds a long poll for 25 s. */
+  longPoll: 35 * SECOND,
+  /** The card gateway may take 60 s. */
+  gateway: 75 * SECOND,
+};
+
+export const http = axios.create({ baseURL: API_ADDRESS, timeout: TIMEOUTS.ordinary, validateStatus: null });
+
+/** @param {string | null} token */
+export const authorization = (token) => (token ? { Authorization: `Bearer ${token}` } : {});
+
+/**
+ * How far the API's clock is ahead of the phone's. The header drops fractions of a second.
+ * @param {AxiosResponse} response
+ */
+function clockOffsetOf({ headers }) {
+  const serverTime = Date.parse(headers.date);
+  return Number.isNaN(serverTime) ? null : serverTime + SECOND / 2 - Date.now();
+}
+
+/**
+ * False for a proxy's error page or a hotel's sign-in page, and for an API without its database.
+ * @param {AxiosResponse} response
+ */
+function isFromWorkingApi({ status, data }) {
+  if (status >= 400) return typeof data?.code === 'string' && data.code !== 'UNAVAILABLE';
+  return typeof data === 'object' || status === 202 || status === 204;
+}
+
+/**
+ * Every call goes through here, so this is where the app learns that it is offline or signed out.
+ * @param {AxiosRequestConfig} request
+ * @param {BaseQueryApi} context
+ * @returns {Promise<QueryReturnValue<unknown, Problem, {}>>}
+ */
+export async function callApi(request, { signal, dispatch, getState }) {
+  const currentToken = () => /** @type {{ session: { token: string | null } }} */ (getState()).session.token;
+  const token = currentToken();
+  const response = await http
+    .request({ ...request, signal, headers: authorization(token) })
+    .catch(() => null);
+
+  if (signal.aborted || token !== currentToken()) return { error: { code: 'ABORTED' } };
+  if (!response || !isFromWorkingApi(response)) {
+    dispatch(apiUnreachable());
+    return { error: { code: 'OFFLINE' } };
+  }
+  dispatch(apiAnswered({ clockOffset: clockOffsetOf(response) }));
+  if (response.status < 400) return { data: response.data || null };
+  if (response.status === 401 && token) dispatch(tokenRejected());
+  return { error: asProblem(response.data) };
+}

@@ -1,0 +1,35 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { SECOND } from '../../shared/rules/limits.js';
+import { accountApi } from '../api/accountApi.js';
+import { isRefusal } from '../api/baseApi.js';
+import { cardsApi } from '../api/cardsApi.js';
+import { apiAnswered, apiUnreachable } from '../events.js';
+
+/** Smaller differences come from latency and from the Date header's whole seconds. */
+const CLOCK_NOISE = 3 * SECOND;
+
+export const connection = createSlice({
+  name: 'connection',
+  initialState: { online: true, sandbox: false, paymentsDown: false, clockOffset: 0 },
+  reducers: {},
+  extraReducers: (builder) =>
+    builder
+      .addCase(apiAnswered, (state, { payload: { clockOffset } }) => {
+        state.online = true;
+        if (clockOffset !== null && Math.abs(clockOffset - state.clockOffset) > CLOCK_NOISE) {
+          state.clockOffset = clockOffset;
+        }
+      })
+      .addCase(apiUnreachable, (state) => {
+        state.online = false;
+      })
+      .addMatcher(accountApi.endpoints.health.matchFulfilled, (state, { payload }) => {
+        state.sandbox = payload.sandbox;
+      })
+      .addMatcher(cardsApi.endpoints.paymentsStatus.matchFulfilled, (state) => {
+        state.paymentsDown = false;
+      })
+      .addMatcher(isRefusal, (state, { payload }) => {
+        if (payload.code === 'PAYMENTS_UNAVAILABLE') state.paymentsDown = true;
+      }),
+});

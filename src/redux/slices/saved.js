@@ -1,0 +1,138 @@
+/** @import { PayloadAction } from '@reduxjs/toolkit' */
+/** @import { PaymentMethod, Place, Reservation, SavedPlace, User } from '../../shared/rules/types.js' */
+/** @import { ChosenPlace } from '../../shared/types.js' */
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { accountApi } from '../api/accountApi.js';
+import { isRefusal } from '../api/baseApi.js';
+import { cardsApi } from '../api/cardsApi.js';
+import { placesApi } from '../api/placesApi.js';
+import { ridesApi } from '../api/ridesApi.js';
+import { confirmFailed, confirmSent, signedIn, signedOut } from '../events.js';
+
+/**
+ * Everything that survives a restart. A change of shape needs a migration in `persistence.js`.
+ *
+ * @typedef {object} Saved
+ * @property {User | null} owner
+ * @property {Record<string, Reservation>} rides
+ * @property {SavedPlace[] | null} places Null until first loaded.
+ * @property {PaymentMethod[] | null} cards Null until first loaded.
+ * @property {ChosenPlace[]} recentPlaces
+ * @property {Place | null} lastPickup
+ * @property {string | null} pendingQuoteId The quote of a Confirm whose outcome is not known yet.
+ */
+
+const RECENT_PLACES = 8;
+
+/** @type {Saved} */
+const initialState = {
+  owner: null,
+  rides: {},
+  places: null,
+  cards: null,
+  recentPlaces: [],
+  lastPickup: null,
+  pendingQuoteId: null,
+};
+
+/**
+ * Replies can arrive in any order, so of two copies of a ride the higher version wins.
+ * @param {Saved} state
+ * @param {(Reservation | null | undefined)[]} rides
+ */
+function mergeRides(state, rides) {
+  for (const ride of rides) {
+    if (!ride || ride.userId !== state.owner?.id) continue;
+    if (ride.version > (state.rides[ride.id]?.version ?? -1)) state.rides[ride.id] = ride;
+  }
+}
+
+/**
+ * @param {Saved} state
+ * @param {Reservation | null} ride What the pending Confirm turned out to have booked.
+ */
+function settleConfirm(state, ride) {
+  state.pendingQuoteId = null;
+  mergeRides(state, [ride]);
+  if (ride) state.lastPickup = ride.pickup;
+}
+
+const account = accountApi.endpoints;
+const cards = cardsApi.endpoints;
+const places = placesApi.endpoints;
+const rides = ridesApi.endpoints;
+
+export const saved = createSlice({
+  name: 'saved',
+  initialState,
+  reducers: {
+    placeUsed(state, /** @type {PayloadAction<ChosenPlace>} */ { payload }) {
+      const others = state.recentPlaces.filter(({ address }) => address !== payload.address);
+      state.recentPlaces = [payload, ...others].slice(0, RECENT_PLACES);
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(signedIn, (state, { payload: { user } }) => ({
+        ...(state.owner?.id === user.id ? state : initialState),
+        owner: user,
+      }))
+      .addCase(signedOut, () => initialState)
+      .addCase(confirmSent, (state, { payload }) => {
+        state.pendingQuoteId = payload;
+      })
+      .addCase(confirmFailed, (state, { payload }) => {
+        if (payload.outcomeKnown) settleConfirm(state, null);
+      })
+      .addMatcher(
+        isAnyOf(account.profile.matchFulfilled, account.saveProfile.matchFulfilled),
+        (state, { payload }) => {
+          state.owner = payload;
+        },
+      )
+      .addMatcher(places.savedPlaces.matchFulfilled, (state, { payload }) => {
+        state.places = payload.places;
+      })
+      .addMatcher(places.savePlace.matchFulfilled, (state, { payload }) => {
+        state.places = [...(state.places ?? []).filter(({ id }) => id !== payload.id), payload];
+      })
+      .addMatcher(places.removePlace.matchFulfilled, (state, { meta }) => {
+        state.places = (state.places ?? []).filter(({ id }) => id !== meta.arg.originalArgs);
+      })
+      .addMatcher(
+        isAnyOf(
+          cards.cards.matchFulfilled,
+          cards.makeDefaultCard.matchFulfilled,
+          cards.removeCard.matchFulfilled,
+        ),
+        (state, { payload }) => {
+          state.cards = payload.paymentMethods;
+        },
+      )
+      .addMatcher(cards.addCard.matchFulfilled, (state, { payload }) => {
+        state.cards = [...(state.cards ?? []).filter(({ id }) => id !== payload.id), payload];
+      })
+      .addMatcher(rides.book.matchFulfilled, (state, { payload }) => settleConfirm(state, payload))
+      .addMatcher(rides.withdrawQuote.matchFulfilled, (state, { payload }) =>
+        settleConfirm(state, payload.reservation),
+      )
+      .addMatcher(
+        isAnyOf(rides.editRide.matchFulfilled, rides.cancelRide.matchFulfilled),
+        (state, { payload }) => mergeRides(state, [payload]),
+      )
+      .addMatcher(rides.awaitRideNews.matchFulfilled, (state, { payload }) =>
+        mergeRides(state, [payload.reservation]),
+      )
+      .addMatcher(rides.pastRides.matchFulfilled, (state, { payload }) =>
+        mergeRides(state, payload.reservations),
+      )
+      .addMatcher(rides.upcomingRides.matchFulfilled, (state, { payload }) => {
+        mergeRides(state, payload.reservations);
+        for (const id of payload.goneIds) delete state.rides[id];
+      })
+      .addMatcher(isRefusal, (state, { payload }) =>
+        mergeRides(state, [payload.reservation, ...(payload.reservations ?? [])]),
+      ),
+});
+
+export const { placeUsed } = saved.actions;

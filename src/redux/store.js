@@ -1,0 +1,50 @@
+/** @import { ThunkAction, UnknownAction } from '@reduxjs/toolkit' */
+import { combineReducers, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { persistStore } from 'redux-persist';
+import { baseApi } from './api/baseApi.js';
+import { tokenRejected } from './events.js';
+import { createSavedReducer } from './persistence.js';
+import { connection } from './slices/connection.js';
+import { drafts } from './slices/drafts.js';
+import { session } from './slices/session.js';
+import { whereabouts } from './slices/whereabouts.js';
+import { restoreSession, signOut } from './thunks/session.js';
+
+/**
+ * @typedef {ReturnType<ReturnType<typeof createReducer>>} State
+ * @typedef {{ flush: () => Promise<unknown> }} Disk `flush` resolves once the saved slice is written.
+ * @typedef {ReturnType<typeof createStore>} AppStore
+ */
+
+/**
+ * @template Result
+ * @typedef {ThunkAction<Promise<Result>, State, Disk, UnknownAction>} Thunk
+ */
+
+const createReducer = () =>
+  combineReducers({
+    api: baseApi.reducer,
+    connection: connection.reducer,
+    drafts: drafts.reducer,
+    saved: createSavedReducer(),
+    session: session.reducer,
+    whereabouts: whereabouts.reducer,
+  });
+
+/** Builds the store, then reads the disk and the keychain to learn who is signed in. */
+export function createStore() {
+  /** @type {Disk} */
+  const disk = { flush: () => persistor.flush() };
+  const listeners = createListenerMiddleware();
+  const store = configureStore({
+    reducer: createReducer(),
+    middleware: (defaults) =>
+      // These two development checks walk every stored ride on every action.
+      defaults({ thunk: { extraArgument: disk }, immutableCheck: false, serializableCheck: false })
+        .prepend(listeners.middleware)
+        .concat(baseApi.middleware),
+  });
+  const persistor = persistStore(store, null, () => store.dispatch(restoreSession()));
+  listeners.startListening({ actionCreator: tokenRejected, effect: () => store.dispatch(signOut()) });
+  return store;
+}

@@ -1,0 +1,89 @@
+/** @import { Reservation } from '../shared/rules/types.js' */
+/** @import { ScreenProps } from '../shared/types.js' */
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../components/Button.js';
+import { CardPicker } from '../components/cards/CardPicker.js';
+import { PaymentAlert } from '../components/cards/PaymentAlert.js';
+import { Facts } from '../components/Facts.js';
+import { Notice } from '../components/Notice.js';
+import { Screen } from '../components/Screen.js';
+import { Section } from '../components/Section.js';
+import { Text } from '../components/Text.js';
+import { Title } from '../components/Title.js';
+import { MissingRide } from '../components/trip/MissingRide.js';
+import { Stops } from '../components/trip/Stops.js';
+import { useCardChange } from '../redux/hooks/useCardChange.js';
+import { useLiveRide } from '../redux/hooks/useLiveRide.js';
+import { sharePdf } from '../shared/device/sharePdf';
+import { receiptHtml } from '../shared/receipt/receiptHtml.js';
+import { receiptOf } from '../shared/receipt/receiptOf.js';
+
+/** @param {{ ride: Reservation, onBack: () => void }} props */
+function Receipt({ ride, onBack }) {
+  const { t } = useTranslation();
+  const { picker, action } = useCardChange(ride);
+  const [sharing, setSharing] = useState(/** @type {'idle' | 'busy' | 'failed'} */ ('idle'));
+  const receipt = receiptOf(ride);
+
+  async function share() {
+    setSharing('busy');
+    try {
+      await sharePdf({
+        html: receiptHtml(ride),
+        title: t('receipt.title'),
+        fileName: t('receipt.fileName', { number: receipt.number }),
+      });
+      setSharing('idle');
+    } catch {
+      setSharing('failed');
+    }
+  }
+
+  return (
+    <Screen
+      onBack={onBack}
+      footer={
+        <>
+          <Notice message={sharing === 'failed' && t('receipt.shareFailed')} />
+          <Button title={t('receipt.share')} busy={sharing === 'busy'} onPress={share} />
+        </>
+      }
+    >
+      <View>
+        <Title>{t('receipt.title')}</Title>
+        <Text variant="small" tone="muted" figures>
+          {receipt.summary}
+        </Text>
+      </View>
+      <PaymentAlert ride={ride} {...action} />
+      {ride.cancelReason && <Text>{t(`cancelReasons.${ride.cancelReason}`)}</Text>}
+      <Section title={t('receipt.charges')}>
+        <Facts facts={receipt.lines} total={receipt.total} />
+      </Section>
+      <Section title={t('receipt.payment')}>
+        <Facts facts={receipt.payments} />
+      </Section>
+      <Section title={t('ride.trip')}>
+        <Stops pickup={ride.pickup} dropoff={ride.dropoff} />
+      </Section>
+      <Facts facts={receipt.trip} />
+      <Text variant="small" tone="muted">
+        {receipt.zoneNote}
+      </Text>
+      <Text variant="small" tone="muted">{`${receipt.operator.name}\n${receipt.operator.address}`}</Text>
+      <CardPicker {...picker} />
+    </Screen>
+  );
+}
+
+/** @param {ScreenProps<'Receipt'>} props */
+export function ReceiptScreen({ navigation, route }) {
+  const ride = useLiveRide(route.params.id);
+  return ride ? (
+    <Receipt ride={ride} onBack={navigation.goBack} />
+  ) : (
+    <MissingRide onBack={navigation.goBack} />
+  );
+}

@@ -1,0 +1,108 @@
+/** @import { Place } from '../../shared/rules/types.js' */
+/** @import { ChosenPlace, ScreenProps } from '../../shared/types.js' */
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { object } from 'yup';
+import { FormField } from '../../components/FormField.js';
+import { IconButton } from '../../components/IconButton.js';
+import { Notice } from '../../components/Notice.js';
+import { Pending } from '../../components/Pending.js';
+import { Screen } from '../../components/Screen.js';
+import { placesApi } from '../../redux/api/placesApi.js';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks/useStore.js';
+import { selectDraft } from '../../redux/selectors.js';
+import { draftChanged } from '../../redux/slices/drafts.js';
+import { placeUsed } from '../../redux/slices/saved.js';
+import { problemText } from '../../shared/problem.js';
+import { searchField } from '../../shared/rules/inputs.js';
+import { layout, size } from '../../shared/theme.js';
+import { KnownPlaces } from './KnownPlaces.js';
+import { SavePlaceDialog } from './SavePlaceDialog.js';
+import { SearchResults } from './SearchResults.js';
+
+const schema = object({ q: searchField });
+
+/**
+ * Fills one end of a draft trip or, opened with none, finds a place to save.
+ * @param {ScreenProps<'AddressSearch'>} props
+ */
+export function AddressSearchScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const near = useAppSelector((state) => selectDraft(state, params?.draft ?? 'booking').pickup);
+  const [search, { data, error, isLoading, isUninitialized, reset }] = placesApi.useSearchPlacesMutation();
+  const [saving, setSaving] = useState(/** @type {Place | null} */ (null));
+  const { control, handleSubmit, setValue, clearErrors } = useForm({
+    resolver: yupResolver(schema),
+    defaultValues: { q: '' },
+  });
+  const typed = useWatch({ control, name: 'q' });
+  const submit = handleSubmit(({ q }) => search({ q, lat: near?.lat, lng: near?.lng }));
+
+  /** @param {string} text */
+  function type(text) {
+    setValue('q', text);
+    clearErrors();
+    reset();
+  }
+
+  /** @param {ChosenPlace} place */
+  function pick(place) {
+    if (!params) return setSaving(place);
+    dispatch(draftChanged({ draft: params.draft, [params.end]: place }));
+    navigation.goBack();
+  }
+
+  return (
+    <Screen title={t(params ? `trip.${params.end}` : 'places.add')} onBack={navigation.goBack}>
+      <FormField
+        control={control}
+        name="q"
+        label={t('search.field')}
+        placeholder={t('search.example')}
+        autoFocus
+        autoCorrect={false}
+        enterKeyHint="search"
+        onChangeText={type}
+        onSubmitEditing={() => submit()}
+        after={
+          <IconButton
+            icon="search-outline"
+            label={t('search.submit')}
+            onPress={submit}
+            style={[layout.field, styles.submit]}
+          />
+        }
+      />
+      {isLoading && <Pending />}
+      <Notice message={problemText(error)} action={{ title: t('common.retry'), onPress: submit }} />
+      {data && (
+        <SearchResults
+          places={data.places}
+          forPickup={params?.end === 'pickup'}
+          onPick={(place) => {
+            dispatch(placeUsed(place));
+            pick(place);
+          }}
+          onSave={params && setSaving}
+        />
+      )}
+      {(isUninitialized || error) && <KnownPlaces typed={typed} end={params?.end} onPick={pick} />}
+      {saving && (
+        <SavePlaceDialog
+          place={saving}
+          onClose={() => setSaving(null)}
+          onSaved={() => {
+            setSaving(null);
+            if (!params) navigation.goBack();
+          }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ submit: { width: size.control, paddingHorizontal: 0 } });

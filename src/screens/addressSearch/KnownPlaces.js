@@ -1,0 +1,65 @@
+/** @import { ChosenPlace, TripEnd } from '../../shared/types.js' */
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../components/Row.js';
+import { Section } from '../../components/Section.js';
+import { Text } from '../../components/Text.js';
+import { useAppSelector } from '../../redux/hooks/useStore.js';
+import { selectPlaces } from '../../redux/selectors.js';
+import { addressLines } from '../../shared/text/format.js';
+import { matches } from '../../shared/text/matches.js';
+
+/**
+ * Places that need no search, narrowed as the rider types.
+ * @param {{ typed: string, end: TripEnd | undefined, onPick: (place: ChosenPlace) => void }} props
+ */
+export function KnownPlaces({ typed, end, onPick }) {
+  const { t } = useTranslation();
+  const here = useAppSelector((state) => state.whereabouts.here);
+  const allSaved = useAppSelector(selectPlaces) ?? [];
+  const saved = end ? allSaved.filter(({ label, address }) => matches(`${label} ${address}`, typed)) : [];
+  const recent = useAppSelector((state) => state.saved.recentPlaces).filter(
+    ({ address }) => matches(address, typed) && !allSaved.some((place) => place.address === address),
+  );
+  return (
+    <>
+      {here && end !== 'dropoff' && typed === '' && (
+        <Row
+          icon="navigate-outline"
+          title={t('search.here')}
+          detail={here.address}
+          onPress={() => onPick(here)}
+        />
+      )}
+      {saved.length > 0 && (
+        <Section title={t('places.title')}>
+          {saved.map((place) => (
+            <Row
+              key={place.id}
+              icon="bookmark-outline"
+              title={place.label}
+              detail={place.address}
+              onPress={() => onPick(place)}
+            />
+          ))}
+        </Section>
+      )}
+      {recent.length > 0 && (
+        <Section title={t('search.recent')}>
+          {recent.map((place) => {
+            const { name, area } = addressLines(place.address);
+            return (
+              <Row
+                key={place.address}
+                icon="time-outline"
+                title={name}
+                detail={area}
+                onPress={() => onPick(place)}
+              />
+            );
+          })}
+        </Section>
+      )}
+      {saved.length + recent.length === 0 && <Text tone="muted">{t('search.hint')}</Text>}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+/** @import { FoundPlace } from '../../shared/rules/types.js' */
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { Row } from '../../components/Row.js';
+import { Section } from '../../components/Section.js';
+import { Text } from '../../components/Text.js';
+import { problemText } from '../../shared/problem.js';
+import { addressLines } from '../../shared/text/format.js';
+
+/** @param {{ places: FoundPlace[], forPickup: boolean, onPick: (place: FoundPlace) => void, onSave?: (place: FoundPlace) => void }} props */
+export function SearchResults({ places, forPickup, onPick, onSave }) {
+  const { t } = useTranslation();
+  if (places.length === 0) {
+    return <EmptyState icon="search-outline" title={t('search.nothing')} hint={t('search.nothingHint')} />;
+  }
+  return (
+    <>
+      <Section title={t('search.results')}>
+        {places.map((place, index) => {
+          const { name, area } = addressLines(place.address);
+          return (
+            <Row
+              key={index}
+              icon="location-outline"
+              title={name}
+              detail={forPickup && !place.served ? `${area}\n${problemText('NO_MARKET')}` : area}
+              label={place.address}
+              onPress={() => onPick(place)}
+              below={
+                onSave && <Button kind="link" title={t('places.saveAs')} onPress={() => onSave(place)} />
+              }
+            />
+          );
+        })}
+      </Section>
+      <Text variant="small" tone="muted">
+        {t('search.credit')}
+      </Text>
+    </>
+  );
+}

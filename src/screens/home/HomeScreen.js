@@ -1,0 +1,87 @@
+/** @import { ScreenProps } from '../../shared/types.js' */
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button.js';
+import { Footer } from '../../components/Footer.js';
+import { Notice } from '../../components/Notice.js';
+import { Text } from '../../components/Text.js';
+import { ClassList } from '../../components/trip/ClassList.js';
+import { TripFields } from '../../components/trip/TripFields.js';
+import { WhenToggle } from '../../components/trip/WhenToggle.js';
+import { useBookingGate } from '../../redux/hooks/useBookingGate.js';
+import { useAppSelector } from '../../redux/hooks/useStore.js';
+import { useTripPlanner } from '../../redux/hooks/useTripPlanner.js';
+import { selectCards } from '../../redux/selectors.js';
+import { problemText } from '../../shared/problem.js';
+import { formatInstant } from '../../shared/text/format.js';
+import { colors, layout } from '../../shared/theme.js';
+import { MapWithPanel } from './MapWithPanel.js';
+import { PlaceChips } from './PlaceChips.js';
+import { TopBar } from './TopBar.js';
+import { UnpaidRideAlert } from './UnpaidRideAlert.js';
+
+/** @param {ScreenProps<'Home'>} props */
+export function HomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { draft, quotes, offer, pricing, problem, retry, change, chooseEnd, chooseTime } =
+    useTripPlanner('booking');
+  const gate = useBookingGate();
+  const hasCard = useAppSelector((state) => Boolean(selectCards(state)?.length));
+  const locating = useAppSelector((state) => state.whereabouts.location === 'unknown');
+  const isLastPickup = useAppSelector(
+    (state) => draft.pickup !== null && draft.pickup === state.saved.lastPickup,
+  );
+  const { when } = draft;
+
+  function book() {
+    if (!offer) return;
+    if (hasCard) navigation.navigate('Confirm', offer);
+    else navigation.navigate('AddCard', { offer });
+  }
+
+  return (
+    <View style={layout.screen}>
+      <MapWithPanel pickup={draft.pickup} dropoff={draft.dropoff} route={offer?.route} top={<TopBar />}>
+        <View style={layout.spread}>
+          <Text role="heading" variant="heading">
+            {t('home.title')}
+          </Text>
+          <WhenToggle
+            scheduled={when !== null}
+            onNow={() => change({ when: null })}
+            onSchedule={chooseTime}
+          />
+        </View>
+        <TripFields
+          draft={draft}
+          locating={locating}
+          pickupNote={isLastPickup ? t('trip.lastPickup') : undefined}
+          onChooseEnd={chooseEnd}
+          onChooseTime={chooseTime}
+        />
+        <PlaceChips dropoff={draft.dropoff} onPick={(dropoff) => change({ dropoff })} />
+        <ClassList
+          selected={draft.classCode}
+          fares={quotes}
+          pricing={pricing}
+          onSelect={(classCode) => change({ classCode })}
+        />
+      </MapWithPanel>
+      <Footer style={styles.footer}>
+        <UnpaidRideAlert />
+        <Notice message={gate.reason ?? problemText(problem)} action={gate.reason ? undefined : retry} />
+        <Button
+          title={
+            when
+              ? t('home.bookFor', { time: formatInstant(when.instant, when.timezone, 'dayAndClock') })
+              : t('home.bookNow')
+          }
+          disabled={!offer || !gate.open}
+          onPress={book}
+        />
+      </Footer>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { backgroundColor: colors.surface } });

@@ -1,0 +1,87 @@
+/** @import { PaymentMethod } from '../../shared/rules/types.js' */
+/** @import { ScreenProps } from '../../shared/types.js' */
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { IconButton } from '../../components/IconButton.js';
+import { Notice } from '../../components/Notice.js';
+import { Pending } from '../../components/Pending.js';
+import { Row } from '../../components/Row.js';
+import { Screen } from '../../components/Screen.js';
+import { cardsApi } from '../../redux/api/cardsApi.js';
+import { useAppSelector } from '../../redux/hooks/useStore.js';
+import { selectCards, selectOnline } from '../../redux/selectors.js';
+import { problemText } from '../../shared/problem.js';
+import { cardExpiry, cardName } from '../../shared/text/format.js';
+import { RemoveCardDialog } from './RemoveCardDialog.js';
+
+/** @param {ScreenProps<'PaymentMethods'>} props */
+export function PaymentMethodsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const online = useAppSelector(selectOnline);
+  const cards = useAppSelector(selectCards);
+  const { error, refetch } = cardsApi.useCardsQuery(undefined, { refetchOnMountOrArgChange: true });
+  const [makeDefault, defaulting] = cardsApi.useMakeDefaultCardMutation();
+  const [removing, setRemoving] = useState(/** @type {PaymentMethod | null} */ (null));
+  const addCard = () => navigation.navigate('AddCard');
+
+  return (
+    <Screen
+      title={t('cards.title')}
+      onBack={navigation.goBack}
+      footer={
+        <>
+          <Notice message={problemText(defaulting.error)} />
+          <Button title={t('cards.add')} disabled={!online} onPress={addCard} />
+        </>
+      }
+    >
+      {!cards && <Pending error={error} onRetry={refetch} />}
+      {cards?.length === 0 && (
+        <EmptyState icon="card-outline" title={t('cards.empty')} hint={t('cards.emptyHint')} />
+      )}
+      <View>
+        {cards?.map((card) => (
+          <Row
+            key={card.id}
+            icon="card-outline"
+            title={cardName(card)}
+            detail={card.isDefault ? `${t('cards.default')} · ${cardExpiry(card)}` : cardExpiry(card)}
+            accessory={
+              <IconButton
+                icon="trash-outline"
+                label={t('cards.removeLabel', { card: cardName(card) })}
+                disabled={!online}
+                onPress={() => setRemoving(card)}
+              />
+            }
+            below={
+              !card.isDefault && (
+                <Button
+                  kind="link"
+                  title={t('cards.makeDefault')}
+                  label={t('cards.makeDefaultLabel', { card: cardName(card) })}
+                  disabled={!online || defaulting.isLoading}
+                  onPress={() => makeDefault(card.id)}
+                />
+              )
+            }
+          />
+        ))}
+      </View>
+      {removing && (
+        <RemoveCardDialog
+          card={removing}
+          others={cards?.filter(({ id }) => id !== removing.id) ?? []}
+          onAdd={() => {
+            setRemoving(null);
+            addCard();
+          }}
+          onClose={() => setRemoving(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+/** @import { Reservation } from '../../shared/rules/types.js' */
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Tappable } from '../../components/Tappable.js';
+import { Text } from '../../components/Text.js';
+import { StopMark } from '../../components/trip/StopMark.js';
+import { needsAnotherCard, screenFor } from '../../shared/rides.js';
+import { formatMoney } from '../../shared/rules/money.js';
+import { isOpen } from '../../shared/rules/status.js';
+import { addressLines, pickupTime, statusName } from '../../shared/text/format.js';
+import { layout, space } from '../../shared/theme.js';
+
+export const RideRow = memo(function RideRow(/** @type {{ ride: Reservation }} */ { ride }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const open = isOpen(ride.status);
+  const unpaid = needsAnotherCard(ride);
+  const { total, currency } = open ? ride.fare : ride.charge;
+  const time = pickupTime(ride);
+  const status = unpaid ? t('receipt.paymentStatuses.FAILED') : statusName(ride);
+  const summary = [t(`classes.${ride.classCode}`), total > 0 && formatMoney(total, currency)]
+    .filter(Boolean)
+    .join(' · ');
+  const destination = t('reservations.to', { place: ride.dropoff.address });
+  return (
+    <Tappable
+      label={[time, status, ride.pickup.address, destination, summary].join(', ')}
+      onPress={() => navigation.navigate(screenFor(ride), { id: ride.id })}
+      style={layout.gutters}
+    >
+      <View style={[layout.ruleBelow, styles.row]}>
+        <Text variant="action" figures>
+          {time}
+        </Text>
+        {
+          /** @type {const} */ (['pickup', 'dropoff']).map((end) => (
+            <View key={end} style={layout.row}>
+              <StopMark end={end} />
+              <Text numberOfLines={2} style={layout.fill}>
+                {addressLines(ride[end].address).name}
+              </Text>
+            </View>
+          ))
+        }
+        <View style={[layout.spread, styles.foot]}>
+          <Text variant="label" tone={unpaid ? 'danger' : open ? 'accent' : 'muted'}>
+            {status}
+          </Text>
+          <Text variant="small" tone="muted" figures>
+            {summary}
+          </Text>
+        </View>
+      </View>
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { gap: 6, paddingVertical: space.gutter },
+  foot: { marginTop: space.xs },
+});

@@ -1,0 +1,62 @@
+/** @import { Assignment } from '../../shared/rules/types.js' */
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon.js';
+import { Text } from '../../components/Text.js';
+import { colors, layout, size, space } from '../../shared/theme.js';
+
+/** @param {{ assignment: Assignment }} props */
+export function Chauffeur({ assignment }) {
+  const { t } = useTranslation();
+  const { chauffeurFirstName: name, chauffeurPhotoUrl: photo } = assignment;
+  return (
+    <View style={[layout.ruleAbove, layout.ruleBelow, layout.stack, styles.chauffeur]}>
+      <View style={layout.row}>
+        <View style={[layout.target, styles.portrait]}>
+          <Icon name="person-outline" size={24} />
+          {photo && (
+            <Image
+              source={photo}
+              accessibilityLabel={t('ride.photo', { name })}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </View>
+        <View style={layout.fill}>
+          <Text variant="action">{name}</Text>
+          <View style={[layout.row, styles.verified]}>
+            <Icon name="shield-checkmark-outline" tone="accent" size={14} />
+            <Text variant="small" tone="muted" style={layout.shrink}>
+              {t('ride.verified')}
+            </Text>
+          </View>
+        </View>
+      </View>
+      <View style={layout.spread}>
+        <Text style={layout.shrink}>
+          {t('ride.vehicle', {
+            color: assignment.vehicleColor,
+            make: assignment.vehicleMake,
+            model: assignment.vehicleModel,
+          })}
+        </Text>
+        <Text variant="action" tone="ground" figures style={styles.plate}>
+          {assignment.plate}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chauffeur: { paddingVertical: space.lg },
+  portrait: { width: 52, height: 52, borderRadius: 26, overflow: 'hidden', backgroundColor: colors.raised },
+  verified: { gap: 6 },
+  plate: {
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: size.radius,
+    backgroundColor: colors.text,
+  },
+});

@@ -1,0 +1,59 @@
+/** @import { Reservation } from '../../shared/rules/types.js' */
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BackButton } from '../../components/BackButton.js';
+import { RideMap } from '../../components/map/RideMap';
+import { Text } from '../../components/Text.js';
+import { useNow } from '../../redux/hooks/useNow.js';
+import { SECOND } from '../../shared/rules/limits.js';
+import { isBeforeBoarding } from '../../shared/rules/status.js';
+import { formatInstant } from '../../shared/text/format.js';
+import { colors, layout, size, space } from '../../shared/theme.js';
+import { useVehicle } from './useVehicle.js';
+
+const STALE_AFTER = 30 * SECOND;
+const COVER = { top: space.xl, bottom: 0 };
+
+/** @param {{ at: string, timezone: string }} props */
+function LastUpdated({ at, timezone }) {
+  const { t } = useTranslation();
+  if (useNow() - Date.parse(at) <= STALE_AFTER) return null;
+  return (
+    <Text variant="small" figures maxFontSizeMultiplier={1.3} style={styles.stale}>
+      {t('ride.lastUpdated', { time: formatInstant(at, timezone, 'clock') })}
+    </Text>
+  );
+}
+
+/** @param {{ ride: Reservation, onBack: () => void }} props */
+export function TrackingMap({ ride, onBack }) {
+  const vehicle = useVehicle(ride);
+  const { height } = useWindowDimensions();
+  return (
+    <View style={[layout.ruleBelow, styles.map, { height: Math.max(150, (height - 300) * 0.54) }]}>
+      <RideMap
+        pickup={ride.pickup}
+        dropoff={ride.dropoff}
+        route={ride.route}
+        vehicle={vehicle}
+        approaching={isBeforeBoarding(ride.status)}
+        cover={COVER}
+      />
+      <BackButton onPress={onBack} />
+      {vehicle && <LastUpdated at={vehicle.at} timezone={ride.pickupTimezone} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { marginBottom: space.md },
+  stale: {
+    position: 'absolute',
+    right: space.gutter,
+    bottom: space.md,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: size.radius,
+    backgroundColor: colors.raised,
+  },
+});

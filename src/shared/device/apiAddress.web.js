@@ -1,0 +1,1 @@
+export const API_ADDRESS = window.location.origin;

@@ -1,0 +1,1 @@
+export { default as geolocation } from '@react-native-community/geolocation';

@@ -1,0 +1,65 @@
+/** @import { Reservation } from '../rules/types.js' */
+/** @import { Fact } from './receiptOf.js' */
+import { i18n } from '../text/i18n.js';
+import { receiptOf } from './receiptOf.js';
+
+const STYLE = `
+  @page { margin: 18mm; }
+  body { max-width: 620px; margin: 0 auto; padding: 24px; background: #fff; color: #171718;
+    font: 14px/1.5 'Avenir Next', 'Helvetica Neue', Roboto, Arial, sans-serif; }
+  header { padding-bottom: 20px; border-bottom: 2px solid #cdb07a; }
+  h1 { margin: 28px 0 4px; font-size: 36px; font-weight: 300; }
+  h2 { margin: 30px 0 6px; font-size: 11px; font-weight: 600; text-transform: uppercase; color: #7a6234; }
+  p { margin: 0; color: #5c5850; }
+  strong { font-size: 17px; font-weight: 600; color: #171718; }
+  table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
+  tr { page-break-inside: avoid; }
+  th, td { padding: 8px 0; border-bottom: 1px solid #e4e0d8; vertical-align: top; }
+  th { padding-right: 24px; font-weight: 400; text-align: left; white-space: nowrap; color: #5c5850; }
+  td { text-align: right; overflow-wrap: anywhere; }
+  .total th, .total td { padding-top: 14px; border: 0; font-size: 21px; color: #171718; }
+  footer { margin-top: 14px; font-size: 12px; }`;
+
+/** @param {string} text */
+const escaped = (text) => text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+
+/**
+ * `bdi` keeps a right-to-left address from reordering what stands beside it.
+ * @param {Fact[]} facts
+ */
+const rows = (facts) =>
+  facts
+    .map(({ label, value }) => `<tr><th>${escaped(label)}</th><td><bdi>${escaped(value)}</bdi></td></tr>`)
+    .join('\n');
+
+/**
+ * The page that becomes the PDF. It loads nothing, so it can be made offline.
+ * @param {Reservation} ride
+ */
+export function receiptHtml(ride) {
+  const receipt = receiptOf(ride);
+  return `<!doctype html>
+<html lang="${i18n.language}">
+<head>
+<meta charset="utf-8">
+<title>${escaped(i18n.t('receipt.fileName', { number: receipt.number }))}</title>
+<style>${STYLE}</style>
+</head>
+<body>
+<header>
+<p><strong>${escaped(receipt.operator.name)}</strong></p>
+<p>${escaped(receipt.operator.address)}</p>
+<h1>${escaped(i18n.t('receipt.title'))}</h1>
+<p>${escaped(receipt.summary)}</p>
+</header>
+<h2>${escaped(i18n.t('receipt.charges'))}</h2>
+<table>${rows(receipt.lines)}</table>
+<table class="total">${rows([receipt.total])}</table>
+<h2>${escaped(i18n.t('receipt.payment'))}</h2>
+<table>${rows(receipt.payments)}</table>
+<h2>${escaped(i18n.t('ride.trip'))}</h2>
+<table>${rows([...receipt.stops, ...receipt.trip])}</table>
+<footer><p>${escaped(receipt.zoneNote)}</p></footer>
+</body>
+</html>`;
+}

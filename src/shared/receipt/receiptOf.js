@@ -1,0 +1,64 @@
+/** @import { ChargeLine, Reservation } from '../rules/types.js' */
+import { formatMoney } from '../rules/money.js';
+import { cardName, formatInstant, formatWallClock, zoneName } from '../text/format.js';
+import { i18n } from '../text/i18n.js';
+
+/** @typedef {{ label: string, value: string }} Fact */
+
+/**
+ * @param {ChargeLine[]} lines
+ * @param {string} currency
+ * @returns {Fact[]}
+ */
+export const chargeFacts = (lines, currency) =>
+  lines.map(({ kind, amount }) => ({ label: i18n.t(`lines.${kind}`), value: formatMoney(amount, currency) }));
+
+/** @param {Reservation} ride */
+function tripFacts({ pickupLocal, pickupTimezone, timeline, classCode, assignment }) {
+  const times = /** @type {const} */ (['ON_BOARD', 'COMPLETED', 'CANCELLED', 'NO_SHOW']).flatMap((status) => {
+    const at = timeline[status];
+    if (!at) return [];
+    return {
+      label: i18n.t(`receipt.times.${status}`),
+      value: formatInstant(at, pickupTimezone, 'dateAndClock'),
+    };
+  });
+  return [
+    { label: i18n.t('receipt.bookedFor'), value: formatWallClock(pickupLocal, 'dateAndClock') },
+    ...times,
+    { label: i18n.t('trip.vehicleClass'), value: i18n.t(`classes.${classCode}`) },
+    ...(assignment ? [{ label: i18n.t('receipt.chauffeur'), value: assignment.chauffeurFirstName }] : []),
+  ];
+}
+
+/**
+ * A receipt's words and figures, for the screen and the PDF alike.
+ * @param {Reservation} ride
+ */
+export function receiptOf(ride) {
+  const { charge } = ride;
+  const payments = charge.payments.map((payment) => ({
+    label: cardName(payment),
+    value: formatMoney(payment.amount, charge.currency),
+  }));
+  const status = i18n.t(`receipt.paymentStatuses.${charge.paymentStatus}`);
+  const outstanding =
+    charge.paymentStatus === 'CAPTURED' ? [] : [{ label: cardName(ride.card), value: status }];
+  return {
+    number: charge.receiptNumber,
+    operator: charge.operator,
+    summary: [charge.receiptNumber, formatWallClock(ride.pickupLocal, 'date'), status].join(' · '),
+    lines: chargeFacts(charge.lines, charge.currency),
+    total: {
+      label: i18n.t('receipt.totalIn', { currency: charge.currency }),
+      value: formatMoney(charge.total, charge.currency),
+    },
+    payments: [...payments, ...outstanding],
+    stops: [
+      { label: i18n.t('trip.pickup'), value: ride.pickup.address },
+      { label: i18n.t('trip.dropoff'), value: ride.dropoff.address },
+    ],
+    trip: tripFacts(ride),
+    zoneNote: i18n.t('receipt.timesIn', { zone: zoneName(ride.pickupTimezone) }),
+  };
+}

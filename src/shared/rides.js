@@ -1,0 +1,29 @@
+/** @import { NavigationState } from '@react-navigation/native' */
+/** @import { Reservation } from './rules/types.js' */
+import { CommonActions } from '@react-navigation/native';
+import { isOpen } from './rules/status.js';
+
+/** @param {Reservation} ride */
+export const hasReceipt = (ride) => !isOpen(ride.status) && ride.charge.total > 0;
+
+/** @param {Reservation} ride */
+export const needsAnotherCard = (ride) => ride.charge.paymentStatus === 'FAILED';
+
+/**
+ * Where tapping a ride leads.
+ * @param {Reservation} ride
+ */
+export const screenFor = (ride) => (hasReceipt(ride) ? 'Receipt' : 'RideStatus');
+
+/**
+ * Shows a ride that has just been booked, directly above Home, so that going back never leads to Confirm.
+ * @param {Reservation} ride
+ */
+export const showBookedRide = (ride) => (/** @type {NavigationState} */ state) =>
+  CommonActions.reset({
+    index: 1,
+    routes: [
+      { name: 'Home', key: state.routes[0].key },
+      { name: screenFor(ride), params: { id: ride.id } },
+    ],
+  });

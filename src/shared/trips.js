@@ -1,0 +1,63 @@
+/** @import { ClassCode, Reservation } from './rules/types.js' */
+/** @import { ChosenPlace, Stop, Trip } from './types.js' */
+import { instantsAt, timezoneNamed, wallClockAt } from './rules/localTime.js';
+import { distanceProblem, pickupTimeProblem } from './rules/trip.js';
+
+/**
+ * A trip as far as the rider has chosen it.
+ *
+ * @typedef {object} Draft
+ * @property {ChosenPlace | null} pickup
+ * @property {ChosenPlace | null} dropoff
+ * @property {{ instant: string, timezone: string } | null} when Null for a ride now.
+ * @property {ClassCode} classCode
+ */
+
+/** @param {ChosenPlace | null} place */
+export const timezoneOf = (place) => (place?.timezone ? timezoneNamed(place.timezone) : null);
+
+/**
+ * A rider who chose 08:00 and then moved the pickup to another zone means 08:00 there.
+ * @param {Pick<Draft, 'pickup' | 'when'>} draft
+ * @returns {Draft['when']}
+ */
+export function localPickupTime({ pickup, when }) {
+  if (!when) return null;
+  const timezone = timezoneOf(pickup);
+  if (!timezone || timezone === when.timezone) return when;
+  const [instant = when.instant] = instantsAt(wallClockAt(when.instant, when.timezone), timezone);
+  return { instant, timezone };
+}
+
+/** @param {Stop} place */
+const stopAt = ({ address, lat, lng }) => ({ address, lat, lng });
+
+/**
+ * @param {Draft} draft
+ * @returns {Trip | null}
+ */
+export const tripOf = ({ pickup, dropoff, when }) =>
+  pickup && dropoff && { pickup: stopAt(pickup), dropoff: stopAt(dropoff), pickupAt: when?.instant ?? null };
+
+/**
+ * @param {Reservation} ride
+ * @returns {Draft}
+ */
+export const draftOf = ({ pickup, dropoff, classCode, type, pickupAt, pickupTimezone }) => ({
+  pickup,
+  dropoff,
+  classCode,
+  when: type === 'ON_DEMAND' ? null : { instant: pickupAt, timezone: pickupTimezone },
+});
+
+/**
+ * What the app can refuse without asking the API.
+ * @param {Draft} draft
+ * @param {number} now
+ */
+export function draftProblem({ pickup, dropoff, when }, now) {
+  if (pickup?.served === false) return 'NO_MARKET';
+  return (
+    (pickup && dropoff && distanceProblem(pickup, dropoff)) ?? pickupTimeProblem(when?.instant ?? null, now)
+  );
+}
