@@ -28,7 +28,7 @@ export function Dialog({ title, onClose, tall, children }) {
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop }]}>
         <View onAccessibilityEscape={onClose} style={[styles.panel, tall && layout.fill]}>
           <View style={[layout.row, styles.header]}>
-            <Text role="heading" variant="heading" style={layout.fill}>
+            <Text role="heading" aria-level={1} variant="heading" style={layout.fill}>
               {title}
             </Text>
             <IconButton icon="close-outline" label={t('common.close')} onPress={onClose} />

@@ -48,7 +48,7 @@ export function Row({ title, detail, label, icon, tone, checked, disabled, onPre
           <Tappable
             role={isChoice ? 'radio' : 'button'}
             aria-checked={checked}
-            label={label ?? (detail ? `${title}, ${detail}` : title)}
+            label={label}
             disabled={disabled}
             onPress={onPress}
             style={style}

@@ -44,4 +44,4 @@ export function Screen({ title, onBack, header, footer, children }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingTop: space.xs, gap: space.gutter } });
+const styles = StyleSheet.create({ content: { gap: space.gutter } });

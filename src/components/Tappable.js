@@ -3,9 +3,10 @@ import { Pressable, StyleSheet } from 'react-native';
 import { colors, size } from '../shared/theme.js';
 
 /**
- * The base of everything that can be tapped: thumb-sized, named for screen readers, and visibly pressed.
+ * The base of everything that can be tapped: thumb-sized and visibly pressed. Without a `label`, screen
+ * readers read the text inside it.
  * @param {Omit<PressableProps, 'style' | 'onPress'> & {
- *   label: string,
+ *   label?: string,
  *   onPress: () => unknown,
  *   style?: StyleProp<ViewStyle>,
  *   pressedStyle?: StyleProp<ViewStyle>,

@@ -6,7 +6,7 @@ import { Text } from './Text.js';
  */
 export function Title({ children }) {
   return (
-    <Text role="heading" variant="title">
+    <Text role="heading" aria-level={1} variant="title">
       {children}
     </Text>
   );

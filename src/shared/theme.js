@@ -20,10 +20,10 @@ export const colors = {
 
 /** For the drawings of cars and maps. */
 export const paint = {
-  highlight: '#4A4A4E',
-  body: '#2E2E31',
+  highlight: '#55555A',
+  body: '#343438',
   shade: '#151517',
-  outline: '#77736C',
+  outline: '#8C877E',
   seam: '#3C3B3A',
   tyre: '#050506',
   tailLamp: '#B5544A',

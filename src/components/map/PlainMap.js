@@ -41,10 +41,7 @@ export const PlainMap = memo(function PlainMap(/** @type {MapProps} */ props) {
   return (
     <View
       style={[StyleSheet.absoluteFill, styles.map]}
-      // A screen that is hidden behind another measures zero.
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.width > 0 && setView({ width: layout.width, height: layout.height })
-      }
+      onLayout={({ nativeEvent: { layout } }) => setView({ width: layout.width, height: layout.height })}
     >
       <Svg aria-hidden width={view.width} height={view.height}>
         <SurveyGrid {...view} origin={origin} step={step} />

@@ -52,15 +52,17 @@ function CountryList({ country, onPick }) {
 export function CountryPicker({ country, onPick }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const code = getCountryCallingCode(country);
+  const shown = `${country} +${getCountryCallingCode(country)}`;
   return (
     <>
       <Tappable
-        label={t('profile.countryChoice', { name: t(`countries.${country}`), code })}
+        label={t('profile.countryChoice', { name: t(`countries.${country}`), shown })}
         onPress={() => setOpen(true)}
         style={[layout.row, layout.field, styles.button]}
       >
-        <Text figures maxFontSizeMultiplier={1.3}>{`${country} +${code}`}</Text>
+        <Text figures maxFontSizeMultiplier={1.3}>
+          {shown}
+        </Text>
         <Icon name="chevron-down-outline" size={14} />
       </Tappable>
       {open && (

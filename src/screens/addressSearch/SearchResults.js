@@ -25,7 +25,7 @@ export function SearchResults({ places, forPickup, onPick, onSave }) {
               icon="location-outline"
               title={name}
               detail={forPickup && !place.served ? `${area}\n${problemText('NO_MARKET')}` : area}
-              label={place.address}
+
               onPress={() => onPick(place)}
               below={
                 onSave && <Button kind="link" title={t('places.saveAs')} onPress={() => onSave(place)} />

@@ -43,7 +43,7 @@ export function HomeScreen({ navigation }) {
     <View style={layout.screen}>
       <MapWithPanel pickup={draft.pickup} dropoff={draft.dropoff} route={offer?.route} top={<TopBar />}>
         <View style={layout.spread}>
-          <Text role="heading" variant="heading">
+          <Text role="heading" aria-level={1} variant="heading">
             {t('home.title')}
           </Text>
           <WhenToggle

@@ -1,4 +1,5 @@
 /** @import { ReactNode } from 'react' */
+/** @import { LayoutChangeEvent } from 'react-native' */
 /** @import { MapProps } from '../../shared/map/useMapFrame.js' */
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useMemo, useState } from 'react';
@@ -6,7 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { RideMap } from '../../components/map/RideMap';
 import { colors, layout, space } from '../../shared/theme.js';
 
-const LOWERED = 168;
+const RAISED = 1;
+const SHORTEST = 168;
 const TALLEST = 488;
 /** On a short screen the panel scrolls, so that this much of the map always shows. */
 const LEAST_MAP = 72;
@@ -24,9 +26,9 @@ const Handle = () => (
 export function MapWithPanel({ top, children, ...map }) {
   const [height, setHeight] = useState(0);
   const [topHeight, setTopHeight] = useState(0);
-  const [position, setPosition] = useState(1);
+  const [position, setPosition] = useState(RAISED);
   const snapPoints = useMemo(
-    () => [LOWERED, Math.max(LOWERED + 1, Math.min(TALLEST, height - topHeight - LEAST_MAP))],
+    () => [SHORTEST, Math.max(SHORTEST + 1, Math.min(TALLEST, height - topHeight - LEAST_MAP))],
     [height, topHeight],
   );
   const cover = useMemo(
@@ -34,14 +36,23 @@ export function MapWithPanel({ top, children, ...map }) {
     [topHeight, snapPoints, position],
   );
 
+  /**
+   * In a browser a screen behind another measures zero, which would collapse the panel. So the panel
+   * is taken down meanwhile, and comes back raised.
+   * @param {LayoutChangeEvent} event
+   */
+  function measure({ nativeEvent }) {
+    if (height === 0) setPosition(RAISED);
+    setHeight(nativeEvent.layout.height);
+  }
+
   return (
-    // A screen that is hidden behind another measures zero.
-    <View style={styles.area} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}>
+    <View style={styles.area} onLayout={measure}>
       <RideMap {...map} cover={cover} />
-      <View onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height || topHeight)}>{top}</View>
-      {height > 0 && (
+      <View onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}>{top}</View>
+      {height > 0 && topHeight > 0 && (
         <BottomSheet
-          index={1}
+          index={RAISED}
           snapPoints={snapPoints}
           onChange={(index) => setPosition(Math.max(index, 0))}
           animateOnMount={false}

@@ -29,8 +29,6 @@ export function TopBar() {
   return (
     <View style={styles.bar}>
       <Tappable
-        label={t('home.stripLabel', { summary })}
-        accessibilityHint={label}
         onPress={() => navigation.navigate('Reservations')}
         style={[layout.row, styles.plate, styles.strip]}
       >

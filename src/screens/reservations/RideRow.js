@@ -23,13 +23,9 @@ export const RideRow = memo(function RideRow(/** @type {{ ride: Reservation }} *
   const summary = [t(`classes.${ride.classCode}`), total > 0 && formatMoney(total, currency)]
     .filter(Boolean)
     .join(' · ');
-  const destination = t('reservations.to', { place: ride.dropoff.address });
+
   return (
-    <Tappable
-      label={[time, status, ride.pickup.address, destination, summary].join(', ')}
-      onPress={() => navigation.navigate(screenFor(ride), { id: ride.id })}
-      style={layout.gutters}
-    >
+    <Tappable onPress={() => navigation.navigate(screenFor(ride), { id: ride.id })} style={layout.gutters}>
       <View style={[layout.ruleBelow, styles.row]}>
         <Text variant="action" figures>
           {time}

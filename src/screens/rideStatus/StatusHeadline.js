@@ -49,6 +49,6 @@ export function StatusHeadline({ ride }) {
 }
 
 const styles = StyleSheet.create({
-  headline: { flexDirection: 'row', gap: space.md },
+  headline: { flexDirection: 'row', gap: space.md, paddingTop: space.lg },
   eta: { alignItems: 'flex-end' },
 });

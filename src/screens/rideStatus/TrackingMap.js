@@ -30,7 +30,7 @@ export function TrackingMap({ ride, onBack }) {
   const vehicle = useVehicle(ride);
   const { height } = useWindowDimensions();
   return (
-    <View style={[layout.ruleBelow, styles.map, { height: Math.max(150, (height - 300) * 0.54) }]}>
+    <View style={[layout.ruleBelow, { height: Math.max(150, (height - 300) * 0.54) }]}>
       <RideMap
         pickup={ride.pickup}
         dropoff={ride.dropoff}
@@ -46,7 +46,6 @@ export function TrackingMap({ ride, onBack }) {
 }
 
 const styles = StyleSheet.create({
-  map: { marginBottom: space.md },
   stale: {
     position: 'absolute',
     right: space.gutter,

@@ -72,6 +72,7 @@ export function CodeStep({ email, onBack }) {
         keyboardAppearance="dark"
         autoComplete="one-time-code"
         rootStyle={styles.cells}
+        textInputStyle={styles.input}
         renderCell={({ index, symbol, isFocused }) => (
           <View key={index} aria-hidden style={[layout.field, styles.cell, isFocused && styles.focused]}>
             <Text variant="heading" figures>
@@ -99,6 +100,8 @@ export function CodeStep({ email, onBack }) {
 
 const styles = StyleSheet.create({
   cells: { gap: space.sm },
+  // The cells show the digits; the real input lies unseen over them.
+  input: { color: 'transparent' },
   cell: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 0 },
   focused: { borderColor: colors.accent },
   resend: { alignSelf: 'flex-start' },

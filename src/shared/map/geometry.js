@@ -8,7 +8,7 @@ import polyline from '@mapbox/polyline';
 
 const METRES_PER_DEGREE = 111_195;
 const SMALLEST_SPAN = 900 / METRES_PER_DEGREE;
-const MARGIN = 0.16;
+const MARGIN = 0.2;
 
 /**
  * @param {Route | null | undefined} route
