@@ -1,8 +1,10 @@
 /** @import { Logger } from 'pino' */
 /** @import { Database } from '../database/tables.js' */
 import { sql } from 'kysely';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { repeat } from './repeat.js';
 
+const GATHER_MS = 10;
 const POLL_MS = 500;
 const RECLAIM_MS = 5000;
 
@@ -59,6 +61,8 @@ export function startWorker({ boss, db, log, name, concurrency, handle }) {
   }
 
   async function turn() {
+    // Under load, a breath lets many jobs share the three statements of a turn.
+    if (running.size > 0) await sleep(GATHER_MS);
     await recordFinished();
     if (performance.now() >= reclaimAt) await reclaimAbandoned();
     const batchSize = concurrency - running.size;
