@@ -1,0 +1,182 @@
+import assert from 'node:assert/strict';
+import { describe } from 'node:test';
+import { audit } from './support/audit.js';
+import { HOUR, OFFLINE_BANNER } from './support/expected.js';
+import { returningRider } from './support/phone.js';
+import { useApp } from './support/useApp.js';
+
+const SIZES = [
+  { width: 320, height: 568 },
+  { width: 430, height: 932 },
+];
+
+async function asNewRider({ install, size, inspect }) {
+  const email = `new-${size.width}@example.com`;
+  const phone = await install(size);
+  const look = (name) => inspect(phone, name);
+  await phone.tap('Send code');
+  await phone.sees(/^Enter an email address/);
+  await look('sign-in');
+  await phone.type('Email', email);
+  await phone.tap('Send code');
+  await phone.isOn('Check your email');
+  await look('code');
+  await phone.enterCode(email);
+
+  await phone.tap('Save');
+  await phone.sees('Enter your name');
+  await look('profile-setup');
+  await phone.tap(/^Country: /);
+  await phone.type('Search countries', 'united');
+  await look('country-dialog');
+  await phone.tap('Close');
+  await phone.type('First name', 'Maximiliana-Alexandra');
+  await phone.type('Last name', 'Wolfeschlegelsteinhausen');
+  await phone.type('Mobile number', '+44 7400 123456');
+  await phone.tap('Save');
+  await phone.sees('No rides yet', 'The Plaza');
+  await look('home-empty');
+
+  await phone.openList('Upcoming');
+  await phone.seesEnabled('Book');
+  await look('reservations-empty');
+  await phone.tap('Book');
+
+  await phone.tap('Profile');
+  await phone.isOn('Profile');
+  await look('profile');
+  await phone.tap('Payment methods');
+  await phone.sees('No cards yet');
+  await look('cards-empty');
+  await phone.tap('Add card');
+  await phone.page.getByTitle('Card details').contentFrame().getByRole('button', { name: 'Add card' }).tap();
+  await look('add-card');
+  await phone.tap('Back');
+  await phone.tap('Back');
+
+  await phone.tap('Saved places');
+  await phone.sees('No saved places');
+  await look('places-empty');
+  await phone.tap('Add place');
+  await phone.search('Atlantis');
+  await phone.sees('Nothing found');
+  await look('search-nothing');
+  await phone.search('airport');
+  await phone.tap(/^LaGuardia/);
+  await phone.type('Name', 'The airport I use for work');
+  await look('save-place-dialog');
+  await phone.tap('Save');
+  await phone.isOn('Saved places');
+  await look('places');
+  await phone.tap(/^Remove /);
+  await phone.find('dialog').waitFor();
+  await look('remove-place-dialog');
+}
+
+async function whileBooking({ stack, signInAs, size, inspect }) {
+  const rider = await returningRider(stack);
+  await rider.addCard('fake-valid-amex-nonce');
+  const phone = await signInAs(rider, size);
+  const look = (name) => inspect(phone, name);
+  await phone.tap(/^Drop-off: /);
+  await phone.isOn('Drop-off');
+  await look('search');
+  await phone.search('airport');
+  await phone.isOn('Results');
+  await look('search-results');
+  await phone.tap(/^Newark/);
+  await phone.seesEnabled('Book Now');
+  await look('home');
+  await phone.tap('Schedule', 'radio');
+  await phone.isOn('Pickup time');
+  await look('schedule');
+  await phone.tap('Back');
+
+  await phone.tap('Book Now');
+  await phone.type('Note to the chauffeur', 'Side entrance, please');
+  await look('confirm');
+  await phone.tap(/^Payment method: /);
+  await phone.find('dialog').waitFor();
+  await look('card-dialog');
+  await phone.tap('Close');
+  await phone.tap('Back');
+  await phone.isOn('Discard your changes?');
+  await look('discard-dialog');
+  await phone.tap('Keep editing');
+  await phone.tap('Confirm');
+  await phone.isOn('Requested');
+  await look('ride-requested');
+  await phone.tap('Edit');
+  await phone.tap(/^Stretch/, 'radio');
+  await phone.seesEnabled(/^Accept /);
+  await look('edit');
+}
+
+async function withRides({ stack, signInAs, size, inspect }) {
+  const rider = await returningRider(stack);
+  await rider.addCard('fake-valid-amex-nonce');
+  await rider.book({ pickupAt: stack.ahead(30 * HOUR), classCode: 'STRETCH' });
+  const ride = await rider.book();
+  const position = { lat: 40.7484, lng: -73.9857, heading: 29, etaMinutes: 12 };
+  await stack.drive(ride, 'ASSIGNED', { status: 'EN_ROUTE', position });
+  const phone = await signInAs(rider, size);
+  const look = (name) => inspect(phone, name);
+
+  await phone.tap('Profile');
+  await phone.tap('Payment methods');
+  await phone.sees(/^Default/);
+  await look('cards');
+  await phone.tap('Remove Visa •••• 1111');
+  await phone.tap('Remove');
+  await phone.seesEnabled('Move rides and remove');
+  await look('remove-card-dialog');
+  await phone.tap('Keep');
+  await phone.tap('Back');
+  await phone.tap('Request data deletion');
+  await phone.seesEnabled('Request deletion');
+  await look('deletion');
+  await phone.tap('Back');
+  await phone.tap('Back');
+
+  await phone.openList('Upcoming');
+  await phone.rows('En route').waitFor();
+  await look('reservations');
+  await phone.rows('En route').tap();
+  await phone.sees('12 min');
+  await look('ride-en-route');
+  await phone.tap('Cancel');
+  await phone.isOn('Cancel this ride?');
+  await look('cancel-dialog');
+  await phone.tap('Keep ride');
+  await stack.drive(ride, 'ON_BOARD', 'COMPLETED');
+  await phone.isOn('Receipt');
+  await look('receipt');
+
+  await phone.tap('Back');
+  await phone.context.setOffline(true);
+  await phone.tap('Past', 'tab');
+  await phone.sees(OFFLINE_BANNER);
+  await phone.rows('Completed').waitFor();
+  await look('past-offline');
+}
+
+// With SCREENSHOTS set to a folder, each screen is also saved there.
+describe('every screen passes axe and fits its width', () => {
+  const { stack, check } = useApp();
+  const tours = { 'as a new rider': asNewRider, 'while booking': whileBooking, 'with rides': withRides };
+
+  for (const size of SIZES) {
+    for (const [title, tour] of Object.entries(tours)) {
+      check(`${title}, ${size.width} wide`, async (phones) => {
+        const problems = [];
+        async function inspect({ page }, name) {
+          problems.push(...(await audit(page)).map((problem) => `${name}: ${problem}`));
+          const folder = process.env.SCREENSHOTS;
+          if (folder) await page.screenshot({ path: `${folder}/${size.width}-${name}.png` });
+        }
+        await tour({ ...phones, stack, size, inspect });
+        assert.deepEqual(problems, []);
+      });
+    }
+  }
+});
