@@ -5,6 +5,9 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 
+// Production serves the API alone, and is installed without the app's libraries.
+if (process.env.NODE_ENV === 'production') process.exit();
+
 const INPUTS = ['src', 'assets', 'public', 'App.js', 'index.js', 'app.json', 'package-lock.json'];
 const STAMP = 'dist/web/.source-hash';
 

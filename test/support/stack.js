@@ -16,14 +16,15 @@ const BUILT_APP = fileURLToPath(new URL('../../dist/web', import.meta.url));
  * The real server and the sandbox, in this process and on free ports, with the calls of `clientsFor`.
  * The database is a new one on DATABASE_URL's server, or else embedded and in memory.
  *
- * `web` is true to serve the built app, or a folder to serve. `env` holds further settings.
+ * `web` is true to serve the built app, or a folder to serve. `env` holds further settings, and
+ * `startAt` sets the server's clock.
  */
-export async function startStack({ web = false, dispatch = 'manual', env = {} } = {}) {
+export async function startStack({ web = false, dispatch = 'manual', env = {}, startAt } = {}) {
   const scratch =
     process.env.DATABASE_URL && !('DATABASE_URL' in env) && (await scratchDatabase(process.env.DATABASE_URL));
   const standIns = await startSandbox({ dispatch });
   const logLines = [];
-  const clock = { offset: 0, frozenAt: null };
+  const clock = { offset: startAt ? Date.parse(startAt) - Date.now() : 0, frozenAt: null };
   const now = () => clock.frozenAt ?? Date.now() + clock.offset;
   const settings = readSettings({
     ...withStandIns({}, standIns.settings),
