@@ -2,7 +2,8 @@ import { Agent } from 'undici';
 
 /** @typedef {ReturnType<typeof createHttpClient>} HttpClient */
 
-const TIMEOUT_MS = 10_000;
+// Shorter than the app's own wait, so that riders hear which service is slow and are not taken for offline.
+const TIMEOUT_MS = 8000;
 
 export function createHttpClient() {
   const agent = new Agent({

@@ -29,7 +29,7 @@ function readMarket(entry, index, faults) {
 function readYaml(path) {
   try {
     // Every value is read as the text it was typed as, so that 16.000 is not 16 before it is checked.
-    return parse(readFileSync(path, 'utf8'), { schema: 'failsafe', merge: true });
+    return parse(readFileSync(path, 'utf8'), { schema: 'failsafe', customTags: ['null'], merge: true });
   } catch (error) {
     throw new SetupError(`MARKETS_FILE ${path} cannot be read: ${/** @type {Error} */ (error).message}`);
   }

@@ -20,7 +20,7 @@ const text = (example) =>
 const decimal = (least, most) =>
   number()
     .transform((_coerced, given) =>
-      typeof given === 'string' && /^\s*-?\d+(\.\d+)?\s*$/.test(given) ? Number(given) : given,
+      typeof given === 'string' && /^\s*-?\d+(\.\d+)?(e[+-]?\d+)?\s*$/i.test(given) ? Number(given) : given,
     )
     .typeError('must be a plain number such as 12.5, with no comma or symbol')
     .required(MISSING)

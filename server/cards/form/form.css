@@ -37,7 +37,7 @@ form {
   display: flex;
   flex-direction: column;
   min-height: 100vh;
-  padding: 8px 20px 20px;
+  padding: 8px 20px 4px;
 }
 
 p {
@@ -90,6 +90,8 @@ label {
 }
 
 button {
+  position: sticky;
+  bottom: 0;
   min-height: 56px;
   margin-top: auto;
   border: 0;

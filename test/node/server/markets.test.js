@@ -48,6 +48,7 @@ describe('the markets file', () => {
       '',
       /market london: rates\.VAN is missing/,
     ],
+    ['name: Premium Car London Ltd', 'name: null', /market london: operator\.name is missing/],
     ['id: chicago', 'id: london', /market london: id is used twice/],
     ['premium_jpy', 'premium_usd', /market tokyo: merchantAccountId is also used for USD/],
     ['  fees: 4\n', '  fees: 4\n  fees: 5\n', /unique at line \d+/],
