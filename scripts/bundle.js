@@ -1,6 +1,6 @@
 // Builds the production Hermes bundles for both phones, and makes the native checks that need no SDK.
 import { execFileSync } from 'node:child_process';
-import { existsSync, mkdtempSync, readdirSync, readFileSync, realpathSync, rmSync, statSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -31,7 +31,8 @@ const run = (tool, ...args) =>
 
 /** Exports both bundles into dist/phones, and returns the size of each one's bytecode. */
 export function bundleForPhones() {
-  run('expo/bin/cli', 'export', '--platform', 'ios', '--platform', 'android', '--output-dir', OUTPUT);
+  // As in the native release builds, debug information goes into source maps and not into the bytecode.
+  run('expo/bin/cli', 'export', '-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', OUTPUT);
   const { fileMetadata } = readJson(join(OUTPUT, 'metadata.json'));
   return PLATFORMS.map((platform) => {
     const { bundle } = fileMetadata[platform];
@@ -78,7 +79,7 @@ function checkCodegen(specs) {
   }
 }
 
-if (realpathSync(process.argv[1]) === fileURLToPath(import.meta.url)) {
+if (process.argv[1] === fileURLToPath(import.meta.url)) {
   const libraries = nativeLibraries();
   const specs = libraries.flatMap(({ codegen }) =>
     codegen && !codegen.includesGeneratedCode ? codegen.name : [],
