@@ -64,10 +64,11 @@ export function TextField({ label, error, counter, before, after, onBlur, ...res
 
 const styles = StyleSheet.create({
   field: { gap: space.sm },
-  line: { flexDirection: 'row', gap: space.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   // No line height: iOS would push a single line of text off centre.
   input: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 170,
     minWidth: 0,
     color: colors.text,
     fontFamily: type.body.fontFamily,

@@ -1,6 +1,7 @@
 /** @import { ThunkAction, UnknownAction } from '@reduxjs/toolkit' */
 import { combineReducers, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
+import { showProblem } from '../shared/toast.js';
 import { baseApi } from './api/baseApi.js';
 import { tokenRejected } from './events.js';
 import { createSavedReducer } from './persistence.js';
@@ -45,6 +46,12 @@ export function createStore() {
         .concat(baseApi.middleware),
   });
   const persistor = persistStore(store, null, () => store.dispatch(restoreSession()));
-  listeners.startListening({ actionCreator: tokenRejected, effect: () => store.dispatch(signOut()) });
+  listeners.startListening({
+    actionCreator: tokenRejected,
+    effect() {
+      showProblem({ code: 'UNAUTHENTICATED' });
+      return store.dispatch(signOut());
+    },
+  });
   return store;
 }

@@ -4,6 +4,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../components/Button.js';
 import { CardPicker } from '../components/cards/CardPicker.js';
 import { DiscardGuard } from '../components/DiscardGuard.js';
@@ -13,6 +14,7 @@ import { Screen } from '../components/Screen.js';
 import { Section } from '../components/Section.js';
 import { Text } from '../components/Text.js';
 import { ClassSummary } from '../components/trip/ClassSummary.js';
+import { PickupTime } from '../components/trip/PickupTime.js';
 import { RideDetailsFields } from '../components/trip/RideDetailsFields.js';
 import { Stops } from '../components/trip/Stops.js';
 import { useBookingGate } from '../redux/hooks/useBookingGate.js';
@@ -27,6 +29,7 @@ import { showBookedRide } from '../shared/rides.js';
 import { fareLines } from '../shared/rules/lines.js';
 import { formatMoney } from '../shared/rules/money.js';
 import { localTime, routeSummary } from '../shared/text/format.js';
+import { layout } from '../shared/theme.js';
 
 /** @param {ScreenProps<'Confirm'>} props */
 export function ConfirmScreen({ navigation, route: { params: offer } }) {
@@ -91,8 +94,11 @@ export function ConfirmScreen({ navigation, route: { params: offer } }) {
         </>
       }
     >
-      <ClassSummary classCode={quote.classCode} detail={`${when}\n${routeSummary(offer.route)}`} />
-      <Stops pickup={pickup} dropoff={dropoff} />
+      <ClassSummary classCode={quote.classCode} detail={routeSummary(offer.route)} />
+      <View style={layout.stack}>
+        <PickupTime time={when} />
+        <Stops pickup={pickup} dropoff={dropoff} />
+      </View>
       <Text variant="small" tone="muted">
         {t(pickupAt ? 'confirm.termsLater' : 'confirm.termsNow', {
           fee: formatMoney(quote.baseFare, currency),

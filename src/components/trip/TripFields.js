@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { addressLines, localTime } from '../../shared/text/format.js';
 import { layout, space } from '../../shared/theme.js';
-import { Icon } from '../Icon.js';
 import { Tappable } from '../Tappable.js';
 import { Text } from '../Text.js';
+import { PickupTime } from './PickupTime.js';
 import { StopMark } from './StopMark.js';
 
 /**
@@ -55,12 +55,7 @@ export function TripFields({ draft, locating, pickupNote, onChooseEnd, onChooseT
       }
       {time && (
         <Tappable label={t('trip.changeTime', { time })} onPress={onChooseTime} style={field}>
-          <View style={styles.clock}>
-            <Icon name="time-outline" size={18} />
-          </View>
-          <Text figures style={layout.fill}>
-            {time}
-          </Text>
+          <PickupTime time={time} />
         </Tappable>
       )}
     </View>
@@ -69,5 +64,4 @@ export function TripFields({ draft, locating, pickupNote, onChooseEnd, onChooseT
 
 const styles = StyleSheet.create({
   field: { minHeight: 48, gap: space.lg, paddingVertical: space.sm },
-  clock: { marginHorizontal: -3 },
 });

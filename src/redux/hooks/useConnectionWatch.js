@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { onNetworkChange } from '../../shared/device/network';
 import { useForeground } from '../../shared/hooks/useForeground.js';
 import { SECOND } from '../../shared/rules/limits.js';
@@ -9,17 +9,21 @@ import { useAppDispatch, useAppSelector } from './useStore.js';
 
 const PROBE_INTERVAL = 2 * SECOND;
 
+/** Without this pause, one route that keeps failing while others answer would be refetched in a tight loop. */
+const SETTLING_TIME = SECOND;
+
 /** Asks the API whether it can be reached: when the network changes, and again and again while it cannot. */
 export function useConnectionWatch() {
   const dispatch = useAppDispatch();
   const online = useAppSelector(selectOnline);
   const foreground = useForeground();
+  const wasOffline = useRef(false);
 
   useEffect(() => {
     if (!foreground) return;
     const probe = () =>
       dispatch(accountApi.endpoints.health.initiate(undefined, { subscribe: false, forceRefetch: true }));
-    probe();
+    if (online) probe();
     const timer = online ? undefined : setInterval(probe, PROBE_INTERVAL);
     const stopListening = onNetworkChange(probe);
     return () => {
@@ -30,7 +34,13 @@ export function useConnectionWatch() {
 
   // These events are what `refetchOnReconnect` and `refetchOnFocus` answer to.
   useEffect(() => {
-    dispatch(online ? baseApi.internalActions.onOnline() : baseApi.internalActions.onOffline());
+    if (!online) wasOffline.current = true;
+    if (!online || !wasOffline.current) return;
+    const timer = setTimeout(() => {
+      wasOffline.current = false;
+      dispatch(baseApi.internalActions.onOnline());
+    }, SETTLING_TIME);
+    return () => clearTimeout(timer);
   }, [dispatch, online]);
   useEffect(() => {
     dispatch(foreground ? baseApi.internalActions.onFocus() : baseApi.internalActions.onFocusLost());

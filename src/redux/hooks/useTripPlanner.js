@@ -9,12 +9,12 @@ import { QUOTE_LIFE } from '../../shared/rules/trip.js';
 import { showMessage } from '../../shared/toast.js';
 import { draftProblem, timezoneOf, tripOf } from '../../shared/trips.js';
 import { ridesApi } from '../api/ridesApi.js';
-import { selectDraft } from '../selectors.js';
+import { selectDraft, selectOnline } from '../selectors.js';
 import { draftChanged } from '../slices/drafts.js';
 import { useNow } from './useNow.js';
 import { useAppDispatch, useAppSelector } from './useStore.js';
 
-const PASSING_FAULTS = ['ROUTES_UNAVAILABLE', 'RATE_LIMITED', 'INTERNAL'];
+const PASSING_FAULTS = ['OFFLINE', 'ROUTES_UNAVAILABLE', 'RATE_LIMITED', 'INTERNAL'];
 
 /**
  * A draft trip, the ways to change it, and its prices for every class.
@@ -24,6 +24,7 @@ export function useTripPlanner(name) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const online = useAppSelector(selectOnline);
   const draft = useAppSelector((state) => selectDraft(state, name));
   const refusal = draftProblem(draft, useNow(15 * SECOND));
   const trip = refusal ? null : tripOf(draft);
@@ -33,7 +34,8 @@ export function useTripPlanner(name) {
     refetchOnFocus: true,
   });
   const prices = trip ? currentData : undefined;
-  const failure = trip && !prices && !isFetching && error ? asProblem(error).code : null;
+  // Being offline has its own banner, and prices are fetched again when it ends.
+  const failure = online && trip && !prices && !isFetching && error ? asProblem(error).code : null;
   const quote = prices?.quotes.find(({ classCode }) => classCode === draft.classCode);
 
   /** @param {Partial<Draft>} changes */
@@ -53,8 +55,7 @@ export function useTripPlanner(name) {
     quotes: prices?.quotes,
     offer: trip && prices && quote ? { trip, quote, route: prices.route } : null,
     pricing: isFetching && !prices,
-    // Being offline has its own banner, and prices are fetched again when it ends.
-    problem: refusal ?? (failure === 'OFFLINE' ? null : failure),
+    problem: refusal ?? failure,
     retry:
       failure && PASSING_FAULTS.includes(failure)
         ? { title: t('common.retry'), onPress: refetch }

@@ -59,6 +59,7 @@ export function MapWithPanel({ top, children, ...map }) {
           enableDynamicSizing={false}
           enableContentPanningGesture={false}
           enableOverDrag={false}
+          overDragResistanceFactor={0}
           handleComponent={Handle}
           backgroundComponent={null}
           style={styles.panel}

@@ -1,4 +1,5 @@
 /** @import { Reservation } from '../../shared/rules/types.js' */
+/** @import { Problem } from '../../shared/types.js' */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.js';
@@ -18,14 +19,15 @@ export function CancelDialog({ ride, now, online, onClose }) {
   const { t } = useTranslation();
   const [cancelRide, { error, isLoading }] = ridesApi.useCancelRideMutation();
   // Within a second or two of a deadline, the API can know of a fee before the app's clock does.
-  const [feeNamedByApi, setFeeNamedByApi] = useState(0);
+  const [refusal, setRefusal] = useState(/** @type {Problem | null} */ (null));
+  const feeNamedByApi = refusal?.reservation?.version === ride.version ? (refusal.fee ?? 0) : 0;
   const fee = Math.max(cancellationFee(ride, now), feeNamedByApi);
   const { rose, unread } = useFeeRise(fee);
   const amount = formatMoney(fee, ride.fare.currency);
 
   async function cancel() {
     const reply = await cancelRide({ id: ride.id, expectedFee: fee });
-    if (reply.error) setFeeNamedByApi(asProblem(reply.error).fee ?? feeNamedByApi);
+    if (reply.error?.code === 'FEE_CHANGED') setRefusal(asProblem(reply.error));
   }
 
   return (

@@ -15,7 +15,7 @@ export function Chauffeur({ assignment }) {
       <View style={layout.row}>
         <View style={[layout.target, styles.portrait]}>
           <Icon name="person-outline" size={24} />
-          {photo && (
+          {photo !== null && (
             <Image
               source={photo}
               accessibilityLabel={t('ride.photo', { name })}

@@ -26,29 +26,31 @@ export function StatusHeadline({ ride }) {
   const vehicle = useVehicle(ride);
   const status = statusName(ride);
   const explanation = explanationOf(ride);
+  const eta = vehicle && ride.status !== 'ARRIVED' && t('ride.eta', { minutes: vehicle.etaMinutes });
   return (
     <View style={styles.headline}>
-      <LiveRegion message={`${status}. ${explanation}`} style={layout.fill}>
-        <Title>{status}</Title>
-        <Text variant="small" tone="muted">
+      <View style={layout.spread}>
+        <LiveRegion message={`${status}. ${explanation}`} style={layout.shrink}>
+          <Title>{status}</Title>
+        </LiveRegion>
+        {eta && (
+          <Text variant="title" tone="accent" figures>
+            {eta}
+          </Text>
+        )}
+      </View>
+      <View style={layout.spread}>
+        <Text variant="small" tone="muted" style={layout.shrink}>
           {explanation}
         </Text>
-      </LiveRegion>
-      {vehicle && ride.status !== 'ARRIVED' && (
-        <View accessible style={styles.eta}>
-          <Text variant="title" tone="accent" figures maxFontSizeMultiplier={1}>
-            {t('ride.eta', { minutes: vehicle.etaMinutes })}
-          </Text>
-          <Text variant="small" tone="muted" maxFontSizeMultiplier={1.3}>
+        {eta && (
+          <Text variant="small" tone="muted">
             {t(ride.status === 'ON_BOARD' ? 'ride.toDropoff' : 'ride.toPickup')}
           </Text>
-        </View>
-      )}
+        )}
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  headline: { flexDirection: 'row', gap: space.md, paddingTop: space.lg },
-  eta: { alignItems: 'flex-end' },
-});
+const styles = StyleSheet.create({ headline: { paddingTop: space.lg } });

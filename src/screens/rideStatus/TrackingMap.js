@@ -12,7 +12,7 @@ import { colors, layout, size, space } from '../../shared/theme.js';
 import { useVehicle } from './useVehicle.js';
 
 const STALE_AFTER = 30 * SECOND;
-const COVER = { top: space.xl, bottom: 0 };
+const COVER = { top: space.xl, bottom: space.sm };
 
 /** @param {{ at: string, timezone: string }} props */
 function LastUpdated({ at, timezone }) {
@@ -30,7 +30,7 @@ export function TrackingMap({ ride, onBack }) {
   const vehicle = useVehicle(ride);
   const { height } = useWindowDimensions();
   return (
-    <View style={[layout.ruleBelow, { height: Math.max(150, (height - 300) * 0.54) }]}>
+    <View style={[layout.ruleBelow, { height: Math.max(168, (height - 300) * 0.54) }]}>
       <RideMap
         pickup={ride.pickup}
         dropoff={ride.dropoff}

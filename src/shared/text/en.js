@@ -111,7 +111,7 @@ export const en = {
     schedule: 'Schedule',
     soonest: 'As soon as possible',
     changeTime: 'Change time: {{time}}',
-    summary: '{{km}} km · about {{minutes}} min',
+    summary: '{{km}} km · {{minutes}} min',
     vehicleClass: 'Vehicle class',
     capacity: '{{passengers}} seats · {{bags}} bags',
     party: '{{passengers}} · {{bags}}',

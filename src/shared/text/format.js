@@ -41,9 +41,14 @@ const withZone = (time, timezone) => i18n.t('time.withZone', { time, zone: zoneN
 export const localTime = (instant, timezone) =>
   withZone(formatInstant(instant, timezone, 'dayAndClock'), timezone);
 
-/** @param {Reservation} ride */
-export const pickupTime = (ride) =>
-  withZone(formatWallClock(ride.pickupLocal, 'dayAndClock'), ride.pickupTimezone);
+/**
+ * Rides are booked at most a year ahead, so only those of earlier years need theirs named.
+ * @param {Reservation} ride
+ */
+export function pickupTime({ pickupLocal, pickupTimezone }) {
+  const style = parseInt(pickupLocal, 10) < new Date().getFullYear() ? 'dateAndClock' : 'dayAndClock';
+  return withZone(formatWallClock(pickupLocal, style), pickupTimezone);
+}
 
 /** @param {Reservation} ride */
 export const statusName = (ride) =>

@@ -1,0 +1,74 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import fc from 'fast-check';
+import { ridesApi } from '../../src/redux/api/ridesApi.js';
+import { signedIn } from '../../src/redux/events.js';
+import { createStore } from '../../src/redux/store.js';
+import stored from './fixtures/storage-0.1.0.json';
+import { expectText, launch, openRide, storedText } from './support/app.js';
+import { aFinishedRide, aLaterRide, aRide, minutesFromNow, RIDER } from './support/examples.js';
+import { startFakeApi } from './support/fakeApi.js';
+import { mockPhone } from './support/phone.js';
+
+async function signedInStore() {
+  await AsyncStorage.clear();
+  const store = createStore();
+  await jest.advanceTimersByTimeAsync(10);
+  store.dispatch(signedIn({ token: 'token', user: RIDER }));
+  return store;
+}
+
+function deliver(store, reservations) {
+  startFakeApi({ routes: { 'GET /reservations': () => ({ reservations, nextCursor: null }) } });
+  return store.dispatch(ridesApi.endpoints.pastRides.initiate(null, { forceRefetch: true }));
+}
+
+test('what 0.1.0 stored opens whole, without the API', async () => {
+  startFakeApi({ reachable: false });
+  await AsyncStorage.multiSet(Object.entries(stored));
+  mockPhone.keychain.set('session-token', 'token');
+  const store = await launch();
+
+  const { _persist, ...written } = JSON.parse(stored['persist:saved']);
+  for (const [key, value] of Object.entries(written))
+    expect(store.getState().saved[key]).toEqual(JSON.parse(value));
+  await openRide('Past', 'John F. Kennedy International Airport');
+  expectText('$192.24');
+});
+
+test('the disk keeps every upcoming ride and the latest 200 past ones', async () => {
+  const store = await signedInStore();
+  const past = Array.from({ length: 1000 }, (_, index) =>
+    aFinishedRide({ id: `past-${index}`, pickupAt: minutesFromNow(-index) }),
+  );
+  await deliver(store, [...past.reverse(), aLaterRide(-5000, { id: 'open' })]);
+  await jest.advanceTimersByTimeAsync(100);
+
+  const text = await storedText();
+  const ids = Object.keys(JSON.parse(JSON.parse(text).rides));
+  expect(ids).toEqual(['open', ...Array.from({ length: 200 }, (_, index) => `past-${index}`)]);
+  expect(text.length).toBeLessThan(500_000);
+});
+
+test("in whatever order copies of rides arrive, the owner's highest versions are kept", async () => {
+  const copy = fc.record({
+    id: fc.constantFrom('a', 'b', 'c'),
+    version: fc.integer({ min: 1, max: 6 }),
+    userId: fc.constantFrom(RIDER.id, 'someone-else'),
+  });
+  const property = fc.asyncProperty(
+    fc.array(fc.array(copy, { maxLength: 4 }), { maxLength: 6 }),
+    async (replies) => {
+      const store = await signedInStore();
+      for (const copies of replies) await deliver(store, copies.map(aRide));
+
+      const own = replies
+        .flat()
+        .filter(({ userId }) => userId === RIDER.id)
+        .sort((a, b) => a.version - b.version);
+      expect(store.getState().saved.rides).toEqual(
+        Object.fromEntries(own.map((each) => [each.id, aRide(each)])),
+      );
+    },
+  );
+  await fc.assert(property, { seed: 20270105, numRuns: 100 });
+});

@@ -1,0 +1,133 @@
+import { deadlinesFor } from '../../../src/shared/rules/changes.js';
+import { fareLines } from '../../../src/shared/rules/lines.js';
+import { wallClockAt } from '../../../src/shared/rules/localTime.js';
+
+/** 10:00 on 5 January in New York. */
+export const NOW = '2027-01-05T15:00:00.000Z';
+
+export const minutesFromNow = (minutes) => new Date(Date.parse(NOW) + minutes * 60_000).toISOString();
+
+const place = (address, lat, lng, timezone = 'America/New_York', served = true) => ({
+  address,
+  lat,
+  lng,
+  timezone,
+  countryCode: null,
+  served,
+});
+
+export const PLAZA = place('The Plaza, 768 5th Avenue, New York', 40.7644, -73.9745);
+export const JFK = place('JFK Airport, Queens, New York', 40.6413, -73.7781);
+export const TOKYO = place('東京駅, Chiyoda, Tokyo', 35.6812, 139.7671, 'Asia/Tokyo');
+export const LONDON = place('The Savoy, Strand, London', 51.5104, -0.1204, 'Europe/London');
+export const DUBAI = place('برج خليفة, Dubai', 25.1972, 55.2744, 'Asia/Dubai', false);
+
+export const RIDER = {
+  id: 'eleanor',
+  email: 'rider@example.com',
+  firstName: 'Eleanor',
+  lastName: 'Vance',
+  phoneE164: '+12125550123',
+  defaultPaymentMethodId: 'visa',
+  deletionRequestedAt: null,
+  createdAt: NOW,
+};
+
+export const VISA = {
+  id: 'visa',
+  userId: RIDER.id,
+  brand: 'Visa',
+  last4: '1111',
+  expMonth: 12,
+  expYear: 2030,
+  isDefault: true,
+};
+export const AMEX = { ...VISA, id: 'amex', brand: 'Amex', last4: '0005', isDefault: false };
+
+export const AIRPORT = { ...JFK, id: 'airport', userId: RIDER.id, label: 'Airport' };
+
+export const FARE = {
+  baseFare: 3500,
+  distanceFare: 6000,
+  gratuity: 1700,
+  taxesFees: 800,
+  total: 12000,
+  currency: 'USD',
+};
+
+export const ROUTE = { distanceMeters: 23800, durationSeconds: 1980, polyline: 'oxxwFrbobMjaWofe@' };
+
+export const CHAUFFEUR = {
+  reservationId: 'ride',
+  chauffeurFirstName: 'Rafael',
+  chauffeurPhotoUrl: 'https://example.com/rafael.png',
+  backgroundCheckVerified: true,
+  vehicleMake: 'Mercedes-Benz',
+  vehicleModel: 'S 580',
+  vehicleColor: 'Black',
+  plate: 'T167994C',
+};
+
+export function aRide({ charge, ...changes } = {}) {
+  const { id = 'ride', type = 'ON_DEMAND', pickupAt = NOW, pickup = PLAZA, fare = FARE } = changes;
+  return {
+    id,
+    userId: RIDER.id,
+    version: 1,
+    type,
+    status: 'CONFIRMED',
+    pickup,
+    dropoff: JFK,
+    pickupAt,
+    pickupLocal: wallClockAt(pickupAt, pickup.timezone),
+    pickupTimezone: pickup.timezone,
+    classCode: 'SEDAN',
+    quoteId: 'quote',
+    fare,
+    route: ROUTE,
+    passengers: 1,
+    bags: 0,
+    note: '',
+    paymentMethodId: VISA.id,
+    card: { brand: VISA.brand, last4: VISA.last4 },
+    cancelFee: 0,
+    cancelReason: null,
+    timeline: { REQUESTED: NOW },
+    deadlines: deadlinesFor(type, pickupAt),
+    assignment: null,
+    charge: {
+      reservationId: id,
+      receiptNumber: 'R-1001',
+      operator: { name: 'Example Cars', address: '1 Example Street' },
+      lines: fareLines(fare),
+      total: fare.total,
+      currency: fare.currency,
+      capturedAt: null,
+      paymentStatus: 'AUTHORIZED',
+      payments: [],
+      ...charge,
+    },
+    createdAt: NOW,
+    updatedAt: NOW,
+    ...changes,
+  };
+}
+
+export const aLaterRide = (minutes, changes) =>
+  aRide({ type: 'PRE_ARRANGED', pickupAt: minutesFromNow(minutes), ...changes });
+
+export const aFinishedRide = (changes) =>
+  aRide({
+    status: 'COMPLETED',
+    route: null,
+    timeline: { ON_BOARD: minutesFromNow(5), COMPLETED: minutesFromNow(40) },
+    charge: { paymentStatus: 'CAPTURED', payments: [{ brand: 'Visa', last4: '1111', amount: FARE.total }] },
+    ...changes,
+  });
+
+/** The changes that end a ride with nothing to pay. */
+export const cancelledFree = (cancelReason) => ({
+  status: 'CANCELLED',
+  cancelReason,
+  charge: { ...aRide().charge, lines: [], total: 0, paymentStatus: 'VOIDED' },
+});
