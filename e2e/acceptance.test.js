@@ -86,7 +86,7 @@ describe('acceptance', () => {
     await phone.tap('Airport');
     await phone.seesEnabled('Book Now');
 
-    const monday = wallClock(Date.now() + (8 - new Date().getDay()) * DAY + 7 * DAY).day;
+    const monday = wallClock(new Date().setUTCHours(17) + (15 - new Date().getUTCDay()) * DAY).day;
     for (const time of ['08:30', '03:00']) {
       await phone.tap('Schedule', 'radio');
       await phone.pickTime({ day: monday, time });
