@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { colors, layout, size, space } from '../shared/theme.js';
+import { colors, layout, space } from '../shared/theme.js';
 import { Icon } from './Icon.js';
 import { LiveRegion } from './LiveRegion.js';
 import { Notice } from './Notice.js';
@@ -49,7 +49,7 @@ export function AppFrame({ offline, sandbox, children }) {
           </Text>
         )}
         <View style={styles.toasts}>
-          <Toast config={TOASTS} topOffset={space.sm} swipeable={false} />
+          <Toast config={TOASTS} topOffset={0} swipeable={false} />
         </View>
       </View>
     </View>
@@ -59,13 +59,14 @@ export function AppFrame({ offline, sandbox, children }) {
 const styles = StyleSheet.create({
   banner: { justifyContent: 'center', gap: space.sm, paddingVertical: 6, backgroundColor: colors.text },
   sandbox: { position: 'absolute', top: 1, alignSelf: 'center', fontSize: 10, pointerEvents: 'none' },
-  // Taps pass through a toast, and the back button stays uncovered.
-  toasts: { position: 'absolute', top: 0, left: size.control, right: size.control, pointerEvents: 'none' },
+  // Taps pass through a toast, so it never stands between the rider and the back button.
+  toasts: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   toast: {
-    padding: space.md,
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: size.radius,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    minHeight: 76,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
     backgroundColor: colors.raised,
     pointerEvents: 'none',
   },

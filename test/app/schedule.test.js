@@ -61,6 +61,7 @@ test('a time that happens twice is asked about', async () => {
   const api = await openSchedule('The Savoy');
   await pickDay('31 October', 9);
   await pickTime('01:30');
+  expectText(/01:30 happens twice/);
   expect(button('Confirm time')).toBeDisabled();
   await tap('The second 01:30', 'radio');
   await tap('Confirm time');

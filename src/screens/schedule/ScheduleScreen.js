@@ -57,6 +57,10 @@ export function ScheduleScreen({ navigation, route }) {
       footer={
         <>
           <Notice message={refusal} />
+          <Notice
+            tone="accent"
+            message={instants.length > 1 && !instant && t('schedule.repeated', { time })}
+          />
           {instant && !refusal && (
             <Text figures centred>
               {localTime(instant, timezone)}

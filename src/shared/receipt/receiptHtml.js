@@ -4,17 +4,17 @@ import { i18n } from '../text/i18n.js';
 import { receiptOf } from './receiptOf.js';
 
 const STYLE = `
-  @page { margin: 18mm; }
-  body { max-width: 620px; margin: 0 auto; padding: 24px; background: #fff; color: #171718;
-    font: 14px/1.5 'Avenir Next', 'Helvetica Neue', Roboto, Arial, sans-serif; }
-  header { padding-bottom: 20px; border-bottom: 2px solid #cdb07a; }
-  h1 { margin: 28px 0 4px; font-size: 36px; font-weight: 300; }
-  h2 { margin: 30px 0 6px; font-size: 11px; font-weight: 600; text-transform: uppercase; color: #7a6234; }
+  @page { margin: 14mm; }
+  body { max-width: 620px; margin: 0 auto; padding: 8px 24px; background: #fff; color: #171718;
+    font: 13px/1.5 'Avenir Next', 'Helvetica Neue', Roboto, Arial, sans-serif; }
+  header { padding-bottom: 16px; border-bottom: 2px solid #cdb07a; }
+  h1 { margin: 18px 0 0; font-size: 34px; font-weight: 300; }
+  h2 { margin: 22px 0 4px; font-size: 11px; font-weight: 600; text-transform: uppercase; color: #7a6234; }
   p { margin: 0; color: #5c5850; }
   strong { font-size: 17px; font-weight: 600; color: #171718; }
   table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
   tr { page-break-inside: avoid; }
-  th, td { padding: 8px 0; border-bottom: 1px solid #e4e0d8; vertical-align: top; }
+  th, td { padding: 6px 0; border-bottom: 1px solid #e4e0d8; vertical-align: top; }
   th { padding-right: 24px; font-weight: 400; text-align: left; white-space: nowrap; color: #5c5850; }
   td { text-align: right; overflow-wrap: anywhere; }
   .total th, .total td { padding-top: 14px; border: 0; font-size: 21px; color: #171718; }
