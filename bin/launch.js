@@ -31,7 +31,7 @@ async function launchStandIns(env, dataDir) {
     port: Number(env.SANDBOX_PORT?.trim() || (env.PORT === '0' ? 0 : Number(env.PORT || 3000) + 1)),
     dataDir: join(dataDir, 'sandbox'),
     dispatch,
-    onMail: ({ to, text }) => console.log(`Mail to ${to}: ${text.split('\n')[0]}`),
+    onMail: ({ text }) => console.log(`Mail     ${text.split('\n')[0]}`),
   }).catch((error) => {
     if (error.code !== 'EADDRINUSE' && error.code !== 'ERR_SOCKET_BAD_PORT') throw error;
     throw new SetupError(`SANDBOX_PORT (by default PORT + 1) cannot be used: ${error.message}`);

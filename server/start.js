@@ -31,7 +31,7 @@ export async function startServer(settings, { webDir, now = Date.now, log = crea
     db,
     markets,
     jobs: await openJobQueue(db, log),
-    locks: new AsyncLock(),
+    locks: new AsyncLock({ maxPending: Infinity }),
     limits: createRateLimits(),
     sessions: createSessions(db, now),
     tracker: createTracker(db),

@@ -32,7 +32,10 @@ export function startWorker({ boss, db, log, name, concurrency, handle }) {
     const succeeded = await handle(data).then(
       () => true,
       (error) => {
-        log.warn({ job: name, data, error }, 'job failed and will be retried');
+        log.warn(
+          { job: name, rideId: Reflect.get(Object(data), 'rideId'), error },
+          'job failed and will be retried',
+        );
         return false;
       },
     );

@@ -48,7 +48,7 @@ function cardNotice(ride) {
  */
 export async function sendNotice({ db, mailer }, { rideId, about }) {
   const row = await findRideAndRider(db, rideId);
-  if (!row) return;
+  if (!row || row.deletionRequestedAt) return;
   const ride = row.record;
   const notice = about === 'ending' ? endingNotice(ride) : cardNotice(ride);
   if (!notice) return;

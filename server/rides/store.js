@@ -30,7 +30,7 @@ export const findRide = async (db, id) => (await rideRow(db, id))?.record;
 export const findRideAndRider = batchedById((db, ids) =>
   records(db)
     .innerJoin('users', 'users.id', 'rides.userId')
-    .select(['rides.id', 'email', 'firstName', 'lastName', 'phoneE164'])
+    .select(['rides.id', 'email', 'firstName', 'lastName', 'phoneE164', 'deletionRequestedAt'])
     .where('rides.id', '=', anyOf(ids))
     .execute(),
 );

@@ -31,14 +31,13 @@ const SOURCES = {
 for (const [source, specIn] of Object.entries(SOURCES)) {
   test(`installed from ${source}, npx serves the app and books a ride`, async (t) => {
     const folder = mkdtempSync(join(tmpdir(), 'installed-'));
-    let running;
-    t.after(async () => {
-      await running?.stop();
-      rmSync(folder, { recursive: true });
-    });
     writeFileSync(join(folder, 'package.json'), '{}');
     npm(folder, 'install', '--legacy-peer-deps', specIn(folder));
-    running = await launch({}, { command: ['npx', '--no', 'premium-car-booking'], cwd: folder });
+    const running = await launch({}, { command: ['npx', '--no', 'premium-car-booking'], cwd: folder });
+    t.after(async () => {
+      await running.stop();
+      rmSync(folder, { recursive: true });
+    });
 
     const [, script] = /<script src="([^"]+)"/.exec(await ok(running.api('GET', '/')));
     const bundle = await ok(running.api('GET', script));
