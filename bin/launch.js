@@ -44,7 +44,7 @@ async function launchStandIns(env, dataDir) {
  */
 export async function launchSandboxed(env, withApp) {
   const dataDir = resolve(env.DATA_DIR?.trim() || '.data');
-  const webDir = withApp ? resolve(env.WEB_DIR || BUILT_APP) : undefined;
+  const webDir = withApp ? BUILT_APP : undefined;
   if (webDir && !existsSync(webDir))
     throw new SetupError('The app has not been built: run "npm run build:web"');
 

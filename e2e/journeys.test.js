@@ -176,6 +176,27 @@ describe('journeys', () => {
     assert.equal((await ok(stack.sandbox('GET', `/dispatch/${ride.id}`))).ride.classCode, 'SUV');
   });
 
+  check('a status change is announced, and a dialog holds focus until it is closed', async ({ signInAs }) => {
+    const rider = await returningRider(stack);
+    const ride = await rider.book();
+    const phone = await signInAs(rider);
+    const { page } = phone;
+    await phone.openRide('Upcoming', 'Requested');
+    await stack.drive(ride, 'CONFIRMED');
+    await page.locator('[aria-live=polite]').getByRole('heading', { name: 'Confirmed' }).waitFor();
+
+    await phone.find('button', 'Cancel').press('Enter');
+    await phone.find('dialog').waitFor();
+    for (const key of [...Array(6).fill('Tab'), ...Array(6).fill('Shift+Tab')]) {
+      await page.keyboard.press(key);
+      assert.ok(await page.evaluate(() => document.activeElement.closest('[role=dialog]') !== null), key);
+    }
+    await page.keyboard.press('Escape');
+    await phone.find('dialog').waitFor({ state: 'detached' });
+    assert.equal(await page.evaluate(() => document.activeElement.textContent), 'Cancel');
+    assert.equal((await rider.ride(ride)).status, 'CONFIRMED');
+  });
+
   check('an open cancel dialog follows what dispatch does', async ({ signInAs }) => {
     const rider = await returningRider(stack);
     const ride = await rider.book();

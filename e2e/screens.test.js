@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe } from 'node:test';
-import { audit } from './support/audit.js';
+import { audit, enlargeText } from './support/audit.js';
 import { HOUR, OFFLINE_BANNER } from './support/expected.js';
 import { returningRider } from './support/phone.js';
 import { useApp } from './support/useApp.js';
@@ -8,6 +8,7 @@ import { useApp } from './support/useApp.js';
 const SIZES = [
   { width: 320, height: 568 },
   { width: 430, height: 932 },
+  { width: 360, height: 740, largeText: true },
 ];
 
 async function asNewRider({ install, size, inspect }) {
@@ -167,9 +168,10 @@ describe('every screen passes axe and fits its width', () => {
 
   for (const size of SIZES) {
     for (const [title, tour] of Object.entries(tours)) {
-      check(`${title}, ${size.width} wide`, async (phones) => {
+      check(`${title}, ${size.width} wide${size.largeText ? ' with large text' : ''}`, async (phones) => {
         const problems = [];
         async function inspect({ page }, name) {
+          if (size.largeText) await page.evaluate(enlargeText);
           problems.push(...(await audit(page)).map((problem) => `${name}: ${problem}`));
           const folder = process.env.SCREENSHOTS;
           if (folder) await page.screenshot({ path: `${folder}/${size.width}-${name}.png` });

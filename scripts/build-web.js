@@ -8,7 +8,17 @@ import { join } from 'node:path';
 // Production serves the API alone, and is installed without the app's libraries.
 if (process.env.NODE_ENV === 'production') process.exit();
 
-const INPUTS = ['src', 'assets', 'public', 'App.js', 'index.js', 'app.json', 'package-lock.json'];
+const INPUTS = [
+  'src',
+  'assets',
+  'public',
+  'App.js',
+  'index.js',
+  'app.json',
+  'babel.config.cjs',
+  'metro.config.cjs',
+  'package-lock.json',
+];
 const STAMP = 'dist/web/.source-hash';
 
 /**

@@ -45,3 +45,22 @@ export async function audit(page) {
   }
   return problems;
 }
+
+/**
+ * Runs in the page: stands in for a phone's large-text setting, which a browser lacks. Titles grow
+ * less, as the app has them do.
+ */
+export function enlargeText() {
+  const texts = [...document.querySelectorAll('div[dir=auto], h1, h2, input, textarea')]
+    .filter((element) => !element.dataset.enlarged)
+    .map((element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
+    });
+  for (const { element, fontSize, lineHeight } of texts) {
+    const scale = fontSize > 30 ? 1.3 : 1.5;
+    element.dataset.enlarged = 'yes';
+    element.style.fontSize = `${fontSize * scale}px`;
+    if (lineHeight) element.style.lineHeight = `${lineHeight * scale}px`;
+  }
+}

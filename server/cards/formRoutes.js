@@ -1,11 +1,13 @@
 /** @import { FastifyInstance } from 'fastify' */
 /** @import { Context } from '../context.js' */
 import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 
 const BRAINTREE_HOSTS = 'https://*.braintreegateway.com https://*.braintree-api.com';
 
 /** @param {string} name */
 const formFile = (name) => readFileSync(new URL(`form/${name}`, import.meta.url), 'utf8');
+const TYPEFACE = createRequire(import.meta.url).resolve('@fontsource/jost/files/jost-latin-400-normal.woff2');
 
 /**
  * The page on which Hosted Fields takes a card, so that its number never reaches this server.
@@ -20,6 +22,7 @@ export function cardFormRoutes(api, { settings }) {
     `script-src 'self' ${gateway}`,
     // Hosted Fields styles its frames inline.
     "style-src 'self' 'unsafe-inline'",
+    "font-src 'self'",
     `img-src data: ${gateway}`,
     `connect-src ${gateway}`,
     `frame-src ${gateway}`,
@@ -28,13 +31,18 @@ export function cardFormRoutes(api, { settings }) {
     "base-uri 'none'",
   ].join('; ');
 
-  for (const [url, type, body] of [
-    ['/card-form', 'text/html', formFile('index.html').replaceAll('{{scriptUrl}}', encodeURI(scriptUrl))],
-    ['/card-form/form.js', 'text/javascript', formFile('form.js')],
-    ['/card-form/form.css', 'text/css', formFile('form.css')],
-  ]) {
+  /**
+   * @param {string} url
+   * @param {string} type
+   * @param {string | Buffer} body
+   */
+  const serve = (url, type, body) =>
     api.get(url, { config: { public: true } }, (_request, reply) =>
-      reply.type(`${type}; charset=utf-8`).header('content-security-policy', policy).send(body),
+      reply.type(type).header('content-security-policy', policy).send(body),
     );
-  }
+  const page = formFile('index.html').replaceAll('{{scriptUrl}}', encodeURI(scriptUrl));
+  serve('/card-form', 'text/html; charset=utf-8', page);
+  serve('/card-form/form.js', 'text/javascript; charset=utf-8', formFile('form.js'));
+  serve('/card-form/form.css', 'text/css; charset=utf-8', formFile('form.css'));
+  serve('/card-form/jost.woff2', 'font/woff2', readFileSync(TYPEFACE));
 }

@@ -16,7 +16,7 @@ const BUILT_APP = fileURLToPath(new URL('../../dist/web', import.meta.url));
  * The real server and the sandbox, in this process and on free ports, with the calls of `clientsFor`.
  * The database is a new one on DATABASE_URL's server, or else embedded and in memory.
  *
- * `web` is true to serve the built app, or a folder to serve. `env` holds further settings, and
+ * `web` serves the built app too. `env` holds further settings, and
  * `startAt` sets the server's clock.
  */
 export async function startStack({ web = false, dispatch = 'manual', env = {}, startAt } = {}) {
@@ -34,7 +34,7 @@ export async function startStack({ web = false, dispatch = 'manual', env = {}, s
   });
   const server = await startServer(settings, {
     now,
-    webDir: web === true ? BUILT_APP : web || undefined,
+    webDir: web ? BUILT_APP : undefined,
     log: createLog({ write: (line) => logLines.push(line) }),
   });
   standIns.setApiUrl(server.url);

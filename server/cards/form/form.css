@@ -10,6 +10,12 @@
   --danger: #f0978a;
 }
 
+@font-face {
+  font-family: Jost;
+  src: url('/card-form/jost.woff2');
+  font-display: swap;
+}
+
 * {
   box-sizing: border-box;
 }

@@ -37,8 +37,9 @@ function tripFacts({ pickupLocal, pickupTimezone, timeline, classCode, assignmen
  */
 export function receiptOf(ride) {
   const { charge } = ride;
-  const payments = charge.payments.map((payment) => ({
-    label: cardName(payment),
+  // The fare or fee is always taken first and in one piece, so any later payment is for extras.
+  const payments = charge.payments.map((payment, index) => ({
+    label: index === 0 ? cardName(payment) : i18n.t('receipt.extrasOn', { card: cardName(payment) }),
     value: formatMoney(payment.amount, charge.currency),
   }));
   const status = i18n.t(`receipt.paymentStatuses.${charge.paymentStatus}`);

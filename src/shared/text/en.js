@@ -249,6 +249,7 @@ export const en = {
     charges: 'Charges',
     totalIn: 'Total ({{currency}})',
     payment: 'Payment',
+    extrasOn: '{{card}}, extras',
     paymentStatuses: {
       AUTHORIZED: 'Payment in progress',
       CAPTURED: 'Paid',

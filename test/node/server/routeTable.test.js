@@ -10,6 +10,7 @@ const PUBLIC = [
   'GET /card-form',
   'GET /card-form/form.css',
   'GET /card-form/form.js',
+  'GET /card-form/jost.woff2',
   'GET /health',
   'POST /auth/code',
   'POST /auth/token',
