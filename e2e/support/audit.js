@@ -48,11 +48,11 @@ export async function audit(page) {
 
 /**
  * Runs in the page: stands in for a phone's large-text setting, which a browser lacks. Titles grow
- * less, as the app has them do.
+ * less and icons not at all, as on a phone.
  */
 export function enlargeText() {
   const texts = [...document.querySelectorAll('div[dir=auto], h1, h2, input, textarea')]
-    .filter((element) => !element.dataset.enlarged)
+    .filter((element) => !element.dataset.enlarged && !/ionicons/i.test(getComputedStyle(element).fontFamily))
     .map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };

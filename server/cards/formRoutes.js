@@ -7,7 +7,9 @@ const BRAINTREE_HOSTS = 'https://*.braintreegateway.com https://*.braintree-api.
 
 /** @param {string} name */
 const formFile = (name) => readFileSync(new URL(`form/${name}`, import.meta.url), 'utf8');
-const TYPEFACE = createRequire(import.meta.url).resolve('@fontsource/jost/files/jost-latin-400-normal.woff2');
+const TYPEFACE = createRequire(import.meta.url).resolve(
+  '@fontsource-variable/jost/files/jost-latin-wght-normal.woff2',
+);
 
 /**
  * The page on which Hosted Fields takes a card, so that its number never reaches this server.

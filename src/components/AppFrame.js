@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { colors, layout, space } from '../shared/theme.js';
+import { colors, layout, size, space } from '../shared/theme.js';
 import { Icon } from './Icon.js';
 import { LiveRegion } from './LiveRegion.js';
 import { Notice } from './Notice.js';
@@ -64,9 +64,11 @@ const styles = StyleSheet.create({
   toast: {
     alignSelf: 'stretch',
     justifyContent: 'center',
-    minHeight: 76,
-    paddingHorizontal: space.gutter,
-    paddingVertical: space.md,
+    marginHorizontal: space.sm,
+    padding: space.md,
+    borderWidth: 1,
+    borderRadius: size.radius,
+    borderColor: colors.edge,
     backgroundColor: colors.raised,
     pointerEvents: 'none',
   },

@@ -71,7 +71,7 @@ describe('a receipt', () => {
   test('stays whole without its card, keeps addresses literal, and is shared as a PDF', async () => {
     await launchSignedIn({ rides: [ride], cards: [] });
     await openRide('Past');
-    const facts = ['Base fare', 'Tolls', '$11.25', '$131.25', 'Visa •••• 1111', '5 January 2027 10:40'];
+    const facts = ['Base fare', 'Tolls', '$11.25', '$131.25', 'Visa ••••\u00a01111', '5 January 2027 10:40'];
     for (const text of [...facts, address]) expectText(text);
 
     await tap('Share PDF');

@@ -13,6 +13,7 @@
 @font-face {
   font-family: Jost;
   src: url('/card-form/jost.woff2');
+  font-weight: 100 900;
   font-display: swap;
 }
 
@@ -91,7 +92,7 @@ label {
 
 .error {
   min-height: 1.35em;
-  margin: 4px 0;
+  margin: 4px 0 10px;
   color: var(--danger);
 }
 

@@ -151,7 +151,7 @@ export const en = {
     empty: 'No saved places',
     emptyHint: 'Save home, work or the airport, and a ride there takes three taps.',
     removeLabel: 'Remove {{label}}',
-    removeTitle: 'Remove {{label}}?',
+    removeTitle: 'Remove “{{label}}”?',
   },
   schedule: {
     title: 'Pickup time',
@@ -177,7 +177,7 @@ export const en = {
     termsLater:
       'Cancel free until 60 minutes before pickup. After that, or for a no-show, the fee is {{fee}}.',
     termsExtras:
-      'Your card is charged after the ride. Only tolls, extra stops and waiting beyond 15 minutes can be added.',
+      'The total is held on your card now and charged after the ride. Only tolls, extra stops and waiting beyond 15 minutes can be added.',
   },
   ride: {
     assignmentPending: 'Assignment pending',
@@ -267,7 +267,7 @@ export const en = {
     title: 'Payment methods',
     method: 'Payment method',
     methodLabel: 'Payment method: {{card}}',
-    name: '{{brand}} •••• {{last4}}',
+    name: '{{brand}} ••••\u00a0{{last4}}',
     expires: 'Expires {{month}}/{{year}}',
     default: 'Default',
     makeDefault: 'Make default',
@@ -278,7 +278,7 @@ export const en = {
     formFailed: 'The card form could not be opened',
     saving: 'Verifying your card…',
     empty: 'No cards yet',
-    emptyHint: 'Add a card to book. It is charged only after a ride.',
+    emptyHint: 'Add a card to book. The fare is charged after the ride.',
     removeLabel: 'Remove {{card}}',
     removeTitle: 'Remove {{card}}?',
     inUse: 'These rides depend on this card. Choose another card for them.',
