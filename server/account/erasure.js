@@ -3,7 +3,7 @@
 /** @import { Ride } from '../rides/record.js' */
 import { DAY } from '../../src/shared/rules/limits.js';
 import { sumOf } from '../../src/shared/rules/money.js';
-import { insertRows } from '../database/batched.js';
+import { rowsInsert } from '../database/batched.js';
 import { chargeOf } from '../payments/charge.js';
 import { iso } from '../time.js';
 
@@ -65,7 +65,7 @@ async function replaceRidesWithRecords(trx, userId) {
   const records = rides
     .filter(({ record }) => record.payment.captures.length > 0)
     .map(({ record }) => chargeRecordOf(record));
-  await insertRows(trx, 'chargeRecords', records);
+  await rowsInsert('chargeRecords', records).execute(trx);
 }
 
 /**

@@ -47,14 +47,21 @@ export const batchedById = (select) =>
 /**
  * One prepared statement for any number of whole rows.
  * @template {keyof Tables} Table
- * @param {Database} db
  * @param {Table} table
- * @param {readonly import('kysely').Selectable<Tables[Table]>[]} rows
+ * @param {readonly Tables[Table][]} rows
  */
-export async function insertRows(db, table, rows) {
+export function rowsInsert(table, rows) {
   const name = sql.table(table);
-  await sql`insert into ${name} select * from json_populate_recordset(null::${name}, ${JSON.stringify(rows)})`.execute(
-    db,
-  );
-  return rows.map(() => undefined);
+  return sql`insert into ${name} select * from json_populate_recordset(null::${name}, ${JSON.stringify(rows)})`;
 }
+
+/**
+ * @template {keyof Tables} Table
+ * @param {Table} table
+ * @returns {(db: Database, row: Tables[Table]) => Promise<void>}
+ */
+export const batchedInsert = (table) =>
+  batched(async (db, rows) => {
+    await rowsInsert(table, rows).execute(db);
+    return rows.map(() => undefined);
+  });

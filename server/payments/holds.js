@@ -2,20 +2,18 @@
 // the gateway is called, and leaves the list in the transaction that gives it to a ride.
 /** @import { Context } from '../context.js' */
 /** @import { Card } from '../cards/cards.js' */
-/** @import { Database, Tables } from '../database/tables.js' */
 /** @import { Hold, Ride } from '../rides/record.js' */
 import { randomUUID } from 'node:crypto';
 import { DAY } from '../../src/shared/rules/limits.js';
 import { toDecimal } from '../../src/shared/rules/money.js';
 import { faceOf } from '../cards/face.js';
-import { batched, insertRows } from '../database/batched.js';
+import { batchedInsert } from '../database/batched.js';
 import { Problem } from '../problem.js';
 import { iso } from '../time.js';
 
 const SHORTEST_HOLD = 3 * DAY;
 
-/** @type {(db: Database, row: Tables['looseHolds']) => Promise<void>} */
-const recordAttempt = batched((db, rows) => insertRows(db, 'looseHolds', rows));
+const recordAttempt = batchedInsert('looseHolds');
 
 /**
  * Makes the timer pick up an attempt now rather than when its call would have timed out. If the

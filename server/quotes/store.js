@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { isQuoteExpired, pickupTimeProblem } from '../../src/shared/rules/trip.js';
 import { CLASS_CODES } from '../../src/shared/rules/vehicleClasses.js';
-import { anyOf, batched, batchedById, insertRows } from '../database/batched.js';
+import { anyOf, batchedById, batchedInsert } from '../database/batched.js';
 import { found, Problem, refuseIf } from '../problem.js';
 
 /**
@@ -51,8 +51,7 @@ export function acceptQuote({ offer, spent, expiresAt }, quoteId, now) {
   return { ...trip, id: quoteId, classCode: CLASS_CODES[classIndex], fare };
 }
 
-/** @type {(db: Database, row: Tables['offers']) => Promise<void>} */
-export const saveOffer = batched((db, rows) => insertRows(db, 'offers', rows));
+export const saveOffer = batchedInsert('offers');
 
 const offerRow = batchedById((db, ids) =>
   db.selectFrom('offers').selectAll().where('id', '=', anyOf(ids)).execute(),

@@ -1,9 +1,10 @@
 /** @import { Context } from '../context.js' */
 /** @import { PricedTrip } from '../quotes/store.js' */
 /** @import { Hold, Ride } from './record.js' */
+import { sql } from 'kysely';
 import { partyProblem } from '../../src/shared/rules/vehicleClasses.js';
 import { findCard } from '../cards/cards.js';
-import { anyOf, batched, insertRows } from '../database/batched.js';
+import { anyOf, batched, rowsInsert } from '../database/batched.js';
 import { placeHold } from '../payments/holds.js';
 import { NO_DECLINES } from '../payments/plan.js';
 import { ownedBy, Problem, refuseIf } from '../problem.js';
@@ -22,28 +23,31 @@ import { findRide } from './store.js';
  * @param {number} now
  * @returns {Ride}
  */
-export const newRide = ({ userId, paymentMethodId, passengers, bags, note }, trip, hold, now) => ({
-  id: trip.id,
-  userId,
-  version: 1,
-  status: 'REQUESTED',
-  timeline: { REQUESTED: iso(now) },
-  ...tripFields(trip, now),
-  passengers,
-  bags,
-  note,
-  paymentMethodId,
-  card: hold.card,
-  payment: { hold, captures: [], ...NO_DECLINES },
-  dispatchSequence: 1,
-  assignment: null,
-  assignmentSequence: 0,
-  extras: {},
-  cancelFee: 0,
-  cancelReason: null,
-  createdAt: iso(now),
-  updatedAt: iso(now),
-});
+export function newRide({ userId, paymentMethodId, passengers, bags, note }, trip, hold, now) {
+  const createdAt = iso(now);
+  return {
+    id: trip.id,
+    userId,
+    version: 1,
+    status: 'REQUESTED',
+    timeline: { REQUESTED: createdAt },
+    passengers,
+    bags,
+    note,
+    paymentMethodId,
+    card: hold.card,
+    payment: { hold, captures: [], ...NO_DECLINES },
+    dispatchSequence: 1,
+    assignment: null,
+    assignmentSequence: 0,
+    extras: {},
+    cancelFee: 0,
+    cancelReason: null,
+    createdAt,
+    updatedAt: createdAt,
+    ...tripFields(trip, now),
+  };
+}
 
 /**
  * Stores new rides with their jobs, but for any whose rider or card went while the gateway was answering.
@@ -51,37 +55,25 @@ export const newRide = ({ userId, paymentMethodId, passengers, bags, note }, tri
  */
 const commitRide = batched((context, rides) =>
   context.jobs.commitWith(async (trx, jobs) => {
-    // Deleting an account or a card takes the rider's lock, so neither can happen from here on.
-    const riders = await trx
+    // Locks both rows, the rider's first as everywhere, so that neither can go before the commit.
+    const cards = await trx
       .selectFrom('users')
-      .select('id')
-      .where('id', '=', anyOf(rides.map((ride) => ride.userId)))
+      .innerJoin('cards', 'cards.userId', 'users.id')
+      .select('cards.id')
+      .where('cards.id', '=', anyOf(rides.map((ride) => ride.paymentMethodId)))
       .where('deletionRequestedAt', 'is', null)
-      .orderBy('id')
       .forShare()
       .execute();
-    const cards = await trx
-      .selectFrom('cards')
-      .select('id')
-      .where('id', '=', anyOf(rides.map((ride) => ride.paymentMethodId)))
-      .execute();
-    const present = new Set([...riders, ...cards].map(({ id }) => id));
-    const results = rides.map((ride) => {
-      if (!present.has(ride.userId)) return new Problem('UNAUTHENTICATED');
-      return present.has(ride.paymentMethodId) ? ride : new Problem('NOT_FOUND');
-    });
+    const usable = new Set(cards.map(({ id }) => id));
+    const booked = rides.filter((ride) => usable.has(ride.paymentMethodId));
 
     const now = context.now();
-    const booked = rides.filter((ride, index) => results[index] === ride);
     const orderIds = booked.flatMap((ride) => ride.payment.hold?.orderId ?? []);
-    await insertRows(
-      trx,
-      'rides',
-      booked.map((ride) => rowFor(ride, now)),
-    );
-    await trx.deleteFrom('looseHolds').where('orderId', '=', anyOf(orderIds)).execute();
+    const claimHolds = trx.deleteFrom('looseHolds').where('orderId', '=', anyOf(orderIds));
+    const rows = booked.map((ride) => rowFor(ride, now));
+    await sql`with claimed as (${claimHolds}) ${rowsInsert('rides', rows)}`.execute(trx);
     jobs.push(...booked.flatMap((ride) => jobsAfter(null, ride, now)));
-    return results;
+    return rides.map((ride) => (usable.has(ride.paymentMethodId) ? ride : new Problem('NOT_FOUND')));
   }),
 );
 

@@ -149,9 +149,9 @@ describe('booking', () => {
     await refused(rider.confirm(delayed), 409, 'QUOTE_USED');
   });
 
-  for (const [what, remove, status] of [
-    ['card', (rider) => rider.api('DELETE', `/me/payment-methods/${rider.card.id}`), 404],
-    ['account', (rider) => rider.api('POST', '/me/deletion'), 401],
+  for (const [what, remove] of [
+    ['card', (rider) => rider.api('DELETE', `/me/payment-methods/${rider.card.id}`)],
+    ['account', (rider) => rider.api('POST', '/me/deletion')],
   ]) {
     test(`a Confirm whose ${what} goes while the gateway answers leaves no ride and no hold`, async () => {
       const rider = await stack.signUp();
@@ -161,7 +161,7 @@ describe('booking', () => {
       const confirming = rider.confirm(quote);
       await attemptRecorded(quote);
       await ok(remove(rider));
-      assert.equal((await confirming).status, status);
+      await refused(confirming, 404, 'NOT_FOUND');
       assert.deepEqual(await stack.money(quote), [`voided ${dollars(quote.total)}`]);
       assert.deepEqual(
         await stack.db.selectFrom('rides').select('id').where('id', '=', quote.id).execute(),
