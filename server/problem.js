@@ -61,7 +61,7 @@ export function found(value) {
 /**
  * What is someone else's is as missing as what does not exist.
  * @template {{ userId: string }} T
- * @param {T | undefined} thing
+ * @param {T | null | undefined} thing
  * @param {string} userId
  */
 export const ownedBy = (thing, userId) => found(thing?.userId === userId ? thing : null);

@@ -5,14 +5,16 @@ import { randomUUID } from 'node:crypto';
 import { v7 as newId } from 'uuid';
 import { LIMITS } from '../../src/shared/rules/limits.js';
 import { lockRider } from '../account/riders.js';
-import { anyOf, batchedById } from '../database/batched.js';
 import { found, Problem } from '../problem.js';
 
 /** @typedef {Tables['cards']} Card */
 
-export const findCard = batchedById((db, ids) =>
-  db.selectFrom('cards').selectAll().where('id', '=', anyOf(ids)).execute(),
-);
+/**
+ * @param {Database} db
+ * @param {string} id
+ */
+export const findCard = (db, id) =>
+  db.selectFrom('cards').selectAll().where('id', '=', id).executeTakeFirst();
 
 /**
  * @param {Database} db

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { repeat } from './repeat.js';
 
-const GATHER_MS = 10;
+const GATHER_MS = 30;
 const POLL_MS = 500;
 const RECLAIM_MS = 5000;
 

@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { isQuoteExpired, pickupTimeProblem } from '../../src/shared/rules/trip.js';
 import { CLASS_CODES } from '../../src/shared/rules/vehicleClasses.js';
-import { anyOf, batchedById, batchedInsert } from '../database/batched.js';
+import { batchedInsert } from '../database/batched.js';
 import { found, Problem, refuseIf } from '../problem.js';
 
 /**
@@ -30,7 +30,7 @@ import { found, Problem, refuseIf } from '../problem.js';
 export const quoteIdOf = (offerId, classIndex) => offerId.slice(0, -1) + classIndex;
 
 /** @param {string} quoteId */
-const offerIdOf = (quoteId) => quoteIdOf(quoteId, 0);
+export const offerIdOf = (quoteId) => quoteIdOf(quoteId, 0);
 
 export const newOfferId = () => offerIdOf(newId());
 
@@ -53,15 +53,12 @@ export function acceptQuote({ offer, spent, expiresAt }, quoteId, now) {
 
 export const saveOffer = batchedInsert('offers');
 
-const offerRow = batchedById((db, ids) =>
-  db.selectFrom('offers').selectAll().where('id', '=', anyOf(ids)).execute(),
-);
-
 /**
  * @param {Database} db
  * @param {string} quoteId
  */
-export const findOffer = (db, quoteId) => offerRow(db, offerIdOf(quoteId));
+export const findOffer = (db, quoteId) =>
+  db.selectFrom('offers').selectAll().where('id', '=', offerIdOf(quoteId)).executeTakeFirst();
 
 /**
  * Marks a quote that went into an edit, or was withdrawn, so that it cannot book.

@@ -1,18 +1,17 @@
 /** @import { Context } from '../context.js' */
+/** @import { Database, Tables } from '../database/tables.js' */
 /** @import { PricedTrip } from '../quotes/store.js' */
 /** @import { Hold, Ride } from './record.js' */
 import { sql } from 'kysely';
 import { partyProblem } from '../../src/shared/rules/vehicleClasses.js';
-import { findCard } from '../cards/cards.js';
 import { anyOf, batched, rowsInsert } from '../database/batched.js';
 import { placeHold } from '../payments/holds.js';
 import { NO_DECLINES } from '../payments/plan.js';
 import { ownedBy, Problem, refuseIf } from '../problem.js';
-import { acceptQuote, findOffer } from '../quotes/store.js';
+import { acceptQuote, offerIdOf } from '../quotes/store.js';
 import { iso } from '../time.js';
 import { jobsAfter, rowFor } from './consequences.js';
 import { tripFields } from './lifecycle.js';
-import { findRide } from './store.js';
 
 /** @typedef {{ userId: string, quoteId: string, paymentMethodId: string, passengers: number, bags: number, note: string }} Booking */
 
@@ -50,6 +49,24 @@ export function newRide({ userId, paymentMethodId, passengers, bags, note }, tri
 }
 
 /**
+ * @typedef {{ booked: Ride | null, offer: Tables['offers'] | null, card: Tables['cards'] | null }} BookingFacts
+ * @type {(db: Database, booking: Booking) => Promise<BookingFacts>}
+ */
+const readForBooking = batched(async (db, bookings) => {
+  const quoteIds = bookings.map(({ quoteId }) => quoteId);
+  const cardIds = bookings.map(({ paymentMethodId }) => paymentMethodId);
+  /** @type {import('kysely').RawBuilder<BookingFacts>} */
+  const query = sql`
+    select (select "record" from "rides" where "id" = asked.ride) as "booked",
+           (select to_json("offers") from "offers" where "id" = asked.offer) as "offer",
+           (select to_json("cards") from "cards" where "id" = asked.card) as "card"
+    from unnest(${quoteIds}::uuid[], ${quoteIds.map(offerIdOf)}::uuid[], ${cardIds}::uuid[])
+      with ordinality as asked (ride, offer, card, place)
+    order by asked.place`;
+  return (await query.execute(db)).rows;
+});
+
+/**
  * Stores new rides with their jobs, but for any whose rider or card went while the gateway was answering.
  * @type {(context: Context, ride: Ride) => Promise<Ride>}
  */
@@ -84,12 +101,8 @@ const commitRide = batched((context, rides) =>
 export const bookRide = (context, booking) =>
   context.locks.acquire(booking.quoteId, async () => {
     const { db, now } = context;
-    const { userId, quoteId, paymentMethodId } = booking;
-    const [booked, offer, card] = await Promise.all([
-      findRide(db, quoteId),
-      findOffer(db, quoteId),
-      findCard(db, paymentMethodId),
-    ]);
+    const { userId, quoteId } = booking;
+    const { booked, offer, card } = await readForBooking(db, booking);
     if (booked) return ownedBy(booked, userId);
 
     const trip = acceptQuote(ownedBy(offer, userId), quoteId, now());
