@@ -60,7 +60,7 @@ async function asNewRider({ install, size, inspect }) {
   await look('places-empty');
   await phone.tap('Add place');
   await phone.search('Atlantis');
-  await phone.sees('Nothing found');
+  await phone.sees('Nothing found', /^The sandbox knows only/);
   await look('search-nothing');
   await phone.search('airport');
   await phone.tap(/^LaGuardia/);

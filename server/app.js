@@ -14,6 +14,7 @@ import { placeRoutes } from './places/routes.js';
 import { Problem, SetupError } from './problem.js';
 import { quoteRoutes } from './quotes/routes.js';
 import { rideRoutes } from './rides/routes.js';
+import { isLoopback } from './settings/production.js';
 import { trackingRoutes } from './tracking/routes.js';
 
 const FEATURES = [
@@ -76,6 +77,11 @@ export async function buildApp(context, webDir) {
   /** @type {{ method: string, url: string, isPublic: boolean }[]} */
   const routeTable = [];
 
+  const standIns = {
+    mail: !settings.production && isLoopback(settings.mail.url),
+    search: !settings.production && isLoopback(settings.opencage.url),
+  };
+
   await app.register(async (api) => {
     api.addHook('onRoute', ({ method, url, config }) => {
       routeTable.push({ method: String(method), url, isPublic: config?.public === true });
@@ -98,7 +104,7 @@ export async function buildApp(context, webDir) {
 
     api.get('/health', { config: { public: true } }, async () => {
       await sql`select 1`.execute(db);
-      return { status: 'ok', sandbox: !settings.braintree.live };
+      return { status: 'ok', sandbox: !settings.braintree.live, standIns };
     });
     for (const addRoutes of FEATURES) addRoutes(api, context);
   });

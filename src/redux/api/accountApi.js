@@ -5,7 +5,7 @@ import { baseApi } from './baseApi.js';
 
 export const accountApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    /** @type {Query<void, { sandbox: boolean }>} */
+    /** @type {Query<void, { sandbox: boolean, standIns: { mail: boolean, search: boolean } }>} */
     health: build.query({ query: () => ({ url: '/health' }) }),
     /** @type {Mutation<{ email: string }, null>} */
     sendCode: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/code', data }) }),

@@ -10,7 +10,13 @@ const CLOCK_NOISE = 3 * SECOND;
 
 export const connection = createSlice({
   name: 'connection',
-  initialState: { online: true, sandbox: false, paymentsDown: false, clockOffset: 0 },
+  initialState: {
+    online: true,
+    sandbox: false,
+    standIns: { mail: false, search: false },
+    paymentsDown: false,
+    clockOffset: 0,
+  },
   reducers: {},
   extraReducers: (builder) =>
     builder
@@ -25,6 +31,7 @@ export const connection = createSlice({
       })
       .addMatcher(accountApi.endpoints.health.matchFulfilled, (state, { payload }) => {
         state.sandbox = payload.sandbox;
+        Object.assign(state.standIns, payload.standIns);
       })
       .addMatcher(cardsApi.endpoints.paymentsStatus.matchFulfilled, (state) => {
         state.paymentsDown = false;

@@ -5,14 +5,17 @@ import { EmptyState } from '../../components/EmptyState.js';
 import { Row } from '../../components/Row.js';
 import { Section } from '../../components/Section.js';
 import { Text } from '../../components/Text.js';
+import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { problemText } from '../../shared/problem.js';
 import { addressLines } from '../../shared/text/format.js';
 
 /** @param {{ places: FoundPlace[], forPickup: boolean, onPick: (place: FoundPlace) => void, onSave?: (place: FoundPlace) => void }} props */
 export function SearchResults({ places, forPickup, onPick, onSave }) {
   const { t } = useTranslation();
+  const knowsLittle = useAppSelector((state) => state.connection.standIns.search);
   if (places.length === 0) {
-    return <EmptyState icon="search-outline" title={t('search.nothing')} hint={t('search.nothingHint')} />;
+    const hint = t(knowsLittle ? 'search.sandboxHint' : 'search.nothingHint');
+    return <EmptyState icon="search-outline" title={t('search.nothing')} hint={hint} />;
   }
   return (
     <>

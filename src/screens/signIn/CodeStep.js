@@ -22,7 +22,7 @@ const LONGEST_PASTE = 3 * LIMITS.codeLength;
 export function CodeStep({ email, onBack }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const sandbox = useAppSelector((state) => state.connection.sandbox);
+  const mailStaysLocal = useAppSelector((state) => state.connection.standIns.mail);
   const [redeemCode, redeeming] = accountApi.useRedeemCodeMutation();
   const [sendCode, sending] = accountApi.useSendCodeMutation();
   const [code, setCode] = useState('');
@@ -82,7 +82,7 @@ export function CodeStep({ email, onBack }) {
         )}
       />
       <Notice message={failure} />
-      {sandbox && (
+      {mailStaysLocal && (
         <Text variant="small" tone="muted">
           {t('signIn.sandboxHint')}
         </Text>

@@ -139,6 +139,8 @@ export const en = {
     hint: 'Type the full name of a place or a street address, then search.',
     nothing: 'Nothing found',
     nothingHint: 'Check the spelling, or add the city.',
+    sandboxHint:
+      'The sandbox knows only the airports, stations and main hotels of New York, Los Angeles, Chicago, London and Tokyo.',
     credit: 'Search by OpenCage. © OpenStreetMap contributors',
   },
   places: {

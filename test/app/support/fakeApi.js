@@ -43,7 +43,7 @@ function routesOf(api) {
     return { pickup, dropoff, classCode, fare, ...(pickupAt && { type: 'PRE_ARRANGED', pickupAt }) };
   };
   return {
-    'GET /health': () => ({ status: 'ok', sandbox: false }),
+    'GET /health': () => ({ status: 'ok', sandbox: false, standIns: { mail: false, search: false } }),
     'POST /auth/code': () => reply(204),
     'POST /auth/token': ({ body }) =>
       body.code === '123456' ? { token: `token-${api.user.id}`, user: api.user } : refusal(422, 'CODE_WRONG'),
