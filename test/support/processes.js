@@ -21,7 +21,7 @@ export async function forkReady(moduleUrl, env, execArgv = []) {
 }
 
 export const forkSandbox = () =>
-  forkReady(new URL('../../sandbox/process.js', import.meta.url), { SANDBOX_DISPATCH: 'manual' });
+  forkReady(new URL('sandboxProcess.js', import.meta.url), { SANDBOX_DISPATCH: 'manual' });
 
 export async function forkServer(sandbox, env, execArgv) {
   const settings = { ...withStandIns({}, sandbox.settings), PORT: '0', ...env };

@@ -7,7 +7,9 @@ import { test } from 'node:test';
 import { connect, sell, temporaryFolder } from './support.js';
 
 async function forkSandbox(t, dataDir) {
-  const child = fork(new URL('../../../sandbox/process.js', import.meta.url), { env: { DATA_DIR: dataDir } });
+  const child = fork(new URL('../../support/sandboxProcess.js', import.meta.url), {
+    env: { DATA_DIR: dataDir },
+  });
   t.after(() => child.kill());
   const [sandbox] = await once(child, 'message');
   return { child, ...connect(sandbox) };

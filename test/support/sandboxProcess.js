@@ -1,5 +1,5 @@
 // The sandbox as a forked child, so that benchmarks and crash tests can keep it apart from the API.
-import { startSandbox } from './start.js';
+import { startSandbox } from '../../sandbox/start.js';
 
 const { PORT, DATA_DIR, SANDBOX_DISPATCH } = process.env;
 
@@ -11,5 +11,5 @@ const sandbox = await startSandbox({
   dispatch: SANDBOX_DISPATCH === 'manual' ? 'manual' : 'auto',
 });
 
-process.on('message', (/** @type {{ apiUrl: string }} */ message) => sandbox.setApiUrl(message.apiUrl));
-process.send?.({ url: sandbox.url, settings: sandbox.settings });
+process.on('message', (message) => sandbox.setApiUrl(message.apiUrl));
+process.send({ url: sandbox.url, settings: sandbox.settings });
