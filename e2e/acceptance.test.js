@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { describe } from 'node:test';
+import { DAY, HOUR, MINUTE } from '../src/shared/rules/limits.js';
 import { fileURLToPath } from 'node:url';
 import { eventually, ok, refused } from '../test/support/clients.js';
 import { GRAND_CENTRAL, JFK, PLAZA } from '../test/support/places.js';
 import { dollars } from '../test/support/useStack.js';
-import { DAY, HOUR, MINUTE, OFFLINE_BANNER, upcoming, usd, wallClock } from './support/expected.js';
+import { OFFLINE_BANNER, upcoming, usd, wallClock } from './support/expected.js';
 import { catchPrint, printAndRead } from './support/pdf.js';
 import { returningRider } from './support/phone.js';
 import { useApp } from './support/useApp.js';

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe } from 'node:test';
+import { HOUR } from '../src/shared/rules/limits.js';
 import { eventually, ok } from '../test/support/clients.js';
 import { dollars } from '../test/support/useStack.js';
-import { HOUR, OFFLINE_BANNER, upcoming, usd } from './support/expected.js';
+import { OFFLINE_BANNER, upcoming, usd } from './support/expected.js';
 import { returningRider } from './support/phone.js';
 import { useApp } from './support/useApp.js';
 

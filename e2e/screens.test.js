@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe } from 'node:test';
+import { HOUR } from '../src/shared/rules/limits.js';
 import { audit, enlargeText } from './support/audit.js';
-import { HOUR, OFFLINE_BANNER } from './support/expected.js';
+import { OFFLINE_BANNER } from './support/expected.js';
 import { returningRider } from './support/phone.js';
 import { useApp } from './support/useApp.js';
 

@@ -1,9 +1,6 @@
 // What the screen should say, worked out without the app's own formatting.
 import { ok } from '../../test/support/clients.js';
 
-export const MINUTE = 60_000;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
 export const OFFLINE_BANNER = 'You are offline. Reconnecting…';
 
 export const usd = (cents) => (cents / 100).toLocaleString('en-US', { style: 'currency', currency: 'USD' });

@@ -92,26 +92,15 @@ export function serveBraintree(app, context) {
   app.get('/vault', async () => vault.list());
   app.get('/transactions', async (request) => {
     const { ride } = /** @type {{ ride?: string }} */ (request.query);
-    return (ride ? ledger.forRideOf(ride) : ledger.all()).map(
-      ({
-        id,
-        orderId,
-        status,
-        amount,
-        merchantAccountId,
-        authorizationExpiresAt,
-        transactionSource,
-        creditCard,
-      }) => ({
-        id,
-        orderId,
-        status,
-        amount,
-        merchantAccountId,
-        authorizationExpiresAt,
-        transactionSource,
-        last4: creditCard.last4,
-      }),
-    );
+    return (ride ? ledger.forRideOf(ride) : ledger.all()).map((sale) => ({
+      id: sale.id,
+      orderId: sale.orderId,
+      status: sale.status,
+      amount: sale.amount,
+      merchantAccountId: sale.merchantAccountId,
+      authorizationExpiresAt: sale.authorizationExpiresAt,
+      transactionSource: sale.transactionSource,
+      last4: sale.creditCard.last4,
+    }));
   });
 }

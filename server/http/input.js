@@ -6,7 +6,8 @@ import { timezoneNamed } from '../../src/shared/rules/localTime.js';
 import { isProblemCode } from '../../src/shared/rules/messages.js';
 import { Problem } from '../problem.js';
 
-const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+export const ID_PATTERN = '[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}';
+const UUID = new RegExp(`^${ID_PATTERN}$`);
 const INSTANT = /^(\d{4}-\d\d-\d\d)T\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
 
 /**

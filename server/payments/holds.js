@@ -1,5 +1,3 @@
-// Every hold is at all times either owned by a ride or listed in "looseHolds". It is listed before
-// the gateway is called, and leaves the list in the transaction that gives it to a ride.
 /** @import { Context } from '../context.js' */
 /** @import { Card } from '../cards/cards.js' */
 /** @import { Hold, Ride } from '../rides/record.js' */
@@ -7,13 +5,11 @@ import { randomUUID } from 'node:crypto';
 import { DAY } from '../../src/shared/rules/limits.js';
 import { toDecimal } from '../../src/shared/rules/money.js';
 import { faceOf } from '../cards/face.js';
-import { batchedInsert } from '../database/batched.js';
 import { Problem } from '../problem.js';
 import { iso } from '../time.js';
+import { listHold, lookAgainAt, unlistHolds } from './looseHolds.js';
 
 const SHORTEST_HOLD = 3 * DAY;
-
-const recordAttempt = batchedInsert('looseHolds');
 
 /**
  * Makes the timer pick up an attempt now rather than when its call would have timed out. If the
@@ -22,12 +18,9 @@ const recordAttempt = batchedInsert('looseHolds');
  * @param {string} orderId
  */
 const abandon = ({ db, now, log }, orderId) =>
-  db
-    .updateTable('looseHolds')
-    .set({ dueAt: iso(now()) })
-    .where('orderId', '=', orderId)
-    .execute()
-    .catch((error) => log.warn({ orderId, error }, 'attempt left for its timer'));
+  lookAgainAt(db, orderId, now()).catch((error) =>
+    log.warn({ orderId, error }, 'attempt left for its timer'),
+  );
 
 /**
  * Authorizes a card and passes the hold to `attach`, which gives it to a ride. If `attach` fails,
@@ -46,7 +39,7 @@ export async function placeHold(context, ride, { card, amount, riderPresent }, a
   const now = context.now();
   // A new order id for each attempt keeps it clear of the gateway's duplicate check.
   const orderId = `${ride.id}-${randomUUID().slice(0, 8)}`;
-  await recordAttempt(db, {
+  await listHold(db, {
     hold: null,
     orderId,
     rideId: ride.id,
@@ -66,7 +59,7 @@ export async function placeHold(context, ride, { card, amount, riderPresent }, a
       riderPresent,
     );
     if (!transaction) {
-      await db.deleteFrom('looseHolds').where('orderId', '=', orderId).execute();
+      await unlistHolds(db, [orderId]).execute();
       throw new Problem('CARD_DECLINED');
     }
     if (transaction.currency !== currency) {

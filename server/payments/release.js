@@ -4,7 +4,7 @@ import { MINUTE, SECOND } from '../../src/shared/rules/limits.js';
 import { fromDecimal } from '../../src/shared/rules/money.js';
 import { Problem } from '../problem.js';
 import { changeRide } from '../rides/store.js';
-import { iso } from '../time.js';
+import { lookAgainAt, unlistHolds } from './looseHolds.js';
 import { captured } from './plan.js';
 
 // Ten times as long as the gateway takes at worst. Even later, a request could only leave a hold,
@@ -40,12 +40,11 @@ async function releaseOne(context, loose) {
     : await gateway.findByOrder(orderId);
 
   if (transactions.length === 0 && age < SEARCH_FOR) {
-    const dueAt = iso(context.now() + Math.max(SECOND, age / 2));
-    await db.updateTable('looseHolds').set({ dueAt }).where('orderId', '=', orderId).execute();
+    await lookAgainAt(db, orderId, context.now() + Math.max(SECOND, age / 2));
     return;
   }
   for (const { id, state } of transactions) if (state !== 'gone') await voidTransaction(context, loose, id);
-  await db.deleteFrom('looseHolds').where('orderId', '=', orderId).execute();
+  await unlistHolds(db, [orderId]).execute();
 }
 
 /**

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import { partyProblem } from '../../src/shared/rules/vehicleClasses.js';
 import { anyOf, batched, rowsInsert } from '../database/batched.js';
 import { placeHold } from '../payments/holds.js';
+import { unlistHolds } from '../payments/looseHolds.js';
 import { NO_DECLINES } from '../payments/plan.js';
 import { ownedBy, Problem, refuseIf } from '../problem.js';
 import { acceptQuote, offerIdOf } from '../quotes/store.js';
@@ -86,7 +87,7 @@ const commitRide = batched((context, rides) =>
 
     const now = context.now();
     const orderIds = booked.flatMap((ride) => ride.payment.hold?.orderId ?? []);
-    const claimHolds = trx.deleteFrom('looseHolds').where('orderId', '=', anyOf(orderIds));
+    const claimHolds = unlistHolds(trx, orderIds);
     const rows = booked.map((ride) => rowFor(ride, now));
     await sql`with claimed as (${claimHolds}) ${rowsInsert('rides', rows)}`.execute(trx);
     jobs.push(...booked.flatMap((ride) => jobsAfter(null, ride, now)));

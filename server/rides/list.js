@@ -1,12 +1,13 @@
 /** @import { Database } from '../database/tables.js' */
 import { sql } from 'kysely';
+import { ID_PATTERN } from '../http/input.js';
 import { iso } from '../time.js';
 import { reservationOf } from './view.js';
 
 const PAGE_SIZE = 30;
 
 /** The pickup time in milliseconds and the id of the last ride on a page. */
-export const CURSOR = /^\d{1,13}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+export const CURSOR = new RegExp(`^\\d{1,13}_${ID_PATTERN}$`);
 
 /**
  * @param {Database} db

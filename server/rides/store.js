@@ -3,6 +3,7 @@
 /** @import { Job } from '../jobs/queue.js' */
 /** @import { Ride } from './record.js' */
 import { anyOf, batchedById } from '../database/batched.js';
+import { unlistHolds } from '../payments/looseHolds.js';
 import { found } from '../problem.js';
 import { iso } from '../time.js';
 import { droppedHold, jobsAfter, rowFor } from './consequences.js';
@@ -44,7 +45,7 @@ export const findRideAndRider = batchedById((db, ids) =>
 async function handOverHolds(trx, before, after, now) {
   const { hold } = after.payment;
   if (hold && hold.orderId !== before.payment.hold?.orderId) {
-    await trx.deleteFrom('looseHolds').where('orderId', '=', hold.orderId).execute();
+    await unlistHolds(trx, [hold.orderId]).execute();
   }
   const dropped = droppedHold(before, after);
   if (dropped) {
