@@ -9,7 +9,8 @@ import { distanceProblem, pickupTimeProblem } from './rules/trip.js';
  * @typedef {object} Draft
  * @property {ChosenPlace | null} pickup
  * @property {ChosenPlace | null} dropoff
- * @property {{ instant: string, timezone: string } | null} when Null for a ride now.
+ * @property {{ instant: string, timezone: string, unclear?: boolean } | null} when Null for a ride now.
+ *   `unclear` marks a time that the pickup's clocks skip or repeat, which the rider must choose again.
  * @property {ClassCode} classCode
  */
 
@@ -25,8 +26,8 @@ export function localPickupTime({ pickup, when }) {
   if (!when) return null;
   const timezone = timezoneOf(pickup);
   if (!timezone || timezone === when.timezone) return when;
-  const [instant = when.instant] = instantsAt(wallClockAt(when.instant, when.timezone), timezone);
-  return { instant, timezone };
+  const instants = instantsAt(wallClockAt(when.instant, when.timezone), timezone);
+  return { instant: instants[0] ?? when.instant, timezone, unclear: instants.length !== 1 };
 }
 
 /** @param {Stop} place */
@@ -57,6 +58,7 @@ export const draftOf = ({ pickup, dropoff, classCode, type, pickupAt, pickupTime
  */
 export function draftProblem({ pickup, dropoff, when }, now) {
   if (pickup?.served === false) return 'NO_MARKET';
+  if (when?.unclear) return 'PICKUP_TIME_UNCLEAR';
   return (
     (pickup && dropoff && distanceProblem(pickup, dropoff)) ?? pickupTimeProblem(when?.instant ?? null, now)
   );

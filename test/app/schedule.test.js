@@ -67,3 +67,23 @@ test('a time that happens twice is asked about', async () => {
   await tap('Confirm time');
   expect(quotedTime(api)).toBe('2027-10-31T01:30:00.000Z');
 });
+
+test.each([
+  ['skip', '28 March', 2],
+  ['repeat', '31 October', 9],
+])('moving the pickup to where the clocks %s the chosen time asks for it again', async (_, day, months) => {
+  const api = await openSchedule();
+  await pickDay(day, months);
+  await pickTime('01:30');
+  await tap('Confirm time');
+  const asked = api.callsTo('POST /quotes').length;
+  await choosePlace('Pickup', 'The Savoy');
+  expectText('The clocks change at that time at this pickup. Choose the time again');
+  expect(button(/^Book for /)).toBeDisabled();
+  expect(api.callsTo('POST /quotes')).toHaveLength(asked);
+
+  await tap('Schedule', 'radio');
+  await pickTime('09:00');
+  await tap('Confirm time');
+  expect(button(`Book for ${day} 09:00`)).toBeEnabled();
+});

@@ -37,6 +37,7 @@ export const PROBLEM_MESSAGES = Object.freeze({
   ROUTES_UNAVAILABLE: 'Prices are unavailable right now. Try again shortly',
   TOO_CLOSE: 'Pickup and drop-off must be at least 0.3 km apart',
   TIME_INVALID: 'Give a real time with its offset, such as 2027-02-11T23:00:00Z',
+  PICKUP_TIME_UNCLEAR: 'The clocks change at that time at this pickup. Choose the time again',
   PICKUP_TOO_SOON: 'Choose a time at least 60 minutes ahead',
   PICKUP_TOO_FAR: 'Choose a time within the next 365 days',
   TOO_FEW_PASSENGERS: 'A ride needs at least one passenger',
