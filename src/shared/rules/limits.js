@@ -13,4 +13,5 @@ export const LIMITS = Object.freeze({
   noteLength: 250,
   savedPlaces: 50,
   searchLength: 200,
+  upcomingRides: 500,
 });

@@ -21,7 +21,10 @@ export const PROBLEM_MESSAGES = Object.freeze({
   MAIL_UNAVAILABLE: 'We could not send the email. Try again shortly',
   NAME_REQUIRED: 'Enter your name',
   NAME_TOO_LONG: `A name can have up to ${LIMITS.nameLength} characters`,
+  NAME_INVISIBLE: 'That name has no visible letters. Type it again',
   PHONE_INVALID: 'Enter a valid mobile number with its country code',
+  PHONE_TOO_SHORT: 'That number is too short for its country. Check the digits',
+  PHONE_NOT_MOBILE: 'That is not a mobile number. Enter one that can receive texts',
 
   SEARCH_TOO_SHORT: 'Type at least 2 characters',
   SEARCH_TOO_LONG: `A search can have up to ${LIMITS.searchLength} characters`,
@@ -43,12 +46,14 @@ export const PROBLEM_MESSAGES = Object.freeze({
   TOO_FEW_PASSENGERS: 'A ride needs at least one passenger',
   TOO_MANY_PASSENGERS: 'Too many passengers for this class',
   TOO_MANY_BAGS: 'Too many bags for this class',
+  TOO_MANY_RIDES: `You can have up to ${LIMITS.upcomingRides} upcoming rides`,
   NOTE_TOO_LONG: `A note can have up to ${LIMITS.noteLength} characters`,
   QUOTE_EXPIRED: 'This price has expired. Get a new one',
   QUOTE_NEEDED: 'A new time, address or class needs a new quote',
   QUOTE_USED: 'This price can no longer be used. Get a new one',
 
   CARD_DECLINED: 'Card declined, choose another method',
+  CARD_NOT_SUPPORTED: 'This kind of card is not taken for this ride. Choose another',
   CARD_NOT_ACCEPTED: 'That card could not be verified. Check it or try another',
   CARD_IN_USE: 'Rides depend on this card. Choose another card for them',
   CARD_LOCKED: 'This ride has ended, so its card can no longer be changed',
@@ -94,5 +99,6 @@ export const CANCEL_REASONS = {
   DISPATCH: 'We are sorry: our dispatch team could not provide this ride.',
   NOT_ACCEPTED: 'We are sorry: our dispatch team could not confirm this ride in time.',
   NO_CHAUFFEUR: 'We are sorry: we could not assign a verified chauffeur in time.',
+  NO_WORD: 'We are sorry: we heard nothing more from your car, so we have closed this ride.',
   UNPAID: 'This ride was cancelled because we could not place a hold on your card.',
 };

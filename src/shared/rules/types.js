@@ -5,7 +5,7 @@
  * @typedef {'SEDAN' | 'SUV' | 'VAN' | 'STRETCH'} ClassCode
  * @typedef {'ON_DEMAND' | 'PRE_ARRANGED'} RideType
  * @typedef {'REQUESTED' | 'CONFIRMED' | 'ASSIGNED' | 'EN_ROUTE' | 'ARRIVED' | 'ON_BOARD' | 'COMPLETED' | 'CANCELLED' | 'NO_SHOW'} Status
- * @typedef {'RIDER' | 'ACCOUNT_DELETED' | 'DISPATCH' | 'NOT_ACCEPTED' | 'NO_CHAUFFEUR' | 'UNPAID'} CancelReason
+ * @typedef {'RIDER' | 'ACCOUNT_DELETED' | 'DISPATCH' | 'NOT_ACCEPTED' | 'NO_CHAUFFEUR' | 'NO_WORD' | 'UNPAID'} CancelReason
  * @typedef {'TOLL' | 'WAITING' | 'STOP'} ExtraKind
  * @typedef {'BASE_FARE' | 'DISTANCE' | 'GRATUITY' | 'TAXES_FEES' | 'CANCEL_FEE' | 'NO_SHOW_FEE' | ExtraKind} LineKind
  * @typedef {Partial<Record<Status, string>>} Timeline When each status was reached. Skipped ones are absent.
