@@ -24,7 +24,7 @@ import { selectCards } from '../redux/selectors.js';
 import { atQuotedPrice, book } from '../redux/thunks/booking.js';
 import { problemText } from '../shared/problem.js';
 import { chargeFacts } from '../shared/receipt/receiptOf.js';
-import { rideDetailsSchema } from '../shared/rideDetails.js';
+import { rideDetailsSchema } from '../shared/rules/rideDetails.js';
 import { showBookedRide } from '../shared/rides.js';
 import { fareLines } from '../shared/rules/lines.js';
 import { formatMoney } from '../shared/rules/money.js';

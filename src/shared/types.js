@@ -9,7 +9,7 @@
  * @typedef {{ pickup: Stop, dropoff: Stop, pickupAt: string | null }} Trip What a price is asked for.
  * @typedef {Place & { served?: boolean }} ChosenPlace
  * @typedef {{ trip: Trip, quote: Quote, route: Route }} Offer
- * @typedef {{ passengers: number, bags: number, note: string }} RideDetails
+ * @typedef {import('./rules/rideDetails.js').RideDetails} RideDetails
  * @typedef {{ firstName: string, lastName: string, phoneE164: string }} ProfileValues
  * @typedef {'booking' | 'edit'} DraftName
  * @typedef {'pickup' | 'dropoff'} TripEnd

@@ -10,7 +10,7 @@ import { useTripPlanner } from '../../redux/hooks/useTripPlanner.js';
 import { selectOnline } from '../../redux/selectors.js';
 import { atQuotedPrice, editRide } from '../../redux/thunks/booking.js';
 import { isOutcomeUnknown, problemText } from '../../shared/problem.js';
-import { rideDetailsSchema } from '../../shared/rideDetails.js';
+import { rideDetailsSchema } from '../../shared/rules/rideDetails.js';
 import { editProblem } from '../../shared/rules/changes.js';
 import { SECOND } from '../../shared/rules/limits.js';
 import { formatMoney } from '../../shared/rules/money.js';
