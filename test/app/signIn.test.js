@@ -27,7 +27,7 @@ test('a first sign-in tidies the email, asks for a profile, and ends on an empty
   await type('Last name', 'Vance');
   await type('Mobile number', '555');
   await tap('Save');
-  expectText(/valid mobile number/);
+  expectText(/too short for its country/);
   expect(screen.getByDisplayValue('Eleanor')).toBeOnTheScreen();
 
   await type('Mobile number', '(212) 555-0123');

@@ -1,5 +1,5 @@
-/** @import { CountryCode } from 'libphonenumber-js/min' */
-import { getCountries, getCountryCallingCode } from 'libphonenumber-js/min';
+/** @import { CountryCode } from 'libphonenumber-js/max' */
+import { getCountries, getCountryCallingCode } from 'libphonenumber-js/max';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-/** @import { CountryCode } from 'libphonenumber-js/min' */
+/** @import { CountryCode } from 'libphonenumber-js/max' */
 /** @import { UseFormReturn } from 'react-hook-form' */
 /** @import { ProfileValues } from '../../shared/types.js' */
 import { useTranslation } from 'react-i18next';

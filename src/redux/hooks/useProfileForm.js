@@ -1,7 +1,7 @@
-/** @import { CountryCode } from 'libphonenumber-js/min' */
+/** @import { CountryCode } from 'libphonenumber-js/max' */
 /** @import { User } from '../../shared/rules/types.js' */
 import { yupResolver } from '@hookform/resolvers/yup';
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { problemText } from '../../shared/problem.js';

@@ -1,8 +1,9 @@
 // What riders type, declared once for the app's forms and the API's routes. Each message is a
 // problem code.
-/** @import { CountryCode } from 'libphonenumber-js/min' */
+/** @import { CountryCode } from 'libphonenumber-js/max' */
 /** @import { ProblemCode } from './messages.js' */
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+// The smaller data sets know only how long a country's numbers can be, and not which are mobile.
+import { parsePhoneNumberFromString, validatePhoneNumberLength } from 'libphonenumber-js/max';
 import { object, string } from 'yup';
 import { LIMITS } from './limits.js';
 
@@ -10,6 +11,15 @@ import { LIMITS } from './limits.js';
 // and zero-width spaces come along unseen when text is pasted.
 // eslint-disable-next-line no-control-regex
 const UNSEEN = /[\u0000-\u0008\u000b-\u001f\u007f\u200b\u202a-\u202e\u2066-\u2069\ufeff\ud800-\udfff]/gu;
+
+// Joiners and variation selectors shape the letters beside them, so free text keeps them.
+const IGNORABLE = /\p{Default_Ignorable_Code_Point}/gu;
+
+/**
+ * U+2800 is the blank Braille pattern, which Unicode counts as a symbol.
+ * @param {string | null | undefined} text
+ */
+const isEmptyOrVisible = (text) => !text || /[^\s\p{M}\p{Cc}\p{Cf}\u2800]/u.test(text.replace(IGNORABLE, ''));
 
 /** @param {string} text */
 const tidyText = (text) => text.replace(UNSEEN, '').normalize('NFC').trim();
@@ -21,7 +31,7 @@ const tidyLine = (text) => tidyText(text).replace(/[^\S ]\s*| \s+/g, ' ');
  * Also turns the full-width letters and digits of East Asian keyboards into plain ones.
  * @param {string} text
  */
-const tidyAscii = (text) => tidyText(text.normalize('NFKC').replace(/[\u200e\u200f]/g, ''));
+const tidyAscii = (text) => tidyText(text.normalize('NFKC').replace(IGNORABLE, ''));
 
 /**
  * Counts an emoji as one character, where `length` counts two.
@@ -45,17 +55,45 @@ const bounded = (tidy, most, code) =>
   typed(tidy).test('length', code, (text) => !text || text.length <= most || characterCount(text) <= most);
 
 /**
+ * Most of the world dials 00 for "+", and people keep writing it so wherever they are.
+ * @param {string} text
+ */
+const readingsOf = (text) => [text, text.replace(/^00/, '+')];
+
+/**
  * @param {string} text
  * @param {CountryCode} [country] Where a number without a country code belongs.
+ */
+const validNumber = (text, country) =>
+  readingsOf(tidyAscii(text))
+    .map((reading) => parsePhoneNumberFromString(reading, country))
+    .find((parsed) => parsed?.isValid() && !parsed.ext);
+
+/**
+ * @param {string} text
+ * @param {CountryCode} [country]
  * @returns {string | null} The number in E.164, or null if it is not a valid one.
  */
-export function toE164(text, country) {
-  const typedNumber = tidyAscii(text);
-  // Most of the world dials 00 for "+", and people keep writing it so wherever they are.
-  const phone = [typedNumber, typedNumber.replace(/^00/, '+')]
-    .map((candidate) => parsePhoneNumberFromString(candidate, country))
-    .find((parsed) => parsed?.isValid() && !parsed.ext);
-  return phone?.number ?? null;
+export const toE164 = (text, country) => validNumber(text, country)?.number ?? null;
+
+/**
+ * North America's mobile numbers cannot be told from its landlines.
+ * @param {string} text
+ * @param {CountryCode} [country]
+ */
+const isMobile = (text, country) => validNumber(text, country)?.getType()?.endsWith('MOBILE') ?? false;
+
+/**
+ * @param {string} text
+ * @param {CountryCode} [country]
+ * @returns {ProblemCode | null}
+ */
+function phoneProblem(text, country) {
+  if (isMobile(text, country)) return null;
+  if (validNumber(text, country)) return 'PHONE_NOT_MOBILE';
+  // A mobile number that lacks a digit can still be as long as one of its country's landlines.
+  const tooShort = validatePhoneNumberLength(text, country) === 'TOO_SHORT' || isMobile(`${text}0`, country);
+  return tooShort ? 'PHONE_TOO_SHORT' : 'PHONE_INVALID';
 }
 
 const EMAIL =
@@ -75,22 +113,36 @@ export const codeField = typed((text) => tidyAscii(text).replace(/[\s-]/g, ''))
 
 export const nameField = bounded(tidyLine, LIMITS.nameLength, 'NAME_TOO_LONG').min(1, 'NAME_REQUIRED');
 
+const personalNameField = nameField.test('visible', 'NAME_INVISIBLE', isEmptyOrVisible);
+
 /** Reads national numbers too when validated with `{context: {country}}`. */
 export const phoneField = typed(tidyAscii)
   .when('$country', ([country], field) =>
     field.transform((text) => (typeof text === 'string' && toE164(text, country)) || text),
   )
-  .test('phone', 'PHONE_INVALID', (phone) => phone === undefined || toE164(phone) === phone);
+  .test('phone', (phone, { createError, options }) => {
+    const problem = phone === undefined ? null : phoneProblem(phone, options.context?.country);
+    return problem ? createError({ message: problem }) : true;
+  });
 
 export const noteField = bounded(tidyText, LIMITS.noteLength, 'NOTE_TOO_LONG');
 
-export const labelField = bounded(tidyLine, LIMITS.labelLength, 'LABEL_TOO_LONG').required('LABEL_REQUIRED');
+export const labelField = bounded(tidyLine, LIMITS.labelLength, 'LABEL_TOO_LONG')
+  .required('LABEL_REQUIRED')
+  .test('visible', 'NAME_INVISIBLE', isEmptyOrVisible);
 
 export const addressField = bounded(tidyLine, LIMITS.addressLength, 'ADDRESS_TOO_LONG').required();
 
 export const searchField = bounded(tidyLine, LIMITS.searchLength, 'SEARCH_TOO_LONG')
   .required('SEARCH_TOO_SHORT')
   .min(2, 'SEARCH_TOO_SHORT');
+
+/** Each may be left out. Many people have one name only, so an empty last name is null. */
+export const profileFields = {
+  firstName: personalNameField,
+  lastName: personalNameField.transform((name) => (name === '' ? null : name)).nullable(),
+  phoneE164: phoneField,
+};
 
 export const profileSchema = object({
   firstName: nameField.required('NAME_REQUIRED'),

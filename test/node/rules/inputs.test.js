@@ -5,9 +5,11 @@ import {
   addressField,
   codeField,
   emailField,
+  labelField,
   nameField,
   noteField,
   phoneField,
+  profileFields,
   toE164,
 } from '../../../src/shared/rules/inputs.js';
 import { forAll } from '../../support/property.js';
@@ -46,12 +48,39 @@ test('phone numbers are tidied to E.164', () => {
     ['0044 7400 123456', 'US', '+447400123456'],
     ['０９０−１２３４−５６７８', 'JP', '+819012345678'],
     ['\u202d+1 212‑555‑0123\u202c', undefined, '+12125550123'],
+    ['+1\ufe0f 212 555 0147', undefined, '+12125550147'],
   ]) {
     assert.equal(phoneField.validateSync(typed, { context: { country } }), expected, typed);
   }
   for (const typed of ['', '2125550123', '+15555550123', '+1 212 555 0123 ext. 4', 'call me']) {
     assert.equal(toE164(typed), null, typed);
     assert.throws(() => phoneField.validateSync(typed), { message: 'PHONE_INVALID' });
+  }
+});
+
+test('a number that no mobile phone can have is refused with the reason', () => {
+  for (const [typed, country, message] of [
+    ['+81 90 1234 567', undefined, 'PHONE_TOO_SHORT'],
+    ['090 1234 567', 'JP', 'PHONE_TOO_SHORT'],
+    ['212 555', 'US', 'PHONE_TOO_SHORT'],
+    ['+44 20 7946 0958', undefined, 'PHONE_NOT_MOBILE'],
+    ['03 1234 5678', 'JP', 'PHONE_NOT_MOBILE'],
+    ['+1 800 555 0147', undefined, 'PHONE_NOT_MOBILE'],
+  ]) {
+    assert.throws(() => phoneField.validateSync(typed, { context: { country } }), { message }, typed);
+  }
+});
+
+test('one name is enough, and a name must be visible', () => {
+  const { firstName, lastName } = profileFields;
+  for (const typed of ['', ' ', null]) assert.equal(lastName.validateSync(typed), null);
+  assert.equal(lastName.validateSync(undefined), undefined);
+  assert.throws(() => firstName.validateSync(''), { message: 'NAME_REQUIRED' });
+  for (const name of ['李', 'علی\u200cرضا', 'अनु']) assert.equal(firstName.validateSync(name), name);
+  for (const field of [firstName, lastName, labelField]) {
+    for (const typed of ['\u3164', '\u200d \u2060', '\u2800', '\ufe0f', '\u0301', '\u00ad', '\u{e0041}']) {
+      assert.throws(() => field.validateSync(typed), { message: 'NAME_INVISIBLE' }, escape(typed));
+    }
   }
 });
 
