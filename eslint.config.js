@@ -28,7 +28,7 @@ const zones = [
   ...screens.map((screen) => ({
     target: `src/screens/${screen}`,
     from: 'src/screens',
-    except: screens.filter((other) => screenName(other) === screenName(screen)),
+    except: screens.filter((other) => other === 'common' || screenName(other) === screenName(screen)),
     message: 'A screen never imports another screen.',
   })),
 ];
@@ -74,6 +74,10 @@ export default [
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react', 'react-*', '@react-*', 'expo*', 'node:*'] }],
     },
+  },
+  {
+    files: ['src/redux/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: ['@react-navigation/*', 'react-hook-form'] }] },
   },
   { files: ['test/app/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
