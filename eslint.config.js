@@ -16,7 +16,41 @@ const only = (target, allowed) => ({
 const screens = readdirSync(new URL('src/screens', import.meta.url));
 const screenName = (entry) => entry.split('.')[0];
 
+/** A feature may import only those before it. */
+const FEATURES = [
+  'markets',
+  'riders',
+  'places',
+  'cards',
+  'quotes',
+  'rides',
+  'payments',
+  'tracking',
+  'notices',
+  'dispatch',
+  'deadlines',
+  'booking',
+  'account',
+];
+
+const serverZones = [
+  { target: 'server/platform', from: 'server', except: ['platform'] },
+  { target: 'server/services', from: 'server', except: ['platform', 'services'] },
+  // A folder that is not in the list can import no feature, and none can import it.
+  ...readdirSync(new URL('server/features', import.meta.url)).map((name) => ({
+    target: `server/features/${name}`,
+    from: 'server',
+    except: [
+      'platform',
+      'services',
+      ...[...FEATURES.slice(0, Math.max(0, FEATURES.indexOf(name))), name].map((each) => `features/${each}`),
+    ],
+    message: 'A feature imports only the features before it in eslint.config.js, services and the platform.',
+  })),
+];
+
 const zones = [
+  ...serverZones,
   only('src/navigation', APP_FOLDERS),
   only('src/screens', ['src/components', 'src/redux', 'src/shared']),
   only('src/components', ['src/shared']),
@@ -54,6 +88,18 @@ export default [
     rules: { 'import/no-extraneous-dependencies': ['error', { devDependencies: false }] },
   },
   {
+    files: ['server/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['selectAll', 'returningAll'].map((property) => ({
+          property,
+          message: 'Name the columns: a prepared statement over * fails when an upgrade adds one.',
+        })),
+      ],
+    },
+  },
+  {
     files: APP.map((pattern) => pattern.replace('**', '**/*.{js,cjs}')),
     plugins: { react, 'react-hooks': reactHooks },
     languageOptions: {
@@ -81,7 +127,13 @@ export default [
   },
   { files: ['test/app/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
-    files: ['**/*.web.js', 'server/cards/form/**', 'sandbox/**/browser/**', 'e2e/**', 'bench/app/**'],
+    files: [
+      '**/*.web.js',
+      'server/features/cards/form/**',
+      'sandbox/**/browser/**',
+      'e2e/**',
+      'bench/app/**',
+    ],
     languageOptions: { globals: globals.browser },
   },
 ];

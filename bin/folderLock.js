@@ -1,7 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import lockfile from 'proper-lockfile';
-import { SetupError } from '../server/problem.js';
+import { SetupError } from '../server/platform/problem.js';
 
 /**
  * Two processes on one folder would silently lose data, the database's and the sandbox's alike.

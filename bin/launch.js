@@ -1,65 +1,82 @@
-/** @import { Environment } from '../server/settings/read.js' */
+/** @import { Environment } from '../server/platform/settings/read.js' */
 import { existsSync } from 'node:fs';
-import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { lockDataFolder } from './folderLock.js';
-import { SetupError } from '../server/problem.js';
-import { readSettings } from '../server/settings/read.js';
+import { assemble } from '../server/assemble.js';
+import { DIFFERENCES, reconcileNow } from '../server/features/payments/reconcile.js';
+import { waitTurn } from '../server/platform/leases.js';
+import { createLog } from '../server/platform/log.js';
+import { Problem, SetupError } from '../server/platform/problem.js';
+import { readSettings } from '../server/platform/settings/read.js';
 import { startServer } from '../server/start.js';
+import { HOUR, SECOND } from '../src/shared/rules/limits.js';
 import { withStandIns } from './sandboxed.js';
+import { openStandIns } from './standIns.js';
 
 const BUILT_APP = fileURLToPath(new URL('../dist/web', import.meta.url));
+/** Long enough for a proxy that checks /health every second to stop sending requests. */
+const LINGER = 2 * SECOND;
 
 /** @param {Environment} env */
-export async function launchProduction(env) {
-  const server = await startServer(readSettings(env));
-  server.context.log.info({ url: server.url }, 'listening');
-  return server.close;
+async function surroundings(env) {
+  if (env.NODE_ENV === 'production') return { settings: readSettings(env), sandbox: null };
+  const sandbox = await openStandIns(env);
+  return {
+    settings: readSettings({ ...withStandIns(env, sandbox.settings), DATA_DIR: sandbox.dataDir }),
+    sandbox,
+  };
 }
 
 /**
+ * Gives the function that stops it.
  * @param {Environment} env
- * @param {string} dataDir
+ * @param {boolean} wantsApp
  */
-async function launchStandIns(env, dataDir) {
-  const dispatch = env.SANDBOX_DISPATCH?.trim() || 'auto';
-  if (dispatch !== 'auto' && dispatch !== 'manual')
-    throw new SetupError('SANDBOX_DISPATCH must be "auto" or "manual"');
-  const { startSandbox } = await import('../sandbox/start.js');
-  return startSandbox({
-    // Beside the API's port, so that one setting moves both.
-    port: Number(env.SANDBOX_PORT?.trim() || (env.PORT === '0' ? 0 : Number(env.PORT || 3000) + 1)),
-    dataDir: join(dataDir, 'sandbox'),
-    dispatch,
-    onMail: ({ text }) => console.log(`Mail     ${text.split('\n')[0]}`),
-  }).catch((error) => {
-    if (error.code !== 'EADDRINUSE' && error.code !== 'ERR_SOCKET_BAD_PORT') throw error;
-    throw new SetupError(`SANDBOX_PORT (by default PORT + 1) cannot be used: ${error.message}`);
-  });
-}
-
-/**
- * @param {Environment} env
- * @param {boolean} withApp
- */
-export async function launchSandboxed(env, withApp) {
-  const dataDir = resolve(env.DATA_DIR?.trim() || '.data');
-  const webDir = withApp ? BUILT_APP : undefined;
+export async function serve(env, wantsApp) {
+  const webDir = wantsApp && env.NODE_ENV !== 'production' ? BUILT_APP : undefined;
   if (webDir && !existsSync(webDir))
     throw new SetupError('The app has not been built: run "npm run build:web"');
-
-  const unlock = await lockDataFolder(dataDir);
-  const sandbox = await launchStandIns(env, dataDir);
-  const settings = readSettings({ ...withStandIns(env, sandbox.settings), DATA_DIR: dataDir });
+  const { settings, sandbox } = await surroundings(env);
   const server = await startServer(settings, { webDir });
-  sandbox.setApiUrl(server.url);
 
-  if (webDir) console.log(`App      ${server.url}`);
-  console.log(`API      ${server.url}\nSandbox  ${sandbox.url}\nData     ${dataDir}`);
-  console.log('Sign-in codes are printed here. The test card is 4111 1111 1111 1111.');
+  if (sandbox) {
+    await sandbox.addApiUrl(server.url);
+    if (webDir) console.log(`App      ${server.url}`);
+    console.log(`API      ${server.url}\nSandbox  ${sandbox.url}`);
+    if (sandbox.dataDir) {
+      console.log(
+        `Data     ${sandbox.dataDir}\nSign-in codes are printed here. The test card is 4111 1111 1111 1111.`,
+      );
+    }
+  } else server.context.log.info({ url: server.url }, 'listening');
+
   return async () => {
-    await server.close();
-    await sandbox.close();
-    await unlock();
+    await server.close(settings.databaseUrl ? LINGER : 0);
+    await sandbox?.close();
   };
+}
+
+/**
+ * Gives the exit code.
+ * @param {Environment} env
+ */
+export async function reconcile(env) {
+  // Nothing serves dispatch's events meanwhile.
+  const { settings, sandbox } = await surroundings({ ...env, SANDBOX_DISPATCH: 'manual' });
+  const { context, close } = await assemble(settings, { log: createLog(process.stderr) });
+  try {
+    const { adopted, differences } = await waitTurn(HOUR, () => reconcileNow(context));
+    for (const rideId of adopted) console.log(`Adopted    ${rideId}`);
+    for (const { rideId, kind } of differences) console.log(`Unsettled  ${rideId}: ${DIFFERENCES[kind]}`);
+    console.log(`${adopted.length} adopted from the gateway's ledger, ${differences.length} left unsettled`);
+    return differences.length > 0 ? 1 : 0;
+  } catch (error) {
+    if (!(error instanceof Problem)) throw error;
+    console.error(
+      `Not finished: the ${error.code === 'UNAVAILABLE' ? 'database' : 'gateway'} did not answer. Run it again.`,
+    );
+    return 1;
+  } finally {
+    await close();
+    await sandbox?.close();
+  }
 }

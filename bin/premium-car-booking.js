@@ -1,26 +1,30 @@
 #!/usr/bin/env node
 import { parseArgs } from 'node:util';
-import { SetupError } from '../server/problem.js';
-import { launchProduction, launchSandboxed } from './launch.js';
+import { SetupError } from '../server/platform/problem.js';
+import { reconcile, serve } from './launch.js';
 
 const USAGE = `Usage: premium-car-booking [--api-only]
+       premium-car-booking reconcile
 
 Starts the API, the sandbox and the app for browsers. --api-only leaves the app out.
 With NODE_ENV=production, starts the API alone, on real services.
 
-Settings: PORT, SANDBOX_PORT, DATA_DIR, DATABASE_URL, SANDBOX_DISPATCH; more in docs/deployment.md.`;
+reconcile compares the rides with the card gateway's ledger, adopts what the gateway
+holds, and exits with 1 on a difference that it could not settle.
+
+Settings: PORT, SANDBOX_PORT, DATA_DIR, DATABASE_URL, SANDBOX_URL, SANDBOX_DISPATCH; more in docs/deployment.md.`;
 
 const { values, positionals } = parseArgs({ strict: false });
 const { 'api-only': apiOnly, ...others } = values;
-if (positionals.length > 0 || Object.keys(others).length > 0) {
+const isReconcile = String(positionals) === 'reconcile';
+if ((positionals.length > 0 && !isReconcile) || Object.keys(others).length > 0) {
   console.log(USAGE);
   process.exit(others.help || others.h ? 0 : 2);
 }
 
 try {
-  const { env } = process;
-  const close =
-    env.NODE_ENV === 'production' ? await launchProduction(env) : await launchSandboxed(env, !apiOnly);
+  if (isReconcile) process.exit(await reconcile(process.env));
+  const close = await serve(process.env, !apiOnly);
   /** @type {Promise<void> | undefined} */
   let closing;
   // npm passes on the signal that the terminal has sent already, so it may come twice.

@@ -1,4 +1,4 @@
-/** @import { Environment } from '../server/settings/read.js' */
+/** @import { Environment } from '../server/platform/settings/read.js' */
 
 /**
  * Points each service at its stand-in, unless the environment has any setting of its own for it.

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { DECLINE_CODES } from './braintree/refusals.js';
 import { seededRandom } from './random.js';
 
 /** @import { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify' */
@@ -13,6 +14,7 @@ const OPERATIONS = /** @type {const} */ ([
   'sale',
   'capture',
   'void',
+  'refund',
   'find',
   'search',
 ]);
@@ -24,13 +26,18 @@ const OPERATIONS = /** @type {const} */ ([
  * @property {Service} service
  * @property {(typeof MODES)[number]} mode
  * @property {Operation} [operation]
+ * @property {string} [ride]
+ * @property {string} code
  * @property {number} [status]
  * @property {number} ms
  * @property {number} [times]
  * @property {number} probability
  * @property {number} seed
- * @typedef {(request: FastifyRequest, reply: FastifyReply, declined: boolean) => unknown} Handler
+ * @typedef {(request: FastifyRequest, reply: FastifyReply, decline?: string) => unknown} Handler
  */
+
+const RIDE_ID_LENGTH = 36;
+const DECLINABLE = ['sale', 'capture', 'refund'];
 
 const FAULT_SCHEMA = {
   type: 'object',
@@ -39,6 +46,8 @@ const FAULT_SCHEMA = {
     service: { enum: SERVICES },
     mode: { enum: MODES },
     operation: { enum: OPERATIONS },
+    ride: { type: 'string' },
+    code: { type: 'string', enum: DECLINE_CODES, default: 'soft_declined' },
     status: { type: 'integer', minimum: 200, maximum: 599 },
     ms: { type: 'number', minimum: 0, default: 60_000 },
     times: { type: 'integer', minimum: 1 },
@@ -54,6 +63,9 @@ const FAULT_SCHEMA = {
 export function serveFaults(app) {
   /** @type {Set<{ fault: Fault, left: number, random: () => number }>} */
   const rules = new Set();
+  /** @type {Map<string, Record<string, number>>} Gateway calls by ride and operation, refused ones included. */
+  const calls = new Map();
+  app.get('/calls', async () => Object.fromEntries(calls));
 
   app.post('/faults', { schema: { body: FAULT_SCHEMA } }, async (request) => {
     const fault = /** @type {Fault} */ (request.body);
@@ -71,12 +83,19 @@ export function serveFaults(app) {
    * The first rule that fires for this call, once any stall is over.
    * @param {Service} service
    * @param {Operation} [operation]
+   * @param {string} [ride]
    */
-  async function strike(service, operation) {
+  async function strike(service, operation, ride) {
+    if (ride)
+      calls.set(ride, {
+        ...calls.get(ride),
+        [String(operation)]: (calls.get(ride)?.[String(operation)] ?? 0) + 1,
+      });
     for (const rule of rules) {
       const { fault } = rule;
       if (fault.service !== service || (fault.operation && fault.operation !== operation)) continue;
-      if (fault.mode === 'decline' && operation !== 'sale' && operation !== 'capture') continue;
+      if (fault.mode === 'decline' && !DECLINABLE.includes(String(operation))) continue;
+      if (fault.ride && fault.ride !== ride) continue;
       if (rule.random() >= fault.probability) continue;
       if (--rule.left === 0) rules.delete(rule);
       if (fault.mode === 'stall') await sleep(fault.ms, undefined, { ref: false });
@@ -87,16 +106,16 @@ export function serveFaults(app) {
 
   /**
    * Subjects a route's handler to the rules.
-   * @param {{ service: Service, operation?: Operation }} call
+   * @param {{ service: Service, operation?: Operation, orderOf?: (request: FastifyRequest) => string | undefined }} call
    * @param {Handler} handler
    * @returns {(request: FastifyRequest, reply: FastifyReply) => Promise<unknown>}
    */
   const guard =
-    ({ service, operation }, handler) =>
+    ({ service, operation, orderOf }, handler) =>
     async (request, reply) => {
-      const fault = await strike(service, operation);
+      const fault = await strike(service, operation, orderOf?.(request)?.slice(0, RIDE_ID_LENGTH));
       if (fault?.mode === 'refuse') return reply.code(fault.status ?? 503).send({ message: 'Refused' });
-      const body = handler(request, reply, fault?.mode === 'decline');
+      const body = handler(request, reply, fault?.mode === 'decline' ? fault.code : undefined);
       if (fault?.mode !== 'lose') return body;
       reply.hijack();
       request.socket.destroy();

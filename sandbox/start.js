@@ -12,6 +12,29 @@ import { openStore } from './store.js';
 /** @import { Mail } from './mail.js' */
 
 const LOOPBACK = '127.0.0.1';
+const SERVER_SCHEMA = {
+  type: 'object',
+  required: ['url'],
+  properties: { url: { type: 'string', pattern: '^https?://(localhost|127(\\.\\d+){3}|\\[::1\\]):\\d+$' } },
+};
+
+/**
+ * @param {string} url
+ * @param {number} smtpPort
+ */
+const settingsFor = (url, smtpPort) => ({
+  braintree: {
+    BRAINTREE_URL: url,
+    BRAINTREE_MERCHANT_ID: CREDENTIALS.merchantId,
+    BRAINTREE_PUBLIC_KEY: CREDENTIALS.publicKey,
+    BRAINTREE_PRIVATE_KEY: CREDENTIALS.privateKey,
+    BRAINTREE_SCRIPT_URL: `${url}/web/js`,
+  },
+  opencage: { OPENCAGE_URL: url, OPENCAGE_KEY: CREDENTIALS.openCageKey },
+  routes: { GOOGLE_ROUTES_URL: url, GOOGLE_ROUTES_KEY: CREDENTIALS.routesKey },
+  mail: { SMTP_URL: `smtp://${LOOPBACK}:${smtpPort}` },
+  dispatch: { DISPATCH_URL: `${url}/dispatch-messages`, DISPATCH_SECRET: CREDENTIALS.dispatchSecret },
+});
 
 /**
  * Starts a stand-in for each outside service, and returns the settings that point the API at them.
@@ -41,27 +64,21 @@ export async function startSandbox({ port = 0, dataDir = null, dispatch = 'auto'
   const dispatcher = serveDispatch(app, context, dispatch);
   const smtpPort = await serveMail(app, context, { host: LOOPBACK, onMail });
 
+  // How a further server joins: it reads the settings, and asks for its share of dispatch's events.
+  app.get('/settings', async () => settingsFor(app.listeningOrigin, smtpPort));
+  app.post('/servers', { schema: { body: SERVER_SCHEMA } }, async ({ body }) => {
+    dispatcher.addApiUrl(Object(body).url);
+    return {};
+  });
+
   const url = await app.listen({ host: LOOPBACK, port }).catch(async (error) => {
     await app.close();
     throw error;
   });
-
   return {
     url,
-    settings: {
-      braintree: {
-        BRAINTREE_URL: url,
-        BRAINTREE_MERCHANT_ID: CREDENTIALS.merchantId,
-        BRAINTREE_PUBLIC_KEY: CREDENTIALS.publicKey,
-        BRAINTREE_PRIVATE_KEY: CREDENTIALS.privateKey,
-        BRAINTREE_SCRIPT_URL: `${url}/web/js`,
-      },
-      opencage: { OPENCAGE_URL: url, OPENCAGE_KEY: CREDENTIALS.openCageKey },
-      routes: { GOOGLE_ROUTES_URL: url, GOOGLE_ROUTES_KEY: CREDENTIALS.routesKey },
-      mail: { SMTP_URL: `smtp://${LOOPBACK}:${smtpPort}` },
-      dispatch: { DISPATCH_URL: `${url}/dispatch-messages`, DISPATCH_SECRET: CREDENTIALS.dispatchSecret },
-    },
-    setApiUrl: dispatcher.setApiUrl,
+    settings: settingsFor(url, smtpPort),
+    addApiUrl: dispatcher.addApiUrl,
     close: async () => void (await app.close()),
   };
 }

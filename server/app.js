@@ -1,34 +1,71 @@
+/** @import { Api } from 'fastify' */
 /** @import { Context } from './context.js' */
 import fastifyStatic from '@fastify/static';
 import Fastify from 'fastify';
 import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { accountRoutes } from './account/routes.js';
-import { authRoutes, bearerToken } from './auth/routes.js';
-import { cardFormRoutes } from './cards/formRoutes.js';
-import { cardRoutes } from './cards/routes.js';
-import { dispatchRoutes } from './dispatch/routes.js';
-import { errorHandler } from './http/errors.js';
-import { networkOf } from './http/rateLimits.js';
-import { placeRoutes } from './places/routes.js';
-import { Problem, SetupError } from './problem.js';
-import { quoteRoutes } from './quotes/routes.js';
-import { rideRoutes } from './rides/routes.js';
-import { isLoopback } from './settings/production.js';
-import { trackingRoutes } from './tracking/routes.js';
+import { SECOND } from '../src/shared/rules/limits.js';
+import { PROBLEM_MESSAGES } from '../src/shared/rules/messages.js';
+import { accountRoutes } from './features/account/routes.js';
+import { bookingRoutes } from './features/booking/routes.js';
+import { cardFormRoutes } from './features/cards/formRoutes.js';
+import { cardRoutes } from './features/cards/routes.js';
+import { dispatchRoutes } from './features/dispatch/routes.js';
+import { placeRoutes } from './features/places/routes.js';
+import { quoteRoutes } from './features/quotes/routes.js';
+import { signInRoutes } from './features/riders/routes.js';
+import { sessionOf } from './features/riders/sessions.js';
+import { rideRoutes } from './features/rides/routes.js';
+import { reservationReply, reservationSchema } from './features/rides/schemas.js';
+import { trackingRoutes } from './features/tracking/routes.js';
+import { errorHandler } from './platform/http/errors.js';
+import { countRequests } from './platform/http/requestsUnderWay.js';
+import { flag, integer, listOf, named, oneOf, shape, text, useSchemas } from './platform/http/schemas.js';
+import { networkOf } from './platform/limits.js';
+import { Problem, SetupError } from './platform/problem.js';
+import { isLoopback } from './platform/settings/production.js';
+import { atMost } from './platform/time.js';
 
 const FEATURES = [
-  authRoutes,
+  signInRoutes,
   accountRoutes,
   placeRoutes,
   cardRoutes,
   cardFormRoutes,
   quoteRoutes,
   rideRoutes,
+  bookingRoutes,
   trackingRoutes,
   dispatchRoutes,
 ];
 const BODY_LIMIT = 16 * 1024;
+const HEALTH_WAIT = 3 * SECOND;
+const { version } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url), 'utf8'));
+
+const problemSchema = {
+  $id: 'Problem',
+  ...shape(
+    { code: oneOf(Object.keys(PROBLEM_MESSAGES)), message: text },
+    {
+      field: text,
+      retryAfter: integer,
+      fee: integer,
+      moved: integer,
+      reservation: reservationReply,
+      reservations: listOf(reservationReply),
+    },
+  ),
+};
+const HEALTH = {
+  response: {
+    200: shape({
+      status: oneOf(['ok']),
+      sandbox: flag,
+      standIns: shape({ mail: flag, search: flag, routes: flag }),
+    }),
+  },
+};
 
 /**
  * @param {string} setting
@@ -43,11 +80,61 @@ function readPem(setting, path) {
 }
 
 /**
+ * @param {Api} api
  * @param {Context} context
- * @param {string} [webDir] The app's browser build, to serve beside the API.
  */
-export async function buildApp(context, webDir) {
-  const { settings, sessions, limits, log, db } = context;
+function guardRequests(api, context) {
+  const { settings, limits } = context;
+  api.addHook('onRequest', async (request, reply) => {
+    reply.headers({
+      'cache-control': 'no-store',
+      'x-content-type-options': 'nosniff',
+      'x-request-id': request.id,
+    });
+    if (settings.production && request.url !== '/health') {
+      if (request.protocol !== 'https') throw new Problem('HTTPS_REQUIRED');
+      reply.header('strict-transport-security', 'max-age=31536000');
+    }
+    if (request.routeOptions.config.public) return;
+    const session = await sessionOf(context, request);
+    if (!session) {
+      await limits.pace('strangersPerAddress', networkOf(request.ip));
+      throw new Problem('UNAUTHENTICATED');
+    }
+    request.userId = session.userId;
+    request.email = session.email;
+    await limits.pace('requestsPerRider', session.userId);
+  });
+}
+
+/**
+ * @param {Api} api
+ * @param {Context} context
+ * @param {AbortSignal} [stopping]
+ */
+function serviceRoutes(api, { settings, db }, stopping) {
+  /** @param {{ url: string }} service */
+  const isStandIn = ({ url }) => !settings.production && isLoopback(url);
+  const standIns = {
+    mail: isStandIn(settings.mail),
+    search: isStandIn(settings.opencage),
+    routes: isStandIn(settings.routes),
+  };
+
+  api.get('/health', { schema: HEALTH, config: { public: true } }, async () => {
+    if (stopping?.aborted || !(await atMost(HEALTH_WAIT, sql`select`.execute(db))))
+      throw new Problem('UNAVAILABLE');
+    return { status: 'ok', sandbox: !settings.braintree.live, standIns };
+  });
+  api.get('/openapi.json', { config: { public: true } }, () => api.swagger());
+}
+
+/**
+ * @param {Context} context
+ * @param {{ webDir?: string, stopping?: AbortSignal }} [options] `webDir` is the app's browser build, to serve beside the API.
+ */
+export async function buildApp(context, { webDir, stopping } = {}) {
+  const { settings, log } = context;
   const onError = errorHandler(log);
   const app = Fastify({
     bodyLimit: BODY_LIMIT,
@@ -55,6 +142,7 @@ export async function buildApp(context, webDir) {
     return503OnClosing: false,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     frameworkErrors: onError,
+    genReqId: () => randomUUID(),
     ...(settings.tls && {
       https: {
         cert: readPem('TLS_CERT_FILE', settings.tls.certFile),
@@ -66,7 +154,10 @@ export async function buildApp(context, webDir) {
   app.setNotFoundHandler(() => {
     throw new Problem('NOT_FOUND');
   });
-  app.decorateRequest('userId', '');
+  app.decorateRequest('userId', '').decorateRequest('email', '');
+  const requestsDone = countRequests(app);
+  await useSchemas(app, { title: 'Premium Car Booking', version });
+  app.addSchema(reservationSchema).addSchema(problemSchema);
 
   // Many clients label every request as JSON, including those that have no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -76,39 +167,21 @@ export async function buildApp(context, webDir) {
 
   /** @type {{ method: string, url: string, isPublic: boolean }[]} */
   const routeTable = [];
-
-  const standIns = {
-    mail: !settings.production && isLoopback(settings.mail.url),
-    search: !settings.production && isLoopback(settings.opencage.url),
-  };
-
-  await app.register(async (api) => {
-    api.addHook('onRoute', ({ method, url, config }) => {
+  await app.register(async (/** @type {Api} */ api) => {
+    api.addHook('onRoute', (route) => {
+      const { method, url, config, schema } = route;
       routeTable.push({ method: String(method), url, isPublic: config?.public === true });
+      if (schema?.response)
+        route.schema = { ...schema, response: { ...schema.response, default: named(problemSchema) } };
     });
-    api.addHook('onRequest', async (request, reply) => {
-      reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
-      if (settings.production && request.url !== '/health') {
-        if (request.protocol !== 'https') throw new Problem('HTTPS_REQUIRED');
-        reply.header('strict-transport-security', 'max-age=31536000');
-      }
-      if (request.routeOptions.config.public) return;
-      const userId = await sessions.riderOf(bearerToken(request));
-      if (!userId) {
-        await limits.spend('strangersPerAddress', networkOf(request.ip));
-        throw new Problem('UNAUTHENTICATED');
-      }
-      request.userId = userId;
-      await limits.spend('requestsPerRider', userId);
-    });
-
-    api.get('/health', { config: { public: true } }, async () => {
-      await sql`select 1`.execute(db);
-      return { status: 'ok', sandbox: !settings.braintree.live, standIns };
-    });
+    guardRequests(api, context);
+    serviceRoutes(api, context, stopping);
     for (const addRoutes of FEATURES) addRoutes(api, context);
   });
 
-  if (webDir) await app.register(fastifyStatic, { root: webDir });
-  return { app, routeTable };
+  if (webDir) {
+    await app.register(fastifyStatic, { root: webDir });
+    app.get('/app/*', (_request, reply) => reply.sendFile('index.html'));
+  }
+  return { app, routeTable, requestsDone };
 }

@@ -2,19 +2,21 @@
  * What features need from the running server.
  *
  * @typedef {object} Context
- * @property {import('./settings/read.js').Settings} settings
+ * @property {import('./platform/settings/read.js').Settings} settings
  * @property {() => number} now
  * @property {import('pino').Logger} log
- * @property {import('./database/tables.js').Database} db
- * @property {import('./jobs/queue.js').JobQueue} jobs
- * @property {import('async-lock')} locks Keyed by ride or rider id, and held across gateway calls.
- * @property {import('./http/rateLimits.js').RateLimits} limits
- * @property {import('./markets/load.js').Market[]} markets
- * @property {import('./auth/sessions.js').Sessions} sessions
- * @property {import('./tracking/tracker.js').Tracker} tracker
- * @property {import('./payments/gateway.js').Gateway} gateway
- * @property {import('./mail/mailer.js').Mailer} mailer
- * @property {import('./http/client.js').HttpClient} http
+ * @property {import('./platform/database/tables.js').Database} db
+ * @property {import('./platform/jobs.js').Jobs} jobs
+ * @property {import('./platform/leases.js').Leases} leases
+ * @property {import('./platform/limits.js').Limits} limits
+ * @property {import('./platform/uptime.js').Uptime} uptime
+ * @property {import('./services/braintree/gateway.js').Gateway} gateway
+ * @property {import('./services/dispatch.js').Dispatch} dispatch
+ * @property {import('./services/googleRoutes.js').Roads} roads
+ * @property {import('./services/mailer.js').Mailer} mailer
+ * @property {import('./services/openCage.js').Geocoder} geocoder
+ * @property {import('./features/markets/load.js').Market[]} markets
+ * @property {import('./features/tracking/watchers.js').Watchers} watchers
  */
 
 export {};

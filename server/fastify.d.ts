@@ -1,13 +1,31 @@
+import type * as http from 'node:http';
+import type { InferType, ISchema } from 'yup';
 import 'fastify';
 
 declare module 'fastify' {
   interface FastifyRequest {
     /** The signed-in rider. Empty on public routes. */
     userId: string;
+    /** What limits count by, since it outlasts the deletion of an account. Empty on public routes. */
+    email: string;
   }
 
   interface FastifyContextConfig {
     /** Routes need a token unless they say otherwise. */
     public?: boolean;
   }
+
+  interface YupTypes extends FastifyTypeProvider {
+    validator: this['schema'] extends ISchema<unknown, any, any, any> ? InferType<this['schema']> : unknown;
+    serializer: unknown;
+  }
+
+  /** The app, with each request typed by its route's schemas. */
+  type Api = FastifyInstance<
+    http.Server,
+    http.IncomingMessage,
+    http.ServerResponse,
+    FastifyBaseLogger,
+    YupTypes
+  >;
 }

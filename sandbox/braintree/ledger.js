@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { fileUnder } from '../store.js';
-import { DO_NOT_HONOR, invalid, NotFound, Refusal } from './refusals.js';
+import { failureNamed, FAILURES, invalid, NotFound, Refusal } from './refusals.js';
 import { describeCard } from './testCards.js';
 
 /**
@@ -24,6 +24,9 @@ import { describeCard } from './testCards.js';
  * @property {string} [processorResponseCode]
  * @property {string} [processorResponseText]
  * @property {string} [gatewayRejectionReason]
+ * @property {number} [submittedForSettlementAt]
+ * @property {string} [refundedTransactionId] Makes it a credit.
+ * @property {string[]} [refundIds]
  *
  * @typedef {object} SaleRequest
  * @property {string} amount
@@ -43,7 +46,16 @@ const CURRENCIES = new Map([
   ['premium_jpy', 'JPY'],
 ]);
 const APPROVED = { status: 'authorized', processorResponseCode: '1000', processorResponseText: 'Approved' };
-const DUPLICATE = { status: 'gateway_rejected', gatewayRejectionReason: 'duplicate' };
+
+/**
+ * Braintree's own sandbox fails by amount.
+ * @param {string} amount
+ */
+function failureOfAmount(amount) {
+  if (Number(amount) === 3000) return FAILURES.failed;
+  if (Number(amount) === 2004) return FAILURES.hard_declined;
+  return Number(amount) >= 2000 && Number(amount) < 3000 ? FAILURES.soft_declined : null;
+}
 
 /**
  * The amount as the gateway writes it.
@@ -56,6 +68,9 @@ function readAmount(amount, merchantAccountId) {
   if (Number(amount) === 0) throw invalid('transaction', 81531);
   return Number(amount).toFixed(isYen ? 0 : 2);
 }
+
+/** @param {string} amount */
+const cents = (amount) => Math.round(Number(amount) * 100);
 
 /** @param {Pick<Transaction, 'creditCard' | 'transactionSource'>} sale */
 function holdDays({ creditCard, transactionSource }) {
@@ -88,20 +103,25 @@ export function openLedger({ store, now }, vault) {
   for (const transaction of transactions.values()) index(transaction);
 
   /** @param {Transaction} transaction */
-  function statusOf({ status, authorizationExpiresAt, updatedAt }) {
+  function statusOf({ status, authorizationExpiresAt, updatedAt, submittedForSettlementAt = updatedAt }) {
     if (status === 'authorized' && now() >= Number(authorizationExpiresAt)) return 'authorization_expired';
-    if (status === 'submitted_for_settlement' && now() >= updatedAt + HOUR_MS) return 'settled';
+    if (status === 'submitted_for_settlement' && now() >= submittedForSettlementAt + HOUR_MS)
+      return 'settled';
     return status;
   }
 
   /** @param {Transaction} transaction */
   const describe = (transaction) => ({
     ...transaction,
-    type: 'sale',
+    type: transaction.refundedTransactionId ? 'credit' : 'sale',
     status: statusOf(transaction),
     currencyIsoCode: CURRENCIES.get(transaction.merchantAccountId),
     createdAt: new Date(transaction.createdAt),
     updatedAt: new Date(transaction.updatedAt),
+    submittedForSettlementAt: transaction.submittedForSettlementAt
+      ? new Date(transaction.submittedForSettlementAt)
+      : null,
+    voidedAt: transaction.status === 'voided' ? new Date(transaction.updatedAt) : null,
     authorizationExpiresAt:
       transaction.authorizationExpiresAt && new Date(transaction.authorizationExpiresAt),
   });
@@ -120,45 +140,55 @@ export function openLedger({ store, now }, vault) {
   /** @param {string} id */
   const find = (id) => describe(load(id));
 
+  /**
+   * @param {Omit<Transaction, 'id' | 'createdAt' | 'updatedAt'>} fields
+   */
+  function create(fields) {
+    const id = randomUUID().replaceAll('-', '').slice(0, 12);
+    const transaction = transactions.set(id, { ...fields, id, createdAt: now(), updatedAt: now() });
+    index(transaction);
+    if (fields.processorResponseCode === APPROVED.processorResponseCode) return describe(transaction);
+    throw new Refusal(String(fields.processorResponseText), { transaction: describe(transaction) });
+  }
+
   return {
     find,
     all: () => Array.from(transactions.values(), describe),
+
+    /** @param {string} id */
+    orderIdOf: (id) => transactions.get(id)?.orderId,
 
     /** @param {string} prefix A ride's id, or a whole order id. */
     forRideOf: (prefix) => (idsByRide.get(prefix.slice(0, UUID_LENGTH)) ?? []).map(find),
 
     /**
      * @param {SaleRequest} request
-     * @param {boolean} mustDecline
+     * @param {string} [decline] The code to refuse with.
      */
-    sell(request, mustDecline) {
+    sell(request, decline) {
       const { merchant_account_id: merchantAccountId = 'premium_usd' } = request;
       if (!CURRENCIES.has(merchantAccountId)) throw invalid('transaction', 91513);
       const amount = readAmount(request.amount, merchantAccountId);
       const card = vault.findCard(request.payment_method_token);
       if (!card) throw invalid('transaction', 91518);
+      if (card.cardType === 'American Express' && merchantAccountId === 'premium_jpy')
+        throw invalid('transaction', 91517);
 
-      const at = now();
       const sale = {
-        id: randomUUID().replaceAll('-', '').slice(0, 12),
         orderId: request.order_id ?? null,
         amount,
         merchantAccountId,
         transactionSource: request.transaction_source ?? null,
         creditCard: describeCard(card),
-        createdAt: at,
-        updatedAt: at,
       };
-      const isDuplicate = at - (lastApprovedAt.get(duplicateKey(sale)) ?? -Infinity) < DUPLICATE_WINDOW_MS;
-      const isDeclined = mustDecline || card.fails || (Number(amount) >= 2000 && Number(amount) < 3000);
-      const outcome = isDuplicate ? DUPLICATE : isDeclined ? DO_NOT_HONOR : APPROVED;
-      const authorizationExpiresAt = outcome === APPROVED ? at + holdDays(sale) * DAY_MS : null;
-
-      const transaction = transactions.set(sale.id, { ...sale, ...outcome, authorizationExpiresAt });
-      index(transaction);
-      if (outcome === APPROVED) return describe(transaction);
-      const message = isDuplicate ? 'Gateway Rejected: duplicate' : DO_NOT_HONOR.processorResponseText;
-      throw new Refusal(message, { transaction: describe(transaction) });
+      const isDuplicate = now() - (lastApprovedAt.get(duplicateKey(sale)) ?? -Infinity) < DUPLICATE_WINDOW_MS;
+      const code = isDuplicate ? 'duplicate' : (decline ?? (card.fails && 'soft_declined'));
+      const failure = code ? failureNamed(code) : failureOfAmount(amount);
+      return create({
+        ...sale,
+        ...(failure ?? APPROVED),
+        authorizationExpiresAt: failure ? null : now() + holdDays(sale) * DAY_MS,
+      });
     },
 
     /**
@@ -173,7 +203,7 @@ export function openLedger({ store, now }, vault) {
       if (Number(amount) > Number(hold.amount)) throw invalid('transaction', 91522);
       if (amount !== hold.amount && hold.creditCard.cardType === 'MasterCard')
         throw invalid('transaction', 95601);
-      return update(hold, { status: 'submitted_for_settlement', amount });
+      return update(hold, { status: 'submitted_for_settlement', amount, submittedForSettlementAt: now() });
     },
 
     /** @param {string} id */
@@ -184,5 +214,41 @@ export function openLedger({ store, now }, vault) {
         throw invalid('transaction', 91504);
       return update(transaction, { status: 'voided' });
     },
+
+    /**
+     * @param {string} id
+     * @param {{ amount?: string, order_id?: string }} request Without an amount, all that is left.
+     * @param {string} [decline]
+     */
+    refund(id, request, decline) {
+      const sale = load(id);
+      if (sale.refundedTransactionId || statusOf(sale) !== 'settled') throw invalid('transaction', 91506);
+      const { refundIds = [], merchantAccountId, creditCard } = sale;
+      const given = refundIds.map(load).filter(({ status }) => status === 'submitted_for_settlement');
+      const leftCents = given.reduce((left, credit) => left - cents(credit.amount), cents(sale.amount));
+      if (leftCents === 0) throw invalid('transaction', 91512);
+      const amount = readAmount(request.amount ?? String(leftCents / 100), merchantAccountId);
+      if (cents(amount) > leftCents) throw invalid('transaction', 91521);
+
+      const failure = decline ? failureNamed(decline) : Number(amount) === 2004 && FAILURES.hard_declined;
+      const credit = create({
+        orderId: request.order_id ?? sale.orderId,
+        amount,
+        merchantAccountId,
+        creditCard,
+        transactionSource: null,
+        authorizationExpiresAt: null,
+        refundedTransactionId: id,
+        ...(failure || { ...APPROVED, status: 'submitted_for_settlement', submittedForSettlementAt: now() }),
+      });
+      transactions.set(id, { ...sale, refundIds: [...refundIds, credit.id] });
+      return credit;
+    },
+
+    /**
+     * The bank refuses a capture at settlement.
+     * @param {string} id
+     */
+    bounce: (id) => update(load(id), { status: 'settlement_declined' }),
   };
 }

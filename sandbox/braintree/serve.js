@@ -2,6 +2,7 @@ import { CREDENTIALS } from '../credentials.js';
 import { serveHostedFields } from './hostedFields.js';
 import { openLedger } from './ledger.js';
 import { NotFound, Refusal } from './refusals.js';
+import { matchingIds } from './search.js';
 import { openVault } from './vault.js';
 import { toTransactionsXml, toXml } from './xml.js';
 
@@ -19,7 +20,7 @@ import { toTransactionsXml, toXml } from './xml.js';
  * @property {{ id?: string }} customer
  * @property {VaultRequest} payment_method
  * @property {SaleRequest} transaction
- * @property {{ order_id: { is: string }, ids: string[] }} search
+ * @property {import('./search.js').Search} search
  */
 
 const AUTHORIZATION = `Basic ${btoa(`${CREDENTIALS.publicKey}:${CREDENTIALS.privateKey}`)}`;
@@ -34,15 +35,22 @@ export function serveBraintree(app, context) {
   const ledger = openLedger(context, vault);
   const clientToken = serveHostedFields(app, vault);
 
+  /** @param {FastifyRequest} request */
+  function orderOf({ params, body }) {
+    const { transaction, search } = /** @type {Partial<Body>} */ (body ?? {});
+    const order = search?.order_id;
+    return ledger.orderIdOf(Object(params).id) ?? transaction?.order_id ?? order?.is ?? order?.starts_with;
+  }
+
   /**
    * @param {`${'GET' | 'POST' | 'PUT' | 'DELETE'} /${string}`} call
    * @param {Operation | null} operation Null exempts the call from faults.
-   * @param {(call: { id: string, body: Body, declined: boolean }) => string | void} act
+   * @param {(call: { id: string, body: Body, decline?: string }) => string | void} act
    */
   function route(call, operation, act) {
     const [method, path] = call.split(' ');
-    /** @type {(request: FastifyRequest, reply: FastifyReply, declined?: boolean) => string} */
-    const handler = (request, reply, declined = false) => {
+    /** @type {(request: FastifyRequest, reply: FastifyReply, decline?: string) => string} */
+    const handler = (request, reply, decline) => {
       const { merchantId, id } = /** @type {{ merchantId: string, id: string }} */ (request.params);
       reply.type('application/xml; charset=utf-8');
       if (request.headers.authorization !== AUTHORIZATION || merchantId !== CREDENTIALS.merchantId) {
@@ -50,7 +58,7 @@ export function serveBraintree(app, context) {
         return '';
       }
       try {
-        return act({ id, body: /** @type {Body} */ (request.body), declined }) ?? '';
+        return act({ id, body: /** @type {Body} */ (request.body), decline }) ?? '';
       } catch (error) {
         if (!(error instanceof Refusal || error instanceof NotFound)) throw error;
         reply.code(error instanceof Refusal ? 422 : 404);
@@ -60,7 +68,9 @@ export function serveBraintree(app, context) {
     app.route({
       method,
       url: `/merchants/:merchantId${path}`,
-      handler: operation ? context.faults.guard({ service: 'braintree', operation }, handler) : handler,
+      handler: operation
+        ? context.faults.guard({ service: 'braintree', operation, orderOf }, handler)
+        : handler,
     });
   }
 
@@ -71,29 +81,36 @@ export function serveBraintree(app, context) {
     toXml('creditCard', vault.addCard(body.payment_method)),
   );
   route('DELETE /payment_methods/any/:id', 'delete', ({ id }) => vault.deleteCard(id));
-  route('POST /transactions', 'sale', ({ body, declined }) =>
-    toXml('transaction', ledger.sell(body.transaction, declined)),
+  route('POST /transactions', 'sale', ({ body, decline }) =>
+    toXml('transaction', ledger.sell(body.transaction, decline)),
   );
   route('GET /transactions/:id', 'find', ({ id }) => toXml('transaction', ledger.find(id)));
-  route('PUT /transactions/:id/submit_for_settlement', 'capture', ({ id, body, declined }) =>
-    toXml('transaction', ledger.capture(id, body.transaction.amount, declined)),
+  route('PUT /transactions/:id/submit_for_settlement', 'capture', ({ id, body, decline }) =>
+    toXml('transaction', ledger.capture(id, body.transaction.amount, decline !== undefined)),
   );
   route('PUT /transactions/:id/void', 'void', ({ id }) => toXml('transaction', ledger.void(id)));
-  route('POST /transactions/advanced_search_ids', 'search', ({ body }) => {
-    const orderId = body.search.order_id.is;
-    const matches = ledger.forRideOf(orderId).filter((transaction) => transaction.orderId === orderId);
-    return toXml('searchResults', { pageSize: 50, ids: matches.map(({ id }) => id) });
-  });
+  route('POST /transactions/:id/refund', 'refund', ({ id, body, decline }) =>
+    toXml('transaction', ledger.refund(id, body.transaction ?? {}, decline)),
+  );
+  route('POST /transactions/advanced_search_ids', 'search', ({ body }) =>
+    toXml('searchResults', { pageSize: 50, ids: matchingIds(ledger, body.search) }),
+  );
   // The second half of a search, so that a fault's `times` counts whole searches.
   route('POST /transactions/advanced_search', null, ({ body }) =>
-    toTransactionsXml(body.search.ids.map(ledger.find)),
+    toTransactionsXml((body.search.ids ?? []).map(ledger.find)),
   );
 
+  // What happens to a sale behind the API's back: in Braintree's panel, or at the bank.
+  app.post('/transactions/:id/refund', async ({ params, body }) =>
+    ledger.refund(Object(params).id, Object(body)),
+  );
+  app.post('/transactions/:id/bounce', async ({ params }) => ledger.bounce(Object(params).id));
   app.get('/vault', async () => vault.list());
   app.get('/transactions', async (request) => {
     const { ride } = /** @type {{ ride?: string }} */ (request.query);
     return (ride ? ledger.forRideOf(ride) : ledger.all()).map((sale) => ({
       id: sale.id,
+      type: sale.type,
       orderId: sale.orderId,
       status: sale.status,
       amount: sale.amount,

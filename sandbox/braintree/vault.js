@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { DO_NOT_HONOR, invalid, NotFound, Refusal } from './refusals.js';
+import { hash, randomUUID } from 'node:crypto';
+import { FAILURES, invalid, NotFound, Refusal } from './refusals.js';
 import { describeCard, findTestCard } from './testCards.js';
 
 /**
@@ -70,10 +70,16 @@ export function openVault({ store }) {
       if (cards.get(token)) throw invalid('paymentMethod', 91719);
       const card = { ...redeem(nonce), token, customerId };
       if (options?.verify_card && card.fails === 'verification') {
-        throw new Refusal(DO_NOT_HONOR.processorResponseText, { verification: DO_NOT_HONOR });
+        throw new Refusal(FAILURES.soft_declined.processorResponseText, {
+          verification: FAILURES.soft_declined,
+        });
       }
       customers.set(customerId, { customerId, tokens: [...customer.tokens, token] });
-      return { ...describeCard(cards.set(token, card)), customerId };
+      return {
+        ...describeCard(cards.set(token, card)),
+        customerId,
+        uniqueNumberIdentifier: hash('md5', card.bin + card.last4),
+      };
     },
 
     /** @param {string} token */

@@ -34,13 +34,32 @@ export function openEvents({ store, now }, rides) {
   const sequences = store.table('sequences');
   const webhook = new Webhook(CREDENTIALS.dispatchSecret);
   const agent = new Agent({ headersTimeout: REPLY_TIMEOUT_MS, bodyTimeout: REPLY_TIMEOUT_MS });
-  /** @type {string | null} */
-  let apiUrl = null;
+  /** @type {string[]} The API's servers, in the order in which they get the next events. */
+  let apiUrls = [];
+
+  /**
+   * Takes the servers in turn, as a proxy would, and passes over any that has stopped.
+   * @param {{ headers: Record<string, string>, body: string }} message
+   */
+  async function post(message) {
+    apiUrls = [...apiUrls.slice(1), ...apiUrls.slice(0, 1)];
+    for (const url of apiUrls) {
+      const response = await request(`${url}/dispatch/events`, {
+        dispatcher: agent,
+        method: 'POST',
+        ...message,
+      }).catch((error) => {
+        if (error.code !== 'ECONNREFUSED') throw error;
+      });
+      if (response) return response;
+    }
+    throw new Error('No server is listening.');
+  }
 
   return {
     /** @param {string} url */
-    setApiUrl(url) {
-      apiUrl = url;
+    addApiUrl(url) {
+      apiUrls = [...new Set([...apiUrls, url])];
     },
     close: () => agent.destroy(),
 
@@ -76,10 +95,7 @@ export function openEvents({ store, now }, rides) {
       const payload = JSON.stringify(event);
       const sentAt = new Date();
       try {
-        if (apiUrl === null) throw new Error('The sandbox has not been given its address.');
-        const response = await request(`${apiUrl}/dispatch/events`, {
-          dispatcher: agent,
-          method: 'POST',
+        const response = await post({
           headers: {
             'content-type': 'application/json',
             'webhook-id': id,

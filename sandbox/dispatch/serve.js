@@ -75,5 +75,5 @@ export function serveDispatch(app, context, mode) {
     return reply.code(statusCode).send(body);
   });
 
-  return { setApiUrl: events.setApiUrl };
+  return { addApiUrl: events.addApiUrl };
 }

@@ -33,9 +33,31 @@ const INDEX = PLACES.map((place) => ({
 const toResult = ({ name, address, city, country, countryCode, timezone, lat, lng }) => ({
   formatted: `${name}, ${address}, ${country}`,
   geometry: { lat, lng },
-  components: { city, country, country_code: countryCode },
+  components: { _type: 'building', city, country, country_code: countryCode },
+  confidence: 9,
   annotations: { timezone: { name: timezone } },
 });
+
+/** Whole towns, regions and countries, each at the first place known in it. */
+const AREAS = [
+  ...PLACES.map((place) => ({ place, _type: 'city', name: place.city })),
+  ...PLACES.filter(({ address }) => address.includes(' CA ')).map((place) => ({
+    place,
+    _type: 'state',
+    name: 'California',
+  })),
+  ...PLACES.map((place) => ({ place, _type: 'country', name: place.country })),
+];
+
+/** @param {string[]} words */
+function areaNamed(words) {
+  const area = AREAS.find(({ name }) => String(wordsOf(name)) === String(words));
+  if (!area) return [];
+  const { place, _type, name } = area;
+  const result = toResult(place);
+  const formatted = _type === 'country' ? name : `${name}, ${place.country}`;
+  return [{ ...result, formatted, components: { ...result.components, _type }, confidence: 1 }];
+}
 
 /**
  * Places that hold every word of the text, best first. Like OpenCage, it matches whole words only.
@@ -45,7 +67,7 @@ const toResult = ({ name, address, city, country, countryCode, timezone, lat, ln
 export function search(text, near) {
   const words = wordsOf(text);
   if (words.length === 0) return [];
-  return INDEX.filter(({ allWords }) => words.every((word) => allWords.has(word)))
+  const places = INDEX.filter(({ allWords }) => words.every((word) => allWords.has(word)))
     .map(({ place, ownWords }) => ({
       place,
       score: words.filter((word) => ownWords.has(word)).length,
@@ -53,6 +75,7 @@ export function search(text, near) {
     }))
     .sort((a, b) => b.score - a.score || a.meters - b.meters)
     .map(({ place }) => toResult(place));
+  return [...areaNamed(words), ...places];
 }
 
 /**

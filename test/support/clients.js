@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { CREDENTIALS } from '../../sandbox/credentials.js';
 import { JFK, PLAZA } from './places.js';
 
 export async function call(url, method, { token, body, headers, signal } = {}) {
@@ -50,10 +51,16 @@ export async function eventually(check, timeoutMs = 30_000) {
   }
 }
 
-function riderClient(api, session) {
+/** What a proxy would say of a phone on a network of its own. The range is reserved for documentation. */
+export const fromNewNetwork = () => ({
+  'x-forwarded-for': `2001:db8:${randomUUID().slice(9, 18).replace('-', ':')}::1`,
+});
+
+function riderClient(api, { headers = fromNewNetwork(), ...session }) {
   const rider = {
     ...session,
-    api: (method, path, body) => api(method, path, { token: session.token, body }),
+    headers,
+    api: (method, path, body) => api(method, path, { token: session.token, body, headers }),
     addCard: (nonce = 'fake-valid-nonce') => ok(rider.api('POST', '/me/payment-methods', { nonce })),
     async quote({ pickup = PLAZA, dropoff = JFK, pickupAt = null, classCode = 'SEDAN' } = {}) {
       const { quotes } = await ok(rider.api('POST', '/quotes', { pickup, dropoff, pickupAt }));
@@ -85,12 +92,15 @@ export function clientsFor(apiUrl, sandboxUrl) {
   const api = (method, path, options) => call(apiUrl + path, method, options);
   const sandbox = (method, path, body) => call(sandboxUrl + path, method, { body });
   const mail = (email) => ok(sandbox('GET', `/mail?to=${encodeURIComponent(email)}`));
-  const lastCode = async (email) => (await mail(email)).at(-1).text.match(/\b\d{6}\b/)[0];
+  const lastCode = async (email) =>
+    (await mail(email)).findLast(({ subject }) => subject.includes('code')).text.match(/\b\d{6}\b/)[0];
 
-  async function signIn(email = `rider-${randomUUID().slice(0, 8)}@example.com`) {
-    await ok(api('POST', '/auth/code', { body: { email } }));
-    const session = await ok(api('POST', '/auth/token', { body: { email, code: await lastCode(email) } }));
-    return riderClient(api, { ...session, email });
+  async function signIn(email = `rider-${randomUUID().slice(0, 8)}@example.com`, headers = fromNewNetwork()) {
+    await ok(api('POST', '/auth/code', { body: { email }, headers }));
+    const session = await ok(
+      api('POST', '/auth/token', { body: { email, code: await lastCode(email) }, headers }),
+    );
+    return riderClient(api, { ...session, email, headers });
   }
 
   return {
@@ -104,16 +114,31 @@ export function clientsFor(apiUrl, sandboxUrl) {
     asRider: (session) => riderClient(api, session),
 
     /** A rider with a profile and, unless `nonce` is null, a card. */
-    async signUp({ email, nonce, profile } = {}) {
-      const rider = await signIn(email);
+    async signUp({ email, nonce, profile, headers } = {}) {
+      const rider = await signIn(email, headers);
       const details = { firstName: 'Ada', lastName: 'Lovelace', phoneE164: '+12125550123', ...profile };
       rider.user = await ok(rider.api('PATCH', '/me', details));
       if (nonce !== null) rider.card = await rider.addCard(nonce);
       return rider;
     },
 
+    /** The nonce that the card form makes of the test Visa with this expiry. It works once. */
+    async typedCard(year, month = 12) {
+      const card = {
+        number: '4111111111111111',
+        expirationMonth: String(month),
+        expirationYear: String(year),
+      };
+      const body = { ...card, authorizationFingerprint: CREDENTIALS.authorizationFingerprint };
+      const headers = { 'content-type': 'text/plain' };
+      return (
+        await ok(call(`${sandboxUrl}/client_api/v1/payment_methods/credit_cards`, 'POST', { body, headers }))
+      ).nonce;
+    },
+
     dispatch: ({ id }, event) => sandbox('POST', `/dispatch/${id}`, event),
     ledger: ({ id }) => ok(sandbox('GET', `/transactions?ride=${id}`)),
+    gatewayCalls: async ({ id }) => (await ok(sandbox('GET', '/calls')))[id] ?? {},
     fault: (rule) => ok(sandbox('POST', '/faults', rule)),
     heal: () => ok(sandbox('DELETE', '/faults')),
   };

@@ -19,3 +19,14 @@ export async function scratchDatabase(serverUrl) {
   url.pathname = `/${name}`;
   return { url: url.href, drop: () => runSql(serverUrl, `drop database ${name} with (force)`) };
 }
+
+/** A query for everything that the servers should be doing at `time` by their clock. */
+export function workDue(time) {
+  const now = `'${new Date(time).toISOString()}'`;
+  return `
+    select name from pgboss.job where state in ('retry', 'active') or (state = 'created' and start_after <= now())
+    union all select 'call' from "gatewayCalls" where "dueAt" <= ${now} or lease is not null
+    union all select 'step' from rides where "payAt" <= ${now}
+    union all select id from leases
+    union all select 'reconcile' from upkeep where "reconciledAt" <= ${now}::timestamptz - interval '1 day' or not exists (select from seal)`;
+}

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { clientsFor } from './clients.js';
 
-const COMMAND = [
+export const COMMAND = [
   process.execPath,
   fileURLToPath(new URL('../../bin/premium-car-booking.js', import.meta.url)),
   '--api-only',

@@ -12,12 +12,14 @@ export const freePort = () =>
     });
   });
 
+export const postgresProgram = (name) =>
+  join(execFileSync('pg_config', ['--bindir'], { encoding: 'utf8' }).trim(), name);
+
 /**
  * A PostgreSQL server of its own, with default settings, in a temporary folder and on a free port.
  * `pg_config` says where its programs are.
  */
 export async function startPostgres() {
-  const programs = execFileSync('pg_config', ['--bindir'], { encoding: 'utf8' }).trim();
   const folder = mkdtempSync(join(tmpdir(), 'premium-postgres-'));
   const port = await freePort();
 
@@ -27,7 +29,7 @@ export async function startPostgres() {
   if (owner.uid) chownSync(folder, owner.uid, owner.gid);
 
   const run = (program, ...args) =>
-    execFileSync(join(programs, program), ['-D', 'data', ...args], {
+    execFileSync(postgresProgram(program), ['-D', 'data', ...args], {
       cwd: folder,
       stdio: ['ignore', 'ignore', 'inherit'],
       ...owner,

@@ -11,5 +11,5 @@ const sandbox = await startSandbox({
   dispatch: SANDBOX_DISPATCH === 'manual' ? 'manual' : 'auto',
 });
 
-process.on('message', (message) => sandbox.setApiUrl(message.apiUrl));
+process.on('message', (message) => sandbox.addApiUrl(message.apiUrl));
 process.send({ url: sandbox.url, settings: sandbox.settings });

@@ -1,11 +1,11 @@
 import { v7 as newId } from 'uuid';
-import { loadMarkets } from '../../server/markets/load.js';
-import { captured } from '../../server/payments/plan.js';
-import { fareFor } from '../../server/quotes/pricing.js';
-import { newRide } from '../../server/rides/book.js';
-import { rowFor } from '../../server/rides/consequences.js';
-import { movedTo } from '../../server/rides/lifecycle.js';
+import { loadMarkets } from '../../server/features/markets/load.js';
+import { captured, withPayment } from '../../server/features/rides/payment.js';
+import { fareFor } from '../../server/features/quotes/pricing.js';
+import { rowFor } from '../../server/features/rides/consequences.js';
+import { movedTo, newRide } from '../../server/features/rides/lifecycle.js';
 import { HOUR, MINUTE } from '../../src/shared/rules/limits.js';
+import { USUAL_DETAILS } from '../../src/shared/rules/rideDetails.js';
 import { JOURNEY } from '../../src/shared/rules/status.js';
 import { CLASS_CODES } from '../../src/shared/rules/vehicleClasses.js';
 import { GRAND_CENTRAL, JFK, PLAZA } from './places.js';
@@ -23,30 +23,32 @@ export function bookedRide({ userId = newId(), bookedAt, pickupAt = null, variet
   const classCode = CLASS_CODES[variety % CLASS_CODES.length];
   const distanceMeters = 20_000 + (variety % 97) * 100;
   const trip = {
-    id,
-    classCode,
     pickupAt,
     pickup: STOPS[variety % 3],
     dropoff: STOPS[(variety + 1) % 3],
     pickupTimezone: market.timezone,
     route: { distanceMeters, durationSeconds: 1800, polyline: '' },
     market: { id: market.id, merchantAccountId: market.merchantAccountId, operator: market.operator },
-    fare: fareFor(market, classCode, distanceMeters),
   };
+  const fare = fareFor(market, classCode, distanceMeters);
+  const quote = {
+    id,
+    userId,
+    classCode,
+    trip,
+    fare,
+    expiresAt: new Date(bookedAt + 10 * MINUTE).toISOString(),
+  };
+  const card = { id: newId(), brand: 'Visa', last4: '1111', expMonth: 12, expYear: 2099 };
   const hold = {
     orderId: `${id}-seeded`,
     transactionId: id.slice(-8),
-    amount: trip.fare.total,
+    amount: fare.total,
     card: { brand: 'Visa', last4: '1111' },
     placedAt: new Date(bookedAt).toISOString(),
     expiresAt: new Date(bookedAt + 8 * 24 * HOUR).toISOString(),
   };
-  return newRide(
-    { userId, paymentMethodId: newId(), passengers: 1, bags: 0, note: '' },
-    trip,
-    hold,
-    bookedAt,
-  );
+  return newRide({ quote, card, details: USUAL_DETAILS, hold }, bookedAt);
 }
 
 /** The same ride, driven to its end and paid. */
@@ -55,7 +57,24 @@ export function completedRide(options) {
     (current, status, step) => movedTo(current, status, options.bookedAt + step * 8 * MINUTE),
     bookedRide(options),
   );
-  return { ...captured(ride, ride.payment.hold, ride.fare.total, options.bookedAt + HOUR), version: 8 };
+  const { transactionId, amount, card } = ride.payment.hold;
+  return { ...captured(ride, { transactionId, amount, card, at: ride.timeline.COMPLETED }), version: 8 };
+}
+
+/** Gives a rider `count` accepted rides, an hour apart from `firstAt`, which is too far off for a hold. */
+export async function seedUpcomingRides(db, { user, card }, count, firstAt) {
+  const rows = Array.from({ length: count }, (_, index) => {
+    const ride = bookedRide({
+      userId: user.id,
+      bookedAt: Date.now(),
+      pickupAt: new Date(firstAt + index * HOUR).toISOString(),
+    });
+    return rowFor(
+      withPayment({ ...movedTo(ride, 'CONFIRMED', Date.now()), paymentMethodId: card.id }, { hold: null }),
+      Date.now(),
+    );
+  });
+  await db.insertInto('rides').values(rows).execute();
 }
 
 /** Gives a rider `count` completed rides, three hours apart and ending yesterday. */

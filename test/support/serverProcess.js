@@ -1,6 +1,6 @@
 // The server as a forked child, with a clock to move and ways to make it die or misbehave. They are
 // wrapped around it from here, so the product has no switches of its own for tests.
-import { readSettings } from '../../server/settings/read.js';
+import { readSettings } from '../../server/platform/settings/read.js';
 import { startServer } from '../../server/start.js';
 
 let offsetMs = Number(process.env.CLOCK_OFFSET_MS ?? 0);

@@ -3,12 +3,12 @@ import assert from 'node:assert/strict';
 import { fileURLToPath } from 'node:url';
 import { withStandIns } from '../../bin/sandboxed.js';
 import { startSandbox } from '../../sandbox/start.js';
-import { TIMERS } from '../../server/jobs/background.js';
-import { createLog } from '../../server/log.js';
-import { readSettings } from '../../server/settings/read.js';
+import { TIMERS } from '../../server/background.js';
+import { createLog } from '../../server/platform/log.js';
+import { readSettings } from '../../server/platform/settings/read.js';
 import { startServer } from '../../server/start.js';
 import { clientsFor, eventually, ok } from './clients.js';
-import { scratchDatabase } from './database.js';
+import { scratchDatabase, workDue } from './database.js';
 
 const BUILT_APP = fileURLToPath(new URL('../../dist/web', import.meta.url));
 
@@ -17,18 +17,19 @@ const BUILT_APP = fileURLToPath(new URL('../../dist/web', import.meta.url));
  * The database is a new one on DATABASE_URL's server, or else embedded and in memory.
  *
  * `web` serves the built app too. `env` holds further settings, and
- * `startAt` sets the server's clock.
+ * `startAt` sets the server's clock. `sandbox` is one to share, in place of a new one.
  */
-export async function startStack({ web = false, dispatch = 'manual', env = {}, startAt } = {}) {
+export async function startStack({ web = false, dispatch = 'manual', env = {}, startAt, sandbox } = {}) {
   const scratch =
     process.env.DATABASE_URL && !('DATABASE_URL' in env) && (await scratchDatabase(process.env.DATABASE_URL));
-  const standIns = await startSandbox({ dispatch });
+  const standIns = sandbox ?? (await startSandbox({ dispatch }));
   const logLines = [];
   const clock = { offset: startAt ? Date.parse(startAt) - Date.now() : 0, frozenAt: null };
   const now = () => clock.frozenAt ?? Date.now() + clock.offset;
   const settings = readSettings({
     ...withStandIns({}, standIns.settings),
     PORT: '0',
+    TRUSTED_PROXY: '127.0.0.1',
     DATABASE_URL: scratch?.url,
     ...env,
   });
@@ -37,42 +38,58 @@ export async function startStack({ web = false, dispatch = 'manual', env = {}, s
     webDir: web ? BUILT_APP : undefined,
     log: createLog({ write: (line) => logLines.push(line) }),
   });
-  standIns.setApiUrl(server.url);
+  standIns.addApiUrl(server.url);
   const clients = clientsFor(server.url, standIns.url);
   const { context } = server;
 
-  /** Runs the timers, and waits until no job that is due remains. */
+  async function runTimers() {
+    for (const [, task] of TIMERS)
+      await task(context).catch((error) => context.log.warn({ error }, task.name));
+    await server.underWay();
+  }
+
+  const setClock = (time, freeze = false) =>
+    Object.assign(clock, { offset: time - Date.now(), frozenAt: freeze ? time : null });
+
+  /** Runs the timers, and waits until nothing that is due remains. A failed job is retried without its pause. */
   const drain = () =>
     eventually(async () => {
-      for (const [, task] of TIMERS) await task(context);
-      const { rows } = await sql`
-        select name from pgboss.job where state in ('retry', 'active') or (state = 'created' and start_after <= now())
-      `.execute(context.db);
-      assert.deepEqual(rows, [], logLines.slice(-3).join(''));
+      await runTimers();
+      await sql`update pgboss.job set start_after = now() where state = 'retry'`.execute(context.db);
+      assert.deepEqual(
+        (await sql.raw(workDue(now())).execute(context.db)).rows,
+        [],
+        logLines.slice(-3).join(''),
+      );
     });
 
   /** Moves the server's and the sandbox's clocks to `time`, and lets what falls due happen. */
   async function travelTo(time, { freeze = false } = {}) {
     const target = new Date(time).getTime();
     await ok(clients.sandbox('POST', '/clock', { offsetMs: target - Date.now() }));
-    Object.assign(clock, { offset: target - Date.now(), frozenAt: freeze ? target : null });
+    setClock(target, freeze);
     await drain();
   }
 
   return {
     ...clients,
     server,
+    standIns,
     context,
     db: context.db,
     logLines,
     now,
+    runTimers,
+    setClock,
     drain,
     travelTo,
+    /** pg-boss keeps real time, whatever the server's clock says. */
+    runDelayedJobs: () => sql`update pgboss.job set start_after = now()`.execute(context.db).then(drain),
     advance: (ms) => travelTo(now() + ms),
     ahead: (ms) => new Date(now() + ms).toISOString(),
     async close() {
       await server.close();
-      await standIns.close();
+      if (!sandbox) await standIns.close();
       if (scratch) await scratch.drop();
     },
   };

@@ -69,11 +69,11 @@ function isCarLate({ deadlines, timeline, status }, now) {
  */
 export function cancellationFee(ride, now) {
   if (!canCancel(ride) || ride.status === 'REQUESTED') return 0;
-  const charged =
+  const isCommitted =
     ride.type === 'ON_DEMAND'
       ? hasReached(ride.status, 'ASSIGNED') && ride.assignment !== null
-      : isPastChanges(ride.deadlines, now) && !isCarLate(ride, now);
-  return charged ? ride.fare.baseFare : 0;
+      : isPastChanges(ride.deadlines, now);
+  return isCommitted && !isCarLate(ride, now) ? ride.fare.baseFare : 0;
 }
 
 /**

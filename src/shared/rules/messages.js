@@ -68,7 +68,6 @@ export const PROBLEM_MESSAGES = Object.freeze({
 
   DISPATCH_UNAVAILABLE: 'Dispatch did not acknowledge the message',
   EXTRAS_TOO_LATE: 'Extras must arrive within 24 hours of completion',
-  EXTRAS_LOWERED: 'An extra cannot be lowered once the ride is complete; refund it in Braintree',
 });
 
 /** @typedef {keyof typeof PROBLEM_MESSAGES} ProblemCode */
@@ -87,6 +86,7 @@ export const LINE_LABELS = {
   TAXES_FEES: 'Taxes and fees',
   CANCEL_FEE: 'Cancellation fee',
   NO_SHOW_FEE: 'No-show fee',
+  ADJUSTMENT: 'Adjustment',
   TOLL: 'Tolls',
   WAITING: 'Waiting time',
   STOP: 'Extra stops',

@@ -7,7 +7,7 @@
  * @typedef {'REQUESTED' | 'CONFIRMED' | 'ASSIGNED' | 'EN_ROUTE' | 'ARRIVED' | 'ON_BOARD' | 'COMPLETED' | 'CANCELLED' | 'NO_SHOW'} Status
  * @typedef {'RIDER' | 'ACCOUNT_DELETED' | 'DISPATCH' | 'NOT_ACCEPTED' | 'NO_CHAUFFEUR' | 'NO_WORD' | 'UNPAID'} CancelReason
  * @typedef {'TOLL' | 'WAITING' | 'STOP'} ExtraKind
- * @typedef {'BASE_FARE' | 'DISTANCE' | 'GRATUITY' | 'TAXES_FEES' | 'CANCEL_FEE' | 'NO_SHOW_FEE' | ExtraKind} LineKind
+ * @typedef {'BASE_FARE' | 'DISTANCE' | 'GRATUITY' | 'TAXES_FEES' | 'CANCEL_FEE' | 'NO_SHOW_FEE' | 'ADJUSTMENT' | ExtraKind} LineKind
  * @typedef {Partial<Record<Status, string>>} Timeline When each status was reached. Skipped ones are absent.
  * @typedef {{ lat: number, lng: number }} Point
  * @typedef {Point & { address: string, timezone: string | null, countryCode: string | null }} Place
@@ -17,6 +17,7 @@
  * @typedef {{ brand: string, last4: string }} CardFace
  * @typedef {CardFace & { id: string, userId: string, expMonth: number, expYear: number, isDefault: boolean }} PaymentMethod
  * @typedef {{ name: string, address: string }} Operator
+ * @typedef {{ amount: number, at: string, kind: 'CORRECTION' | 'OPERATOR' }} Refund A correction has already lowered the total.
  * @typedef {{ kind: LineKind, label: string, amount: number }} ChargeLine
  */
 
@@ -70,6 +71,7 @@
  *   reservationId: string,
  *   heading: number,
  *   etaMinutes: number,
+ *   etaTo: 'PICKUP' | 'DROPOFF',
  *   at: string,
  *   sequence: number,
  * }} VehiclePosition
@@ -82,6 +84,7 @@
  * | --------------- | ------------------------------------------ | ------------------------- |
  * | AUTHORIZED      | The fare is held                           | The charge is on its way  |
  * | CAPTURED        |                                            | Paid in full              |
+ * | REFUNDED        |                                            | All of it was given back  |
  * | VOIDED          | Nothing is held until a day before pickup  | Nothing is owed           |
  * | FAILED          | The card was declined; another is needed   | The same                  |
  *
@@ -93,8 +96,10 @@
  * @property {number} total
  * @property {string} currency
  * @property {string | null} capturedAt
- * @property {'AUTHORIZED' | 'CAPTURED' | 'VOIDED' | 'FAILED'} paymentStatus
+ * @property {'AUTHORIZED' | 'CAPTURED' | 'REFUNDED' | 'VOIDED' | 'FAILED'} paymentStatus
+ * @property {number} due Still to be collected or, on an open ride whose hold failed, to be held.
  * @property {(CardFace & { amount: number })[]} payments What was taken from which card.
+ * @property {Refund[]} refunds
  */
 
 /**
@@ -120,12 +125,13 @@
  * @property {ClassCode} classCode
  * @property {string} quoteId
  * @property {Fare} fare
- * @property {Route | null} route Dropped when the ride closes.
+ * @property {Route | null} route Dropped when the ride closes. Its line is empty 30 days after the quote.
  * @property {number} passengers
  * @property {number} bags
  * @property {string} note
  * @property {string} paymentMethodId
  * @property {CardFace} card
+ * @property {boolean} cardExpiresFirst The card expires before the pickup.
  * @property {number} cancelFee The cancellation or no-show fee incurred, else 0.
  * @property {CancelReason | null} cancelReason
  * @property {Timeline} timeline

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { applyEvent } from '../../../server/dispatch/applyEvent.js';
-import { amountOwed } from '../../../server/payments/charge.js';
+import { applyEvent } from '../../../server/features/dispatch/applyEvent.js';
+import { amountOwed } from '../../../server/features/rides/charge.js';
 import { HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
 import { forAll } from '../../support/property.js';
 import { bookedRide } from '../../support/seed.js';
@@ -34,7 +34,7 @@ const EVENTS = [
   occurredAt: new Date(BOOKED_AT + minute * MINUTE).toISOString(),
 }));
 
-const apply = (ride, event) => applyEvent(ride, event, BOOKED_AT + HOUR);
+const apply = (ride, event) => applyEvent(ride, event, { now: BOOKED_AT + HOUR, extrasOpenSince: BOOKED_AT });
 const deliveries = fc
   .array(fc.constantFrom(...EVENTS), { maxLength: 8 })
   .chain((repeats) =>
@@ -48,13 +48,27 @@ test('events in any order, with any repeats, end in the same ride', () => {
   forAll(deliveries, (events) => assert.deepEqual(events.reduce(apply, RIDE), inOrder));
 });
 
-test('a repeat is not a change, and what a completed ride owes never falls', () => {
+test('a repeat is not a change', () => {
   forAll(deliveries, (events) => {
     events.reduce((ride, event) => {
       const next = apply(ride, event);
       assert.equal(apply(next, event), next);
-      if (ride.status === 'COMPLETED') assert.ok(amountOwed(next) >= amountOwed(ride));
       return next;
     }, RIDE);
   });
+});
+
+test('of the amounts stated for a toll the highest sequence wins, whenever the completion arrives', () => {
+  const occurredAt = new Date(BOOKED_AT).toISOString();
+  const stories = fc.array(fc.nat(20_000), { minLength: 1, maxLength: 5 }).chain((tolls) => {
+    const events = [
+      ...tolls.map((amount) => ({ extras: [{ kind: 'TOLL', amount }] })),
+      { status: 'COMPLETED' },
+    ];
+    const numbered = events.map((event, index) => ({ ...event, sequence: index + 1, occurredAt }));
+    return fc.tuple(fc.constant(tolls.at(-1)), fc.shuffledSubarray(numbered, { minLength: numbered.length }));
+  });
+  forAll(stories, ([toll, events]) =>
+    assert.equal(amountOwed(events.reduce(apply, RIDE)), RIDE.fare.total + toll),
+  );
 });

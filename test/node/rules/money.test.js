@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { fareFor } from '../../../server/quotes/pricing.js';
+import { fareFor } from '../../../server/features/quotes/pricing.js';
 import { formatMoney, fromDecimal, toDecimal } from '../../../src/shared/rules/money.js';
 import { forAll } from '../../support/property.js';
 

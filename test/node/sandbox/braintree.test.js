@@ -60,7 +60,8 @@ test('sales decline by amount and by card', async (t) => {
   assert.equal(await statusOf({ amount: '1999.99' }), 'authorized');
   assert.equal(await statusOf({ amount: '2000.00' }), 'processor_declined');
   assert.equal(await statusOf({ amount: '2999.99' }), 'processor_declined');
-  assert.equal(await statusOf({ amount: '3000.00' }), 'authorized');
+  assert.equal(await statusOf({ amount: '3000.00' }), 'failed');
+  assert.equal(await statusOf({ amount: '3000.01' }), 'authorized');
   assert.equal(await statusOf({ nonce: 'fake-declines-on-sale-nonce' }), 'processor_declined');
 });
 

@@ -31,7 +31,7 @@ async function playApi(t, sandbox) {
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
   t.after(() => server.close());
-  sandbox.setApiUrl(`http://127.0.0.1:${server.address().port}`);
+  sandbox.addApiUrl(`http://127.0.0.1:${server.address().port}`);
   return api;
 }
 

@@ -11,10 +11,6 @@ describe('booking', () => {
   const list = (rider, scope, cursor) =>
     ok(rider.api('GET', `/reservations?scope=${scope}${cursor ? `&cursor=${cursor}` : ''}`));
   const withdraw = (rider, quote) => ok(rider.api('POST', `/quotes/${quote.id}/withdraw`));
-  const attemptRecorded = (quote) =>
-    eventually(() =>
-      stack.db.selectFrom('looseHolds').selectAll().where('rideId', '=', quote.id).executeTakeFirstOrThrow(),
-    );
 
   test('holds the quoted total, reaches dispatch, and is confirmed by its reply', async () => {
     const rider = await stack.signUp();
@@ -142,7 +138,7 @@ describe('booking', () => {
     const [underWay, delayed] = [await rider.quote(), await rider.quote()];
     await stack.fault({ service: 'braintree', operation: 'sale', mode: 'stall', ms: 800, times: 1 });
     const confirming = ok(rider.confirm(underWay));
-    await attemptRecorded(underWay);
+    await stack.atGateway(underWay);
     assert.equal((await withdraw(rider, underWay)).reservation.id, (await confirming).id);
 
     assert.deepEqual(await withdraw(rider, delayed), { reservation: null });
@@ -159,7 +155,7 @@ describe('booking', () => {
       await stack.fault({ service: 'braintree', operation: 'delete', mode: 'stall', ms: 1500, times: 1 });
       await stack.fault({ service: 'braintree', operation: 'sale', mode: 'stall', ms: 1000, times: 1 });
       const confirming = rider.confirm(quote);
-      await attemptRecorded(quote);
+      await stack.atGateway(quote);
       await ok(remove(rider));
       await refused(confirming, 404, 'NOT_FOUND');
       assert.deepEqual(await stack.money(quote), [`voided ${dollars(quote.total)}`]);
@@ -170,7 +166,7 @@ describe('booking', () => {
     });
   }
 
-  test('rides under way are upcoming, soonest first; past ones page without gap or repeat', async () => {
+  test('rides under way are upcoming, soonest first; past ones page by when they ended, without gap or repeat', async () => {
     const rider = await stack.signUp();
     const later = await rider.book({ pickupAt: stack.ahead(3 * HOUR) });
     const [underWay, cancelled, missed] = [await rider.book(), await rider.book(), await rider.book()];
@@ -190,14 +186,9 @@ describe('booking', () => {
     assert.equal(new Set(past.map(({ id }) => id)).size, 60);
     assert.deepEqual(
       past.slice(0, 2).map(({ status }) => status),
-      ['NO_SHOW', 'CANCELLED'],
+      ['CANCELLED', 'NO_SHOW'],
     );
-    assert.deepEqual(
-      past.map(({ pickupAt }) => pickupAt),
-      past
-        .map(({ pickupAt }) => pickupAt)
-        .sort()
-        .reverse(),
-    );
+    const endings = past.map(({ timeline, status }) => timeline[status]);
+    assert.deepEqual(endings, endings.toSorted().reverse());
   });
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
-import { eventually, ok, refused } from '../../support/clients.js';
+import { ok, refused } from '../../support/clients.js';
 import { HEATHROW, SAVOY } from '../../support/places.js';
 import { dollars, useStack } from '../../support/useStack.js';
 
@@ -11,12 +11,7 @@ describe('editing and cancelling', () => {
     await stack.drain(),
     ok(stack.sandbox('GET', `/dispatch/${ride.id}`))
   );
-  async function booked({ lead, nonce, events = ['CONFIRMED'] } = {}) {
-    const rider = await stack.signUp({ nonce });
-    const ride = await rider.book({ pickupAt: lead ? stack.ahead(lead) : null });
-    await stack.drive(ride, ...events);
-    return { rider, ride, total: dollars(ride.fare.total), base: ride.fare.baseFare };
-  }
+  const booked = (options) => stack.booked({ events: ['CONFIRMED'], ...options });
 
   test('a note or party keeps the price and the hold, and dispatch is told', async () => {
     const { rider, ride, total } = await booked();
@@ -84,9 +79,7 @@ describe('editing and cancelling', () => {
     const quote = await rider.quote({ classCode: 'SUV' });
     await stack.fault({ service: 'braintree', operation: 'sale', mode: 'stall', ms: 1000, times: 1 });
     const editing = rider.edit(ride, { quoteId: quote.id });
-    await eventually(() =>
-      stack.db.selectFrom('looseHolds').selectAll().where('rideId', '=', ride.id).executeTakeFirstOrThrow(),
-    );
+    await stack.atGateway(ride);
     await ok(stack.dispatch(ride, { status: 'ASSIGNED' }));
     await refused(editing, 422, 'EDIT_LOCKED');
     assert.deepEqual(await stack.money(ride), [`authorized ${total}`, `voided ${dollars(quote.total)}`]);

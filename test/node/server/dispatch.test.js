@@ -1,7 +1,8 @@
+import { sql } from 'kysely';
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { Webhook } from 'standardwebhooks';
-import { POLL_LIMITS } from '../../../server/tracking/tracker.js';
+import { POLL_LIMITS } from '../../../server/features/tracking/watchers.js';
 import { HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
 import { eventually, ok, refused } from '../../support/clients.js';
 import { dollars, useStack } from '../../support/useStack.js';
@@ -13,7 +14,7 @@ describe('dispatch and tracking', () => {
   const positionOf = (rider, ride, query = '') =>
     rider.api('GET', `/reservations/${ride.id}/position${query}`);
   const waiting = (ride, count) =>
-    eventually(async () => assert.equal((await stack.context.tracker.follow(ride.id)).listeners.size, count));
+    eventually(async () => assert.equal(stack.context.watchers.watching(ride.id), count));
   async function booked(...events) {
     const rider = await stack.signUp();
     const ride = await rider.book();
@@ -81,7 +82,7 @@ describe('dispatch and tracking', () => {
     assert.equal((await positionOf(rider, ride)).status, 204);
   });
 
-  test('a long poll answers on the next position or status, and positions touch no table', async () => {
+  test('a long poll answers on the next position or status, and positions leave the ride alone', async () => {
     const { rider, ride } = await booked({ status: 'ASSIGNED', position: at(5) });
     const { version } = await rider.ride(ride);
     const live = (after) =>
@@ -98,6 +99,65 @@ describe('dispatch and tracking', () => {
     await waiting(ride, 1);
     await ok(stack.dispatch(ride, { status: 'COMPLETED' }));
     assert.deepEqual([(await next).reservation.status, (await next).position], ['COMPLETED', null]);
+  });
+
+  test('fields that are not known are listed, and the rest is applied', async () => {
+    const { ride } = await booked();
+    const event = {
+      status: 'CONFIRMED',
+      tip: 5,
+      position: { ...at(3), speed: 9 },
+      extras: [{ kind: 'TOLL', amount: 1, name: 'x' }],
+    };
+    assert.deepEqual(await ok(stack.dispatch(ride, event)), {
+      status: 'CONFIRMED',
+      ignored: ['tip', 'position.speed', 'extras[0].name'],
+    });
+  });
+
+  test('an ETA says what it counts to, also when the boarding comes without a position', async () => {
+    const { rider, ride } = await booked({ status: 'ASSIGNED', position: at(5) }, 'ON_BOARD');
+    assert.equal((await ok(positionOf(rider, ride))).etaTo, 'PICKUP');
+    await stack.drive(ride, { position: at(30) });
+    assert.equal((await ok(positionOf(rider, ride))).etaTo, 'DROPOFF');
+  });
+
+  const [here, london, nowhere] = [{}, { lat: 51.5, lng: -0.1 }, { lat: 0, lng: 0 }];
+  for (const [story, places, shown] of [
+    ['a lone jump is dropped', [here, here, london, here], [0, 1, 1, 3]],
+    ['0,0 is never believed', [here, nowhere, nowhere, nowhere], [0, 0, 0, 0]],
+    ['a wrong first fix gives way to the next two', [london, here, here, london], [0, 0, 2, 2]],
+    [
+      'a car that really is elsewhere is followed at its third fix',
+      [here, here, london, london, london],
+      [0, 1, 1, 1, 4],
+    ],
+  ]) {
+    test(story, async () => {
+      const { rider, ride } = await booked('ASSIGNED');
+      const seen = [];
+      for (const [index, place] of places.entries()) {
+        await ok(stack.dispatch(ride, { position: { ...at(index), ...place } }));
+        seen.push((await ok(positionOf(rider, ride))).etaMinutes);
+      }
+      assert.deepEqual(seen, shown);
+    });
+  }
+
+  test('notices go at the same pace however long mail has been down', async () => {
+    const { rider, ride } = await booked();
+    await stack.fault({ service: 'smtp', mode: 'refuse' });
+    await ok(stack.dispatch(ride, { status: 'CANCELLED' }));
+    const failed = sql`select from pgboss.job where name = 'notice' and state = 'retry'`;
+    await eventually(async () => assert.equal((await failed.execute(stack.db)).rows.length, 1));
+    await sql`update pgboss.job set retry_count = 180, start_after = now() where name = 'notice'`.execute(
+      stack.db,
+    );
+    const failedAgain = sql`select from pgboss.job where retry_count > 180 and state = 'retry' and start_after < now() + interval '1 minute'`;
+    await eventually(async () => assert.equal((await failedAgain.execute(stack.db)).rows.length, 1));
+    await stack.heal();
+    await stack.drain();
+    assert.equal((await stack.mail(rider.email)).at(-1).subject, 'Your ride was cancelled');
   });
 
   test('open long polls are limited, and hanging up frees them', async () => {

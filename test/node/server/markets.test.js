@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after } from 'node:test';
 import { parse } from 'yaml';
-import { loadMarkets } from '../../../server/markets/load.js';
+import { loadMarkets } from '../../../server/features/markets/load.js';
 
 describe('the markets file', () => {
   const example = readFileSync(new URL('../../../server/markets/markets.yaml', import.meta.url), 'utf8');

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { sql } from 'kysely';
-import { DAY, HOUR } from '../../../src/shared/rules/limits.js';
+import { DAY, HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
 import { ok, refused } from '../../support/clients.js';
 import { JFK } from '../../support/places.js';
 import { dollars, useStack } from '../../support/useStack.js';
@@ -46,7 +46,7 @@ describe('deletion and logs', () => {
     await refused(stack.api('POST', '/auth/code', { body: { email: rider.email } }), 503, 'MAIL_UNAVAILABLE');
     await refused(rider.api('GET', '/places/search?q=Marrowbone'), 503, 'SEARCH_UNAVAILABLE');
     await refused(rider.api('POST', '/quotes', { pickup: home, dropoff: JFK }), 503, 'ROUTES_UNAVAILABLE');
-    await refused(rider.api('GET', '/payments/status'), 503, 'PAYMENTS_UNAVAILABLE');
+    await refused(rider.api('POST', '/me/payment-methods/client-token'), 503, 'PAYMENTS_UNAVAILABLE');
     await stack.fault({ service: 'dispatch', mode: 'refuse', times: 1 });
 
     const details = [
@@ -66,7 +66,8 @@ describe('deletion and logs', () => {
       [],
     );
     await ok(requestDeletion(rider));
-    await stack.drain();
+    await stack.advance(DAY + MINUTE);
+    assert.equal((await stack.mail(rider.email)).at(-1).subject, 'Your Premium Car account is being deleted');
 
     const after = await everythingStored();
     assert.deepEqual(
@@ -121,8 +122,48 @@ describe('deletion and logs', () => {
     assert.equal(again.user.firstName, null);
     await refused(again.api('GET', `/reservations/${ride.id}`), 404, 'NOT_FOUND');
     await stack.drive(ride, 'COMPLETED');
+    await stack.advance(DAY + MINUTE);
     assert.deepEqual([await isStored(rider), await isStored(again)], [false, true]);
     assert.deepEqual(await stack.money(ride), [`captured ${dollars(ride.fare.total)}`]);
+  });
+
+  test('a toll that follows a deletion is charged within its 24 hours', async () => {
+    const { rider, ride, total } = await stack.booked({ events: ['COMPLETED'] });
+    await ok(requestDeletion(rider));
+    await stack.advance(23 * HOUR);
+    await stack.drive(ride, { extras: [{ kind: 'TOLL', amount: 694 }] });
+    assert.deepEqual(await stack.money(ride), [`captured ${total}`, 'captured 6.94']);
+    await stack.advance(HOUR + MINUTE);
+    assert.equal(await isStored(rider), false);
+  });
+
+  test('an erased ride that was never paid leaves its anonymous record', async () => {
+    const { rider, ride } = await stack.booked();
+    await stack.fault({ service: 'braintree', mode: 'decline', code: 'hard_declined' });
+    await stack.drive(ride, 'COMPLETED');
+    await ok(requestDeletion(rider));
+    await stack.advance(29 * DAY + MINUTE);
+    const records = stack.db.selectFrom('chargeRecords').select(['total', 'paid']);
+    assert.deepEqual(await records.where('receiptNumber', '=', ride.charge.receiptNumber).execute(), [
+      { total: ride.fare.total, paid: 0 },
+    ]);
+  });
+
+  test("the log has request ids, the gateway's codes and programming errors' messages, without their values", async (t) => {
+    const rider = await stack.signUp({ email: 'logged@example.com', nonce: 'fake-declines-on-sale-nonce' });
+    const entryFor = ({ headers }) =>
+      stack.logLines.map(JSON.parse).find(({ requestId }) => requestId === headers.get('x-request-id'));
+    assert.equal(
+      entryFor(await rider.confirm(await rider.quote())).error.cause.code,
+      'processor_declined 2000',
+    );
+
+    const faults = [() => undefined.lat, () => (rider.email.lat = 1), () => Buffer.from(447400123456)];
+    t.mock.method(stack.context.geocoder, 'search', () => faults.shift()());
+    const message = async () => entryFor(await rider.api('GET', '/places/search?q=JFK')).error.message;
+    assert.equal(await message(), "Cannot read properties of undefined (reading 'lat')");
+    assert.equal(await message(), 'Cannot create property …');
+    assert.match(await message(), /^The first argument must be [^]* Received …$/);
   });
 
   test('an unpaid debt does not hold erasure past 30 days', async () => {

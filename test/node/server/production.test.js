@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { after, before, describe, test } from 'node:test';
-import { fileURLToPath } from 'node:url';
+import { generate } from 'selfsigned';
 import { Agent, request } from 'undici';
 import { withStandIns } from '../../../bin/sandboxed.js';
 import { buildApp } from '../../../server/app.js';
-import { createRateLimits, networkOf, RATES } from '../../../server/http/rateLimits.js';
-import { readSettings } from '../../../server/settings/read.js';
+import { networkOf, QUOTAS } from '../../../server/platform/limits.js';
+import { readSettings } from '../../../server/platform/settings/read.js';
 import { call } from '../../support/clients.js';
 import { startStack } from '../../support/stack.js';
 
@@ -46,6 +48,7 @@ describe('settings', () => {
   test('production names each stand-in, plain connection and weak secret', () => {
     for (const [name, value] of Object.entries({
       BRAINTREE_URL: 'http://127.0.0.1:3001',
+      SANDBOX_URL: 'http://127.0.0.1:3001',
       BRAINTREE_SCRIPT_URL: 'http://127.0.0.1:3001/web/js',
       OPENCAGE_URL: 'HTTP://geocoder.example.com',
       GOOGLE_ROUTES_URL: 'http://127.0.0.1:3001',
@@ -91,7 +94,7 @@ describe('serving in production', () => {
 
   async function serve(changes) {
     const settings = { ...stack.context.settings, production: true, ...changes };
-    const { app } = await buildApp({ ...stack.context, settings, limits: createRateLimits() });
+    const { app } = await buildApp({ ...stack.context, settings });
     apps.push(app);
     return app.listen({ host: '127.0.0.1', port: 0 });
   }
@@ -101,11 +104,19 @@ describe('serving in production', () => {
       headers: { 'x-forwarded-proto': 'https', 'x-forwarded-for': from },
     });
 
-  test('it serves TLS itself', async () => {
-    const [certFile, keyFile] = ['cert', 'key'].map((name) =>
-      fileURLToPath(new URL(`../../fixtures/loopback-${name}.pem`, import.meta.url)),
-    );
-    const dispatcher = new Agent({ connect: { ca: readFileSync(certFile) } });
+  test('it serves TLS itself', async (t) => {
+    const folder = mkdtempSync(join(tmpdir(), 'tls-'));
+    t.after(() => rmSync(folder, { recursive: true }));
+    const loopback = { name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] };
+    const pems = await generate([{ name: 'commonName', value: '127.0.0.1' }], {
+      keyType: 'ec',
+      algorithm: 'sha256',
+      extensions: [loopback],
+    });
+    const [certFile, keyFile] = [join(folder, 'cert.pem'), join(folder, 'key.pem')];
+    writeFileSync(certFile, pems.cert);
+    writeFileSync(keyFile, pems.private);
+    const dispatcher = new Agent({ connect: { ca: pems.cert } });
     const { statusCode, headers, body } = await request(
       `${await serve({ tls: { certFile, keyFile } })}/card-form`,
       { dispatcher },
@@ -123,7 +134,7 @@ describe('serving in production', () => {
 
   test('behind the proxy, limits follow the address that the proxy added', async () => {
     const url = await serve({ trustedProxies: ['127.0.0.1'] });
-    for (let sent = 0; sent < RATES.guessesPerAddress.points; sent += 1)
+    for (let sent = 0; sent < QUOTAS.guessesPerAddress.most; sent += 1)
       await guess(url, `198.51.100.${sent}, 203.0.113.1`);
     assert.equal((await guess(url, '203.0.113.1')).status, 429);
     assert.equal((await guess(url, '203.0.113.2')).status, 422);

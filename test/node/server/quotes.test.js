@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { QUOTAS } from '../../../server/platform/limits.js';
+import { createRoads } from '../../../server/services/googleRoutes.js';
 import { DAY, HOUR, LIMITS, MINUTE } from '../../../src/shared/rules/limits.js';
 import { ok, refused } from '../../support/clients.js';
 import { CUPERTINO, HANEDA, JFK, PLAZA, SAVOY, TOKYO_STATION } from '../../support/places.js';
@@ -16,8 +18,41 @@ describe('places and quotes', () => {
     const [tokyo] = (await ok(search(rider, ' 東京駅 '))).places;
     assert.deepEqual([tokyo.served, tokyo.timezone, tokyo.countryCode], [true, 'Asia/Tokyo', 'jp']);
     assert.equal((await ok(search(rider, '1 Infinite Loop'))).places[0].served, false);
-    assert.deepEqual(await ok(search(rider, 'nowhere&key=x#')), { places: [] });
+    assert.deepEqual(await ok(search(rider, 'nowhere&key=x#')), { places: [], tooBroad: [] });
     await refused(search(rider, 'a'), 422, 'SEARCH_TOO_SHORT');
+  });
+
+  test('a whole town, region or country is named, but is not a place to book', async () => {
+    const rider = await stack.signIn();
+    for (const text of ['London', 'new york', 'California', 'Japan']) {
+      const { places, tooBroad } = await ok(search(rider, text));
+      assert.match(String(tooBroad), new RegExp(`^${text}`, 'i'));
+      assert.ok(places.every(({ address }) => !tooBroad.includes(address)));
+    }
+  });
+
+  test('a saved place can be renamed, to any name that no other has', async () => {
+    const rider = await stack.signIn();
+    const [home] = [
+      await ok(rider.api('POST', '/me/places', { ...JFK, label: 'home' })),
+      await ok(rider.api('POST', '/me/places', { ...JFK, label: 'Work' })),
+    ];
+    const rename = (label) => rider.api('PATCH', `/me/places/${home.id}`, { label });
+    assert.deepEqual(await ok(rename(' Home ')), { ...home, label: 'Home' });
+    await refused(rename('work'), 422, 'LABEL_TAKEN');
+    assert.deepEqual(
+      (await ok(rider.api('GET', '/me/places'))).places.map(({ label }) => label),
+      ['Home', 'Work'],
+    );
+  });
+
+  test('routes are asked for as stopovers', async () => {
+    const sent = [];
+    const http = {
+      send: async (_url, { body }) => (sent.push(JSON.parse(body)), '{"routes": [{"distanceMeters": 1}]}'),
+    };
+    await createRoads(stack.context.settings.routes, http, stack.context.limits).between(PLAZA, JFK);
+    assert.deepEqual([sent[0].origin.vehicleStopover, sent[0].destination.vehicleStopover], [true, true]);
   });
 
   test('every market covers its airports', async () => {
@@ -104,4 +139,31 @@ describe('places and quotes', () => {
     await stack.fault({ service: 'routes', mode: 'refuse', status: 403 });
     await refused(ask(rider), 503, 'ROUTES_UNAVAILABLE');
   });
+});
+
+describe('daily caps on paid calls', () => {
+  const stack = useStack({ env: { OPENCAGE_DAILY_CAP: '2', GOOGLE_ROUTES_DAILY_CAP: '2' } });
+
+  for (const [call, quota, code] of [
+    [(rider) => rider.api('GET', '/places/search?q=JFK'), 'searchesPerEmailDaily', 'SEARCH_UNAVAILABLE'],
+    [
+      (rider) => rider.api('POST', '/quotes', { pickup: PLAZA, dropoff: JFK }),
+      'quotesPerEmailDaily',
+      'ROUTES_UNAVAILABLE',
+    ],
+  ]) {
+    test(`a rider stops at ${quota} without using up the service's cap, which ends in ${code} for a day`, async () => {
+      const [greedy, other] = [await stack.signIn(), await stack.signIn()];
+      await Promise.all(
+        Array.from({ length: QUOTAS[quota].most }, () => stack.context.limits.spend(quota, greedy.email)),
+      );
+      await refused(call(greedy), 429, 'RATE_LIMITED');
+      await ok(call(other));
+      await ok(call(other));
+      await refused(call(other), 503, code);
+      assert.match(stack.logLines.at(-1), /DAILY_CAP/);
+      await stack.advance(DAY);
+      await ok(call(greedy));
+    });
+  }
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
-import { RATES } from '../../../server/http/rateLimits.js';
+import { PACES } from '../../../server/platform/limits.js';
 import { ok, refused } from '../../support/clients.js';
 import { JFK, PLAZA } from '../../support/places.js';
 import { useStack } from '../../support/useStack.js';
@@ -12,6 +12,7 @@ const PUBLIC = [
   'GET /card-form/form.js',
   'GET /card-form/jost.woff2',
   'GET /health',
+  'GET /openapi.json',
   'POST /auth/code',
   'POST /auth/token',
   'POST /dispatch/events',
@@ -179,7 +180,7 @@ describe('every route', () => {
     const rider = await stack.signIn();
     await refused(rider.api('PATCH', '/me', { firstName: 'x'.repeat(17_000) }), 413, 'TOO_LARGE');
     await refused(rider.api('GET', '/nowhere'), 404, 'NOT_FOUND');
-    for (let sent = 0; sent < RATES.searchesPerRider.points; sent += 1)
+    for (let sent = 0; sent < PACES.searchesPerRider.most; sent += 1)
       await ok(rider.api('GET', '/places/search?q=JFK'));
     await refused(rider.api('GET', '/places/search?q=JFK'), 429, 'RATE_LIMITED');
     await ok((await stack.signIn()).api('GET', '/places/search?q=JFK'));

@@ -5,7 +5,7 @@ import { ok, refused } from '../../support/clients.js';
 import { useStack } from '../../support/useStack.js';
 
 describe('signing in', () => {
-  const stack = useStack();
+  const stack = useStack({ env: { TRUSTED_PROXY: '' } });
   const askCode = (email) => stack.api('POST', '/auth/code', { body: { email } });
   const tryCode = (email, code) => stack.api('POST', '/auth/token', { body: { email, code } });
   async function codeFor(email) {
@@ -94,7 +94,7 @@ describe('signing in', () => {
     await codeFor('swept@example.com');
     await stack.advance(181 * DAY);
     await refused(rider.api('GET', '/me'), 401, 'UNAUTHENTICATED');
-    for (const table of ['sessions', 'signInCodes', 'offers']) {
+    for (const table of ['sessions', 'signInCodes', 'quotes']) {
       assert.deepEqual(await stack.db.selectFrom(table).selectAll().execute(), [], table);
     }
   });

@@ -4,7 +4,9 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { startSandbox } from '../../../sandbox/start.js';
 import { ok } from '../../support/clients.js';
+import { connect, sell } from '../sandbox/support.js';
 import { runSql, scratchDatabase } from '../../support/database.js';
 import { startStack } from '../../support/stack.js';
 
@@ -23,21 +25,67 @@ async function restore(dump) {
   return { env: { DATA_DIR: dataDir }, remove: () => rmSync(dataDir, { recursive: true }) };
 }
 
-test('a database written by 0.1.0 opens whole, and its waiting job runs', async (t) => {
-  const { takenAt, token, undeliveredRideId, replies } = JSON.parse(fixture('replies.json'));
-  const { env, remove } = await restore(fixture('database.sql'));
-  const stack = await startStack({ env, startAt: takenAt });
+/** Later releases add fields; what 0.1.0 gave must all still be there. */
+function asFarAs(old, now) {
+  if (Array.isArray(old) && old.length === now?.length)
+    return old.map((item, index) => asFarAs(item, now[index]));
+  if (!(old instanceof Object) || Array.isArray(old) || !now) return now;
+  return Object.fromEntries(Object.keys(old).map((key) => [key, asFarAs(old[key], now[key])]));
+}
+
+const { takenAt, token, undeliveredRideId, replies } = JSON.parse(fixture('replies.json'));
+
+async function open(t, moreSql = '', sandbox = undefined) {
+  const { env, remove } = await restore(fixture('database.sql') + moreSql);
+  const stack = await startStack({ env, startAt: takenAt, sandbox });
   t.after(async () => {
     await stack.close();
+    await sandbox?.close();
     await remove();
   });
+  return stack;
+}
 
-  for (const [path, reply] of Object.entries(replies))
-    assert.deepEqual(await ok(stack.api('GET', path, { token })), reply, path);
+test('a database written by 0.1.0 opens whole, and its waiting job runs', async (t) => {
+  const stack = await open(t);
+  for (const [path, reply] of Object.entries(replies)) {
+    assert.deepEqual(asFarAs(reply, await ok(stack.api('GET', path, { token }))), reply, path);
+  }
   assert.equal((await stack.db.selectFrom('chargeRecords').selectAll().execute()).length, 1);
   await stack.drain();
   assert.equal(
     (await ok(stack.sandbox('GET', `/dispatch/${undeliveredRideId}`))).ride.passengerName,
     'Ada Lovelace',
+  );
+
+  const rider = stack.asRider({ token });
+  const quotes = await stack.db.selectFrom('quotes').selectAll().where('spent', '=', false).execute();
+  const van = quotes.find(({ id, trip }) => id.endsWith('2') && trip.pickupAt === null);
+  assert.deepEqual([quotes.length, van.classCode], [12, 'VAN']);
+  rider.card = await rider.addCard('fake-valid-mastercard-nonce');
+  assert.equal((await ok(rider.confirm(van))).fare.total, van.fare.total);
+  await ok(stack.dispatch({ id: undeliveredRideId }, { status: 'ASSIGNED' }));
+  assert.equal((await ok(rider.cancel({ id: undeliveredRideId }))).status, 'CANCELLED');
+});
+
+test("0.1.0's loose holds are voided, whether it knew them or had lost their replies", async (t) => {
+  const sandbox = await startSandbox({ dispatch: 'manual' });
+  const [rideId, userId] = [crypto.randomUUID(), replies['/me'].id];
+  const holdFor = async (orderId) => (await sell(connect(sandbox).gateway, { orderId })).transaction;
+  const [known, lost] = [await holdFor(`${rideId}-known`), await holdFor(`${rideId}-lost`)];
+  const hold = JSON.stringify({
+    orderId: known.orderId,
+    transactionId: known.id,
+    card: { brand: 'Visa', last4: '1111' },
+  });
+  const rows = `
+    insert into public."looseHolds" values
+      ('${known.orderId}', '${rideId}', '${userId}', '${hold}', '${takenAt}', null),
+      ('${lost.orderId}', '${rideId}', '${userId}', null, '${takenAt}', null);`;
+  const stack = await open(t, rows, sandbox);
+  await stack.drain();
+  assert.deepEqual(
+    (await stack.ledger({ id: rideId })).map(({ status }) => status),
+    ['voided', 'voided'],
   );
 });

@@ -1,0 +1,67 @@
+/** @import { Context } from './context.js' */
+import { loadMarkets } from './features/markets/load.js';
+import { NEWS_CHANNEL } from './features/rides/store.js';
+import { createWatchers } from './features/tracking/watchers.js';
+import { openDatabase } from './platform/database/open.js';
+import { openJobs } from './platform/jobs.js';
+import { createLeases, RENEW_EVERY } from './platform/leases.js';
+import { createLimits } from './platform/limits.js';
+import { createLog } from './platform/log.js';
+import { repeat } from './platform/repeat.js';
+import { createUptime } from './platform/uptime.js';
+import { createGateway } from './services/braintree/gateway.js';
+import { createDispatch } from './services/dispatch.js';
+import { createRoads } from './services/googleRoutes.js';
+import { createHttpClient } from './services/httpClient.js';
+import { createMailer } from './services/mailer.js';
+import { createGeocoder } from './services/openCage.js';
+
+/** @typedef {{ now?: () => number, log?: import('pino').Logger }} Surroundings */
+
+/**
+ * Opens the database and the outside services. It serves nothing and runs no jobs.
+ * @param {import('./platform/settings/read.js').Settings} settings
+ * @param {Surroundings} [surroundings]
+ */
+export async function assemble(settings, { now = Date.now, log = createLog() } = {}) {
+  const markets = loadMarkets(settings.marketsFile);
+  const database = await openDatabase(settings);
+  const { db } = database;
+  const http = createHttpClient();
+  const limits = createLimits(db, now, settings.authSecret);
+  const watchers = createWatchers();
+  await database.listen(NEWS_CHANNEL, watchers.listener);
+
+  const leases = createLeases(db);
+  const closing = new AbortController();
+  const renew = () => leases.renew().catch((error) => log.warn({ error }, 'leases not renewed'));
+  void repeat(RENEW_EVERY, renew, closing.signal);
+
+  /** @type {Context} */
+  const context = {
+    settings,
+    now,
+    log,
+    db,
+    leases,
+    limits,
+    markets,
+    watchers,
+    jobs: await openJobs(db, leases, log),
+    uptime: createUptime(db, now),
+    gateway: createGateway(settings.braintree),
+    dispatch: createDispatch(settings.dispatch, http),
+    roads: createRoads(settings.routes, http, limits),
+    geocoder: createGeocoder(settings.opencage, http, limits),
+    mailer: createMailer(settings, log),
+  };
+  return {
+    context,
+    async close() {
+      closing.abort();
+      await context.jobs.close();
+      await http.close();
+      await database.close();
+    },
+  };
+}

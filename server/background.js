@@ -1,0 +1,83 @@
+/** @import { Context } from './context.js' */
+import { HOUR, MINUTE, SECOND } from '../src/shared/rules/limits.js';
+import { sendFarewell } from './features/account/deletion.js';
+import { eraseRider, queueErasures } from './features/account/erasure.js';
+import { purgeRemovedCards } from './features/booking/removeCard.js';
+import { unvault } from './features/cards/add.js';
+import { reviewDueRides } from './features/deadlines/review.js';
+import { deliver, deliverAgain } from './features/dispatch/deliver.js';
+import { sendNotice } from './features/notices/notices.js';
+import { queueDuePayments } from './features/payments/due.js';
+import { reconcileIfDue } from './features/payments/reconcile.js';
+import { settleRide } from './features/payments/settle.js';
+import { sweepPositions } from './features/tracking/positions.js';
+import { repeat } from './platform/repeat.js';
+import { atMost, iso } from './platform/time.js';
+
+/** A ride that takes longer carries on under its call's lease, and its worker moves on to other rides. */
+const WORKER_PATIENCE = SECOND;
+
+/** @param {Context} context */
+async function sweepExpired({ db, limits, now }) {
+  await db.deleteFrom('signInCodes').where('expiresAt', '<', iso(now())).execute();
+  await db.deleteFrom('sessions').where('expiresAt', '<', iso(now())).execute();
+  // Kept a while, so that a late Confirm is told "expired" rather than "not found".
+  await db
+    .deleteFrom('quotes')
+    .where('expiresAt', '<', iso(now() - HOUR))
+    .execute();
+  await limits.sweep();
+  await sweepPositions(db);
+}
+
+/** @type {[number, (context: Context) => Promise<unknown>][]} Every server runs all of them. */
+export const TIMERS = [
+  [5 * SECOND, reconcileIfDue],
+  [SECOND, reviewDueRides],
+  [SECOND, queueDuePayments],
+  [5 * SECOND, purgeRemovedCards],
+  [5 * SECOND, queueErasures],
+  [MINUTE, sweepExpired],
+];
+
+/**
+ * Starts the job workers, and the timers that turn what is due into jobs.
+ * @param {Context} context
+ * @param {AbortSignal} stopping
+ */
+export async function startBackgroundWork(context, stopping) {
+  const { jobs, log } = context;
+  /** @type {Set<Promise<unknown>>} */
+  const underWay = new Set();
+
+  /**
+   * @param {Promise<unknown>} work
+   * @param {object} about
+   */
+  function track(work, about) {
+    const tracked = work
+      .catch((error) => log.warn({ ...about, error }, 'background work failed'))
+      .finally(() => underWay.delete(tracked));
+    underWay.add(tracked);
+    return tracked;
+  }
+
+  /** @param {{ rideId: string }} job */
+  const settle = ({ rideId }) =>
+    atMost(WORKER_PATIENCE, track(settleRide(context, rideId, stopping), { rideId }));
+
+  await jobs.work({
+    dispatch: (job) => deliver(context, job),
+    redispatch: ({ userId }) => deliverAgain(context, userId),
+    settle,
+    resettle: settle,
+    notice: (job) => sendNotice(context, job),
+    farewell: ({ userId }) => sendFarewell(context, userId),
+    unvault: ({ token }) => unvault(context, token),
+    erase: ({ userId }) => eraseRider(context, userId),
+  });
+  for (const [pause, task] of TIMERS)
+    void repeat(pause, () => track(task(context), { timer: task.name }), stopping);
+
+  return { underWay: () => Promise.all(underWay) };
+}

@@ -1,0 +1,108 @@
+/** @import { Context } from '../../context.js' */
+/** @import { Database } from '../../platform/database/tables.js' */
+/** @import { Ride } from '../rides/record.js' */
+import { sql } from 'kysely';
+import { DAY } from '../../../src/shared/rules/limits.js';
+import { sealed } from '../../platform/database/seal.js';
+import { iso } from '../../platform/time.js';
+import { inVault } from '../cards/add.js';
+import { amountPaid, chargeOf } from '../rides/charge.js';
+import { extrasOpenSince } from '../rides/deadlines.js';
+import { closedAtOf } from '../rides/lifecycle.js';
+import { hasChargeableRide } from '../rides/store.js';
+
+// A day short of the promised thirty, to leave room for retries.
+const LONGEST_WAIT = 29 * DAY;
+
+/**
+ * Riders who asked for deletion, and whose rides and payments have closed or run out of time.
+ * @param {Context} context
+ * @param {string} [userId]
+ */
+async function erasable({ db, uptime, now }, userId) {
+  const hasBusiness = sql`(
+    "farewellDue"
+    or ${hasChargeableRide('users.id', extrasOpenSince(await uptime.beat(), now()))}
+    or exists (select from "gatewayCalls" where "userId" = "users"."id" and "dueAt" is not null)
+  )`;
+  return db
+    .selectFrom('users')
+    .select(['id', 'deletionRequestedAt'])
+    .where('deletionRequestedAt', 'is not', null)
+    .where(
+      sql`("deletionRequestedAt" <= ${iso(now() - LONGEST_WAIT)} or (${sealed} and not ${hasBusiness}))`.$castTo(),
+    )
+    .$if(userId !== undefined, (query) => query.where('id', '=', String(userId)))
+    .execute();
+}
+
+/** @param {Context} context */
+export async function queueErasures(context) {
+  const riders = await erasable(context);
+  // A job whose id is in the queue already is not added again.
+  await context.jobs.add(riders.map(({ id }) => ({ name: 'erase', data: { userId: id }, id })));
+}
+
+/** @param {Ride} ride */
+function chargeRecordOf(ride) {
+  const { receiptNumber, currency, total, lines } = chargeOf(ride);
+  const { captures, refunds } = ride.payment;
+  return {
+    receiptNumber,
+    market: ride.market.id,
+    currency,
+    total,
+    paid: amountPaid(ride),
+    lines,
+    transactionIds: [...new Set([...captures, ...refunds].map(({ transactionId }) => transactionId))],
+    closedAt: closedAtOf(ride) ?? ride.updatedAt,
+  };
+}
+
+/**
+ * @param {Database} trx
+ * @param {string} userId
+ */
+async function replaceRidesWithRecords(trx, userId) {
+  const rides = await trx.deleteFrom('rides').where('userId', '=', userId).returning('record').execute();
+  const records = rides
+    .map(({ record }) => chargeRecordOf(record))
+    .filter(({ total, transactionIds }) => total > 0 || transactionIds.length > 0);
+  const columns = sql`"receiptNumber", "market", "currency", "total", "paid", "lines", "transactionIds", "closedAt"`;
+  await sql`
+    insert into "chargeRecords" (${columns})
+    select ${columns} from json_populate_recordset(null::"chargeRecords", ${JSON.stringify(records)})`.execute(
+    trx,
+  );
+  await sql`delete from "positions" where "rideId" = any(${rides.map(({ record }) => record.id)})`.execute(
+    trx,
+  );
+}
+
+/**
+ * @param {Context} context
+ * @param {string} userId
+ */
+export const eraseRider = (context, userId) =>
+  // The lease keeps a card that is still being added from re-creating the gateway's customer.
+  inVault(context, userId, async () => {
+    const [rider] = await erasable(context, userId);
+    if (!rider?.deletionRequestedAt) return false;
+    const erasure = { requestedAt: rider.deletionRequestedAt, erasedAt: iso(context.now()) };
+    await context.gateway.deleteCustomer(userId);
+    return context.db.transaction().execute(async (trx) => {
+      const stillThere = await trx
+        .selectFrom('users')
+        .select('id')
+        .where('id', '=', userId)
+        .forUpdate()
+        .executeTakeFirst();
+      if (!stillThere) return false;
+      await replaceRidesWithRecords(trx, userId);
+      await trx.deleteFrom('quotes').where('userId', '=', userId).execute();
+      await trx.deleteFrom('gatewayCalls').where('userId', '=', userId).execute();
+      await trx.deleteFrom('users').where('id', '=', userId).execute();
+      await trx.insertInto('erasures').values(erasure).execute();
+      return true;
+    });
+  });

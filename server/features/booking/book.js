@@ -1,0 +1,68 @@
+/** @import { RideDetails } from '../../../src/shared/rules/rideDetails.js' */
+/** @import { Context } from '../../context.js' */
+/** @import { Payer } from '../cards/payer.js' */
+import { sql } from 'kysely';
+import { LIMITS } from '../../../src/shared/rules/limits.js';
+import { partyProblem } from '../../../src/shared/rules/vehicleClasses.js';
+import { anyOf, batchedById } from '../../platform/database/batched.js';
+import { ownedBy, Problem, refuseIf } from '../../platform/problem.js';
+import { keepCard, riderCard } from '../cards/cards.js';
+import { holdForRider, inTurn, isRiderAtGateway } from '../payments/holds.js';
+import { checkQuote, findQuote, spendQuote, unspent } from '../quotes/store.js';
+import { newRide } from '../rides/lifecycle.js';
+import { findRide } from '../rides/store.js';
+
+const countUpcoming = batchedById((db, ids) =>
+  db
+    .selectFrom('rides')
+    .select(['userId as id', sql`count(*)::integer`.$castTo().as('count')])
+    .where('userId', '=', anyOf(ids))
+    .where('open', '=', sql.lit(true))
+    .groupBy('userId')
+    .execute(),
+);
+
+/**
+ * @param {Context} context
+ * @param {Payer} payer
+ * @param {{ quoteId: string, paymentMethodId: string, details: RideDetails }} booking
+ */
+export const bookRide = (context, payer, { quoteId, paymentMethodId, details }) =>
+  inTurn(context, async () => {
+    const { db, now } = context;
+    const { userId } = payer;
+    const stored = await findQuote(db, quoteId);
+    const booked = (!stored || stored.spent) && (await findRide(db, quoteId));
+    if (booked) return ownedBy(booked, userId);
+
+    const quote = checkQuote(ownedBy(stored, userId), now());
+    refuseIf(partyProblem(quote.classCode, details));
+    const [card, upcoming] = await Promise.all([
+      riderCard(db, userId, paymentMethodId, 'paymentMethodId'),
+      countUpcoming(db, userId),
+    ]);
+    if (Number(upcoming?.count) >= LIMITS.upcomingRides) throw new Problem('TOO_MANY_RIDES');
+
+    const ride = { id: quoteId, userId, market: quote.trip.market, fare: quote.fare };
+    const request = { ride, card, payer, amount: quote.fare.total, guard: unspent(quoteId) };
+    return holdForRider(context, request, async ({ trx, save }, hold) => {
+      await keepCard(trx, card);
+      if (!(await spendQuote(trx, userId, quoteId))) throw new Problem('QUOTE_USED');
+      return save(null, newRide({ quote, card, details, hold }, now()));
+    });
+  });
+
+/**
+ * Gives the ride that the quote booked, or null, after which it never can.
+ * @param {Context} context
+ * @param {string} userId
+ * @param {string} quoteId
+ */
+export const withdrawQuote = (context, userId, quoteId) =>
+  inTurn(context, async () => {
+    // A Confirm that is still at the gateway is what the rider asked for, so it is allowed to finish.
+    if (await isRiderAtGateway(context, userId, quoteId)) return undefined;
+    await spendQuote(context.db, userId, quoteId);
+    const ride = await findRide(context.db, quoteId);
+    return ride?.userId === userId ? ride : null;
+  });

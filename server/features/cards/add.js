@@ -1,0 +1,101 @@
+/** @import { Context } from '../../context.js' */
+/** @import { VaultedCard } from '../../services/braintree/gateway.js' */
+/** @import { Card } from './cards.js' */
+/** @import { Payer } from './payer.js' */
+import { hash, randomUUID } from 'node:crypto';
+import { v7 as newId } from 'uuid';
+import { LIMITS, MINUTE } from '../../../src/shared/rules/limits.js';
+import { waitTurn } from '../../platform/leases.js';
+import { coded, Problem } from '../../platform/problem.js';
+import { lockRider } from '../riders/riders.js';
+import { cardsOf, setDefaultCard } from './cards.js';
+import { checkDeclines, noteDecline } from './payer.js';
+
+/**
+ * One server at a time works on a rider's entry in the gateway's vault.
+ * @template T
+ * @param {Context} context
+ * @param {string} userId
+ * @param {() => Promise<T>} work
+ */
+export const inVault = ({ leases, settings }, userId, work) =>
+  waitTurn(settings.braintree.timeoutMs + MINUTE / 4, () => leases.alone(`vault ${userId}`, work));
+
+/**
+ * A reissued card is a new one, so that the rides on the old one move to it as any others would.
+ * Cards saved by 0.1.0 have no fingerprint.
+ * @param {Card} own
+ * @param {VaultedCard} added
+ */
+const isSameCard = (own, added) =>
+  (own.fingerprint === null || own.fingerprint === added.fingerprint) &&
+  /** @type {const} */ (['brand', 'last4', 'expMonth', 'expYear']).every(
+    (field) => own[field] === added[field],
+  );
+
+/**
+ * Gives the card's id. A nonce sent again, or a card that the rider already has, gives that card's.
+ * @param {Context} context
+ * @param {Payer} payer
+ * @param {string} nonce
+ */
+export const addCard = (context, payer, nonce) =>
+  inVault(context, payer.userId, async () => {
+    const { db, gateway, jobs, limits, settings } = context;
+    const { userId } = payer;
+    await lockRider(db, userId);
+    const nonceHash = hash('sha256', nonce, 'base64url');
+    const cards = await cardsOf(db, userId);
+    const repeated = cards.find((card) => card.nonceHash === nonceHash);
+    if (repeated) return repeated.id;
+    if (cards.length >= LIMITS.cards) throw new Problem('TOO_MANY_CARDS');
+    await checkDeclines(context, payer);
+    await limits.spend('cardsPerEmail', payer.email);
+    await limits.spend('cardsPerAddress', payer.network);
+
+    // The token is ours to choose, so a card that is vaulted and never saved can still be removed.
+    const token = randomUUID();
+    const startAfter = `${2 * settings.braintree.timeoutMs + MINUTE} milliseconds`;
+    await jobs.add([{ name: 'unvault', data: { token }, startAfter }]);
+    const vaulted = await gateway.vault({ customerId: userId, token, nonce });
+    if (!vaulted.card) {
+      await noteDecline(context, payer);
+      throw new Problem('CARD_NOT_ACCEPTED', {}, coded(vaulted.refusal.code));
+    }
+
+    return jobs.commitWith(async (trx, queued) => {
+      const rider = await lockRider(trx, userId);
+      const same = (await cardsOf(trx, userId)).find((card) => isSameCard(card, vaulted.card));
+      if (same) {
+        await trx
+          .updateTable('cards')
+          .set({ nonceHash, fingerprint: vaulted.card.fingerprint })
+          .where('id', '=', same.id)
+          .execute();
+        queued.push({ name: 'unvault', data: { token } });
+        return same.id;
+      }
+      const id = newId();
+      await trx
+        .insertInto('cards')
+        .values({ id, userId, processorToken: token, nonceHash, ...vaulted.card })
+        .execute();
+      if (!rider.defaultPaymentMethodId) await setDefaultCard(trx, userId, id);
+      return id;
+    });
+  });
+
+/**
+ * Removes a token from the gateway's vault, unless a card that may be charged has it.
+ * @param {Context} context
+ * @param {string} token
+ */
+export async function unvault({ db, gateway }, token) {
+  const card = await db
+    .selectFrom('cards')
+    .select('id')
+    .where('processorToken', '=', token)
+    .where('replacementId', 'is', null)
+    .executeTakeFirst();
+  if (!card) await gateway.unvault(token);
+}

@@ -1,0 +1,120 @@
+// A removed card keeps its row for as long as a late toll may need to know what replaced it.
+/** @import { PaymentMethod } from '../../../src/shared/rules/types.js' */
+/** @import { Database, Tables } from '../../platform/database/tables.js' */
+import { anyOf, batchedById } from '../../platform/database/batched.js';
+import { Problem } from '../../platform/problem.js';
+
+/** @typedef {Tables['cards']} Card */
+
+/** @param {Database} db */
+const selectCards = (db) =>
+  db
+    .selectFrom('cards')
+    .select([
+      'id',
+      'userId',
+      'processorToken',
+      'brand',
+      'last4',
+      'expMonth',
+      'expYear',
+      'fingerprint',
+      'nonceHash',
+      'removedAt',
+      'replacementId',
+    ]);
+
+const findCard = batchedById((db, ids) => selectCards(db).where('id', '=', anyOf(ids)).execute());
+
+/** @param {string} [field] The input that named the card. */
+const noSuchCard = (field) => new Problem('NOT_FOUND', { field });
+
+/**
+ * @param {Database} db
+ * @param {string} userId
+ * @param {string} id
+ * @param {string} [field]
+ */
+export async function riderCard(db, userId, id, field) {
+  const card = await findCard(db, id);
+  if (card?.userId !== userId || card.removedAt) throw noSuchCard(field);
+  return card;
+}
+
+/**
+ * Keeps a card and its rider from going before the transaction commits.
+ * @param {Database} trx
+ * @param {Card} card
+ */
+export async function keepCard(trx, { id }) {
+  const kept = await trx
+    .selectFrom('users')
+    .innerJoin('cards', 'cards.userId', 'users.id')
+    .select('cards.id')
+    .where('cards.id', '=', id)
+    .where('removedAt', 'is', null)
+    .where('deletionRequestedAt', 'is', null)
+    .forShare()
+    .executeTakeFirst();
+  if (!kept) throw noSuchCard('paymentMethodId');
+}
+
+/**
+ * Oldest first.
+ * @param {Database} db
+ * @param {string} userId
+ */
+export const cardsOf = (db, userId) =>
+  selectCards(db).where('userId', '=', userId).where('removedAt', 'is', null).orderBy('id').execute();
+
+/**
+ * @param {Database} db
+ * @param {string} userId
+ */
+async function defaultCardId(db, userId) {
+  const rider = await db
+    .selectFrom('users')
+    .select('defaultPaymentMethodId')
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  return rider?.defaultPaymentMethodId;
+}
+
+/**
+ * @param {Database} db
+ * @param {string} userId
+ * @returns {Promise<PaymentMethod[]>}
+ */
+export async function listCards(db, userId) {
+  const [cards, defaultId] = await Promise.all([cardsOf(db, userId), defaultCardId(db, userId)]);
+  return cards.map(({ id, brand, last4, expMonth, expYear }) => ({
+    id,
+    userId,
+    brand,
+    last4,
+    expMonth,
+    expYear,
+    isDefault: id === defaultId,
+  }));
+}
+
+/**
+ * The ride's own card or, once that is removed, what replaced it. A rider's last card stays in the vault for this.
+ * @param {Database} db
+ * @param {{ userId: string, paymentMethodId: string }} ride
+ */
+export async function cardToCharge(db, { userId, paymentMethodId }) {
+  let card = await findCard(db, paymentMethodId);
+  while (card?.replacementId) card = await findCard(db, card.replacementId);
+  if (card && !card.removedAt) return card;
+  const defaultId = await defaultCardId(db, userId);
+  return defaultId ? findCard(db, defaultId) : card;
+}
+
+/**
+ * @param {Database} trx
+ * @param {string} userId
+ * @param {string | null} id
+ */
+export const setDefaultCard = (trx, userId, id) =>
+  trx.updateTable('users').set({ defaultPaymentMethodId: id }).where('id', '=', userId).execute();

@@ -1,0 +1,65 @@
+import { array, ArraySchema, boolean, number, object, ObjectSchema } from 'yup';
+import { nameField } from '../../../src/shared/rules/inputs.js';
+import { JOURNEY } from '../../../src/shared/rules/status.js';
+import { countField, idField, instantField, pointFields, textField } from '../../platform/http/input.js';
+import { EXTRA_KINDS } from '../rides/charge.js';
+
+const shortText = nameField.required();
+
+export const eventSchema = object({
+  reservationId: idField.required(),
+  sequence: countField.min(1).required(),
+  occurredAt: instantField.required(),
+  status: textField.oneOf([
+    ...JOURNEY.slice(1),
+    /** @type {const} */ ('CANCELLED'),
+    /** @type {const} */ ('NO_SHOW'),
+  ]),
+  assignment: object({
+    chauffeurFirstName: shortText,
+    chauffeurPhotoUrl: textField
+      .max(8000)
+      .matches(/^(https:\/\/|data:image\/)[ -~]+$/)
+      .nullable()
+      .default(null),
+    backgroundCheckVerified: boolean().strict().required(),
+    vehicleMake: shortText,
+    vehicleModel: shortText,
+    vehicleColor: shortText,
+    plate: shortText,
+  })
+    .default(undefined)
+    .optional(),
+  position: object({
+    ...pointFields,
+    heading: number().strict().min(0).max(360).required(),
+    etaMinutes: number().strict().min(0).max(100_000).required(),
+  })
+    .default(undefined)
+    .optional(),
+  extras: array(
+    object({ kind: textField.oneOf(EXTRA_KINDS).required(), amount: countField.max(10_000_000).required() }),
+  ).max(50),
+});
+
+/** @typedef {import('yup').InferType<typeof eventSchema>} DispatchEvent */
+
+/**
+ * The paths of the fields that a schema does not know.
+ * @param {unknown} schema
+ * @param {unknown} value One that the schema accepts.
+ * @param {string} [path]
+ * @returns {string[]}
+ */
+export function unknownFields(schema, value, path = '') {
+  if (schema instanceof ArraySchema && Array.isArray(value)) {
+    return value.flatMap((item, index) => unknownFields(schema.innerType, item, `${path}[${index}]`));
+  }
+  if (!(schema instanceof ObjectSchema)) return [];
+  return Object.entries(value ?? {}).flatMap(([name, inner]) => {
+    const innerPath = path ? `${path}.${name}` : name;
+    return Object.hasOwn(schema.fields, name)
+      ? unknownFields(schema.fields[name], inner, innerPath)
+      : [innerPath];
+  });
+}

@@ -1,0 +1,84 @@
+import { array, number, object, string } from 'yup';
+import { timezoneNamed } from '../../../src/shared/rules/localTime.js';
+import { minorDigits } from '../../../src/shared/rules/money.js';
+
+const MISSING = 'is missing';
+const UNKNOWN = 'has a field that is not known: ${properties}';
+
+/** @param {string} [example] */
+const text = (example) =>
+  string()
+    .typeError(`must be text${example ? `, such as ${example}` : ''}`)
+    .trim()
+    .required(MISSING);
+
+/**
+ * "3,10" is refused rather than guessed at: it could be three or three hundred.
+ * @param {number} least
+ * @param {number} most
+ */
+const decimal = (least, most) =>
+  number()
+    .transform((_coerced, given) =>
+      typeof given === 'string' && /^\s*-?\d+(\.\d+)?(e[+-]?\d+)?\s*$/i.test(given) ? Number(given) : given,
+    )
+    .typeError('must be a plain number such as 12.5, with no comma or symbol')
+    .required(MISSING)
+    .min(least, 'must be at least ${min}')
+    .max(most, 'must be at most ${max}');
+
+/** @param {import('yup').TestContext} field */
+const digitsOfMarket = ({ from }) => minorDigits(from?.at(-1)?.value.currency);
+
+const percent = decimal(0, 100);
+const amount = decimal(0, 10_000_000).test(
+  'thousands',
+  '${originalValue} could be thousands or a fraction; write it without the point',
+  (_value, field) => digitsOfMarket(field) > 0 || !/^[1-9]\d{0,2}\.\d{3}$/.test(field.originalValue),
+);
+const wholeAmount = amount.test(
+  'minor-units',
+  'has more decimals than its currency',
+  (value, field) => !Number.isFinite(value) || Number(value.toFixed(digitsOfMarket(field))) === value,
+);
+
+/**
+ * @template {import('yup').ObjectShape} Shape
+ * @param {Shape} shape
+ */
+const group = (shape) =>
+  object(shape).typeError('must be a group of fields').default(undefined).required(MISSING).exact(UNKNOWN);
+
+const rate = group({
+  base: wholeAmount.moreThan(0, 'must be more than 0'),
+  perKm: amount,
+  gratuityPercent: percent,
+});
+
+export const marketSchema = group({
+  id: text('new-york'),
+  timezone: text('Europe/London')
+    .transform((name) => (typeof name === 'string' && timezoneNamed(name)) || name)
+    .test(
+      'zone',
+      'must be an IANA zone such as Europe/London',
+      (name) => !name || timezoneNamed(name) !== null,
+    ),
+  countryCode: text('US')
+    .lowercase()
+    .matches(/^[a-z]{2}$/, 'must be two letters, such as US'),
+  currency: text('USD')
+    .uppercase()
+    .oneOf(Intl.supportedValuesOf('currency'), 'must be an ISO 4217 code such as USD'),
+  merchantAccountId: text(),
+  operator: group({ name: text(), address: text() }),
+  areas: array(
+    group({ name: text(), lat: decimal(-90, 90), lng: decimal(-180, 180), radiusKm: decimal(0.1, 500) }),
+  )
+    .typeError('must be a list')
+    .required(MISSING)
+    .min(1, 'needs at least one circle'),
+  taxPercent: percent,
+  fees: wholeAmount,
+  rates: group({ SEDAN: rate, SUV: rate, VAN: rate, STRETCH: rate }),
+});

@@ -1,0 +1,140 @@
+// Each call that moves money is a row, written before the call and held under a lease. A unique index
+// lets a ride have one call at a time whose outcome is not known.
+/** @import { CardFace } from '../../../src/shared/rules/types.js' */
+/** @import { Context } from '../../context.js' */
+/** @import { Database } from '../../platform/database/tables.js' */
+/** @import { Ride } from '../rides/record.js' */
+import { sql } from 'kysely';
+import { v7 as newId } from 'uuid';
+import { batchedById } from '../../platform/database/batched.js';
+import { sealed } from '../../platform/database/seal.js';
+import { isUnleased, leaseEnd } from '../../platform/leases.js';
+import { coded, Problem } from '../../platform/problem.js';
+import { iso } from '../../platform/time.js';
+import { LOOK_AGAIN } from '../rides/consequences.js';
+
+/**
+ * | `state`       | Means                                                                      |
+ * | ------------- | -------------------------------------------------------------------------- |
+ * | queued        | A void. It is harmless to repeat, so it stays queued until it has worked.  |
+ * | sent          | With the gateway, or with a server that died                               |
+ * | unknown       | No answer came, so it is being searched for                                |
+ * | missing       | Not found in the time that the gateway can take; watched for a while more  |
+ * | done, refused | Finished. `dueAt` is null.                                                 |
+ *
+ * @typedef {object} Call
+ * @property {string} id
+ * @property {string} rideId
+ * @property {string} userId
+ * @property {'hold' | 'capture' | 'void' | 'refund'} kind
+ * @property {'queued' | 'sent' | 'unknown' | 'missing' | 'done' | 'refused'} state
+ * @property {CallRequest} request
+ * @property {string | null} transactionId What it acts on or, for a hold, made.
+ * @property {string | null} code The gateway's reason.
+ * @property {string | null} lease
+ * @property {string} createdAt
+ * @property {string | null} dueAt When a worker next looks at it.
+ *
+ * @typedef {{ orderId?: string, amount?: number, cardId?: string, card?: CardFace, riderPresent?: boolean }} CallRequest
+ * @typedef {Pick<Call, 'state'> & Partial<Pick<Call, 'transactionId' | 'code' | 'dueAt'>>} CallResult
+ * @typedef {Call & { isLeased: boolean }} SeenCall
+ * @typedef {{ id: string, ride: Ride | null, revision: number, calls: SeenCall[], sealed: boolean }} Books
+ */
+
+/**
+ * A ride, if there is one, and its calls, as they stood at one moment.
+ * @type {(db: Database, rideId: string) => Promise<Books>}
+ */
+export const readBooks = /** @type {never} */ (
+  batchedById(async (db, ids) => {
+    /** @type {import('kysely').RawBuilder<Books>} */
+    const query = sql`
+      select asked."id", "record" as "ride", "revision", ${sealed} as "sealed", (
+        select coalesce(json_agg(calls order by calls."id"), '[]') from (
+          select "id", "rideId", "userId", "kind", "state", "request", "transactionId", "code", "lease",
+                 "createdAt", "dueAt", not ${isUnleased} as "isLeased"
+          from "gatewayCalls" where "rideId" = asked."id" and ("dueAt" is not null or "state" = 'done')
+        ) calls
+      ) as "calls"
+      from unnest(${ids}::uuid[]) asked ("id") left join "rides" using ("id")`;
+    return (await query.execute(db)).rows;
+  })
+);
+
+/** @param {Call} call */
+export const isUnfinished = ({ dueAt }) => dueAt !== null;
+
+/** @param {Call} call */
+export const isInDoubt = ({ state }) => state === 'sent' || state === 'unknown';
+
+/**
+ * A guard for `makeCall`: the ride is as it was read.
+ * @param {{ id: string, revision: number }} read
+ */
+export const unchanged = ({ id, revision }) =>
+  sql`select from "rides" where "id" = ${id} and "revision" = ${revision} for share`;
+
+/**
+ * Writes a call down, and then runs `send` under its lease. Gives undefined, having done nothing, if
+ * `guard` selects no row or the ride has another call in doubt.
+ * @template T
+ * @param {Context} context
+ * @param {Pick<Call, 'rideId' | 'userId' | 'kind' | 'request' | 'transactionId'>} wanted
+ * @param {import('kysely').RawBuilder<unknown>} guard Must lock what it selects.
+ * @param {(call: Call) => Promise<T>} send
+ */
+export function makeCall({ db, leases, now }, wanted, guard, send) {
+  const id = newId();
+  return leases.holding('gatewayCalls', id, async (lease) => {
+    const { rideId, userId, kind, request, transactionId } = wanted;
+    const [createdAt, dueAt] = [iso(now()), iso(now() + LOOK_AGAIN)];
+    const { rows } = await sql`
+      insert into "gatewayCalls"
+        ("id", "rideId", "userId", "kind", "state", "request", "transactionId", "lease", "leaseUntil", "createdAt", "dueAt")
+      select ${id}, ${rideId}, ${userId}, ${kind}, 'sent', ${JSON.stringify(request)}, ${transactionId}, ${lease},
+             ${leaseEnd}, ${createdAt}, ${dueAt}
+      from (${guard}) guard
+      on conflict do nothing returning "id"`.execute(db);
+    if (rows.length === 0) return undefined;
+    return send({ ...wanted, id, state: 'sent', code: null, lease, createdAt, dueAt });
+  });
+}
+
+/**
+ * Takes over an unfinished call that nobody holds, after which its last holder can commit nothing.
+ * Gives whether it did.
+ * @param {Context} context
+ * @param {Call} seen
+ * @param {(call: Call) => Promise<unknown>} work
+ */
+export const takeOver = ({ db, leases, now }, seen, work) =>
+  leases.holding('gatewayCalls', seen.id, async (lease) => {
+    const state = seen.state === 'sent' ? 'unknown' : seen.state;
+    const taken = await db
+      .updateTable('gatewayCalls')
+      .set({ state, lease, leaseUntil: leaseEnd, dueAt: iso(now() + LOOK_AGAIN) })
+      .where('id', '=', seen.id)
+      .where('state', '=', seen.state)
+      .where(isUnleased)
+      .returning('id')
+      .executeTakeFirst();
+    if (taken) await work({ ...seen, state, lease });
+    return taken !== undefined;
+  });
+
+/**
+ * Records a result and gives up the lease. Fails the transaction if the lease has gone to another server.
+ * @param {Database} trx
+ * @param {Call} call
+ * @param {CallResult} result
+ */
+export async function recordResult(trx, call, result) {
+  const recorded = await trx
+    .updateTable('gatewayCalls')
+    .set({ dueAt: null, ...result, lease: null, leaseUntil: null })
+    .where('id', '=', call.id)
+    .where('lease', '=', call.lease)
+    .returning('id')
+    .executeTakeFirst();
+  if (!recorded) throw new Problem('PAYMENTS_UNAVAILABLE', {}, coded('LEASE_LOST'));
+}

@@ -1,0 +1,215 @@
+/** @import { Context } from '../../context.js' */
+/** @import { Tables } from '../../platform/database/tables.js' */
+/** @import { Transaction } from '../../services/braintree/replies.js' */
+/** @import { Ride } from '../rides/record.js' */
+/** @import { Books } from './calls.js' */
+import { sql } from 'kysely';
+import { DAY, HOUR } from '../../../src/shared/rules/limits.js';
+import { sumOf } from '../../../src/shared/rules/money.js';
+import { seal, sealed } from '../../platform/database/seal.js';
+import { coded, Problem } from '../../platform/problem.js';
+import { iso } from '../../platform/time.js';
+import { amountPaid, awaitsItsEnding, totalOf } from '../rides/charge.js';
+import { nextPaymentStep } from '../rides/plan.js';
+import { withRides } from '../rides/store.js';
+import { adopt, isInHand } from './adopt.js';
+import { readBooks } from './calls.js';
+import { amountOf, rideIdOf } from './orders.js';
+
+/**
+ * @typedef {Tables['differences']['kind']} Difference
+ * @typedef {{ adopted: string[], differences: { rideId: string, kind: Difference }[] }} Report
+ */
+
+/** Covers any difference between the gateway's clock and ours. */
+const OVERLAP = HOUR;
+const PAGE = 200;
+const TRIES = 5;
+const REPORTED_FOR = 30 * DAY;
+
+/** @type {Record<Difference, string>} */
+export const DIFFERENCES = {
+  NO_RIDE: 'the gateway holds or has taken money for a ride that is not in the database',
+  RIDE_OPEN: "it was charged but is still open; have dispatch resend the ride's events",
+  REFUND_REFUSED: 'too much was taken and the gateway refuses the refund; repay the rider another way',
+};
+
+/**
+ * @param {Ride} ride
+ * @returns {Difference | null}
+ */
+function differenceIn(ride) {
+  if (awaitsItsEnding(ride)) return 'RIDE_OPEN';
+  return amountPaid(ride) > totalOf(ride) && !nextPaymentStep(ride) ? 'REFUND_REFUSED' : null;
+}
+
+/**
+ * @param {Context} context
+ * @param {Transaction[]} ledger Of a ride that is not in the database.
+ * @param {Books} books
+ * @returns {Promise<Difference | null>}
+ */
+async function differenceWithoutRide({ db }, ledger, { calls }) {
+  const live = ledger.filter(
+    (each) => (each.state === 'held' || each.state === 'captured') && !isInHand(calls, each),
+  );
+  const net = sumOf(live.map((each) => ({ amount: amountOf(each) * (each.type === 'credit' ? -1 : 1) })));
+  if (net <= 0) return null;
+  const erased = await db
+    .selectFrom('chargeRecords')
+    .select('receiptNumber')
+    .where(sql`"transactionIds" && ${live.map(({ id }) => id)}`.$castTo())
+    .executeTakeFirst();
+  return erased ? null : 'NO_RIDE';
+}
+
+/**
+ * @param {Context} context
+ * @param {string} rideId
+ */
+async function ledgerOf({ gateway }, rideId) {
+  const ledger = await gateway.findByOrder(rideId);
+  // A refund made in the panel may have been given another order id.
+  for (const id of ledger.flatMap(({ refundIds }) => refundIds)) {
+    const credit = ledger.some((each) => each.id === id) ? null : await gateway.find(id);
+    if (credit) ledger.push(credit);
+  }
+  return ledger.sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+}
+
+/** @param {Books} books */
+const fingerprintOf = ({ revision, calls }) => [revision, ...calls.map(({ id, state }) => id + state)].join();
+
+/**
+ * Gives whether anything was adopted. The ledger counts only if the books stood still while it was read.
+ * @param {Context} context
+ * @param {string} rideId
+ */
+async function reconcileRide(context, rideId) {
+  for (let tries = 0; tries < TRIES; tries += 1) {
+    const books = await readBooks(context.db, rideId);
+    const ledger = await ledgerOf(context, rideId);
+    const adopted = await withRides(context, async ({ trx, lockRide, save, queueVoid }) => {
+      const before = await lockRide(rideId);
+      if (fingerprintOf(await readBooks(trx, rideId)) !== fingerprintOf(books)) return undefined;
+      const { ride, strays } = before
+        ? adopt(before, ledger, books.calls, context.now())
+        : { ride: before, strays: [] };
+      if (before && ride && ride !== before) await save(before, ride);
+      if (ride) for (const { id } of strays) await queueVoid(ride, id);
+
+      const kind = ride
+        ? differenceIn(ride)
+        : await differenceWithoutRide({ ...context, db: trx }, ledger, books);
+      await (kind
+        ? trx
+            .insertInto('differences')
+            .values({ rideId, kind, foundAt: iso(context.now()) })
+            .onConflict((conflict) => conflict.column('rideId').doUpdateSet({ kind }))
+            .execute()
+        : trx.deleteFrom('differences').where('rideId', '=', rideId).execute());
+      return ride !== before || strays.length > 0;
+    });
+    if (adopted !== undefined) return adopted;
+  }
+  throw new Problem('PAYMENTS_UNAVAILABLE', {}, coded('RIDE_KEPT_CHANGING'));
+}
+
+/**
+ * The ride that a transaction belongs to, if its books do not show it as the gateway does.
+ * @param {Context} context
+ * @param {Transaction} transaction
+ */
+async function doubtfulRideOf(context, transaction) {
+  const sale =
+    !rideIdOf(transaction) && transaction.refundedId && (await context.gateway.find(transaction.refundedId));
+  const rideId = rideIdOf(sale || transaction);
+  if (!rideId) return [];
+  const { ride, calls } = await readBooks(context.db, rideId);
+  if (!ride)
+    return ['held', 'captured'].includes(transaction.state) && !isInHand(calls, transaction) ? [rideId] : [];
+  const adoption = adopt(ride, [transaction], calls, context.now());
+  return adoption.ride !== ride || adoption.strays.length > 0 ? [rideId] : [];
+}
+
+/**
+ * @param {Context} context
+ * @param {number} since
+ */
+async function doubtfulRides(context, since) {
+  const { db, gateway, now } = context;
+  // A ride that is unsettled with no step to come and no decline has been refused its refund.
+  /** @type {import('kysely').RawBuilder<{ rideId: string }>} */
+  const known = sql`
+    select "rideId" from "differences"
+    union select "id" from "rides"
+    where not "settled" and not "open" and "payAt" is null and "record" -> 'payment' ->> 'declines' = '0'`;
+  const ids = new Set((await known.execute(db)).rows.map(({ rideId }) => rideId));
+  /** @type {Transaction[]} */
+  const page = [];
+  async function checkPage() {
+    for (const id of (await Promise.all(page.splice(0).map((each) => doubtfulRideOf(context, each)))).flat())
+      ids.add(id);
+  }
+  for await (const transaction of gateway.changesBetween(since, now() + DAY)) {
+    if (page.push(transaction) === PAGE) await checkPage();
+  }
+  await checkPage();
+  return ids;
+}
+
+/**
+ * @param {Context} context
+ * @returns {Promise<Report>}
+ */
+async function reconcile(context) {
+  const { db, log } = context;
+  const startedAt = context.now();
+  const { reconciledAt } = await db.selectFrom('upkeep').select('reconciledAt').executeTakeFirstOrThrow();
+  await db
+    .deleteFrom('differences')
+    .where('kind', '=', 'NO_RIDE')
+    .where('foundAt', '<', iso(startedAt - REPORTED_FOR))
+    .execute();
+
+  const adopted = [];
+  for (const rideId of await doubtfulRides(
+    context,
+    Math.min(Date.parse(reconciledAt), startedAt) - OVERLAP,
+  )) {
+    if (await reconcileRide(context, rideId)) adopted.push(rideId);
+  }
+  await db
+    .updateTable('upkeep')
+    .set({ reconciledAt: iso(startedAt) })
+    .execute();
+  await seal(db);
+
+  const differences = await db
+    .selectFrom('differences')
+    .select(['rideId', 'kind'])
+    .orderBy('foundAt')
+    .execute();
+  if (adopted.length > 0) log.info({ rideIds: adopted }, "adopted the gateway's ledger");
+  if (differences.length > 0) log.error({ differences }, 'the ledger differs from the rides');
+  return { adopted, differences };
+}
+
+/**
+ * Compares the rides with everything that has changed at the gateway since the last time. Gives
+ * undefined if another server is doing so.
+ * @param {Context} context
+ */
+export const reconcileNow = (context) => context.leases.alone('reconcile', () => reconcile(context));
+
+/**
+ * Daily, and at once if the database may have been restored.
+ * @param {Context} context
+ */
+export async function reconcileIfDue(context) {
+  const row = await context.db
+    .selectFrom('upkeep')
+    .select(['reconciledAt', sealed.as('sealed')])
+    .executeTakeFirstOrThrow();
+  if (!row.sealed || Date.parse(row.reconciledAt) + DAY <= context.now()) await reconcileNow(context);
+}

@@ -1,0 +1,75 @@
+// A ride takes the id of the quote that booked it, and spends that quote in the same commit: so a
+// quote books once.
+/** @import { Place, Route } from '../../../src/shared/rules/types.js' */
+/** @import { Database, Tables } from '../../platform/database/tables.js' */
+/** @import { RideMarket } from '../rides/record.js' */
+import { sql } from 'kysely';
+import { isQuoteExpired, pickupTimeProblem } from '../../../src/shared/rules/trip.js';
+import { anyOf, batchedById } from '../../platform/database/batched.js';
+import { Problem, refuseIf } from '../../platform/problem.js';
+
+/**
+ * @typedef {object} Trip
+ * @property {Place} pickup
+ * @property {Place} dropoff
+ * @property {string | null} pickupAt
+ * @property {string} pickupTimezone
+ * @property {Route} route
+ * @property {RideMarket} market
+ *
+ * @typedef {Tables['quotes']} StoredQuote
+ */
+
+/**
+ * @param {Database} db
+ * @param {Pick<StoredQuote, 'userId' | 'trip' | 'expiresAt'>} shared
+ * @param {Pick<StoredQuote, 'id' | 'classCode' | 'fare'>[]} prices
+ */
+export const saveQuotes = (db, { userId, trip, expiresAt }, prices) =>
+  sql`
+    insert into "quotes" ("id", "classCode", "fare", "userId", "trip", "expiresAt")
+    select "id", "classCode", "fare", ${userId}, ${JSON.stringify(trip)}, ${expiresAt}
+    from json_to_recordset(${JSON.stringify(prices)}) as prices ("id" uuid, "classCode" text, "fare" json)`.execute(
+    db,
+  );
+
+export const findQuote = batchedById((db, ids) =>
+  db
+    .selectFrom('quotes')
+    .select(['id', 'userId', 'classCode', 'fare', 'trip', 'expiresAt', 'spent'])
+    .where('id', '=', anyOf(ids))
+    .execute(),
+);
+
+/**
+ * Refuses a quote that can no longer be taken up.
+ * @param {StoredQuote} quote
+ * @param {number} now
+ */
+export function checkQuote(quote, now) {
+  if (quote.spent) throw new Problem('QUOTE_USED');
+  if (isQuoteExpired(quote, now)) throw new Problem('QUOTE_EXPIRED');
+  refuseIf(pickupTimeProblem(quote.trip.pickupAt, now));
+  return quote;
+}
+
+/** @param {string} id */
+export const unspent = (id) => sql`select from "quotes" where "id" = ${id} and not "spent" for share`;
+
+/**
+ * Gives whether the quote was still there to spend.
+ * @param {Database} db
+ * @param {string} userId
+ * @param {string} id
+ */
+export async function spendQuote(db, userId, id) {
+  const spent = await db
+    .updateTable('quotes')
+    .set({ spent: true })
+    .where('id', '=', id)
+    .where('userId', '=', userId)
+    .where('spent', '=', false)
+    .returning('id')
+    .executeTakeFirst();
+  return spent !== undefined;
+}

@@ -1,0 +1,58 @@
+/** @import { FastifyRequest } from 'fastify' */
+/** @import { Context } from '../../context.js' */
+/** @import { Database } from '../../platform/database/tables.js' */
+import { hash, randomBytes } from 'node:crypto';
+import { DAY } from '../../../src/shared/rules/limits.js';
+import { anyOf, batchedById } from '../../platform/database/batched.js';
+import { iso } from '../../platform/time.js';
+
+const SESSION_LIFE = 180 * DAY;
+
+/** @param {string} token */
+export const hashToken = (token) => hash('sha256', token, 'base64url');
+
+/** @param {FastifyRequest} request */
+export const bearerToken = (request) =>
+  /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+
+/**
+ * @param {Database} trx
+ * @param {string} userId
+ * @param {number} now
+ */
+export async function openSession(trx, userId, now) {
+  const token = randomBytes(32).toString('base64url');
+  await trx
+    .insertInto('sessions')
+    .values({ tokenHash: hashToken(token), userId, expiresAt: iso(now + SESSION_LIFE) })
+    .execute();
+  return token;
+}
+
+const findSession = batchedById((db, hashes) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['tokenHash as id', 'userId', 'email', 'expiresAt'])
+    .where('tokenHash', '=', anyOf(hashes))
+    .execute(),
+);
+
+/**
+ * Asks the database every time, so that a token revoked on one server is dead on all of them.
+ * @param {Context} context
+ * @param {FastifyRequest} request
+ */
+export async function sessionOf({ db, now }, request) {
+  const token = bearerToken(request);
+  const session = token ? await findSession(db, hashToken(token)) : undefined;
+  return session && Date.parse(session.expiresAt) > now() ? session : null;
+}
+
+/**
+ * @param {Database} trx
+ * @param {'tokenHash' | 'userId'} column
+ * @param {string} value
+ */
+export const endSessions = (trx, column, value) =>
+  trx.deleteFrom('sessions').where(column, '=', value).execute();

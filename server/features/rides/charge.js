@@ -1,0 +1,112 @@
+/** @import { Charge, ExtraKind } from '../../../src/shared/rules/types.js' */
+/** @import { Ride } from './record.js' */
+import { FREE_WAITING, waitedFor } from '../../../src/shared/rules/changes.js';
+import { chargeLine, fareLines } from '../../../src/shared/rules/lines.js';
+import { sumOf } from '../../../src/shared/rules/money.js';
+import { isOpen } from '../../../src/shared/rules/status.js';
+
+/** @type {ExtraKind[]} */
+export const EXTRA_KINDS = ['TOLL', 'WAITING', 'STOP'];
+
+/** @param {Ride} ride */
+function extraLines(ride) {
+  const boardedAt = ride.timeline.ON_BOARD;
+  const waitedLong = boardedAt !== undefined && waitedFor(ride, Date.parse(boardedAt)) > FREE_WAITING;
+  return EXTRA_KINDS.filter((kind) => kind !== 'WAITING' || waitedLong)
+    .map((kind) => chargeLine(kind, ride.extras[kind]?.amount ?? 0))
+    .filter((line) => line.amount > 0);
+}
+
+/** @param {Ride} ride */
+function knownLines(ride) {
+  if (isOpen(ride.status)) return fareLines(ride.fare);
+  if (ride.status === 'COMPLETED') return [...fareLines(ride.fare), ...extraLines(ride)];
+  if (ride.cancelFee === 0) return [];
+  return [chargeLine(ride.status === 'NO_SHOW' ? 'NO_SHOW_FEE' : 'CANCEL_FEE', ride.cancelFee)];
+}
+
+/** @param {Ride} ride */
+export const knownTotal = (ride) => sumOf(knownLines(ride));
+
+/**
+ * The one source of both the receipt and the amount taken from the card.
+ * @param {Ride} ride
+ */
+function linesOf(ride) {
+  const lines = knownLines(ride);
+  const { asCharged } = ride.payment;
+  const unexplained = asCharged ? asCharged.total - sumOf(lines) : 0;
+  return unexplained === 0 ? lines : [...lines, chargeLine('ADJUSTMENT', unexplained)];
+}
+
+/** @param {Ride} ride */
+export const totalOf = (ride) => sumOf(linesOf(ride));
+
+/**
+ * The operator's own refunds are a gift, and make nothing owed again.
+ * @param {Ride} ride
+ */
+export const amountCollected = ({ payment }) =>
+  sumOf(payment.captures) - sumOf(payment.refunds.filter(({ kind }) => kind === 'CORRECTION'));
+
+/** @param {Ride} ride */
+export const amountPaid = ({ payment }) => sumOf(payment.captures) - sumOf(payment.refunds);
+
+/**
+ * Negative when too much has been taken.
+ * @param {Ride} ride
+ */
+export const amountOwed = (ride) => totalOf(ride) - amountCollected(ride);
+
+/**
+ * Money moves only once a ride has ended, so this one's ending was lost with a restore.
+ * @param {Ride} ride
+ */
+export const awaitsItsEnding = (ride) => isOpen(ride.status) && ride.payment.captures.length > 0;
+
+/**
+ * @param {Ride} ride
+ * @returns {Charge['paymentStatus']}
+ */
+export function paymentStatusOf(ride) {
+  const { hold, captures, declines } = ride.payment;
+  if (awaitsItsEnding(ride)) return 'CAPTURED';
+  if (!isOpen(ride.status) && amountOwed(ride) <= 0) {
+    if (captures.length === 0) return 'VOIDED';
+    return amountPaid(ride) > 0 ? 'CAPTURED' : 'REFUNDED';
+  }
+  if (hold) return 'AUTHORIZED';
+  if (declines > 0) return 'FAILED';
+  return isOpen(ride.status) ? 'VOIDED' : 'AUTHORIZED';
+}
+
+/**
+ * The id's last twelve digits are its random ones.
+ * @param {string} rideId
+ */
+const receiptNumberOf = (rideId) =>
+  `${rideId.slice(-12, -8)}-${rideId.slice(-8, -4)}-${rideId.slice(-4)}`.toUpperCase();
+
+/**
+ * @param {Ride} ride
+ * @returns {Charge}
+ */
+export function chargeOf(ride) {
+  const lines = linesOf(ride);
+  const total = sumOf(lines);
+  const { captures, refunds } = ride.payment;
+  const paymentStatus = paymentStatusOf(ride);
+  return {
+    reservationId: ride.id,
+    receiptNumber: receiptNumberOf(ride.id),
+    operator: ride.market.operator,
+    lines,
+    total,
+    currency: ride.fare.currency,
+    capturedAt: captures.at(-1)?.at ?? null,
+    paymentStatus,
+    due: isOpen(ride.status) && paymentStatus !== 'FAILED' ? 0 : Math.max(0, total - amountCollected(ride)),
+    payments: captures.map(({ card, amount }) => ({ brand: card.brand, last4: card.last4, amount })),
+    refunds: refunds.map(({ amount, at, kind }) => ({ amount, at, kind })),
+  };
+}

@@ -1,0 +1,90 @@
+/** @import { Capture, Hold, Ride } from './record.js' */
+import { DAY } from '../../../src/shared/rules/limits.js';
+import { sumOf } from '../../../src/shared/rules/money.js';
+import { isOpen } from '../../../src/shared/rules/status.js';
+import { amountCollected, amountOwed, awaitsItsEnding, totalOf } from './charge.js';
+
+/**
+ * @typedef {{ action: 'release', at: number }
+ *   | { action: 'hold', at: number, amount: number }
+ *   | { action: 'capture', at: number, amount: number, hold: Hold }
+ *   | { action: 'void', at: number, capture: Capture }
+ *   | { action: 'refund', at: number, amount: number, capture: Capture }} PaymentStep
+ */
+
+const AT_ONCE = 0;
+
+/**
+ * @param {Hold} hold
+ * @param {string} pickupAt
+ */
+export const holdCovers = (hold, pickupAt) => Date.parse(hold.expiresAt) >= Date.parse(pickupAt) + DAY;
+
+/**
+ * @param {Ride} ride
+ * @param {number} amount
+ * @param {number} notBefore
+ * @returns {PaymentStep | null}
+ */
+function holding({ payment: { declines, retryAt } }, amount, notBefore) {
+  if (declines === 0) return { action: 'hold', amount, at: notBefore };
+  return retryAt ? { action: 'hold', amount, at: Math.max(notBefore, Date.parse(retryAt)) } : null;
+}
+
+/**
+ * An unsettled sale cannot be refunded, only voided whole, after which the right amount is sold anew.
+ * That is quicker for the rider, but the fare is not put at risk for it.
+ * @param {Ride} ride
+ * @param {number} excess
+ * @returns {PaymentStep | null}
+ */
+function givingBack(ride, excess) {
+  const { captures, refunds } = ride.payment;
+  /** @param {Capture} capture */
+  const leftOf = ({ amount, transactionId }) =>
+    amount - sumOf(refunds.filter(({ refundedId }) => refundedId === transactionId));
+  const capture = captures.findLast((each) => each.refuses !== 'refund' && leftOf(each) > 0);
+  if (!capture) return null;
+  const sparesFare = amountCollected(ride) - capture.amount >= Math.min(totalOf(ride), ride.fare.total);
+  return sparesFare && !capture.refuses && leftOf(capture) === capture.amount
+    ? { action: 'void', capture, at: AT_ONCE }
+    : { action: 'refund', capture, amount: Math.min(excess, leftOf(capture)), at: AT_ONCE };
+}
+
+/**
+ * @param {Ride} ride
+ * @returns {PaymentStep | null}
+ */
+function stepNeeded(ride) {
+  const { hold } = ride.payment;
+  if (awaitsItsEnding(ride)) return null;
+  if (isOpen(ride.status)) {
+    const renewAt = Date.parse(ride.pickupAt) - DAY;
+    if (!hold) return holding(ride, ride.fare.total, renewAt);
+    const willLapse = !holdCovers(hold, ride.pickupAt) && Date.parse(hold.placedAt) < renewAt;
+    return willLapse ? { action: 'release', at: AT_ONCE } : null;
+  }
+  const owed = amountOwed(ride);
+  if (owed > 0) {
+    return hold
+      ? { action: 'capture', hold, amount: Math.min(owed, hold.amount), at: AT_ONCE }
+      : holding(ride, owed, AT_ONCE);
+  }
+  if (hold) return { action: 'release', at: AT_ONCE };
+  return owed < 0 ? givingBack(ride, -owed) : null;
+}
+
+/**
+ * What the gateway should do next for a ride, and from when. It depends on the ride alone, so work
+ * that was cut off at any point carries on by asking again.
+ * @param {Ride} ride
+ * @returns {PaymentStep | null}
+ */
+export function nextPaymentStep(ride) {
+  const step = stepNeeded(ride);
+  const { pausedUntil } = ride.payment;
+  return step && pausedUntil ? { ...step, at: Math.max(step.at, Date.parse(pausedUntil)) } : step;
+}
+
+/** @param {Ride} ride */
+export const isSettled = (ride) => !isOpen(ride.status) && !ride.payment.hold && amountOwed(ride) === 0;

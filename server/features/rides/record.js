@@ -1,0 +1,80 @@
+/** @import { Assignment, CancelReason, CardFace, ClassCode, ExtraKind, Fare, Operator, Place, Refund, RideType, Route, Status, Timeline } from '../../../src/shared/rules/types.js' */
+
+/**
+ * @typedef {{ id: string, merchantAccountId: string, operator: Operator }} RideMarket
+ * @typedef {{ orderId: string, transactionId: string, amount: number, card: CardFace, placedAt: string, expiresAt: string }} Hold
+ * @typedef {Refund & { transactionId: string, refundedId: string }} RideRefund
+ *
+ * @typedef {object} Capture
+ * @property {string} transactionId
+ * @property {number} amount
+ * @property {CardFace} card
+ * @property {string} at
+ * @property {'void' | 'refund'} [refuses] The last way of giving it back that the gateway turned down.
+ *
+ * @typedef {object} Payment
+ * @property {Hold | null} hold
+ * @property {Capture[]} captures
+ * @property {RideRefund[]} refunds
+ * @property {number} declines The card's refusals in a row.
+ * @property {string | null} retryAt When a declined card is next tried; null if never.
+ * @property {number} setbacks Calls in a row that failed through no fault of the card.
+ * @property {string | null} pausedUntil
+ * @property {{ total: number, isAbove: boolean } | null} asCharged What the gateway took for events that a restored backup lacks.
+ */
+
+/**
+ * A ride as it is stored. Changing this shape needs a migration.
+ *
+ * @typedef {RideFields & import('../../../src/shared/rules/rideDetails.js').RideDetails} Ride
+ *
+ * @typedef {object} RideFields
+ * @property {string} id
+ * @property {string} userId
+ * @property {number} version Rises whenever what the rider sees changes.
+ * @property {RideType} type
+ * @property {Status} status
+ * @property {Timeline} timeline
+ * @property {string} quoteId
+ * @property {string} quotedAt
+ * @property {RideMarket} market
+ * @property {Place} pickup
+ * @property {Place} dropoff
+ * @property {Route | null} route
+ * @property {string} pickupAt
+ * @property {string} pickupLocal
+ * @property {string} pickupTimezone
+ * @property {ClassCode} classCode
+ * @property {Fare} fare
+ * @property {string} paymentMethodId
+ * @property {CardFace} card
+ * @property {{ expMonth: number, expYear: number } | null} cardExpiry
+ * @property {boolean} remindedOfCard
+ * @property {Payment} payment
+ * @property {string} acceptBy
+ * @property {number} dispatchSequence Raising it sends the ride to dispatch again.
+ * @property {Omit<Assignment, 'reservationId'> | null} assignment Only ever a verified one.
+ * @property {number} assignmentSequence The event that last set or cleared it.
+ * @property {number | null} boardedSequence The first event that had the rider on board.
+ * @property {string | null} firstEta When an on-demand car was first expected.
+ * @property {string} heardAt The last word from dispatch.
+ * @property {string | null} freeUntil Replaces a deadline for changes that passed while the API was down.
+ * @property {Partial<Record<ExtraKind, { amount: number, sequence: number }>>} extras
+ * @property {number} cancelFee
+ * @property {CancelReason | null} cancelReason
+ * @property {string} createdAt
+ * @property {string} updatedAt
+ */
+
+/**
+ * The little of a ride that positions and long polls need, in a column of its own.
+ *
+ * @typedef {object} Progress
+ * @property {number} version
+ * @property {Status} status
+ * @property {number | null} shownFrom The first event whose position the rider may see.
+ * @property {number | null} boardedFrom The first event whose ETA counts to the drop-off.
+ * @property {boolean} awaitsEta
+ */
+
+export {};

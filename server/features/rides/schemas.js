@@ -1,0 +1,81 @@
+import { CANCEL_REASONS, LINE_LABELS } from '../../../src/shared/rules/messages.js';
+import { rideDetailFields } from '../../../src/shared/rules/rideDetails.js';
+import { JOURNEY } from '../../../src/shared/rules/status.js';
+import {
+  describedBy,
+  flag,
+  instant,
+  integer,
+  listOf,
+  named,
+  oneOf,
+  orNull,
+  shape,
+  text,
+} from '../../platform/http/schemas.js';
+import { cardFaceFields } from '../cards/schemas.js';
+import { placeReply } from '../places/schemas.js';
+import { classCodeReply, fareFields, routeReply } from '../quotes/schemas.js';
+
+const STATUSES = [...JOURNEY, 'CANCELLED', 'NO_SHOW'];
+export const statusReply = oneOf(STATUSES);
+
+const chargeReply = shape({
+  reservationId: text,
+  receiptNumber: text,
+  operator: shape({ name: text, address: text }),
+  lines: listOf(shape({ kind: oneOf(Object.keys(LINE_LABELS)), label: text, amount: integer })),
+  total: integer,
+  currency: text,
+  capturedAt: orNull(instant),
+  paymentStatus: oneOf(['AUTHORIZED', 'CAPTURED', 'REFUNDED', 'VOIDED', 'FAILED']),
+  due: integer,
+  payments: listOf(shape({ ...cardFaceFields, amount: integer })),
+  refunds: listOf(shape({ amount: integer, at: instant, kind: oneOf(['CORRECTION', 'OPERATOR']) })),
+});
+
+const assignmentReply = shape({
+  reservationId: text,
+  chauffeurFirstName: text,
+  chauffeurPhotoUrl: orNull(text),
+  backgroundCheckVerified: flag,
+  vehicleMake: text,
+  vehicleModel: text,
+  vehicleColor: text,
+  plate: text,
+});
+
+export const reservationSchema = {
+  $id: 'Reservation',
+  ...shape({
+    id: text,
+    userId: text,
+    version: integer,
+    type: oneOf(['ON_DEMAND', 'PRE_ARRANGED']),
+    status: statusReply,
+    pickup: placeReply,
+    dropoff: placeReply,
+    pickupAt: instant,
+    pickupLocal: text,
+    pickupTimezone: text,
+    classCode: classCodeReply,
+    quoteId: text,
+    fare: shape(fareFields),
+    route: orNull(routeReply),
+    ...describedBy(rideDetailFields),
+    paymentMethodId: text,
+    card: shape(cardFaceFields),
+    cardExpiresFirst: flag,
+    cancelFee: integer,
+    cancelReason: orNull(oneOf(Object.keys(CANCEL_REASONS))),
+    timeline: shape({}, Object.fromEntries(STATUSES.map((status) => [status, instant]))),
+    deadlines: shape({ changeUntil: orNull(instant), carLateAt: orNull(instant) }),
+    assignment: orNull(assignmentReply),
+    charge: chargeReply,
+    createdAt: instant,
+    updatedAt: instant,
+  }),
+};
+
+export const reservationReply = named(reservationSchema);
+export const reservationOrNull = orNull(reservationSchema);

@@ -1,0 +1,143 @@
+/** @import { Context } from '../../context.js' */
+/** @import { Database } from '../../platform/database/tables.js' */
+/** @import { Job } from '../../platform/jobs.js' */
+/** @import { Ride } from './record.js' */
+import { sql } from 'kysely';
+import { v7 as newId } from 'uuid';
+import { anyOf, batchedById } from '../../platform/database/batched.js';
+import { found } from '../../platform/problem.js';
+import { iso } from '../../platform/time.js';
+import { droppedHold, jobsAfter, rowFor } from './consequences.js';
+import { unlessExplained } from './payment.js';
+import { reservationOf } from './view.js';
+
+/**
+ * @typedef {object} RideTransaction Locks are taken in one order: rider, card, ride, quote, gateway call.
+ * @property {Database} trx
+ * @property {Job[]} jobs
+ * @property {(id: string) => Promise<Ride | undefined>} lockRide
+ * @property {(before: Ride | null, after: Ride) => Promise<Ride>} save
+ * @property {(ride: Pick<Ride, 'id' | 'userId'>, transactionId: string) => Promise<void>} queueVoid
+ */
+
+/** Its messages are lists of the ids of rides that have news. */
+export const NEWS_CHANNEL = 'ride_news';
+
+/** @param {Database} db */
+export const rideRecords = (db) => db.selectFrom('rides').select('record');
+
+/**
+ * @param {Database} db
+ * @param {string} userId
+ */
+export const openRidesOf = (db, userId) =>
+  rideRecords(db)
+    .where('userId', '=', userId)
+    .where('open', '=', sql.lit(true))
+    .orderBy('pickupAt')
+    .orderBy('id');
+
+/** `revision` rises with every save, seen by the rider or not. */
+export const findRideRow = batchedById((db, ids) =>
+  rideRecords(db).select(['id', 'revision']).where('id', '=', anyOf(ids)).execute(),
+);
+
+/**
+ * @param {Database} db
+ * @param {string} id
+ */
+export const findRide = async (db, id) => (await findRideRow(db, id))?.record;
+
+export const findRideAndRider = batchedById((db, ids) =>
+  rideRecords(db)
+    .innerJoin('users', 'users.id', 'rides.userId')
+    .select(['rides.id', 'email', 'firstName', 'lastName', 'phoneE164', 'deletionRequestedAt'])
+    .where('rides.id', '=', anyOf(ids))
+    .execute(),
+);
+
+/**
+ * Retries and dispatch's bookkeeping leave the version alone, or they would make a rider's edit stale.
+ * @param {Ride} before
+ * @param {Ride} after
+ * @param {number} now
+ */
+const versioned = (before, after, now) =>
+  JSON.stringify(reservationOf(before)) === JSON.stringify(reservationOf(after))
+    ? after
+    : { ...after, version: before.version + 1, updatedAt: iso(now) };
+
+/**
+ * The one way to write a ride. `work` runs in a transaction in which each saved ride commits with its
+ * consequences. No outside service may be called from it.
+ * @template T
+ * @param {Context} context
+ * @param {(transaction: RideTransaction) => Promise<T>} work
+ */
+export const withRides = (context, work) =>
+  context.jobs.commitWith((trx, jobs) => {
+    /** @type {RideTransaction['queueVoid']} */
+    async function queueVoid({ id: rideId, userId }, transactionId) {
+      const now = context.now();
+      const call = { id: newId(), rideId, userId, transactionId, createdAt: iso(now), dueAt: iso(now) };
+      await trx
+        .insertInto('gatewayCalls')
+        .values({ ...call, kind: 'void', state: 'queued', request: {} })
+        .execute();
+    }
+
+    /** @type {RideTransaction['save']} */
+    async function save(before, changed) {
+      const now = context.now();
+      const after = before ? versioned(before, unlessExplained(changed), now) : changed;
+      const { id, userId, ...columns } = rowFor(after, now);
+      await (before
+        ? trx
+            .updateTable('rides')
+            .set({ ...columns, revision: sql`"revision" + 1` })
+            .where('id', '=', id)
+            .returning(sql`pg_notify(${NEWS_CHANNEL}, "id"::text)`.as('told'))
+            .execute()
+        : trx
+            .insertInto('rides')
+            .values({ id, userId, revision: 0, ...columns })
+            .execute());
+      const dropped = droppedHold(before, after);
+      if (dropped) await queueVoid(after, dropped.transactionId);
+      jobs.push(...jobsAfter(before, after, now));
+      return after;
+    }
+
+    /** @type {RideTransaction['lockRide']} */
+    const lockRide = async (id) =>
+      (await rideRecords(trx).where('id', '=', id).forUpdate().executeTakeFirst())?.record;
+
+    return work({ trx, jobs, lockRide, save, queueVoid });
+  });
+
+/**
+ * @param {Context} context
+ * @param {string} id
+ * @param {(ride: Ride) => Ride} change Returns its argument to leave the ride alone.
+ */
+export const changeRide = (context, id, change) =>
+  withRides(context, async ({ lockRide, save }) => {
+    const ride = found(await lockRide(id));
+    const changed = change(ride);
+    return changed === ride ? ride : save(ride, changed);
+  });
+
+/**
+ * Whether a rider has a ride that may yet need a card: one that is unpaid, or can still get extras.
+ * @param {string} userColumn
+ * @param {number} extrasOpenSince
+ * @param {import('kysely').RawBuilder<unknown>} [among] Narrows the rides that count.
+ * @returns {import('kysely').RawBuilder<boolean>}
+ */
+export function hasChargeableRide(userColumn, extrasOpenSince, among = sql`true`) {
+  const own = sql`select from "rides" where "rides"."userId" = ${sql.ref(userColumn)} and ${among}`;
+  return sql`(
+    exists (${own} and not "settled")
+    or exists (${own} and not "open" and "closedAt" >= ${iso(extrasOpenSince)} and "progress" ->> 'status' = 'COMPLETED')
+  )`;
+}

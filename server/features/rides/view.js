@@ -1,0 +1,39 @@
+/** @import { Reservation } from '../../../src/shared/rules/types.js' */
+/** @import { Ride } from './record.js' */
+import { detailsOf } from '../../../src/shared/rules/rideDetails.js';
+import { chargeOf } from './charge.js';
+import { cardExpiresFirst, deadlinesOf } from './deadlines.js';
+
+/**
+ * What a rider may see of a ride.
+ * @param {Ride} ride
+ * @returns {Reservation}
+ */
+export const reservationOf = (ride) => ({
+  id: ride.id,
+  userId: ride.userId,
+  version: ride.version,
+  type: ride.type,
+  status: ride.status,
+  pickup: ride.pickup,
+  dropoff: ride.dropoff,
+  pickupAt: ride.pickupAt,
+  pickupLocal: ride.pickupLocal,
+  pickupTimezone: ride.pickupTimezone,
+  classCode: ride.classCode,
+  quoteId: ride.quoteId,
+  fare: ride.fare,
+  route: ride.route,
+  ...detailsOf(ride),
+  paymentMethodId: ride.paymentMethodId,
+  card: ride.card,
+  cardExpiresFirst: cardExpiresFirst(ride),
+  cancelFee: ride.cancelFee,
+  cancelReason: ride.cancelReason,
+  timeline: ride.timeline,
+  deadlines: deadlinesOf(ride),
+  assignment: ride.assignment && { reservationId: ride.id, ...ride.assignment },
+  charge: chargeOf(ride),
+  createdAt: ride.createdAt,
+  updatedAt: ride.updatedAt,
+});

@@ -1,0 +1,202 @@
+/** @import { Logger } from 'pino' */
+/** @import { CancelReason } from '../../src/shared/rules/types.js' */
+/** @import { Database } from './database/tables.js' */
+import { CompiledQuery, sql } from 'kysely';
+import PgBoss from 'pg-boss';
+import { MINUTE } from '../../src/shared/rules/limits.js';
+import { waitTurn } from './leases.js';
+
+/**
+ * Jobs carry ids, never a rider's details, and may run more than once.
+ *
+ * @typedef {object} JobData
+ * @property {{ rideId: string, sequence: number, reason: CancelReason | null }} dispatch
+ * @property {{ userId: string }} redispatch
+ * @property {{ rideId: string }} settle
+ * @property {{ rideId: string }} resettle
+ * @property {{ rideId: string, about: 'ending' | 'card' | 'expiry' }} notice
+ * @property {{ userId: string }} farewell
+ * @property {{ token: string }} unvault
+ * @property {{ userId: string }} erase
+ *
+ * @typedef {keyof JobData} JobName
+ * @typedef {{ [N in JobName]: { name: N, data: JobData[N], startAfter?: string, id?: string, singletonKey?: string } }[JobName]} Job
+ * @typedef {{ [N in JobName]: (data: JobData[N]) => Promise<unknown> }} JobHandlers
+ * @typedef {Awaited<ReturnType<typeof openJobs>>} Jobs
+ */
+
+const FOREVER = 2 ** 31 - 1;
+const TEN_YEARS_IN_MINUTES = 10 * 365 * 24 * 60;
+
+/**
+ * Retries keep a steady pace, since a growing pause would outlast the outage. A job that outlives
+ * `expireInSeconds` is taken to have died with its server. A short queue holds one waiting job a key.
+ * @type {Record<JobName, { workers: number, batchSize: number } & Omit<PgBoss.Queue, 'name'>>}
+ */
+const QUEUES = {
+  dispatch: { workers: 6, batchSize: 100, retryDelay: 2, expireInSeconds: 20 },
+  redispatch: { workers: 1, batchSize: 4, retryDelay: 5, expireInSeconds: 60, policy: 'short' },
+  // Rides that are in trouble wait in a queue of their own, so that they hold up no others.
+  settle: { workers: 8, batchSize: 8, retryLimit: 0, expireInSeconds: 10 },
+  resettle: { workers: 2, batchSize: 8, retryLimit: 0, expireInSeconds: 10, policy: 'short' },
+  notice: { workers: 2, batchSize: 8, retryDelay: 20, expireInSeconds: 60 },
+  farewell: { workers: 1, batchSize: 8, retryDelay: 20, expireInSeconds: 60 },
+  unvault: { workers: 1, batchSize: 8, retryDelay: 30, expireInSeconds: 150 },
+  erase: { workers: 1, batchSize: 4, retryDelay: 30, expireInSeconds: 150 },
+};
+const NAMES = /** @type {JobName[]} */ (Object.keys(QUEUES));
+
+/**
+ * @param {Database} db
+ * @returns {PgBoss.Db}
+ */
+const forBoss = (db) => ({ executeSql: (text, values) => db.executeQuery(CompiledQuery.raw(text, values)) });
+
+/**
+ * pg-boss sends its upkeep as one text from BEGIN to COMMIT, and leaves a failed one open.
+ * @param {Database} db
+ * @param {string} script
+ */
+const runScript = (db, script) =>
+  db.connection().execute((connection) =>
+    forBoss(connection)
+      .executeSql(script, [])
+      .catch(async (error) => {
+        await sql`rollback`.execute(connection);
+        throw error;
+      }),
+  );
+
+/**
+ * @param {Database} db
+ * @param {import('./leases.js').Leases} leases
+ * @param {Logger} log
+ */
+export async function openJobs(db, leases, log) {
+  let working = false;
+  /** @param {unknown} error */
+  function outOfReach(error) {
+    // pg-boss does not await a batch's last statement, so a rejection would end the process. With
+    // no answer, the batch's jobs expire and run again.
+    if (working) return /** @type {never} */ (undefined);
+    throw error;
+  }
+  const boss = new PgBoss({
+    db: {
+      executeSql: (text, values) =>
+        (values ? forBoss(db).executeSql(text, values) : runScript(db, text)).catch(outOfReach),
+    },
+    schedule: false,
+    maintenanceIntervalSeconds: 3,
+    archiveCompletedAfterSeconds: 60,
+    deleteAfterSeconds: 1,
+  });
+  // Its only errors are of a database out of reach, which the timers report.
+  boss.on('error', () => {});
+
+  async function install() {
+    await boss.start();
+    for (const name of NAMES) {
+      const { workers, batchSize, ...rules } = QUEUES[name];
+      const queue = {
+        name,
+        retryLimit: FOREVER,
+        retryBackoff: false,
+        retentionMinutes: TEN_YEARS_IN_MINUTES,
+        ...rules,
+      };
+      await boss.createQueue(name, queue);
+      await boss.updateQueue(name, queue);
+    }
+    return true;
+  }
+  await waitTurn(MINUTE, () => leases.alone('install queues', install));
+
+  /** @type {Map<JobName, Set<string>>} Workers that are not on a batch, longest idle first. */
+  const idle = new Map(NAMES.map((name) => [name, new Set()]));
+
+  /** @param {{ name: JobName }[]} jobs */
+  function wake(jobs) {
+    for (const { name } of jobs) {
+      const [worker] = idle.get(name) ?? [];
+      if (worker) boss.notifyWorker(worker);
+    }
+  }
+
+  /**
+   * pg-boss retries a batch as one, so the jobs that succeed are taken out of it first.
+   * @param {JobName} name
+   * @param {PgBoss.Job<never>[]} batch
+   * @param {(data: never) => Promise<unknown>} handle
+   */
+  async function runBatch(name, batch, handle) {
+    /** @type {string[]} */
+    const done = [];
+    await Promise.all(
+      batch.map(({ id, data }) =>
+        handle(data).then(
+          () => done.push(id),
+          (error) =>
+            log.warn({ job: name, jobId: id, rideId: Reflect.get(data, 'rideId'), error }, 'job failed'),
+        ),
+      ),
+    );
+    if (done.length > 0) await boss.deleteJob(name, done);
+    if (done.length < batch.length) throw new Error('See the log');
+  }
+
+  return {
+    /**
+     * Runs `work` in a transaction. The jobs it pushes commit with its data, or not at all.
+     * @template T
+     * @param {(trx: Database, jobs: Job[]) => Promise<T>} work
+     */
+    async commitWith(work) {
+      /** @type {Job[]} */
+      const jobs = [];
+      const result = await db.transaction().execute(async (trx) => {
+        const value = await work(trx, jobs);
+        if (jobs.length > 0) await boss.insert(jobs, { db: forBoss(trx) });
+        return value;
+      });
+      wake(jobs);
+      return result;
+    },
+
+    /** @param {Job[]} jobs */
+    async add(jobs) {
+      if (jobs.length > 0) await boss.insert(jobs, { db: forBoss(db) });
+      wake(jobs);
+    },
+
+    /** @param {JobHandlers} handlers */
+    async work(handlers) {
+      working = true;
+      for (const name of NAMES) {
+        const { workers, batchSize } = QUEUES[name];
+        const waiting = /** @type {Set<string>} */ (idle.get(name));
+        for (let started = 0; started < workers; started += 1) {
+          /** @type {string} */
+          const worker = await boss.work(name, { batchSize, priority: false }, async (batch) => {
+            waiting.delete(worker);
+            if (batch.length === batchSize) wake([{ name }]);
+            try {
+              await runBatch(name, /** @type {PgBoss.Job<never>[]} */ (batch), handlers[name]);
+            } finally {
+              waiting.add(worker);
+              // Otherwise it would sleep out its polling interval, though more may be waiting.
+              boss.notifyWorker(worker);
+            }
+          });
+          waiting.add(worker);
+        }
+      }
+    },
+
+    /** Takes no more jobs. */
+    stopWork: () => Promise.all(NAMES.map((name) => boss.offWork(name))),
+
+    /** Hands the jobs under way back to the queue, without waiting for them. */
+    close: () => boss.stop({ graceful: false }),
+  };
+}

@@ -1,0 +1,159 @@
+/** @import { Database } from './database/tables.js' */
+import ipaddr from 'ipaddr.js';
+import { sql } from 'kysely';
+import { createHmac } from 'node:crypto';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { DAY, HOUR, MINUTE, SECOND } from '../../src/shared/rules/limits.js';
+import { batched } from './database/batched.js';
+import { Problem } from './problem.js';
+import { iso } from './time.js';
+
+/**
+ * @typedef {ReturnType<typeof createLimits>} Limits
+ * @typedef {{ most: number, per: number }} Rate
+ * @typedef {{ key: string, cost: number, per: number }} Use
+ */
+
+/** These only protect a server from being swamped, so each server counts for itself. */
+export const PACES = {
+  strangersPerAddress: { most: 600, per: MINUTE },
+  requestsPerRider: { most: 1200, per: MINUTE },
+  searchesPerRider: { most: 60, per: MINUTE },
+  quotesPerRider: { most: 120, per: MINUTE },
+};
+
+/** These protect accounts, cards and the operator's bills, so PostgreSQL counts for all servers. */
+export const QUOTAS = {
+  codesPerEmail: { most: 5, per: 15 * MINUTE },
+  codesPerEmailDaily: { most: 20, per: DAY },
+  codesPerAddress: { most: 100, per: 10 * MINUTE },
+  guessesPerAddress: { most: 200, per: 10 * MINUTE },
+  holdsPerEmail: { most: 60, per: MINUTE },
+  cardsPerEmail: { most: 20, per: HOUR },
+  cardsPerAddress: { most: 200, per: HOUR },
+  declinesPerEmail: { most: 10, per: HOUR },
+  declinesPerAddress: { most: 30, per: HOUR },
+  searchesPerEmailDaily: { most: 1000, per: DAY },
+  quotesPerEmailDaily: { most: 2000, per: DAY },
+};
+
+/**
+ * One IPv6 subscriber has a whole /64 to choose addresses from.
+ * @param {string} ip
+ */
+export function networkOf(ip) {
+  if (!ip.includes(':') || !ipaddr.IPv6.isValid(ip)) return ip;
+  const address = ipaddr.process(ip);
+  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+}
+
+/** @param {number} ms */
+const tooSoon = (ms) => new Problem('RATE_LIMITED', { retryAfter: Math.max(1, Math.ceil(ms / SECOND)) });
+
+/**
+ * Gives each use its counter as it stood before that use.
+ * @type {(owner: { db: Database, now: () => number }, use: Use) => Promise<{ used: number, resetAt: string }>}
+ */
+const count = batched(async ({ db, now }, uses) => {
+  const at = now();
+  /** @type {Map<string, { key: string, used: number, resetAt: string }>} */
+  const totals = new Map();
+  for (const { key, cost, per } of uses) {
+    const total = totals.get(key);
+    if (total) total.used += cost;
+    else totals.set(key, { key, used: cost, resetAt: iso(at + per) });
+  }
+  // Rows are taken in one order, so that two servers cannot deadlock.
+  /** @type {import('kysely').RawBuilder<{ key: string, used: number, resetAt: string }>} */
+  const upsert = sql`
+    insert into "limits" as old ("key", "used", "resetAt")
+    select "key", "used", "resetAt"
+    from json_to_recordset(${JSON.stringify([...totals.values()])}) as uses ("key" text, "used" integer, "resetAt" timestamptz)
+    order by "key"
+    on conflict ("key") do update set
+      "used" = excluded."used" + case when old."resetAt" > ${iso(at)} then old."used" else 0 end,
+      "resetAt" = case when old."resetAt" > ${iso(at)} then old."resetAt" else excluded."resetAt" end
+    returning "key", "used", "resetAt"`;
+  const counters = new Map((await upsert.execute(db)).rows.map((row) => [row.key, row]));
+  return uses
+    .toReversed()
+    .map(({ key, cost }) => {
+      const counter = /** @type {{ used: number, resetAt: string }} */ (counters.get(key));
+      return { used: (counter.used -= cost), resetAt: counter.resetAt };
+    })
+    .reverse();
+});
+
+/**
+ * @param {Database} db
+ * @param {() => number} now
+ * @param {string} secret
+ */
+export function createLimits(db, now, secret) {
+  const owner = { db, now };
+  const limiters = Object.fromEntries(
+    Object.entries(PACES).map(([name, { most, per }]) => [
+      name,
+      new RateLimiterMemory({ points: most, duration: per / SECOND }),
+    ]),
+  );
+
+  /**
+   * Keys are hashed because counters outlive the erasure of a rider.
+   * @param {keyof typeof QUOTAS} name
+   * @param {string} subject
+   * @param {number} cost
+   */
+  async function use(name, subject, cost) {
+    const key = createHmac('sha256', secret).update(`${name} ${subject}`).digest('base64url');
+    const { used, resetAt } = await count(owner, { key, cost, per: QUOTAS[name].per });
+    return used < QUOTAS[name].most ? null : Date.parse(resetAt) - now();
+  }
+
+  /**
+   * @param {number} cost
+   * @returns {(name: keyof typeof QUOTAS, subject: string) => Promise<void>}
+   */
+  const refusingAt = (cost) => async (name, subject) => {
+    const wait = await use(name, subject, cost);
+    if (wait !== null) throw tooSoon(wait);
+  };
+
+  return {
+    /**
+     * @param {keyof typeof PACES} name
+     * @param {string} subject
+     */
+    pace: (name, subject) =>
+      limiters[name].consume(subject).catch(({ msBeforeNext }) => {
+        throw tooSoon(msBeforeNext);
+      }),
+
+    /** Counts one use, and refuses it if the quota is used up. */
+    spend: refusingAt(1),
+
+    /** Refuses if the quota is used up, without counting. */
+    check: refusingAt(0),
+
+    /** @type {(name: keyof typeof QUOTAS, subject: string) => Promise<unknown>} Counts without refusing. */
+    note: (name, subject) => use(name, subject, 1),
+
+    /**
+     * Counts one call to a paid service, and says whether the day's cap allows it.
+     * @param {string} service
+     * @param {number} cap
+     */
+    allowsCallTo: async (service, cap) =>
+      (await count(owner, { key: service, cost: 1, per: DAY })).used < cap,
+
+    sweep: () =>
+      db
+        .deleteFrom('limits')
+        .where(
+          'key',
+          'in',
+          db.selectFrom('limits').select('key').where('resetAt', '<', iso(now())).forUpdate().skipLocked(),
+        )
+        .execute(),
+  };
+}

@@ -1,0 +1,162 @@
+import ipaddr from 'ipaddr.js';
+import { fileURLToPath } from 'node:url';
+import { SetupError } from '../problem.js';
+import { isLoopback, productionFaults } from './production.js';
+
+/** @typedef {Record<string, string | undefined>} Environment */
+/** @typedef {ReturnType<typeof readSettings>} Settings */
+
+const EXAMPLE_MARKETS = fileURLToPath(new URL('../../markets/markets.yaml', import.meta.url));
+
+/**
+ * Reads one value at a time and gathers every fault, so that an operator sees them all at once.
+ * @param {Environment} env
+ */
+function reader(env) {
+  /** @type {string[]} */
+  const faults = [];
+  /** @param {string} name */
+  const optional = (name) => env[name]?.trim() || undefined;
+  /**
+   * @param {string} name
+   * @param {string} [fallback]
+   */
+  function text(name, fallback) {
+    const value = optional(name) ?? fallback;
+    if (value === undefined) faults.push(`${name} is not set`);
+    return value ?? '';
+  }
+  /**
+   * @param {string} name
+   * @param {string} expected
+   * @param {(value: string) => boolean} isValid
+   * @param {string} [fallback]
+   */
+  function checked(name, expected, isValid, fallback) {
+    const value = text(name, fallback);
+    if (value && !isValid(value)) faults.push(`${name} must be ${expected}`);
+    return value;
+  }
+  /**
+   * @param {string} name
+   * @param {string[]} schemes
+   * @param {string} [fallback]
+   */
+  const url = (name, schemes, fallback) =>
+    checked(
+      name,
+      `an address that starts with ${schemes.map((scheme) => `${scheme}://`).join(' or ')}`,
+      (value) => schemes.includes(URL.parse(value)?.protocol.slice(0, -1) ?? ''),
+      fallback,
+    );
+  /**
+   * @param {string} name
+   * @param {number} most
+   * @param {number} fallback
+   */
+  const whole = (name, most, fallback) =>
+    Number(
+      checked(
+        name,
+        `a whole number up to ${most}`,
+        (value) => /^\d+$/.test(value) && +value <= most,
+        `${fallback}`,
+      ),
+    );
+  return { faults, optional, text, checked, url, whole };
+}
+
+/** @param {string} list */
+const splitList = (list) => list.split(/[\s,]+/).filter(Boolean);
+
+/** @param {string} url */
+const withoutLastSlash = (url) => url.replace(/\/$/, '');
+
+/** @param {Environment} env */
+export function readSettings(env) {
+  const { faults, optional, text, checked, url, whole } = reader(env);
+  const production = env.NODE_ENV === 'production';
+  /** @param {string} value */
+  const outsideProduction = (value) => (production ? undefined : value);
+  /** @param {string} name */
+  const dailyCap = (name) => whole(name, 1_000_000_000, production ? 25_000 : 5_000_000);
+  const WEB = ['https', 'http'];
+  const gatewayStandIn = url('BRAINTREE_URL', ['http'], '');
+
+  const settings = {
+    production,
+    host: text('HOST', production ? '0.0.0.0' : '127.0.0.1'),
+    port: whole('PORT', 65535, 3000),
+    dataDir: optional('DATA_DIR'),
+    databaseUrl: url('DATABASE_URL', ['postgres', 'postgresql'], outsideProduction('')),
+    marketsFile: text('MARKETS_FILE', outsideProduction(EXAMPLE_MARKETS)),
+    authSecret: checked(
+      'AUTH_SECRET',
+      'at least 32 characters long',
+      (value) => value.length >= 32,
+      outsideProduction('sandbox-only-secret-for-sign-in-codes'),
+    ),
+    tls:
+      optional('TLS_CERT_FILE') || optional('TLS_KEY_FILE')
+        ? { certFile: text('TLS_CERT_FILE'), keyFile: text('TLS_KEY_FILE') }
+        : null,
+    trustedProxies: splitList(
+      checked(
+        'TRUSTED_PROXY',
+        'a list of IP addresses or CIDR ranges',
+        (value) =>
+          splitList(value).every(
+            (entry) => /[.:]/.test(entry) && (ipaddr.isValid(entry) || ipaddr.isValidCIDR(entry)),
+          ),
+        '',
+      ),
+    ),
+    mail: {
+      url: url('SMTP_URL', ['smtps', 'smtp']),
+      from: text('MAIL_FROM', outsideProduction('Premium Car <rides@example.com>')),
+    },
+    opencage: {
+      url: withoutLastSlash(url('OPENCAGE_URL', WEB, 'https://api.opencagedata.com')),
+      key: text('OPENCAGE_KEY'),
+      dailyCap: dailyCap('OPENCAGE_DAILY_CAP'),
+    },
+    routes: {
+      url: withoutLastSlash(url('GOOGLE_ROUTES_URL', WEB, 'https://routes.googleapis.com')),
+      key: text('GOOGLE_ROUTES_KEY'),
+      dailyCap: dailyCap('GOOGLE_ROUTES_DAILY_CAP'),
+    },
+    braintree: {
+      standInUrl: gatewayStandIn,
+      live:
+        checked(
+          'BRAINTREE_ENVIRONMENT',
+          '"production" or "sandbox"',
+          (value) => value === 'production' || value === 'sandbox',
+          gatewayStandIn ? 'sandbox' : undefined,
+        ) === 'production',
+      merchantId: text('BRAINTREE_MERCHANT_ID'),
+      publicKey: text('BRAINTREE_PUBLIC_KEY'),
+      privateKey: text('BRAINTREE_PRIVATE_KEY'),
+      scriptUrl: withoutLastSlash(
+        url('BRAINTREE_SCRIPT_URL', WEB, 'https://js.braintreegateway.com/web/3.136.0/js'),
+      ),
+      timeoutMs: whole('BRAINTREE_TIMEOUT_MS', 120_000, 60_000),
+    },
+    dispatch: {
+      url: url('DISPATCH_URL', WEB),
+      secret: checked('DISPATCH_SECRET', '"whsec_" followed by at least 24 bytes in base64', (value) =>
+        /^whsec_([A-Za-z0-9+/]{4}){8,}([A-Za-z0-9+/]{2}==|[A-Za-z0-9+/]{3}=)?$/.test(value),
+      ),
+    },
+  };
+
+  if (gatewayStandIn && !isLoopback(gatewayStandIn)) faults.push('BRAINTREE_URL must be on this machine');
+  if (production) faults.push(...productionFaults(optional));
+  else if (settings.braintree.live) {
+    faults.push(
+      'BRAINTREE_ENVIRONMENT=production needs NODE_ENV=production: a simulated ride must never charge a real card',
+    );
+  }
+  if (faults.length > 0) throw new SetupError(faults.join('\n'));
+  return settings;
+}

@@ -1,0 +1,213 @@
+/** @import { Settings } from '../../platform/settings/read.js' */
+/** @import { Outcome, Refusal, Transaction } from './replies.js' */
+import braintree from 'braintree';
+import { DAY, SECOND } from '../../../src/shared/rules/limits.js';
+import { coded, Problem } from '../../platform/problem.js';
+import { createProbe } from './probe.js';
+import { errorCodes, outcomeOfError, refusalOf, summarize } from './replies.js';
+
+/**
+ * @typedef {ReturnType<typeof createGateway>} Gateway
+ * @typedef {{ brand: string, last4: string, expMonth: number, expYear: number, fingerprint: string | null }} VaultedCard
+ */
+
+const CUSTOMER_EXISTS = '91609';
+/** A search silently stops at a limit, which is at least this. */
+const FULL_SEARCH = 20_000;
+const BOUNCES_WITHIN = 60 * DAY;
+
+/** @param {string} code */
+const unavailable = (code) => new Problem('PAYMENTS_UNAVAILABLE', {}, coded(code));
+
+/** @param {Settings['braintree']} settings */
+function environmentOf({ standInUrl, live }) {
+  if (!standInUrl) return live ? braintree.Environment.Production : braintree.Environment.Sandbox;
+  const { hostname, port } = new URL(standInUrl);
+  // The SDK's published types leave this constructor out.
+  return Reflect.construct(Object(braintree.Environment), [
+    hostname,
+    port,
+    standInUrl,
+    false,
+    hostname,
+    port,
+  ]);
+}
+
+/**
+ * Braintree in this product's terms. A call that moves money never rejects: it gives its outcome.
+ * The others reject with PAYMENTS_UNAVAILABLE.
+ * @param {Settings['braintree']} settings
+ */
+export function createGateway(settings) {
+  const { merchantId, publicKey, privateKey, timeoutMs } = settings;
+  const sdk = new braintree.BraintreeGateway({
+    environment: environmentOf(settings),
+    merchantId,
+    publicKey,
+    privateKey,
+  });
+  // The constructor ignores a timeout.
+  Object.assign(sdk.config, { timeout: timeoutMs });
+  const probe = createProbe(clientToken);
+
+  /**
+   * @param {{ type?: string }} error
+   * @returns {never}
+   */
+  function gatewayDown({ type = 'error' }) {
+    probe.doubt();
+    throw unavailable(type);
+  }
+
+  /** @param {{ type?: string }} error */
+  const unlessMissing = (error) => (error.type === 'notFoundError' ? null : gatewayDown(error));
+
+  async function clientToken() {
+    const result = await sdk.clientToken.generate({}).catch(gatewayDown);
+    if (!result.success) throw unavailable(errorCodes(result).join());
+    return result.clientToken;
+  }
+
+  /**
+   * @param {Promise<braintree.ValidatedResponse<braintree.Transaction>>} call
+   * @returns {Promise<Outcome>}
+   */
+  const outcomeOf = (call) =>
+    call
+      .then(
+        /** @returns {Outcome} */ (result) =>
+          result.success
+            ? { is: 'done', transaction: summarize(result.transaction) }
+            : { is: 'refused', ...refusalOf(result) },
+      )
+      .catch((error) => {
+        probe.doubt();
+        return outcomeOfError(error);
+      });
+
+  /**
+   * @param {braintree.TransactionSearchFn} criteria
+   * @returns {AsyncGenerator<Transaction>}
+   */
+  async function* search(criteria) {
+    try {
+      for await (const transaction of sdk.transaction.search(criteria)) yield summarize(transaction);
+    } catch (error) {
+      gatewayDown(Object(error));
+    }
+  }
+
+  /**
+   * @param {braintree.TransactionSearchFn} criteria
+   */
+  async function all(criteria) {
+    const found = [];
+    for await (const transaction of search(criteria)) found.push(transaction);
+    return found;
+  }
+
+  /**
+   * @param {'createdAt' | 'submittedForSettlementAt' | 'voidedAt'} moment
+   * @param {number} from
+   * @param {number} to
+   * @returns {AsyncGenerator<Transaction>}
+   */
+  async function* between(moment, from, to) {
+    let count = 0;
+    for await (const transaction of search((query) =>
+      query[moment]().between(new Date(from), new Date(to)),
+    )) {
+      count += 1;
+      yield transaction;
+    }
+    if (count < FULL_SEARCH || to - from < SECOND) return;
+    const middle = Math.round((from + to) / 2);
+    yield* between(moment, from, middle);
+    yield* between(moment, middle, to);
+  }
+
+  return {
+    clientToken,
+    checkAvailable: probe.check,
+
+    /**
+     * @param {{ customerId: string, token: string, nonce: string }} card
+     * @returns {Promise<{ card: VaultedCard } | { card: null, refusal: Refusal }>}
+     */
+    async vault({ customerId, token, nonce }) {
+      const customer = await sdk.customer.create({ id: customerId }).catch(gatewayDown);
+      if (!customer.success && !errorCodes(customer).includes(CUSTOMER_EXISTS))
+        throw unavailable(errorCodes(customer).join());
+      const request = { customerId, token, paymentMethodNonce: nonce, options: { verifyCard: true } };
+      const result = await sdk.paymentMethod.create(request).catch(gatewayDown);
+      if (!result.success) {
+        const refusal = refusalOf(result);
+        // A validation error here is about the nonce or the card behind it.
+        if (refusal.reason === 'operator' && 'verification' in result) throw unavailable(refusal.code);
+        return { card: null, refusal };
+      }
+      const card = /** @type {braintree.CreditCard} */ (result.paymentMethod);
+      return {
+        card: {
+          brand: card.cardType,
+          last4: card.last4,
+          expMonth: Number(card.expirationMonth),
+          expYear: Number(card.expirationYear),
+          fingerprint: card.uniqueNumberIdentifier ?? null,
+        },
+      };
+    },
+
+    /** @param {string} token */
+    unvault: (token) => sdk.paymentMethod.delete(token).catch(unlessMissing),
+
+    /** @param {string} customerId */
+    deleteCustomer: (customerId) => sdk.customer.delete(customerId).catch(unlessMissing),
+
+    /**
+     * Never settles in the same call, so a request whose reply is lost can leave a hold but cannot take money.
+     * @param {{ amount: string, paymentMethodToken: string, merchantAccountId: string, orderId: string }} sale
+     * @param {boolean} customerPresent
+     */
+    hold: (sale, customerPresent) =>
+      outcomeOf(sdk.transaction.sale(customerPresent ? sale : { ...sale, transactionSource: 'unscheduled' })),
+
+    /**
+     * @param {string} id
+     * @param {string} amount
+     */
+    capture: (id, amount) => outcomeOf(sdk.transaction.submitForSettlement(id, amount)),
+
+    /** @param {string} id */
+    void: (id) => outcomeOf(sdk.transaction.void(id)),
+
+    /**
+     * @param {string} id
+     * @param {{ amount: string, orderId: string }} refund The SDK's published types allow only the amount.
+     */
+    refund: (id, refund) => outcomeOf(sdk.transaction.refund(id, /** @type {never} */ (refund))),
+
+    /** @param {string} id */
+    find: (id) => sdk.transaction.find(id).then(summarize, unlessMissing),
+
+    /** @param {string} prefix */
+    findByOrder: (prefix) => all((query) => query.orderId().startsWith(prefix)),
+
+    /**
+     * Every transaction that was made, captured, voided or bounced in the period, some more than once.
+     * @param {number} from
+     * @param {number} to
+     */
+    async *changesBetween(from, to) {
+      yield* between('createdAt', from, to);
+      yield* between('submittedForSettlementAt', from, to);
+      yield* between('voidedAt', from, to);
+      // No search tells when a capture bounced.
+      yield* search((query) => {
+        query.status().is('settlement_declined');
+        query.createdAt().min(new Date(from - BOUNCES_WITHIN));
+      });
+    },
+  };
+}

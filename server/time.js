@@ -1,2 +1,0 @@
-/** @param {number} time */
-export const iso = (time) => new Date(time).toISOString();
