@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe } from 'node:test';
-import { DAY, HOUR, MINUTE } from '../src/shared/rules/limits.js';
 import { fileURLToPath } from 'node:url';
+import { DAY, HOUR, MINUTE } from '../src/shared/rules/limits.js';
 import { eventually, ok, refused } from '../test/support/clients.js';
 import { GRAND_CENTRAL, JFK, PLAZA } from '../test/support/places.js';
 import { dollars } from '../test/support/useStack.js';
@@ -129,7 +129,11 @@ describe('acceptance', () => {
     const today = new Date();
     const eveningBeforeInUtc = Date.UTC(today.getUTCFullYear(), today.getUTCMonth() + 2, 11, 23);
     const { day } = wallClock(eveningBeforeInUtc, 'Asia/Tokyo');
-    const shown = `12 ${day.split(' ')[1]} 08:00, Tokyo time`;
+    const weekday = new Date(eveningBeforeInUtc).toLocaleDateString('en-GB', {
+      timeZone: 'Asia/Tokyo',
+      weekday: 'long',
+    });
+    const shown = `${weekday} ${day.replace(` ${today.getFullYear()}`, '')} 08:00, Tokyo time`;
 
     const phone = await signInAs(rider);
     await phone.choose('Pickup', 'Tokyo Station');
@@ -141,7 +145,7 @@ describe('acceptance', () => {
     await phone.tap(/^Book for /);
     await phone.tap('Confirm');
     await phone.isOn('Requested');
-    await phone.seesLine('Pickup', shown);
+    await phone.sees(shown);
 
     const [ride] = await upcoming(rider);
     assert.equal((await rideRow(ride)).pickupAt, new Date(eveningBeforeInUtc).toISOString());

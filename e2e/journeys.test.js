@@ -24,12 +24,7 @@ describe('journeys', () => {
     await phone.tap('Book Now');
 
     const form = phone.page.getByTitle('Card details').contentFrame();
-    async function enterCard(number) {
-      await form.getByRole('textbox', { name: 'Card number' }).fill(number);
-      await form.getByRole('textbox', { name: 'Expiry date' }).fill('12/45');
-      await form.getByRole('textbox', { name: 'CVV' }).fill('123');
-      await form.getByRole('button', { name: 'Add card' }).tap();
-    }
+    const enterCard = async (number) => (await phone.fillCard(number)).tap();
     await form.getByRole('button', { name: 'Add card' }).tap();
     await form.getByText('Check the card number.').waitFor();
     await enterCard('4000111111111115');
@@ -99,7 +94,7 @@ describe('journeys', () => {
     await phone.tap('Confirm');
     await phone.isOn('Requested');
     assert.match((await upcoming(rider))[0].pickup.address, /^Grand Central/);
-    await phone.page.reload();
+    await phone.page.goto(stack.apiUrl);
     await phone.sees('Grand Central Terminal', 'Last pickup');
   });
 
@@ -186,6 +181,7 @@ describe('journeys', () => {
     await stack.drive(ride, 'CONFIRMED');
     await page.locator('[aria-live=polite]').getByRole('heading', { name: 'Confirmed' }).waitFor();
 
+    await phone.seesEnabled('Cancel');
     await phone.find('button', 'Cancel').press('Enter');
     await phone.find('dialog').waitFor();
     for (const key of [...Array(6).fill('Tab'), ...Array(6).fill('Shift+Tab')]) {

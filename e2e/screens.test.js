@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe } from 'node:test';
 import { HOUR } from '../src/shared/rules/limits.js';
+import { PLAZA } from '../test/support/places.js';
 import { audit, enlargeText } from './support/audit.js';
 import { OFFLINE_BANNER } from './support/expected.js';
 import { returningRider } from './support/phone.js';
@@ -63,6 +64,9 @@ async function asNewRider({ install, size, inspect }) {
   await phone.search('Atlantis');
   await phone.sees('Nothing found', /^The sandbox knows only/);
   await look('search-nothing');
+  await phone.search('London');
+  await phone.sees(/^This is a whole town/);
+  await look('search-too-broad');
   await phone.search('airport');
   await phone.tap(/^LaGuardia/);
   await phone.type('Name', 'The airport I use for work');
@@ -70,6 +74,9 @@ async function asNewRider({ install, size, inspect }) {
   await phone.tap('Save');
   await phone.isOn('Saved places');
   await look('places');
+  await phone.tap(/^Rename /);
+  await look('rename-place-dialog');
+  await phone.tap('Close');
   await phone.tap(/^Remove /);
   await phone.find('dialog').waitFor();
   await look('remove-place-dialog');
@@ -95,16 +102,14 @@ async function whileBooking({ stack, signInAs, size, inspect }) {
   await phone.tap('Back');
 
   await phone.tap('Book Now');
-  await phone.type('Note to the chauffeur', 'Side entrance, please');
+  await phone.seesEnabled('Confirm');
   await look('confirm');
+  await phone.type('Note to the chauffeur', 'Side entrance, please');
+  await look('confirm-details');
   await phone.tap(/^Payment method: /);
   await phone.find('dialog').waitFor();
   await look('card-dialog');
   await phone.tap('Close');
-  await phone.tap('Back');
-  await phone.isOn('Discard your changes?');
-  await look('discard-dialog');
-  await phone.tap('Keep editing');
   await phone.tap('Confirm');
   await phone.isOn('Requested');
   await look('ride-requested');
@@ -112,6 +117,9 @@ async function whileBooking({ stack, signInAs, size, inspect }) {
   await phone.tap(/^Stretch/, 'radio');
   await phone.seesEnabled(/^Accept /);
   await look('edit');
+  await phone.tap('Back');
+  await phone.isOn('Discard your changes?');
+  await look('discard-dialog');
 }
 
 async function withRides({ stack, signInAs, size, inspect }) {
@@ -162,10 +170,43 @@ async function withRides({ stack, signInAs, size, inspect }) {
   await look('past-offline');
 }
 
+async function inTrouble({ stack, signInAs, size, inspect }) {
+  const rider = await returningRider(stack);
+  await stack.drive(await rider.book({ pickupAt: stack.ahead(30 * HOUR) }), 'CANCELLED');
+  const ride = await rider.book();
+  await stack.fault({ service: 'braintree', operation: 'sale', mode: 'decline' });
+  await stack.drive(ride, 'ON_BOARD', { status: 'COMPLETED', extras: [{ kind: 'TOLL', amount: 694 }] });
+  const phone = await signInAs(rider, size);
+  const look = (name) => inspect(phone, name);
+  await phone.sees(/^A payment of/, /was cancelled$/);
+  await look('home-alerts');
+
+  await phone.find('button', 'Open ride').last().tap();
+  await phone.isOn('Receipt');
+  await look('receipt-unpaid');
+  await phone.tap('Pay $6.94');
+  await phone.tap(/^Pay .* with /);
+  await phone.sees('Card declined, choose another method');
+  await look('pay-dialog');
+  await phone.tap('Close');
+  await phone.tap('Back');
+
+  await phone.moveTo(PLAZA, 3000);
+  await phone.startBooking();
+  await phone.tap('Confirm');
+  await phone.sees(/only approximate/, 'Card declined, choose another method');
+  await look('confirm-warnings');
+}
+
 // With SCREENSHOTS set to a folder, each screen is also saved there.
 describe('every screen passes axe and fits its width', () => {
   const { stack, check } = useApp();
-  const tours = { 'as a new rider': asNewRider, 'while booking': whileBooking, 'with rides': withRides };
+  const tours = {
+    'as a new rider': asNewRider,
+    'while booking': whileBooking,
+    'with rides': withRides,
+    'in trouble': inTrouble,
+  };
 
   for (const size of SIZES) {
     for (const [title, tour] of Object.entries(tours)) {

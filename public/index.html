@@ -24,7 +24,7 @@
         height: 100%;
         max-width: 430px;
         margin: 0 auto;
-        overflow: hidden;
+        overflow: clip;
         outline: 1px solid #333231;
       }
       * {

@@ -3,6 +3,9 @@ import { ok } from '../../test/support/clients.js';
 
 export const OFFLINE_BANNER = 'You are offline. Reconnecting…';
 
+export const VISA = 'Visa •••• 1111';
+export const AMEX = 'American Express •••• 0005';
+
 export const usd = (cents) => (cents / 100).toLocaleString('en-US', { style: 'currency', currency: 'USD' });
 
 /** `{day: "12 February 2027", time: "08:00"}` */

@@ -28,7 +28,7 @@ function textOf(items) {
 
 /** Prints `html` to a PDF at `path`, and reads each page's text back. */
 export async function printAndRead(browser, html, path) {
-  const page = await browser.newPage();
+  const page = await (await browser.newContext()).newPage();
   await page.setContent(html);
   const pdf = await getDocument({ data: new Uint8Array(await page.pdf({ path })) }).promise;
   const pages = [];

@@ -4,6 +4,21 @@ import { JFK, PLAZA } from '../../test/support/places.js';
 
 const PATIENCE_MS = 20_000;
 
+/** Runs in the page, whose own timer keeps the taps 250 ms apart: the second lands on whatever is there by then. */
+async function clickTwice(button) {
+  const { x, y, width, height } = button.getBoundingClientRect();
+  const gap = new Promise((resolve) => setTimeout(resolve, 250));
+  button.click();
+  await gap;
+  document.elementFromPoint(x + width / 2, y + height / 2)?.click();
+}
+
+/** Runs in the page. */
+function isFootInView(element) {
+  const { left, width, bottom } = element.getBoundingClientRect();
+  return element.contains(document.elementFromPoint(left + width / 2, bottom - 2));
+}
+
 /** A rider with a profile, a default card and JFK saved as "Airport". */
 export async function returningRider(stack, options) {
   const rider = await stack.signUp(options);
@@ -38,11 +53,22 @@ export async function openPhone(browser, stack, { width = 390, height = 844, loc
     find,
     text,
     tap: (name, role = 'button') => find(role, name).tap(),
+    async tapTwice(name) {
+      await find('button', name).tap({ trial: true });
+      await find('button', name).evaluate(clickTwice);
+    },
+    moveTo: ({ lat, lng }, accuracy = 10) =>
+      context.setGeolocation({ latitude: lat, longitude: lng, accuracy }),
+    token: () => page.evaluate(() => localStorage.getItem('rider-token')),
     type: (label, value) => find('textbox', label).fill(value),
     isOn: (heading) => find('heading', heading).waitFor(),
     async sees(...texts) {
       for (const words of texts) await text(words).first().waitFor();
     },
+    seesNo: (words) => text(words).first().waitFor({ state: 'hidden' }),
+    /** Waits until the element's last line is on screen, under nothing else. */
+    seesUnscrolled: (locator) =>
+      eventually(async () => assert.ok(await locator.evaluate(isFootInView), 'below the fold'), PATIENCE_MS),
     seesDisabled: (name) => page.getByRole('button', { name, exact: true, disabled: true }).waitFor(),
     seesEnabled: (name) => page.getByRole('button', { name, exact: true, disabled: false }).waitFor(),
 
@@ -61,6 +87,15 @@ export async function openPhone(browser, stack, { width = 390, height = 844, loc
       await phone.type('Email', email);
       await phone.tap('Send code');
       await phone.enterCode(email);
+    },
+
+    /** Fills in the card form, and returns its button. */
+    async fillCard(number, { cvv = '123', expiry = '12/45' } = {}) {
+      const form = page.getByTitle('Card details').contentFrame();
+      await form.getByRole('textbox', { name: 'Card number' }).fill(number);
+      await form.getByRole('textbox', { name: 'Expiry date' }).fill(expiry);
+      await form.getByRole('textbox', { name: 'CVV' }).fill(cvv);
+      return form.getByRole('button', { name: 'Add card' });
     },
 
     async search(query) {

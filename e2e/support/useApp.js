@@ -22,12 +22,21 @@ export function useApp() {
   const check = (title, body) =>
     test(title, async (t) => {
       const phones = [];
+      // Checks may run side by side, so each closes only the contexts that it opened.
+      const contexts = [];
+      const own = {
+        async newContext(options) {
+          const context = await browser.newContext(options);
+          contexts.push(context);
+          return context;
+        },
+      };
       const keep = (phone) => phones[phones.push(phone) - 1];
       try {
         await body({
-          browser,
-          install: async (options) => keep(await openPhone(browser, stack, options)),
-          signInAs: async (rider, options) => keep(await signedInPhone(browser, stack, rider, options)),
+          browser: own,
+          install: async (options) => keep(await openPhone(own, stack, options)),
+          signInAs: async (rider, options) => keep(await signedInPhone(own, stack, rider, options)),
         });
         assert.deepEqual(
           phones.flatMap(({ crashes }) => crashes),
@@ -35,11 +44,11 @@ export function useApp() {
         );
       } catch (error) {
         for (const crash of phones.flatMap(({ crashes }) => crashes)) t.diagnostic(crash);
-        const [page] = browser.contexts().flatMap((context) => context.pages());
+        const [page] = contexts.flatMap((context) => context.pages());
         await page?.screenshot({ path: `${FAILURES}/${title.replace(/\W+/g, '-')}.png` });
         throw error;
       } finally {
-        await Promise.all(browser.contexts().map((context) => context.close()));
+        await Promise.all(contexts.map((context) => context.close()));
       }
     });
 

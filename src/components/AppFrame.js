@@ -11,14 +11,14 @@ import { Notice } from './Notice.js';
 import { Text } from './Text.js';
 
 /** @param {ToastConfigParams<unknown>} params */
-const renderToast = ({ isVisible, type, text1 }) =>
+const renderToast = ({ isVisible, text1 }) =>
   isVisible && (
     <View style={styles.toast}>
-      <Notice message={text1} tone={type === 'error' ? 'danger' : 'accent'} />
+      <Notice message={text1} tone="accent" />
     </View>
   );
 
-const TOASTS = { info: renderToast, error: renderToast };
+const TOASTS = { info: renderToast };
 
 /**
  * What surrounds every screen: the status bar's room, the offline banner, the sandbox mark and toasts.

@@ -7,7 +7,13 @@ import { IconButton } from './IconButton.js';
 export function BackButton({ onPress }) {
   const { t } = useTranslation();
   return (
-    <IconButton icon="arrow-back-outline" label={t('common.back')} onPress={onPress} style={styles.back} />
+    <IconButton
+      leaves
+      icon="arrow-back-outline"
+      label={t('common.back')}
+      onPress={onPress}
+      style={styles.back}
+    />
   );
 }
 

@@ -1,31 +1,53 @@
 /** @import { StyleProp, ViewStyle } from 'react-native' */
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, layout, size, space } from '../shared/theme.js';
+import { useLocked } from './actions/actionContext.js';
 import { Tappable } from './Tappable.js';
 import { Text } from './Text.js';
 
 const TONES = /** @type {const} */ ({ primary: 'ground', quiet: 'text', danger: 'danger', link: 'accent' });
 
 /**
- * @param {object} props
- * @param {string} props.title
- * @param {() => unknown} props.onPress
- * @param {keyof typeof TONES} [props.kind]
- * @param {string} [props.label] For screen readers, where the title alone would be ambiguous.
- * @param {boolean} [props.disabled]
- * @param {boolean} [props.busy]
- * @param {StyleProp<ViewStyle>} [props.style]
+ * @typedef {object} ButtonProps
+ * @property {string} title
+ * @property {() => unknown} onPress
+ * @property {keyof typeof TONES} [kind]
+ * @property {string} [label] For screen readers, where the title alone would be ambiguous.
+ * @property {boolean} [disabled]
+ * @property {boolean} [busy]
+ * @property {boolean} [guarded] Disabled for a moment only, so it keeps its colours.
+ * @property {boolean} [leaves] It only leaves its dialog.
+ * @property {StyleProp<ViewStyle>} [style]
  */
-export function Button({ title, onPress, kind = 'primary', label = title, disabled, busy, style }) {
-  const dimmed = disabled && !busy;
+
+/** @param {ButtonProps} props */
+export function Button({
+  title,
+  onPress,
+  kind = 'primary',
+  label = title,
+  disabled,
+  busy,
+  guarded,
+  leaves,
+  style,
+}) {
+  const dimmed = (useLocked(leaves) || disabled) && !busy;
   const tone = dimmed ? 'muted' : TONES[kind];
   return (
     <Tappable
       label={label}
       onPress={onPress}
-      disabled={Boolean(disabled || busy)}
+      leaves={leaves}
+      disabled={Boolean(disabled || busy || guarded)}
       aria-busy={busy}
-      style={[styles.button, styles[kind], dimmed && kind !== 'link' && styles.dimmed, style]}
+      style={[
+        styles.button,
+        styles[kind],
+        dimmed && kind !== 'link' && styles.dimmed,
+        guarded && !dimmed && !busy && styles.guarded,
+        style,
+      ]}
       pressedStyle={kind === 'primary' ? styles.primaryPressed : undefined}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}
@@ -53,5 +75,6 @@ const styles = StyleSheet.create({
   quiet: outlined,
   danger: outlined,
   link: { paddingHorizontal: space.sm, marginHorizontal: -space.sm },
+  guarded: { opacity: 0.7 },
   dimmed: { backgroundColor: colors.raised, borderColor: colors.raised },
 });

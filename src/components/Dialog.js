@@ -1,43 +1,59 @@
 /** @import { ReactNode } from 'react' */
+/** @import { ActionState } from '../shared/types.js' */
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomPadding } from '../shared/hooks/useBottomPadding.js';
 import { colors, layout, size, space } from '../shared/theme.js';
+import { holdsRider, NO_ACTION, useActionScope } from './actions/actionContext.js';
+import { ActionScope } from './actions/ActionScope.js';
 import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
 
 /**
  * A panel over the screen that holds focus for as long as it is rendered.
- * @param {{ title: string, onClose: () => void, tall?: boolean, children: ReactNode }} props
+ * @param {{ title: string, onClose: () => void, action?: ActionState, tall?: boolean, children: ReactNode }} props
  *   `tall` fills the screen, for a list that would otherwise change height as it is filtered.
  */
-export function Dialog({ title, onClose, tall, children }) {
+export function Dialog({ title, onClose, action = NO_ACTION, tall, children }) {
   const { t } = useTranslation();
   const paddingTop = useSafeAreaInsets().top + space.xl;
   const paddingBottom = useBottomPadding();
+  const { setCovered } = useActionScope();
+  useEffect(() => {
+    setCovered(true);
+    return () => setCovered(false);
+  }, [setCovered]);
+
+  function close() {
+    if (!holdsRider(action)) onClose();
+  }
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={close}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop }]}>
-        <View onAccessibilityEscape={onClose} style={[styles.panel, tall && layout.fill]}>
-          <View style={[layout.row, styles.header]}>
-            <Text role="heading" aria-level={1} variant="heading" style={layout.fill}>
-              {title}
-            </Text>
-            <IconButton icon="close-outline" label={t('common.close')} onPress={onClose} />
+      <ActionScope action={action}>
+        <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop }]}>
+          <View onAccessibilityEscape={close} style={[styles.panel, tall && layout.fill]}>
+            <View style={[layout.row, styles.header]}>
+              <Text role="heading" aria-level={1} variant="heading" style={layout.fill}>
+                {title}
+              </Text>
+              <IconButton leaves icon="close-outline" label={t('common.close')} onPress={onClose} />
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled">
+              <View style={[layout.gutters, styles.content, { paddingBottom }]}>{children}</View>
+            </ScrollView>
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled">
-            <View style={[layout.gutters, styles.content, { paddingBottom }]}>{children}</View>
-          </ScrollView>
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </ActionScope>
     </Modal>
   );
 }

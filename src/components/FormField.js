@@ -7,8 +7,8 @@ import { TextField } from './TextField.js';
 /**
  * A text field bound to a form whose error messages are problem codes.
  * @template {FieldValues} Values
- * @template Context
- * @param {TextFieldProps & { control: Control<Values, Context>, name: Path<Values> }} props
+ * @template Context, Output
+ * @param {TextFieldProps & { control: Control<Values, Context, Output>, name: Path<Values> }} props
  */
 export function FormField({ control, name, ...rest }) {
   return (

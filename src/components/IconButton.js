@@ -2,13 +2,15 @@
 /** @import { IconName } from './Icon.js' */
 import { StyleSheet } from 'react-native';
 import { layout, size } from '../shared/theme.js';
+import { useLocked } from './actions/actionContext.js';
 import { Icon } from './Icon.js';
 import { Tappable } from './Tappable.js';
 
-/** @param {{ icon: IconName, label: string, onPress: () => unknown, disabled?: boolean, style?: StyleProp<ViewStyle> }} props */
+/** @param {{ icon: IconName, label: string, onPress: () => unknown, disabled?: boolean, leaves?: boolean, style?: StyleProp<ViewStyle> }} props */
 export function IconButton({ icon, style, ...rest }) {
+  const dimmed = useLocked(rest.leaves) || rest.disabled;
   return (
-    <Tappable style={[layout.target, styles.button, rest.disabled && styles.disabled, style]} {...rest}>
+    <Tappable style={[layout.target, styles.button, dimmed && styles.disabled, style]} {...rest}>
       <Icon name={icon} tone="text" size={22} />
     </Tappable>
   );

@@ -4,18 +4,20 @@ import { Button } from './Button.js';
 import { LiveRegion } from './LiveRegion.js';
 import { Text } from './Text.js';
 
+/** @typedef {{ title: string, onPress: () => unknown, disabled?: boolean }} NoticeAction */
+
 /**
  * A message beside the thing it is about. Shows nothing without one.
  * @param {object} props
  * @param {string | null | undefined | false} props.message
  * @param {'danger' | 'accent'} [props.tone]
- * @param {{ title: string, onPress: () => unknown, disabled?: boolean, busy?: boolean }} [props.action]
+ * @param {NoticeAction | false} [props.action]
  */
 export function Notice({ message, tone = 'danger', action }) {
   if (!message) return null;
   return (
     <View style={[layout.spread, styles.notice, { borderLeftColor: colors[tone] }]}>
-      <LiveRegion role="alert" message={message} style={layout.shrink}>
+      <LiveRegion role="alert" message={message} style={styles.message}>
         <Text variant="small" tone={tone === 'danger' ? 'danger' : 'text'}>
           {message}
         </Text>
@@ -27,4 +29,6 @@ export function Notice({ message, tone = 'danger', action }) {
 
 const styles = StyleSheet.create({
   notice: { borderLeftWidth: 2, paddingLeft: space.md, paddingVertical: 2 },
+  // The action stands beside the message unless that would leave the message less than this.
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 });

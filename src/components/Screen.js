@@ -1,9 +1,11 @@
 /** @import { ReactNode } from 'react' */
+/** @import { ActionState } from '../shared/types.js' */
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useBottomPadding } from '../shared/hooks/useBottomPadding.js';
 import { layout, space } from '../shared/theme.js';
+import { ActionScope } from './actions/ActionScope.js';
 import { BackButton } from './BackButton.js';
 import { Footer } from './Footer.js';
 import { Title } from './Title.js';
@@ -12,35 +14,40 @@ import { Title } from './Title.js';
  * A scrolling page whose footer rides above the keyboard.
  * @param {object} props
  * @param {string} [props.title]
+ * @param {ActionState} [props.action]
  * @param {() => void} [props.onBack]
  * @param {ReactNode} [props.header] Stays above the scrolling part.
  * @param {ReactNode} [props.footer]
  * @param {ReactNode} [props.children]
  */
-export function Screen({ title, onBack, header, footer, children }) {
+export function Screen({ title, action, onBack, header, footer, children }) {
   const bottomPadding = useBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <View style={layout.screen}>
-      {onBack && <BackButton onPress={onBack} />}
-      {header}
-      <KeyboardAwareScrollView
-        tabIndex={0}
-        style={layout.fill}
-        bottomOffset={(footer ? footerHeight : 0) + space.xxl}
-        keyboardShouldPersistTaps="handled"
-      >
-        <View style={[layout.gutters, styles.content, { paddingBottom: space.md + bottomPadding }]}>
-          {title !== undefined && <Title>{title}</Title>}
-          {children}
-        </View>
-      </KeyboardAwareScrollView>
-      {footer && (
-        <KeyboardStickyView offset={{ opened: bottomPadding - space.md }}>
-          <Footer onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>{footer}</Footer>
-        </KeyboardStickyView>
-      )}
-    </View>
+    <ActionScope action={action}>
+      <View style={layout.screen}>
+        {onBack && <BackButton onPress={onBack} />}
+        {header}
+        <KeyboardAwareScrollView
+          tabIndex={0}
+          style={layout.fill}
+          bottomOffset={(footer ? footerHeight : 0) + space.xxl}
+          keyboardShouldPersistTaps="handled"
+        >
+          <View style={[layout.gutters, styles.content, { paddingBottom: space.md + bottomPadding }]}>
+            {title !== undefined && <Title>{title}</Title>}
+            {children}
+          </View>
+        </KeyboardAwareScrollView>
+        {footer && (
+          <KeyboardStickyView offset={{ opened: bottomPadding - space.md }}>
+            <Footer onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+              {footer}
+            </Footer>
+          </KeyboardStickyView>
+        )}
+      </View>
+    </ActionScope>
   );
 }
 

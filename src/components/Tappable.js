@@ -1,22 +1,34 @@
 /** @import { PressableProps, StyleProp, ViewStyle } from 'react-native' */
 import { Pressable, StyleSheet } from 'react-native';
 import { colors, size } from '../shared/theme.js';
+import { useLocked } from './actions/actionContext.js';
 
 /**
  * The base of everything that can be tapped: thumb-sized and visibly pressed. Without a `label`, screen
- * readers read the text inside it.
+ * readers read the text inside it. It waits while its screen's action is under way.
  * @param {Omit<PressableProps, 'style' | 'onPress'> & {
  *   label?: string,
+ *   leaves?: boolean,
  *   onPress: () => unknown,
  *   style?: StyleProp<ViewStyle>,
  *   pressedStyle?: StyleProp<ViewStyle>,
  * }} props
  */
-export function Tappable({ label, onPress, style, pressedStyle = styles.pressed, ...rest }) {
+export function Tappable({
+  label,
+  leaves,
+  disabled,
+  onPress,
+  style,
+  pressedStyle = styles.pressed,
+  ...rest
+}) {
+  const locked = useLocked(leaves);
   return (
     <Pressable
       role="button"
       aria-label={label}
+      disabled={disabled || locked}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, style, pressed && pressedStyle]}
       {...rest}

@@ -3,6 +3,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, layout, space, type } from '../shared/theme.js';
+import { useLocked } from './actions/actionContext.js';
 import { Notice } from './Notice.js';
 import { Text } from './Text.js';
 
@@ -20,6 +21,7 @@ import { Text } from './Text.js';
 /** @param {TextFieldProps} props */
 export function TextField({ label, error, counter, before, after, onBlur, ...rest }) {
   const [focused, setFocused] = useState(false);
+  const locked = useLocked();
   return (
     <View style={styles.field}>
       <View style={layout.spread}>
@@ -37,6 +39,7 @@ export function TextField({ label, error, counter, before, after, onBlur, ...res
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
+          readOnly={locked}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.muted}

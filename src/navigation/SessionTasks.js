@@ -1,9 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountSync } from '../redux/hooks/useAccountSync.js';
 import { useConfirmRecovery } from '../redux/hooks/useConfirmRecovery.js';
 import { showBookedRide } from '../shared/rides.js';
 import { showMessage } from '../shared/toast.js';
+import { warmUp } from './warmUp.js';
+
+/** By then Home has been drawn, and no thumb has reached it. */
+const WARM_UP_DELAY = 250;
 
 /** The work that goes on behind whichever screen a signed-in rider is on. */
 export function SessionTasks() {
@@ -11,8 +16,12 @@ export function SessionTasks() {
   const navigation = useNavigation();
   useAccountSync();
   useConfirmRecovery((ride) => {
-    showMessage(t(ride ? 'home.found' : 'home.notBooked'));
-    if (ride) navigation.dispatch(showBookedRide(ride));
+    showMessage(t('home.found'));
+    navigation.dispatch(showBookedRide(ride));
   });
+  useEffect(() => {
+    const timer = setTimeout(warmUp, WARM_UP_DELAY);
+    return () => clearTimeout(timer);
+  }, []);
   return null;
 }

@@ -16,10 +16,12 @@ export const TIMEOUTS = {
   gateway: 75 * SECOND,
 };
 
+const PUBLIC_PATHS = ['/health', '/auth/code', '/auth/token'];
+
 export const http = axios.create({ baseURL: API_ADDRESS, timeout: TIMEOUTS.ordinary, validateStatus: null });
 
 /** @param {string | null} token */
-export const authorization = (token) => (token ? { Authorization: `Bearer ${token}` } : {});
+const authorization = (token) => (token ? { Authorization: `Bearer ${token}` } : {});
 
 /**
  * How far the API's clock is ahead of the phone's. The header drops fractions of a second.
@@ -40,7 +42,17 @@ function isFromWorkingApi({ status, data }) {
 }
 
 /**
- * Every call goes through here, so this is where the app learns that it is offline or signed out.
+ * Rejects unless the token is known to work no more.
+ * @param {string} token One that the rider has signed out of.
+ */
+export async function revokeToken(token) {
+  const response = await http.delete('/auth/token', { headers: authorization(token) });
+  const revoked = isFromWorkingApi(response) && (response.status < 300 || response.status === 401);
+  if (!revoked) throw new Error(`The token was not revoked: ${response.status}`);
+}
+
+/**
+ * Every call of the rider's goes through here, so this is where the app learns that it is offline or signed out.
  * @param {AxiosRequestConfig} request
  * @param {BaseQueryApi} context
  * @returns {Promise<QueryReturnValue<unknown, Problem, {}>>}
@@ -48,6 +60,8 @@ function isFromWorkingApi({ status, data }) {
 export async function callApi(request, { signal, dispatch, getState }) {
   const currentToken = () => /** @type {{ session: { token: string | null } }} */ (getState()).session.token;
   const token = currentToken();
+  // Screens outlive a sign-out by a moment, and would fetch again what it has just cleared.
+  if (!token && !PUBLIC_PATHS.includes(request.url ?? '')) return { error: { code: 'ABORTED' } };
   const response = await http
     .request({ ...request, signal, headers: authorization(token) })
     .catch(() => null);

@@ -1,23 +1,35 @@
+/** @import { Reservation } from '../shared/rules/types.js' */
 /** @import { Saved } from './slices/saved.js' */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createTransform, persistReducer } from 'redux-persist';
+import { createMigrate, createTransform, persistReducer } from 'redux-persist';
+import { MIGRATIONS } from './migrations.js';
 import { pastOf, upcomingOf } from './rideOrder.js';
 import { saved } from './slices/saved.js';
 
 /** Keeps the stored record far below the 2 MB that Android can read back in one row. */
 const STORED_PAST_RIDES = 200;
 
+/**
+ * Google allows a route's line to be kept for 30 days, and a closed app could not delete it in time.
+ * @param {Reservation} ride
+ */
+const withoutLine = (ride) => ({ ...ride, route: ride.route && { ...ride.route, polyline: '' } });
+
 /** @param {Saved['rides']} rides */
 const ridesWorthStoring = (rides) =>
   Object.fromEntries(
-    [...upcomingOf(rides), ...pastOf(rides).slice(0, STORED_PAST_RIDES)].map((ride) => [ride.id, ride]),
+    [...upcomingOf(rides), ...pastOf(rides).slice(0, STORED_PAST_RIDES)].map((ride) => [
+      ride.id,
+      withoutLine(ride),
+    ]),
   );
 
 export const createSavedReducer = () =>
   persistReducer(
     {
       key: saved.name,
-      version: 1,
+      version: 2,
+      migrate: createMigrate(MIGRATIONS),
       storage: AsyncStorage,
       transforms: [createTransform(ridesWorthStoring, null, { whitelist: ['rides'] })],
       // By default a slow disk is given up on after 5 s, and what it held is then overwritten.

@@ -1,4 +1,5 @@
 /** @import { Reservation } from '../shared/rules/types.js' */
+import { endedAt } from '../shared/rides.js';
 import { isOpen } from '../shared/rules/status.js';
 
 /**
@@ -7,6 +8,12 @@ import { isOpen } from '../shared/rules/status.js';
  * @param {Reservation} b
  */
 const soonestFirst = (a, b) => (a.pickupAt + a.id < b.pickupAt + b.id ? -1 : 1);
+
+/**
+ * @param {Reservation} a
+ * @param {Reservation} b
+ */
+const lastEndedFirst = (a, b) => (endedAt(a) + a.id > endedAt(b) + b.id ? -1 : 1);
 
 /** @param {Record<string, Reservation>} rides */
 export const upcomingOf = (rides) =>
@@ -18,4 +25,4 @@ export const upcomingOf = (rides) =>
 export const pastOf = (rides) =>
   Object.values(rides)
     .filter(({ status }) => !isOpen(status))
-    .sort((a, b) => soonestFirst(b, a));
+    .sort(lastEndedFirst);

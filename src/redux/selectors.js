@@ -1,8 +1,9 @@
 /** @import { DraftName } from '../shared/types.js' */
 /** @import { State } from './store.js' */
 import { createSelector } from '@reduxjs/toolkit';
-import { needsAnotherCard } from '../shared/rides.js';
-import { localPickupTime } from '../shared/trips.js';
+import { needsAnotherCard, wasCancelledForRider } from '../shared/rides.js';
+import { LIMITS } from '../shared/rules/limits.js';
+import { BLANK_DRAFT, draftOf, withLocalTime } from '../shared/trips.js';
 import { pastOf, upcomingOf } from './rideOrder.js';
 
 /** @param {State} state */
@@ -18,6 +19,12 @@ export const serverNow = (state) => Date.now() + state.connection.clockOffset;
 export const selectCards = (state) => state.saved.cards;
 
 /** @param {State} state */
+export const selectCardsAreFull = (state) => (state.saved.cards?.length ?? 0) >= LIMITS.cards;
+
+/** @param {State} state */
+export const selectRouteIsStandIn = (state) => state.connection.standIns.routes;
+
+/** @param {State} state */
 export const selectPlaces = (state) => state.saved.places;
 
 /** @param {State} state */
@@ -31,21 +38,54 @@ export const selectUnpaidRide = createSelector([selectRides], (rides) =>
   Object.values(rides).find(needsAnotherCard),
 );
 
+/** The rides that were cancelled for the rider, and that they have not opened since. */
+export const selectUnseenCancellations = createSelector(
+  [selectPastRides, (/** @type {State} */ state) => state.saved.seenCancellations],
+  (rides, seen) => rides.filter((ride) => wasCancelledForRider(ride) && !seen.includes(ride.id)),
+);
+
 /**
  * Until the rider chooses a pickup it is where they are or, once that is known to be out of reach,
  * where they were last picked up.
  * @param {State} state
  */
 const selectUsualPickup = ({ whereabouts, saved }) =>
-  whereabouts.here ?? (whereabouts.location === 'unknown' ? null : saved.lastPickup);
+  whereabouts.here ?? (whereabouts.location === 'finding' ? null : saved.lastPickup);
 
-export const selectDraft = createSelector(
-  [(/** @type {State} */ state, /** @type {DraftName} */ name) => state.drafts[name], selectUsualPickup],
-  (draft, usualPickup) => {
-    const pickup = draft.pickup ?? usualPickup;
-    return { ...draft, pickup, when: localPickupTime({ pickup, when: draft.when }) };
-  },
+/**
+ * Whether the new ride's pickup is left to the app.
+ * @param {State} state
+ */
+export const selectPickupFollows = (state) => !state.drafts.booking.pickup;
+
+/**
+ * Why the new ride's pickup, which the rider did not choose, may not be where they are.
+ * @param {State} state
+ */
+export function selectPickupDoubt(state) {
+  if (!selectPickupFollows(state) || !selectUsualPickup(state)) return null;
+  return state.whereabouts.here ? state.whereabouts.doubt : 'LAST';
+}
+
+const selectBookingDraft = createSelector(
+  [(/** @type {State} */ state) => state.drafts.booking, selectUsualPickup],
+  (chosen, usualPickup) => withLocalTime({ ...BLANK_DRAFT, ...chosen, pickup: chosen.pickup ?? usualPickup }),
 );
+
+/** The rider's changes lie over the ride as it is now, so that they undo nobody else's. */
+const selectEditDraft = createSelector(
+  [
+    (/** @type {State} */ state) => state.drafts.edit,
+    (/** @type {State} */ { saved, drafts }) => saved.rides[drafts.editedId ?? ''],
+  ],
+  (changes, ride) => withLocalTime({ ...(ride ? draftOf(ride) : BLANK_DRAFT), ...changes }),
+);
+
+/**
+ * @param {State} state
+ * @param {DraftName} name
+ */
+export const selectDraft = (state, name) => (name === 'edit' ? selectEditDraft : selectBookingDraft)(state);
 
 /**
  * The quote of a Confirm that was sent and got no clear answer.

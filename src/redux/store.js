@@ -1,15 +1,15 @@
 /** @import { ThunkAction, UnknownAction } from '@reduxjs/toolkit' */
 import { combineReducers, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
-import { showProblem } from '../shared/toast.js';
 import { baseApi } from './api/baseApi.js';
 import { tokenRejected } from './events.js';
 import { createSavedReducer } from './persistence.js';
+import { restoreSession, signOut } from './session.js';
 import { connection } from './slices/connection.js';
 import { drafts } from './slices/drafts.js';
 import { session } from './slices/session.js';
 import { whereabouts } from './slices/whereabouts.js';
-import { restoreSession, signOut } from './thunks/session.js';
+import { restartStaleReads } from './staleReads.js';
 
 /**
  * @typedef {ReturnType<ReturnType<typeof createReducer>>} State
@@ -48,10 +48,8 @@ export function createStore() {
   const persistor = persistStore(store, null, () => store.dispatch(restoreSession()));
   listeners.startListening({
     actionCreator: tokenRejected,
-    effect() {
-      showProblem({ code: 'UNAUTHENTICATED' });
-      return store.dispatch(signOut());
-    },
+    effect: () => store.dispatch(signOut(store.getState().saved.deletionPending ? 'DELETED' : 'EXPIRED')),
   });
+  restartStaleReads(listeners);
   return store;
 }

@@ -3,72 +3,94 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { ActionScope } from '../components/actions/ActionScope.js';
+import { ActionStatus } from '../components/actions/ActionStatus.js';
 import { BackButton } from '../components/BackButton.js';
 import { CardForm } from '../components/cards/CardForm';
-import { Notice } from '../components/Notice.js';
 import { Pending } from '../components/Pending.js';
 import { Title } from '../components/Title.js';
+import { addCard } from '../redux/actions/cards.js';
 import { cardsApi } from '../redux/api/cardsApi.js';
+import { useAction } from '../redux/hooks/useAction.js';
+import { useAppDispatch, useAppSelector } from '../redux/hooks/useStore.js';
+import { selectCardsAreFull } from '../redux/selectors.js';
+import { cardChosen } from '../redux/slices/drafts.js';
 import { useBottomPadding } from '../shared/hooks/useBottomPadding.js';
+import { useHeld } from '../shared/hooks/useHeld.js';
 import { problemText } from '../shared/problem.js';
 import { cardName } from '../shared/text/format.js';
 import { layout } from '../shared/theme.js';
 import { showMessage } from '../shared/toast.js';
 
-/**
- * Opened with an offer, it leads on to Confirm.
- * @param {ScreenProps<'AddCard'>} props
- */
-export function AddCardScreen({ navigation, route }) {
+/** @param {{ attempt: number, onNonce: (nonce: string) => void }} props A new `attempt` is an empty form. */
+function Form({ attempt, onNonce }) {
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
-  const token = cardsApi.useCardFormTokenQuery();
-  const [addCard, { error, isLoading }] = cardsApi.useAddCardMutation();
-  const [attempt, setAttempt] = useState(0);
+  // A new token on reconnecting would reload the page, and lose what was typed.
+  const token = cardsApi.useCardFormTokenQuery(undefined, { refetchOnReconnect: false });
   const [pageFailed, setPageFailed] = useState(false);
   const fault = token.error ?? (pageFailed ? { code: 'OFFLINE' } : undefined);
-
-  /** @param {string} nonce */
-  async function save(nonce) {
-    const { data } = await addCard({ nonce });
-    // A nonce is good once, so a refused card needs a fresh form.
-    if (!data) return setAttempt(attempt + 1);
-    showMessage(t('cards.added', { card: cardName(data) }));
-    if (!navigation.isFocused()) return;
-    if (route.params) navigation.replace('Confirm', route.params.offer);
-    else navigation.goBack();
-  }
 
   function retry() {
     setPageFailed(false);
     token.refetch();
   }
 
-  return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={layout.screen}>
-      <BackButton onPress={navigation.goBack} />
-      <View style={[layout.gutters, layout.stack]}>
-        <Title>{t('cards.add')}</Title>
-        <Notice tone="accent" message={isLoading && t('cards.saving')} />
-        <Notice message={problemText(error)} />
-        {(fault || !token.data) && (
-          <Pending
-            error={token.isFetching ? undefined : fault}
-            title={t('cards.formFailed')}
-            onRetry={retry}
-          />
-        )}
+  if (fault || !token.data) {
+    return (
+      <View style={layout.gutters}>
+        <Pending error={token.isFetching ? undefined : fault} title={t('cards.formFailed')} onRetry={retry} />
       </View>
-      {!fault && token.data && (
-        <View style={[layout.fill, { paddingBottom }]}>
-          <CardForm
-            key={attempt}
-            clientToken={token.data.clientToken}
-            onNonce={save}
-            onFailure={() => setPageFailed(true)}
-          />
+    );
+  }
+  return (
+    <View style={[layout.fill, { paddingBottom }]}>
+      <CardForm
+        key={attempt}
+        clientToken={token.data.clientToken}
+        onNonce={onNonce}
+        onFailure={() => setPageFailed(true)}
+      />
+    </View>
+  );
+}
+
+/**
+ * The new card is chosen for the purpose it was added for. A first card leads on to Confirm.
+ * @param {ScreenProps<'AddCard'>} props
+ */
+export function AddCardScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const action = useAction();
+  const declined = useAppSelector((state) => state.drafts.declined);
+  const full = useHeld(useAppSelector(selectCardsAreFull), action.phase !== 'idle');
+  const [attempt, setAttempt] = useState(0);
+  const purpose = params?.purpose ?? (declined ? 'booking' : null);
+
+  /** @param {string} nonce */
+  const save = (nonce) =>
+    action.run(addCard(nonce), {
+      onDone(card) {
+        showMessage(t('cards.added', { card: cardName(card) }));
+        if (purpose) dispatch(cardChosen({ purpose, id: card.id }));
+        if (params?.first) navigation.replace('Confirm');
+        else navigation.goBack();
+      },
+      // A nonce is good once, so a refused card needs a fresh form.
+      onRefused: () => setAttempt(attempt + 1),
+    });
+
+  return (
+    <ActionScope action={action}>
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={layout.screen}>
+        <BackButton onPress={navigation.goBack} />
+        <View style={[layout.gutters, layout.stack]}>
+          <Title>{t('cards.add')}</Title>
+          <ActionStatus notice={full && problemText('TOO_MANY_CARDS')} />
         </View>
-      )}
-    </KeyboardAvoidingView>
+        {!full && <Form attempt={attempt} onNonce={save} />}
+      </KeyboardAvoidingView>
+    </ActionScope>
   );
 }

@@ -1,42 +1,39 @@
 /** @import { Reservation } from '../shared/rules/types.js' */
 /** @import { ScreenProps } from '../shared/types.js' */
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../components/Button.js';
-import { Notice } from '../components/Notice.js';
+import { Submit } from '../components/actions/Submit.js';
 import { Screen } from '../components/Screen.js';
 import { Section } from '../components/Section.js';
 import { Text } from '../components/Text.js';
 import { RideLine } from '../components/trip/RideLine.js';
-import { accountApi } from '../redux/api/accountApi.js';
+import { requestDeletion } from '../redux/actions/account.js';
 import { ridesApi } from '../redux/api/ridesApi.js';
+import { useAction } from '../redux/hooks/useAction.js';
 import { useNow } from '../redux/hooks/useNow.js';
-import { useAppDispatch, useAppSelector } from '../redux/hooks/useStore.js';
-import { selectOnline, selectUpcomingRides } from '../redux/selectors.js';
-import { signOut } from '../redux/thunks/session.js';
-import { useFeeRise } from '../shared/hooks/useFeeRise.js';
+import { useAppSelector } from '../redux/hooks/useStore.js';
+import { selectPastRides, selectUpcomingRides } from '../redux/selectors.js';
+import { useHasRisen } from '../shared/hooks/useHasRisen.js';
 import { problemText } from '../shared/problem.js';
 import { canCancel, cancellationFee } from '../shared/rules/changes.js';
 import { formatMoney } from '../shared/rules/money.js';
-import { showMessage } from '../shared/toast.js';
+import { cardName } from '../shared/text/format.js';
+import { amountDue } from '../shared/text/rideText.js';
 
 /** @param {ScreenProps<'DataDeletion'>} props */
 export function DataDeletionScreen({ navigation }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const online = useAppSelector(selectOnline);
+  const action = useAction();
   const rides = useAppSelector(selectUpcomingRides);
+  const owing = useAppSelector(selectPastRides).filter(({ charge }) => charge.due > 0);
   const now = useNow();
-  const { isFetching } = ridesApi.useUpcomingRidesQuery(undefined, { refetchOnMountOrArgChange: true });
-  const [requestDeletion, { error, isLoading }] = accountApi.useRequestDeletionMutation();
+  const [openedAt] = useState(Date.now);
+  const isCurrent = [
+    ridesApi.useUpcomingRidesQuery(undefined, { refetchOnMountOrArgChange: true }),
+    ridesApi.usePastRidesQuery(null, { refetchOnMountOrArgChange: true }),
+  ].every(({ isFetching, fulfilledTimeStamp = 0 }) => !isFetching || fulfilledTimeStamp >= openedAt);
   const expectedFees = Object.fromEntries(rides.map((ride) => [ride.id, cancellationFee(ride, now)]));
-  const { rose, unread } = useFeeRise(Object.values(expectedFees).reduce((sum, fee) => sum + fee, 0));
-
-  async function submit() {
-    const reply = await requestDeletion({ expectedFees });
-    if (reply.error) return;
-    showMessage(t('deletion.done'));
-    await dispatch(signOut());
-  }
+  const rose = useHasRisen(Object.values(expectedFees).reduce((sum, fee) => sum + fee, 0));
 
   /** @param {Reservation} ride */
   function consequenceFor(ride) {
@@ -50,22 +47,32 @@ export function DataDeletionScreen({ navigation }) {
   return (
     <Screen
       title={t('deletion.title')}
+      action={action}
       onBack={navigation.goBack}
       footer={
-        <>
-          <Notice message={problemText(error ?? (rose ? 'FEE_CHANGED' : null))} />
-          <Button
-            kind="danger"
-            title={t('deletion.submit')}
-            disabled={!online || isFetching || unread}
-            busy={isLoading}
-            onPress={submit}
-          />
-        </>
+        <Submit
+          kind="danger"
+          title={t('deletion.submit')}
+          terms={[expectedFees, owing.map(amountDue)]}
+          notice={rose && !action.problem && problemText('FEE_CHANGED')}
+          disabled={!isCurrent}
+          onPress={() => action.run(requestDeletion(expectedFees))}
+        />
       }
     >
       <Text>{t('deletion.body')}</Text>
       <Text tone="muted">{t('deletion.kept')}</Text>
+      {owing.length > 0 && (
+        <Section title={t('deletion.owed')}>
+          {owing.map((ride) => (
+            <RideLine
+              key={ride.id}
+              ride={ride}
+              consequence={t('deletion.stillCharged', { amount: amountDue(ride), card: cardName(ride.card) })}
+            />
+          ))}
+        </Section>
+      )}
       {rides.length > 0 && (
         <Section title={t('deletion.rides')}>
           {rides.map((ride) => (

@@ -1,33 +1,30 @@
 /** @import { ScreenProps } from '../shared/types.js' */
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '../components/Button.js';
-import { DiscardGuard } from '../components/DiscardGuard.js';
-import { Notice } from '../components/Notice.js';
+import { StyleSheet, View } from 'react-native';
+import { DiscardGuard } from '../components/actions/DiscardGuard.js';
+import { Submit } from '../components/actions/Submit.js';
 import { ProfileFields } from '../components/profile/ProfileFields.js';
 import { Row } from '../components/Row.js';
 import { Screen } from '../components/Screen.js';
+import { Tappable } from '../components/Tappable.js';
 import { Text } from '../components/Text.js';
 import { Title } from '../components/Title.js';
-import { useProfileForm } from '../redux/hooks/useProfileForm.js';
-import { useAppDispatch } from '../redux/hooks/useStore.js';
-import { revokeAndSignOut } from '../redux/thunks/session.js';
+import { leave } from '../redux/actions/account.js';
+import { accountApi } from '../redux/api/accountApi.js';
+import { space } from '../shared/theme.js';
 import { showMessage } from '../shared/toast.js';
+import { useProfileForm } from './common/useProfileForm.js';
 
 /** @param {ScreenProps<'Profile'>} props */
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { fields, email, changed, saving, failure } = useProfileForm(() => showMessage(t('profile.saved')));
+  const { fields, email, changed, action } = useProfileForm(() => showMessage(t('profile.saved')));
+  accountApi.useProfileQuery(undefined, { refetchOnMountOrArgChange: true });
   return (
     <Screen
+      action={action}
       onBack={navigation.goBack}
-      footer={
-        <>
-          <Notice message={failure} />
-          <Button title={t('common.save')} disabled={!changed} busy={saving} onPress={fields.onSubmit} />
-        </>
-      }
+      footer={<Submit title={t('common.save')} disabled={!changed} onPress={fields.onSubmit} />}
     >
       <View>
         <Title>{t('profile.title')}</Title>
@@ -45,19 +42,19 @@ export function ProfileScreen({ navigation }) {
           title={t('places.title')}
           onPress={() => navigation.navigate('SavedPlaces')}
         />
-        <Row
-          icon="log-out-outline"
-          title={t('profile.signOut')}
-          onPress={() => dispatch(revokeAndSignOut())}
-        />
-        <Row
-          icon="trash-outline"
-          tone="danger"
-          title={t('profile.requestDeletion')}
-          onPress={() => navigation.navigate('DataDeletion')}
-        />
+        <Row icon="log-out-outline" title={t('profile.signOut')} onPress={() => action.run(leave())} />
       </View>
+      <Tappable onPress={() => navigation.navigate('DataDeletion')} style={styles.deletion}>
+        <Text variant="small" tone="muted" style={styles.link}>
+          {t('profile.requestDeletion')}
+        </Text>
+      </Tappable>
       <DiscardGuard when={changed} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  deletion: { alignSelf: 'flex-start', justifyContent: 'center', marginTop: -space.sm },
+  link: { textDecorationLine: 'underline' },
+});

@@ -1,10 +1,9 @@
 /** @import { Reservation } from '../shared/rules/types.js' */
 /** @import { ScreenProps } from '../shared/types.js' */
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../components/Button.js';
-import { CardPicker } from '../components/cards/CardPicker.js';
 import { PaymentAlert } from '../components/cards/PaymentAlert.js';
 import { Facts } from '../components/Facts.js';
 import { Notice } from '../components/Notice.js';
@@ -14,16 +13,21 @@ import { Text } from '../components/Text.js';
 import { Title } from '../components/Title.js';
 import { MissingRide } from '../components/trip/MissingRide.js';
 import { Stops } from '../components/trip/Stops.js';
-import { useCardChange } from '../redux/hooks/useCardChange.js';
-import { useLiveRide } from '../redux/hooks/useLiveRide.js';
+import { useAppSelector } from '../redux/hooks/useStore.js';
+import { selectOnline } from '../redux/selectors.js';
 import { sharePdf } from '../shared/device/sharePdf';
 import { receiptHtml } from '../shared/receipt/receiptHtml.js';
 import { receiptOf } from '../shared/receipt/receiptOf.js';
+import { needsAnotherCard } from '../shared/rides.js';
+import { isOpen } from '../shared/rules/status.js';
+import { RideCardDialog } from './common/RideCardDialog.js';
+import { useLiveRide } from './common/useLiveRide.js';
 
 /** @param {{ ride: Reservation, onBack: () => void }} props */
 function Receipt({ ride, onBack }) {
   const { t } = useTranslation();
-  const { picker, action } = useCardChange(ride);
+  const online = useAppSelector(selectOnline);
+  const [paying, setPaying] = useState(false);
   const [sharing, setSharing] = useState(/** @type {'idle' | 'busy' | 'failed'} */ ('idle'));
   const receipt = receiptOf(ride);
 
@@ -47,7 +51,12 @@ function Receipt({ ride, onBack }) {
       footer={
         <>
           <Notice message={sharing === 'failed' && t('receipt.shareFailed')} />
-          <Button title={t('receipt.share')} busy={sharing === 'busy'} onPress={share} />
+          <Button
+            kind={needsAnotherCard(ride) ? 'quiet' : 'primary'}
+            title={t('receipt.share')}
+            busy={sharing === 'busy'}
+            onPress={share}
+          />
         </>
       }
     >
@@ -57,7 +66,7 @@ function Receipt({ ride, onBack }) {
           {receipt.summary}
         </Text>
       </View>
-      <PaymentAlert ride={ride} {...action} />
+      <PaymentAlert ride={ride} disabled={!online} onPress={() => setPaying(true)} />
       {ride.cancelReason && <Text>{t(`cancelReasons.${ride.cancelReason}`)}</Text>}
       <Section title={t('receipt.charges')}>
         <Facts facts={receipt.lines} total={receipt.total} />
@@ -73,17 +82,22 @@ function Receipt({ ride, onBack }) {
         {receipt.zoneNote}
       </Text>
       <Text variant="small" tone="muted">{`${receipt.operator.name}\n${receipt.operator.address}`}</Text>
-      <CardPicker {...picker} />
+      {paying && <RideCardDialog ride={ride} onClose={() => setPaying(false)} />}
     </Screen>
   );
 }
 
 /** @param {ScreenProps<'Receipt'>} props */
 export function ReceiptScreen({ navigation, route }) {
-  const ride = useLiveRide(route.params.id);
-  return ride ? (
+  const { ride, loading } = useLiveRide(route.params.id);
+  // Only a URL leads here before a ride has ended.
+  const early = ride !== undefined && isOpen(ride.status);
+  useEffect(() => {
+    if (early) navigation.replace('RideStatus', route.params);
+  }, [early, navigation, route.params]);
+  return ride && !early ? (
     <Receipt ride={ride} onBack={navigation.goBack} />
   ) : (
-    <MissingRide onBack={navigation.goBack} />
+    <MissingRide loading={loading || early} onBack={navigation.goBack} />
   );
 }

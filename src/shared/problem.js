@@ -1,12 +1,12 @@
 /** @import { Problem } from './types.js' */
-import { isProblemCode } from './rules/messages.js';
+import { en } from './text/en.js';
 import { i18n } from './text/i18n.js';
 
 /**
  * @param {string | undefined} code
  * @returns {code is Problem['code']}
  */
-const isKnown = (code) => code === 'OFFLINE' || code === 'ABORTED' || isProblemCode(code);
+const isKnown = (code) => code !== undefined && Object.hasOwn(en.problems, code);
 
 /**
  * Narrows whatever a call rejected with; a thrown exception becomes INTERNAL.
@@ -20,6 +20,18 @@ export const asProblem = (error) => ({ ...error, code: isKnown(error.code) ? err
  * @param {{ code?: string }} error
  */
 export const isOutcomeUnknown = (error) => ['OFFLINE', 'INTERNAL'].includes(asProblem(error).code);
+
+/** @param {Partial<Problem> | undefined} problem */
+export const isCardMissing = (problem) =>
+  problem?.code === 'NOT_FOUND' && problem.field === 'paymentMethodId';
+
+/**
+ * Another card might do.
+ * @param {Partial<Problem> | undefined} problem
+ */
+export const isCardRefusal = (problem) =>
+  ['CARD_DECLINED', 'CARD_NOT_SUPPORTED', 'CARD_GONE'].includes(problem?.code ?? '') ||
+  isCardMissing(problem);
 
 /**
  * The sentence for a failed call or a rule's code, and nothing when there is no problem.

@@ -9,6 +9,13 @@ export const hasReceipt = (ride) => !isOpen(ride.status) && ride.charge.total > 
 /** @param {Reservation} ride */
 export const needsAnotherCard = (ride) => ride.charge.paymentStatus === 'FAILED';
 
+/** @param {Reservation} ride */
+export const wasCancelledForRider = ({ status, cancelReason }) =>
+  status === 'CANCELLED' && cancelReason !== 'RIDER';
+
+/** @param {Reservation} ride A closed one. */
+export const endedAt = ({ timeline, status, updatedAt }) => timeline[status] ?? updatedAt;
+
 /**
  * Where tapping a ride leads.
  * @param {Reservation} ride

@@ -14,20 +14,26 @@ import { distanceProblem, pickupTimeProblem } from './rules/trip.js';
  * @property {ClassCode} classCode
  */
 
+/** @type {Draft} */
+export const BLANK_DRAFT = { pickup: null, dropoff: null, when: null, classCode: 'SEDAN' };
+
 /** @param {ChosenPlace | null} place */
 export const timezoneOf = (place) => (place?.timezone ? timezoneNamed(place.timezone) : null);
 
 /**
  * A rider who chose 08:00 and then moved the pickup to another zone means 08:00 there.
- * @param {Pick<Draft, 'pickup' | 'when'>} draft
- * @returns {Draft['when']}
+ * @param {Draft} draft
+ * @returns {Draft}
  */
-export function localPickupTime({ pickup, when }) {
-  if (!when) return null;
+export function withLocalTime(draft) {
+  const { pickup, when } = draft;
   const timezone = timezoneOf(pickup);
-  if (!timezone || timezone === when.timezone) return when;
+  if (!when || !timezone || timezone === when.timezone) return draft;
   const instants = instantsAt(wallClockAt(when.instant, when.timezone), timezone);
-  return { instant: instants[0] ?? when.instant, timezone, unclear: instants.length !== 1 };
+  return {
+    ...draft,
+    when: { instant: instants[0] ?? when.instant, timezone, unclear: instants.length !== 1 },
+  };
 }
 
 /** @param {Stop} place */

@@ -1,29 +1,45 @@
 /**
  * @import { StackScreenProps } from '@react-navigation/stack'
- * @import { ProblemCode } from './rules/messages.js'
- * @import { Place, Point, Quote, Reservation, Route } from './rules/types.js'
+ * @import { Place, Point, Quote, Reservation, Route, SavedPlace } from './rules/types.js'
+ * @import { en } from './text/en.js'
  */
 
 /**
  * @typedef {Point & { address: string }} Stop
  * @typedef {{ pickup: Stop, dropoff: Stop, pickupAt: string | null }} Trip What a price is asked for.
- * @typedef {Place & { served?: boolean }} ChosenPlace
+ * @typedef {Place & Partial<SavedPlace>} ChosenPlace
  * @typedef {{ trip: Trip, quote: Quote, route: Route }} Offer
  * @typedef {import('./rules/rideDetails.js').RideDetails} RideDetails
- * @typedef {{ firstName: string, lastName: string, phoneE164: string }} ProfileValues
+ * @typedef {{ firstName: string, lastName: string, phoneE164: string, country: import('libphonenumber-js/max').CountryCode }} ProfileValues
+ * @typedef {{ firstName?: string, lastName?: string | null, phoneE164?: string }} ProfileChanges
  * @typedef {'booking' | 'edit'} DraftName
+ * @typedef {DraftName | 'ride'} CardPurpose `ride` is a booked ride's own change of card.
  * @typedef {'pickup' | 'dropoff'} TripEnd
  */
 
 /**
- * Why a call failed: the API's own code, or OFFLINE when it gave no answer, or ABORTED when the
- * answer is no longer wanted.
+ * Why a call failed: the API's own code, or one of the app's, such as OFFLINE when it gave no answer
+ * and ABORTED when the answer is no longer wanted.
  *
  * @typedef {object} Problem
- * @property {ProblemCode | 'OFFLINE' | 'ABORTED'} code
+ * @property {keyof typeof en.problems} code
+ * @property {string} [field]
  * @property {number} [fee]
+ * @property {number} [moved] How many rides left a card before its removal stopped.
  * @property {Reservation} [reservation]
  * @property {Reservation[]} [reservations]
+ */
+
+/**
+ * Where a screen's action stands. `checking` follows an unknown outcome, and turns `overdue` when it
+ * has gone on too long to keep the rider waiting. A refusal is `idle` with a `problem`.
+ *
+ * @typedef {keyof typeof en.actions} ActionName
+ * @typedef {object} ActionState
+ * @property {'idle' | 'sending' | 'checking' | 'overdue' | 'done'} phase
+ * @property {ActionName} [name]
+ * @property {Problem} [problem]
+ * @property {boolean} online
  */
 
 /**
@@ -31,18 +47,19 @@
  *
  * @typedef {{
  *   SignIn: undefined,
+ *   SignInCode: { email: string },
  *   ProfileSetup: undefined,
  *   Home: undefined,
  *   AddressSearch: { draft: DraftName, end: TripEnd } | undefined,
  *   Schedule: { draft: DraftName, timezone: string },
- *   Confirm: Offer,
+ *   Confirm: undefined,
  *   RideStatus: { id: string },
  *   EditRide: { id: string },
  *   Reservations: undefined,
  *   Receipt: { id: string },
  *   Profile: undefined,
  *   PaymentMethods: undefined,
- *   AddCard: { offer: Offer } | undefined,
+ *   AddCard: { purpose: CardPurpose, first?: boolean } | undefined,
  *   SavedPlaces: undefined,
  *   DataDeletion: undefined,
  * }} Routes

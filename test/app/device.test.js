@@ -1,7 +1,8 @@
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
 import { I18nextProvider } from 'react-i18next';
 import { GoogleMap } from '../../src/components/map/GoogleMap.js';
-import { boundsAround, nearestTurn, projection } from '../../src/shared/map/geometry.js';
+import { boundsAround, nearestTurn, projection, spanOf } from '../../src/shared/map/geometry.js';
 import { useMapFrame } from '../../src/shared/map/useMapFrame.js';
 import { distanceKm } from '../../src/shared/rules/trip.js';
 import { i18n } from '../../src/shared/text/i18n.js';
@@ -32,6 +33,30 @@ test('a release build talks only to an https address', () => {
   expect(() => addressOf({})).toThrow('EXPO_PUBLIC_API_URL');
   expect(() => addressOf({ EXPO_PUBLIC_API_URL: 'http://api.example.com' })).toThrow('https://');
   expect(addressOf({ EXPO_PUBLIC_API_URL: 'https://api.example.com/' })).toBe('https://api.example.com');
+});
+
+test('NetInfo is configured once, to probe no host of its own, however often it is listened to', () => {
+  jest.isolateModules(() => {
+    const NetInfo = require('@react-native-community/netinfo');
+    const { onNetworkChange } = require('../../src/shared/device/network.js');
+    onNetworkChange(() => {});
+    onNetworkChange(() => {});
+    expect(NetInfo.configure).toHaveBeenCalledTimes(1);
+    expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
+  });
+});
+
+test("the iOS project adopts the scene life cycle that Expo's delegate needs", () => {
+  const read = (path) => readFileSync(path, 'utf8');
+  const [, sceneClass] = /@objc\((\w+)\)/.exec(
+    read('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift'),
+  );
+  expect(read('ios/PremiumCar/Info.plist')).toMatch(
+    new RegExp(`UISceneDelegateClassName</key>\\s*<string>${sceneClass}<`),
+  );
+  const appDelegate = read('ios/PremiumCar/AppDelegate.swift');
+  expect(appDelegate).toContain('ExpoAppDelegate, ExpoReactNativeFactoryProvider');
+  expect(appDelegate).not.toMatch(/UIWindow\(|startReactNative/);
 });
 
 describe("Google's map", () => {
@@ -90,6 +115,15 @@ describe('the plain map', () => {
     expect(result.current.bounds).toBe(bounds);
     rerender({ ...vehicle, lat: 40.6 });
     expect(result.current.bounds.south).toBeLessThan(40.6);
+  });
+
+  test('comes back to scale after one position at 0,0', () => {
+    const { result, rerender } = renderHook(
+      (at) => useMapFrame({ pickup: PLAZA, dropoff: JFK, vehicle: at, approaching: true, cover }),
+      { initialProps: { ...vehicle, lat: 0, lng: 0 } },
+    );
+    rerender(vehicle);
+    expect(spanOf(result.current.bounds)).toBeLessThan(0.1);
   });
 
   test('turns the car the short way round', () => {

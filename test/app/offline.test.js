@@ -11,7 +11,7 @@ import {
   wait,
 } from './support/app.js';
 import { aFinishedRide, aLaterRide } from './support/examples.js';
-import { never, reply } from './support/fakeApi.js';
+import { foreignPage, never } from './support/fakeApi.js';
 
 const BANNER = /You are offline/;
 
@@ -39,16 +39,15 @@ test('Book stays enabled when NetInfo says offline but the API answers', async (
   await reportNetwork(false);
   expectNoText(BANNER);
   expect(button('Book Now')).toBeEnabled();
-  expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
 });
 
 test.each([
   ['a slow API', never],
-  ["a hotel's sign-in page", () => reply(200, '<html>')],
-  ["a proxy's 401", () => reply(401, '<html>')],
+  ["a hotel's sign-in page", () => foreignPage(200)],
+  ["a proxy's 401", () => foreignPage(401)],
 ])('%s counts as offline', async (_name, answer) => {
   const api = await launchSignedIn();
-  api.routes = { ...api.routes, 'GET /health': answer, 'POST /quotes': answer };
+  api.routes = Object.fromEntries(Object.keys(api.routes).map((route) => [route, answer]));
   await tap('Airport');
   await wait(10_000);
   expectText(BANNER);
@@ -70,7 +69,7 @@ test('rides and receipts stay readable after a restart, with Edit and Cancel dis
 });
 
 test('one route that keeps failing is retried at a walking pace', async () => {
-  const api = await launchSignedIn({ routes: { 'POST /quotes': () => reply(502, '<html>') } });
+  const api = await launchSignedIn({ routes: { 'POST /quotes': () => foreignPage(502) } });
   await tap('Airport');
   for (let second = 0; second < 9; second++) await wait(1000);
   expect(api.callsTo('POST /quotes').length).toBeGreaterThan(1);

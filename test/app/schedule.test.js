@@ -15,11 +15,11 @@ test('a Tokyo pickup from a New York phone is sent in UTC and shown in Tokyo tim
   await pickDay('12 February', 1);
   await pickTime('08:00');
   await tap('Confirm time');
-  await tap('Book for 12 February 08:00');
+  await tap('Book for Friday 12 February 08:00');
   expectText(/until 60 minutes before pickup/);
   await tap('Confirm');
   expect(api.rides[0].pickupAt).toBe('2027-02-11T23:00:00.000Z');
-  expectText('12 February 08:00, Tokyo time');
+  expectText('Friday 12 February 08:00, Tokyo time');
 });
 
 test('moving the pickup to another zone keeps the time on the clock', async () => {
@@ -28,7 +28,7 @@ test('moving the pickup to another zone keeps the time on the clock', async () =
   await pickTime('08:00');
   await tap('Confirm time');
   await choosePlace('Pickup', 'The Savoy');
-  expectText('12 January 08:00, London time');
+  expectText('Tuesday 12 January 08:00, London time');
   expect(quotedTime(api)).toBe('2027-01-12T08:00:00.000Z');
 });
 
@@ -85,5 +85,5 @@ test.each([
   await tap('Schedule', 'radio');
   await pickTime('09:00');
   await tap('Confirm time');
-  expect(button(`Book for ${day} 09:00`)).toBeEnabled();
+  expect(button(`Book for Sunday ${day} 09:00`)).toBeEnabled();
 });

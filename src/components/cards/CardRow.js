@@ -9,7 +9,7 @@ import { Row } from '../Row.js';
  */
 export function CardRow({ card, onPress, disabled }) {
   const { t } = useTranslation();
-  const title = card ? cardName(card) : t('cards.add');
+  const title = card ? cardName(card) : t('cards.choose');
   return (
     <Row
       icon="card-outline"

@@ -1,16 +1,35 @@
 /** @import { Reservation } from '../../shared/rules/types.js' */
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { needsAnotherCard } from '../../shared/rides.js';
 import { isOpen } from '../../shared/rules/status.js';
+import { cardName } from '../../shared/text/format.js';
+import { amountDue } from '../../shared/text/rideText.js';
+import { layout } from '../../shared/theme.js';
+import { Button } from '../Button.js';
 import { Notice } from '../Notice.js';
 
-/** @param {{ ride: Reservation, onPress: () => void, disabled: boolean, busy: boolean }} props */
-export function PaymentAlert({ ride, ...action }) {
+/**
+ * Says when a ride's card has failed, or will have expired by the time it is needed.
+ * @param {{ ride: Reservation, onPress: () => void, disabled: boolean }} props
+ */
+export function PaymentAlert({ ride, ...button }) {
   const { t } = useTranslation();
+  const open = isOpen(ride.status);
+  if (!needsAnotherCard(ride)) {
+    return (
+      <Notice
+        message={open && ride.cardExpiresFirst && t('confirm.cardExpires', { card: cardName(ride.card) })}
+        action={{ title: t('ride.changeCard'), ...button }}
+      />
+    );
+  }
+  const stage = open ? 'open' : 'closed';
+  const amount = amountDue(ride);
   return (
-    <Notice
-      message={needsAnotherCard(ride) && t(isOpen(ride.status) ? 'ride.holdFailed' : 'ride.chargeFailed')}
-      action={{ title: t('ride.changeCard'), ...action }}
-    />
+    <View style={layout.stack}>
+      <Notice message={t(`ride.unpaid.${stage}.message`, { amount })} />
+      <Button title={t(`ride.unpaid.${stage}.button`, { amount })} {...button} />
+    </View>
   );
 }

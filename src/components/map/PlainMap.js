@@ -15,8 +15,9 @@ const EMPTY_SQUARE = 72;
 
 /** A plan to scale, north up: the route, its ends and the car. It needs no tiles and no key. */
 export const PlainMap = memo(function PlainMap(/** @type {MapProps} */ props) {
-  const { pickup, vehicle, cover } = props;
-  const { path, bounds } = useMapFrame(props);
+  const { pickup, dropoff, vehicle, cover } = props;
+  // Google allows its routes on its own map only. Here a dotted line joins the two ends instead.
+  const { path, bounds } = useMapFrame({ ...props, route: props.routeIsStandIn ? props.route : null });
   const [view, setView] = useState({ width: 0, height: 0 });
   const plan = useMemo(
     () => (bounds && view.width > 0 ? projection(bounds, view, cover) : null),
@@ -25,11 +26,11 @@ export const PlainMap = memo(function PlainMap(/** @type {MapProps} */ props) {
   const line = useMemo(
     () =>
       plan &&
-      path
+      (path.length === 0 && pickup && dropoff ? [pickup, dropoff] : path)
         .map(plan.project)
         .map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`)
         .join('L'),
-    [plan, path],
+    [plan, path, pickup, dropoff],
   );
   const metres = plan ? roundDistance(WIDEST_SQUARE * plan.metresPerPoint) : 0;
   const step = plan ? metres / plan.metresPerPoint : EMPTY_SQUARE;
@@ -47,8 +48,8 @@ export const PlainMap = memo(function PlainMap(/** @type {MapProps} */ props) {
         <SurveyGrid {...view} origin={origin} step={step} />
         {Boolean(line) && (
           <G fill="none" stroke={colors.accent} strokeLinecap="round" strokeLinejoin="round">
-            <Path d={`M${line}`} strokeWidth={9} opacity={0.13} />
-            <Path d={`M${line}`} strokeWidth={2.4} />
+            {path.length > 0 && <Path testID="route-line" d={`M${line}`} strokeWidth={9} opacity={0.13} />}
+            <Path d={`M${line}`} strokeWidth={2.4} strokeDasharray={path.length > 0 ? undefined : '0 8'} />
           </G>
         )}
       </Svg>

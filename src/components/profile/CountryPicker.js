@@ -3,6 +3,7 @@ import { getCountries, getCountryCallingCode } from 'libphonenumber-js/max';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { COUNTRY_ALIASES } from '../../shared/text/countryAliases.js';
 import { matches } from '../../shared/text/matches.js';
 import { layout, space } from '../../shared/theme.js';
 import { Dialog } from '../Dialog.js';
@@ -14,16 +15,24 @@ import { TextField } from '../TextField.js';
 
 /** @typedef {{ country: CountryCode, onPick: (country: CountryCode) => void }} Props */
 
+/** @param {CountryCode} code */
+const shortNamesOf = (code) =>
+  [code, ...(COUNTRY_ALIASES[code]?.split(', ') ?? [])].map((name) => name.toLowerCase());
+
 /** @param {Props} props */
 function CountryList({ country, onPick }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
+  const wanted = typed.replaceAll('.', '').trim().toLowerCase();
+  // "uk" is also how Ukraine begins.
+  const rank = (/** @type {CountryCode} */ code) =>
+    2 * Number(shortNamesOf(code).includes(wanted)) + Number(code === country);
   const found = getCountries()
     .map((code) => ({ code, title: `${t(`countries.${code}`)} +${getCountryCallingCode(code)}` }))
-    .filter(({ code, title }) => matches(`${title} ${code}`, typed))
-    .sort(
-      (a, b) => Number(b.code === country) - Number(a.code === country) || a.title.localeCompare(b.title),
-    );
+    .filter(({ code, title }) =>
+      matches(`${title.replaceAll('.', '')} ${shortNamesOf(code).join(' ')}`, wanted),
+    )
+    .sort((a, b) => rank(b.code) - rank(a.code) || a.title.localeCompare(b.title));
   return (
     <>
       <TextField

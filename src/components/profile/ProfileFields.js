@@ -1,19 +1,14 @@
-/** @import { CountryCode } from 'libphonenumber-js/max' */
 /** @import { UseFormReturn } from 'react-hook-form' */
-/** @import { ProfileValues } from '../../shared/types.js' */
+/** @import { ProfileChanges, ProfileValues } from '../../shared/types.js' */
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormField } from '../FormField.js';
 import { CountryPicker } from './CountryPicker.js';
 
-/**
- * @param {object} props
- * @param {UseFormReturn<ProfileValues, { country: CountryCode }>} props.form
- * @param {CountryCode} props.country
- * @param {(country: CountryCode) => void} props.onCountry
- * @param {() => void} props.onSubmit
- */
-export function ProfileFields({ form, country, onCountry, onSubmit }) {
+/** @param {{ form: UseFormReturn<ProfileValues, unknown, ProfileChanges>, onSubmit: () => void }} props */
+export function ProfileFields({ form, onSubmit }) {
   const { t } = useTranslation();
+  const { field: country } = useController({ control: form.control, name: 'country' });
   const name = /** @type {const} */ ({
     control: form.control,
     autoCapitalize: 'words',
@@ -34,6 +29,7 @@ export function ProfileFields({ form, country, onCountry, onSubmit }) {
         {...name}
         name="lastName"
         label={t('profile.lastName')}
+        placeholder={t('common.optional')}
         autoComplete="family-name"
         onSubmitEditing={() => form.setFocus('phoneE164')}
       />
@@ -44,7 +40,7 @@ export function ProfileFields({ form, country, onCountry, onSubmit }) {
         autoComplete="tel"
         inputMode="tel"
         onSubmitEditing={onSubmit}
-        before={<CountryPicker country={country} onPick={onCountry} />}
+        before={<CountryPicker country={country.value} onPick={country.onChange} />}
       />
     </>
   );

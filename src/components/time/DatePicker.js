@@ -62,7 +62,7 @@ function Day({ date, state, marking, onPress }) {
   const disabled = state === 'disabled';
   return (
     <Tappable
-      label={formatWallClock(`${date?.dateString}T00:00`, 'fullDay')}
+      label={formatWallClock(`${date?.dateString}T00:00`, 'date')}
       aria-pressed={selected}
       accessibilityState={{ selected }}
       disabled={disabled}

@@ -39,7 +39,7 @@ export function RideDetailsFields({ control, classCode, card, onChooseCard }) {
         control={control}
         name="note"
         label={t('trip.note')}
-        placeholder={t('trip.noteExample')}
+        placeholder={t('common.optional')}
         counter={t('trip.noteCount', { used: characterCount(note), most: LIMITS.noteLength })}
         multiline
       />

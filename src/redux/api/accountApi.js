@@ -1,11 +1,11 @@
 /** @import { User } from '../../shared/rules/types.js' */
-/** @import { ProfileValues } from '../../shared/types.js' */
+/** @import { ProfileChanges } from '../../shared/types.js' */
 /** @import { Mutation, Query } from './baseApi.js' */
 import { baseApi } from './baseApi.js';
 
 export const accountApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    /** @type {Query<void, { sandbox: boolean, standIns: { mail: boolean, search: boolean } }>} */
+    /** @type {Query<void, { sandbox: boolean, standIns: { mail: boolean, search: boolean, routes?: boolean } }>} */
     health: build.query({ query: () => ({ url: '/health' }) }),
     /** @type {Mutation<{ email: string }, null>} */
     sendCode: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/code', data }) }),
@@ -13,7 +13,7 @@ export const accountApi = baseApi.injectEndpoints({
     redeemCode: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/token', data }) }),
     /** @type {Query<void, User>} */
     profile: build.query({ query: () => ({ url: '/me' }) }),
-    /** @type {Mutation<ProfileValues, User>} */
+    /** @type {Mutation<ProfileChanges, User>} */
     saveProfile: build.mutation({ query: (data) => ({ method: 'PATCH', url: '/me', data }) }),
     /** @type {Mutation<{ expectedFees: Record<string, number> }, unknown>} */
     requestDeletion: build.mutation({ query: (data) => ({ method: 'POST', url: '/me/deletion', data }) }),

@@ -25,6 +25,9 @@ export const baseApi = createApi({
   endpoints: () => ({}),
 });
 
+/** Options for a query that is made now, whatever is held, and for no one screen. */
+export const AFRESH = { subscribe: false, forceRefetch: true };
+
 /**
  * Matches any call that ended in a problem.
  * @param {Action} action

@@ -2,11 +2,12 @@
 /** @import { Reservation } from '../../shared/rules/types.js' */
 /** @import { Problem } from '../../shared/types.js' */
 /** @import { RidePage } from './ridesApi.js' */
+import { needsAnotherCard } from '../../shared/rides.js';
 import { isOpen } from '../../shared/rules/status.js';
 import { callApi } from '../http.js';
 
 /**
- * Every upcoming ride, and the fate of each stored ride that has left that list.
+ * Every upcoming ride, and the fate of each stored ride that has left that list or awaits payment.
  * @param {BaseQueryApi} context
  * @returns {Promise<{ data: { reservations: Reservation[], goneIds: string[] } } | { error: Problem }>}
  */
@@ -26,8 +27,9 @@ export async function fetchUpcomingRides(context) {
 
   const listed = new Set(reservations.map(({ id }) => id));
   const goneIds = [];
-  for (const { id, status } of Object.values(saved.rides)) {
-    if (!isOpen(status) || listed.has(id)) continue;
+  for (const ride of Object.values(saved.rides)) {
+    const { id } = ride;
+    if (listed.has(id) || !(isOpen(ride.status) || needsAnotherCard(ride))) continue;
     const reply = await callApi({ url: `/reservations/${id}` }, context);
     if (reply.error?.code === 'NOT_FOUND') goneIds.push(id);
     else if (reply.error) return { error: reply.error };

@@ -8,10 +8,9 @@ export function useBookingGate() {
   const { t } = useTranslation();
   const online = useAppSelector(selectOnline);
   const paymentsDown = useAppSelector((state) => state.connection.paymentsDown);
-  const pending = useAppSelector((state) => state.saved.pendingQuoteId !== null);
   const unsettled = useAppSelector(selectUnsettledQuoteId) !== null;
   return {
-    open: online && !paymentsDown && !pending,
+    open: online && !paymentsDown && !unsettled,
     reason: unsettled ? t('home.checking') : problemText(paymentsDown ? 'PAYMENTS_UNAVAILABLE' : null),
   };
 }

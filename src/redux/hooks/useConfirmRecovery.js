@@ -1,36 +1,31 @@
 /** @import { Reservation } from '../../shared/rules/types.js' */
 import { useEffect, useEffectEvent } from 'react';
-import { ridesApi } from '../api/ridesApi.js';
-import { confirmFailed } from '../events.js';
-import { repeat } from '../repeat.js';
+import { settleConfirm } from '../actions/booking.js';
+import { perform } from '../actions/perform.js';
+import { repeat, retryDelay } from '../repeat.js';
 import { selectOnline, selectUnsettledQuoteId } from '../selectors.js';
+import { confirmGivenUp } from '../slices/drafts.js';
 import { useAppDispatch, useAppSelector } from './useStore.js';
 
 /**
- * Settles a Confirm whose outcome is unknown, from this launch or an earlier one. Withdrawing its
- * quote either returns the ride it booked or makes sure that it never books one.
- * @param {(ride: Reservation | null) => void} onSettled
+ * Settles a Confirm that its screen did not see to the end, in this launch or an earlier one.
+ * @param {(ride: Reservation) => void} onBooked
  */
-export function useConfirmRecovery(onSettled) {
+export function useConfirmRecovery(onBooked) {
   const dispatch = useAppDispatch();
   const quoteId = useAppSelector(selectUnsettledQuoteId);
   const online = useAppSelector(selectOnline);
-  const settled = useEffectEvent(onSettled);
+  const booked = useEffectEvent(onBooked);
 
   useEffect(() => {
     if (!quoteId || !online) return;
-    const stop = repeat(() => {
-      const request = dispatch(ridesApi.endpoints.withdrawQuote.initiate(quoteId, { track: false }));
-      request.then(({ data, error }) => {
-        // A quote that the API has swept away booked nothing.
-        const swept = error?.code === 'NOT_FOUND';
-        if (!data && !swept) return;
-        stop();
-        if (swept) dispatch(confirmFailed({ outcomeKnown: true }));
-        settled(data?.reservation ?? null);
-      });
-      return request;
+    let failures = 0;
+    return repeat(async (signal) => {
+      const { result, problem } = await dispatch(perform(settleConfirm(quoteId), { signal }));
+      if (result) booked(result);
+      else if (problem.code === 'NOT_BOOKED') dispatch(confirmGivenUp());
+      else return retryDelay(failures++);
+      return null;
     });
-    return stop;
   }, [dispatch, quoteId, online]);
 }

@@ -1,9 +1,9 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { onNetworkChange } from '../../shared/device/network';
 import { useForeground } from '../../shared/hooks/useForeground.js';
 import { SECOND } from '../../shared/rules/limits.js';
 import { accountApi } from '../api/accountApi.js';
-import { baseApi } from '../api/baseApi.js';
+import { AFRESH, baseApi } from '../api/baseApi.js';
 import { selectOnline } from '../selectors.js';
 import { useAppDispatch, useAppSelector } from './useStore.js';
 
@@ -17,12 +17,11 @@ export function useConnectionWatch() {
   const dispatch = useAppDispatch();
   const online = useAppSelector(selectOnline);
   const foreground = useForeground();
-  const wasOffline = useRef(false);
+  const outages = useAppSelector((state) => state.connection.outages);
 
   useEffect(() => {
     if (!foreground) return;
-    const probe = () =>
-      dispatch(accountApi.endpoints.health.initiate(undefined, { subscribe: false, forceRefetch: true }));
+    const probe = () => dispatch(accountApi.endpoints.health.initiate(undefined, AFRESH));
     if (online) probe();
     const timer = online ? undefined : setInterval(probe, PROBE_INTERVAL);
     const stopListening = onNetworkChange(probe);
@@ -34,14 +33,10 @@ export function useConnectionWatch() {
 
   // These events are what `refetchOnReconnect` and `refetchOnFocus` answer to.
   useEffect(() => {
-    if (!online) wasOffline.current = true;
-    if (!online || !wasOffline.current) return;
-    const timer = setTimeout(() => {
-      wasOffline.current = false;
-      dispatch(baseApi.internalActions.onOnline());
-    }, SETTLING_TIME);
+    if (!online || outages === 0) return;
+    const timer = setTimeout(() => dispatch(baseApi.internalActions.onOnline()), SETTLING_TIME);
     return () => clearTimeout(timer);
-  }, [dispatch, online]);
+  }, [dispatch, online, outages]);
   useEffect(() => {
     dispatch(foreground ? baseApi.internalActions.onFocus() : baseApi.internalActions.onFocusLost());
   }, [dispatch, foreground]);

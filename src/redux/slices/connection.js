@@ -12,8 +12,10 @@ export const connection = createSlice({
   name: 'connection',
   initialState: {
     online: true,
+    /** Counted, since another call can answer before any screen has seen `online` change. */
+    outages: 0,
     sandbox: false,
-    standIns: { mail: false, search: false },
+    standIns: { mail: false, search: false, routes: false },
     paymentsDown: false,
     clockOffset: 0,
   },
@@ -27,11 +29,12 @@ export const connection = createSlice({
         }
       })
       .addCase(apiUnreachable, (state) => {
+        if (state.online) state.outages += 1;
         state.online = false;
       })
       .addMatcher(accountApi.endpoints.health.matchFulfilled, (state, { payload }) => {
         state.sandbox = payload.sandbox;
-        Object.assign(state.standIns, payload.standIns);
+        Object.assign(state.standIns, { routes: false }, payload.standIns);
       })
       .addMatcher(cardsApi.endpoints.paymentsStatus.matchFulfilled, (state) => {
         state.paymentsDown = false;

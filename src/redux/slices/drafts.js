@@ -1,16 +1,52 @@
 /** @import { PayloadAction } from '@reduxjs/toolkit' */
 /** @import { Draft } from '../../shared/trips.js' */
-/** @import { DraftName } from '../../shared/types.js' */
+/** @import { CardPurpose, DraftName, RideDetails } from '../../shared/types.js' */
 import { createSlice } from '@reduxjs/toolkit';
+import { isCardRefusal } from '../../shared/problem.js';
+import { USUAL_DETAILS } from '../../shared/rules/rideDetails.js';
+import { placesApi } from '../api/placesApi.js';
 import { ridesApi } from '../api/ridesApi.js';
 import { confirmFailed, confirmSent, signedOut } from '../events.js';
 
-/** @type {Draft} */
-const blank = { pickup: null, dropoff: null, when: null, classCode: 'SEDAN' };
+/**
+ * @typedef {object} Drafts
+ * @property {Partial<Draft>} booking What the rider has chosen for a new ride.
+ * @property {Partial<Draft>} edit What they have changed of the trip of `editedId`, and nothing else.
+ * @property {string | null} editedId
+ * @property {RideDetails} details Of the new ride.
+ * @property {Partial<Record<CardPurpose, string>>} cards The card chosen for each purpose.
+ * @property {boolean} declined A card has been refused for the new ride.
+ * @property {boolean} confirming The Confirm screen is seeing to the pending Confirm.
+ * @property {{ code: 'NOT_BOOKED' } | { code: 'PLACE_GONE', label: string } | null} news For Home, until the rider acts.
+ */
 
-const initialState = { booking: blank, edit: blank, confirming: false };
+/** @type {Drafts} */
+const initialState = {
+  booking: {},
+  edit: {},
+  editedId: null,
+  details: USUAL_DETAILS,
+  cards: {},
+  declined: false,
+  confirming: false,
+  news: null,
+};
 
-/** The trip being booked and the one being edited, which Address search and Schedule fill in. */
+/** @param {Drafts} state */
+function clearBooking(state) {
+  Object.assign(state, {
+    booking: {},
+    details: USUAL_DETAILS,
+    declined: false,
+    confirming: false,
+    news: null,
+  });
+  delete state.cards.booking;
+}
+
+const rides = ridesApi.endpoints;
+
+/** What the rider has chosen but not yet sent. It outlives the screens that fill it in. */
 export const drafts = createSlice({
   name: 'drafts',
   initialState,
@@ -18,6 +54,21 @@ export const drafts = createSlice({
     draftChanged(state, /** @type {PayloadAction<{ draft: DraftName } & Partial<Draft>>} */ { payload }) {
       const { draft, ...changes } = payload;
       Object.assign(state[draft], changes);
+      state.news = null;
+    },
+    detailsChanged(state, /** @type {PayloadAction<RideDetails>} */ { payload }) {
+      state.details = payload;
+    },
+    cardChosen(state, /** @type {PayloadAction<{ purpose: CardPurpose, id?: string }>} */ { payload }) {
+      state.cards[payload.purpose] = payload.id;
+    },
+    editStarted(state, /** @type {PayloadAction<string>} */ { payload }) {
+      state.editedId = payload;
+      state.edit = {};
+      delete state.cards.edit;
+    },
+    confirmGivenUp(state) {
+      state.news = { code: 'NOT_BOOKED' };
     },
   },
   extraReducers: (builder) =>
@@ -25,17 +76,26 @@ export const drafts = createSlice({
       .addCase(signedOut, () => initialState)
       .addCase(confirmSent, (state) => {
         state.confirming = true;
+        state.news = null;
       })
       .addCase(confirmFailed, (state) => {
         state.confirming = false;
       })
-      .addMatcher(ridesApi.endpoints.book.matchFulfilled, (state) => {
-        state.booking = blank;
-        state.confirming = false;
+      .addMatcher(rides.book.matchFulfilled, clearBooking)
+      .addMatcher(rides.book.matchRejected, (state, { payload }) => {
+        state.declined ||= isCardRefusal(payload);
       })
-      .addMatcher(ridesApi.endpoints.withdrawQuote.matchFulfilled, (state, { payload }) => {
-        if (payload.reservation) state.booking = blank;
+      .addMatcher(rides.withdrawQuote.matchFulfilled, (state, { payload }) => {
+        if (payload.reservation) clearBooking(state);
+      })
+      .addMatcher(placesApi.endpoints.savedPlaces.matchFulfilled, (state, { payload }) => {
+        for (const end of /** @type {const} */ (['pickup', 'dropoff'])) {
+          const { id, label } = state.booking[end] ?? {};
+          if (!label || payload.places.some((place) => place.id === id)) continue;
+          delete state.booking[end];
+          state.news = { code: 'PLACE_GONE', label };
+        }
       }),
 });
 
-export const { draftChanged } = drafts.actions;
+export const { cardChosen, confirmGivenUp, detailsChanged, draftChanged, editStarted } = drafts.actions;

@@ -7,7 +7,7 @@ import { isRefusal } from '../api/baseApi.js';
 import { cardsApi } from '../api/cardsApi.js';
 import { placesApi } from '../api/placesApi.js';
 import { ridesApi } from '../api/ridesApi.js';
-import { confirmFailed, confirmSent, signedIn, signedOut } from '../events.js';
+import { confirmFailed, confirmSent, deletionRefused, deletionSent, signedIn, signedOut } from '../events.js';
 
 /**
  * Everything that survives a restart. A change of shape needs a migration in `persistence.js`.
@@ -20,6 +20,8 @@ import { confirmFailed, confirmSent, signedIn, signedOut } from '../events.js';
  * @property {ChosenPlace[]} recentPlaces
  * @property {Place | null} lastPickup
  * @property {string | null} pendingQuoteId The quote of a Confirm whose outcome is not known yet.
+ * @property {boolean} deletionPending A request for deletion was sent, and its outcome is not known yet.
+ * @property {string[]} seenCancellations The rides that were cancelled for the rider, and that they have opened since.
  */
 
 const RECENT_PLACES = 8;
@@ -33,17 +35,23 @@ const initialState = {
   recentPlaces: [],
   lastPickup: null,
   pendingQuoteId: null,
+  deletionPending: false,
+  seenCancellations: [],
 };
 
 /**
- * Replies can arrive in any order, so of two copies of a ride the higher version wins.
+ * Replies can arrive in any order, so of two copies of a ride the higher version wins. At the same
+ * version the API's copy wins over the disk's, which lacks the route's line and any newer fields.
  * @param {Saved} state
  * @param {(Reservation | null | undefined)[]} rides
  */
 function mergeRides(state, rides) {
   for (const ride of rides) {
     if (!ride || ride.userId !== state.owner?.id) continue;
-    if (ride.version > (state.rides[ride.id]?.version ?? -1)) state.rides[ride.id] = ride;
+    const held = state.rides[ride.id];
+    if (ride.version < held?.version) continue;
+    // Polling would otherwise redraw and store every ride each time.
+    if (JSON.stringify(ride) !== JSON.stringify(held)) state.rides[ride.id] = ride;
   }
 }
 
@@ -57,6 +65,16 @@ function settleConfirm(state, ride) {
   if (ride) state.lastPickup = ride.pickup;
 }
 
+/**
+ * @template {{ id: string }} Item
+ * @param {Item[] | null} list
+ * @param {Item} item
+ */
+const withItem = (list, item) =>
+  list?.some(({ id }) => id === item.id)
+    ? list.map((other) => (other.id === item.id ? item : other))
+    : [...(list ?? []), item];
+
 const account = accountApi.endpoints;
 const cards = cardsApi.endpoints;
 const places = placesApi.endpoints;
@@ -69,6 +87,10 @@ export const saved = createSlice({
     placeUsed(state, /** @type {PayloadAction<ChosenPlace>} */ { payload }) {
       const others = state.recentPlaces.filter(({ address }) => address !== payload.address);
       state.recentPlaces = [payload, ...others].slice(0, RECENT_PLACES);
+    },
+    cancellationSeen(state, /** @type {PayloadAction<string>} */ { payload }) {
+      const others = state.seenCancellations.filter((id) => id !== payload && id in state.rides);
+      state.seenCancellations = [...others, payload];
     },
   },
   extraReducers: (builder) =>
@@ -84,6 +106,12 @@ export const saved = createSlice({
       .addCase(confirmFailed, (state, { payload }) => {
         if (payload.outcomeKnown) settleConfirm(state, null);
       })
+      .addCase(deletionSent, (state) => {
+        state.deletionPending = true;
+      })
+      .addMatcher(isAnyOf(deletionRefused, account.profile.matchFulfilled), (state) => {
+        state.deletionPending = false;
+      })
       .addMatcher(
         isAnyOf(account.profile.matchFulfilled, account.saveProfile.matchFulfilled),
         (state, { payload }) => {
@@ -93,9 +121,12 @@ export const saved = createSlice({
       .addMatcher(places.savedPlaces.matchFulfilled, (state, { payload }) => {
         state.places = payload.places;
       })
-      .addMatcher(places.savePlace.matchFulfilled, (state, { payload }) => {
-        state.places = [...(state.places ?? []).filter(({ id }) => id !== payload.id), payload];
-      })
+      .addMatcher(
+        isAnyOf(places.savePlace.matchFulfilled, places.renamePlace.matchFulfilled),
+        (state, { payload }) => {
+          state.places = withItem(state.places, payload);
+        },
+      )
       .addMatcher(places.removePlace.matchFulfilled, (state, { meta }) => {
         state.places = (state.places ?? []).filter(({ id }) => id !== meta.arg.originalArgs);
       })
@@ -110,7 +141,7 @@ export const saved = createSlice({
         },
       )
       .addMatcher(cards.addCard.matchFulfilled, (state, { payload }) => {
-        state.cards = [...(state.cards ?? []).filter(({ id }) => id !== payload.id), payload];
+        state.cards = withItem(state.cards, payload);
       })
       .addMatcher(rides.book.matchFulfilled, (state, { payload }) => settleConfirm(state, payload))
       .addMatcher(rides.withdrawQuote.matchFulfilled, (state, { payload }) =>
@@ -135,4 +166,4 @@ export const saved = createSlice({
       ),
 });
 
-export const { placeUsed } = saved.actions;
+export const { cancellationSeen, placeUsed } = saved.actions;

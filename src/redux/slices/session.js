@@ -1,8 +1,9 @@
+/** @import { Farewell } from '../events.js' */
 import { createSlice } from '@reduxjs/toolkit';
-import { signedIn, signedOut } from '../events.js';
+import { keychainUnreadable, signedIn, signedOut } from '../events.js';
 
-/** @type {{ restored: boolean, token: string | null }} */
-const initialState = { restored: false, token: null };
+/** @type {{ restored: boolean, token: string | null, farewell: Farewell | 'KEYCHAIN' | null }} */
+const initialState = { restored: false, token: null, farewell: null };
 
 export const session = createSlice({
   name: 'session',
@@ -10,6 +11,10 @@ export const session = createSlice({
   reducers: {},
   extraReducers: (builder) =>
     builder
-      .addCase(signedIn, (_state, { payload }) => ({ restored: true, token: payload.token }))
-      .addCase(signedOut, () => ({ restored: true, token: null })),
+      .addCase(signedIn, (_state, { payload }) => ({ restored: true, token: payload.token, farewell: null }))
+      .addCase(signedOut, (_state, { payload }) => ({ restored: true, token: null, farewell: payload }))
+      .addCase(keychainUnreadable, (state) => {
+        state.restored = true;
+        state.farewell = 'KEYCHAIN';
+      }),
 });

@@ -1,39 +1,36 @@
-/** @import { PayloadAction } from '@reduxjs/toolkit' */
+/** @import { NoFix } from '../../shared/fix.js' */
 /** @import { FoundPlace, VehiclePosition } from '../../shared/rules/types.js' */
 import { createSlice } from '@reduxjs/toolkit';
+import { placesApi } from '../api/placesApi.js';
 import { ridesApi } from '../api/ridesApi.js';
-import { signedOut } from '../events.js';
+import { riderMoved, signedOut } from '../events.js';
 
 /**
- * @typedef {object} Whereabouts
- * @property {FoundPlace | null} here The rider's current address.
- * @property {'unknown' | 'asked' | 'denied'} location How the last look for it ended.
- * @property {boolean} locating
- * @property {Record<string, VehiclePosition | null>} vehicles By ride.
+ * @typedef {object} Sighting
+ * @property {'finding' | 'found' | NoFix} location How the last look for the rider ended.
+ * @property {FoundPlace | null} here Their address.
+ * @property {'ROUGH' | 'OLD' | null} doubt Why they may not be there.
  */
 
-/** @type {Whereabouts} */
-const initialState = { here: null, location: 'unknown', locating: false, vehicles: {} };
+/** @type {Sighting} */
+const FINDING = { location: 'finding', here: null, doubt: null };
 
+/** @type {Sighting & { vehicles: Record<string, VehiclePosition | null> }} */
+const initialState = { ...FINDING, vehicles: {} };
+
+/** Where the rider is, and the car of each ride. */
 export const whereabouts = createSlice({
   name: 'whereabouts',
   initialState,
-  reducers: {
-    locatingStarted(state) {
-      state.locating = true;
-    },
-    located(state, /** @type {PayloadAction<{ here: FoundPlace | null, denied: boolean }>} */ { payload }) {
-      state.here = payload.here;
-      state.location = payload.denied ? 'denied' : 'asked';
-      state.locating = false;
-    },
-  },
+  reducers: {},
   extraReducers: (builder) =>
     builder
       .addCase(signedOut, () => initialState)
+      .addCase(riderMoved, (state) => void Object.assign(state, FINDING))
+      .addMatcher(placesApi.endpoints.findRider.matchFulfilled, (state, { payload }) => {
+        Object.assign(state, payload);
+      })
       .addMatcher(ridesApi.endpoints.awaitRideNews.matchFulfilled, (state, { payload, meta }) => {
         state.vehicles[meta.arg.originalArgs.id] = payload.position;
       }),
 });
-
-export const { located, locatingStarted } = whereabouts.actions;

@@ -1,6 +1,7 @@
-/** @import { Place } from '../../shared/rules/types.js' */
+/** @import { Place, Point } from '../../shared/rules/types.js' */
 /** @import { ChosenPlace, ScreenProps } from '../../shared/types.js' */
 import { yupResolver } from '@hookform/resolvers/yup';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { IconButton } from '../../components/IconButton.js';
 import { Notice } from '../../components/Notice.js';
 import { Pending } from '../../components/Pending.js';
 import { Screen } from '../../components/Screen.js';
+import { savePlace } from '../../redux/actions/places.js';
 import { placesApi } from '../../redux/api/placesApi.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectDraft } from '../../redux/selectors.js';
@@ -19,8 +21,9 @@ import { placeUsed } from '../../redux/slices/saved.js';
 import { problemText } from '../../shared/problem.js';
 import { searchField } from '../../shared/rules/inputs.js';
 import { layout, size } from '../../shared/theme.js';
+import { PlaceNameDialog } from '../common/PlaceNameDialog.js';
+import { CurrentLocation } from './CurrentLocation.js';
 import { KnownPlaces } from './KnownPlaces.js';
-import { SavePlaceDialog } from './SavePlaceDialog.js';
 import { SearchResults } from './SearchResults.js';
 
 const schema = object({ q: searchField });
@@ -33,23 +36,33 @@ export function AddressSearchScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const near = useAppSelector((state) => selectDraft(state, params?.draft ?? 'booking').pickup);
-  const [search, { data, error, isLoading, isUninitialized, reset }] = placesApi.useSearchPlacesMutation();
+  const [asked, setAsked] = useState(/** @type {{ q: string } & Partial<Point> | null} */ (null));
+  const {
+    currentData: data,
+    error,
+    isFetching,
+    refetch,
+  } = placesApi.useSearchPlacesQuery(asked ?? skipToken, { refetchOnReconnect: false });
+  const failure = asked && !isFetching ? error : undefined;
   const [saving, setSaving] = useState(/** @type {Place | null} */ (null));
   const { control, handleSubmit, setValue, clearErrors } = useForm({
     resolver: yupResolver(schema),
     defaultValues: { q: '' },
   });
+  const forBooking = params?.draft === 'booking';
   const typed = useWatch({ control, name: 'q' });
-  const submit = handleSubmit(({ q }) => search({ q, lat: near?.lat, lng: near?.lng }));
+  const submit = handleSubmit(({ q }) =>
+    q === asked?.q ? refetch() : setAsked({ q, lat: near?.lat, lng: near?.lng }),
+  );
 
   /** @param {string} text */
   function type(text) {
     setValue('q', text);
     clearErrors();
-    reset();
+    setAsked(null);
   }
 
-  /** @param {ChosenPlace} place */
+  /** @param {ChosenPlace | null} place Null leaves a new ride's pickup to follow the rider. */
   function pick(place) {
     if (!params) return setSaving(place);
     dispatch(draftChanged({ draft: params.draft, [params.end]: place }));
@@ -77,11 +90,11 @@ export function AddressSearchScreen({ navigation, route: { params } }) {
           />
         }
       />
-      {isLoading && <Pending />}
-      <Notice message={problemText(error)} action={{ title: t('common.retry'), onPress: submit }} />
+      {isFetching && !data && <Pending />}
+      <Notice message={problemText(failure)} action={{ title: t('common.retry'), onPress: submit }} />
       {data && (
         <SearchResults
-          places={data.places}
+          {...data}
           forPickup={params?.end === 'pickup'}
           onPick={(place) => {
             dispatch(placeUsed(place));
@@ -90,9 +103,14 @@ export function AddressSearchScreen({ navigation, route: { params } }) {
           onSave={params && setSaving}
         />
       )}
-      {(isUninitialized || error) && <KnownPlaces typed={typed} end={params?.end} onPick={pick} />}
+      {typed === '' && params?.end !== 'dropoff' && (
+        <CurrentLocation exactOnly={!forBooking} onPick={(here) => pick(forBooking ? null : here)} />
+      )}
+      {(!asked || failure) && <KnownPlaces typed={typed} end={params?.end} onPick={pick} />}
       {saving && (
-        <SavePlaceDialog
+        <PlaceNameDialog
+          title={t('places.saveAs')}
+          save={(label) => savePlace(saving, label)}
           place={saving}
           onClose={() => setSaving(null)}
           onSaved={() => {

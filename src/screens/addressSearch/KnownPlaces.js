@@ -14,7 +14,6 @@ import { matches } from '../../shared/text/matches.js';
  */
 export function KnownPlaces({ typed, end, onPick }) {
   const { t } = useTranslation();
-  const here = useAppSelector((state) => state.whereabouts.here);
   const allSaved = useAppSelector(selectPlaces) ?? [];
   const saved = end ? allSaved.filter(({ label, address }) => matches(`${label} ${address}`, typed)) : [];
   const recent = useAppSelector((state) => state.saved.recentPlaces).filter(
@@ -22,14 +21,6 @@ export function KnownPlaces({ typed, end, onPick }) {
   );
   return (
     <>
-      {here && end !== 'dropoff' && typed === '' && (
-        <Row
-          icon="navigate-outline"
-          title={t('search.here')}
-          detail={here.address}
-          onPress={() => onPick(here)}
-        />
-      )}
       {saved.length > 0 && (
         <Section title={t('places.title')}>
           {saved.map((place) => (

@@ -9,17 +9,20 @@ import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { problemText } from '../../shared/problem.js';
 import { addressLines } from '../../shared/text/format.js';
 
-/** @param {{ places: FoundPlace[], forPickup: boolean, onPick: (place: FoundPlace) => void, onSave?: (place: FoundPlace) => void }} props */
-export function SearchResults({ places, forPickup, onPick, onSave }) {
+/** @param {{ places: FoundPlace[], tooBroad: string[], forPickup: boolean, onPick: (place: FoundPlace) => void, onSave?: (place: FoundPlace) => void }} props */
+export function SearchResults({ places, tooBroad, forPickup, onPick, onSave }) {
   const { t } = useTranslation();
   const knowsLittle = useAppSelector((state) => state.connection.standIns.search);
-  if (places.length === 0) {
+  if (places.length + tooBroad.length === 0) {
     const hint = t(knowsLittle ? 'search.sandboxHint' : 'search.nothingHint');
     return <EmptyState icon="search-outline" title={t('search.nothing')} hint={hint} />;
   }
   return (
     <>
       <Section title={t('search.results')}>
+        {tooBroad.map((address, index) => (
+          <Row key={index} icon="map-outline" tone="muted" title={address} detail={t('search.tooBroad')} />
+        ))}
         {places.map((place, index) => {
           const { name, area } = addressLines(place.address);
           return (
@@ -28,7 +31,6 @@ export function SearchResults({ places, forPickup, onPick, onSave }) {
               icon="location-outline"
               title={name}
               detail={forPickup && !place.served ? `${area}\n${problemText('NO_MARKET')}` : area}
-
               onPress={() => onPick(place)}
               below={
                 onSave && <Button kind="link" title={t('places.saveAs')} onPress={() => onSave(place)} />

@@ -1,22 +1,26 @@
 /** @import { Reservation } from '../../shared/rules/types.js' */
 /** @import { ScreenProps } from '../../shared/types.js' */
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button.js';
+import { DiscardGuard } from '../../components/actions/DiscardGuard.js';
+import { Submit } from '../../components/actions/Submit.js';
 import { CardPicker } from '../../components/cards/CardPicker.js';
-import { DiscardGuard } from '../../components/DiscardGuard.js';
-import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { ClassList } from '../../components/trip/ClassList.js';
 import { MissingRide } from '../../components/trip/MissingRide.js';
 import { RideDetailsFields } from '../../components/trip/RideDetailsFields.js';
+import { CancellationTerms } from '../../components/trip/Terms.js';
 import { TripFields } from '../../components/trip/TripFields.js';
 import { WhenToggle } from '../../components/trip/WhenToggle.js';
-import { useLiveRide } from '../../redux/hooks/useLiveRide.js';
+import { useAppDispatch } from '../../redux/hooks/useStore.js';
+import { editStarted } from '../../redux/slices/drafts.js';
+import { isCardRefusal } from '../../shared/problem.js';
 import { formatMoney } from '../../shared/rules/money.js';
 import { layout } from '../../shared/theme.js';
 import { showMessage } from '../../shared/toast.js';
+import { useLiveRide } from '../common/useLiveRide.js';
 import { useRideEdit } from './useRideEdit.js';
 
 /** @param {{ ride: Reservation } & Pick<ScreenProps<'EditRide'>, 'navigation'>} props */
@@ -26,30 +30,38 @@ function EditRide({ ride, navigation }) {
     showMessage(t('edit.saved'));
     navigation.popTo('RideStatus', { id: ride.id });
   });
-  const { draft, pricing, retry, change, chooseEnd, chooseTime } = edit.planner;
-  const previous = formatMoney(ride.fare.total, ride.fare.currency);
+  const { action, draft, picker } = edit;
+  const { pricing, retry, change, chooseEnd, chooseTime } = edit.planner;
+  const previous = formatMoney(edit.ride.fare.total, edit.ride.fare.currency);
   const total = edit.fare && formatMoney(edit.fare.total, edit.fare.currency);
   const repriced = total !== undefined && total !== previous;
 
   return (
     <Screen
       title={t('edit.title')}
+      action={action}
       onBack={navigation.goBack}
       footer={
-        <>
-          <Notice message={edit.notice} action={retry} />
+        <Submit
+          title={repriced ? t('edit.accept', { total }) : t('common.save')}
+          terms={[total, draft, edit.card]}
+          notice={edit.notice}
+          remedy={
+            retry ??
+            ((picker.isGone || isCardRefusal(action.problem)) && {
+              title: t('ride.changeCard'),
+              onPress: picker.open,
+            })
+          }
+          disabled={!edit.canSave}
+          onPress={edit.save}
+        >
           {total && (
             <Text aria-live="polite" variant="small" tone={repriced ? 'accent' : 'muted'} figures centred>
               {repriced ? t('edit.newPrice', { total, previous }) : t('edit.samePrice', { total })}
             </Text>
           )}
-          <Button
-            title={repriced ? t('edit.accept', { total }) : t('common.save')}
-            disabled={!edit.canSave}
-            busy={edit.saving}
-            onPress={edit.save}
-          />
-        </>
+        </Submit>
       }
     >
       <View>
@@ -65,6 +77,7 @@ function EditRide({ ride, navigation }) {
         </View>
         <TripFields draft={draft} onChooseEnd={chooseEnd} onChooseTime={chooseTime} />
       </View>
+      <CancellationTerms scheduled={draft.when !== null} fare={edit.fare ?? edit.ride.fare} />
       <ClassList
         selected={draft.classCode}
         fares={edit.fares}
@@ -75,9 +88,9 @@ function EditRide({ ride, navigation }) {
         control={edit.control}
         classCode={draft.classCode}
         card={edit.card}
-        onChooseCard={edit.picker.open}
+        onChooseCard={picker.open}
       />
-      <CardPicker {...edit.picker.props} />
+      <CardPicker {...picker.props} />
       <DiscardGuard when={edit.changed} />
     </Screen>
   );
@@ -85,6 +98,15 @@ function EditRide({ ride, navigation }) {
 
 /** @param {ScreenProps<'EditRide'>} props */
 export function EditRideScreen({ navigation, route }) {
-  const ride = useLiveRide(route.params.id);
-  return ride ? <EditRide ride={ride} navigation={navigation} /> : <MissingRide onBack={navigation.goBack} />;
+  const { id } = route.params;
+  const dispatch = useAppDispatch();
+  const { ride, loading } = useLiveRide(id);
+  const [started, setStarted] = useState(false);
+  // The draft may still hold an earlier edit, which must not show for even one frame.
+  useLayoutEffect(() => {
+    dispatch(editStarted(id));
+    setStarted(true);
+  }, [dispatch, id]);
+  if (!ride) return <MissingRide loading={loading} onBack={navigation.goBack} />;
+  return started && <EditRide ride={ride} navigation={navigation} />;
 }

@@ -1,84 +1,113 @@
-/** @import { Outcome } from '../../redux/thunks/booking.js' */
-/** @import { PaymentMethod, Reservation } from '../../shared/rules/types.js' */
+/** @import { Reservation } from '../../shared/rules/types.js' */
+/** @import { Problem, RideDetails } from '../../shared/types.js' */
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useCardPicker } from '../../redux/hooks/useCardPicker.js';
+import { editRide } from '../../redux/actions/rides.js';
+import { useAction } from '../../redux/hooks/useAction.js';
 import { useNow } from '../../redux/hooks/useNow.js';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks/useStore.js';
-import { useTripPlanner } from '../../redux/hooks/useTripPlanner.js';
-import { selectOnline } from '../../redux/selectors.js';
-import { atQuotedPrice, editRide } from '../../redux/thunks/booking.js';
-import { isOutcomeUnknown, problemText } from '../../shared/problem.js';
-import { rideDetailsSchema } from '../../shared/rules/rideDetails.js';
+import { useHeld } from '../../shared/hooks/useHeld.js';
+import { problemText } from '../../shared/problem.js';
 import { editProblem } from '../../shared/rules/changes.js';
 import { SECOND } from '../../shared/rules/limits.js';
-import { formatMoney } from '../../shared/rules/money.js';
+import { detailsOf, rideDetailsSchema } from '../../shared/rules/rideDetails.js';
 import { partyProblem } from '../../shared/rules/vehicleClasses.js';
 import { i18n } from '../../shared/text/i18n.js';
+import { statusExplanation } from '../../shared/text/rideText.js';
 import { draftOf, tripOf } from '../../shared/trips.js';
+import { useCardPicker } from '../common/useCardPicker.js';
+import { usePriceNotice } from '../common/usePriceNotice.js';
+import { useTripPlanner } from '../common/useTripPlanner.js';
 
-/** @param {Outcome} outcome */
-function outcomeText({ problem, repriced, renewed }) {
-  if (repriced && renewed)
-    return i18n.t('confirm.repriced', { total: formatMoney(renewed.total, renewed.currency) });
-  return problem && isOutcomeUnknown(problem) ? i18n.t('edit.unknown') : problemText(problem);
+/**
+ * Why the ride can be edited no more, if so.
+ * @param {Reservation} ride
+ * @param {number} now
+ */
+const lockText = (ride, now) =>
+  ride.status === 'CANCELLED'
+    ? `${i18n.t('edit.cancelled')} ${statusExplanation(ride)}`
+    : problemText(editProblem(ride, now));
+
+/**
+ * @param {Problem | undefined} problem
+ * @param {string} note As the form has it.
+ */
+function conflictText(problem, note) {
+  const theirs = problem?.code === 'VERSION_STALE' && problem.reservation;
+  if (!theirs) return null;
+  return theirs.note && theirs.note !== note ? i18n.t('edit.noteConflict', theirs) : i18n.t('edit.conflict');
 }
 
 /**
  * The state of an edit. Time, addresses and class take a new quote; anything else keeps the price.
- * @param {Reservation} ride
+ * Whatever the rider has not touched follows the ride, and is not sent.
+ * @param {Reservation} liveRide
  * @param {() => void} onSaved
  */
-export function useRideEdit(ride, onSaved) {
-  const dispatch = useAppDispatch();
-  const online = useAppSelector(selectOnline);
-  const lock = editProblem(ride, useNow(5 * SECOND));
+export function useRideEdit(liveRide, onSaved) {
+  const action = useAction();
   const planner = useTripPlanner('edit');
-  const { draft, offer, quotes = [] } = planner;
-  const [outcome, setOutcome] = useState(/** @type {Outcome} */ ({}));
-  const [pickedCard, setPickedCard] = useState(/** @type {PaymentMethod | null} */ (null));
-  const picker = useCardPicker(pickedCard?.id ?? ride.paymentMethodId, setPickedCard);
+  const live = { ride: liveRide, draft: planner.draft, offer: planner.offer };
+  const { ride, draft, offer } = useHeld(live, action.phase !== 'idle');
+  const now = useNow(5 * SECOND);
+  const picker = useCardPicker('edit', ride.paymentMethodId, action.dismiss);
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(rideDetailsSchema),
-    defaultValues: { passengers: ride.passengers, bags: ride.bags, note: ride.note },
+    values: detailsOf(ride),
+    resetOptions: { keepDirtyValues: true },
     mode: 'onChange',
   });
-  const [passengers, bags] = useWatch({ control, name: ['passengers', 'bags'] });
+  const [passengers, bags, note] = useWatch({ control, name: ['passengers', 'bags', 'note'] });
+  const touched = /** @type {(keyof RideDetails)[]} */ (Object.keys(formState.dirtyFields));
 
   const sameTrip = JSON.stringify(tripOf(draft)) === JSON.stringify(tripOf(draftOf(ride)));
   const requoting = !sameTrip || draft.classCode !== ride.classCode;
-  const cardChange = pickedCard &&
-    pickedCard.id !== ride.paymentMethodId && { paymentMethodId: pickedCard.id };
-  const changed = requoting || Boolean(cardChange) || formState.isDirty;
-  const refusal =
-    lock ?? (requoting ? planner.problem : null) ?? partyProblem(draft.classCode, { passengers, bags });
+  const newCard = picker.card?.id === ride.paymentMethodId ? undefined : picker.card;
+  const changed = requoting || newCard !== undefined || picker.isGone || touched.length > 0;
+  const repriced = usePriceNotice(requoting ? offer : null);
+
+  // The ride as it was when the rider began, or as a conflict last showed it to them.
+  const [opened, setOpened] = useState(ride);
+  if (!changed && opened !== ride) setOpened(ride);
+
+  const obstacle =
+    lockText(ride, now) ??
+    problemText(
+      (requoting ? planner.problem : null) ?? partyProblem(draft.classCode, { passengers, bags }),
+    ) ??
+    (picker.isGone ? problemText('CARD_GONE') : undefined);
   const fare = requoting ? offer?.quote : ride.fare;
 
-  const save = handleSubmit(async (details) => {
-    const changes = { ...details, ...cardChange };
-    setOutcome({});
-    const result = await dispatch(
-      requoting && offer
-        ? atQuotedPrice(offer.trip, offer.quote, (quoteId) => editRide(ride.id, { ...changes, quoteId }))
-        : editRide(ride.id, changes),
-    );
-    if (result.ride) onSaved();
-    else setOutcome(result);
+  const save = handleSubmit((details) => {
+    const changes = {
+      ...Object.fromEntries(touched.map((name) => [name, details[name]])),
+      ...(newCard && { paymentMethodId: newCard.id }),
+    };
+    action.run(editRide(opened, changes, requoting ? offer : null), {
+      onDone: onSaved,
+      onRefused: ({ reservation }) => reservation && setOpened(reservation),
+    });
   });
 
+  const { quotes = [] } = planner;
   return {
+    action,
     planner,
     picker,
     control,
+    ride,
+    draft,
     changed,
     fare,
     save,
-    card: pickedCard ?? ride.card,
+    card: picker.isGone ? undefined : (newCard ?? ride.card),
     // The booked class keeps its booked price, whatever it would be quoted at today.
     fares: sameTrip ? [{ ...ride.fare, classCode: ride.classCode }, ...quotes] : quotes,
-    notice: problemText(refusal) ?? outcomeText(outcome),
-    canSave: online && changed && !refusal && fare !== undefined,
-    saving: formState.isSubmitting,
+    notice:
+      obstacle ??
+      conflictText(action.problem, touched.includes('note') ? note : ride.note) ??
+      (action.problem?.code === 'PRICE_CHANGED' && repriced),
+    canSave: changed && !obstacle && fare !== undefined,
   };
 }

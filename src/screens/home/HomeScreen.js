@@ -1,4 +1,5 @@
 /** @import { ScreenProps } from '../../shared/types.js' */
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.js';
@@ -10,15 +11,17 @@ import { TripFields } from '../../components/trip/TripFields.js';
 import { WhenToggle } from '../../components/trip/WhenToggle.js';
 import { useBookingGate } from '../../redux/hooks/useBookingGate.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
-import { useTripPlanner } from '../../redux/hooks/useTripPlanner.js';
-import { selectCards } from '../../redux/selectors.js';
+import { selectCards, selectPickupDoubt, selectRouteIsStandIn } from '../../redux/selectors.js';
 import { problemText } from '../../shared/problem.js';
 import { formatInstant } from '../../shared/text/format.js';
 import { colors, layout } from '../../shared/theme.js';
+import { useTripPlanner } from '../common/useTripPlanner.js';
+import { BookingChecks } from './BookingChecks.js';
+import { DraftNotices } from './DraftNotices.js';
 import { MapWithPanel } from './MapWithPanel.js';
 import { PlaceChips } from './PlaceChips.js';
+import { RideAlerts } from './RideAlerts.js';
 import { TopBar } from './TopBar.js';
-import { UnpaidRideAlert } from './UnpaidRideAlert.js';
 
 /** @param {ScreenProps<'Home'>} props */
 export function HomeScreen({ navigation }) {
@@ -27,48 +30,54 @@ export function HomeScreen({ navigation }) {
     useTripPlanner('booking');
   const gate = useBookingGate();
   const hasCard = useAppSelector((state) => Boolean(selectCards(state)?.length));
-  const locating = useAppSelector((state) => state.whereabouts.location === 'unknown');
-  const isLastPickup = useAppSelector(
-    (state) => draft.pickup !== null && draft.pickup === state.saved.lastPickup,
-  );
+  const locating = useAppSelector((state) => state.whereabouts.location === 'finding');
+  const doubt = useAppSelector(selectPickupDoubt);
+  const routeIsStandIn = useAppSelector(selectRouteIsStandIn);
   const { when } = draft;
 
   function book() {
-    if (!offer) return;
-    if (hasCard) navigation.navigate('Confirm', offer);
-    else navigation.navigate('AddCard', { offer });
+    if (hasCard) navigation.navigate('Confirm');
+    else navigation.navigate('AddCard', { purpose: 'booking', first: true });
   }
+
+  // The map and the panel are slow to draw. Deferred, they hold up neither a request nor the next screen.
+  const panel = useDeferredValue(
+    <MapWithPanel
+      pickup={draft.pickup}
+      dropoff={draft.dropoff}
+      route={offer?.route}
+      routeIsStandIn={routeIsStandIn}
+      top={<TopBar />}
+    >
+      <View style={layout.spread}>
+        <Text role="heading" aria-level={1} variant="heading">
+          {t('home.title')}
+        </Text>
+        <WhenToggle scheduled={when !== null} onNow={() => change({ when: null })} onSchedule={chooseTime} />
+      </View>
+      <TripFields
+        draft={draft}
+        locating={locating}
+        pickupNote={doubt ? t(`pickup.notes.${doubt}`) : undefined}
+        onChooseEnd={chooseEnd}
+        onChooseTime={chooseTime}
+      />
+      <PlaceChips dropoff={draft.dropoff} onPick={(dropoff) => change({ dropoff })} />
+      <ClassList
+        selected={draft.classCode}
+        fares={quotes}
+        pricing={pricing}
+        onSelect={(classCode) => change({ classCode })}
+      />
+    </MapWithPanel>,
+  );
 
   return (
     <View style={layout.screen}>
-      <MapWithPanel pickup={draft.pickup} dropoff={draft.dropoff} route={offer?.route} top={<TopBar />}>
-        <View style={layout.spread}>
-          <Text role="heading" aria-level={1} variant="heading">
-            {t('home.title')}
-          </Text>
-          <WhenToggle
-            scheduled={when !== null}
-            onNow={() => change({ when: null })}
-            onSchedule={chooseTime}
-          />
-        </View>
-        <TripFields
-          draft={draft}
-          locating={locating}
-          pickupNote={isLastPickup ? t('trip.lastPickup') : undefined}
-          onChooseEnd={chooseEnd}
-          onChooseTime={chooseTime}
-        />
-        <PlaceChips dropoff={draft.dropoff} onPick={(dropoff) => change({ dropoff })} />
-        <ClassList
-          selected={draft.classCode}
-          fares={quotes}
-          pricing={pricing}
-          onSelect={(classCode) => change({ classCode })}
-        />
-      </MapWithPanel>
+      {panel}
       <Footer style={styles.footer}>
-        <UnpaidRideAlert />
+        <RideAlerts />
+        <DraftNotices />
         <Notice message={gate.reason ?? problemText(problem)} action={gate.reason ? undefined : retry} />
         <Button
           title={
@@ -80,6 +89,7 @@ export function HomeScreen({ navigation }) {
           onPress={book}
         />
       </Footer>
+      <BookingChecks dropoff={draft.dropoff} />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon.js';
@@ -22,7 +23,7 @@ function useNextRideText() {
 }
 
 /** The next-ride strip, which opens Reservations, and the way to Profile. */
-export function TopBar() {
+export const TopBar = memo(function TopBar() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { label, summary } = useNextRideText();
@@ -50,7 +51,7 @@ export function TopBar() {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.gutter },

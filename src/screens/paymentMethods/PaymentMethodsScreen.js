@@ -3,16 +3,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ActionButton } from '../../components/actions/ActionButton.js';
+import { ActionStatus } from '../../components/actions/ActionStatus.js';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { IconButton } from '../../components/IconButton.js';
-import { Notice } from '../../components/Notice.js';
 import { Pending } from '../../components/Pending.js';
 import { Row } from '../../components/Row.js';
 import { Screen } from '../../components/Screen.js';
+import { makeDefaultCard } from '../../redux/actions/cards.js';
 import { cardsApi } from '../../redux/api/cardsApi.js';
+import { useAction } from '../../redux/hooks/useAction.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
-import { selectCards, selectOnline } from '../../redux/selectors.js';
+import { selectCards, selectCardsAreFull } from '../../redux/selectors.js';
 import { problemText } from '../../shared/problem.js';
 import { cardExpiry, cardName } from '../../shared/text/format.js';
 import { RemoveCardDialog } from './RemoveCardDialog.js';
@@ -20,21 +23,23 @@ import { RemoveCardDialog } from './RemoveCardDialog.js';
 /** @param {ScreenProps<'PaymentMethods'>} props */
 export function PaymentMethodsScreen({ navigation }) {
   const { t } = useTranslation();
-  const online = useAppSelector(selectOnline);
+  const action = useAction();
+  const { online } = action;
+  const full = useAppSelector(selectCardsAreFull);
   const cards = useAppSelector(selectCards);
   const { error, refetch } = cardsApi.useCardsQuery(undefined, { refetchOnMountOrArgChange: true });
-  const [makeDefault, defaulting] = cardsApi.useMakeDefaultCardMutation();
   const [removing, setRemoving] = useState(/** @type {PaymentMethod | null} */ (null));
   const addCard = () => navigation.navigate('AddCard');
 
   return (
     <Screen
       title={t('cards.title')}
+      action={action}
       onBack={navigation.goBack}
       footer={
         <>
-          <Notice message={problemText(defaulting.error)} />
-          <Button title={t('cards.add')} disabled={!online} onPress={addCard} />
+          <ActionStatus notice={full && !action.problem && problemText('TOO_MANY_CARDS')} />
+          <Button title={t('cards.add')} disabled={!online || full} onPress={addCard} />
         </>
       }
     >
@@ -59,12 +64,12 @@ export function PaymentMethodsScreen({ navigation }) {
             }
             below={
               !card.isDefault && (
-                <Button
+                <ActionButton
                   kind="link"
                   title={t('cards.makeDefault')}
                   label={t('cards.makeDefaultLabel', { card: cardName(card) })}
-                  disabled={!online || defaulting.isLoading}
-                  onPress={() => makeDefault(card.id)}
+                  terms={[]}
+                  onPress={() => action.run(makeDefaultCard(card.id))}
                 />
               )
             }

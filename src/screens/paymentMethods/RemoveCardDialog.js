@@ -2,61 +2,76 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Submit } from '../../components/actions/Submit.js';
 import { Button } from '../../components/Button.js';
 import { CardChoices } from '../../components/cards/CardChoices.js';
 import { Dialog } from '../../components/Dialog.js';
 import { Notice } from '../../components/Notice.js';
 import { Text } from '../../components/Text.js';
 import { RideLine } from '../../components/trip/RideLine.js';
-import { cardsApi } from '../../redux/api/cardsApi.js';
-import { asProblem, problemText } from '../../shared/problem.js';
+import { removeCard } from '../../redux/actions/cards.js';
+import { useAction } from '../../redux/hooks/useAction.js';
 import { cardName } from '../../shared/text/format.js';
+import { showMessage } from '../../shared/toast.js';
 
 /** @param {{ card: PaymentMethod, others: PaymentMethod[], onAdd: () => void, onClose: () => void }} props */
 export function RemoveCardDialog({ card, others, onAdd, onClose }) {
   const { t } = useTranslation();
-  const [removeCard, { error, isLoading }] = cardsApi.useRemoveCardMutation();
+  const action = useAction();
   const [rides, setRides] = useState(/** @type {Reservation[]} */ ([]));
-  const [replacementId, setReplacementId] = useState(others.at(0)?.id);
+  const [pickedId, setPickedId] = useState(/** @type {string | null} */ (null));
+  const [moved, setMoved] = useState(0);
+  // The API makes the replacement the default and, given none, the newest card.
+  const heir =
+    others.find(({ id }) => id === pickedId) ?? others.find(({ isDefault }) => isDefault) ?? others.at(-1);
   const inUse = rides.length > 0;
-  const stranded = inUse && others.length === 0;
 
-  async function remove() {
-    const reply = await removeCard({ id: card.id, replacementId: inUse ? replacementId : undefined });
-    if (!reply.error) onClose();
-    else if (reply.error.code === 'CARD_IN_USE') setRides(asProblem(reply.error).reservations ?? []);
-  }
+  const remove = () =>
+    action.run(removeCard({ id: card.id, replacementId: inUse ? heir?.id : undefined }), {
+      onDone({ paymentMethods }) {
+        const successor = card.isDefault && paymentMethods.find(({ isDefault }) => isDefault);
+        if (successor) showMessage(t('cards.nowDefault', { card: cardName(successor) }));
+        onClose();
+      },
+      onRefused({ code, reservations, moved: more = 0 }) {
+        if (reservations) setRides(reservations);
+        setMoved(moved + more);
+        // The list of rides says this better.
+        if (code === 'CARD_IN_USE') action.dismiss();
+      },
+    });
 
   return (
-    <Dialog title={t('cards.removeTitle', { card: cardName(card) })} onClose={onClose}>
+    <Dialog title={t('cards.removeTitle', { card: cardName(card) })} action={action} onClose={onClose}>
+      <Notice tone="accent" message={moved > 0 && t('cards.moved', { count: moved })} />
       {inUse && (
         <View>
-          <Text role="alert">{t(stranded ? 'cards.inUseAlone' : 'cards.inUse')}</Text>
+          <Text role="alert">{t(heir ? 'cards.inUse' : 'cards.inUseAlone')}</Text>
           {rides.map((ride) => (
             <RideLine key={ride.id} ride={ride} />
           ))}
-          {!stranded && (
+          {heir && (
             <CardChoices
               label={t('cards.replacement')}
               cards={others}
-              selectedId={replacementId}
-              onPick={({ id }) => setReplacementId(id)}
+              selectedId={heir.id}
+              onPick={({ id }) => setPickedId(id)}
             />
           )}
         </View>
       )}
-      <Notice message={error?.code !== 'CARD_IN_USE' && problemText(error)} />
-      {stranded ? (
+      {card.isDefault && heir && <Text tone="muted">{t('cards.heir', { card: cardName(heir) })}</Text>}
+      {inUse && !heir ? (
         <Button kind="quiet" title={t('cards.add')} onPress={onAdd} />
       ) : (
-        <Button
+        <Submit
           kind="danger"
           title={t(inUse ? 'cards.moveAndRemove' : 'common.remove')}
-          busy={isLoading}
+          terms={[heir?.id]}
           onPress={remove}
         />
       )}
-      <Button title={t('common.keep')} onPress={onClose} />
+      <Button leaves title={t('common.keep')} onPress={onClose} />
     </Dialog>
   );
 }

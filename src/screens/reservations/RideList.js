@@ -52,9 +52,6 @@ function NoRides({ scope, query }) {
   );
 }
 
-/** @param {{ item: Reservation }} row */
-const renderRide = ({ item }) => <RideRow ride={item} />;
-
 /** @param {Reservation} ride */
 const idOf = (ride) => ride.id;
 
@@ -68,7 +65,7 @@ export function RideList({ scope, rides, query, onEndReached, end }) {
       ) : (
         <FlashList
           data={rides}
-          renderItem={renderRide}
+          renderItem={({ item, index }) => <RideRow ride={item} previous={rides[index - 1]} />}
           keyExtractor={idOf}
           onEndReached={onEndReached}
           onEndReachedThreshold={1}

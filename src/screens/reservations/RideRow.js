@@ -11,35 +11,40 @@ import { formatMoney } from '../../shared/rules/money.js';
 import { isOpen } from '../../shared/rules/status.js';
 import { addressLines, pickupTime, statusName } from '../../shared/text/format.js';
 import { layout, space } from '../../shared/theme.js';
+import { listedDay, pickupDay } from './days.js';
 
-export const RideRow = memo(function RideRow(/** @type {{ ride: Reservation }} */ { ride }) {
+const ENDS = /** @type {const} */ (['pickup', 'dropoff']);
+
+/** @param {{ ride: Reservation, day: string }} props `day` is the one that it is listed under. */
+function Ride({ ride, day }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const open = isOpen(ride.status);
   const unpaid = needsAnotherCard(ride);
   const { total, currency } = open ? ride.fare : ride.charge;
-  const time = pickupTime(ride);
   const status = unpaid ? t('receipt.paymentStatuses.FAILED') : statusName(ride);
   const summary = [t(`classes.${ride.classCode}`), total > 0 && formatMoney(total, currency)]
     .filter(Boolean)
     .join(' · ');
 
   return (
-    <Tappable onPress={() => navigation.navigate(screenFor(ride), { id: ride.id })} style={layout.gutters}>
+    <Tappable
+      accessibilityHint={day}
+      onPress={() => navigation.navigate(screenFor(ride), { id: ride.id })}
+      style={layout.gutters}
+    >
       <View style={[layout.ruleBelow, styles.row]}>
         <Text variant="action" figures>
-          {time}
+          {pickupTime(ride, pickupDay(ride) === day ? 'clock' : 'dayAndClock')}
         </Text>
-        {
-          /** @type {const} */ (['pickup', 'dropoff']).map((end) => (
-            <View key={end} style={layout.row}>
-              <StopMark end={end} />
-              <Text numberOfLines={2} style={layout.fill}>
-                {addressLines(ride[end].address).name}
-              </Text>
-            </View>
-          ))
-        }
+        {ENDS.map((end) => (
+          <View key={end} style={layout.row}>
+            <StopMark end={end} />
+            <Text numberOfLines={2} style={layout.fill}>
+              {addressLines(ride[end].address).name}
+            </Text>
+          </View>
+        ))}
         <View style={[layout.spread, styles.foot]}>
           <Text variant="label" tone={unpaid ? 'danger' : open ? 'accent' : 'muted'}>
             {status}
@@ -51,9 +56,27 @@ export const RideRow = memo(function RideRow(/** @type {{ ride: Reservation }} *
       </View>
     </Tappable>
   );
+}
+
+/** The first ride of each day carries that day's heading. */
+export const RideRow = memo(function RideRow(
+  /** @type {{ ride: Reservation, previous?: Reservation }} */ { ride, previous },
+) {
+  const day = listedDay(ride);
+  return (
+    <View>
+      {(!previous || listedDay(previous) !== day) && (
+        <Text role="heading" aria-level={2} variant="heading" style={[layout.gutters, styles.day]}>
+          {day}
+        </Text>
+      )}
+      <Ride ride={ride} day={day} />
+    </View>
+  );
 });
 
 const styles = StyleSheet.create({
-  row: { gap: 6, paddingVertical: space.gutter },
+  day: { paddingTop: space.xl },
+  row: { gap: 6, paddingVertical: space.lg },
   foot: { marginTop: space.xs },
 });

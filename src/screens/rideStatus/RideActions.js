@@ -1,34 +1,24 @@
 /** @import { Reservation } from '../../shared/rules/types.js' */
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ActionButton } from '../../components/actions/ActionButton.js';
 import { Button } from '../../components/Button.js';
 import { Text } from '../../components/Text.js';
 import { useNow } from '../../redux/hooks/useNow.js';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks/useStore.js';
+import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectOnline } from '../../redux/selectors.js';
-import { draftChanged } from '../../redux/slices/drafts.js';
 import { problemText } from '../../shared/problem.js';
 import { canCancel, editProblem } from '../../shared/rules/changes.js';
 import { layout } from '../../shared/theme.js';
-import { draftOf } from '../../shared/trips.js';
-import { CancelDialog } from './CancelDialog.js';
 
-/** @param {{ ride: Reservation }} props */
-export function RideActions({ ride }) {
+/** @param {{ ride: Reservation, onCancel: () => void }} props */
+export function RideActions({ ride, onCancel }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const online = useAppSelector(selectOnline);
   const now = useNow();
-  const [cancelling, setCancelling] = useState(false);
   const lock = canCancel(ride) ? editProblem(ride, now) : 'CANCEL_LOCKED';
-
-  function edit() {
-    dispatch(draftChanged({ draft: 'edit', ...draftOf(ride) }));
-    navigation.navigate('EditRide', { id: ride.id });
-  }
 
   return (
     <>
@@ -42,20 +32,19 @@ export function RideActions({ ride }) {
           kind="quiet"
           title={t('ride.edit')}
           disabled={!online || lock !== null}
-          onPress={edit}
+          onPress={() => navigation.navigate('EditRide', { id: ride.id })}
           style={layout.fill}
         />
-        <Button
+        <ActionButton
           kind="quiet"
           title={t('ride.cancel')}
+          terms={[]}
+          opensDialog
           disabled={!online || !canCancel(ride)}
-          onPress={() => setCancelling(true)}
+          onPress={onCancel}
           style={layout.fill}
         />
       </View>
-      {cancelling && canCancel(ride) && (
-        <CancelDialog ride={ride} now={now} online={online} onClose={() => setCancelling(false)} />
-      )}
     </>
   );
 }

@@ -1,10 +1,10 @@
 /** @import { Reservation } from '../../shared/rules/types.js' */
 /** @import { ScreenProps } from '../../shared/types.js' */
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BelowFold } from '../../components/BelowFold.js';
 import { Button } from '../../components/Button.js';
-import { CardPicker } from '../../components/cards/CardPicker.js';
 import { CardRow } from '../../components/cards/CardRow.js';
 import { PaymentAlert } from '../../components/cards/PaymentAlert.js';
 import { Facts } from '../../components/Facts.js';
@@ -13,14 +13,16 @@ import { Section } from '../../components/Section.js';
 import { Text } from '../../components/Text.js';
 import { ClassSummary } from '../../components/trip/ClassSummary.js';
 import { MissingRide } from '../../components/trip/MissingRide.js';
-import { Stops } from '../../components/trip/Stops.js';
-import { useCardChange } from '../../redux/hooks/useCardChange.js';
-import { useLiveRide } from '../../redux/hooks/useLiveRide.js';
+import { useAppSelector } from '../../redux/hooks/useStore.js';
+import { selectOnline } from '../../redux/selectors.js';
 import { hasReceipt } from '../../shared/rides.js';
 import { formatMoney } from '../../shared/rules/money.js';
 import { isOpen } from '../../shared/rules/status.js';
-import { pickupTime } from '../../shared/text/format.js';
+import { RideCardDialog } from '../common/RideCardDialog.js';
+import { useLiveRide } from '../common/useLiveRide.js';
+import { CancelDialog } from './CancelDialog.js';
 import { Chauffeur } from './Chauffeur.js';
+import { Itinerary } from './Itinerary.js';
 import { RideActions } from './RideActions.js';
 import { StatusHeadline } from './StatusHeadline.js';
 import { Timeline } from './Timeline.js';
@@ -35,9 +37,6 @@ function TripDetails({ ride }) {
   });
   return (
     <>
-      <Section title={t('ride.trip')}>
-        <Stops pickup={ride.pickup} dropoff={ride.dropoff} />
-      </Section>
       <ClassSummary classCode={ride.classCode} detail={party} />
       {ride.note !== '' && (
         <Section title={t('trip.note')}>
@@ -51,48 +50,57 @@ function TripDetails({ ride }) {
 /** @param {{ ride: Reservation } & Pick<ScreenProps<'RideStatus'>, 'navigation'>} props */
 function RideStatus({ ride, navigation }) {
   const { t } = useTranslation();
-  const { picker, action } = useCardChange(ride);
+  const online = useAppSelector(selectOnline);
+  const [dialog, setDialog] = useState(/** @type {'cancel' | 'card' | null} */ (null));
+  const close = () => setDialog(null);
+  const changeCard = { disabled: !online, onPress: () => setDialog('card') };
+  const { id } = ride;
   const open = isOpen(ride.status);
+
+  // A dialog may still have an outcome to tell.
+  const finished = useIsFocused() && ride.status === 'COMPLETED' && dialog === null;
+  useEffect(() => {
+    if (finished) navigation.replace('Receipt', { id });
+  }, [finished, navigation, id]);
+
   const receipt = hasReceipt(ride) && (
-    <Button title={t('ride.viewReceipt')} onPress={() => navigation.navigate('Receipt', { id: ride.id })} />
+    <Button title={t('ride.viewReceipt')} onPress={() => navigation.navigate('Receipt', { id })} />
   );
   return (
     <Screen
       header={<TrackingMap ride={ride} onBack={navigation.goBack} />}
-      footer={open ? <RideActions ride={ride} /> : receipt}
+      footer={open ? <RideActions ride={ride} onCancel={() => setDialog('cancel')} /> : receipt}
     >
       <StatusHeadline ride={ride} />
-      <PaymentAlert ride={ride} {...action} />
+      <PaymentAlert ride={ride} {...changeCard} />
       {open && ride.assignment && <Chauffeur assignment={ride.assignment} />}
-      <Facts
-        facts={[
-          { label: t('trip.pickup'), value: pickupTime(ride) },
-          ...(open
-            ? [{ label: t('confirm.price'), value: formatMoney(ride.fare.total, ride.fare.currency) }]
-            : []),
-        ]}
-      />
-      <Section title={t('ride.progress')}>
-        <Timeline ride={ride} />
-      </Section>
-      <TripDetails ride={ride} />
-      {open && <CardRow card={ride.card} {...action} />}
-      <CardPicker {...picker} />
+      <Itinerary ride={ride} />
+      <BelowFold>
+        <Section title={t('ride.progress')}>
+          <Timeline ride={ride} />
+        </Section>
+        <TripDetails ride={ride} />
+        {open && (
+          <>
+            <Facts
+              facts={[{ label: t('confirm.price'), value: formatMoney(ride.fare.total, ride.fare.currency) }]}
+            />
+            <CardRow card={ride.card} {...changeCard} />
+          </>
+        )}
+      </BelowFold>
+      {dialog === 'cancel' && <CancelDialog ride={ride} onClose={close} />}
+      {dialog === 'card' && <RideCardDialog ride={ride} onClose={close} />}
     </Screen>
   );
 }
 
 /** @param {ScreenProps<'RideStatus'>} props */
 export function RideStatusScreen({ navigation, route }) {
-  const { id } = route.params;
-  const ride = useLiveRide(id);
-  const finished = useIsFocused() && ride?.status === 'COMPLETED';
-  useEffect(() => {
-    if (finished) navigation.replace('Receipt', { id });
-  }, [finished, navigation, id]);
+  const { ride, loading } = useLiveRide(route.params.id);
   return ride ? (
     <RideStatus ride={ride} navigation={navigation} />
   ) : (
-    <MissingRide onBack={navigation.goBack} />
+    <MissingRide loading={loading} onBack={navigation.goBack} />
   );
 }

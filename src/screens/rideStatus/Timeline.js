@@ -9,63 +9,53 @@ import { colors, layout, space } from '../../shared/theme.js';
 /** @param {{ ride: Reservation }} props */
 export function Timeline({ ride: { status, timeline, pickupTimezone, pickupAt } }) {
   const { t } = useTranslation();
-  const steps = isOpen(status)
-    ? JOURNEY
-    : [...JOURNEY.filter((step) => timeline[step] && step !== status), status];
-  const current = steps.indexOf(status);
+  const steps = [...JOURNEY.filter((step) => timeline[step] && step !== status), status];
+  const toCome = isOpen(status) ? JOURNEY.slice(JOURNEY.indexOf(status) + 1) : [];
+  const current = steps.length - 1;
   const dateOf = (/** @type {string} */ at) => formatInstant(at, pickupTimezone, 'date');
   return (
-    <View role="list">
-      {steps.map((step, index) => {
-        const at = timeline[step];
-        return (
-          <View key={step} role="listitem" accessible style={styles.step}>
-            <View style={styles.rail}>
-              <View
-                style={[styles.thread, index <= current && styles.travelled, index === 0 && styles.hidden]}
-              />
-              <View
-                style={[
-                  styles.dot,
-                  index <= current && styles.travelled,
-                  index === current && styles.current,
-                ]}
-              />
-              <View
-                style={[
-                  styles.thread,
-                  index < current && styles.travelled,
-                  index === steps.length - 1 && styles.hidden,
-                ]}
-              />
+    <>
+      <View role="list">
+        {steps.map((step, index) => {
+          const at = timeline[step];
+          return (
+            <View key={step} role="listitem" accessible style={styles.step}>
+              <View style={styles.rail}>
+                <View style={[styles.thread, index === 0 && styles.hidden]} />
+                <View style={[styles.dot, index === current && styles.current]} />
+                <View style={[styles.thread, index === current && styles.hidden]} />
+              </View>
+              <View style={[layout.fill, layout.spread, styles.words]}>
+                <Text tone={index === current ? 'accent' : 'text'}>{t(`statuses.${step}`)}</Text>
+                {at && (
+                  <Text variant="small" tone="muted" figures>
+                    {formatInstant(
+                      at,
+                      pickupTimezone,
+                      dateOf(at) === dateOf(pickupAt) ? 'clock' : 'dayAndClock',
+                    )}
+                  </Text>
+                )}
+              </View>
             </View>
-            <View style={[layout.fill, layout.spread, styles.words]}>
-              <Text tone={index === current ? 'accent' : index < current ? 'text' : 'muted'}>
-                {t(`statuses.${step}`)}
-              </Text>
-              {at && (
-                <Text variant="small" tone="muted" figures>
-                  {formatInstant(
-                    at,
-                    pickupTimezone,
-                    dateOf(at) === dateOf(pickupAt) ? 'clock' : 'dayAndClock',
-                  )}
-                </Text>
-              )}
-            </View>
-          </View>
-        );
-      })}
-    </View>
+          );
+        })}
+      </View>
+      {toCome.length > 0 && (
+        <Text variant="small" tone="muted" numberOfLines={1} style={styles.toCome}>
+          {t('ride.stepsToCome', { steps: toCome.map((step) => t(`statuses.${step}`)).join(', ') })}
+        </Text>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   step: { flexDirection: 'row', gap: space.lg },
   rail: { width: 12, alignItems: 'center' },
-  thread: { flex: 1, width: 1, backgroundColor: colors.line },
-  dot: { width: 7, height: 7, borderRadius: 6, backgroundColor: colors.edge },
-  travelled: { backgroundColor: colors.accent },
+  thread: { flex: 1, width: 1, backgroundColor: colors.accent },
+  dot: { width: 7, height: 7, borderRadius: 6, backgroundColor: colors.accent },
+  toCome: { marginLeft: 12 + space.lg },
   current: { width: 11, height: 11 },
   hidden: { opacity: 0 },
   words: { paddingVertical: space.xs },

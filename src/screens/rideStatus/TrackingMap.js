@@ -5,6 +5,8 @@ import { BackButton } from '../../components/BackButton.js';
 import { RideMap } from '../../components/map/RideMap';
 import { Text } from '../../components/Text.js';
 import { useNow } from '../../redux/hooks/useNow.js';
+import { useAppSelector } from '../../redux/hooks/useStore.js';
+import { selectRouteIsStandIn } from '../../redux/selectors.js';
 import { SECOND } from '../../shared/rules/limits.js';
 import { isBeforeBoarding } from '../../shared/rules/status.js';
 import { formatInstant } from '../../shared/text/format.js';
@@ -28,13 +30,17 @@ function LastUpdated({ at, timezone }) {
 /** @param {{ ride: Reservation, onBack: () => void }} props */
 export function TrackingMap({ ride, onBack }) {
   const vehicle = useVehicle(ride);
-  const { height } = useWindowDimensions();
+  const routeIsStandIn = useAppSelector(selectRouteIsStandIn);
+  const room = useWindowDimensions().height - 300;
+  // Until there is a car to watch, the day and the addresses matter more than the map.
+  const height = ride.assignment ? Math.max(144, room * 0.54) : Math.max(96, room * 0.34);
   return (
-    <View style={[layout.ruleBelow, { height: Math.max(168, (height - 300) * 0.54) }]}>
+    <View style={[layout.ruleBelow, { height }]}>
       <RideMap
         pickup={ride.pickup}
         dropoff={ride.dropoff}
         route={ride.route}
+        routeIsStandIn={routeIsStandIn}
         vehicle={vehicle}
         approaching={isBeforeBoarding(ride.status)}
         cover={COVER}

@@ -1,16 +1,20 @@
 import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   deleteItemAsync,
   getItemAsync,
   setItemAsync,
-  WHEN_UNLOCKED_THIS_DEVICE_ONLY,
 } from 'expo-secure-store';
 
-const KEY = 'session-token';
+/** @param {string} name */
+export const readSecret = (name) => getItemAsync(name);
 
-export const readToken = () => getItemAsync(KEY);
+/**
+ * The system may start the app while the phone is locked.
+ * @param {string} name
+ * @param {string} value
+ */
+export const writeSecret = (name, value) =>
+  setItemAsync(name, value, { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY });
 
-/** @param {string} token */
-export const writeToken = (token) =>
-  setItemAsync(KEY, token, { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY });
-
-export const clearToken = () => deleteItemAsync(KEY);
+/** @param {string} name */
+export const clearSecret = (name) => deleteItemAsync(name);

@@ -1,9 +1,13 @@
 // A browser has no keychain; the origin's own storage is the nearest thing.
-const KEY = 'session-token';
 
-export const readToken = async () => localStorage.getItem(KEY);
+/** @param {string} name */
+export const readSecret = async (name) => localStorage.getItem(name);
 
-/** @param {string} token */
-export const writeToken = async (token) => localStorage.setItem(KEY, token);
+/**
+ * @param {string} name
+ * @param {string} value
+ */
+export const writeSecret = async (name, value) => localStorage.setItem(name, value);
 
-export const clearToken = async () => localStorage.removeItem(KEY);
+/** @param {string} name */
+export const clearSecret = async (name) => localStorage.removeItem(name);

@@ -43,6 +43,9 @@ export function boundsAround(points) {
 export const contains = ({ north, south, east, west }, { lat, lng }) =>
   lat >= south && lat <= north && lng >= west && lng <= east;
 
+/** @param {Bounds} bounds */
+export const spanOf = ({ north, south, east, west }) => Math.max(north - south, east - west);
+
 /**
  * Fits the bounds into the uncovered part of a view, north up and to one scale both ways.
  * @param {Bounds} bounds

@@ -2,6 +2,7 @@
 import { formatMoney } from '../rules/money.js';
 import { cardName, formatInstant, formatWallClock, zoneName } from '../text/format.js';
 import { i18n } from '../text/i18n.js';
+import { amountDue } from '../text/rideText.js';
 
 /** @typedef {{ label: string, value: string }} Fact */
 
@@ -43,8 +44,14 @@ export function receiptOf(ride) {
     value: formatMoney(payment.amount, charge.currency),
   }));
   const status = i18n.t(`receipt.paymentStatuses.${charge.paymentStatus}`);
+  const refunds = charge.refunds.map(({ amount, at, kind }) => ({
+    label: i18n.t(`receipt.refunds.${kind}`, { date: formatInstant(at, ride.pickupTimezone, 'day') }),
+    value: formatMoney(-amount, charge.currency),
+  }));
   const outstanding =
-    charge.paymentStatus === 'CAPTURED' ? [] : [{ label: cardName(ride.card), value: status }];
+    charge.due > 0
+      ? [{ label: i18n.t('receipt.dueOn', { card: cardName(ride.card) }), value: amountDue(ride) }]
+      : [];
   return {
     number: charge.receiptNumber,
     operator: charge.operator,
@@ -54,7 +61,7 @@ export function receiptOf(ride) {
       label: i18n.t('receipt.totalIn', { currency: charge.currency }),
       value: formatMoney(charge.total, charge.currency),
     },
-    payments: [...payments, ...outstanding],
+    payments: [...payments, ...refunds, ...outstanding],
     stops: [
       { label: i18n.t('trip.pickup'), value: ride.pickup.address },
       { label: i18n.t('trip.dropoff'), value: ride.dropoff.address },

@@ -4,7 +4,7 @@
 /** @import { ProblemCode } from './messages.js' */
 // The smaller data sets know only how long a country's numbers can be, and not which are mobile.
 import { parsePhoneNumberFromString, validatePhoneNumberLength } from 'libphonenumber-js/max';
-import { object, string } from 'yup';
+import { string } from 'yup';
 import { LIMITS } from './limits.js';
 
 // Control characters and halves of surrogate pairs cannot be stored or shown. Direction overrides
@@ -143,9 +143,3 @@ export const profileFields = {
   lastName: personalNameField.transform((name) => (name === '' ? null : name)).nullable(),
   phoneE164: phoneField,
 };
-
-export const profileSchema = object({
-  firstName: nameField.required('NAME_REQUIRED'),
-  lastName: nameField.required('NAME_REQUIRED'),
-  phoneE164: phoneField.required('PHONE_INVALID'),
-});

@@ -3,7 +3,7 @@ import { formatInZone } from '../rules/localTime.js';
 import { isAssignmentPending } from '../rules/status.js';
 import { i18n } from './i18n.js';
 
-/** @typedef {'clock' | 'dayAndClock' | 'dateAndClock' | 'date' | 'fullDay' | 'month' | 'weekday'} TimeStyle */
+/** @typedef {'clock' | 'day' | 'dayAndClock' | 'dateAndClock' | 'date' | 'month' | 'weekday'} TimeStyle */
 
 /**
  * "Tokyo time"
@@ -12,13 +12,23 @@ import { i18n } from './i18n.js';
 export const zoneName = (timezone) =>
   i18n.t('time.zone', { city: timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ') });
 
+/** @type {Partial<Record<TimeStyle, TimeStyle>>} */
+const WITH_YEAR = { day: 'date', dayAndClock: 'dateAndClock' };
+
 /**
+ * A day gains its year when that is not this one.
  * @param {string | number} instant
  * @param {string} timezone
  * @param {TimeStyle} style
  */
-export const formatInstant = (instant, timezone, style) =>
-  formatInZone(instant, timezone, i18n.t(`time.patterns.${style}`));
+export function formatInstant(instant, timezone, style) {
+  const isThisYear = Number(formatInZone(instant, timezone, 'YYYY')) === new Date().getFullYear();
+  return formatInZone(
+    instant,
+    timezone,
+    i18n.t(`time.patterns.${isThisYear ? style : (WITH_YEAR[style] ?? style)}`),
+  );
+}
 
 /**
  * Words a wall-clock reading as it stands, whatever the zone rules have since become.
@@ -34,7 +44,7 @@ export const formatWallClock = (wallClock, style) => formatInstant(`${wallClock}
 const withZone = (time, timezone) => i18n.t('time.withZone', { time, zone: zoneName(timezone) });
 
 /**
- * "12 February 08:00, Tokyo time"
+ * "Friday 12 February 08:00, Tokyo time"
  * @param {string} instant
  * @param {string} timezone
  */
@@ -42,13 +52,11 @@ export const localTime = (instant, timezone) =>
   withZone(formatInstant(instant, timezone, 'dayAndClock'), timezone);
 
 /**
- * Rides are booked at most a year ahead, so only those of earlier years need theirs named.
  * @param {Reservation} ride
+ * @param {TimeStyle} [style]
  */
-export function pickupTime({ pickupLocal, pickupTimezone }) {
-  const style = parseInt(pickupLocal, 10) < new Date().getFullYear() ? 'dateAndClock' : 'dayAndClock';
-  return withZone(formatWallClock(pickupLocal, style), pickupTimezone);
-}
+export const pickupTime = ({ pickupLocal, pickupTimezone }, style = 'dayAndClock') =>
+  withZone(formatWallClock(pickupLocal, style), pickupTimezone);
 
 /** @param {Reservation} ride */
 export const statusName = (ride) =>

@@ -4,8 +4,9 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { App } from '../../../App.js';
+import { startSession } from '../../../src/redux/session.js';
 import { createStore } from '../../../src/redux/store.js';
-import { startSession } from '../../../src/redux/thunks/session.js';
+import { isOpen } from '../../../src/shared/rules/status.js';
 import { startFakeApi } from './fakeApi.js';
 
 const measured = new WeakSet();
@@ -58,7 +59,9 @@ export async function launchSignedIn(state) {
 
 export const button = (name, role = 'button') => screen.getByRole(role, { name });
 
+/** Taps as an unhurried rider would: a button that is guarded gets its half second. */
 export async function tap(name, role) {
+  if (button(name, role).props.accessibilityState?.disabled) await wait(500);
   const control = button(name, role);
   expect(control).toBeEnabled();
   fireEvent.press(control);
@@ -76,14 +79,36 @@ export const expectNoText = (text) => expect(screen.queryByText(text)).toBeNull(
 
 export const storedText = async () => (await AsyncStorage.getItem('persist:saved')) ?? '';
 
+/** Launches signed in, and goes as far as Confirm for a ride to the saved airport. */
+export async function reachConfirm(state) {
+  const api = await launchSignedIn(state);
+  await tap('Airport');
+  await tap('Book Now');
+  return api;
+}
+
+/** Launches signed in with this ride, and opens it. */
+export async function openWith(ride, state) {
+  const api = await launchSignedIn({ rides: [ride], ...state });
+  await openRide(isOpen(ride.status) ? 'Upcoming' : 'Past');
+  return api;
+}
+
+export async function enterCard(nonce = 'good') {
+  const nativeEvent = { url: 'http://localhost:3000', data: JSON.stringify({ type: 'nonce', nonce }) };
+  fireEvent(screen.getByLabelText('Card details'), 'message', { nativeEvent });
+  await wait();
+}
+
 export async function signIn(email) {
   await type('Email', email);
   await tap('Send code');
   await type('Code', '123456');
 }
 
+/** Searches for one end of the trip or, with none named, on the search screen that is open. */
 export async function search(end, text) {
-  await tap(new RegExp(`^${end}:`));
+  if (end) await tap(new RegExp(`^${end}:`));
   await type('Address or place', text);
   await tap('Search');
 }

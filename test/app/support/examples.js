@@ -16,8 +16,12 @@ const place = (address, lat, lng, timezone = 'America/New_York', served = true) 
   served,
 });
 
+/** A place as a quote or a ride holds it. */
+export const asStop = ({ served, ...stop }) => stop;
+
 export const PLAZA = place('The Plaza, 768 5th Avenue, New York', 40.7644, -73.9745);
 export const JFK = place('JFK Airport, Queens, New York', 40.6413, -73.7781);
+export const WALL_STREET = place('11 Wall Street, New York', 40.7069, -74.0113);
 export const TOKYO = place('東京駅, Chiyoda, Tokyo', 35.6812, 139.7671, 'Asia/Tokyo');
 export const LONDON = place('The Savoy, Strand, London', 51.5104, -0.1204, 'Europe/London');
 export const DUBAI = place('برج خليفة, Dubai', 25.1972, 55.2744, 'Asia/Dubai', false);
@@ -76,8 +80,6 @@ export function aRide({ charge, ...changes } = {}) {
     version: 1,
     type,
     status: 'CONFIRMED',
-    pickup,
-    dropoff: JFK,
     pickupAt,
     pickupLocal: wallClockAt(pickupAt, pickup.timezone),
     pickupTimezone: pickup.timezone,
@@ -95,6 +97,7 @@ export function aRide({ charge, ...changes } = {}) {
     timeline: { REQUESTED: NOW },
     deadlines: deadlinesFor(type, pickupAt),
     assignment: null,
+    cardExpiresFirst: false,
     charge: {
       reservationId: id,
       receiptNumber: 'R-1001',
@@ -105,11 +108,15 @@ export function aRide({ charge, ...changes } = {}) {
       capturedAt: null,
       paymentStatus: 'AUTHORIZED',
       payments: [],
+      due: 0,
+      refunds: [],
       ...charge,
     },
     createdAt: NOW,
     updatedAt: NOW,
     ...changes,
+    pickup: asStop(pickup),
+    dropoff: asStop(changes.dropoff ?? JFK),
   };
 }
 
@@ -124,6 +131,10 @@ export const aFinishedRide = (changes) =>
     charge: { paymentStatus: 'CAPTURED', payments: [{ brand: 'Visa', last4: '1111', amount: FARE.total }] },
     ...changes,
   });
+
+/** A finished ride whose card was declined. */
+export const anUnpaidRide = (changes) =>
+  aFinishedRide({ charge: { paymentStatus: 'FAILED', due: FARE.total }, ...changes });
 
 /** The changes that end a ride with nothing to pay. */
 export const cancelledFree = (cancelReason) => ({

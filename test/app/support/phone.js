@@ -1,21 +1,78 @@
-import { AppState } from 'react-native';
+import { AppState, BackHandler, PermissionsAndroid } from 'react-native';
 import { PLAZA } from './examples.js';
 
-export const mockPhone = { keychain: new Map(), position: null };
+/**
+ * `permission` is 'precise', 'approximate' or null. A `position` of null never answers. `accessible`
+ * notes how each keychain item was first written, which on iOS is how it stays.
+ */
+export const mockPhone = { keychain: new Map(), accessible: new Map() };
 
 const appStateListeners = new Set();
+const backListeners = new Set();
+const awaitingPosition = new Set();
+
+export const fixAt = ({ lat, lng }, accuracy = 10) => ({ latitude: lat, longitude: lng, accuracy });
+
+function readPosition(found, failed) {
+  if (!mockPhone.permission) failed({ code: 1 });
+  else if (mockPhone.position)
+    found({ coords: mockPhone.position, timestamp: Date.now() - mockPhone.fixAge });
+  else awaitingPosition.add(found);
+}
+
+export function deliverPosition(position) {
+  mockPhone.position = position;
+  for (const found of awaitingPosition) readPosition(found);
+  awaitingPosition.clear();
+}
+
+export const geolocation = {
+  setRNConfiguration: (configuration) => (mockPhone.locationConfiguration = configuration),
+  getCurrentPosition: jest.fn(readPosition),
+  watchPosition: jest.fn(readPosition),
+  clearWatch: jest.fn(),
+};
+
+export const secureStore = {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after first unlock',
+  async getItemAsync(key) {
+    if (mockPhone.keychainFails) throw new Error('User interaction is not allowed');
+    return mockPhone.keychain.get(key) ?? null;
+  },
+  async setItemAsync(key, value, { keychainAccessible }) {
+    if (!mockPhone.keychain.has(key)) mockPhone.accessible.set(key, keychainAccessible);
+    mockPhone.keychain.set(key, value);
+  },
+  deleteItemAsync: async (key) => void mockPhone.keychain.delete(key),
+};
+
+const listenIn = (listeners) => (_event, listener) => {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+};
 
 export function resetPhone() {
   mockPhone.keychain.clear();
-  mockPhone.position = { latitude: PLAZA.lat, longitude: PLAZA.lng };
+  mockPhone.accessible.clear();
+  awaitingPosition.clear();
+  Object.assign(mockPhone, {
+    position: fixAt(PLAZA),
+    fixAge: 0,
+    permission: 'precise',
+    keychainFails: false,
+  });
   AppState.currentState = 'active';
-  AppState.addEventListener = (_event, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  };
+  AppState.addEventListener = listenIn(appStateListeners);
+  BackHandler.addEventListener = listenIn(backListeners);
+  PermissionsAndroid.check = async (name) =>
+    name.includes('FINE') ? mockPhone.permission === 'precise' : mockPhone.permission !== null;
+  PermissionsAndroid.requestMultiple = jest.fn(async () => ({}));
 }
 
 export function setAppState(state) {
   AppState.currentState = state;
   for (const listener of appStateListeners) listener(state);
 }
+
+/** Presses Android's Back button. False means that the app let it close the app. */
+export const pressSystemBack = () => [...backListeners].reverse().some((listener) => listener());

@@ -1,8 +1,9 @@
 // Stand-ins for everything that needs a phone.
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { contractFaults } from './contract.js';
 import { NOW } from './examples.js';
-import { mockPhone, resetPhone } from './phone.js';
+import { resetPhone } from './phone.js';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -46,15 +47,8 @@ jest.mock('react-native-maps', () => ({
   Polyline: 'Polyline',
   PROVIDER_GOOGLE: 'google',
 }));
-jest.mock('@react-native-community/geolocation', () => ({
-  getCurrentPosition: (found, failed) =>
-    mockPhone.position ? found({ coords: mockPhone.position }) : failed({ code: 1 }),
-}));
-jest.mock('expo-secure-store', () => ({
-  getItemAsync: async (key) => mockPhone.keychain.get(key) ?? null,
-  setItemAsync: async (key, value) => void mockPhone.keychain.set(key, value),
-  deleteItemAsync: async (key) => void mockPhone.keychain.delete(key),
-}));
+jest.mock('@react-native-community/geolocation', () => require('./phone.js').geolocation);
+jest.mock('expo-secure-store', () => require('./phone.js').secureStore);
 
 // React Navigation's stack reads this deprecated module as it loads, which prints a warning in every file.
 Object.defineProperty(require('react-native'), 'InteractionManager', { value: undefined });
@@ -66,4 +60,7 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
-afterEach(() => jest.clearAllTimers());
+afterEach(() => {
+  jest.clearAllTimers();
+  expect([...new Set(contractFaults.splice(0))]).toEqual([]);
+});

@@ -1,0 +1,31 @@
+/** @import { CardFace, Fare } from '../../shared/rules/types.js' */
+/** @import { Draft } from '../../shared/trips.js' */
+import { useTranslation } from 'react-i18next';
+import { formatMoney } from '../../shared/rules/money.js';
+import { holdText } from '../../shared/text/rideText.js';
+import { Text } from '../Text.js';
+
+/**
+ * When the card is held and charged, and what can be added.
+ * @param {{ when: Draft['when'], card: CardFace | undefined, now: number }} props
+ */
+export function PaymentTerms({ when, card, now }) {
+  const { t } = useTranslation();
+  return (
+    <Text variant="small" tone="muted">
+      {t('terms.payment', { hold: holdText(when, card, now) })}
+    </Text>
+  );
+}
+
+/** @param {{ scheduled: boolean, fare: Fare }} props */
+export function CancellationTerms({ scheduled, fare }) {
+  const { t } = useTranslation();
+  return (
+    <Text variant="small" tone="muted">
+      {t(scheduled ? 'terms.cancelLater' : 'terms.cancelNow', {
+        fee: formatMoney(fare.baseFare, fare.currency),
+      })}
+    </Text>
+  );
+}

@@ -1,0 +1,92 @@
+/** @import { ComponentType } from 'react' */
+/** @import { Routes } from '../shared/types.js' */
+import { AddCardScreen } from '../screens/AddCardScreen.js';
+import { AddressSearchScreen } from '../screens/addressSearch/AddressSearchScreen.js';
+import { ConfirmScreen } from '../screens/confirm/ConfirmScreen.js';
+import { DataDeletionScreen } from '../screens/DataDeletionScreen.js';
+import { EditRideScreen } from '../screens/editRide/EditRideScreen.js';
+import { HomeScreen } from '../screens/home/HomeScreen.js';
+import { PaymentMethodsScreen } from '../screens/paymentMethods/PaymentMethodsScreen.js';
+import { ProfileScreen } from '../screens/ProfileScreen.js';
+import { ProfileSetupScreen } from '../screens/ProfileSetupScreen.js';
+import { ReceiptScreen } from '../screens/ReceiptScreen.js';
+import { RideStatusScreen } from '../screens/rideStatus/RideStatusScreen.js';
+import { SavedPlacesScreen } from '../screens/savedPlaces/SavedPlacesScreen.js';
+import { ScheduleScreen } from '../screens/schedule/ScheduleScreen.js';
+import { CodeScreen } from '../screens/signIn/CodeScreen.js';
+import { SignInScreen } from '../screens/signIn/SignInScreen.js';
+import { ReservationsTabs } from './ReservationsTabs.js';
+
+/**
+ * @typedef {'signedOut' | 'setup' | 'ready'} Stage
+ *
+ * @typedef {object} Entry
+ * @property {Stage} stage The first screen listed for a stage is the one it opens on.
+ * @property {string} path All but Home's begin with `app/`, which keeps them clear of the API's.
+ * @property {() => ComponentType<any>} load Leaves the screen's code unrun until it is first opened.
+ * @property {keyof Routes} [above] The screen that Back leads to when this one was opened by its URL.
+ * @property {(params: Record<string, unknown>) => boolean} [opensWith] Whether its URL is enough to open it.
+ * @property {Record<string, string>} [tabs]
+ */
+
+/** A draft lives in memory, so after a reload a screen that works on one gives way to the one above it. */
+const needsDraft = () => false;
+
+/** @type {Record<keyof Routes, Entry>} */
+export const SCREENS = {
+  SignIn: { stage: 'signedOut', path: 'app/sign-in', load: () => SignInScreen },
+  SignInCode: {
+    stage: 'signedOut',
+    path: 'app/sign-in/code',
+    load: () => CodeScreen,
+    above: 'SignIn',
+    opensWith: ({ email }) => typeof email === 'string',
+  },
+  ProfileSetup: { stage: 'setup', path: 'app/welcome', load: () => ProfileSetupScreen },
+  Home: { stage: 'ready', path: '', load: () => HomeScreen },
+  AddressSearch: {
+    stage: 'ready',
+    path: 'app/search',
+    load: () => AddressSearchScreen,
+    above: 'Home',
+    opensWith: ({ draft, end }) =>
+      draft ? draft === 'booking' && (end === 'pickup' || end === 'dropoff') : !end,
+  },
+  Schedule: {
+    stage: 'ready',
+    path: 'app/schedule',
+    load: () => ScheduleScreen,
+    above: 'Home',
+    opensWith: needsDraft,
+  },
+  Confirm: {
+    stage: 'ready',
+    path: 'app/confirm',
+    load: () => ConfirmScreen,
+    above: 'Home',
+    opensWith: needsDraft,
+  },
+  Reservations: {
+    stage: 'ready',
+    path: 'app/reservations',
+    load: () => ReservationsTabs,
+    above: 'Home',
+    tabs: { Upcoming: 'upcoming', Past: 'past' },
+  },
+  RideStatus: { stage: 'ready', path: 'app/rides/:id', load: () => RideStatusScreen, above: 'Home' },
+  EditRide: { stage: 'ready', path: 'app/rides/:id/edit', load: () => EditRideScreen, above: 'RideStatus' },
+  Receipt: { stage: 'ready', path: 'app/rides/:id/receipt', load: () => ReceiptScreen, above: 'Home' },
+  Profile: { stage: 'ready', path: 'app/profile', load: () => ProfileScreen, above: 'Home' },
+  PaymentMethods: { stage: 'ready', path: 'app/cards', load: () => PaymentMethodsScreen, above: 'Profile' },
+  AddCard: {
+    stage: 'ready',
+    path: 'app/cards/new',
+    load: () => AddCardScreen,
+    above: 'PaymentMethods',
+    opensWith: (params) => Object.keys(params).length === 0,
+  },
+  SavedPlaces: { stage: 'ready', path: 'app/places', load: () => SavedPlacesScreen, above: 'Profile' },
+  DataDeletion: { stage: 'ready', path: 'app/deletion', load: () => DataDeletionScreen, above: 'Profile' },
+};
+
+export const SCREEN_NAMES = /** @type {(keyof Routes)[]} */ (Object.keys(SCREENS));

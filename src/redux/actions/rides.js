@@ -1,0 +1,73 @@
+/** @import { Quote, Reservation } from '../../shared/rules/types.js' */
+/** @import { RideChanges } from '../../shared/rideChanges.js' */
+/** @import { Offer } from '../../shared/types.js' */
+/** @import { Action, Outcome, Tools } from './perform.js' */
+import { isCardMissing } from '../../shared/problem.js';
+import { conflicts, isApplied } from '../../shared/rideChanges.js';
+import { ridesApi } from '../api/ridesApi.js';
+import { atQuotedPrice } from './atQuotedPrice.js';
+import { cardIsGone } from './cards.js';
+
+const api = ridesApi.endpoints;
+
+/** Dispatch and payments raise a ride's version too, but not this often in a row. */
+const MOST_VERSIONS = 4;
+
+/**
+ * Sends the changes on the version that the form opened on. If the ride has moved on, they go again
+ * on its new version, unless they are in it already or would undo someone else's.
+ * @param {Tools} tools
+ * @param {Reservation} opened
+ * @param {RideChanges} changes
+ * @param {Quote} [quote]
+ * @returns {Promise<Outcome<Reservation>>}
+ */
+async function sendChanges(tools, opened, changes, quote) {
+  const edit = { ...changes, ...(quote && { quoteId: quote.id }) };
+  let { version } = opened;
+  for (let tries = 1; ; tries++) {
+    const outcome = await tools.untilAnswered(api.editRide, { id: opened.id, version, ...edit });
+    const { problem } = outcome;
+    if (problem && isCardMissing(problem)) return cardIsGone(tools);
+    const current = problem?.code === 'VERSION_STALE' && problem.reservation;
+    if (!current) return outcome;
+    if (isApplied(current, edit)) return { result: current };
+    if (conflicts(opened, current, edit) || tries === MOST_VERSIONS) return outcome;
+    version = current.version;
+  }
+}
+
+/**
+ * @param {Reservation} opened The ride as the rider saw it when they began.
+ * @param {RideChanges} changes Only what they changed.
+ * @param {Offer | null} offer For a new time, address or class.
+ * @returns {Action<Reservation>}
+ */
+export const editRide = (opened, changes, offer) => ({
+  name: 'editRide',
+  send: (tools) =>
+    offer
+      ? atQuotedPrice(tools, offer, (quote) => sendChanges(tools, opened, changes, quote))
+      : sendChanges(tools, opened, changes),
+});
+
+/**
+ * Moves a ride to this card, which then holds or pays whatever is due.
+ * @param {Reservation} ride
+ * @param {string} paymentMethodId
+ * @returns {Action<Reservation>}
+ */
+export const changeRideCard = (ride, paymentMethodId) => ({
+  name: 'changeRideCard',
+  send: (tools) => sendChanges(tools, ride, { paymentMethodId }),
+});
+
+/**
+ * @param {string} id
+ * @param {number} expectedFee
+ * @returns {Action<Reservation>}
+ */
+export const cancelRide = (id, expectedFee) => ({
+  name: 'cancelRide',
+  send: ({ untilAnswered }) => untilAnswered(api.cancelRide, { id, expectedFee }),
+});

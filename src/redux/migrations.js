@@ -1,0 +1,35 @@
+/** @import { MigrationManifest, PersistedState } from 'redux-persist' */
+/** @import { Reservation } from '../shared/rules/types.js' */
+/** @import { Saved } from './slices/saved.js' */
+import { sumOf } from '../shared/rules/money.js';
+import { isOpen } from '../shared/rules/status.js';
+
+/** @param {Reservation} ride */
+function dueOf({ status, charge }) {
+  const owing =
+    charge.paymentStatus === 'FAILED' || (charge.paymentStatus === 'AUTHORIZED' && !isOpen(status));
+  return owing ? charge.total - sumOf(charge.payments) : 0;
+}
+
+/**
+ * Stands in for the fields that 0.2.0 added, until the API's own copy of the ride arrives.
+ * @param {Reservation} ride
+ * @returns {Reservation}
+ */
+const withAddedFields = (ride) => ({
+  ...ride,
+  cardExpiresFirst: false,
+  charge: { ...ride.charge, due: dueOf(ride), refunds: [] },
+});
+
+/**
+ * How to bring what is stored up to each version.
+ * @type {MigrationManifest}
+ */
+export const MIGRATIONS = {
+  2(stored) {
+    const { rides = {} } = /** @type {Partial<Saved>} */ (stored);
+    const upgraded = Object.values(rides).map((ride) => [ride.id, withAddedFields(ride)]);
+    return /** @type {PersistedState} */ ({ ...stored, rides: Object.fromEntries(upgraded) });
+  },
+};

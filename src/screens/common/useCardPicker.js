@@ -1,0 +1,69 @@
+/** @import { PaymentMethod } from '../../shared/rules/types.js' */
+/** @import { CardPurpose } from '../../shared/types.js' */
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks/useStore.js';
+import { selectCards } from '../../redux/selectors.js';
+import { cardChosen } from '../../redux/slices/drafts.js';
+
+/**
+ * The card chosen for a purpose, from the list or by adding one. If that card is removed, `card` is
+ * undefined until the rider chooses again.
+ * @param {CardPurpose} purpose
+ * @param {string | undefined} usualId Until they choose.
+ * @param {() => void} onChosen
+ */
+export function useCardChoice(purpose, usualId, onChosen) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const cards = useAppSelector(selectCards) ?? [];
+  const chosenId = useAppSelector((state) => state.drafts.cards[purpose]);
+  const selectedId = chosenId ?? usualId;
+  const card = cards.find(({ id }) => id === selectedId);
+
+  const chosen = useEffectEvent(onChosen);
+  const usableId = card && chosenId;
+  useEffect(() => {
+    if (usableId) chosen();
+  }, [usableId]);
+
+  return {
+    card,
+    isGone: chosenId !== undefined && !card,
+    choices: {
+      cards,
+      selectedId,
+      onPick: (/** @type {PaymentMethod} */ { id }) => dispatch(cardChosen({ purpose, id })),
+    },
+    add: () => navigation.navigate('AddCard', { purpose }),
+  };
+}
+
+/**
+ * Drives the `CardPicker` dialog of a form.
+ * @param {Parameters<typeof useCardChoice>} choice
+ */
+export function useCardPicker(...choice) {
+  const { card, isGone, choices, add } = useCardChoice(...choice);
+  const focused = useIsFocused();
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  return {
+    card,
+    isGone,
+    open: () => setOpen(true),
+    props: {
+      ...choices,
+      visible: open && focused,
+      onPick(/** @type {PaymentMethod} */ picked) {
+        close();
+        choices.onPick(picked);
+      },
+      onAdd() {
+        close();
+        add();
+      },
+      onClose: close,
+    },
+  };
+}

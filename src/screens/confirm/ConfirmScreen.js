@@ -1,0 +1,98 @@
+/** @import { ScreenProps } from '../../shared/types.js' */
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Submit } from '../../components/actions/Submit.js';
+import { BelowFold } from '../../components/BelowFold.js';
+import { CardPicker } from '../../components/cards/CardPicker.js';
+import { Facts, Total } from '../../components/Facts.js';
+import { Notice } from '../../components/Notice.js';
+import { Screen } from '../../components/Screen.js';
+import { Section } from '../../components/Section.js';
+import { RideDetailsFields } from '../../components/trip/RideDetailsFields.js';
+import { useAppSelector } from '../../redux/hooks/useStore.js';
+import { isCardRefusal } from '../../shared/problem.js';
+import { chargeFacts } from '../../shared/receipt/receiptOf.js';
+import { showBookedRide } from '../../shared/rides.js';
+import { expiresBefore } from '../../shared/rules/cards.js';
+import { fareLines } from '../../shared/rules/lines.js';
+import { formatMoney } from '../../shared/rules/money.js';
+import { cardName } from '../../shared/text/format.js';
+import { TripSummary } from './TripSummary.js';
+import { useBooking } from './useBooking.js';
+
+/** @param {{ booking: ReturnType<typeof useBooking> }} props */
+function ConfirmFooter({ booking }) {
+  const { t } = useTranslation();
+  const { action, planner, picker, draft, offer, card, repriced } = booking;
+  const idle = action.phase === 'idle';
+  const changeCard = { title: t('ride.changeCard'), onPress: picker.open };
+  const expires = card && draft.when && expiresBefore(card, draft.when.instant);
+  const refusalIsPrice = action.problem?.code === 'PRICE_CHANGED';
+  return (
+    <>
+      <Notice
+        tone="accent"
+        message={idle && booking.pickupWarning}
+        action={{ title: t('pickup.change'), onPress: () => planner.chooseEnd('pickup') }}
+      />
+      <Notice
+        tone="accent"
+        message={idle && expires && t('confirm.cardExpires', { card: cardName(card) })}
+        action={!action.problem && changeCard}
+      />
+      <Submit
+        title={t('confirm.submit')}
+        terms={[offer?.trip, offer?.quote.total, card?.id, booking.pickupWarning]}
+        notice={booking.notice ?? ((!action.problem || refusalIsPrice) && repriced)}
+        remedy={planner.retry ?? ((picker.isGone || isCardRefusal(action.problem)) && changeCard)}
+        disabled={!booking.canConfirm}
+        onPress={booking.confirm}
+      >
+        <Total
+          label={t('common.total')}
+          value={offer ? formatMoney(offer.quote.total, offer.quote.currency) : '–'}
+        />
+      </Submit>
+    </>
+  );
+}
+
+/** @param {ScreenProps<'Confirm'>} props */
+export function ConfirmScreen({ navigation }) {
+  const { t } = useTranslation();
+  const booking = useBooking((ride) => navigation.dispatch(showBookedRide(ride)));
+  const { draft, offer, card, picker } = booking;
+  const { pickup, dropoff, classCode } = draft;
+
+  // Home says why a trip has lost an end, and asks for it.
+  const findingPickup = useAppSelector((state) => state.whereabouts.location === 'finding');
+  const incomplete = !dropoff || (!pickup && !findingPickup);
+  useEffect(() => {
+    if (incomplete) navigation.popTo('Home');
+  }, [incomplete, navigation]);
+
+  return (
+    <Screen
+      title={t('confirm.title')}
+      action={booking.action}
+      onBack={navigation.goBack}
+      footer={<ConfirmFooter booking={booking} />}
+    >
+      <TripSummary draft={draft} offer={offer} card={card} />
+      <BelowFold>
+        <RideDetailsFields
+          control={booking.control}
+          classCode={classCode}
+          card={card}
+          onChooseCard={picker.open}
+        />
+        {offer && (
+          <Section title={t('confirm.price')}>
+            <Facts facts={chargeFacts(fareLines(offer.quote), offer.quote.currency)} />
+          </Section>
+        )}
+      </BelowFold>
+      <CardPicker {...picker.props} />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+/** @import { CardFace } from '../../shared/rules/types.js' */
+/** @import { Draft } from '../../shared/trips.js' */
+/** @import { Offer } from '../../shared/types.js' */
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Pending } from '../../components/Pending.js';
+import { ClassSummary } from '../../components/trip/ClassSummary.js';
+import { PickupTime } from '../../components/trip/PickupTime.js';
+import { Stops } from '../../components/trip/Stops.js';
+import { CancellationTerms, PaymentTerms } from '../../components/trip/Terms.js';
+import { useNow } from '../../redux/hooks/useNow.js';
+import { useAppSelector } from '../../redux/hooks/useStore.js';
+import { selectRouteIsStandIn } from '../../redux/selectors.js';
+import { MINUTE } from '../../shared/rules/limits.js';
+import { localTime, routeSummary } from '../../shared/text/format.js';
+import { layout } from '../../shared/theme.js';
+
+/** Below this height, terms that followed the addresses would be out of sight. */
+const SHORT_SCREEN = 700;
+
+/** What the rider is about to agree to. Google's distance and time carry its name, as there is no map here. */
+export const TripSummary = memo(function TripSummary(
+  /** @type {{ draft: Draft, offer: Offer | null, card: CardFace | undefined }} */ { draft, offer, card },
+) {
+  const { t } = useTranslation();
+  const { pickup, dropoff, when, classCode } = draft;
+  const now = useNow(MINUTE);
+  const routeIsStandIn = useAppSelector(selectRouteIsStandIn);
+  const summary = offer ? routeSummary(offer.route) : '';
+  const isShort = useWindowDimensions().height < SHORT_SCREEN;
+  const paymentTerms = <PaymentTerms when={when} card={card} now={now} />;
+  return (
+    <>
+      <View style={layout.stack}>
+        <PickupTime time={when ? localTime(when.instant, when.timezone) : t('trip.soonest')} />
+        {isShort && paymentTerms}
+        {pickup && dropoff ? <Stops pickup={pickup} dropoff={dropoff} /> : <Pending />}
+        {!isShort && paymentTerms}
+        {offer && <CancellationTerms scheduled={when !== null} fare={offer.quote} />}
+      </View>
+      <ClassSummary
+        classCode={classCode}
+        detail={offer && !routeIsStandIn ? t('trip.routeCredit', { summary }) : summary}
+      />
+    </>
+  );
+});

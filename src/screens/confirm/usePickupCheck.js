@@ -1,0 +1,37 @@
+/** @import { ChosenPlace } from '../../shared/types.js' */
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFreshPosition } from '../../redux/hooks/useFreshPosition.js';
+import { useAppSelector } from '../../redux/hooks/useStore.js';
+import { selectPickupDoubt, selectPickupFollows } from '../../redux/selectors.js';
+import { useHasLasted } from '../../shared/hooks/useHasLasted.js';
+import { SECOND } from '../../shared/rules/limits.js';
+import { addressLines } from '../../shared/text/format.js';
+
+const LONGEST_WAIT = 2 * SECOND;
+
+/**
+ * Checks a pickup that the rider left to the app against a fresh position. Booking waits a moment for
+ * that, and goes ahead on anything less only beside a warning.
+ * @param {ChosenPlace | null} pickup
+ * @param {boolean} sending
+ */
+export function usePickupCheck(pickup, sending) {
+  const { t } = useTranslation();
+  const follows = useAppSelector(selectPickupFollows);
+  const doubt = useAppSelector(selectPickupDoubt);
+  const coming = useFreshPosition(useIsFocused() && follows && !sending);
+  const slow = useHasLasted(coming || null, LONGEST_WAIT);
+  const [firstAddress] = useState(pickup?.address);
+
+  function warning() {
+    if (!follows) return null;
+    if (!pickup) return t('trip.locating');
+    const moved = pickup.address !== firstAddress && 'MOVED';
+    const reason = doubt ?? (slow ? 'COMING' : moved);
+    return reason && t(`pickup.doubts.${reason}`, { place: addressLines(pickup.address).name });
+  }
+
+  return { waiting: coming && !slow && !doubt, warning: warning() };
+}

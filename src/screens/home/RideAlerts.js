@@ -1,0 +1,37 @@
+/** @import { Reservation } from '../../shared/rules/types.js' */
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice.js';
+import { useNow } from '../../redux/hooks/useNow.js';
+import { useAppSelector } from '../../redux/hooks/useStore.js';
+import { selectUnpaidRide, selectUnseenCancellations } from '../../redux/selectors.js';
+import { screenFor } from '../../shared/rides.js';
+import { DAY, HOUR } from '../../shared/rules/limits.js';
+import { pickupTime } from '../../shared/text/format.js';
+import { amountDue } from '../../shared/text/rideText.js';
+
+/** @param {{ ride: Reservation, message: string }} props */
+function RideAlert({ ride, message }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const open = () => navigation.navigate(screenFor(ride), { id: ride.id });
+  return <Notice message={message} action={{ title: t('home.openRide'), onPress: open }} />;
+}
+
+/** A failed payment, until it is paid; a ride that was cancelled for the rider, until it is opened or long past. */
+export function RideAlerts() {
+  const { t } = useTranslation();
+  const now = useNow(HOUR);
+  const unpaid = useAppSelector(selectUnpaidRide);
+  const cancelled = useAppSelector(selectUnseenCancellations).find(
+    ({ pickupAt }) => Date.parse(pickupAt) + DAY > now,
+  );
+  return (
+    <>
+      {cancelled && (
+        <RideAlert ride={cancelled} message={t('home.cancelled', { time: pickupTime(cancelled) })} />
+      )}
+      {unpaid && <RideAlert ride={unpaid} message={t('home.paymentNeeded', { amount: amountDue(unpaid) })} />}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+/** @import { Reservation } from '../../shared/rules/types.js' */
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text.js';
+import { Stops } from '../../components/trip/Stops.js';
+import { pickupTime } from '../../shared/text/format.js';
+import { layout } from '../../shared/theme.js';
+
+/**
+ * When and where. Once there is a car, where to meet it comes first.
+ * @param {{ ride: Reservation }} props
+ */
+export function Itinerary({ ride }) {
+  return (
+    <View style={[layout.stack, ride.assignment && styles.whereFirst]}>
+      <Text variant="action" tone="accent" figures>
+        {pickupTime(ride)}
+      </Text>
+      <Stops pickup={ride.pickup} dropoff={ride.dropoff} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ whereFirst: { flexDirection: 'column-reverse' } });

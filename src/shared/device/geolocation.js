@@ -1,1 +1,0 @@
-export { default as geolocation } from '@react-native-community/geolocation';
