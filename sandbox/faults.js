@@ -74,8 +74,8 @@ export function serveFaults(app) {
     rules.add({ fault, left: fault.times ?? Infinity, random });
     return fault;
   });
-  app.delete('/faults', async () => {
-    rules.clear();
+  app.delete('/faults', async ({ query }) => {
+    for (const rule of rules) if (!rule.fault.ride || Object(query).keep !== 'rides') rules.delete(rule);
     return {};
   });
 

@@ -7,12 +7,12 @@ import { DAY, HOUR, MINUTE } from '../../src/shared/rules/limits.js';
 import { isOpen } from '../../src/shared/rules/status.js';
 import { inParallel } from '../support/processes.js';
 import { audit } from './audit.js';
-import { createStory, DISTANT } from './story.js';
+import { createStory, DISTANT, unanswered } from './story.js';
 import { startWorld } from './world.js';
 
-const RIDERS = 90;
+const RIDERS = 400;
 const AT_ONCE = 48;
-const DEATH_POINTS = ['authorize', 'capture', 'release', 'findByOrder', 'commitWith'].flatMap((step) => [
+const DEATH_POINTS = ['hold', 'capture', 'void', 'findByOrder', 'commitWith'].flatMap((step) => [
   `after ${step}`,
   `before ${step}`,
 ]);
@@ -21,12 +21,16 @@ const { values } = parseArgs({
   options: {
     rides: { type: 'string', default: '600' },
     kills: { type: 'string', default: String(DEATH_POINTS.length) },
+    freezes: { type: 'string', default: '2' },
     restarts: { type: 'string', default: '1' },
     seed: { type: 'string', default: '1' },
     'break-recovery': { type: 'boolean', default: false },
   },
 });
-const [rides, kills, restarts, seed] = [values.rides, values.kills, values.restarts, values.seed].map(Number);
+const [rides, kills, freezes, restarts, seed] = ['rides', 'kills', 'freezes', 'restarts', 'seed'].map(
+  (name) => Number(values[name]),
+);
+const rolloutFaults = [];
 
 async function signUpRiders(world) {
   return inParallel(RIDERS, 8, async (index) => {
@@ -58,13 +62,26 @@ async function storm(world, riders) {
       if (story.booked) booked += 1;
     }
   }
-  async function strike() {
-    const disasters = Array.from(
-      { length: kills },
-      (_, index) => () => world.killAt(DEATH_POINTS[index % DEATH_POINTS.length]),
+  async function rollOut() {
+    const from = Date.now();
+    await world.rollOutUpgrade();
+    await sleep(1000);
+    rolloutFaults.push(
+      ...unanswered.filter((sentAt) => sentAt >= from).map(() => 'request failed in a rolling restart'),
     );
-    for (let index = 1; index <= restarts; index += 1)
-      disasters.splice((index * kills) / (restarts + 1), 0, world.restartDatabase);
+  }
+  async function strike() {
+    const pointAt = (index) => DEATH_POINTS[index % DEATH_POINTS.length];
+    const spread = (count, disaster) =>
+      Array.from({ length: count }, (_, index) => [(index + 0.5) / count, () => disaster(index)]);
+    const disasters = [
+      [0, rollOut],
+      ...spread(kills, (index) => world.killAt(pointAt(index))),
+      ...spread(freezes, (index) => world.freezeAt(pointAt(index))),
+      ...spread(restarts, world.restartDatabase),
+    ]
+      .sort(([a], [b]) => a - b)
+      .map(([, disaster]) => disaster);
     for (const [index, disaster] of disasters.entries()) {
       while (booked < (rides * (index + 1)) / (disasters.length + 1)) await sleep(20);
       await disaster();
@@ -98,25 +115,40 @@ try {
   const first = await settleAndAudit(world, stories);
 
   await world.misbehave();
+  const correcting = inParallel(stories.length, AT_ONCE, (index) => stories[index].correctLate());
+  await Promise.all([correcting, world.killAt('after refund', correcting)]);
   await world.advance(DISTANT - DAY);
   const renewed = await settleAndAudit(world, stories);
   const waiting = renewed.rides.filter(({ status }) => isOpen(status));
-  const unheld = waiting.filter(({ charge }) => charge.paymentStatus !== 'AUTHORIZED');
+  const unheld = waiting.filter(
+    (ride) => !world.isCursed(ride) && ride.charge.paymentStatus !== 'AUTHORIZED',
+  );
 
   await world.misbehave();
   const distant = stories.filter((story) => story.booked && story.distant);
   await inParallel(distant.length, AT_ONCE, (index) => distant[index].finish());
+  const ended = await settleAndAudit(world, stories);
+
+  // The rides that failed throughout must come right too, once the gateway takes them again.
+  world.liftCurses();
   const last = await settleAndAudit(world, stories);
 
   const faults = [
-    ...new Set([...first.faults, ...renewed.faults, ...last.faults]),
+    ...new Set([...first.faults, ...renewed.faults, ...ended.faults, ...last.faults]),
+    ...rolloutFaults,
     ...unheld.map(({ id }) => `hold not renewed: ${id}`),
   ];
   console.log(
-    `Seed ${seed}: ${stories.length} Confirms, ${last.rides.length} rides, ${kills} kills, ${restarts} database crashes`,
+    `Seed ${seed}: ${stories.length} Confirms, ${last.rides.length} rides, ${kills} kills, ${freezes} freezes, ${restarts} database crashes`,
   );
   console.log(`Rides: ${tally(last.rides.map(({ status }) => status))}; ${waiting.length} holds renewed`);
-  console.log(`Ledger: ${tally(last.ledger.map(({ status }) => status))}`);
+  console.log(
+    `Ledger: ${tally(last.ledger.map(({ type, status }) => (type === 'credit' ? 'refunds' : status)))}`,
+  );
+  const cursed = stories.filter((story) => story.booked && story.cursed).length;
+  console.log(
+    `Most gateway calls for a ride: ${last.mostCalls.usual}, and ${last.mostCalls.cursed} among the ${cursed} that failed for good`,
+  );
   console.log(`Faults: ${tally(faults.map((fault) => fault.split(':')[0])) || 'none'}`);
   for (const fault of faults.slice(0, 10)) console.log(`  ${fault}`);
   process.exitCode = faults.length > 0 ? 1 : 0;

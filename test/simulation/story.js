@@ -23,11 +23,29 @@ const ENDINGS = [
   ['CONFIRMED', 'CANCELLED'],
 ];
 
+/** Ways in which the gateway fails one ride for good. */
+const CURSES = [
+  ['sale', 'capture', 'void'].map((operation) => ({ operation, mode: 'refuse' })),
+  [{ operation: 'sale', mode: 'refuse', status: 500 }],
+  [{ operation: 'sale', mode: 'decline', code: '91514' }],
+  [{ operation: 'capture', mode: 'refuse', status: 500 }],
+  [
+    { operation: 'sale', mode: 'lose' },
+    { operation: 'void', mode: 'refuse' },
+  ],
+].map((faults) => faults.map((fault) => ({ service: 'braintree', ...fault })));
+
+/** When each request that got no answer was sent. */
+export const unanswered = [];
+
 /** The reply, or null if it leaves the outcome unknown. */
 async function attempt(send) {
+  const sentAt = Date.now();
   const reply = await send().catch(() => null);
   assert.notEqual(reply?.status, 500, 'the server failed');
-  return !reply || reply.status === 502 || reply.body.code === 'UNAVAILABLE' ? null : reply;
+  if (reply && reply.status !== 502 && reply.body.code !== 'UNAVAILABLE') return reply;
+  unanswered.push(sentAt);
+  return null;
 }
 
 export async function persist(send) {
@@ -52,6 +70,7 @@ export function createStory(world, rider, dice) {
     extras: 0,
     agreedFee: 0,
     cancelled: false,
+    cursed: dice() < 0.02,
   };
   let sequence = 0;
 
@@ -92,13 +111,24 @@ export function createStory(world, rider, dice) {
 
   /** Dispatch repeats some events, and lets some overtake the ones before. */
   async function drive(statuses) {
+    const events = statuses.map((status) => ({ status, sequence: (sequence += 1) }));
+    if (statuses.at(-1) === 'COMPLETED' && (story.cursed || dice() < 0.4)) {
+      Object.assign(events.at(-1), tollOf(100 + Math.floor(dice() * 1500)));
+      if (dice() < 0.25) events.push(correction());
+    }
+    await send(events);
+  }
+
+  function tollOf(amount) {
+    story.extras = amount;
+    return { extras: [{ kind: 'TOLL', amount }] };
+  }
+
+  const correction = () => ({ ...tollOf(Math.floor(story.extras * dice())), sequence: (sequence += 1) });
+
+  async function send(events) {
     const deliveries = [];
-    for (const status of statuses) {
-      const event = { status, sequence: (sequence += 1) };
-      if (status === 'COMPLETED' && dice() < 0.4) {
-        story.extras = 100 + Math.floor(dice() * 1500);
-        event.extras = [{ kind: 'TOLL', amount: story.extras }];
-      }
+    for (const event of events) {
       const deliver = async (delay) => {
         await sleep(delay);
         assert.equal((await persist(() => world.dispatch(story, event))).status, 200, `${story.id} was lost`);
@@ -114,6 +144,7 @@ export function createStory(world, rider, dice) {
     async begin() {
       story.booked = await book();
       if (!story.booked) return;
+      if (story.cursed) await world.curse(story, pick(CURSES));
       const riderActs = [dice() < 0.45 && edit, dice() < 0.15 && edit, dice() < 0.3 && cancel].filter(
         Boolean,
       );
@@ -128,6 +159,8 @@ export function createStory(world, rider, dice) {
         })(),
       ]);
     },
+    /** By now the toll has settled, so a correction takes a refund. */
+    correctLate: () => story.extras > 0 && dice() < 0.3 && send([correction()]),
     finish: () => drive(TO_THE_END.slice(1)),
   });
 }

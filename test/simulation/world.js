@@ -1,10 +1,15 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { LEASE_LIFE } from '../../server/platform/leases.js';
+import { MINUTE, SECOND } from '../../src/shared/rules/limits.js';
 import { clientsFor, eventually, ok } from '../support/clients.js';
-import { runSql } from '../support/database.js';
+import { runSql, workDue } from '../support/database.js';
 import { freePort, startPostgres } from '../support/postgres.js';
-import { forkSandbox, forkServer } from '../support/processes.js';
+import { forkReady, forkSandbox, forkServer } from '../support/processes.js';
 
+const SERVERS = 3;
+/** Long enough for a lease to run out, and for another server to take the call over. */
+const FROZEN_FOR = LEASE_LIFE + 7 * SECOND;
 const GATEWAY_TIMEOUT_MS = 1500;
 const MISHAPS = [
   { service: 'braintree', mode: 'refuse', probability: 0.03 },
@@ -17,56 +22,108 @@ const MISHAPS = [
   { service: 'dispatch', mode: 'stall', ms: 1000, probability: 0.02 },
 ];
 
-/** PostgreSQL, the sandbox and the server, each in a process of its own that can be made to fail. */
+const NEXT_RELEASE = ['users', 'sessions', 'cards', 'quotes', 'rides', 'gatewayCalls', 'positions', 'limits']
+  .map((table) => `alter table "${table}" add "later" integer not null default 0`)
+  .concat(`insert into kysely_migration values ('9999-next-release', '9999')`);
+
+/** PostgreSQL, the sandbox, three servers and their proxy, each in a process of its own that can be made to fail. */
 export async function startWorld({ seed, breakRecovery }) {
   const postgres = await startPostgres();
   const sandbox = await forkSandbox();
-  const env = {
-    PORT: String(await freePort()),
-    DATABASE_URL: postgres.url,
-    BRAINTREE_TIMEOUT_MS: String(GATEWAY_TIMEOUT_MS),
-    MORTAL: '1',
-    BREAK_RECOVERY: breakRecovery ? '1' : '',
-  };
-  let offsetMs = 0;
-  let server = await forkServer(sandbox, env);
-  const clients = clientsFor(server.url, sandbox.url);
+  const startedAt = Date.now();
+  let [offsetMs, jumps, turn] = [0, 0, 0];
+  const curses = new Set();
+
+  const startServer = (port) =>
+    forkServer(sandbox, {
+      PORT: String(port),
+      DATABASE_URL: postgres.url,
+      BRAINTREE_TIMEOUT_MS: String(GATEWAY_TIMEOUT_MS),
+      CLOCK_OFFSET_MS: String(offsetMs),
+      MORTAL: '1',
+      BREAK_RECOVERY: breakRecovery ? '1' : '',
+    });
+  const servers = [];
+  while (servers.length < SERVERS) servers.push(await startServer(await freePort()));
+  const replace = async (index) => (servers[index] = await startServer(new URL(servers[index].url).port));
+  const proxy = await forkReady(new URL('proxyProcess.js', import.meta.url), {
+    SERVERS: servers.map(({ url }) => url).join(),
+  });
+  sandbox.tell({ apiUrl: proxy.url });
+  const clients = clientsFor(proxy.url, sandbox.url);
 
   const drain = () =>
     eventually(async () => {
-      const now = `'${new Date(Date.now() + offsetMs).toISOString()}'`;
-      const [{ waiting }] = await runSql(
+      const now = Date.now() + offsetMs;
+      const due = await runSql(
         postgres.url,
-        `select (select count(*) from pgboss.job)
-              + (select count(*) from rides where "dueAt" <= ${now})
-              + (select count(*) from "looseHolds" where "dueAt" <= ${now}) as waiting`,
+        `${workDue(now)} union all select 'deadline' from rides where "dueAt" <= '${new Date(now).toISOString()}'
+         and exists (select from upkeep where "backAt" + interval '5 minutes' < "aliveAt")`,
       );
-      if (Number(waiting) > 0) await sleep(250);
-      assert.equal(Number(waiting), 0, 'jobs did not drain');
+      if (due.length > 0) await sleep(250);
+      assert.deepEqual(due.slice(0, 5), [], 'work did not drain');
     }, 300_000);
+
+  /** Picks the next server, and has it signal itself when it gets to `point`. */
+  async function doom(point, signal) {
+    const index = (turn += 1) % SERVERS;
+    await servers[index].ask({ doom: { point, signal } });
+    return index;
+  }
 
   return {
     ...clients,
-    startedAt: Date.now(),
+    startedAt,
     databaseUrl: postgres.url,
+    rounds: () => (Date.now() - startedAt) / MINUTE + jumps,
+    isCursed: ({ id }) => curses.has(id),
+    liftCurses: () => curses.clear(),
+
+    async curse({ id }, faults) {
+      curses.add(id);
+      for (const fault of faults) await clients.fault({ ...fault, ride: id });
+    },
 
     async misbehave() {
       for (const [index, mishap] of MISHAPS.entries())
         await clients.fault({ ...mishap, seed: seed * 100 + index });
     },
 
-    /** Ends the mishaps, and waits until the last stalled request has landed. */
+    /** Ends the mishaps but not the curses, and waits until the last stalled request has landed. */
     async calm() {
-      await clients.heal();
+      await ok(clients.sandbox('DELETE', `/faults${curses.size > 0 ? '?keep=rides' : ''}`));
       await sleep(2 * GATEWAY_TIMEOUT_MS);
       await drain();
     },
 
-    async killAt(point) {
-      server.tell({ dieAt: point });
-      const [, signal] = await server.exited;
-      assert.equal(signal, 'SIGKILL', 'the server stopped by itself');
-      server = await forkServer(sandbox, { ...env, CLOCK_OFFSET_MS: String(offsetMs) });
+    /** If `chance` ends before the server gets there, it is killed wherever it is. */
+    async killAt(point, chance = new Promise(() => {})) {
+      const index = await doom(point, 'SIGKILL');
+      const server = servers[index];
+      const isLate = await Promise.race([
+        server.exited.then(() => false),
+        chance.then(() => sleep(SECOND, true)),
+      ]);
+      if (isLate) server.signal('SIGKILL');
+      assert.equal((await server.exited)[1], 'SIGKILL', 'the server stopped by itself');
+      await replace(index);
+    },
+
+    async freezeAt(point) {
+      const server = servers[await doom(point, 'SIGSTOP')];
+      await server.nextMessage();
+      await sleep(FROZEN_FOR);
+      server.signal('SIGCONT');
+    },
+
+    /** The schema gains columns under the running servers, which then restart in turn. */
+    async rollOutUpgrade() {
+      for (const statement of NEXT_RELEASE) await runSql(postgres.url, statement);
+      for (const [index, server] of servers.entries()) {
+        server.signal('SIGTERM');
+        assert.deepEqual(await server.exited, [0, null]);
+        await replace(index);
+      }
     },
 
     async restartDatabase() {
@@ -78,13 +135,15 @@ export async function startWorld({ seed, breakRecovery }) {
 
     async advance(ms) {
       offsetMs += ms;
+      jumps += 1;
       await ok(clients.sandbox('POST', '/clock', { offsetMs }));
-      await server.ask({ offsetMs });
+      await Promise.all(servers.map((server) => server.ask({ offsetMs })));
       await drain();
     },
 
     async close() {
-      await Promise.all([server.stop(), sandbox.stop()]);
+      for (const server of servers) server.signal('SIGCONT');
+      await Promise.all([proxy, ...servers, sandbox].map((child) => child.stop()));
       postgres.remove();
     },
   };

@@ -7,10 +7,13 @@ export async function forkReady(moduleUrl, env, execArgv = []) {
   const child = fork(moduleUrl, { env, execArgv, stdio: ['ignore', 'ignore', 'inherit', 'ipc'] });
   const exited = once(child, 'exit');
   const died = exited.then(([code]) => Promise.reject(new Error(`${moduleUrl} ended with ${code}`)));
+  died.catch(() => {});
   const nextMessage = async () => (await Promise.race([once(child, 'message'), died]))[0];
   return {
     ...(await nextMessage()),
     exited,
+    nextMessage,
+    signal: (name) => child.kill(name),
     tell: (message) => child.send(message),
     ask: (message) => (child.send(message), nextMessage()),
     async stop() {
@@ -23,11 +26,9 @@ export async function forkReady(moduleUrl, env, execArgv = []) {
 export const forkSandbox = () =>
   forkReady(new URL('sandboxProcess.js', import.meta.url), { SANDBOX_DISPATCH: 'manual' });
 
-export async function forkServer(sandbox, env, execArgv) {
-  const settings = { ...withStandIns({}, sandbox.settings), PORT: '0', ...env };
-  const server = await forkReady(new URL('serverProcess.js', import.meta.url), settings, execArgv);
-  sandbox.tell({ apiUrl: server.url });
-  return server;
+export function forkServer(sandbox, env, execArgv) {
+  const settings = { ...withStandIns({}, sandbox.settings), PORT: '0', TRUSTED_PROXY: '127.0.0.1', ...env };
+  return forkReady(new URL('serverProcess.js', import.meta.url), settings, execArgv);
 }
 
 /** Runs `task(index)` for each index below `count`, `width` at a time. */

@@ -1,17 +1,23 @@
-// The server as a forked child, with a clock to move and ways to make it die or misbehave. They are
+// The server as a forked child, with a clock to move and ways to make it die, freeze or misbehave. They are
 // wrapped around it from here, so the product has no switches of its own for tests.
 import { readSettings } from '../../server/platform/settings/read.js';
 import { startServer } from '../../server/start.js';
 
 let offsetMs = Number(process.env.CLOCK_OFFSET_MS ?? 0);
-let deathPoint = null;
+let doom = null;
 
 const server = await startServer(readSettings(process.env), { now: () => Date.now() + offsetMs });
 const { gateway, jobs } = server.context;
 
-function dieAround(owner, method) {
+function strikeAround(owner, method) {
   const original = owner[method];
-  const pass = (point) => point === deathPoint && process.kill(process.pid, 'SIGKILL');
+  function pass(point) {
+    if (point !== doom?.point) return;
+    const { signal } = doom;
+    doom = null;
+    process.send({ struck: point });
+    process.kill(process.pid, signal);
+  }
   owner[method] = async (...args) => {
     pass(`before ${method}`);
     const result = await original(...args);
@@ -22,14 +28,15 @@ function dieAround(owner, method) {
 
 if (process.env.BREAK_RECOVERY) gateway.findByOrder = async () => [];
 if (process.env.MORTAL) {
-  for (const method of ['authorize', 'capture', 'release', 'findByOrder']) dieAround(gateway, method);
-  dieAround(jobs, 'commitWith');
+  for (const method of ['hold', 'capture', 'void', 'refund', 'findByOrder']) strikeAround(gateway, method);
+  strikeAround(jobs, 'commitWith');
 }
 
 process.on('disconnect', () => process.exit());
+process.on('SIGTERM', () => server.close(2000).then(() => process.exit()));
 process.on('message', (message) => {
   offsetMs = message.offsetMs ?? offsetMs;
-  deathPoint = message.dieAt ?? deathPoint;
+  if ('doom' in message) ({ doom } = message);
   process.send({ peakMemoryMb: process.resourceUsage().maxRSS / 1024 });
 });
 process.send({ url: server.url, routeTable: server.routeTable });

@@ -6,7 +6,7 @@
 import { sql } from 'kysely';
 import { DAY, HOUR } from '../../../src/shared/rules/limits.js';
 import { sumOf } from '../../../src/shared/rules/money.js';
-import { seal, sealed } from '../../platform/database/seal.js';
+import { isSealed, seal, sealed } from '../../platform/database/seal.js';
 import { coded, Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
 import { amountPaid, awaitsItsEnding, totalOf } from '../rides/charge.js';
@@ -31,6 +31,7 @@ const REPORTED_FOR = 30 * DAY;
 export const DIFFERENCES = {
   NO_RIDE: 'the gateway holds or has taken money for a ride that is not in the database',
   RIDE_OPEN: "it was charged but is still open; have dispatch resend the ride's events",
+  UNCHECKED: 'its transactions could not be read; run this again',
   REFUND_REFUSED: 'too much was taken and the gateway refuses the refund; repay the rider another way',
 };
 
@@ -77,6 +78,20 @@ async function ledgerOf({ gateway }, rideId) {
   return ledger.sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
 }
 
+/**
+ * @param {Context} context
+ * @param {string} rideId
+ * @param {Difference | null} kind
+ */
+const noteDifference = ({ db, now }, rideId, kind) =>
+  kind
+    ? db
+        .insertInto('differences')
+        .values({ rideId, kind, foundAt: iso(now()) })
+        .onConflict((conflict) => conflict.column('rideId').doUpdateSet({ kind }))
+        .execute()
+    : db.deleteFrom('differences').where('rideId', '=', rideId).execute();
+
 /** @param {Books} books */
 const fingerprintOf = ({ revision, calls }) => [revision, ...calls.map(({ id, state }) => id + state)].join();
 
@@ -101,13 +116,7 @@ async function reconcileRide(context, rideId) {
       const kind = ride
         ? differenceIn(ride)
         : await differenceWithoutRide({ ...context, db: trx }, ledger, books);
-      await (kind
-        ? trx
-            .insertInto('differences')
-            .values({ rideId, kind, foundAt: iso(context.now()) })
-            .onConflict((conflict) => conflict.column('rideId').doUpdateSet({ kind }))
-            .execute()
-        : trx.deleteFrom('differences').where('rideId', '=', rideId).execute());
+      await noteDifference({ ...context, db: trx }, rideId, kind);
       return ride !== before || strays.length > 0;
     });
     if (adopted !== undefined) return adopted;
@@ -177,7 +186,14 @@ async function reconcile(context) {
     context,
     Math.min(Date.parse(reconciledAt), startedAt) - OVERLAP,
   )) {
-    if (await reconcileRide(context, rideId)) adopted.push(rideId);
+    try {
+      if (await reconcileRide(context, rideId)) adopted.push(rideId);
+    } catch (error) {
+      // Sealing would let a restored ride move money unchecked. On any other day it can wait for the next run.
+      if (!(await isSealed(db))) throw error;
+      log.warn({ rideId, error }, 'ride not reconciled');
+      await noteDifference(context, rideId, 'UNCHECKED');
+    }
   }
   await db
     .updateTable('upkeep')

@@ -24,7 +24,7 @@
  *   closedAt: string | null, dueAt: string | null, payAt: string | null, progress: Progress, record: Ride }} rides
  * @property {Call & { leaseUntil: string | null }} gatewayCalls
  * @property {{ id: string, lease: string, leaseUntil: string }} leases
- * @property {{ rideId: string, kind: 'NO_RIDE' | 'RIDE_OPEN' | 'REFUND_REFUSED', foundAt: string }} differences
+ * @property {{ rideId: string, kind: 'NO_RIDE' | 'RIDE_OPEN' | 'REFUND_REFUSED' | 'UNCHECKED', foundAt: string }} differences
  * @property {{ beatAt: string, aliveAt: string | null, downFrom: string | null, backAt: string | null,
  *   reconciledAt: string }} upkeep
  * @property {{ key: string, used: number, resetAt: string }} limits
