@@ -1,9 +1,11 @@
 /** @import { Logger } from 'pino' */
 /** @import { CancelReason } from '../../src/shared/rules/types.js' */
 /** @import { Database } from './database/tables.js' */
+/** @import { Writes } from './database/writes.js' */
 import { CompiledQuery, sql } from 'kysely';
 import PgBoss from 'pg-boss';
 import { MINUTE } from '../../src/shared/rules/limits.js';
+import { gatherWrites } from './database/writes.js';
 import { waitTurn } from './leases.js';
 
 /**
@@ -51,6 +53,20 @@ const NAMES = /** @type {JobName[]} */ (Object.keys(QUEUES));
  * @returns {PgBoss.Db}
  */
 const forBoss = (db) => ({ executeSql: (text, values) => db.executeQuery(CompiledQuery.raw(text, values)) });
+
+/**
+ * @param {Writes} writes
+ * @returns {PgBoss.Db}
+ */
+const gatheredFromBoss = ({ write }) => ({
+  async executeSql(text, values) {
+    const pieces = text
+      .split(/\$(\d+)/)
+      .map((piece, index) => (index % 2 ? sql.val(values[Number(piece) - 1]) : sql.raw(piece)));
+    write(sql.join(pieces, sql``));
+    return { rows: [] };
+  },
+});
 
 /**
  * pg-boss sends its upkeep as one text from BEGIN to COMMIT, and leaves a failed one open.
@@ -147,18 +163,23 @@ export async function openJobs(db, leases, log) {
 
   return {
     /**
-     * Runs `work` in a transaction. The jobs it pushes commit with its data, or not at all.
+     * Runs `work` in a transaction. The jobs it pushes and the writes it gathers commit with the rest, or not at all.
      * @template T
-     * @param {(trx: Database, jobs: Job[]) => Promise<T>} work
+     * @param {(trx: Database, jobs: Job[], writes: Writes) => Promise<T>} work
+     * @param {{ readsNothing?: boolean }} [options] Gathered writes alone are one statement, which is a transaction by itself.
      */
-    async commitWith(work) {
+    async commitWith(work, { readsNothing = false } = {}) {
       /** @type {Job[]} */
       const jobs = [];
-      const result = await db.transaction().execute(async (trx) => {
-        const value = await work(trx, jobs);
-        if (jobs.length > 0) await boss.insert(jobs, { db: forBoss(trx) });
+      /** @param {Database} trx */
+      async function run(trx) {
+        const writes = gatherWrites(trx);
+        const value = await work(trx, jobs, writes);
+        if (jobs.length > 0) await boss.insert(jobs, { db: gatheredFromBoss(writes) });
+        await writes.flush();
         return value;
-      });
+      }
+      const result = await (readsNothing ? run(db) : db.transaction().execute(run));
       wake(jobs);
       return result;
     },

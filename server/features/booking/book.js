@@ -8,7 +8,7 @@ import { anyOf, batchedById } from '../../platform/database/batched.js';
 import { ownedBy, Problem, refuseIf } from '../../platform/problem.js';
 import { keepCard, riderCard } from '../cards/cards.js';
 import { holdForRider, inTurn, isRiderAtGateway } from '../payments/holds.js';
-import { checkQuote, findQuote, spendQuote, unspent } from '../quotes/store.js';
+import { checkQuote, findQuote, spending, spendQuote, unspent } from '../quotes/store.js';
 import { newRide } from '../rides/lifecycle.js';
 import { findRide } from '../rides/store.js';
 
@@ -44,10 +44,17 @@ export const bookRide = (context, payer, { quoteId, paymentMethodId, details }) 
     if (Number(upcoming?.count) >= LIMITS.upcomingRides) throw new Problem('TOO_MANY_RIDES');
 
     const ride = { id: quoteId, userId, market: quote.trip.market, fare: quote.fare };
-    const request = { ride, card, payer, amount: quote.fare.total, guard: unspent(quoteId) };
-    return holdForRider(context, request, async ({ trx, save }, hold) => {
-      await keepCard(trx, card);
-      if (!(await spendQuote(trx, userId, quoteId))) throw new Problem('QUOTE_USED');
+    const request = {
+      ride,
+      card,
+      payer,
+      amount: quote.fare.total,
+      guard: unspent(quoteId),
+      readsNothing: true,
+    };
+    return holdForRider(context, request, ({ write, save }, hold) => {
+      keepCard(write, card);
+      spendQuote(write, quote);
       return save(null, newRide({ quote, card, details, hold }, now()));
     });
   });
@@ -62,7 +69,7 @@ export const withdrawQuote = (context, userId, quoteId) =>
   inTurn(context, async () => {
     // A Confirm that is still at the gateway is what the rider asked for, so it is allowed to finish.
     if (await isRiderAtGateway(context, userId, quoteId)) return undefined;
-    await spendQuote(context.db, userId, quoteId);
+    await spending(userId, quoteId).execute(context.db);
     const ride = await findRide(context.db, quoteId);
     return ride?.userId === userId ? ride : null;
   });

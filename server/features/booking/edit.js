@@ -114,14 +114,14 @@ export const editRide = (context, payer, { id, version }, changes) =>
     const planned = edited(ride, edit, askedAt);
 
     /** @type {(transaction: RideTransaction, hold?: Hold) => Promise<Ride>} */
-    async function commit({ trx, lockRide, save }, hold) {
-      await keepCard(trx, edit.card);
+    async function commit({ write, lockRide, save }, hold) {
+      keepCard(write, edit.card);
       // Dispatch may have moved the ride on meanwhile, which the edit survives if the rules allow.
       const current = found(await lockRide(id));
       const isHoldAsJudged = hold || current.payment.hold?.transactionId === ride.payment.hold?.transactionId;
       if (!haveSameChoices(current, ride) || !isHoldAsJudged) throw stale(current);
       const after = edited(current, edit, askedAt);
-      if (edit.quote && !(await spendQuote(trx, userId, edit.quote.id))) throw new Problem('QUOTE_USED');
+      if (edit.quote) spendQuote(write, edit.quote);
       return save(current, hold ? withPayment(after, { hold, ...FRESH_START }) : after);
     }
 

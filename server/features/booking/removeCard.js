@@ -47,8 +47,8 @@ function moveRide(context, payer, ride, replacement, provesCard) {
     return editRide(context, payer, { id: ride.id }, { paymentMethodId: replacement.id });
   }
   // Nothing is held, or the hold is being captured; the replacement pays for whatever follows.
-  return withRides(context, async ({ trx, lockRide, save }) => {
-    await keepCard(trx, replacement);
+  return withRides(context, async ({ write, lockRide, save }) => {
+    keepCard(write, replacement);
     const current = await lockRide(ride.id);
     if (current?.paymentMethodId === ride.paymentMethodId)
       await save(current, { ...current, ...cardFields(replacement) });

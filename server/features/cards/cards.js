@@ -1,6 +1,7 @@
 // A removed card keeps its row for as long as a late toll may need to know what replaced it.
 /** @import { PaymentMethod } from '../../../src/shared/rules/types.js' */
 /** @import { Database, Tables } from '../../platform/database/tables.js' */
+import { sql } from 'kysely';
 import { anyOf, batchedById } from '../../platform/database/batched.js';
 import { Problem } from '../../platform/problem.js';
 
@@ -42,22 +43,16 @@ export async function riderCard(db, userId, id, field) {
 }
 
 /**
- * Keeps a card and its rider from going before the transaction commits.
- * @param {Database} trx
+ * Keeps a card and its rider from going before the commit.
+ * @param {import('../../platform/database/writes.js').Write} write
  * @param {Card} card
  */
-export async function keepCard(trx, { id }) {
-  const kept = await trx
-    .selectFrom('users')
-    .innerJoin('cards', 'cards.userId', 'users.id')
-    .select('cards.id')
-    .where('cards.id', '=', id)
-    .where('removedAt', 'is', null)
-    .where('deletionRequestedAt', 'is', null)
-    .forShare()
-    .executeTakeFirst();
-  if (!kept) throw noSuchCard('paymentMethodId');
-}
+export const keepCard = (write, { id }) =>
+  write(
+    sql`select from "users" join "cards" on "cards"."userId" = "users"."id"
+        where "cards"."id" = ${id} and "removedAt" is null and "deletionRequestedAt" is null for share`,
+    () => noSuchCard('paymentMethodId'),
+  );
 
 /**
  * Oldest first.

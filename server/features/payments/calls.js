@@ -123,18 +123,17 @@ export const takeOver = ({ db, leases, now }, seen, work) =>
   });
 
 /**
- * Records a result and gives up the lease. Fails the transaction if the lease has gone to another server.
- * @param {Database} trx
+ * Records a result and gives up the lease. Fails the commit if the lease has gone to another server.
+ * @param {import('../../platform/database/writes.js').Write} write
  * @param {Call} call
  * @param {CallResult} result
  */
-export async function recordResult(trx, call, result) {
-  const recorded = await trx
-    .updateTable('gatewayCalls')
-    .set({ dueAt: null, ...result, lease: null, leaseUntil: null })
-    .where('id', '=', call.id)
-    .where('lease', '=', call.lease)
-    .returning('id')
-    .executeTakeFirst();
-  if (!recorded) throw new Problem('PAYMENTS_UNAVAILABLE', {}, coded('LEASE_LOST'));
+export function recordResult(write, call, result) {
+  const { state, transactionId = call.transactionId, code = call.code, dueAt = null } = result;
+  write(
+    sql`update "gatewayCalls"
+        set ("state", "transactionId", "code", "dueAt", "lease", "leaseUntil") = (${state}, ${transactionId}, ${code}, ${dueAt}, null, null)
+        where "id" = ${call.id} and "lease" = ${call.lease} returning "id"`,
+    () => new Problem('PAYMENTS_UNAVAILABLE', {}, coded('LEASE_LOST')),
+  );
 }

@@ -17,12 +17,12 @@ import { mayLandUntil, nextLook, SEARCH_FOR, setBack } from './pace.js';
  * @param {(ride: Ride | undefined) => Effect} effectOn
  */
 async function commit(context, call, effectOn) {
-  const { code, state } = await withRides(context, async ({ trx, jobs, lockRide, save, queueVoid }) => {
+  const { code, state } = await withRides(context, async ({ write, jobs, lockRide, save, queueVoid }) => {
     const before = await lockRide(call.rideId);
     const { result, ride, stray } = effectOn(before);
-    await recordResult(trx, call, result);
+    recordResult(write, call, result);
     if (before && ride && ride !== before) await save(before, ride);
-    if (stray) await queueVoid({ id: call.rideId, userId: call.userId }, stray);
+    if (stray) queueVoid({ id: call.rideId, userId: call.userId }, stray);
     jobs.splice(0, jobs.length, ...jobs.filter(({ name }) => name !== 'settle'));
     return result;
   });

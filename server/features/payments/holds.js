@@ -90,7 +90,7 @@ async function clearTheWay(context, rideId) {
  * Holds an amount for a rider who is waiting, and commits the call's result with whatever `attach`
  * saves. A hold that does not get that far is voided. Gives undefined if another request came first.
  * @param {Context} context
- * @param {HoldRequest & { payer: Payer }} request
+ * @param {HoldRequest & { payer: Payer, readsNothing?: boolean }} request
  * @param {(transaction: RideTransaction, hold: Hold) => Promise<Ride>} attach
  */
 export async function holdForRider(context, request, attach) {
@@ -107,11 +107,15 @@ export async function holdForRider(context, request, attach) {
     if (sale.currency !== ride.fare.currency) {
       throw new Problem('PAYMENTS_UNAVAILABLE', {}, coded(`WRONG_CURRENCY for market ${ride.market.id}`));
     }
-    return withRides(context, async (transaction) => {
-      const saved = await attach(transaction, asHold(sale, Date.parse(call.createdAt)));
-      await recordResult(transaction.trx, call, { state: 'done', transactionId: sale.id });
-      return saved;
-    });
+    return withRides(
+      context,
+      async (transaction) => {
+        const saved = await attach(transaction, asHold(sale, Date.parse(call.createdAt)));
+        recordResult(transaction.write, call, { state: 'done', transactionId: sale.id });
+        return saved;
+      },
+      request,
+    );
   }
 
   const saved = await sendHold(context, request, true, (call, outcome) =>

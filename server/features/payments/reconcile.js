@@ -111,7 +111,7 @@ async function reconcileRide(context, rideId) {
         ? adopt(before, ledger, books.calls, context.now())
         : { ride: before, strays: [] };
       if (before && ride && ride !== before) await save(before, ride);
-      if (ride) for (const { id } of strays) await queueVoid(ride, id);
+      if (ride) for (const { id } of strays) queueVoid(ride, id);
 
       const kind = ride
         ? differenceIn(ride)

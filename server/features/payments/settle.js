@@ -26,7 +26,7 @@ const rewrite = (context, books, before, after, voidedId) =>
     await lockRide(books.id);
     if ((await unchanged(books).execute(trx)).rows.length === 0) return;
     await save(before, after);
-    if (voidedId) await queueVoid(before, voidedId);
+    if (voidedId) queueVoid(before, voidedId);
   });
 
 /**

@@ -57,19 +57,16 @@ export function checkQuote(quote, now) {
 export const unspent = (id) => sql`select from "quotes" where "id" = ${id} and not "spent" for share`;
 
 /**
- * Gives whether the quote was still there to spend.
- * @param {Database} db
+ * Gives a row if the quote was still there to spend.
  * @param {string} userId
  * @param {string} id
  */
-export async function spendQuote(db, userId, id) {
-  const spent = await db
-    .updateTable('quotes')
-    .set({ spent: true })
-    .where('id', '=', id)
-    .where('userId', '=', userId)
-    .where('spent', '=', false)
-    .returning('id')
-    .executeTakeFirst();
-  return spent !== undefined;
-}
+export const spending = (userId, id) =>
+  sql`update "quotes" set "spent" = true where "id" = ${id} and "userId" = ${userId} and not "spent" returning "id"`;
+
+/**
+ * @param {import('../../platform/database/writes.js').Write} write
+ * @param {StoredQuote} quote
+ */
+export const spendQuote = (write, { userId, id }) =>
+  write(spending(userId, id), () => new Problem('QUOTE_USED'));

@@ -15,9 +15,10 @@ import { reservationOf } from './view.js';
  * @typedef {object} RideTransaction Locks are taken in one order: rider, card, ride, quote, gateway call.
  * @property {Database} trx
  * @property {Job[]} jobs
+ * @property {import('../../platform/database/writes.js').Write} write
  * @property {(id: string) => Promise<Ride | undefined>} lockRide
  * @property {(before: Ride | null, after: Ride) => Promise<Ride>} save
- * @property {(ride: Pick<Ride, 'id' | 'userId'>, transactionId: string) => Promise<void>} queueVoid
+ * @property {(ride: Pick<Ride, 'id' | 'userId'>, transactionId: string) => void} queueVoid
  */
 
 /** Its messages are lists of the ids of rides that have news. */
@@ -73,47 +74,52 @@ const versioned = (before, after, now) =>
  * @template T
  * @param {Context} context
  * @param {(transaction: RideTransaction) => Promise<T>} work
+ * @param {{ readsNothing?: boolean }} [options]
  */
-export const withRides = (context, work) =>
-  context.jobs.commitWith((trx, jobs) => {
+export const withRides = (context, work, options) =>
+  context.jobs.commitWith((trx, jobs, { write, flush }) => {
+    let hasSaved = false;
+
     /** @type {RideTransaction['queueVoid']} */
-    async function queueVoid({ id: rideId, userId }, transactionId) {
-      const now = context.now();
-      const call = { id: newId(), rideId, userId, transactionId, createdAt: iso(now), dueAt: iso(now) };
-      await trx
-        .insertInto('gatewayCalls')
-        .values({ ...call, kind: 'void', state: 'queued', request: {} })
-        .execute();
+    function queueVoid({ id, userId }, transactionId) {
+      const now = iso(context.now());
+      write(sql`
+        insert into "gatewayCalls" ("id", "rideId", "userId", "kind", "state", "request", "transactionId", "createdAt", "dueAt")
+        values (${newId()}, ${id}, ${userId}, 'void', 'queued', '{}', ${transactionId}, ${now}, ${now})`);
     }
 
     /** @type {RideTransaction['save']} */
     async function save(before, changed) {
+      // One ride a statement, so that the statements are few in kind.
+      if (hasSaved) await flush();
+      hasSaved = true;
       const now = context.now();
       const after = before ? versioned(before, unlessExplained(changed), now) : changed;
-      const { id, userId, ...columns } = rowFor(after, now);
-      await (before
-        ? trx
-            .updateTable('rides')
-            .set({ ...columns, revision: sql`"revision" + 1` })
-            .where('id', '=', id)
-            .returning(sql`pg_notify(${NEWS_CHANNEL}, "id"::text)`.as('told'))
-            .execute()
-        : trx
-            .insertInto('rides')
-            .values({ id, userId, revision: 0, ...columns })
-            .execute());
+      const { id, userId, ...derived } = rowFor(after, now);
+      const [columns, values] = [
+        sql.raw(`"${Object.keys(derived).join('", "')}"`),
+        sql.join(Object.values(derived)),
+      ];
+      write(
+        before
+          ? sql`update "rides" set ("revision", ${columns}) = ("revision" + 1, ${values}) where "id" = ${id}
+                returning pg_notify(${NEWS_CHANNEL}, "id"::text)`
+          : sql`insert into "rides" ("id", "userId", ${columns}) values (${id}, ${userId}, ${values})`,
+      );
       const dropped = droppedHold(before, after);
-      if (dropped) await queueVoid(after, dropped.transactionId);
+      if (dropped) queueVoid(after, dropped.transactionId);
       jobs.push(...jobsAfter(before, after, now));
       return after;
     }
 
     /** @type {RideTransaction['lockRide']} */
-    const lockRide = async (id) =>
-      (await rideRecords(trx).where('id', '=', id).forUpdate().executeTakeFirst())?.record;
+    async function lockRide(id) {
+      await flush();
+      return (await rideRecords(trx).where('id', '=', id).forUpdate().executeTakeFirst())?.record;
+    }
 
-    return work({ trx, jobs, lockRide, save, queueVoid });
-  });
+    return work({ trx, jobs, write, lockRide, save, queueVoid });
+  }, options);
 
 /**
  * @param {Context} context

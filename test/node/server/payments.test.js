@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { DAY, HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
 import { ok, refused } from '../../support/clients.js';
-import { dollars, useStack } from '../../support/useStack.js';
+import { useStack } from '../../support/useStack.js';
 
 describe('payments', () => {
   const stack = useStack();

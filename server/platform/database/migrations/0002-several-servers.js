@@ -42,6 +42,11 @@ const TABLES = `
     "leaseUntil" timestamptz not null
   );
 
+  -- Lets a guard in a statement undo the whole of it.
+  create function refuse(place integer) returns integer language plpgsql as $$
+    begin raise exception using errcode = 'PC001', message = place; end
+  $$;
+
   -- What reconciliation could not settle.
   create table "differences" (
     "rideId" uuid primary key,
