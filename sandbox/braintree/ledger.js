@@ -118,10 +118,6 @@ export function openLedger({ store, now }, vault) {
     currencyIsoCode: CURRENCIES.get(transaction.merchantAccountId),
     createdAt: new Date(transaction.createdAt),
     updatedAt: new Date(transaction.updatedAt),
-    submittedForSettlementAt: transaction.submittedForSettlementAt
-      ? new Date(transaction.submittedForSettlementAt)
-      : null,
-    voidedAt: transaction.status === 'voided' ? new Date(transaction.updatedAt) : null,
     authorizationExpiresAt:
       transaction.authorizationExpiresAt && new Date(transaction.authorizationExpiresAt),
   });
@@ -194,11 +190,11 @@ export function openLedger({ store, now }, vault) {
     /**
      * @param {string} id
      * @param {string | null | undefined} askedAmount
-     * @param {boolean} mustRefuse
+     * @param {string} [decline]
      */
-    capture(id, askedAmount, mustRefuse) {
+    capture(id, askedAmount, decline) {
       const hold = load(id);
-      if (mustRefuse || statusOf(hold) !== 'authorized') throw invalid('transaction', 91507);
+      if (decline || statusOf(hold) !== 'authorized') throw invalid('transaction', Number(decline) || 91507);
       const amount = readAmount(askedAmount ?? hold.amount, hold.merchantAccountId);
       if (Number(amount) > Number(hold.amount)) throw invalid('transaction', 91522);
       if (amount !== hold.amount && hold.creditCard.cardType === 'MasterCard')

@@ -15,12 +15,14 @@
 const MOST_RESULTS = 50_000;
 
 /**
- * @param {Date | null} moment
+ * @param {Date | number | undefined} moment
  * @param {Period} [period]
  */
 const isWithin = (moment, period) =>
   !period ||
-  (moment !== null && !(moment < new Date(period.min ?? NaN)) && !(moment > new Date(period.max ?? NaN)));
+  (moment !== undefined &&
+    !(moment < new Date(period.min ?? NaN)) &&
+    !(moment > new Date(period.max ?? NaN)));
 
 /**
  * @param {Ledger} ledger
@@ -35,7 +37,7 @@ export function matchingIds(ledger, search) {
         (search.status?.includes(transaction.status) ?? true) &&
         isWithin(transaction.createdAt, search.created_at) &&
         isWithin(transaction.submittedForSettlementAt, search.submitted_for_settlement_at) &&
-        isWithin(transaction.voidedAt, search.voided_at),
+        isWithin(transaction.status === 'voided' ? transaction.updatedAt : undefined, search.voided_at),
     )
     .slice(0, MOST_RESULTS)
     .map(({ id }) => id);

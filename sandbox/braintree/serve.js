@@ -86,7 +86,7 @@ export function serveBraintree(app, context) {
   );
   route('GET /transactions/:id', 'find', ({ id }) => toXml('transaction', ledger.find(id)));
   route('PUT /transactions/:id/submit_for_settlement', 'capture', ({ id, body, decline }) =>
-    toXml('transaction', ledger.capture(id, body.transaction.amount, decline !== undefined)),
+    toXml('transaction', ledger.capture(id, body.transaction.amount, decline)),
   );
   route('PUT /transactions/:id/void', 'void', ({ id }) => toXml('transaction', ledger.void(id)));
   route('POST /transactions/:id/refund', 'refund', ({ id, body, decline }) =>

@@ -27,6 +27,8 @@ import { waitTurn } from './leases.js';
  * @typedef {Awaited<ReturnType<typeof openJobs>>} Jobs
  */
 
+/** Under load, jobs that come this close together share a batch's three statements. A lone job waits for nothing. */
+const GATHER_MS = 30;
 const FOREVER = 2 ** 31 - 1;
 const TEN_YEARS_IN_MINUTES = 10 * 365 * 24 * 60;
 
@@ -131,13 +133,25 @@ export async function openJobs(db, leases, log) {
   /** @type {Map<JobName, Set<string>>} Workers that are not on a batch, longest idle first. */
   const idle = new Map(NAMES.map((name) => [name, new Set()]));
 
-  /** @param {{ name: JobName }[]} jobs */
-  function wake(jobs) {
-    for (const { name } of jobs) {
-      const [worker] = idle.get(name) ?? [];
-      if (worker) boss.notifyWorker(worker);
-    }
+  /** @type {Map<JobName, boolean>} Queues that were woken a moment ago, and whether they are wanted again. */
+  const woken = new Map();
+
+  /** @param {JobName} name */
+  function wakeQueue(name) {
+    const isGathering = woken.has(name);
+    woken.set(name, isGathering);
+    if (isGathering) return;
+    const [worker] = idle.get(name) ?? [];
+    if (worker) boss.notifyWorker(worker);
+    setTimeout(() => {
+      const isWanted = woken.get(name);
+      woken.delete(name);
+      if (isWanted) wakeQueue(name);
+    }, GATHER_MS).unref();
   }
+
+  /** @param {Job[]} jobs */
+  const wake = (jobs) => jobs.forEach(({ name }) => wakeQueue(name));
 
   /**
    * pg-boss retries a batch as one, so the jobs that succeed are taken out of it first.
@@ -200,13 +214,14 @@ export async function openJobs(db, leases, log) {
           /** @type {string} */
           const worker = await boss.work(name, { batchSize, priority: false }, async (batch) => {
             waiting.delete(worker);
-            if (batch.length === batchSize) wake([{ name }]);
+            if (batch.length === batchSize) wakeQueue(name);
             try {
               await runBatch(name, /** @type {PgBoss.Job<never>[]} */ (batch), handlers[name]);
             } finally {
               waiting.add(worker);
-              // Otherwise it would sleep out its polling interval, though more may be waiting.
-              boss.notifyWorker(worker);
+              // More may be waiting, which would otherwise wait for the next poll.
+              if (batch.length === batchSize) boss.notifyWorker(worker);
+              else wakeQueue(name);
             }
           });
           waiting.add(worker);

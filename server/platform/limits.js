@@ -1,7 +1,7 @@
 /** @import { Database } from './database/tables.js' */
 import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
-import { createHmac } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { DAY, HOUR, MINUTE, SECOND } from '../../src/shared/rules/limits.js';
 import { batched } from './database/batched.js';
@@ -105,7 +105,7 @@ export function createLimits(db, now, secret) {
    * @param {number} cost
    */
   async function use(name, subject, cost) {
-    const key = createHmac('sha256', secret).update(`${name} ${subject}`).digest('base64url');
+    const key = hash('sha256', `${name} ${subject} ${secret}`, 'base64url');
     const { used, resetAt } = await count(owner, { key, cost, per: QUOTAS[name].per });
     return used < QUOTAS[name].most ? null : Date.parse(resetAt) - now();
   }

@@ -4,7 +4,7 @@
 import { sql } from 'kysely';
 import { LIMITS } from '../../../src/shared/rules/limits.js';
 import { partyProblem } from '../../../src/shared/rules/vehicleClasses.js';
-import { anyOf, batchedById } from '../../platform/database/batched.js';
+import { batchedById } from '../../platform/database/batched.js';
 import { ownedBy, Problem, refuseIf } from '../../platform/problem.js';
 import { keepCard, riderCard } from '../cards/cards.js';
 import { holdForRider, inTurn, isRiderAtGateway } from '../payments/holds.js';
@@ -12,15 +12,12 @@ import { checkQuote, findQuote, spending, spendQuote, unspent } from '../quotes/
 import { newRide } from '../rides/lifecycle.js';
 import { findRide } from '../rides/store.js';
 
-const countUpcoming = batchedById((db, ids) =>
-  db
-    .selectFrom('rides')
-    .select(['userId as id', sql`count(*)::integer`.$castTo().as('count')])
-    .where('userId', '=', anyOf(ids))
-    .where('open', '=', sql.lit(true))
-    .groupBy('userId')
-    .execute(),
-);
+const countUpcoming = batchedById(async (db, ids) => {
+  /** @type {import('kysely').RawBuilder<{ id: string, count: number }>} */
+  const query = sql`
+    select "userId" as "id", count(*)::integer from "rides" where "userId" = any(${ids}) and "open" group by "userId"`;
+  return (await query.execute(db)).rows;
+});
 
 /**
  * @param {Context} context

@@ -86,7 +86,7 @@ function afterCapture(call, outcome, ride, now) {
   const result = refused(outcome.code);
   const hold = ride?.payment.hold;
   if (!ride || hold?.transactionId !== call.transactionId) return { result };
-  if (outcome.reason === 'outage') return { result, ride: setBack(ride, call, 'outage') };
+  if (!isCardAtFault(outcome)) return { result, ride: setBack(ride, call, outcome.reason) };
   // A hold from before the ride closed may have lapsed, or may not settle in part, and a new one
   // will do. Only when that is refused too has the card failed.
   const isFresh = hold.placedAt >= (ride.timeline[ride.status] ?? '') && hold.amount === call.request.amount;

@@ -54,7 +54,7 @@ export function quoteRoutes(api, { db, limits, markets, roads, now }) {
       classCode,
       fare: fareFor(market, classCode, route.distanceMeters),
     }));
-    await saveQuotes(db, { userId, trip, expiresAt }, prices);
+    await saveQuotes(db, { userId, trip, expiresAt, prices });
     const quotes = prices.map(({ id, classCode, fare }) => ({
       id,
       pickup,

@@ -5,7 +5,7 @@
 /** @import { RideMarket } from '../rides/record.js' */
 import { sql } from 'kysely';
 import { isQuoteExpired, pickupTimeProblem } from '../../../src/shared/rules/trip.js';
-import { anyOf, batchedById } from '../../platform/database/batched.js';
+import { anyOf, batched, batchedById } from '../../platform/database/batched.js';
 import { Problem, refuseIf } from '../../platform/problem.js';
 
 /**
@@ -21,17 +21,17 @@ import { Problem, refuseIf } from '../../platform/problem.js';
  */
 
 /**
- * @param {Database} db
- * @param {Pick<StoredQuote, 'userId' | 'trip' | 'expiresAt'>} shared
- * @param {Pick<StoredQuote, 'id' | 'classCode' | 'fare'>[]} prices
+ * @typedef {Pick<StoredQuote, 'id' | 'classCode' | 'fare'>} Price
+ * @type {(db: Database, quoted: Pick<StoredQuote, 'userId' | 'trip' | 'expiresAt'> & { prices: Price[] }) => Promise<void>}
  */
-export const saveQuotes = (db, { userId, trip, expiresAt }, prices) =>
-  sql`
+export const saveQuotes = batched(async (db, requests) => {
+  await sql`
     insert into "quotes" ("id", "classCode", "fare", "userId", "trip", "expiresAt")
-    select "id", "classCode", "fare", ${userId}, ${JSON.stringify(trip)}, ${expiresAt}
-    from json_to_recordset(${JSON.stringify(prices)}) as prices ("id" uuid, "classCode" text, "fare" json)`.execute(
-    db,
-  );
+    select "id", "classCode", "fare", "userId", "trip", "expiresAt"
+    from json_to_recordset(${JSON.stringify(requests)}) as quoted ("userId" uuid, "trip" json, "expiresAt" timestamptz, "prices" json),
+         json_to_recordset("prices") as price ("id" uuid, "classCode" text, "fare" json)`.execute(db);
+  return requests.map(() => undefined);
+});
 
 export const findQuote = batchedById((db, ids) =>
   db

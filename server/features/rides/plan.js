@@ -2,7 +2,7 @@
 import { DAY } from '../../../src/shared/rules/limits.js';
 import { sumOf } from '../../../src/shared/rules/money.js';
 import { isOpen } from '../../../src/shared/rules/status.js';
-import { amountCollected, amountOwed, awaitsItsEnding, totalOf } from './charge.js';
+import { amountCollected, amountOwed, amountPaid, awaitsItsEnding, totalOf } from './charge.js';
 
 /**
  * @typedef {{ action: 'release', at: number }
@@ -43,9 +43,12 @@ function givingBack(ride, excess) {
   /** @param {Capture} capture */
   const leftOf = ({ amount, transactionId }) =>
     amount - sumOf(refunds.filter(({ refundedId }) => refundedId === transactionId));
-  const capture = captures.findLast((each) => each.refuses !== 'refund' && leftOf(each) > 0);
+  const fare = Math.min(totalOf(ride), ride.fare.total);
+  // The fare's own sale is never touched: if the extras' has nothing left, the operator has refunded it.
+  const beyondFare = captures[0].amount > fare ? captures : captures.slice(1);
+  const capture = beyondFare.findLast((each) => each.refuses !== 'refund' && leftOf(each) > 0);
   if (!capture) return null;
-  const sparesFare = amountCollected(ride) - capture.amount >= Math.min(totalOf(ride), ride.fare.total);
+  const sparesFare = amountCollected(ride) - capture.amount >= fare;
   return sparesFare && !capture.refuses && leftOf(capture) === capture.amount
     ? { action: 'void', capture, at: AT_ONCE }
     : { action: 'refund', capture, amount: Math.min(excess, leftOf(capture)), at: AT_ONCE };
@@ -87,4 +90,5 @@ export function nextPaymentStep(ride) {
 }
 
 /** @param {Ride} ride */
-export const isSettled = (ride) => !isOpen(ride.status) && !ride.payment.hold && amountOwed(ride) === 0;
+export const isSettled = (ride) =>
+  !isOpen(ride.status) && amountOwed(ride) <= 0 && amountPaid(ride) <= totalOf(ride) && !stepNeeded(ride);

@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
+import { Problem } from '../problem.js';
 
 const LARGEST_BATCH = 500;
 
 /**
  * Turns a function of many items into one of a single item. Calls that arrive together, or while a
- * statement is out, share the next one; a lone call waits for nothing. Nothing is cached.
- *
- * Only for statements that no single item can make fail: reads by id, counters and positions.
+ * statement is out, share the next one; a lone call waits for nothing. Nothing is cached. If the
+ * database refuses a statement, its items are tried one by one, so a bad one fails alone.
  *
  * @template {object} Owner
  * @template Item, Result
@@ -20,17 +20,27 @@ export function batched(run) {
 
   /**
    * @param {Owner} owner
+   * @param {Call[]} calls
+   */
+  async function answer(owner, calls) {
+    try {
+      const results = await run(
+        owner,
+        calls.map(({ item }) => item),
+      );
+      calls.forEach(({ resolve }, index) => resolve(results[index]));
+    } catch (error) {
+      if (calls.length === 1 || error instanceof Problem) for (const { reject } of calls) reject(error);
+      else for (const call of calls) await answer(owner, [call]);
+    }
+  }
+
+  /**
+   * @param {Owner} owner
    * @param {Call[]} queue
    */
   async function work(owner, queue) {
-    while (queue.length > 0) {
-      const calls = queue.splice(0, LARGEST_BATCH);
-      const items = calls.map(({ item }) => item);
-      await run(owner, items).then(
-        (results) => calls.forEach(({ resolve }, index) => resolve(results[index])),
-        (error) => calls.forEach(({ reject }) => reject(error)),
-      );
-    }
+    while (queue.length > 0) await answer(owner, queue.splice(0, LARGEST_BATCH));
     queues.delete(owner);
   }
 

@@ -42,12 +42,15 @@ const STATES = {
 /** @type {Record<string, Refusal['reason'] | undefined>} Any other validation error is the operator's to mend. */
 const VALIDATION_ERRORS = {
   91506: 'unsettled',
+  91507: 'soft',
   91512: 'hard',
   91517: 'unsupported',
   91518: 'hard',
   91521: 'hard',
+  91522: 'soft',
   91547: 'hard',
   91577: 'unsupported',
+  95601: 'soft',
   915200: 'hard',
   915201: 'soft',
 };

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { QUOTAS } from '../../../server/platform/limits.js';
@@ -119,6 +120,22 @@ describe('places and quotes', () => {
     );
     const philadelphia = { address: 'Philadelphia', lat: 39.9526, lng: -75.1652 };
     assert.equal((await rider.quote({ dropoff: philadelphia })).currency, 'USD');
+  });
+
+  test('a quote whose row cannot be written fails alone', async (t) => {
+    await sql`alter table quotes add constraint bad check (trip -> 'pickup' ->> 'address' <> 'bad')`.execute(
+      stack.db,
+    );
+    t.after(() => sql`alter table quotes drop constraint bad`.execute(stack.db));
+    const rider = await stack.signIn();
+    const addresses = Array.from({ length: 20 }, (_, index) => (index === 10 ? 'bad' : 'good'));
+    const replies = await Promise.all(
+      addresses.map((address) => ask(rider, { pickup: { ...PLAZA, address } })),
+    );
+    assert.deepEqual(
+      replies.map(({ status }) => status),
+      addresses.map((address) => (address === 'bad' ? 500 : 200)),
+    );
   });
 
   test('each broken rule is named', async () => {
