@@ -8,7 +8,7 @@
  * @typedef {Point & { address: string }} Stop
  * @typedef {{ pickup: Stop, dropoff: Stop, pickupAt: string | null }} Trip What a price is asked for.
  * @typedef {Place & Partial<SavedPlace>} ChosenPlace
- * @typedef {{ trip: Trip, quote: Quote, route: Route }} Offer
+ * @typedef {{ trip: Trip, quote: Quote, route: Route }} QuotedTrip
  * @typedef {import('./rules/rideDetails.js').RideDetails} RideDetails
  * @typedef {{ firstName: string, lastName: string, phoneE164: string, country: import('libphonenumber-js/max').CountryCode }} ProfileValues
  * @typedef {{ firstName?: string, lastName?: string | null, phoneE164?: string }} ProfileChanges

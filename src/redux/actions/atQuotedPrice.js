@@ -1,5 +1,5 @@
 /** @import { Quote, Reservation } from '../../shared/rules/types.js' */
-/** @import { Offer } from '../../shared/types.js' */
+/** @import { QuotedTrip } from '../../shared/types.js' */
 /** @import { Outcome, Tools } from './perform.js' */
 import { isQuoteExpired } from '../../shared/rules/trip.js';
 import { ridesApi } from '../api/ridesApi.js';
@@ -10,7 +10,7 @@ import { refused } from './perform.js';
  * Sends a booking or an edit at the price the rider saw. A quote that has lapsed is renewed, and
  * goes ahead only if its total is the same.
  * @param {Tools} tools
- * @param {Offer} offer
+ * @param {QuotedTrip} quoted
  * @param {(quote: Quote) => Promise<Outcome<Reservation>>} send
  * @returns {Promise<Outcome<Reservation>>}
  */

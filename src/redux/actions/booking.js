@@ -1,5 +1,5 @@
 /** @import { Reservation } from '../../shared/rules/types.js' */
-/** @import { Offer, RideDetails } from '../../shared/types.js' */
+/** @import { QuotedTrip, RideDetails } from '../../shared/types.js' */
 /** @import { Action } from './perform.js' */
 import { isCardMissing, isOutcomeUnknown } from '../../shared/problem.js';
 import { ridesApi } from '../api/ridesApi.js';
@@ -31,14 +31,14 @@ export const settleConfirm = (quoteId) => ({
 
 /**
  * Notes the Confirm on disk first, so that even a crash cannot hide a ride that it booked.
- * @param {Offer} offer
+ * @param {QuotedTrip} quoted
  * @param {RideDetails & { paymentMethodId: string }} details
  * @returns {Action<Reservation>}
  */
-export const book = (offer, details) => ({
+export const book = (quoted, details) => ({
   name: 'book',
   send: (tools) =>
-    atQuotedPrice(tools, offer, async ({ id: quoteId }) => {
+    atQuotedPrice(tools, quoted, async ({ id: quoteId }) => {
       const { once, inDoubt, dispatch, disk } = tools;
       dispatch(confirmSent(quoteId));
       await disk.flush();

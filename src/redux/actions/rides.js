@@ -1,6 +1,6 @@
 /** @import { Quote, Reservation } from '../../shared/rules/types.js' */
 /** @import { RideChanges } from '../../shared/rideChanges.js' */
-/** @import { Offer } from '../../shared/types.js' */
+/** @import { QuotedTrip } from '../../shared/types.js' */
 /** @import { Action, Outcome, Tools } from './perform.js' */
 import { isCardMissing } from '../../shared/problem.js';
 import { conflicts, isApplied } from '../../shared/rideChanges.js';
@@ -40,14 +40,14 @@ async function sendChanges(tools, opened, changes, quote) {
 /**
  * @param {Reservation} opened The ride as the rider saw it when they began.
  * @param {RideChanges} changes Only what they changed.
- * @param {Offer | null} offer For a new time, address or class.
+ * @param {QuotedTrip | null} quoted For a new time, address or class.
  * @returns {Action<Reservation>}
  */
-export const editRide = (opened, changes, offer) => ({
+export const editRide = (opened, changes, quoted) => ({
   name: 'editRide',
   send: (tools) =>
-    offer
-      ? atQuotedPrice(tools, offer, (quote) => sendChanges(tools, opened, changes, quote))
+    quoted
+      ? atQuotedPrice(tools, quoted, (quote) => sendChanges(tools, opened, changes, quote))
       : sendChanges(tools, opened, changes),
 });
 

@@ -37,7 +37,7 @@ export function useTripPlanner(name) {
   const prices = trip ? currentData : undefined;
   // Being offline has its own banner, and prices are fetched again when it ends.
   const failure = online && trip && !prices && !isFetching && error ? asProblem(error).code : null;
-  const offer = useMemo(() => {
+  const quoted = useMemo(() => {
     const quote = prices?.quotes.find(({ classCode }) => classCode === draft.classCode);
     return trip && prices && quote ? { trip, quote, route: prices.route } : null;
   }, [trip, prices, draft.classCode]);
@@ -57,7 +57,7 @@ export function useTripPlanner(name) {
   return {
     draft,
     quotes: prices?.quotes,
-    offer,
+    quoted,
     pricing: isFetching && !prices,
     problem: refusal ?? failure,
     retry:

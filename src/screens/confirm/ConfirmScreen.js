@@ -23,7 +23,7 @@ import { useBooking } from './useBooking.js';
 /** @param {{ booking: ReturnType<typeof useBooking> }} props */
 function ConfirmFooter({ booking }) {
   const { t } = useTranslation();
-  const { action, planner, picker, draft, offer, card, repriced } = booking;
+  const { action, planner, picker, draft, quoted, card, repriced } = booking;
   const idle = action.phase === 'idle';
   const changeCard = { title: t('ride.changeCard'), onPress: picker.open };
   const expires = card && draft.when && expiresBefore(card, draft.when.instant);
@@ -42,7 +42,7 @@ function ConfirmFooter({ booking }) {
       />
       <Submit
         title={t('confirm.submit')}
-        terms={[offer?.trip, offer?.quote.total, card?.id, booking.pickupWarning]}
+        terms={[quoted?.trip, quoted?.quote.total, card?.id, booking.pickupWarning]}
         notice={booking.notice ?? ((!action.problem || refusalIsPrice) && repriced)}
         remedy={planner.retry ?? ((picker.isGone || isCardRefusal(action.problem)) && changeCard)}
         disabled={!booking.canConfirm}
@@ -50,7 +50,7 @@ function ConfirmFooter({ booking }) {
       >
         <Total
           label={t('common.total')}
-          value={offer ? formatMoney(offer.quote.total, offer.quote.currency) : '–'}
+          value={quoted ? formatMoney(quoted.quote.total, quoted.quote.currency) : '–'}
         />
       </Submit>
     </>
@@ -61,7 +61,7 @@ function ConfirmFooter({ booking }) {
 export function ConfirmScreen({ navigation }) {
   const { t } = useTranslation();
   const booking = useBooking((ride) => navigation.dispatch(showBookedRide(ride)));
-  const { draft, offer, card, picker } = booking;
+  const { draft, quoted, card, picker } = booking;
   const { pickup, dropoff, classCode } = draft;
 
   // Home says why a trip has lost an end, and asks for it.
@@ -78,7 +78,7 @@ export function ConfirmScreen({ navigation }) {
       onBack={navigation.goBack}
       footer={<ConfirmFooter booking={booking} />}
     >
-      <TripSummary draft={draft} offer={offer} card={card} />
+      <TripSummary draft={draft} quoted={quoted} card={card} />
       <BelowFold>
         <RideDetailsFields
           control={booking.control}
@@ -86,9 +86,9 @@ export function ConfirmScreen({ navigation }) {
           card={card}
           onChooseCard={picker.open}
         />
-        {offer && (
+        {quoted && (
           <Section title={t('confirm.price')}>
-            <Facts facts={chargeFacts(fareLines(offer.quote), offer.quote.currency)} />
+            <Facts facts={chargeFacts(fareLines(quoted.quote), quoted.quote.currency)} />
           </Section>
         )}
       </BelowFold>

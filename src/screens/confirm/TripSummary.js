@@ -1,6 +1,6 @@
 /** @import { CardFace } from '../../shared/rules/types.js' */
 /** @import { Draft } from '../../shared/trips.js' */
-/** @import { Offer } from '../../shared/types.js' */
+/** @import { QuotedTrip } from '../../shared/types.js' */
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -21,13 +21,17 @@ const SHORT_SCREEN = 700;
 
 /** What the rider is about to agree to. Google's distance and time carry its name, as there is no map here. */
 export const TripSummary = memo(function TripSummary(
-  /** @type {{ draft: Draft, offer: Offer | null, card: CardFace | undefined }} */ { draft, offer, card },
+  /** @type {{ draft: Draft, quoted: QuotedTrip | null, card: CardFace | undefined }} */ {
+    draft,
+    quoted,
+    card,
+  },
 ) {
   const { t } = useTranslation();
   const { pickup, dropoff, when, classCode } = draft;
   const now = useNow(MINUTE);
   const routeIsStandIn = useAppSelector(selectRouteIsStandIn);
-  const summary = offer ? routeSummary(offer.route) : '';
+  const summary = quoted ? routeSummary(quoted.route) : '';
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
   const paymentTerms = <PaymentTerms when={when} card={card} now={now} />;
   return (
@@ -37,11 +41,11 @@ export const TripSummary = memo(function TripSummary(
         {isShort && paymentTerms}
         {pickup && dropoff ? <Stops pickup={pickup} dropoff={dropoff} /> : <Pending />}
         {!isShort && paymentTerms}
-        {offer && <CancellationTerms scheduled={when !== null} fare={offer.quote} />}
+        {quoted && <CancellationTerms scheduled={when !== null} fare={quoted.quote} />}
       </View>
       <ClassSummary
         classCode={classCode}
-        detail={offer && !routeIsStandIn ? t('trip.routeCredit', { summary }) : summary}
+        detail={quoted && !routeIsStandIn ? t('trip.routeCredit', { summary }) : summary}
       />
     </>
   );

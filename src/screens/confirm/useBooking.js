@@ -46,15 +46,15 @@ export function useBooking(onBooked) {
 
   // What was sent stays on the screen, though the draft moves on and is then cleared.
   const sending = action.phase !== 'idle';
-  const live = { draft: planner.draft, offer: planner.offer, card: picker.card };
-  const { draft, offer, card } = useHeld(live, !useIsFocused() || sending);
+  const live = { draft: planner.draft, quoted: planner.quoted, card: picker.card };
+  const { draft, quoted, card } = useHeld(live, !useIsFocused() || sending);
   const pickup = usePickupCheck(draft.pickup, sending);
-  const repriced = usePriceNotice(offer);
+  const repriced = usePriceNotice(quoted);
   const obstacle = planner.problem ?? partyProblem(draft.classCode, details);
 
   const confirm = handleSubmit((values) => {
     if (!card) picker.open();
-    else if (offer) action.run(book(offer, { ...values, paymentMethodId: card.id }), { onDone: onBooked });
+    else if (quoted) action.run(book(quoted, { ...values, paymentMethodId: card.id }), { onDone: onBooked });
   });
 
   return {
@@ -63,12 +63,12 @@ export function useBooking(onBooked) {
     picker,
     control,
     draft,
-    offer,
+    quoted,
     card,
     confirm,
     pickupWarning: pickup.warning,
     notice: gate.reason ?? problemText(obstacle ?? (picker.isGone ? 'CARD_GONE' : null)),
     repriced,
-    canConfirm: gate.open && offer !== null && !obstacle && !pickup.waiting,
+    canConfirm: gate.open && quoted !== null && !obstacle && !pickup.waiting,
   };
 }

@@ -48,8 +48,8 @@ function conflictText(problem, note) {
 export function useRideEdit(liveRide, onSaved) {
   const action = useAction();
   const planner = useTripPlanner('edit');
-  const live = { ride: liveRide, draft: planner.draft, offer: planner.offer };
-  const { ride, draft, offer } = useHeld(live, action.phase !== 'idle');
+  const live = { ride: liveRide, draft: planner.draft, quoted: planner.quoted };
+  const { ride, draft, quoted } = useHeld(live, action.phase !== 'idle');
   const now = useNow(5 * SECOND);
   const picker = useCardPicker('edit', ride.paymentMethodId, action.dismiss);
   const { control, handleSubmit, formState } = useForm({
@@ -65,7 +65,7 @@ export function useRideEdit(liveRide, onSaved) {
   const requoting = !sameTrip || draft.classCode !== ride.classCode;
   const newCard = picker.card?.id === ride.paymentMethodId ? undefined : picker.card;
   const changed = requoting || newCard !== undefined || picker.isGone || touched.length > 0;
-  const repriced = usePriceNotice(requoting ? offer : null);
+  const repriced = usePriceNotice(requoting ? quoted : null);
 
   // The ride as it was when the rider began, or as a conflict last showed it to them.
   const [opened, setOpened] = useState(ride);
@@ -77,14 +77,14 @@ export function useRideEdit(liveRide, onSaved) {
       (requoting ? planner.problem : null) ?? partyProblem(draft.classCode, { passengers, bags }),
     ) ??
     (picker.isGone ? problemText('CARD_GONE') : undefined);
-  const fare = requoting ? offer?.quote : ride.fare;
+  const fare = requoting ? quoted?.quote : ride.fare;
 
   const save = handleSubmit((details) => {
     const changes = {
       ...Object.fromEntries(touched.map((name) => [name, details[name]])),
       ...(newCard && { paymentMethodId: newCard.id }),
     };
-    action.run(editRide(opened, changes, requoting ? offer : null), {
+    action.run(editRide(opened, changes, requoting ? quoted : null), {
       onDone: onSaved,
       onRefused: ({ reservation }) => reservation && setOpened(reservation),
     });

@@ -26,7 +26,7 @@ import { TopBar } from './TopBar.js';
 /** @param {ScreenProps<'Home'>} props */
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
-  const { draft, quotes, offer, pricing, problem, retry, change, chooseEnd, chooseTime } =
+  const { draft, quotes, quoted, pricing, problem, retry, change, chooseEnd, chooseTime } =
     useTripPlanner('booking');
   const gate = useBookingGate();
   const hasCard = useAppSelector((state) => Boolean(selectCards(state)?.length));
@@ -45,7 +45,7 @@ export function HomeScreen({ navigation }) {
     <MapWithPanel
       pickup={draft.pickup}
       dropoff={draft.dropoff}
-      route={offer?.route}
+      route={quoted?.route}
       routeIsStandIn={routeIsStandIn}
       top={<TopBar />}
     >
@@ -85,7 +85,7 @@ export function HomeScreen({ navigation }) {
               ? t('home.bookFor', { time: formatInstant(when.instant, when.timezone, 'dayAndClock') })
               : t('home.bookNow')
           }
-          disabled={!offer || !gate.open}
+          disabled={!quoted || !gate.open}
           onPress={book}
         />
       </Footer>
