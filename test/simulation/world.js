@@ -65,9 +65,9 @@ export async function startWorld({ seed, breakRecovery }) {
     }, 300_000);
 
   /** Picks the next server, and has it signal itself when it gets to `point`. */
-  async function doom(point, signal) {
+  function doom(point, signal) {
     const index = (turn += 1) % SERVERS;
-    await servers[index].ask({ doom: { point, signal } });
+    servers[index].tell({ doom: { point, signal } });
     return index;
   }
 
@@ -98,7 +98,7 @@ export async function startWorld({ seed, breakRecovery }) {
 
     /** If `chance` ends before the server gets there, it is killed wherever it is. */
     async killAt(point, chance = new Promise(() => {})) {
-      const index = await doom(point, 'SIGKILL');
+      const index = doom(point, 'SIGKILL');
       const server = servers[index];
       const isLate = await Promise.race([
         server.exited.then(() => false),
@@ -110,7 +110,7 @@ export async function startWorld({ seed, breakRecovery }) {
     },
 
     async freezeAt(point) {
-      const server = servers[await doom(point, 'SIGSTOP')];
+      const server = servers[doom(point, 'SIGSTOP')];
       await server.nextMessage();
       await sleep(FROZEN_FOR);
       server.signal('SIGCONT');

@@ -35,8 +35,8 @@ if (process.env.MORTAL) {
 process.on('disconnect', () => process.exit());
 process.on('SIGTERM', () => server.close(2000).then(() => process.exit()));
 process.on('message', (message) => {
+  if (message.doom) return ({ doom } = message);
   offsetMs = message.offsetMs ?? offsetMs;
-  if ('doom' in message) ({ doom } = message);
   process.send({ peakMemoryMb: process.resourceUsage().maxRSS / 1024 });
 });
 process.send({ url: server.url, routeTable: server.routeTable });

@@ -68,6 +68,26 @@ test('a database written by 0.1.0 opens whole, and its waiting job runs', async 
   assert.equal((await ok(rider.cancel({ id: undeliveredRideId }))).status, 'CANCELLED');
 });
 
+test('a ride that 0.1.0 had yet to charge is charged at once', async (t) => {
+  const sandbox = await startSandbox({ dispatch: 'manual' });
+  const { total } = replies['/reservations?scope=upcoming'].reservations.find(
+    ({ id }) => id === undeliveredRideId,
+  ).fare;
+  const sale = { orderId: `${undeliveredRideId}-held`, amount: (total / 100).toFixed(2) };
+  const { transaction } = await sell(connect(sandbox).gateway, sale);
+  const completed = `
+    update public.rides set open = false, "dueAt" = null, record = jsonb_set(
+      record::jsonb || '{"status": "COMPLETED", "timeline": {"COMPLETED": "${takenAt}"}}',
+      '{payment,hold,transactionId}', '"${transaction.id}"')::json
+    where id = '${undeliveredRideId}';`;
+  const stack = await open(t, completed, sandbox);
+  await stack.drain();
+  assert.equal(
+    (await stack.asRider({ token }).ride({ id: undeliveredRideId })).charge.paymentStatus,
+    'CAPTURED',
+  );
+});
+
 test("0.1.0's loose holds are voided, whether it knew them or had lost their replies", async (t) => {
   const sandbox = await startSandbox({ dispatch: 'manual' });
   const [rideId, userId] = [crypto.randomUUID(), replies['/me'].id];

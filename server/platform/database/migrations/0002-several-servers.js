@@ -109,6 +109,7 @@ const DATA = `
     "closedAt" = case when not "open" then coalesce(r -> 'timeline' ->> (r ->> 'status'), r ->> 'updatedAt')::timestamptz end,
     -- Each unsettled ride is looked at once, which works out its deadlines afresh.
     "dueAt" = case when not "settled" then (r ->> 'createdAt')::timestamptz end,
+    "payAt" = case when not "settled" and not "open" then (r ->> 'createdAt')::timestamptz end,
     "progress" = json_build_object(
       'version', r -> 'version',
       'status', r -> 'status',
