@@ -68,7 +68,7 @@ test('a database written by 0.1.0 opens whole, and its waiting job runs', async 
   assert.equal((await ok(rider.cancel({ id: undeliveredRideId }))).status, 'CANCELLED');
 });
 
-test('a ride that 0.1.0 had yet to charge is charged at once', async (t) => {
+test('a ride that 0.1.0 had yet to charge is charged without waiting for dispatch to catch up', async (t) => {
   const sandbox = await startSandbox({ dispatch: 'manual' });
   const { total } = replies['/reservations?scope=upcoming'].reservations.find(
     ({ id }) => id === undeliveredRideId,
@@ -81,7 +81,7 @@ test('a ride that 0.1.0 had yet to charge is charged at once', async (t) => {
       '{payment,hold,transactionId}', '"${transaction.id}"')::json
     where id = '${undeliveredRideId}';`;
   const stack = await open(t, completed, sandbox);
-  await stack.drain();
+  await stack.advance(10_000);
   assert.equal(
     (await stack.asRider({ token }).ride({ id: undeliveredRideId })).charge.paymentStatus,
     'CAPTURED',
