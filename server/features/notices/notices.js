@@ -13,7 +13,7 @@ import { findRideAndRider } from '../rides/store.js';
  * @param {string} instant
  */
 const localTime = (ride, instant) =>
-  `${formatInZone(instant, ride.pickupTimezone, 'D MMMM YYYY, HH:mm')} local time`;
+  `${formatInZone(instant, ride.pickupTimezone, 'dddd D MMMM YYYY, HH:mm')} local time`;
 
 /** @param {Ride} ride */
 function endingNotice({ cancelReason, cancelFee, fare }) {
