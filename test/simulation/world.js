@@ -55,11 +55,13 @@ export async function startWorld({ seed, breakRecovery }) {
   const drain = () =>
     eventually(async () => {
       const now = Date.now() + offsetMs;
-      const due = await runSql(
+      const rows = await runSql(
         postgres.url,
-        `${workDue(now)} union all select 'deadline' from rides where "dueAt" <= '${new Date(now).toISOString()}'
+        `${workDue(now)} union all select 'deadline', id::text from rides where "dueAt" <= '${new Date(now).toISOString()}'
          and exists (select from upkeep where "backAt" + interval '5 minutes' < "aliveAt")`,
       );
+      // Among hundreds of rides that fail for good, one always has its next try due.
+      const due = rows.filter(({ ride }) => !curses.has(ride));
       if (due.length > 0) await sleep(250);
       assert.deepEqual(due.slice(0, 5), [], 'work did not drain');
     }, 300_000);

@@ -24,9 +24,9 @@ export async function scratchDatabase(serverUrl) {
 export function workDue(time) {
   const now = `'${new Date(time).toISOString()}'`;
   return `
-    select name from pgboss.job where state in ('retry', 'active') or (state = 'created' and start_after <= now())
-    union all select 'call' from "gatewayCalls" where "dueAt" <= ${now} or lease is not null
-    union all select 'step' from rides where "payAt" <= ${now}
-    union all select id from leases
-    union all select 'reconcile' from upkeep where "reconciledAt" <= ${now}::timestamptz - interval '1 day' or not exists (select from seal)`;
+    select name, data ->> 'rideId' as ride from pgboss.job where state in ('retry', 'active') or (state = 'created' and start_after <= now())
+    union all select 'call', "rideId"::text from "gatewayCalls" where "dueAt" <= ${now} or lease is not null
+    union all select 'step', id::text from rides where "payAt" <= ${now}
+    union all select id, null from leases
+    union all select 'reconcile', null from upkeep where "reconciledAt" <= ${now}::timestamptz - interval '1 day' or not exists (select from seal)`;
 }

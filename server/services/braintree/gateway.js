@@ -1,6 +1,7 @@
 /** @import { Settings } from '../../platform/settings/read.js' */
 /** @import { Outcome, Refusal, Transaction } from './replies.js' */
 import braintree from 'braintree';
+import { promisify } from 'node:util';
 import { DAY, SECOND } from '../../../src/shared/rules/limits.js';
 import { coded, Problem } from '../../platform/problem.js';
 import { createProbe } from './probe.js';
@@ -87,23 +88,31 @@ export function createGateway(settings) {
       });
 
   /**
+   * Gives how many transactions match, before any is fetched.
    * @param {braintree.TransactionSearchFn} criteria
-   * @returns {AsyncGenerator<Transaction>}
    */
-  async function* search(criteria) {
-    try {
-      for await (const transaction of sdk.transaction.search(criteria)) yield summarize(transaction);
-    } catch (error) {
-      gatewayDown(Object(error));
+  async function search(criteria) {
+    // The SDK's published types leave out this form, which is the one that tells the count.
+    const results = await promisify(Object(sdk.transaction).search)
+      .call(sdk.transaction, criteria)
+      .catch(gatewayDown);
+    if (!results.success) throw unavailable(errorCodes(results).join());
+    /** @returns {AsyncGenerator<Transaction>} */
+    async function* transactions() {
+      results.ready();
+      try {
+        for await (const transaction of results.stream) yield summarize(transaction);
+      } catch (error) {
+        gatewayDown(Object(error));
+      }
     }
+    return { count: Number(results.length()), transactions };
   }
 
-  /**
-   * @param {braintree.TransactionSearchFn} criteria
-   */
+  /** @param {braintree.TransactionSearchFn} criteria */
   async function all(criteria) {
     const found = [];
-    for await (const transaction of search(criteria)) found.push(transaction);
+    for await (const transaction of (await search(criteria)).transactions()) found.push(transaction);
     return found;
   }
 
@@ -114,14 +123,10 @@ export function createGateway(settings) {
    * @returns {AsyncGenerator<Transaction>}
    */
   async function* between(moment, from, to) {
-    let count = 0;
-    for await (const transaction of search((query) =>
+    const { count, transactions } = await search((query) =>
       query[moment]().between(new Date(from), new Date(to)),
-    )) {
-      count += 1;
-      yield transaction;
-    }
-    if (count < FULL_SEARCH || to - from < SECOND) return;
+    );
+    if (count < FULL_SEARCH || to - from < SECOND) return yield* transactions();
     const middle = Math.round((from + to) / 2);
     yield* between(moment, from, middle);
     yield* between(moment, middle, to);
@@ -211,7 +216,7 @@ export function createGateway(settings) {
       yield* between('submittedForSettlementAt', from, to);
       yield* between('voidedAt', from, to);
       // No search tells when a capture bounced.
-      yield* search((query) => {
+      yield* await all((query) => {
         query.status().is('settlement_declined');
         query.createdAt().min(new Date(from - BOUNCES_WITHIN));
       });
