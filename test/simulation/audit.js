@@ -81,7 +81,7 @@ export async function audit(world, stories) {
     for (const [fault, found] of Object.entries(
       faultsOf(story, ride, byRide.get(story.id), atDispatch.get(story.id), world.isCursed(story)),
     )) {
-      if (found) faults.push(`${fault}: ${story.id}`);
+      if (found) faults.push(`${fault}: ${story.id} ${JSON.stringify(ride?.charge.lines ?? [])}`);
     }
     return ride;
   }).then((all) => all.filter(Boolean));
@@ -96,8 +96,8 @@ export async function audit(world, stories) {
       faults.push(`too many gateway calls: ${story.id}`);
   }
 
-  for (const { rideId } of await runSql(world.databaseUrl, 'select "rideId" from differences'))
-    faults.push(`reconciliation found a difference: ${rideId}`);
+  for (const { rideId, kind } of await runSql(world.databaseUrl, 'select "rideId", kind from differences'))
+    faults.push(`reconciliation found ${kind}: ${rideId}`);
   const [{ count }] = await runSql(world.databaseUrl, 'select count(*)::int from rides');
   if (count !== rides.length) faults.push(`ride doubled: ${count} stored for ${rides.length} booked`);
   return { faults, rides, ledger, mostCalls };

@@ -42,7 +42,8 @@ import { LOOK_AGAIN } from '../rides/consequences.js';
  */
 
 /**
- * A ride, if there is one, and its calls, as they stood at one moment.
+ * A ride, if there is one, and its calls, as they stood at one moment. Of refused calls, which can be
+ * thousands, it has the latest of each kind on each transaction.
  * @type {(db: Database, rideId: string) => Promise<Books>}
  */
 export const readBooks = /** @type {never} */ (
@@ -51,9 +52,11 @@ export const readBooks = /** @type {never} */ (
     const query = sql`
       select asked."id", "record" as "ride", "revision", ${sealed} as "sealed", (
         select coalesce(json_agg(calls order by calls."id"), '[]') from (
-          select "id", "rideId", "userId", "kind", "state", "request", "transactionId", "code", "lease",
+          select distinct on ("kind", "transactionId", case when "state" <> 'refused' then "id" end)
+                 "id", "rideId", "userId", "kind", "state", "request", "transactionId", "code", "lease",
                  "createdAt", "dueAt", not ${isUnleased} as "isLeased"
-          from "gatewayCalls" where "rideId" = asked."id" and ("dueAt" is not null or "state" = 'done')
+          from "gatewayCalls" where "rideId" = asked."id"
+          order by "kind", "transactionId", case when "state" <> 'refused' then "id" end, "id" desc
         ) calls
       ) as "calls"
       from unnest(${ids}::uuid[]) asked ("id") left join "rides" using ("id")`;

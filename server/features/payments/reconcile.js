@@ -101,9 +101,12 @@ const fingerprintOf = ({ revision, calls }) => [revision, ...calls.map(({ id, st
  * @param {string} rideId
  */
 async function reconcileRide(context, rideId) {
-  for (let tries = 0; tries < TRIES; tries += 1) {
+  for (let tries = 1; tries <= TRIES; tries += 1) {
     const books = await readBooks(context.db, rideId);
-    const ledger = await ledgerOf(context, rideId);
+    const ledger = await ledgerOf(context, rideId).catch((error) => {
+      if (tries === TRIES) throw error;
+    });
+    if (!ledger) continue;
     const adopted = await withRides(context, async ({ trx, lockRide, save, queueVoid }) => {
       const before = await lockRide(rideId);
       if (fingerprintOf(await readBooks(trx, rideId)) !== fingerprintOf(books)) return undefined;

@@ -137,6 +137,20 @@ describe('reconciliation', () => {
     assert.deepEqual(await stack.money(ride), [`captured ${total}`, 'refunded 20.00']);
   });
 
+  test('a capture that was given up and then landed is not taken for one that a restore forgot', async () => {
+    const { rider, ride, total } = await stack.booked({ events: ['COMPLETED'] });
+    await stack.travelTo(stack.now(), { freeze: true });
+    await stack.fault({ service: 'braintree', operation: 'capture', mode: 'refuse', status: 504, times: 1 });
+    await stack.drive(ride, toll(6940));
+    await stack.drive(ride, toll(694));
+    const sale = (await stack.ledger(ride)).find(({ status }) => status === 'authorized');
+    await connect(stack.standIns).gateway.transaction.submitForSettlement(sale.id, '69.40');
+    await reconcileNow(stack.context);
+    await stack.advance(60_000);
+    assert.equal((await rider.ride(ride)).charge.total, ride.fare.total + 694);
+    assert.deepEqual(await stack.money(ride), [`captured ${total}`, 'voided 69.40', 'captured 6.94']);
+  });
+
   test('a capture voided in the panel is a refund too', async () => {
     const { rider, ride, total } = await stack.booked({ events: ['COMPLETED'] });
     await connect(stack.standIns).gateway.transaction.void((await stack.ledger(ride))[0].id);
