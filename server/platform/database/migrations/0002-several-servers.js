@@ -134,8 +134,6 @@ const DATA = `
   where "id" = "rideId";
 
   alter table "rides" alter "progress" set not null;
-  drop index "rides_userId_open_pickupAt_id_idx";
-  create index on "rides" ("userId", "pickupAt", "id") where "open";
   create index on "rides" ("userId", "closedAt", "id") where not "open";
   create index on "rides" ("payAt") where "payAt" is not null;
   create index on "rides" ("pickupAt") where "open";
