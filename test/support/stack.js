@@ -51,17 +51,21 @@ export async function startStack({ web = false, dispatch = 'manual', env = {}, s
   const setClock = (time, freeze = false) =>
     Object.assign(clock, { offset: time - Date.now(), frozenAt: freeze ? time : null });
 
-  /** Runs the timers, and waits until nothing that is due remains. A failed job is retried without its pause. */
-  const drain = () =>
-    eventually(async () => {
-      await runTimers();
-      await sql`update pgboss.job set start_after = now() where state = 'retry'`.execute(context.db);
-      assert.deepEqual(
-        (await sql.raw(workDue(now())).execute(context.db)).rows,
-        [],
-        logLines.slice(-3).join(''),
-      );
-    });
+  async function runAndFindIdle() {
+    await runTimers();
+    await sql`update pgboss.job set start_after = now() where state = 'retry'`.execute(context.db);
+    assert.deepEqual(
+      (await sql.raw(workDue(now())).execute(context.db)).rows,
+      [],
+      logLines.slice(-3).join(''),
+    );
+  }
+
+  /**
+   * Runs the timers, and waits until nothing that is due remains. A failed job is retried without its pause.
+   * A job that ends just after the timers have looked can leave them new work, so they look once more.
+   */
+  const drain = () => eventually(() => runAndFindIdle().then(runAndFindIdle));
 
   /** Moves the server's and the sandbox's clocks to `time`, and lets what falls due happen. */
   async function travelTo(time, { freeze = false } = {}) {
