@@ -58,7 +58,8 @@ const zones = [
   only('src/shared', []),
   only('server', ['src/shared']),
   only('sandbox', []),
-  { target: ['server', 'src/shared/rules'], from: 'src/shared', except: ['rules'] },
+  { target: 'src/shared/rules', from: 'src/shared', except: ['rules'] },
+  { target: ['server', 'src/shared/text'], from: 'src/shared', except: ['rules', 'text'] },
   ...screens.map((screen) => ({
     target: `src/screens/${screen}`,
     from: 'src/screens',
@@ -116,7 +117,7 @@ export default [
     },
   },
   {
-    files: ['src/shared/rules/**'],
+    files: ['src/shared/{rules,text}/**'],
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react', 'react-*', '@react-*', 'expo*', 'node:*'] }],
     },

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountSync } from '../redux/hooks/useAccountSync.js';
 import { useConfirmRecovery } from '../redux/hooks/useConfirmRecovery.js';
+import { useLocale } from '../shared/hooks/useLocale.js';
 import { showBookedRide } from '../shared/rides.js';
 import { showMessage } from '../shared/toast.js';
 import { warmUp } from './warmUp.js';
@@ -13,6 +14,7 @@ const WARM_UP_DELAY = 250;
 /** The work that goes on behind whichever screen a signed-in rider is on. */
 export function SessionTasks() {
   const { t } = useTranslation();
+  const locale = useLocale();
   const navigation = useNavigation();
   useAccountSync();
   useConfirmRecovery((ride) => {
@@ -20,8 +22,8 @@ export function SessionTasks() {
     navigation.dispatch(showBookedRide(ride));
   });
   useEffect(() => {
-    const timer = setTimeout(warmUp, WARM_UP_DELAY);
+    const timer = setTimeout(() => warmUp(locale), WARM_UP_DELAY);
     return () => clearTimeout(timer);
-  }, []);
+  }, [locale]);
   return null;
 }

@@ -17,6 +17,7 @@ import { selectCardsAreFull } from '../redux/selectors.js';
 import { cardChosen } from '../redux/slices/drafts.js';
 import { useBottomPadding } from '../shared/hooks/useBottomPadding.js';
 import { useHeld } from '../shared/hooks/useHeld.js';
+import { useLocale } from '../shared/hooks/useLocale.js';
 import { problemText } from '../shared/problem.js';
 import { cardName } from '../shared/text/format.js';
 import { layout } from '../shared/theme.js';
@@ -61,6 +62,7 @@ function Form({ attempt, onNonce }) {
  */
 export function AddCardScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const dispatch = useAppDispatch();
   const action = useAction();
   const declined = useAppSelector((state) => state.drafts.declined);
@@ -72,7 +74,7 @@ export function AddCardScreen({ navigation, route: { params } }) {
   const save = (nonce) =>
     action.run(addCard(nonce), {
       onDone(card) {
-        showMessage(t('cards.added', { card: cardName(card) }));
+        showMessage(t('cards.added', { card: cardName(locale, card) }));
         if (purpose) dispatch(cardChosen({ purpose, id: card.id }));
         if (params?.first) navigation.replace('Confirm');
         else navigation.goBack();

@@ -14,15 +14,16 @@ import { useNow } from '../redux/hooks/useNow.js';
 import { useAppSelector } from '../redux/hooks/useStore.js';
 import { selectPastRides, selectUpcomingRides } from '../redux/selectors.js';
 import { useHasRisen } from '../shared/hooks/useHasRisen.js';
+import { useLocale } from '../shared/hooks/useLocale.js';
 import { problemText } from '../shared/problem.js';
 import { canCancel, cancellationFee } from '../shared/rules/changes.js';
-import { formatMoney } from '../shared/rules/money.js';
-import { cardName } from '../shared/text/format.js';
+import { cardName, formatMoney } from '../shared/text/format.js';
 import { amountDue } from '../shared/text/rideText.js';
 
 /** @param {ScreenProps<'DataDeletion'>} props */
 export function DataDeletionScreen({ navigation }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const action = useAction();
   const rides = useAppSelector(selectUpcomingRides);
   const owing = useAppSelector(selectPastRides).filter(({ charge }) => charge.due > 0);
@@ -40,7 +41,7 @@ export function DataDeletionScreen({ navigation }) {
     if (!canCancel(ride)) return t('deletion.underWay');
     const fee = expectedFees[ride.id];
     return fee > 0
-      ? t('deletion.cancelledFor', { fee: formatMoney(fee, ride.fare.currency) })
+      ? t('deletion.cancelledFor', { fee: formatMoney(locale, fee, ride.fare.currency) })
       : t('deletion.cancelledFree');
   }
 
@@ -53,7 +54,7 @@ export function DataDeletionScreen({ navigation }) {
         <Submit
           kind="danger"
           title={t('deletion.submit')}
-          terms={[expectedFees, owing.map(amountDue)]}
+          terms={[expectedFees, owing.map((ride) => amountDue(locale, ride))]}
           notice={rose && !action.problem && problemText('FEE_CHANGED')}
           disabled={!isCurrent}
           onPress={() => action.run(requestDeletion(expectedFees))}
@@ -68,7 +69,10 @@ export function DataDeletionScreen({ navigation }) {
             <RideLine
               key={ride.id}
               ride={ride}
-              consequence={t('deletion.stillCharged', { amount: amountDue(ride), card: cardName(ride.card) })}
+              consequence={t('deletion.stillCharged', {
+                amount: amountDue(locale, ride),
+                card: cardName(locale, ride.card),
+              })}
             />
           ))}
         </Section>

@@ -16,6 +16,7 @@ import { Stops } from '../components/trip/Stops.js';
 import { useAppSelector } from '../redux/hooks/useStore.js';
 import { selectOnline } from '../redux/selectors.js';
 import { sharePdf } from '../shared/device/sharePdf';
+import { useLocale } from '../shared/hooks/useLocale.js';
 import { receiptHtml } from '../shared/receipt/receiptHtml.js';
 import { receiptOf } from '../shared/receipt/receiptOf.js';
 import { needsAnotherCard } from '../shared/rides.js';
@@ -26,16 +27,17 @@ import { useLiveRide } from './common/useLiveRide.js';
 /** @param {{ ride: Reservation, onBack: () => void }} props */
 function Receipt({ ride, onBack }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const online = useAppSelector(selectOnline);
   const [paying, setPaying] = useState(false);
   const [sharing, setSharing] = useState(/** @type {'idle' | 'busy' | 'failed'} */ ('idle'));
-  const receipt = receiptOf(ride);
+  const receipt = receiptOf(locale, ride);
 
   async function share() {
     setSharing('busy');
     try {
       await sharePdf({
-        html: receiptHtml(ride),
+        html: receiptHtml(locale, ride),
         title: t('receipt.title'),
         fileName: t('receipt.fileName', { number: receipt.number }),
       });

@@ -25,7 +25,7 @@ import {
   PLAZA,
   VISA,
 } from './support/examples.js';
-import { refusal } from './support/fakeApi.js';
+import { refusal } from './support/replies.js';
 
 describe('reservations', () => {
   test('an empty list leads back to booking', async () => {

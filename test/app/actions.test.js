@@ -15,7 +15,7 @@ import {
   wait,
 } from './support/app.js';
 import { aLaterRide, AMEX, FARE, VISA } from './support/examples.js';
-import { never, noReply, refusal } from './support/fakeApi.js';
+import { never, noReply, refusal } from './support/replies.js';
 import { pressSystemBack } from './support/phone.js';
 
 const BOOK = 'POST /reservations';

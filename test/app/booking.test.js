@@ -14,7 +14,7 @@ import {
   wait,
 } from './support/app.js';
 import { AIRPORT, AMEX, FARE, PLAZA, VISA } from './support/examples.js';
-import { never, noReply, refusal } from './support/fakeApi.js';
+import { never, noReply, refusal } from './support/replies.js';
 import { mockPhone } from './support/phone.js';
 
 const BOOK = 'POST /reservations';

@@ -1,7 +1,8 @@
 import { http } from '../../src/redux/http.js';
 import { contractFaults } from './support/contract.js';
 import { aRide, RIDER } from './support/examples.js';
-import { refusal, reply, startFakeApi } from './support/fakeApi.js';
+import { startFakeApi } from './support/fakeApi.js';
+import { refusal, reply } from './support/replies.js';
 
 const headers = { Authorization: 'Bearer token' };
 

@@ -11,7 +11,7 @@ import {
   wait,
 } from './support/app.js';
 import { aFinishedRide, aLaterRide } from './support/examples.js';
-import { foreignPage, never } from './support/fakeApi.js';
+import { foreignPage, never } from './support/replies.js';
 
 const BANNER = /You are offline/;
 

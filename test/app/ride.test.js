@@ -21,7 +21,7 @@ import {
   NOW,
   VISA,
 } from './support/examples.js';
-import { never, refusal } from './support/fakeApi.js';
+import { never, refusal } from './support/replies.js';
 import { setAppState } from './support/phone.js';
 
 const LIVE = 'GET /reservations/:id/live';

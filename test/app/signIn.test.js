@@ -13,7 +13,8 @@ import {
   wait,
 } from './support/app.js';
 import { aFinishedRide, aRide, RIDER } from './support/examples.js';
-import { refusal, startFakeApi } from './support/fakeApi.js';
+import { startFakeApi } from './support/fakeApi.js';
+import { refusal } from './support/replies.js';
 import { mockPhone, pressSystemBack, setAppState } from './support/phone.js';
 
 const NEWCOMER = { ...RIDER, firstName: null, lastName: null, phoneE164: null };

@@ -1,19 +1,22 @@
 /** @import { Context } from '../../context.js' */
 /** @import { Ride } from '../rides/record.js' */
-import { formatInZone } from '../../../src/shared/rules/localTime.js';
 import { CANCEL_REASONS } from '../../../src/shared/rules/messages.js';
-import { formatMoney } from '../../../src/shared/rules/money.js';
+import * as format from '../../../src/shared/text/format.js';
+import { localeFor } from '../../../src/shared/text/locale.js';
 import { isOpen } from '../../../src/shared/rules/status.js';
 import { amountOwed, paymentStatusOf } from '../rides/charge.js';
 import { cardExpiresFirst, deadlinesOf } from '../rides/deadlines.js';
 import { findRideAndRider } from '../rides/store.js';
+
+const english = localeFor('en', null);
+const formatMoney = format.formatMoney.bind(null, english);
 
 /**
  * @param {Ride} ride
  * @param {string} instant
  */
 const localTime = (ride, instant) =>
-  `${formatInZone(instant, ride.pickupTimezone, 'dddd D MMMM YYYY, HH:mm')} local time`;
+  `${format.formatInstant(english, instant, ride.pickupTimezone, 'dateAndClock')} local time`;
 
 /** @param {Ride} ride */
 function endingNotice({ cancelReason, cancelFee, fare }) {

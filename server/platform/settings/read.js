@@ -140,6 +140,9 @@ export function readSettings(env) {
       scriptUrl: withoutLastSlash(
         url('BRAINTREE_SCRIPT_URL', WEB, 'https://js.braintreegateway.com/web/3.136.0/js'),
       ),
+      fraudTools:
+        checked('BRAINTREE_FRAUD_TOOLS', '"on" or "off"', (value) => /^(on|off)$/.test(value), 'off') ===
+        'on',
       timeoutMs: whole('BRAINTREE_TIMEOUT_MS', 120_000, 60_000),
     },
     dispatch: {

@@ -1,5 +1,6 @@
 /** @import { CardFace } from '../../shared/rules/types.js' */
 import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { cardName } from '../../shared/text/format.js';
 import { Row } from '../Row.js';
 
@@ -9,7 +10,8 @@ import { Row } from '../Row.js';
  */
 export function CardRow({ card, onPress, disabled }) {
   const { t } = useTranslation();
-  const title = card ? cardName(card) : t('cards.choose');
+  const locale = useLocale();
+  const title = card ? cardName(locale, card) : t('cards.choose');
   return (
     <Row
       icon="card-outline"

@@ -1,6 +1,7 @@
 /** @import { Reservation } from '../../shared/rules/types.js' */
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { needsAnotherCard } from '../../shared/rides.js';
 import { isOpen } from '../../shared/rules/status.js';
 import { cardName } from '../../shared/text/format.js';
@@ -15,17 +16,20 @@ import { Notice } from '../Notice.js';
  */
 export function PaymentAlert({ ride, ...button }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const open = isOpen(ride.status);
   if (!needsAnotherCard(ride)) {
     return (
       <Notice
-        message={open && ride.cardExpiresFirst && t('confirm.cardExpires', { card: cardName(ride.card) })}
+        message={
+          open && ride.cardExpiresFirst && t('confirm.cardExpires', { card: cardName(locale, ride.card) })
+        }
         action={{ title: t('ride.changeCard'), ...button }}
       />
     );
   }
   const stage = open ? 'open' : 'closed';
-  const amount = amountDue(ride);
+  const amount = amountDue(locale, ride);
   return (
     <View style={layout.stack}>
       <Notice message={t(`ride.unpaid.${stage}.message`, { amount })} />

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 // The package's main entry would bundle its agenda, timeline and list views too.
 import Calendar from 'react-native-calendars/src/calendar';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { formatWallClock } from '../../shared/text/format.js';
 import { colors, layout, size, space } from '../../shared/theme.js';
 import { IconButton } from '../IconButton.js';
@@ -19,11 +20,12 @@ const A_WEEK_FROM_SUNDAY = [1, 2, 3, 4, 5, 6, 7].map((day) => `2023-01-0${day}T0
 /** @param {CalendarHeaderProps} props */
 function MonthHeader({ month, addMonth, disableArrowLeft, disableArrowRight }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   return (
     <>
       <View style={[layout.row, styles.header]}>
         <Text aria-live="polite" variant="action" style={layout.fill}>
-          {formatWallClock(`${month?.toString('yyyy-MM')}-01T00:00`, 'month')}
+          {formatWallClock(locale, `${month?.toString('yyyy-MM')}-01T00:00`, 'month')}
         </Text>
         <IconButton
           icon="chevron-back-outline"
@@ -48,7 +50,7 @@ function MonthHeader({ month, addMonth, disableArrowLeft, disableArrowRight }) {
             maxFontSizeMultiplier={1.3}
             style={layout.fill}
           >
-            {formatWallClock(day, 'weekday')}
+            {formatWallClock(locale, day, 'weekday')}
           </Text>
         ))}
       </View>
@@ -58,11 +60,12 @@ function MonthHeader({ month, addMonth, disableArrowLeft, disableArrowRight }) {
 
 /** @param {Omit<DayProps, 'date'> & { date?: DateData }} props */
 function Day({ date, state, marking, onPress }) {
+  const locale = useLocale();
   const selected = Boolean(marking?.selected);
   const disabled = state === 'disabled';
   return (
     <Tappable
-      label={formatWallClock(`${date?.dateString}T00:00`, 'date')}
+      label={formatWallClock(locale, `${date?.dateString}T00:00`, 'date')}
       aria-pressed={selected}
       accessibilityState={{ selected }}
       disabled={disabled}

@@ -1,7 +1,8 @@
 /** @import { ClassCode, Fare } from '../../shared/rules/types.js' */
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatMoney } from '../../shared/rules/money.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
+import { formatMoney } from '../../shared/text/format.js';
 import { CAPACITY, CLASS_CODES } from '../../shared/rules/vehicleClasses.js';
 import { colors, layout, space } from '../../shared/theme.js';
 import { Placeholder } from '../Pending.js';
@@ -19,6 +20,7 @@ import { Vehicle } from '../vehicles/Vehicle.js';
  */
 export function ClassList({ selected, fares, pricing, onSelect }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   return (
     <View role="radiogroup" aria-label={t('trip.vehicleClass')} style={styles.list}>
       {CLASS_CODES.map((code) => {
@@ -28,7 +30,7 @@ export function ClassList({ selected, fares, pricing, onSelect }) {
           passengers: CAPACITY[code].maxPassengers,
           bags: CAPACITY[code].maxBags,
         });
-        const price = fare && formatMoney(fare.total, fare.currency);
+        const price = fare && formatMoney(locale, fare.total, fare.currency);
         const checked = code === selected;
         return (
           <Tappable

@@ -1,6 +1,7 @@
 /** @import { Reservation } from '../../shared/rules/types.js' */
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { addressLines, pickupTime } from '../../shared/text/format.js';
 import { layout, space } from '../../shared/theme.js';
 import { Text } from '../Text.js';
@@ -11,9 +12,10 @@ import { Text } from '../Text.js';
  */
 export function RideLine({ ride, consequence }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   return (
     <View accessible style={[layout.ruleBelow, styles.line]}>
-      <Text figures>{pickupTime(ride)}</Text>
+      <Text figures>{pickupTime(locale, ride)}</Text>
       <Text variant="small" tone="muted">
         {t('reservations.to', { place: addressLines(ride.dropoff.address).name })}
       </Text>

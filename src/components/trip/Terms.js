@@ -1,7 +1,8 @@
 /** @import { CardFace, Fare } from '../../shared/rules/types.js' */
 /** @import { Draft } from '../../shared/trips.js' */
 import { useTranslation } from 'react-i18next';
-import { formatMoney } from '../../shared/rules/money.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
+import { formatMoney } from '../../shared/text/format.js';
 import { holdText } from '../../shared/text/rideText.js';
 import { Text } from '../Text.js';
 
@@ -11,9 +12,10 @@ import { Text } from '../Text.js';
  */
 export function PaymentTerms({ when, card, now }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   return (
     <Text variant="small" tone="muted">
-      {t('terms.payment', { hold: holdText(when, card, now) })}
+      {t('terms.payment', { hold: holdText(locale, when, card, now) })}
     </Text>
   );
 }
@@ -21,10 +23,11 @@ export function PaymentTerms({ when, card, now }) {
 /** @param {{ scheduled: boolean, fare: Fare }} props */
 export function CancellationTerms({ scheduled, fare }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   return (
     <Text variant="small" tone="muted">
       {t(scheduled ? 'terms.cancelLater' : 'terms.cancelNow', {
-        fee: formatMoney(fare.baseFare, fare.currency),
+        fee: formatMoney(locale, fare.baseFare, fare.currency),
       })}
     </Text>
   );

@@ -2,6 +2,7 @@
 /** @import { TripEnd } from '../../shared/types.js' */
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { addressLines, localTime } from '../../shared/text/format.js';
 import { layout, space } from '../../shared/theme.js';
 import { Tappable } from '../Tappable.js';
@@ -20,7 +21,8 @@ import { StopMark } from './StopMark.js';
  */
 export function TripFields({ draft, locating, pickupNote, onChooseEnd, onChooseTime }) {
   const { t } = useTranslation();
-  const time = draft.when && localTime(draft.when.instant, draft.when.timezone);
+  const locale = useLocale();
+  const time = draft.when && localTime(locale, draft.when.instant, draft.when.timezone);
   const prompts = {
     pickup: t(locating ? 'trip.locating' : 'trip.choosePickup'),
     dropoff: t('trip.chooseDropoff'),

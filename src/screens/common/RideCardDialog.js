@@ -11,6 +11,7 @@ import { useAction } from '../../redux/hooks/useAction.js';
 import { useAppDispatch } from '../../redux/hooks/useStore.js';
 import { cardChosen } from '../../redux/slices/drafts.js';
 import { useHeld } from '../../shared/hooks/useHeld.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { problemText } from '../../shared/problem.js';
 import { needsAnotherCard } from '../../shared/rides.js';
 import { canChangeCard } from '../../shared/rules/changes.js';
@@ -26,6 +27,7 @@ import { useCardChoice } from './useCardPicker.js';
  */
 export function RideCardDialog({ ride: liveRide, onClose }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const dispatch = useAppDispatch();
   const focused = useIsFocused();
   const action = useAction();
@@ -36,7 +38,7 @@ export function RideCardDialog({ ride: liveRide, onClose }) {
   if (!focused) return null;
 
   const unpaid = needsAnotherCard(ride) && (isOpen(ride.status) ? 'open' : 'closed');
-  const words = { amount: amountDue(ride), card: card && cardName(card) };
+  const words = { amount: amountDue(locale, ride), card: card && cardName(locale, card) };
   const obstacle = canChangeCard(ride) ? isGone && 'CARD_GONE' : 'CARD_LOCKED';
 
   function submit() {

@@ -10,19 +10,20 @@ import { Screen } from '../../components/Screen.js';
 import { Section } from '../../components/Section.js';
 import { RideDetailsFields } from '../../components/trip/RideDetailsFields.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { isCardRefusal } from '../../shared/problem.js';
 import { chargeFacts } from '../../shared/receipt/receiptOf.js';
 import { showBookedRide } from '../../shared/rides.js';
 import { expiresBefore } from '../../shared/rules/cards.js';
 import { fareLines } from '../../shared/rules/lines.js';
-import { formatMoney } from '../../shared/rules/money.js';
-import { cardName } from '../../shared/text/format.js';
+import { cardName, formatMoney } from '../../shared/text/format.js';
 import { TripSummary } from './TripSummary.js';
 import { useBooking } from './useBooking.js';
 
 /** @param {{ booking: ReturnType<typeof useBooking> }} props */
 function ConfirmFooter({ booking }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const { action, planner, picker, draft, quoted, card, repriced } = booking;
   const idle = action.phase === 'idle';
   const changeCard = { title: t('ride.changeCard'), onPress: picker.open };
@@ -37,7 +38,7 @@ function ConfirmFooter({ booking }) {
       />
       <Notice
         tone="accent"
-        message={idle && expires && t('confirm.cardExpires', { card: cardName(card) })}
+        message={idle && expires && t('confirm.cardExpires', { card: cardName(locale, card) })}
         action={!action.problem && changeCard}
       />
       <Submit
@@ -50,7 +51,7 @@ function ConfirmFooter({ booking }) {
       >
         <Total
           label={t('common.total')}
-          value={quoted ? formatMoney(quoted.quote.total, quoted.quote.currency) : '–'}
+          value={quoted ? formatMoney(locale, quoted.quote.total, quoted.quote.currency) : '–'}
         />
       </Submit>
     </>
@@ -60,6 +61,7 @@ function ConfirmFooter({ booking }) {
 /** @param {ScreenProps<'Confirm'>} props */
 export function ConfirmScreen({ navigation }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const booking = useBooking((ride) => navigation.dispatch(showBookedRide(ride)));
   const { draft, quoted, card, picker } = booking;
   const { pickup, dropoff, classCode } = draft;
@@ -88,7 +90,7 @@ export function ConfirmScreen({ navigation }) {
         />
         {quoted && (
           <Section title={t('confirm.price')}>
-            <Facts facts={chargeFacts(fareLines(quoted.quote), quoted.quote.currency)} />
+            <Facts facts={chargeFacts(locale, fareLines(quoted.quote), quoted.quote.currency)} />
           </Section>
         )}
       </BelowFold>

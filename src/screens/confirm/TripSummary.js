@@ -12,6 +12,7 @@ import { CancellationTerms, PaymentTerms } from '../../components/trip/Terms.js'
 import { useNow } from '../../redux/hooks/useNow.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectRouteIsStandIn } from '../../redux/selectors.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { MINUTE } from '../../shared/rules/limits.js';
 import { localTime, routeSummary } from '../../shared/text/format.js';
 import { layout } from '../../shared/theme.js';
@@ -28,16 +29,17 @@ export const TripSummary = memo(function TripSummary(
   },
 ) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const { pickup, dropoff, when, classCode } = draft;
   const now = useNow(MINUTE);
   const routeIsStandIn = useAppSelector(selectRouteIsStandIn);
-  const summary = quoted ? routeSummary(quoted.route) : '';
+  const summary = quoted ? routeSummary(locale, quoted.route) : '';
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
   const paymentTerms = <PaymentTerms when={when} card={card} now={now} />;
   return (
     <>
       <View style={layout.stack}>
-        <PickupTime time={when ? localTime(when.instant, when.timezone) : t('trip.soonest')} />
+        <PickupTime time={when ? localTime(locale, when.instant, when.timezone) : t('trip.soonest')} />
         {isShort && paymentTerms}
         {pickup && dropoff ? <Stops pickup={pickup} dropoff={dropoff} /> : <Pending />}
         {!isShort && paymentTerms}

@@ -16,8 +16,9 @@ import { TripFields } from '../../components/trip/TripFields.js';
 import { WhenToggle } from '../../components/trip/WhenToggle.js';
 import { useAppDispatch } from '../../redux/hooks/useStore.js';
 import { editStarted } from '../../redux/slices/drafts.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { isCardRefusal } from '../../shared/problem.js';
-import { formatMoney } from '../../shared/rules/money.js';
+import { formatMoney } from '../../shared/text/format.js';
 import { layout } from '../../shared/theme.js';
 import { showMessage } from '../../shared/toast.js';
 import { useLiveRide } from '../common/useLiveRide.js';
@@ -26,14 +27,15 @@ import { useRideEdit } from './useRideEdit.js';
 /** @param {{ ride: Reservation } & Pick<ScreenProps<'EditRide'>, 'navigation'>} props */
 function EditRide({ ride, navigation }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const edit = useRideEdit(ride, () => {
     showMessage(t('edit.saved'));
     navigation.popTo('RideStatus', { id: ride.id });
   });
   const { action, draft, picker } = edit;
   const { pricing, retry, change, chooseEnd, chooseTime } = edit.planner;
-  const previous = formatMoney(edit.ride.fare.total, edit.ride.fare.currency);
-  const total = edit.fare && formatMoney(edit.fare.total, edit.fare.currency);
+  const previous = formatMoney(locale, edit.ride.fare.total, edit.ride.fare.currency);
+  const total = edit.fare && formatMoney(locale, edit.fare.total, edit.fare.currency);
   const repriced = total !== undefined && total !== previous;
 
   return (

@@ -7,6 +7,7 @@ import { editRide } from '../../redux/actions/rides.js';
 import { useAction } from '../../redux/hooks/useAction.js';
 import { useNow } from '../../redux/hooks/useNow.js';
 import { useHeld } from '../../shared/hooks/useHeld.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { problemText } from '../../shared/problem.js';
 import { editProblem } from '../../shared/rules/changes.js';
 import { SECOND } from '../../shared/rules/limits.js';
@@ -21,12 +22,13 @@ import { useTripPlanner } from '../common/useTripPlanner.js';
 
 /**
  * Why the ride can be edited no more, if so.
+ * @param {import('../../shared/text/locale.js').Locale} locale
  * @param {Reservation} ride
  * @param {number} now
  */
-const lockText = (ride, now) =>
+const lockText = (locale, ride, now) =>
   ride.status === 'CANCELLED'
-    ? `${i18n.t('edit.cancelled')} ${statusExplanation(ride)}`
+    ? `${i18n.t('edit.cancelled')} ${statusExplanation(locale, ride)}`
     : problemText(editProblem(ride, now));
 
 /**
@@ -47,6 +49,7 @@ function conflictText(problem, note) {
  */
 export function useRideEdit(liveRide, onSaved) {
   const action = useAction();
+  const locale = useLocale();
   const planner = useTripPlanner('edit');
   const live = { ride: liveRide, draft: planner.draft, quoted: planner.quoted };
   const { ride, draft, quoted } = useHeld(live, action.phase !== 'idle');
@@ -72,7 +75,7 @@ export function useRideEdit(liveRide, onSaved) {
   if (!changed && opened !== ride) setOpened(ride);
 
   const obstacle =
-    lockText(ride, now) ??
+    lockText(locale, ride, now) ??
     problemText(
       (requoting ? planner.problem : null) ?? partyProblem(draft.classCode, { passengers, bags }),
     ) ??

@@ -12,6 +12,7 @@ import { WhenToggle } from '../../components/trip/WhenToggle.js';
 import { useBookingGate } from '../../redux/hooks/useBookingGate.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectCards, selectPickupDoubt, selectRouteIsStandIn } from '../../redux/selectors.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { problemText } from '../../shared/problem.js';
 import { formatInstant } from '../../shared/text/format.js';
 import { colors, layout } from '../../shared/theme.js';
@@ -26,6 +27,7 @@ import { TopBar } from './TopBar.js';
 /** @param {ScreenProps<'Home'>} props */
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const { draft, quotes, quoted, pricing, problem, retry, change, chooseEnd, chooseTime } =
     useTripPlanner('booking');
   const gate = useBookingGate();
@@ -82,7 +84,7 @@ export function HomeScreen({ navigation }) {
         <Button
           title={
             when
-              ? t('home.bookFor', { time: formatInstant(when.instant, when.timezone, 'dayAndClock') })
+              ? t('home.bookFor', { time: formatInstant(locale, when.instant, when.timezone, 'dayAndClock') })
               : t('home.bookNow')
           }
           disabled={!quoted || !gate.open}

@@ -5,6 +5,7 @@ import { Notice } from '../../components/Notice.js';
 import { useNow } from '../../redux/hooks/useNow.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectUnpaidRide, selectUnseenCancellations } from '../../redux/selectors.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { screenFor } from '../../shared/rides.js';
 import { DAY, HOUR } from '../../shared/rules/limits.js';
 import { pickupTime } from '../../shared/text/format.js';
@@ -21,6 +22,7 @@ function RideAlert({ ride, message }) {
 /** A failed payment, until it is paid; a ride that was cancelled for the rider, until it is opened or long past. */
 export function RideAlerts() {
   const { t } = useTranslation();
+  const locale = useLocale();
   const now = useNow(HOUR);
   const unpaid = useAppSelector(selectUnpaidRide);
   const cancelled = useAppSelector(selectUnseenCancellations).find(
@@ -29,9 +31,11 @@ export function RideAlerts() {
   return (
     <>
       {cancelled && (
-        <RideAlert ride={cancelled} message={t('home.cancelled', { time: pickupTime(cancelled) })} />
+        <RideAlert ride={cancelled} message={t('home.cancelled', { time: pickupTime(locale, cancelled) })} />
       )}
-      {unpaid && <RideAlert ride={unpaid} message={t('home.paymentNeeded', { amount: amountDue(unpaid) })} />}
+      {unpaid && (
+        <RideAlert ride={unpaid} message={t('home.paymentNeeded', { amount: amountDue(locale, unpaid) })} />
+      )}
     </>
   );
 }

@@ -9,15 +9,21 @@ import { Text } from '../../components/Text.js';
 import { ridesApi } from '../../redux/api/ridesApi.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectPastRides, selectUpcomingRides } from '../../redux/selectors.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { pickupTime, statusName } from '../../shared/text/format.js';
 import { colors, layout, size, space } from '../../shared/theme.js';
 
 function useNextRideText() {
   const { t } = useTranslation();
+  const locale = useLocale();
   const next = useAppSelector((state) => selectUpcomingRides(state).at(0));
   const hasPast = useAppSelector((state) => selectPastRides(state).length > 0);
   const loaded = useAppSelector((state) => Boolean(ridesApi.endpoints.upcomingRides.select()(state).data));
-  if (next) return { label: t('home.nextRide', { status: statusName(next) }), summary: pickupTime(next) };
+  if (next)
+    return {
+      label: t('home.nextRide', { status: statusName(locale, next) }),
+      summary: pickupTime(locale, next),
+    };
   const summary = hasPast ? t('home.noUpcoming') : t(loaded ? 'reservations.empty' : 'home.yourRides');
   return { label: t('reservations.title'), summary };
 }

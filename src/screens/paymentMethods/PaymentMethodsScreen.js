@@ -16,6 +16,7 @@ import { cardsApi } from '../../redux/api/cardsApi.js';
 import { useAction } from '../../redux/hooks/useAction.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectCards, selectCardsAreFull } from '../../redux/selectors.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { problemText } from '../../shared/problem.js';
 import { cardExpiry, cardName } from '../../shared/text/format.js';
 import { RemoveCardDialog } from './RemoveCardDialog.js';
@@ -23,6 +24,7 @@ import { RemoveCardDialog } from './RemoveCardDialog.js';
 /** @param {ScreenProps<'PaymentMethods'>} props */
 export function PaymentMethodsScreen({ navigation }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const action = useAction();
   const { online } = action;
   const full = useAppSelector(selectCardsAreFull);
@@ -52,12 +54,16 @@ export function PaymentMethodsScreen({ navigation }) {
           <Row
             key={card.id}
             icon="card-outline"
-            title={cardName(card)}
-            detail={card.isDefault ? `${t('cards.default')} · ${cardExpiry(card)}` : cardExpiry(card)}
+            title={cardName(locale, card)}
+            detail={
+              card.isDefault
+                ? `${t('cards.default')} · ${cardExpiry(locale, card)}`
+                : cardExpiry(locale, card)
+            }
             accessory={
               <IconButton
                 icon="trash-outline"
-                label={t('cards.removeLabel', { card: cardName(card) })}
+                label={t('cards.removeLabel', { card: cardName(locale, card) })}
                 disabled={!online}
                 onPress={() => setRemoving(card)}
               />
@@ -67,7 +73,7 @@ export function PaymentMethodsScreen({ navigation }) {
                 <ActionButton
                   kind="link"
                   title={t('cards.makeDefault')}
-                  label={t('cards.makeDefaultLabel', { card: cardName(card) })}
+                  label={t('cards.makeDefaultLabel', { card: cardName(locale, card) })}
                   terms={[]}
                   onPress={() => action.run(makeDefaultCard(card.id))}
                 />

@@ -11,12 +11,14 @@ import { Text } from '../../components/Text.js';
 import { RideLine } from '../../components/trip/RideLine.js';
 import { removeCard } from '../../redux/actions/cards.js';
 import { useAction } from '../../redux/hooks/useAction.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { cardName } from '../../shared/text/format.js';
 import { showMessage } from '../../shared/toast.js';
 
 /** @param {{ card: PaymentMethod, others: PaymentMethod[], onAdd: () => void, onClose: () => void }} props */
 export function RemoveCardDialog({ card, others, onAdd, onClose }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const action = useAction();
   const [rides, setRides] = useState(/** @type {Reservation[]} */ ([]));
   const [pickedId, setPickedId] = useState(/** @type {string | null} */ (null));
@@ -30,7 +32,7 @@ export function RemoveCardDialog({ card, others, onAdd, onClose }) {
     action.run(removeCard({ id: card.id, replacementId: inUse ? heir?.id : undefined }), {
       onDone({ paymentMethods }) {
         const successor = card.isDefault && paymentMethods.find(({ isDefault }) => isDefault);
-        if (successor) showMessage(t('cards.nowDefault', { card: cardName(successor) }));
+        if (successor) showMessage(t('cards.nowDefault', { card: cardName(locale, successor) }));
         onClose();
       },
       onRefused({ code, reservations, moved: more = 0 }) {
@@ -42,7 +44,11 @@ export function RemoveCardDialog({ card, others, onAdd, onClose }) {
     });
 
   return (
-    <Dialog title={t('cards.removeTitle', { card: cardName(card) })} action={action} onClose={onClose}>
+    <Dialog
+      title={t('cards.removeTitle', { card: cardName(locale, card) })}
+      action={action}
+      onClose={onClose}
+    >
       <Notice tone="accent" message={moved > 0 && t('cards.moved', { count: moved })} />
       {inUse && (
         <View>
@@ -60,7 +66,9 @@ export function RemoveCardDialog({ card, others, onAdd, onClose }) {
           )}
         </View>
       )}
-      {card.isDefault && heir && <Text tone="muted">{t('cards.heir', { card: cardName(heir) })}</Text>}
+      {card.isDefault && heir && (
+        <Text tone="muted">{t('cards.heir', { card: cardName(locale, heir) })}</Text>
+      )}
       {inUse && !heir ? (
         <Button kind="quiet" title={t('cards.add')} onPress={onAdd} />
       ) : (

@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { Tappable } from '../../components/Tappable.js';
 import { Text } from '../../components/Text.js';
 import { StopMark } from '../../components/trip/StopMark.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { needsAnotherCard, screenFor } from '../../shared/rides.js';
-import { formatMoney } from '../../shared/rules/money.js';
 import { isOpen } from '../../shared/rules/status.js';
-import { addressLines, pickupTime, statusName } from '../../shared/text/format.js';
+import { addressLines, formatMoney, pickupTime, statusName } from '../../shared/text/format.js';
 import { layout, space } from '../../shared/theme.js';
 import { listedDay, pickupDay } from './days.js';
 
@@ -18,12 +18,13 @@ const ENDS = /** @type {const} */ (['pickup', 'dropoff']);
 /** @param {{ ride: Reservation, day: string }} props `day` is the one that it is listed under. */
 function Ride({ ride, day }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const navigation = useNavigation();
   const open = isOpen(ride.status);
   const unpaid = needsAnotherCard(ride);
   const { total, currency } = open ? ride.fare : ride.charge;
-  const status = unpaid ? t('receipt.paymentStatuses.FAILED') : statusName(ride);
-  const summary = [t(`classes.${ride.classCode}`), total > 0 && formatMoney(total, currency)]
+  const status = unpaid ? t('receipt.paymentStatuses.FAILED') : statusName(locale, ride);
+  const summary = [t(`classes.${ride.classCode}`), total > 0 && formatMoney(locale, total, currency)]
     .filter(Boolean)
     .join(' · ');
 
@@ -35,7 +36,7 @@ function Ride({ ride, day }) {
     >
       <View style={[layout.ruleBelow, styles.row]}>
         <Text variant="action" figures>
-          {pickupTime(ride, pickupDay(ride) === day ? 'clock' : 'dayAndClock')}
+          {pickupTime(locale, ride, pickupDay(locale, ride) === day ? 'clock' : 'dayAndClock')}
         </Text>
         {ENDS.map((end) => (
           <View key={end} style={layout.row}>
@@ -62,10 +63,11 @@ function Ride({ ride, day }) {
 export const RideRow = memo(function RideRow(
   /** @type {{ ride: Reservation, previous?: Reservation }} */ { ride, previous },
 ) {
-  const day = listedDay(ride);
+  const locale = useLocale();
+  const day = listedDay(locale, ride);
   return (
     <View>
-      {(!previous || listedDay(previous) !== day) && (
+      {(!previous || listedDay(locale, previous) !== day) && (
         <Text role="heading" aria-level={2} variant="heading" style={[layout.gutters, styles.day]}>
           {day}
         </Text>

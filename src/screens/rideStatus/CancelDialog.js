@@ -11,21 +11,22 @@ import { useAction } from '../../redux/hooks/useAction.js';
 import { useNow } from '../../redux/hooks/useNow.js';
 import { useHasRisen } from '../../shared/hooks/useHasRisen.js';
 import { useHeld } from '../../shared/hooks/useHeld.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { problemText } from '../../shared/problem.js';
 import { canCancel, cancellationFee } from '../../shared/rules/changes.js';
-import { formatMoney } from '../../shared/rules/money.js';
-import { cardName } from '../../shared/text/format.js';
+import { cardName, formatMoney } from '../../shared/text/format.js';
 
 /** @param {{ ride: Reservation, onClose: () => void }} props */
 export function CancelDialog({ ride, onClose }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const action = useAction();
   const { phase, problem } = action;
   // Within a second or two of a deadline, the API can know of a fee before the app's clock does.
   const feeNamedByApi = problem?.reservation?.version === ride.version ? (problem.fee ?? 0) : 0;
   const fee = useHeld(Math.max(cancellationFee(ride, useNow()), feeNamedByApi), phase !== 'idle');
   const rose = useHasRisen(fee);
-  const amount = formatMoney(fee, ride.fare.currency);
+  const amount = formatMoney(locale, fee, ride.fare.currency);
 
   // The screen behind says what became of a ride that can be cancelled no more.
   const moot = !canCancel(ride) && phase === 'idle';
@@ -37,7 +38,7 @@ export function CancelDialog({ ride, onClose }) {
     <Dialog title={t('cancel.title')} action={action} onClose={onClose}>
       <Total label={t('cancel.fee')} value={amount} />
       <Text tone="muted">
-        {fee > 0 ? t('cancel.charged', { card: cardName(ride.card) }) : t('cancel.free')}
+        {fee > 0 ? t('cancel.charged', { card: cardName(locale, ride.card) }) : t('cancel.free')}
       </Text>
       <Submit
         kind="danger"

@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text.js';
 import { Stops } from '../../components/trip/Stops.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { pickupTime } from '../../shared/text/format.js';
 import { layout } from '../../shared/theme.js';
 
@@ -10,10 +11,11 @@ import { layout } from '../../shared/theme.js';
  * @param {{ ride: Reservation }} props
  */
 export function Itinerary({ ride }) {
+  const locale = useLocale();
   return (
     <View style={[layout.stack, ride.assignment && styles.whereFirst]}>
       <Text variant="action" tone="accent" figures>
-        {pickupTime(ride)}
+        {pickupTime(locale, ride)}
       </Text>
       <Stops pickup={ride.pickup} dropoff={ride.dropoff} />
     </View>

@@ -15,8 +15,9 @@ import { ClassSummary } from '../../components/trip/ClassSummary.js';
 import { MissingRide } from '../../components/trip/MissingRide.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectOnline } from '../../redux/selectors.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { hasReceipt } from '../../shared/rides.js';
-import { formatMoney } from '../../shared/rules/money.js';
+import { formatMoney } from '../../shared/text/format.js';
 import { isOpen } from '../../shared/rules/status.js';
 import { RideCardDialog } from '../common/RideCardDialog.js';
 import { useLiveRide } from '../common/useLiveRide.js';
@@ -50,6 +51,7 @@ function TripDetails({ ride }) {
 /** @param {{ ride: Reservation } & Pick<ScreenProps<'RideStatus'>, 'navigation'>} props */
 function RideStatus({ ride, navigation }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const online = useAppSelector(selectOnline);
   const [dialog, setDialog] = useState(/** @type {'cancel' | 'card' | null} */ (null));
   const close = () => setDialog(null);
@@ -83,7 +85,12 @@ function RideStatus({ ride, navigation }) {
         {open && (
           <>
             <Facts
-              facts={[{ label: t('confirm.price'), value: formatMoney(ride.fare.total, ride.fare.currency) }]}
+              facts={[
+                {
+                  label: t('confirm.price'),
+                  value: formatMoney(locale, ride.fare.total, ride.fare.currency),
+                },
+              ]}
             />
             <CardRow card={ride.card} {...changeCard} />
           </>

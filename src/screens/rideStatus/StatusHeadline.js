@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LiveRegion } from '../../components/LiveRegion.js';
 import { Text } from '../../components/Text.js';
 import { Title } from '../../components/Title.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { statusName } from '../../shared/text/format.js';
 import { statusExplanation } from '../../shared/text/rideText.js';
 import { layout, space } from '../../shared/theme.js';
@@ -12,9 +13,10 @@ import { useVehicle } from './useVehicle.js';
 /** @param {{ ride: Reservation }} props */
 export function StatusHeadline({ ride }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const vehicle = useVehicle(ride);
-  const status = statusName(ride);
-  const explanation = statusExplanation(ride);
+  const status = statusName(locale, ride);
+  const explanation = statusExplanation(locale, ride);
   const nextStop = ride.status === 'ON_BOARD' ? 'DROPOFF' : 'PICKUP';
   const eta =
     vehicle?.etaTo === nextStop &&

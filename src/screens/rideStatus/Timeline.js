@@ -2,6 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { isOpen, JOURNEY } from '../../shared/rules/status.js';
 import { formatInstant } from '../../shared/text/format.js';
 import { colors, layout, space } from '../../shared/theme.js';
@@ -9,10 +10,11 @@ import { colors, layout, space } from '../../shared/theme.js';
 /** @param {{ ride: Reservation }} props */
 export function Timeline({ ride: { status, timeline, pickupTimezone, pickupAt } }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const steps = [...JOURNEY.filter((step) => timeline[step] && step !== status), status];
   const toCome = isOpen(status) ? JOURNEY.slice(JOURNEY.indexOf(status) + 1) : [];
   const current = steps.length - 1;
-  const dateOf = (/** @type {string} */ at) => formatInstant(at, pickupTimezone, 'date');
+  const dateOf = (/** @type {string} */ at) => formatInstant(locale, at, pickupTimezone, 'date');
   return (
     <>
       <View role="list">
@@ -30,6 +32,7 @@ export function Timeline({ ride: { status, timeline, pickupTimezone, pickupAt } 
                 {at && (
                   <Text variant="small" tone="muted" figures>
                     {formatInstant(
+                      locale,
                       at,
                       pickupTimezone,
                       dateOf(at) === dateOf(pickupAt) ? 'clock' : 'dayAndClock',

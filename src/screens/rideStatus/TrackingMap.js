@@ -7,6 +7,7 @@ import { Text } from '../../components/Text.js';
 import { useNow } from '../../redux/hooks/useNow.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectRouteIsStandIn } from '../../redux/selectors.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { SECOND } from '../../shared/rules/limits.js';
 import { isBeforeBoarding } from '../../shared/rules/status.js';
 import { formatInstant } from '../../shared/text/format.js';
@@ -19,10 +20,11 @@ const COVER = { top: space.xl, bottom: space.sm };
 /** @param {{ at: string, timezone: string }} props */
 function LastUpdated({ at, timezone }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   if (useNow() - Date.parse(at) <= STALE_AFTER) return null;
   return (
     <Text variant="small" figures maxFontSizeMultiplier={1.3} style={styles.stale}>
-      {t('ride.lastUpdated', { time: formatInstant(at, timezone, 'clock') })}
+      {t('ride.lastUpdated', { time: formatInstant(locale, at, timezone, 'clock') })}
     </Text>
   );
 }

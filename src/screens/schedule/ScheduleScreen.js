@@ -13,6 +13,7 @@ import { useNow } from '../../redux/hooks/useNow.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectDraft } from '../../redux/selectors.js';
 import { draftChanged } from '../../redux/slices/drafts.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { problemText } from '../../shared/problem.js';
 import { MINUTE, SECOND } from '../../shared/rules/limits.js';
 import { instantsAt, wallClockAt } from '../../shared/rules/localTime.js';
@@ -33,6 +34,7 @@ const suggestedTime = (now) => (Math.ceil((now + MIN_LEAD) / QUARTER_HOUR) + 1) 
 export function ScheduleScreen({ navigation, route }) {
   const { draft, timezone } = route.params;
   const { t } = useTranslation();
+  const locale = useLocale();
   const dispatch = useAppDispatch();
   const now = useNow(10 * SECOND);
   const current = useAppSelector((state) => selectDraft(state, draft).when?.instant);
@@ -63,7 +65,7 @@ export function ScheduleScreen({ navigation, route }) {
           />
           {instant && !refusal && (
             <Text figures centred>
-              {localTime(instant, timezone)}
+              {localTime(locale, instant, timezone)}
             </Text>
           )}
           <Button title={t('schedule.confirm')} disabled={!instant || Boolean(refusal)} onPress={confirm} />
@@ -72,7 +74,7 @@ export function ScheduleScreen({ navigation, route }) {
     >
       <View>
         <Title>{t('schedule.title')}</Title>
-        <Text tone="muted">{t('schedule.zoneNote', { zone: zoneName(timezone) })}</Text>
+        <Text tone="muted">{t('schedule.zoneNote', { zone: zoneName(locale, timezone) })}</Text>
       </View>
       <View style={layout.spread}>
         <Text aria-hidden variant="label" tone="muted">

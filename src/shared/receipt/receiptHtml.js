@@ -1,6 +1,5 @@
 /** @import { Reservation } from '../rules/types.js' */
 /** @import { Fact } from './receiptOf.js' */
-import { i18n } from '../text/i18n.js';
 import { receiptOf } from './receiptOf.js';
 
 const STYLE = `
@@ -34,30 +33,31 @@ const rows = (facts) =>
 
 /**
  * The page that becomes the PDF. It loads nothing, so it can be made offline.
+ * @param {import('../text/locale.js').Locale} locale
  * @param {Reservation} ride
  */
-export function receiptHtml(ride) {
-  const receipt = receiptOf(ride);
+export function receiptHtml(locale, ride) {
+  const receipt = receiptOf(locale, ride);
   return `<!doctype html>
-<html lang="${i18n.language}">
+<html lang="${locale.language}">
 <head>
 <meta charset="utf-8">
-<title>${escaped(i18n.t('receipt.fileName', { number: receipt.number }))}</title>
+<title>${escaped(locale.t('receipt.fileName', { number: receipt.number }))}</title>
 <style>${STYLE}</style>
 </head>
 <body>
 <header>
 <p><strong>${escaped(receipt.operator.name)}</strong></p>
 <p>${escaped(receipt.operator.address)}</p>
-<h1>${escaped(i18n.t('receipt.title'))}</h1>
+<h1>${escaped(locale.t('receipt.title'))}</h1>
 <p>${escaped(receipt.summary)}</p>
 </header>
-<h2>${escaped(i18n.t('receipt.charges'))}</h2>
+<h2>${escaped(locale.t('receipt.charges'))}</h2>
 <table>${rows(receipt.lines)}</table>
 <table class="total">${rows([receipt.total])}</table>
-<h2>${escaped(i18n.t('receipt.payment'))}</h2>
+<h2>${escaped(locale.t('receipt.payment'))}</h2>
 <table>${rows(receipt.payments)}</table>
-<h2>${escaped(i18n.t('ride.trip'))}</h2>
+<h2>${escaped(locale.t('ride.trip'))}</h2>
 <table>${rows([...receipt.stops, ...receipt.trip])}</table>
 <footer><p>${escaped(receipt.zoneNote)}</p></footer>
 </body>

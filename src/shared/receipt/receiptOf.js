@@ -1,72 +1,89 @@
+/** @import { Locale } from '../text/locale.js' */
 /** @import { ChargeLine, Reservation } from '../rules/types.js' */
-import { formatMoney } from '../rules/money.js';
-import { cardName, formatInstant, formatWallClock, zoneName } from '../text/format.js';
-import { i18n } from '../text/i18n.js';
+import { cardName, formatInstant, formatMoney, formatWallClock, zoneName } from '../text/format.js';
 import { amountDue } from '../text/rideText.js';
 
 /** @typedef {{ label: string, value: string }} Fact */
 
 /**
+ * @param {Locale} locale
  * @param {ChargeLine[]} lines
  * @param {string} currency
  * @returns {Fact[]}
  */
-export const chargeFacts = (lines, currency) =>
-  lines.map(({ kind, amount }) => ({ label: i18n.t(`lines.${kind}`), value: formatMoney(amount, currency) }));
+export const chargeFacts = (locale, lines, currency) =>
+  lines.map(({ kind, amount }) => ({
+    label: locale.t(`lines.${kind}`),
+    value: formatMoney(locale, amount, currency),
+  }));
 
-/** @param {Reservation} ride */
-function tripFacts({ pickupLocal, pickupTimezone, timeline, classCode, assignment }) {
+/**
+ * @param {Locale} locale
+ * @param {Reservation} ride
+ */
+function tripFacts(locale, { pickupLocal, pickupTimezone, timeline, classCode, assignment }) {
   const times = /** @type {const} */ (['ON_BOARD', 'COMPLETED', 'CANCELLED', 'NO_SHOW']).flatMap((status) => {
     const at = timeline[status];
     if (!at) return [];
     return {
-      label: i18n.t(`receipt.times.${status}`),
-      value: formatInstant(at, pickupTimezone, 'dateAndClock'),
+      label: locale.t(`receipt.times.${status}`),
+      value: formatInstant(locale, at, pickupTimezone, 'dateAndClock'),
     };
   });
   return [
-    { label: i18n.t('receipt.bookedFor'), value: formatWallClock(pickupLocal, 'dateAndClock') },
+    { label: locale.t('receipt.bookedFor'), value: formatWallClock(locale, pickupLocal, 'dateAndClock') },
     ...times,
-    { label: i18n.t('trip.vehicleClass'), value: i18n.t(`classes.${classCode}`) },
-    ...(assignment ? [{ label: i18n.t('receipt.chauffeur'), value: assignment.chauffeurFirstName }] : []),
+    { label: locale.t('trip.vehicleClass'), value: locale.t(`classes.${classCode}`) },
+    ...(assignment ? [{ label: locale.t('receipt.chauffeur'), value: assignment.chauffeurFirstName }] : []),
   ];
 }
 
 /**
  * A receipt's words and figures, for the screen and the PDF alike.
+ * @param {Locale} locale
  * @param {Reservation} ride
  */
-export function receiptOf(ride) {
+export function receiptOf(locale, ride) {
   const { charge } = ride;
   // The fare or fee is always taken first and in one piece, so any later payment is for extras.
   const payments = charge.payments.map((payment, index) => ({
-    label: index === 0 ? cardName(payment) : i18n.t('receipt.extrasOn', { card: cardName(payment) }),
-    value: formatMoney(payment.amount, charge.currency),
+    label:
+      index === 0
+        ? cardName(locale, payment)
+        : locale.t('receipt.extrasOn', { card: cardName(locale, payment) }),
+    value: formatMoney(locale, payment.amount, charge.currency),
   }));
-  const status = i18n.t(`receipt.paymentStatuses.${charge.paymentStatus}`);
+  const status = locale.t(`receipt.paymentStatuses.${charge.paymentStatus}`);
   const refunds = charge.refunds.map(({ amount, at, kind }) => ({
-    label: i18n.t(`receipt.refunds.${kind}`, { date: formatInstant(at, ride.pickupTimezone, 'day') }),
-    value: formatMoney(-amount, charge.currency),
+    label: locale.t(`receipt.refunds.${kind}`, {
+      date: formatInstant(locale, at, ride.pickupTimezone, 'day'),
+    }),
+    value: formatMoney(locale, -amount, charge.currency),
   }));
   const outstanding =
     charge.due > 0
-      ? [{ label: i18n.t('receipt.dueOn', { card: cardName(ride.card) }), value: amountDue(ride) }]
+      ? [
+          {
+            label: locale.t('receipt.dueOn', { card: cardName(locale, ride.card) }),
+            value: amountDue(locale, ride),
+          },
+        ]
       : [];
   return {
     number: charge.receiptNumber,
     operator: charge.operator,
-    summary: [charge.receiptNumber, formatWallClock(ride.pickupLocal, 'date'), status].join(' · '),
-    lines: chargeFacts(charge.lines, charge.currency),
+    summary: [charge.receiptNumber, formatWallClock(locale, ride.pickupLocal, 'date'), status].join(' · '),
+    lines: chargeFacts(locale, charge.lines, charge.currency),
     total: {
-      label: i18n.t('receipt.totalIn', { currency: charge.currency }),
-      value: formatMoney(charge.total, charge.currency),
+      label: locale.t('receipt.totalIn', { currency: charge.currency }),
+      value: formatMoney(locale, charge.total, charge.currency),
     },
     payments: [...payments, ...refunds, ...outstanding],
     stops: [
-      { label: i18n.t('trip.pickup'), value: ride.pickup.address },
-      { label: i18n.t('trip.dropoff'), value: ride.dropoff.address },
+      { label: locale.t('trip.pickup'), value: ride.pickup.address },
+      { label: locale.t('trip.dropoff'), value: ride.dropoff.address },
     ],
-    trip: tripFacts(ride),
-    zoneNote: i18n.t('receipt.timesIn', { zone: zoneName(ride.pickupTimezone) }),
+    trip: tripFacts(locale, ride),
+    zoneNote: locale.t('receipt.timesIn', { zone: zoneName(locale, ride.pickupTimezone) }),
   };
 }

@@ -22,14 +22,6 @@ function zoneNamed(name) {
 }
 
 /**
- * @param {string | number} instant
- * @param {string} timezone
- * @param {string} pattern A moment format.
- */
-export const formatInZone = (instant, timezone, pattern) =>
-  moment.tz(instant, zoneNamed(timezone).name).format(pattern);
-
-/**
  * What clocks in the zone read at that instant, as `YYYY-MM-DDTHH:mm`.
  * @param {string | number} instant
  * @param {string} timezone

@@ -24,27 +24,5 @@ export function toDecimal(amount, currency) {
  */
 export const fromDecimal = (decimal, currency) => Math.round(Number(decimal) * 10 ** minorDigits(currency));
 
-/** @type {Map<string, Intl.NumberFormat>} */
-const formats = new Map();
-
-/**
- * @param {number} amount
- * @param {string} currency
- */
-export function formatMoney(amount, currency) {
-  const digits = minorDigits(currency);
-  let format = formats.get(currency);
-  if (!format) {
-    format = new Intl.NumberFormat('en-US', {
-      style: 'currency',
-      currency,
-      minimumFractionDigits: digits,
-      maximumFractionDigits: digits,
-    });
-    formats.set(currency, format);
-  }
-  return format.format(amount / 10 ** digits);
-}
-
 /** @param {{ amount: number }[]} items */
 export const sumOf = (items) => items.reduce((sum, item) => sum + item.amount, 0);

@@ -1,77 +1,118 @@
+/** @import { Locale } from './locale.js' */
 /** @import { CardFace, PaymentMethod, Reservation, Route } from '../rules/types.js' */
-import { formatInZone } from '../rules/localTime.js';
+import { wallClockAt } from '../rules/localTime.js';
+import { minorDigits } from '../rules/money.js';
 import { isAssignmentPending } from '../rules/status.js';
-import { i18n } from './i18n.js';
 
-/** @typedef {'clock' | 'day' | 'dayAndClock' | 'dateAndClock' | 'date' | 'month' | 'weekday'} TimeStyle */
+const CLOCK = /** @type {const} */ ({ minute: '2-digit' });
+const DAY = /** @type {const} */ ({ weekday: 'long', day: 'numeric', month: 'long' });
+const YEAR = /** @type {const} */ ({ year: 'numeric' });
+
+const STYLES = /** @type {const} */ ({
+  clock: CLOCK,
+  day: DAY,
+  date: { ...DAY, ...YEAR },
+  dayAndClock: { ...DAY, ...CLOCK },
+  dateAndClock: { ...DAY, ...YEAR, ...CLOCK },
+  month: { month: 'long', ...YEAR },
+  weekday: { weekday: 'short' },
+});
+
+/** @typedef {keyof typeof STYLES} TimeStyle */
+
+/**
+ * @param {Locale} locale
+ * @param {number} amount In the currency's minor unit.
+ * @param {string} currency
+ */
+export function formatMoney(locale, amount, currency) {
+  const digits = minorDigits(currency);
+  return locale
+    .numbers({ style: 'currency', currency, minimumFractionDigits: digits, maximumFractionDigits: digits })
+    .format(amount / 10 ** digits);
+}
 
 /**
  * "Tokyo time"
+ * @param {Locale} locale
  * @param {string} timezone
  */
-export const zoneName = (timezone) =>
-  i18n.t('time.zone', { city: timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ') });
-
-/** @type {Partial<Record<TimeStyle, TimeStyle>>} */
-const WITH_YEAR = { day: 'date', dayAndClock: 'dateAndClock' };
+export const zoneName = (locale, timezone) =>
+  locale.t('time.zone', { city: timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ') });
 
 /**
- * A day gains its year when that is not this one.
+ * Words a wall-clock reading as it stands, whatever the zone rules have since become. A day gains its
+ * year when that is not this one.
+ * @param {Locale} locale
+ * @param {string} wallClock `YYYY-MM-DDTHH:mm`
+ * @param {TimeStyle} style
+ */
+export function formatWallClock(locale, wallClock, style) {
+  const time = new Date(`${wallClock}Z`);
+  const needsYear = 'day' in STYLES[style] && time.getUTCFullYear() !== new Date().getFullYear();
+  return locale.dates({ ...STYLES[style], ...(needsYear && YEAR) }).format(time);
+}
+
+/**
+ * @param {Locale} locale
  * @param {string | number} instant
  * @param {string} timezone
  * @param {TimeStyle} style
  */
-export function formatInstant(instant, timezone, style) {
-  const isThisYear = Number(formatInZone(instant, timezone, 'YYYY')) === new Date().getFullYear();
-  return formatInZone(
-    instant,
-    timezone,
-    i18n.t(`time.patterns.${isThisYear ? style : (WITH_YEAR[style] ?? style)}`),
-  );
-}
+export const formatInstant = (locale, instant, timezone, style) =>
+  formatWallClock(locale, wallClockAt(instant, timezone), style);
 
 /**
- * Words a wall-clock reading as it stands, whatever the zone rules have since become.
- * @param {string} wallClock `YYYY-MM-DDTHH:mm`
- * @param {TimeStyle} style
- */
-export const formatWallClock = (wallClock, style) => formatInstant(`${wallClock}Z`, 'UTC', style);
-
-/**
+ * @param {Locale} locale
  * @param {string} time
  * @param {string} timezone
  */
-const withZone = (time, timezone) => i18n.t('time.withZone', { time, zone: zoneName(timezone) });
+const withZone = (locale, time, timezone) =>
+  locale.t('time.withZone', { time, zone: zoneName(locale, timezone) });
 
 /**
  * "Friday 12 February 08:00, Tokyo time"
+ * @param {Locale} locale
  * @param {string} instant
  * @param {string} timezone
  */
-export const localTime = (instant, timezone) =>
-  withZone(formatInstant(instant, timezone, 'dayAndClock'), timezone);
+export const localTime = (locale, instant, timezone) =>
+  withZone(locale, formatInstant(locale, instant, timezone, 'dayAndClock'), timezone);
 
 /**
+ * @param {Locale} locale
  * @param {Reservation} ride
  * @param {TimeStyle} [style]
  */
-export const pickupTime = ({ pickupLocal, pickupTimezone }, style = 'dayAndClock') =>
-  withZone(formatWallClock(pickupLocal, style), pickupTimezone);
+export const pickupTime = (locale, { pickupLocal, pickupTimezone }, style = 'dayAndClock') =>
+  withZone(locale, formatWallClock(locale, pickupLocal, style), pickupTimezone);
 
-/** @param {Reservation} ride */
-export const statusName = (ride) =>
-  i18n.t(isAssignmentPending(ride) ? 'ride.assignmentPending' : `statuses.${ride.status}`);
+/**
+ * @param {Locale} locale
+ * @param {Reservation} ride
+ */
+export const statusName = (locale, ride) =>
+  locale.t(isAssignmentPending(ride) ? 'ride.assignmentPending' : `statuses.${ride.status}`);
 
-/** @param {CardFace} card */
-export const cardName = ({ brand, last4 }) => i18n.t('cards.name', { brand, last4 });
+/**
+ * @param {Locale} locale
+ * @param {CardFace} card
+ */
+export const cardName = (locale, { brand, last4 }) => locale.t('cards.name', { brand, last4 });
 
-/** @param {PaymentMethod} card */
-export const cardExpiry = ({ expMonth, expYear }) =>
-  i18n.t('cards.expires', { month: String(expMonth).padStart(2, '0'), year: expYear });
+/**
+ * @param {Locale} locale
+ * @param {PaymentMethod} card
+ */
+export const cardExpiry = (locale, { expMonth, expYear }) =>
+  locale.t('cards.expires', { month: String(expMonth).padStart(2, '0'), year: expYear });
 
-/** @param {Route} route */
-export const routeSummary = ({ distanceMeters, durationSeconds }) =>
-  i18n.t('trip.summary', {
+/**
+ * @param {Locale} locale
+ * @param {Route} route
+ */
+export const routeSummary = (locale, { distanceMeters, durationSeconds }) =>
+  locale.t('trip.summary', {
     km: (distanceMeters / 1000).toFixed(1),
     minutes: Math.max(1, Math.round(durationSeconds / 60)),
   });

@@ -1,39 +1,43 @@
+/** @import { Locale } from './locale.js' */
 /** @import { CardFace, Reservation } from '../rules/types.js' */
 /** @import { Draft } from '../trips.js' */
 import { DAY } from '../rules/limits.js';
-import { formatMoney } from '../rules/money.js';
 import { isAssignmentPending } from '../rules/status.js';
-import { formatInstant } from './format.js';
-import { i18n } from './i18n.js';
+import { formatInstant, formatMoney } from './format.js';
 
 /**
  * What a ride's status means for the rider and, if it ended early, what that cost.
+ * @param {Locale} locale
  * @param {Reservation} ride
  */
-export function statusExplanation(ride) {
+export function statusExplanation(locale, ride) {
   const { status, cancelReason, cancelFee, fare } = ride;
-  if (isAssignmentPending(ride)) return i18n.t('ride.pendingHint');
-  const hint = i18n.t(cancelReason ? `cancelReasons.${cancelReason}` : `ride.hints.${status}`);
+  if (isAssignmentPending(ride)) return locale.t('ride.pendingHint');
+  const hint = locale.t(cancelReason ? `cancelReasons.${cancelReason}` : `ride.hints.${status}`);
   if (status !== 'CANCELLED' && status !== 'NO_SHOW') return hint;
   return cancelFee > 0
-    ? i18n.t('ride.endedForFee', { hint, fee: formatMoney(cancelFee, fare.currency) })
-    : i18n.t('ride.endedFree', { hint });
+    ? locale.t('ride.endedForFee', { hint, fee: formatMoney(locale, cancelFee, fare.currency) })
+    : locale.t('ride.endedFree', { hint });
 }
 
-/** @param {Reservation} ride */
-export const amountDue = ({ charge }) => formatMoney(charge.due, charge.currency);
+/**
+ * @param {Locale} locale
+ * @param {Reservation} ride
+ */
+export const amountDue = (locale, { charge }) => formatMoney(locale, charge.due, charge.currency);
 
 /** @param {CardFace | undefined} card */
 const holdLife = (card) => (card?.brand === 'Visa' ? 8 : 7) * DAY;
 
 /**
  * A hold is kept only if it outlasts the pickup by a day. Otherwise it is placed a day before.
+ * @param {Locale} locale
  * @param {Draft['when']} when
  * @param {CardFace | undefined} card
  * @param {number} now
  */
-export function holdText(when, card, now) {
-  if (!when || Date.parse(when.instant) + DAY <= now + holdLife(card)) return i18n.t('terms.heldNow');
-  const day = formatInstant(Date.parse(when.instant) - DAY, when.timezone, 'day');
-  return i18n.t('terms.heldLater', { day });
+export function holdText(locale, when, card, now) {
+  if (!when || Date.parse(when.instant) + DAY <= now + holdLife(card)) return locale.t('terms.heldNow');
+  const day = formatInstant(locale, Date.parse(when.instant) - DAY, when.timezone, 'day');
+  return locale.t('terms.heldLater', { day });
 }

@@ -142,3 +142,6 @@ export const cancelledFree = (cancelReason) => ({
   cancelReason,
   charge: { ...aRide().charge, lines: [], total: 0, paymentStatus: 'VOIDED' },
 });
+
+export const PLACES = [PLAZA, JFK, TOKYO, LONDON, DUBAI, WALL_STREET];
+export const placeAt = ({ lat }) => PLACES.find((place) => place.lat === lat) ?? PLAZA;

@@ -1,0 +1,1 @@
+export { rides } from '../en/rides.js';

@@ -1,0 +1,9 @@
+import { account } from './ja/account.js';
+import { cardPage } from './ja/cardPage.js';
+import { common } from './ja/common.js';
+import { COUNTRY_NAMES } from './ja/countries.js';
+import { rides } from './ja/rides.js';
+import { server } from './ja/server.js';
+import { sentencesOf } from './sentences.js';
+
+export const ja = sentencesOf({ common, account, rides, cardPage, server, countries: COUNTRY_NAMES });

@@ -1,0 +1,1 @@
+export { cardPage } from '../en/cardPage.js';

@@ -1,0 +1,1 @@
+export { COUNTRY_NAMES } from '../en/countries.js';

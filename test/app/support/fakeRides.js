@@ -1,0 +1,82 @@
+import { isOpen } from '../../../src/shared/rules/status.js';
+import { QUOTE_LIFE } from '../../../src/shared/rules/trip.js';
+import { CLASS_CODES } from '../../../src/shared/rules/vehicleClasses.js';
+import { AMEX, aRide, asStop, cancelledFree, placeAt, ROUTE, VISA } from './examples.js';
+import { refusal, reply } from './replies.js';
+
+const PAGE = 30;
+
+export function rideRoutes(api) {
+  const rideOf = (id) => api.rides.find((ride) => ride.id === id);
+  const termsOf = (quoteId) => {
+    const { id, expiresAt, pickup, dropoff, classCode, pickupAt, ...fare } = api.quotes.find(
+      (quote) => quote.id === quoteId,
+    );
+    return { pickup, dropoff, classCode, fare, ...(pickupAt && { type: 'PRE_ARRANGED', pickupAt }) };
+  };
+  return {
+    'GET /me/payment-methods': () => ({ paymentMethods: api.cards }),
+    'POST /me/payment-methods/client-token': () => ({ clientToken: 'a+b/c=' }),
+    'POST /me/payment-methods': () => {
+      api.cards = [...api.cards, api.cards.length === 0 ? VISA : AMEX];
+      return api.cards.at(-1);
+    },
+    'GET /payments/status': () => reply(204),
+    'POST /quotes': ({ body }) => {
+      const quotes = CLASS_CODES.map((classCode, index) => ({
+        ...api.fare,
+        id: `quote-${api.quotes.length + index}`,
+        classCode,
+        total: api.fare.total + 5000 * index,
+        pickup: asStop(placeAt(body.pickup)),
+        dropoff: asStop(placeAt(body.dropoff)),
+        pickupAt: body.pickupAt,
+        expiresAt: new Date(api.now() + QUOTE_LIFE).toISOString(),
+      }));
+      api.quotes.push(...quotes);
+      return { quotes, route: ROUTE };
+    },
+    'POST /reservations': ({ body }) => {
+      api.rides.push(
+        aRide({ id: `ride-${api.rides.length}`, status: 'REQUESTED', ...body, ...termsOf(body.quoteId) }),
+      );
+      return api.rides.at(-1);
+    },
+    'POST /quotes/:id/withdraw': ({ id }) => ({
+      reservation: api.rides.find(({ quoteId }) => quoteId === id) ?? null,
+    }),
+    'GET /reservations': ({ params: { scope, cursor } }) => {
+      const rides = api.rides.filter(({ status }) => isOpen(status) === (scope === 'upcoming'));
+      const end = Number(cursor ?? 0) + PAGE;
+      return {
+        reservations: rides.slice(end - PAGE, end),
+        nextCursor: end < rides.length ? String(end) : null,
+      };
+    },
+    'GET /reservations/:id': ({ id }) => rideOf(id) ?? refusal(404, 'NOT_FOUND'),
+    'PATCH /reservations/:id': ({ id, body: { version, ...changes } }) => {
+      const ride = rideOf(id);
+      if (version !== ride.version) return refusal(409, 'VERSION_STALE', { reservation: ride });
+      const paymentStatus = isOpen(ride.status) ? 'AUTHORIZED' : 'CAPTURED';
+      return api.change(id, {
+        ...changes,
+        ...(changes.quoteId && termsOf(changes.quoteId)),
+        ...(changes.paymentMethodId && { charge: { ...ride.charge, paymentStatus, due: 0 } }),
+      });
+    },
+    'POST /reservations/:id/cancel': ({ id, body }) =>
+      api.change(id, { ...cancelledFree('RIDER'), cancelFee: body.expectedFee }),
+    'GET /reservations/:id/live': async ({ id, params }) => {
+      if (!rideOf(id)) return refusal(404, 'NOT_FOUND');
+      const isNewer = () => rideOf(id).version > params.version;
+      while (!isNewer() && (api.position?.sequence ?? 0) <= params.after) {
+        const expired = await new Promise((wake) => {
+          api.waiting.push(wake);
+          setTimeout(wake, 25_000, true);
+        });
+        if (expired) break;
+      }
+      return { reservation: isNewer() ? rideOf(id) : null, position: api.position };
+    },
+  };
+}
