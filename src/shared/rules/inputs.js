@@ -4,6 +4,7 @@
 /** @import { ProblemCode } from './messages.js' */
 // The smaller data sets know only how long a country's numbers can be, and not which are mobile.
 import { parsePhoneNumberFromString, validatePhoneNumberLength } from 'libphonenumber-js/max';
+import punycode from 'punycode/punycode.js';
 import { string } from 'yup';
 import { LIMITS } from './limits.js';
 
@@ -27,11 +28,25 @@ const tidyText = (text) => text.replace(UNSEEN, '').normalize('NFC').trim();
 /** @param {string} text */
 const tidyLine = (text) => tidyText(text).replace(/[^\S ]\s*| \s+/g, ' ');
 
+const DIGIT = /\p{Nd}/u;
+
 /**
- * Also turns the full-width letters and digits of East Asian keyboards into plain ones.
+ * Unicode keeps each script's digits together, in order, in runs of ten.
+ * @param {string} digit
+ */
+function plainDigit(digit) {
+  const point = Number(digit.codePointAt(0));
+  let place = 0;
+  while (DIGIT.test(String.fromCodePoint(point - place - 1))) place += 1;
+  return String(place % 10);
+}
+
+/**
+ * Also turns East Asian keyboards' full-width letters, and any script's digits, into plain ones.
  * @param {string} text
  */
-const tidyAscii = (text) => tidyText(text.normalize('NFKC').replace(IGNORABLE, ''));
+const tidyAscii = (text) =>
+  tidyText(text.normalize('NFKC').replace(IGNORABLE, '')).replace(/(?![0-9])\p{Nd}/gu, plainDigit);
 
 /**
  * Counts an emoji as one character, where `length` counts two.
@@ -99,7 +114,16 @@ function phoneProblem(text, country) {
 const EMAIL =
   /^[a-z0-9!#$%&'*+/=?^_`{|}~-]+(\.[a-z0-9!#$%&'*+/=?^_`{|}~-]+)*@([a-z0-9-]+\.)+[a-z][a-z0-9-]+$/;
 
-export const emailField = typed((text) => tidyAscii(text).toLowerCase())
+/**
+ * Phones curl an apostrophe as it is typed, and mail knows a domain only by its ASCII name.
+ * @param {string} text
+ */
+function tidyEmail(text) {
+  const email = tidyAscii(text.replace(/[‘’ʼ´]/g, "'")).toLowerCase();
+  return email.length > LIMITS.emailLength ? email : email.replace(/@[^@]*$/, punycode.toASCII);
+}
+
+export const emailField = typed(tidyEmail)
   .required('EMAIL_INVALID')
   .test(
     'email',
@@ -107,7 +131,19 @@ export const emailField = typed((text) => tidyAscii(text).toLowerCase())
     (email) => !email || (email.length <= LIMITS.emailLength && EMAIL.test(email)),
   );
 
-export const codeField = typed((text) => tidyAscii(text).replace(/[\s-]/g, ''))
+const CODE = new RegExp(`(?:^|\\D)(\\d(?:[\\s-]?\\d){${LIMITS.codeLength - 1}})(?!\\d)`);
+
+/**
+ * The code in whatever was typed or pasted, such as the email's whole sentence; failing that, its digits.
+ * @param {string} text
+ */
+export function codeIn(text) {
+  const plain = tidyAscii(text);
+  const unbroken = plain.match(/\d+/g)?.find((digits) => digits.length === LIMITS.codeLength);
+  return (unbroken ?? CODE.exec(plain)?.[1] ?? plain).replace(/\D/g, '');
+}
+
+export const codeField = typed(codeIn)
   .required('CODE_INVALID')
   .matches(new RegExp(`^\\d{${LIMITS.codeLength}}$`), 'CODE_INVALID');
 
@@ -121,11 +157,37 @@ export const phoneField = typed(tidyAscii)
     field.transform((text) => (typeof text === 'string' && toE164(text, country)) || text),
   )
   .test('phone', (phone, { createError, options }) => {
-    const problem = phone === undefined ? null : phoneProblem(phone, options.context?.country);
+    const problem = phone == null ? null : phoneProblem(phone, options.context?.country);
     return problem ? createError({ message: problem }) : true;
   });
 
 export const noteField = bounded(tidyText, LIMITS.noteLength, 'NOTE_TOO_LONG');
+
+export const messageField = bounded(tidyText, LIMITS.messageLength, 'MESSAGE_TOO_LONG')
+  .required('MESSAGE_REQUIRED')
+  .test('visible', 'MESSAGE_REQUIRED', isEmptyOrVisible);
+
+/** An airline's two-character or three-letter code, a number, and now and then a letter. */
+const FLIGHT = /^([A-Z]{2,3}|[A-Z]\d|\d[A-Z])0*([1-9]\d{0,3}[A-Z]?)$/;
+
+/** @param {string} text */
+const tidyFlight = (text) =>
+  tidyAscii(text)
+    .toUpperCase()
+    .replace(/[\s\p{Pd}.ー−]/gu, '')
+    .replace(/便$/, '')
+    .replace(FLIGHT, '$1$2');
+
+/** @param {string | null | undefined} text */
+const emptyAsNull = (text) => (text === '' ? null : text);
+
+export const flightField = typed(tidyFlight)
+  .transform(emptyAsNull)
+  .nullable()
+  .matches(FLIGHT, 'FLIGHT_INVALID');
+
+export const guestNameField = personalNameField.transform(emptyAsNull).nullable();
+export const guestPhoneField = phoneField.transform(emptyAsNull).nullable();
 
 export const labelField = bounded(tidyLine, LIMITS.labelLength, 'LABEL_TOO_LONG')
   .required('LABEL_REQUIRED')
@@ -140,6 +202,6 @@ export const searchField = bounded(tidyLine, LIMITS.searchLength, 'SEARCH_TOO_LO
 /** Each may be left out. Many people have one name only, so an empty last name is null. */
 export const profileFields = {
   firstName: personalNameField,
-  lastName: personalNameField.transform((name) => (name === '' ? null : name)).nullable(),
+  lastName: personalNameField.transform(emptyAsNull).nullable(),
   phoneE164: phoneField,
 };

@@ -1,7 +1,7 @@
 // What a rider says about a ride besides its trip and card. Forms, routes, the stored ride and
 // dispatch's copy all take their fields from here.
 import { number, object } from 'yup';
-import { noteField } from './inputs.js';
+import { flightField, guestNameField, guestPhoneField, noteField } from './inputs.js';
 
 const count = number().strict().integer().min(0).max(Number.MAX_SAFE_INTEGER);
 
@@ -9,12 +9,23 @@ export const rideDetailFields = {
   passengers: count.min(1, 'TOO_FEW_PASSENGERS'),
   bags: count,
   note: noteField,
+  /** A guest's. Both are null when the rider travels. */
+  passengerName: guestNameField,
+  passengerPhone: guestPhoneField,
+  flightNumber: flightField,
 };
 
-/** @typedef {Required<{ [F in keyof typeof rideDetailFields]: NonNullable<import('yup').InferType<(typeof rideDetailFields)[F]>> }>} RideDetails */
+/** @typedef {Required<{ [F in keyof typeof rideDetailFields]: Exclude<import('yup').InferType<(typeof rideDetailFields)[F]>, undefined> }>} RideDetails */
 
 /** @type {RideDetails} */
-export const USUAL_DETAILS = { passengers: 1, bags: 0, note: '' };
+export const USUAL_DETAILS = {
+  passengers: 1,
+  bags: 0,
+  note: '',
+  passengerName: null,
+  passengerPhone: null,
+  flightNumber: null,
+};
 
 const NAMES = /** @type {(keyof RideDetails)[]} */ (Object.keys(rideDetailFields));
 
@@ -32,7 +43,10 @@ export const detailsOf = (...sources) =>
     Object.fromEntries(
       NAMES.map((name) => [
         name,
-        sources.reduce((value, source) => source[name] ?? value, USUAL_DETAILS[name]),
+        [USUAL_DETAILS, ...sources]
+          .map((source) => source[name])
+          .filter((value) => value !== undefined)
+          .pop(),
       ]),
     )
   );
@@ -42,3 +56,12 @@ export const detailsOf = (...sources) =>
  * @param {RideDetails} other
  */
 export const haveSameDetails = (one, other) => NAMES.every((name) => one[name] === other[name]);
+
+/**
+ * The guest's field that is missing, when only the other is given.
+ * @param {Pick<RideDetails, 'passengerName' | 'passengerPhone'>} details
+ */
+export function missingGuestField({ passengerName, passengerPhone }) {
+  if ((passengerName === null) === (passengerPhone === null)) return null;
+  return passengerName === null ? 'passengerName' : 'passengerPhone';
+}

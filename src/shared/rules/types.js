@@ -19,6 +19,34 @@
  * @typedef {{ name: string, address: string }} Operator
  * @typedef {{ amount: number, at: string, kind: 'CORRECTION' | 'OPERATOR' }} Refund A correction has already lowered the total.
  * @typedef {{ kind: LineKind, label: string, amount: number }} ChargeLine
+ * @typedef {{ code: string, name: string, area: Point & { radiusKm: number } }} Airport
+ * @typedef {{ id: string, phone: string | null, airports: Airport[] }} MarketFacts
+ * @typedef {{ id: string, name: string, phone: string }} Guest
+ * @typedef {{ id: string, name: string | null, createdAt: string, lastUsedAt: string | null }} Passkey
+ * @typedef {{ id: string, number: number, from: 'RIDER' | 'CHAUFFEUR', text: string, at: string, state: 'SENDING' | 'SENT' | 'FAILED' }} Message
+ * @typedef {{ messages: Message[], revision: number }} Thread
+ */
+
+/**
+ * What the card sheet needs in order to ask the rider's bank. A card that is not saved yet has no `nonce` or `bin` here.
+ *
+ * @typedef {object} Verification
+ * @property {string} clientToken
+ * @property {string | null} nonce
+ * @property {string | null} bin
+ * @property {string} amount A decimal string.
+ * @property {'none' | 'sale' | 'vault'} challenge What to ask the bank to challenge. It may do so unasked.
+ * @property {string | null} reservationId
+ */
+
+/**
+ * How the chauffeur is reached, through dispatch.
+ *
+ * @typedef {object} Relay
+ * @property {string | null} phone
+ * @property {boolean} takesMessages
+ * @property {string | null} until Null while the ride is open.
+ * @property {number} lastReply The number of the chauffeur's latest message, or 0.
  */
 
 /**
@@ -28,6 +56,9 @@
  * @property {string | null} firstName
  * @property {string | null} lastName
  * @property {string | null} phoneE164
+ * @property {import('./languages.js').Language} language The rider's choice, or else the phone's.
+ * @property {boolean} hasChosenLanguage
+ * @property {string | null} phoneLocale
  * @property {string | null} defaultPaymentMethodId
  * @property {string | null} deletionRequestedAt
  * @property {string} createdAt
@@ -97,6 +128,7 @@
  * @property {string} currency
  * @property {string | null} capturedAt
  * @property {'AUTHORIZED' | 'CAPTURED' | 'REFUNDED' | 'VOIDED' | 'FAILED'} paymentStatus
+ * @property {boolean} needsAuthentication The bank refused for want of the rider's confirmation.
  * @property {number} due Still to be collected or, on an open ride whose hold failed, to be held.
  * @property {(CardFace & { amount: number })[]} payments What was taken from which card.
  * @property {Refund[]} refunds
@@ -129,6 +161,11 @@
  * @property {number} passengers
  * @property {number} bags
  * @property {string} note
+ * @property {string | null} passengerName A guest's; null when the rider travels.
+ * @property {string | null} passengerPhone
+ * @property {string | null} flightNumber
+ * @property {string} marketId
+ * @property {Relay} relay
  * @property {string} paymentMethodId
  * @property {CardFace} card
  * @property {boolean} cardExpiresFirst The card expires before the pickup.

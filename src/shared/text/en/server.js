@@ -1,7 +1,115 @@
 import { CANCEL_REASONS, LINE_LABELS, PROBLEM_MESSAGES } from '../../rules/messages.js';
 
+/** The API's codes, and what the server itself writes: emails, pushes and pages. */
 export const server = {
   problems: PROBLEM_MESSAGES,
   lines: LINE_LABELS,
   cancelReasons: CANCEL_REASONS,
+  mail: {
+    codes: {
+      signIn: {
+        subject: 'Your Premium Car sign-in code',
+        lead: 'Your sign-in code is {{code}}.',
+      },
+      email: {
+        subject: 'Your code to change your Premium Car address',
+        lead: 'Your code to confirm this address is {{code}}.',
+      },
+      deletion: {
+        subject: 'Your code to delete your Premium Car account',
+        lead: 'Your code to delete your account is {{code}}.',
+      },
+      terms: 'It works once, for {{minutes}} minutes. If you did not ask for it, ignore this email.',
+    },
+    letters: {
+      passkeyAdded: {
+        subject: 'A passkey was added to your Premium Car account',
+        text: 'A new passkey can now sign in to your account.\n\nIf you did not add it, sign in with an email code and remove it in Profile.',
+      },
+      emailChanged: {
+        subject: 'Your Premium Car address has changed',
+        text: 'Your account now uses {{email}} in place of this address, and your other devices are signed out.\n\nIf you did not do this, contact us at once.',
+      },
+      farewell: {
+        subject: 'Your Premium Car account is being deleted',
+        text: 'We have your request to delete your account. You are signed out everywhere, and your upcoming rides are cancelled.\n\nAnything that you still owe, including tolls on a ride of the last 24 hours, is charged to your card first. Your details are erased within 30 days, except for the amounts that the law requires us to keep.',
+      },
+    },
+    ride: {
+      pickup: 'Pickup: {{address}}',
+      dropoff: 'Drop-off: {{address}}',
+      time: 'Time: {{time}} local time',
+      passenger: 'Passenger: {{name}}',
+    },
+  },
+  notices: {
+    forGuest: '{{name}}: {{title}}',
+    confirmed: {
+      title: 'Your ride is confirmed',
+      text: 'Pickup is on {{time}}, at {{place}}.',
+      soon: 'We are finding a chauffeur near {{place}}.',
+    },
+    assigned: {
+      title: 'Your chauffeur is assigned',
+      text: '{{chauffeur}} is your chauffeur. {{color}} {{make}} {{model}}, plate {{plate}}.',
+    },
+    enRoute: {
+      title: 'Your chauffeur is on the way',
+      text: 'Your car is heading to {{place}}.',
+    },
+    arrived: {
+      title: 'Your chauffeur has arrived',
+      text: '{{chauffeur}} is waiting. {{color}} {{make}} {{model}}, plate {{plate}}.',
+    },
+    completed: {
+      title: 'Your ride is complete',
+      text: 'Thank you for riding with us. Your receipt is ready.',
+    },
+    cancelled: {
+      title: 'Your ride was cancelled',
+    },
+    noShow: {
+      title: 'Your chauffeur could not find you',
+      text: 'Your ride was closed as a no-show.',
+      fee: 'The no-show fee is {{fee}}.',
+    },
+    notCharged: 'You have not been charged, and any hold on your card is released.',
+    message: {
+      title: 'Message from your chauffeur',
+    },
+    declined: {
+      title: 'Your ride needs another card',
+      open: 'We could not hold {{amount}} on your {{brand}} ending {{last4}}. Please open the ride in the app and choose another card by {{time}} local time, or the ride will be cancelled free of charge.',
+      closed:
+        'We could not charge {{amount}} to your {{brand}} ending {{last4}}. Please open the ride in the app and choose another card.',
+    },
+    authenticate: {
+      title: 'Your bank needs you to confirm a payment',
+      open: 'Your bank will hold {{amount}} on your {{brand}} ending {{last4}} only once you confirm it. Please open the ride in the app and confirm by {{time}} local time, or the ride will be cancelled free of charge.',
+      closed:
+        'Your bank will pay {{amount}} from your {{brand}} ending {{last4}} only once you confirm it. Please open the ride in the app and confirm.',
+    },
+    expiry: {
+      title: 'Your card expires before your ride',
+      text: 'Your {{brand}} ending {{last4}} expires before this ride. Please open the ride in the app and choose another card.',
+    },
+  },
+  pages: {
+    languageName: 'English',
+    languages: 'Language',
+    tooMany: 'Too many tries. Try again {{when}}',
+  },
+  deletionPage: {
+    title: 'Delete your account',
+    intro:
+      'You do not need the app. We email you a code, and show you what deleting means before anything changes.',
+    continue: 'Continue',
+    otherAddress: 'Use another address',
+    noAccountTitle: 'No account here',
+    noAccount: 'No account uses {{email}}, so there is nothing to delete.',
+    account: 'This deletes the account of {{email}}.',
+    expired: 'That took too long, so please ask for a new code',
+    doneTitle: 'Deletion requested',
+    done: 'Your data will be erased within 30 days, and an email confirms it.',
+  },
 };
