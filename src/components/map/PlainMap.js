@@ -2,8 +2,10 @@
 import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { projection, roundDistance } from '../../shared/map/geometry.js';
 import { useMapFrame } from '../../shared/map/useMapFrame.js';
+import { formatDistance } from '../../shared/text/format.js';
 import { colors } from '../../shared/theme.js';
 import { STOP_MARK_SIZE, StopMark } from '../trip/StopMark.js';
 import { GlidingCar } from './GlidingCar.js';
@@ -16,6 +18,7 @@ const EMPTY_SQUARE = 72;
 /** A plan to scale, north up: the route, its ends and the car. It needs no tiles and no key. */
 export const PlainMap = memo(function PlainMap(/** @type {MapProps} */ props) {
   const { pickup, dropoff, vehicle, cover } = props;
+  const locale = useLocale();
   // Google allows its routes on its own map only. Here a dotted line joins the two ends instead.
   const { path, bounds } = useMapFrame({ ...props, route: props.routeIsStandIn ? props.route : null });
   const [view, setView] = useState({ width: 0, height: 0 });
@@ -32,8 +35,8 @@ export const PlainMap = memo(function PlainMap(/** @type {MapProps} */ props) {
         .join('L'),
     [plan, path, pickup, dropoff],
   );
-  const metres = plan ? roundDistance(WIDEST_SQUARE * plan.metresPerPoint) : 0;
-  const step = plan ? metres / plan.metresPerPoint : EMPTY_SQUARE;
+  const scale = plan && roundDistance(WIDEST_SQUARE * plan.metresPerPoint, locale.usesMiles);
+  const step = scale ? scale.metres / plan.metresPerPoint : EMPTY_SQUARE;
   const origin =
     plan && pickup
       ? plan.project(pickup)
@@ -53,9 +56,13 @@ export const PlainMap = memo(function PlainMap(/** @type {MapProps} */ props) {
           </G>
         )}
       </Svg>
-      {plan && (
+      {scale && (
         <>
-          <ScaleBar metres={metres} width={step} bottom={cover.bottom} />
+          <ScaleBar
+            distance={formatDistance(locale, scale.amount, scale.unit)}
+            width={step}
+            bottom={cover.bottom}
+          />
           {
             /** @type {const} */ (['pickup', 'dropoff']).map((end) => {
               const at = props[end] && plan.project(props[end]);

@@ -7,15 +7,20 @@ import { StyleSheet, View } from 'react-native';
 // The package's main entry would bundle its agenda, timeline and list views too.
 import Calendar from 'react-native-calendars/src/calendar';
 import { useLocale } from '../../shared/hooks/useLocale.js';
-import { formatWallClock } from '../../shared/text/format.js';
+import { capitalised, formatWallClock } from '../../shared/text/format.js';
 import { colors, layout, size, space } from '../../shared/theme.js';
 import { IconButton } from '../IconButton.js';
 import { Tappable } from '../Tappable.js';
 import { Text } from '../Text.js';
+import { firstWeekday } from './firstWeekday.js';
 
 const THEME = { calendarBackground: colors.ground, weekVerticalMargin: 0 };
 
-const A_WEEK_FROM_SUNDAY = [1, 2, 3, 4, 5, 6, 7].map((day) => `2023-01-0${day}T00:00`);
+/**
+ * 1 January 2023 was a Sunday.
+ * @param {number} first
+ */
+const aWeekFrom = (first) => [0, 1, 2, 3, 4, 5, 6].map((day) => `2023-01-0${((first + day) % 7) + 1}T00:00`);
 
 /** @param {CalendarHeaderProps} props */
 function MonthHeader({ month, addMonth, disableArrowLeft, disableArrowRight }) {
@@ -25,7 +30,7 @@ function MonthHeader({ month, addMonth, disableArrowLeft, disableArrowRight }) {
     <>
       <View style={[layout.row, styles.header]}>
         <Text aria-live="polite" variant="action" style={layout.fill}>
-          {formatWallClock(locale, `${month?.toString('yyyy-MM')}-01T00:00`, 'month')}
+          {capitalised(formatWallClock(locale, `${month?.toString('yyyy-MM')}-01T00:00`, 'month'))}
         </Text>
         <IconButton
           icon="chevron-back-outline"
@@ -41,7 +46,7 @@ function MonthHeader({ month, addMonth, disableArrowLeft, disableArrowRight }) {
         />
       </View>
       <View aria-hidden style={styles.weekdays}>
-        {A_WEEK_FROM_SUNDAY.map((day) => (
+        {aWeekFrom(firstWeekday(locale.tag)).map((day) => (
           <Text
             key={day}
             variant="label"
@@ -84,10 +89,12 @@ function Day({ date, state, marking, onPress }) {
  * @param {{ value: string, earliest: string, latest: string, onChange: (value: string) => void }} props
  */
 export function DatePicker({ value, earliest, latest, onChange }) {
+  const locale = useLocale();
   const [month, setMonth] = useState(value.slice(0, 7));
   return (
     <Calendar
       current={value}
+      firstDay={firstWeekday(locale.tag)}
       minDate={earliest}
       maxDate={latest}
       markedDates={{ [value]: { selected: true } }}

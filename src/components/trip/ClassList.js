@@ -26,10 +26,10 @@ export function ClassList({ selected, fares, pricing, onSelect }) {
       {CLASS_CODES.map((code) => {
         const fare = fares?.find(({ classCode }) => classCode === code);
         const name = t(`classes.${code}`);
-        const capacity = t('trip.capacity', {
-          passengers: CAPACITY[code].maxPassengers,
-          bags: CAPACITY[code].maxBags,
-        });
+        const capacity = [
+          t('trip.seatCount', { count: CAPACITY[code].maxPassengers }),
+          t('trip.bagCount', { count: CAPACITY[code].maxBags }),
+        ].join(' · ');
         const price = fare && formatMoney(locale, fare.total, fare.currency);
         const checked = code === selected;
         return (

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { capitalised } from '../../shared/text/format.js';
 import { layout, space } from '../../shared/theme.js';
 import { Icon } from '../Icon.js';
 import { Text } from '../Text.js';
@@ -17,7 +18,7 @@ export function PickupTime({ time }) {
         <Icon name="time-outline" size={CLOCK_SIZE} />
       </View>
       <Text figures style={layout.shrink}>
-        {time}
+        {capitalised(time)}
       </Text>
     </View>
   );

@@ -11,12 +11,7 @@ function StopLine({ end, address }) {
   const { t } = useTranslation();
   const { name, area } = addressLines(address);
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={t('trip.endLabel', { end: t(`trip.${end}`), address })}
-      style={styles.stop}
-    >
+    <View accessible role="group" aria-label={t(`trip.labels.${end}`, { address })} style={styles.stop}>
       <View style={styles.rail}>
         <StopMark end={end} />
         {end === 'pickup' && <View style={styles.thread} />}

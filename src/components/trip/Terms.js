@@ -2,7 +2,7 @@
 /** @import { Draft } from '../../shared/trips.js' */
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../shared/hooks/useLocale.js';
-import { formatMoney } from '../../shared/text/format.js';
+import { formatMoney, twoSentences } from '../../shared/text/format.js';
 import { holdText } from '../../shared/text/rideText.js';
 import { Text } from '../Text.js';
 
@@ -15,7 +15,7 @@ export function PaymentTerms({ when, card, now }) {
   const locale = useLocale();
   return (
     <Text variant="small" tone="muted">
-      {t('terms.payment', { hold: holdText(locale, when, card, now) })}
+      {twoSentences(locale, holdText(locale, when, card, now), t('terms.extras'))}
     </Text>
   );
 }

@@ -36,7 +36,7 @@ export function TripFields({ draft, locating, pickupNote, onChooseEnd, onChooseT
           return (
             <Tappable
               key={end}
-              label={t('trip.endLabel', { end: t(`trip.${end}`), address: address ?? prompts[end] })}
+              label={t(`trip.labels.${end}`, { address: address ?? prompts[end] })}
               onPress={() => onChooseEnd(end)}
               style={field}
             >

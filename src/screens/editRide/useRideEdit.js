@@ -1,4 +1,5 @@
 /** @import { Reservation } from '../../shared/rules/types.js' */
+/** @import { Locale } from '../../shared/text/locale.js' */
 /** @import { Problem, RideDetails } from '../../shared/types.js' */
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
@@ -13,7 +14,7 @@ import { editProblem } from '../../shared/rules/changes.js';
 import { SECOND } from '../../shared/rules/limits.js';
 import { detailsOf, rideDetailsSchema } from '../../shared/rules/rideDetails.js';
 import { partyProblem } from '../../shared/rules/vehicleClasses.js';
-import { i18n } from '../../shared/text/i18n.js';
+import { twoSentences } from '../../shared/text/format.js';
 import { statusExplanation } from '../../shared/text/rideText.js';
 import { draftOf, tripOf } from '../../shared/trips.js';
 import { useCardPicker } from '../common/useCardPicker.js';
@@ -22,23 +23,26 @@ import { useTripPlanner } from '../common/useTripPlanner.js';
 
 /**
  * Why the ride can be edited no more, if so.
- * @param {import('../../shared/text/locale.js').Locale} locale
+ * @param {Locale} locale
  * @param {Reservation} ride
  * @param {number} now
  */
 const lockText = (locale, ride, now) =>
   ride.status === 'CANCELLED'
-    ? `${i18n.t('edit.cancelled')} ${statusExplanation(locale, ride)}`
+    ? twoSentences(locale, locale.t('edit.cancelled'), statusExplanation(locale, ride))
     : problemText(editProblem(ride, now));
 
 /**
+ * @param {Locale} locale
  * @param {Problem | undefined} problem
  * @param {string} note As the form has it.
  */
-function conflictText(problem, note) {
+function conflictText({ t }, problem, note) {
   const theirs = problem?.code === 'VERSION_STALE' && problem.reservation;
   if (!theirs) return null;
-  return theirs.note && theirs.note !== note ? i18n.t('edit.noteConflict', theirs) : i18n.t('edit.conflict');
+  return theirs.note && theirs.note !== note
+    ? t('edit.noteConflict', { note: theirs.note })
+    : t('edit.conflict');
 }
 
 /**
@@ -109,7 +113,7 @@ export function useRideEdit(liveRide, onSaved) {
     fares: sameTrip ? [{ ...ride.fare, classCode: ride.classCode }, ...quotes] : quotes,
     notice:
       obstacle ??
-      conflictText(action.problem, touched.includes('note') ? note : ride.note) ??
+      conflictText(locale, action.problem, touched.includes('note') ? note : ride.note) ??
       (action.problem?.code === 'PRICE_CHANGED' && repriced),
     canSave: changed && !obstacle && fare !== undefined,
   };

@@ -10,7 +10,7 @@ import { ridesApi } from '../../redux/api/ridesApi.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectPastRides, selectUpcomingRides } from '../../redux/selectors.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
-import { pickupTime, statusName } from '../../shared/text/format.js';
+import { capitalised, pickupTime, statusName } from '../../shared/text/format.js';
 import { colors, layout, size, space } from '../../shared/theme.js';
 
 function useNextRideText() {
@@ -22,7 +22,7 @@ function useNextRideText() {
   if (next)
     return {
       label: t('home.nextRide', { status: statusName(locale, next) }),
-      summary: pickupTime(locale, next),
+      summary: capitalised(pickupTime(locale, next)),
     };
   const summary = hasPast ? t('home.noUpcoming') : t(loaded ? 'reservations.empty' : 'home.yourRides');
   return { label: t('reservations.title'), summary };

@@ -9,7 +9,7 @@ import { StopMark } from '../../components/trip/StopMark.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { needsAnotherCard, screenFor } from '../../shared/rides.js';
 import { isOpen } from '../../shared/rules/status.js';
-import { addressLines, formatMoney, pickupTime, statusName } from '../../shared/text/format.js';
+import { addressLines, capitalised, formatMoney, pickupTime, statusName } from '../../shared/text/format.js';
 import { layout, space } from '../../shared/theme.js';
 import { listedDay, pickupDay } from './days.js';
 
@@ -36,7 +36,7 @@ function Ride({ ride, day }) {
     >
       <View style={[layout.ruleBelow, styles.row]}>
         <Text variant="action" figures>
-          {pickupTime(locale, ride, pickupDay(locale, ride) === day ? 'clock' : 'dayAndClock')}
+          {capitalised(pickupTime(locale, ride, pickupDay(locale, ride) === day ? 'clock' : 'dayAndClock'))}
         </Text>
         {ENDS.map((end) => (
           <View key={end} style={layout.row}>
@@ -69,7 +69,7 @@ export const RideRow = memo(function RideRow(
     <View>
       {(!previous || listedDay(locale, previous) !== day) && (
         <Text role="heading" aria-level={2} variant="heading" style={[layout.gutters, styles.day]}>
-          {day}
+          {capitalised(day)}
         </Text>
       )}
       <Ride ride={ride} day={day} />

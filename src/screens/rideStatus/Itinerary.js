@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text.js';
 import { Stops } from '../../components/trip/Stops.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
-import { pickupTime } from '../../shared/text/format.js';
+import { capitalised, pickupTime } from '../../shared/text/format.js';
 import { layout } from '../../shared/theme.js';
 
 /**
@@ -15,7 +15,7 @@ export function Itinerary({ ride }) {
   return (
     <View style={[layout.stack, ride.assignment && styles.whereFirst]}>
       <Text variant="action" tone="accent" figures>
-        {pickupTime(locale, ride)}
+        {capitalised(pickupTime(locale, ride))}
       </Text>
       <Stops pickup={ride.pickup} dropoff={ride.dropoff} />
     </View>

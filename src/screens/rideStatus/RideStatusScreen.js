@@ -32,10 +32,10 @@ import { TrackingMap } from './TrackingMap.js';
 /** @param {{ ride: Reservation }} props */
 function TripDetails({ ride }) {
   const { t } = useTranslation();
-  const party = t('trip.party', {
-    passengers: t('trip.passengerCount', { count: ride.passengers }),
-    bags: t('trip.bagCount', { count: ride.bags }),
-  });
+  const party = [
+    t('trip.passengerCount', { count: ride.passengers }),
+    t('trip.bagCount', { count: ride.bags }),
+  ].join(' · ');
   return (
     <>
       <ClassSummary classCode={ride.classCode} detail={party} />

@@ -12,7 +12,6 @@ export function Timeline({ ride: { status, timeline, pickupTimezone, pickupAt } 
   const { t } = useTranslation();
   const locale = useLocale();
   const steps = [...JOURNEY.filter((step) => timeline[step] && step !== status), status];
-  const toCome = isOpen(status) ? JOURNEY.slice(JOURNEY.indexOf(status) + 1) : [];
   const current = steps.length - 1;
   const dateOf = (/** @type {string} */ at) => formatInstant(locale, at, pickupTimezone, 'date');
   return (
@@ -44,9 +43,9 @@ export function Timeline({ ride: { status, timeline, pickupTimezone, pickupAt } 
           );
         })}
       </View>
-      {toCome.length > 0 && (
+      {isOpen(status) && (
         <Text variant="small" tone="muted" numberOfLines={1} style={styles.toCome}>
-          {t('ride.stepsToCome', { steps: toCome.map((step) => t(`statuses.${step}`)).join(', ') })}
+          {t(`ride.stepsAfter.${status}`)}
         </Text>
       )}
     </>

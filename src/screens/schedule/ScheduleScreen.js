@@ -18,7 +18,7 @@ import { problemText } from '../../shared/problem.js';
 import { MINUTE, SECOND } from '../../shared/rules/limits.js';
 import { instantsAt, wallClockAt } from '../../shared/rules/localTime.js';
 import { MAX_LEAD, MIN_LEAD, pickupTimeProblem } from '../../shared/rules/trip.js';
-import { localTime, zoneName } from '../../shared/text/format.js';
+import { capitalised, formatClock, localTime, zoneName } from '../../shared/text/format.js';
 import { layout } from '../../shared/theme.js';
 import { RepeatedTimeChoice } from './RepeatedTimeChoice.js';
 
@@ -61,11 +61,13 @@ export function ScheduleScreen({ navigation, route }) {
           <Notice message={refusal} />
           <Notice
             tone="accent"
-            message={instants.length > 1 && !instant && t('schedule.repeated', { time })}
+            message={
+              instants.length > 1 && !instant && t('schedule.repeated', { time: formatClock(locale, time) })
+            }
           />
           {instant && !refusal && (
             <Text figures centred>
-              {localTime(locale, instant, timezone)}
+              {capitalised(localTime(locale, instant, timezone))}
             </Text>
           )}
           <Button title={t('schedule.confirm')} disabled={!instant || Boolean(refusal)} onPress={confirm} />
@@ -87,7 +89,12 @@ export function ScheduleScreen({ navigation, route }) {
         />
       </View>
       {instants.length > 1 && (
-        <RepeatedTimeChoice time={time} instants={instants} chosen={instant} onChoose={setChosen} />
+        <RepeatedTimeChoice
+          time={formatClock(locale, time)}
+          instants={instants}
+          chosen={instant}
+          onChoose={setChosen}
+        />
       )}
       <DatePicker
         value={date}

@@ -1,11 +1,12 @@
 /** @import { Reservation } from '../rules/types.js' */
+/** @import { Locale } from '../text/locale.js' */
 /** @import { Fact } from './receiptOf.js' */
 import { receiptOf } from './receiptOf.js';
 
 const STYLE = `
   @page { margin: 14mm; }
   body { max-width: 620px; margin: 0 auto; padding: 8px 24px; background: #fff; color: #171718;
-    font: 13px/1.5 'Avenir Next', 'Helvetica Neue', Roboto, Arial, sans-serif; }
+    font: 13px/1.5 'Avenir Next', 'Helvetica Neue', Roboto, Arial, 'Hiragino Sans', 'Noto Sans CJK JP', sans-serif; }
   header { padding-bottom: 16px; border-bottom: 2px solid #cdb07a; }
   h1 { margin: 18px 0 0; font-size: 34px; font-weight: 300; }
   h2 { margin: 22px 0 4px; font-size: 11px; font-weight: 600; text-transform: uppercase; color: #7a6234; }
@@ -33,7 +34,7 @@ const rows = (facts) =>
 
 /**
  * The page that becomes the PDF. It loads nothing, so it can be made offline.
- * @param {import('../text/locale.js').Locale} locale
+ * @param {Locale} locale
  * @param {Reservation} ride
  */
 export function receiptHtml(locale, ride) {

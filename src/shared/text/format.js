@@ -4,6 +4,8 @@ import { wallClockAt } from '../rules/localTime.js';
 import { minorDigits } from '../rules/money.js';
 import { isAssignmentPending } from '../rules/status.js';
 
+export const METRES_IN = { metres: 1, kilometres: 1000, feet: 0.3048, miles: 1609.344 };
+
 const CLOCK = /** @type {const} */ ({ minute: '2-digit' });
 const DAY = /** @type {const} */ ({ weekday: 'long', day: 'numeric', month: 'long' });
 const YEAR = /** @type {const} */ ({ year: 'numeric' });
@@ -37,8 +39,39 @@ export function formatMoney(locale, amount, currency) {
  * @param {Locale} locale
  * @param {string} timezone
  */
-export const zoneName = (locale, timezone) =>
-  locale.t('time.zone', { city: timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ') });
+export function zoneName(locale, timezone) {
+  const name = timezone.slice(timezone.lastIndexOf('/') + 1);
+  const city = locale.t(`time.cities.${name}`, { defaultValue: name.replaceAll('_', ' ') });
+  return locale.t('time.zone', { city });
+}
+
+/**
+ * For a date that begins a line. Spanish writes days and months in lower case.
+ * @param {string} text
+ */
+export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/**
+ * Two whole sentences, one after the other. Japanese puts no space between them.
+ * @param {Locale} locale
+ * @param {string} first
+ * @param {string} second
+ */
+export const twoSentences = (locale, first, second) => locale.t('twoSentences', { first, second });
+
+/**
+ * @param {Locale} locale
+ * @param {number} amount
+ * @param {keyof typeof METRES_IN} unit
+ */
+export const formatDistance = (locale, amount, unit) =>
+  locale.t(`distance.${unit}`, { distance: locale.numbers({ maximumFractionDigits: 1 }).format(amount) });
+
+/**
+ * @param {Locale} locale
+ * @param {string} time `HH:mm`
+ */
+export const formatClock = (locale, time) => formatWallClock(locale, `2000-01-01T${time}`, 'clock');
 
 /**
  * Words a wall-clock reading as it stands, whatever the zone rules have since become. A day gains its
@@ -111,11 +144,13 @@ export const cardExpiry = (locale, { expMonth, expYear }) =>
  * @param {Locale} locale
  * @param {Route} route
  */
-export const routeSummary = (locale, { distanceMeters, durationSeconds }) =>
-  locale.t('trip.summary', {
-    km: (distanceMeters / 1000).toFixed(1),
+export function routeSummary(locale, { distanceMeters, durationSeconds }) {
+  const unit = locale.usesMiles ? 'miles' : 'kilometres';
+  return locale.t('trip.summary', {
+    distance: formatDistance(locale, distanceMeters / METRES_IN[unit], unit),
     minutes: Math.max(1, Math.round(durationSeconds / 60)),
   });
+}
 
 /**
  * Splits an address into what names the place and the rest. A bare house number names nothing.

@@ -3,7 +3,7 @@
 /** @import { Draft } from '../trips.js' */
 import { DAY } from '../rules/limits.js';
 import { isAssignmentPending } from '../rules/status.js';
-import { formatInstant, formatMoney } from './format.js';
+import { formatInstant, formatMoney, twoSentences } from './format.js';
 
 /**
  * What a ride's status means for the rider and, if it ended early, what that cost.
@@ -15,9 +15,12 @@ export function statusExplanation(locale, ride) {
   if (isAssignmentPending(ride)) return locale.t('ride.pendingHint');
   const hint = locale.t(cancelReason ? `cancelReasons.${cancelReason}` : `ride.hints.${status}`);
   if (status !== 'CANCELLED' && status !== 'NO_SHOW') return hint;
-  return cancelFee > 0
-    ? locale.t('ride.endedForFee', { hint, fee: formatMoney(locale, cancelFee, fare.currency) })
-    : locale.t('ride.endedFree', { hint });
+  const fee = formatMoney(locale, cancelFee, fare.currency);
+  return twoSentences(
+    locale,
+    hint,
+    cancelFee > 0 ? locale.t('ride.endedForFee', { fee }) : locale.t('ride.endedFree'),
+  );
 }
 
 /**
