@@ -11,6 +11,8 @@ const OPERATIONS = /** @type {const} */ ([
   'customer',
   'vault',
   'delete',
+  'nonce',
+  'threeDSecure',
   'sale',
   'capture',
   'void',
@@ -37,7 +39,15 @@ const OPERATIONS = /** @type {const} */ ([
  */
 
 const RIDE_ID_LENGTH = 36;
-const DECLINABLE = ['sale', 'capture', 'refund'];
+const MOVES_MONEY = ['sale', 'capture', 'refund'];
+
+/**
+ * A card's verification is declined only by a fault that names it.
+ * @param {Fault} fault
+ * @param {Operation} [operation]
+ */
+const canDecline = (fault, operation) =>
+  MOVES_MONEY.includes(String(operation)) || fault.operation === 'vault';
 
 const FAULT_SCHEMA = {
   type: 'object',
@@ -94,7 +104,7 @@ export function serveFaults(app) {
     for (const rule of rules) {
       const { fault } = rule;
       if (fault.service !== service || (fault.operation && fault.operation !== operation)) continue;
-      if (fault.mode === 'decline' && !DECLINABLE.includes(String(operation))) continue;
+      if (fault.mode === 'decline' && !canDecline(fault, operation)) continue;
       if (fault.ride && fault.ride !== ride) continue;
       if (rule.random() >= fault.probability) continue;
       if (--rule.left === 0) rules.delete(rule);

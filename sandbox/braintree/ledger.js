@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { fileUnder } from '../store.js';
+import { authenticationFailure, checkCovers, hasPassed, threeDSecureInfo } from './authentication.js';
+import { accepts, CURRENCIES, DEFAULT_ACCOUNT } from './merchantAccounts.js';
 import { failureNamed, FAILURES, invalid, NotFound, Refusal } from './refusals.js';
 import { describeCard } from './testCards.js';
 
 /**
  * @import { Table } from '../store.js'
  * @import { Context } from '../types.js'
+ * @import { openNonces, Payment } from './nonces.js'
  * @import { openVault } from './vault.js'
  */
 
@@ -27,24 +30,24 @@ import { describeCard } from './testCards.js';
  * @property {number} [submittedForSettlementAt]
  * @property {string} [refundedTransactionId] Makes it a credit.
  * @property {string[]} [refundIds]
+ * @property {ReturnType<typeof threeDSecureInfo>} [threeDSecureInfo]
+ * @property {string} [deviceData]
  *
  * @typedef {object} SaleRequest
  * @property {string} amount
- * @property {string} payment_method_token
+ * @property {string} [payment_method_token]
+ * @property {string} [payment_method_nonce]
  * @property {string} [merchant_account_id]
  * @property {string} [order_id]
  * @property {string} [transaction_source]
+ * @property {string} [device_data]
+ * @property {{ three_d_secure?: { required?: boolean } }} [options]
  */
 
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
 const DUPLICATE_WINDOW_MS = 30_000;
 const UUID_LENGTH = 36;
-const CURRENCIES = new Map([
-  ['premium_usd', 'USD'],
-  ['premium_gbp', 'GBP'],
-  ['premium_jpy', 'JPY'],
-]);
 const APPROVED = { status: 'authorized', processorResponseCode: '1000', processorResponseText: 'Approved' };
 
 /**
@@ -85,8 +88,9 @@ const duplicateKey = ({ creditCard, amount, orderId }) =>
 /**
  * @param {Context} context
  * @param {ReturnType<typeof openVault>} vault
+ * @param {ReturnType<typeof openNonces>} nonces
  */
-export function openLedger({ store, now }, vault) {
+export function openLedger({ store, now }, vault, nonces) {
   /** @type {Table<Transaction>} */
   const transactions = store.table('transactions');
   /** @type {Map<string, string[]>} */
@@ -147,6 +151,26 @@ export function openLedger({ store, now }, vault) {
     throw new Refusal(String(fields.processorResponseText), { transaction: describe(transaction) });
   }
 
+  /**
+   * The card that a sale names, by nonce or by token.
+   * @param {SaleRequest} request
+   * @param {string} merchantAccountId
+   * @returns {Payment & { hasMandate?: boolean }}
+   */
+  function paymentOf({ payment_method_nonce: nonce, payment_method_token: token = '' }, merchantAccountId) {
+    if (nonce === undefined) {
+      const card = vault.findCard(token);
+      if (!card) throw invalid('transaction', 91518);
+      if (!accepts(merchantAccountId, card)) throw invalid('transaction', 91517);
+      return { card, token, hasMandate: card.hasMandate };
+    }
+    const payment = nonces.find(nonce);
+    if (!payment || (payment.token && !vault.findCard(payment.token)))
+      throw invalid('transaction', nonces.isSpent(nonce) ? 91564 : 91565);
+    if (!accepts(merchantAccountId, payment.card)) throw invalid('transaction', 91567);
+    return payment;
+  }
+
   return {
     find,
     all: () => Array.from(transactions.values(), describe),
@@ -162,24 +186,30 @@ export function openLedger({ store, now }, vault) {
      * @param {string} [decline] The code to refuse with.
      */
     sell(request, decline) {
-      const { merchant_account_id: merchantAccountId = 'premium_usd' } = request;
+      const { merchant_account_id: merchantAccountId = DEFAULT_ACCOUNT } = request;
       if (!CURRENCIES.has(merchantAccountId)) throw invalid('transaction', 91513);
       const amount = readAmount(request.amount, merchantAccountId);
-      const card = vault.findCard(request.payment_method_token);
-      if (!card) throw invalid('transaction', 91518);
-      if (card.cardType === 'American Express' && merchantAccountId === 'premium_jpy')
-        throw invalid('transaction', 91517);
+      const { card, token, authentication, hasMandate } = paymentOf(request, merchantAccountId);
+      checkCovers(authentication, { amount, merchantAccountId });
 
       const sale = {
         orderId: request.order_id ?? null,
         amount,
         merchantAccountId,
         transactionSource: request.transaction_source ?? null,
-        creditCard: describeCard(card),
+        creditCard: describeCard({ ...card, token }),
+        threeDSecureInfo: threeDSecureInfo(authentication),
+        deviceData: request.device_data,
       };
+      const unauthenticated = authenticationFailure(card, authentication, {
+        isRequired: request.options?.three_d_secure?.required,
+        isUnderMandate: hasMandate && sale.transactionSource === 'unscheduled',
+      });
       const isDuplicate = now() - (lastApprovedAt.get(duplicateKey(sale)) ?? -Infinity) < DUPLICATE_WINDOW_MS;
       const code = isDuplicate ? 'duplicate' : (decline ?? (card.fails && 'soft_declined'));
-      const failure = code ? failureNamed(code) : failureOfAmount(amount);
+      const failure = code ? failureNamed(code) : (unauthenticated ?? failureOfAmount(amount));
+      if (request.payment_method_nonce) nonces.spend(request.payment_method_nonce);
+      if (token && !failure && hasPassed(authentication)) vault.grantMandate(token);
       return create({
         ...sale,
         ...(failure ?? APPROVED),

@@ -2,6 +2,7 @@
 const VALIDATION_ERRORS = {
   81503: ['amount', 'Amount is an invalid format.'],
   81531: ['amount', 'Amount must be greater than zero.'],
+  81571: ['base', 'The cardholder failed 3-D Secure authentication.'],
   91504: ['base', 'Transaction can only be voided if status is authorized or submitted_for_settlement.'],
   91506: ['base', 'Cannot refund transaction unless it is settled.'],
   91507: ['base', 'Cannot submit for settlement unless status is authorized.'],
@@ -13,9 +14,17 @@ const VALIDATION_ERRORS = {
   91521: ['amount', 'Refund amount is too large.'],
   91522: ['amount', 'Settlement amount is too large.'],
   91547: ['merchant_account_id', 'Merchant account does not support refunds.'],
+  91564: ['payment_method_nonce', 'Cannot use a payment_method_nonce more than once.'],
+  91565: ['payment_method_nonce', 'Unknown or expired payment_method_nonce.'],
+  91567: ['payment_method_nonce', 'Payment instrument type is not accepted by this merchant account.'],
+  91570: ['base', 'The transaction differs from the one that 3-D Secure verified.'],
   91577: ['merchant_account_id', 'Merchant account does not support payment instrument.'],
+  91584: ['merchant_account_id', 'Merchant account is not the one that 3-D Secure verified.'],
   91609: ['id', 'Customer ID has already been taken.'],
   91719: ['token', 'Token has already been taken.'],
+  91728: ['verification_merchant_account_id', 'Verification merchant account ID is invalid.'],
+  91734: ['payment_method_nonce', 'Credit card type is not accepted by this merchant account.'],
+  92807: ['merchant_account_id', 'Merchant account does not exist.'],
   93105: ['customer_id', 'Customer ID is invalid.'],
   93107: ['payment_method_nonce', 'Cannot use a payment_method_nonce more than once.'],
   93108: ['payment_method_nonce', 'Unknown or expired payment_method_nonce.'],
@@ -39,7 +48,7 @@ export class Refusal extends Error {
 export class NotFound extends Error {}
 
 /**
- * @param {'transaction' | 'customer' | 'paymentMethod'} resource
+ * @param {'transaction' | 'customer' | 'paymentMethod' | 'creditCard' | 'clientToken'} resource
  * @param {number} code
  */
 export function invalid(resource, code) {
@@ -72,6 +81,7 @@ const rejected = (reason) => ({
 export const FAILURES = {
   soft_declined: processorDeclined('2000', 'Do Not Honor', 'soft'),
   hard_declined: processorDeclined('2004', 'Expired Card', 'hard'),
+  2099: processorDeclined('2099', 'Cardholder Authentication Required', 'soft'),
   failed: {
     status: 'failed',
     processorResponseCode: '3000',
@@ -79,6 +89,7 @@ export const FAILURES = {
   },
   application_incomplete: rejected('application_incomplete'),
   duplicate: rejected('duplicate'),
+  three_d_secure: rejected('three_d_secure'),
 };
 
 /** What a `decline` fault can be told to answer. */

@@ -1,9 +1,12 @@
 import { CREDENTIALS } from '../credentials.js';
-import { serveHostedFields } from './hostedFields.js';
+import { makeClientToken } from './clientToken.js';
 import { openLedger } from './ledger.js';
+import { describeNonce, openNonces } from './nonces.js';
 import { NotFound, Refusal } from './refusals.js';
 import { matchingIds } from './search.js';
+import { serveThreeDSecure } from './threeDSecure.js';
 import { openVault } from './vault.js';
+import { serveBraintreeWeb } from './web.js';
 import { toTransactionsXml, toXml } from './xml.js';
 
 /**
@@ -17,6 +20,7 @@ import { toTransactionsXml, toXml } from './xml.js';
 /**
  * Each call's body holds one of these.
  * @typedef {object} Body
+ * @property {{ merchant_account_id?: string }} client_token
  * @property {{ id?: string }} customer
  * @property {VaultRequest} payment_method
  * @property {SaleRequest} transaction
@@ -31,9 +35,11 @@ const AUTHORIZATION = `Basic ${btoa(`${CREDENTIALS.publicKey}:${CREDENTIALS.priv
  * @param {Context} context
  */
 export function serveBraintree(app, context) {
-  const vault = openVault(context);
-  const ledger = openLedger(context, vault);
-  const clientToken = serveHostedFields(app, vault);
+  const nonces = openNonces(context);
+  const vault = openVault(context, nonces);
+  const ledger = openLedger(context, vault, nonces);
+  serveBraintreeWeb(app, nonces);
+  serveThreeDSecure(app, context, nonces);
 
   /** @param {FastifyRequest} request */
   function orderOf({ params, body }) {
@@ -74,12 +80,24 @@ export function serveBraintree(app, context) {
     });
   }
 
-  route('POST /client_token', 'clientToken', () => toXml('clientToken', { value: clientToken() }));
+  route('POST /client_token', 'clientToken', ({ body }) =>
+    toXml('clientToken', {
+      value: makeClientToken(app.listeningOrigin, body.client_token.merchant_account_id),
+    }),
+  );
   route('POST /customers', 'customer', ({ body }) => toXml('customer', vault.createCustomer(body.customer)));
   route('DELETE /customers/:id', 'delete', ({ id }) => vault.deleteCustomer(id));
-  route('POST /payment_methods', 'vault', ({ body }) =>
-    toXml('creditCard', vault.addCard(body.payment_method)),
+  route('POST /payment_methods', 'vault', ({ body, decline }) =>
+    toXml('creditCard', vault.addCard(body.payment_method, decline)),
   );
+  route('POST /payment_methods/:id/nonces', 'nonce', ({ id }) =>
+    toXml('paymentMethodNonce', vault.nonceFor(id)),
+  );
+  route('GET /payment_method_nonces/:id', 'nonce', ({ id }) => {
+    const payment = nonces.find(id);
+    if (!payment) throw new NotFound();
+    return toXml('paymentMethodNonce', describeNonce(id, payment));
+  });
   route('DELETE /payment_methods/any/:id', 'delete', ({ id }) => vault.deleteCard(id));
   route('POST /transactions', 'sale', ({ body, decline }) =>
     toXml('transaction', ledger.sell(body.transaction, decline)),
@@ -106,6 +124,10 @@ export function serveBraintree(app, context) {
   );
   app.post('/transactions/:id/bounce', async ({ params }) => ledger.bounce(Object(params).id));
   app.get('/vault', async () => vault.list());
+  app.get('/verifications', async (request) => {
+    const { customer } = /** @type {{ customer?: string }} */ (request.query);
+    return vault.verifications().filter(({ customerId }) => !customer || customerId === customer);
+  });
   app.get('/transactions', async (request) => {
     const { ride } = /** @type {{ ride?: string }} */ (request.query);
     return (ride ? ledger.forRideOf(ride) : ledger.all()).map((sale) => ({
@@ -118,6 +140,8 @@ export function serveBraintree(app, context) {
       authorizationExpiresAt: sale.authorizationExpiresAt,
       transactionSource: sale.transactionSource,
       last4: sale.creditCard.last4,
+      threeDSecure: sale.threeDSecureInfo?.status ?? null,
+      deviceData: sale.deviceData ?? null,
     }));
   });
 }

@@ -7,9 +7,10 @@
  * @property {string} expirationMonth
  * @property {string} expirationYear
  * @property {'verification' | 'sale'} [fails]
+ * @property {boolean} [isAlwaysChallenged] Its bank insists on 3-D Secure.
  */
 
-/** @type {{ number: string, nonce: string, cardType: Card['cardType'], fails?: Card['fails'] }[]} */
+/** @type {({ number: string, nonce: string } & Pick<Card, 'cardType' | 'fails' | 'isAlwaysChallenged'>)[]} */
 const TEST_CARDS = [
   { number: '4111111111111111', nonce: 'fake-valid-nonce', cardType: 'Visa' },
   { number: '5555555555554444', nonce: 'fake-valid-mastercard-nonce', cardType: 'MasterCard' },
@@ -21,6 +22,7 @@ const TEST_CARDS = [
     fails: 'verification',
   },
   { number: '4000000000000002', nonce: 'fake-declines-on-sale-nonce', cardType: 'Visa', fails: 'sale' },
+  { number: '4000000000001091', nonce: 'fake-challenge-nonce', cardType: 'Visa', isAlwaysChallenged: true },
 ];
 
 /**
@@ -39,13 +41,14 @@ export function findTestCard(key, value) {
       expirationMonth: '12',
       expirationYear: String(new Date().getUTCFullYear() + 3),
       fails: card.fails,
+      isAlwaysChallenged: card.isAlwaysChallenged,
     }
   );
 }
 
 /**
  * What the gateway's replies say about a card.
- * @param {Card & { token: string }} card
+ * @param {Card & { token?: string }} card
  */
 export const describeCard = ({ token, cardType, bin, last4, expirationMonth, expirationYear }) => ({
   token,

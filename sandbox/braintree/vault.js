@@ -1,51 +1,90 @@
 import { hash, randomUUID } from 'node:crypto';
-import { FAILURES, invalid, NotFound, Refusal } from './refusals.js';
-import { describeCard, findTestCard } from './testCards.js';
+import { authenticationFailure, hasPassed } from './authentication.js';
+import { accepts, CURRENCIES, DEFAULT_ACCOUNT } from './merchantAccounts.js';
+import { failureNamed, FAILURES, invalid, NotFound, Refusal } from './refusals.js';
+import { describeCard } from './testCards.js';
 
 /**
  * @import { Table } from '../store.js'
  * @import { Context } from '../types.js'
+ * @import { openNonces, Payment } from './nonces.js'
  * @import { Card } from './testCards.js'
  */
 
 /**
- * @typedef {Card & { token: string, customerId: string }} VaultedCard
+ * @typedef {Card & { token: string, customerId: string, hasMandate?: boolean }} VaultedCard
+ *   A mandate comes of passing 3-D Secure, and lets the merchant charge the card without its owner.
+ *
  * @typedef {object} VaultRequest
  * @property {string} customer_id
  * @property {string} payment_method_nonce
  * @property {string} [token]
- * @property {{ verify_card?: boolean }} [options]
+ * @property {string} [device_data]
+ * @property {{ verify_card?: boolean, verification_merchant_account_id?: string }} [options]
+ *
+ * @typedef {object} Verification
+ * @property {string} customerId
+ * @property {string} last4
+ * @property {string} status
+ * @property {string} merchantAccountId
+ * @property {string | null} threeDSecure
+ * @property {string | null} deviceData
  */
 
-/** @param {Context} context */
-export function openVault({ store }) {
+/**
+ * @param {Context} context
+ * @param {ReturnType<typeof openNonces>} nonces
+ */
+export function openVault({ store }, nonces) {
   /** @type {Table<{ customerId: string, tokens: string[] }>} */
   const customers = store.table('customers');
   /** @type {Table<VaultedCard>} */
   const cards = store.table('cards');
-  /** @type {Table<{ card: Card | null }>} */
-  const nonces = store.table('nonces');
+  /** @type {Table<Verification>} */
+  const verifications = store.table('verifications');
 
-  /** @param {string} nonce */
-  function redeem(nonce) {
-    const reusable = findTestCard('nonce', nonce);
-    if (reusable) return reusable;
-    const entry = nonces.get(nonce);
-    if (!entry) throw invalid('paymentMethod', 93108);
-    if (!entry.card) throw invalid('paymentMethod', 93107);
-    nonces.set(nonce, { card: null });
-    return entry.card;
+  /**
+   * Asks the card's bank, and throws if it says no.
+   * @param {VaultRequest} request
+   * @param {Payment} payment
+   * @param {string} [decline] The code to refuse with.
+   */
+  function verify(request, { card, authentication }, decline) {
+    const merchantAccountId = request.options?.verification_merchant_account_id ?? DEFAULT_ACCOUNT;
+    if (!CURRENCIES.has(merchantAccountId)) throw invalid('creditCard', 91728);
+    if (!accepts(merchantAccountId, card)) throw invalid('creditCard', 91734);
+    const failure = decline
+      ? failureNamed(decline)
+      : (authenticationFailure(card, authentication) ??
+        (card.fails === 'verification' ? FAILURES.soft_declined : null));
+    nonces.spend(request.payment_method_nonce);
+    verifications.set(randomUUID(), {
+      customerId: request.customer_id,
+      last4: card.last4,
+      status: failure?.status ?? 'verified',
+      merchantAccountId,
+      threeDSecure: authentication?.status ?? null,
+      deviceData: request.device_data ?? null,
+    });
+    if (failure) throw new Refusal(failure.processorResponseText, { verification: failure });
   }
 
   return {
     list: () => [...customers.values()],
+    verifications: () => [...verifications.values()],
     findCard: cards.get,
 
-    /** @param {Card} card */
-    issueNonce(card) {
-      const nonce = `tokencc_${randomUUID()}`;
-      nonces.set(nonce, { card });
-      return nonce;
+    /** @param {string} token */
+    grantMandate(token) {
+      const card = cards.get(token);
+      if (card && !card.hasMandate) cards.set(token, { ...card, hasMandate: true });
+    },
+
+    /** @param {string} token */
+    nonceFor(token) {
+      const card = cards.get(token);
+      if (!card) throw new NotFound();
+      return nonces.issue({ card, token });
     },
 
     /** @param {{ id?: string }} request */
@@ -63,17 +102,22 @@ export function openVault({ store }) {
       customers.delete(id);
     },
 
-    /** @param {VaultRequest} request */
-    addCard({ customer_id: customerId, payment_method_nonce: nonce, token = randomUUID(), options }) {
+    /**
+     * @param {VaultRequest} request
+     * @param {string} [decline]
+     */
+    addCard(request, decline) {
+      const { customer_id: customerId, payment_method_nonce: nonce, token = randomUUID(), options } = request;
       const customer = customers.get(customerId);
       if (!customer) throw invalid('paymentMethod', 93105);
       if (cards.get(token)) throw invalid('paymentMethod', 91719);
-      const card = { ...redeem(nonce), token, customerId };
-      if (options?.verify_card && card.fails === 'verification') {
-        throw new Refusal(FAILURES.soft_declined.processorResponseText, {
-          verification: FAILURES.soft_declined,
-        });
-      }
+      const payment = nonces.find(nonce);
+      if (!payment) throw invalid('paymentMethod', nonces.isSpent(nonce) ? 93107 : 93108);
+      if (options?.verify_card) verify(request, payment, decline);
+      else nonces.spend(nonce);
+      // The bank hears of the authentication only through a verification.
+      const hasMandate = options?.verify_card && hasPassed(payment.authentication);
+      const card = { ...payment.card, token, customerId, hasMandate };
       customers.set(customerId, { customerId, tokens: [...customer.tokens, token] });
       return {
         ...describeCard(cards.set(token, card)),

@@ -42,13 +42,14 @@ export function temporaryFolder(t) {
   return folder;
 }
 
-export async function vaultCard(gateway, paymentMethodNonce = 'fake-valid-nonce') {
+export async function vaultCard(gateway, paymentMethodNonce = 'fake-valid-nonce', overrides = {}) {
   const { customer } = await gateway.customer.create({ id: crypto.randomUUID() });
   return gateway.paymentMethod.create({
     customerId: customer.id,
     token: crypto.randomUUID(),
     paymentMethodNonce,
     options: { verifyCard: true },
+    ...overrides,
   });
 }
 
