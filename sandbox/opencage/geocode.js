@@ -1,5 +1,6 @@
 import { metersBetween } from '../geometry.js';
 import { PLACES } from './places.js';
+import { inLanguage, LANGUAGES, nearby, translate } from './translations.js';
 
 /**
  * @import { Point } from '../types.js'
@@ -8,7 +9,7 @@ import { PLACES } from './places.js';
 
 const AT_PLACE_METERS = 120;
 const IN_REGION_METERS = 60_000;
-const FILLER_WORDS = new Set(['the', 'of', 'in', 'at', 'usa', 'us', 'uk']);
+const FILLER_WORDS = new Set(['the', 'of', 'in', 'at', 'usa', 'us', 'uk', 'de']);
 const ABBREVIATIONS = new Map(
   Object.entries({ st: 'street', ave: 'avenue', blvd: 'boulevard', rd: 'road', intl: 'international' }),
 );
@@ -23,11 +24,20 @@ const wordsOf = (text) =>
     .filter((word) => word !== '' && !FILLER_WORDS.has(word))
     .map((word) => ABBREVIATIONS.get(word) ?? word);
 
-const INDEX = PLACES.map((place) => ({
-  place,
-  ownWords: new Set(wordsOf(`${place.name} ${place.otherWords}`)),
-  allWords: new Set(wordsOf([place.name, place.otherWords, place.address, place.city, place.country].join())),
-}));
+/**
+ * The words of a name in every language. Japanese is typed with its spaces or without.
+ * @param {string} name
+ */
+const wordsForName = (name) => [
+  ...LANGUAGES.flatMap((language) => wordsOf(translate(name, language))),
+  ...wordsOf(translate(name, 'ja').replace(/[ ・]/g, '')),
+];
+
+const INDEX = PLACES.map((place) => {
+  const ownWords = [...wordsForName(place.name), ...wordsOf(place.otherWords)];
+  const surroundings = [place.address, place.city, place.country].flatMap(wordsForName);
+  return { place, ownWords: new Set(ownWords), allWords: new Set([...ownWords, ...surroundings]) };
+});
 
 /** @param {KnownPlace} place */
 const toResult = ({ name, address, city, country, countryCode, timezone, lat, lng }) => ({
@@ -47,13 +57,20 @@ const AREAS = [
     name: 'California',
   })),
   ...PLACES.map((place) => ({ place, _type: 'country', name: place.country })),
-];
+].map((area) => ({
+  ...area,
+  spellings: LANGUAGES.map((language) => String(wordsOf(translate(area.name, language)))),
+}));
 
-/** @param {string[]} words */
-function areaNamed(words) {
-  const area = AREAS.find(({ name }) => String(wordsOf(name)) === String(words));
+/**
+ * @param {string[]} words
+ * @param {string} language
+ */
+function areaNamed(words, language) {
+  const area = AREAS.find(({ spellings }) => spellings.includes(String(words)));
   if (!area) return [];
-  const { place, _type, name } = area;
+  const { _type } = area;
+  const [place, name] = [inLanguage(area.place, language), translate(area.name, language)];
   const result = toResult(place);
   const formatted = _type === 'country' ? name : `${name}, ${place.country}`;
   return [{ ...result, formatted, components: { ...result.components, _type }, confidence: 1 }];
@@ -63,8 +80,9 @@ function areaNamed(words) {
  * Places that hold every word of the text, best first. Like OpenCage, it matches whole words only.
  * @param {string} text
  * @param {Point | null} near
+ * @param {string} language
  */
-export function search(text, near) {
+export function search(text, near, language) {
   const words = wordsOf(text);
   if (words.length === 0) return [];
   const places = INDEX.filter(({ allWords }) => words.every((word) => allWords.has(word)))
@@ -74,20 +92,24 @@ export function search(text, near) {
       meters: near ? metersBetween(near, place) : 0,
     }))
     .sort((a, b) => b.score - a.score || a.meters - b.meters)
-    .map(({ place }) => toResult(place));
-  return [...areaNamed(words), ...places];
+    .map(({ place }) => toResult(inLanguage(place, language)));
+  return [...areaNamed(words, language), ...places];
 }
 
 /**
  * Names any point. Far from every known place, the result has no country and no time zone.
  * @param {Point} point
+ * @param {string} language
  */
-export function reverse(point) {
-  const nearest = PLACES.reduce((a, b) => (metersBetween(point, a) <= metersBetween(point, b) ? a : b));
+export function reverse(point, language) {
+  const nearest = inLanguage(
+    PLACES.reduce((a, b) => (metersBetween(point, a) <= metersBetween(point, b) ? a : b)),
+    language,
+  );
   const meters = metersBetween(point, nearest);
   if (meters <= AT_PLACE_METERS) return toResult(nearest);
   if (meters <= IN_REGION_METERS) {
-    return toResult({ ...nearest, ...point, name: `Near ${nearest.name}`, address: nearest.city });
+    return toResult({ ...nearest, ...point, name: nearby(nearest.name, language), address: nearest.city });
   }
   const formatted = `Unnamed road at ${point.lat.toFixed(4)}, ${point.lng.toFixed(4)}`;
   return { formatted, geometry: point, components: {}, annotations: {} };

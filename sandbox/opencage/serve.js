@@ -31,14 +31,17 @@ export function serveOpenCage(app, { faults }) {
         q = '',
         proximity = '',
         limit = 10,
+        language: tag = 'en',
       } = /** @type {Record<string, string>} */ (request.query);
       if (key !== CREDENTIALS.openCageKey) return answer(401, 'invalid API key');
       if (q.trim().length < 2) return answer(400, 'missing or bad query');
 
+      const language = tag.toLowerCase().split('-')[0];
       const point = parsePoint(q);
-      if (!point) return answer(200, 'OK', search(q, parsePoint(proximity)).slice(0, Number(limit)));
+      if (!point)
+        return answer(200, 'OK', search(q, parsePoint(proximity), language).slice(0, Number(limit)));
       if (Math.abs(point.lat) > 90 || Math.abs(point.lng) > 180) return answer(400, 'invalid coordinates');
-      return answer(200, 'OK', [reverse(point)]);
+      return answer(200, 'OK', [reverse(point, language)]);
     }),
   );
 }

@@ -42,6 +42,22 @@ test('search forgives case, accents, order and punctuation, and knows codes and 
   assert.deepEqual((await geocode(sandbox, { q: 'heathr' })).body.results, []);
 });
 
+test('results come in the language asked for, whichever they were typed in', async (t) => {
+  const sandbox = await openSandbox(t);
+  for (const [q, language, expected] of [
+    ['haneda', 'ja', '羽田空港, 〒144-0041 東京都大田区, 日本'],
+    ['羽田空港', 'en', 'Haneda Airport, Ōta, Tokyo 144-0041, Japan'],
+    ['パークハイアット東京', 'ja-JP', 'パーク ハイアット 東京, 〒163-1055 東京都新宿区西新宿3-7-1-2, 日本'],
+    ['東京', 'ja', '東京, 日本'],
+    ['35.69,139.80', 'ja', '浅草寺付近, 東京, 日本'],
+    ['aeropuerto de heathrow', 'es-US', 'Aeropuerto de Heathrow, London TW6 1EW, Reino Unido'],
+    ['savoy', 'es', 'The Savoy, Strand, London WC2R 0EZ, Reino Unido'],
+    ['savoy', 'fr', 'The Savoy, Strand, London WC2R 0EZ, United Kingdom'],
+  ]) {
+    assert.equal((await geocode(sandbox, { q, language })).body.results[0].formatted, expected);
+  }
+});
+
 test('search prefers what is near, and keeps to the limit', async (t) => {
   const { body } = await geocode(await openSandbox(t), {
     q: 'union station',
