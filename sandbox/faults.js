@@ -1,10 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DECLINE_CODES } from './braintree/refusals.js';
+import { FCM_ERROR_CODES } from './fcm/errors.js';
 import { seededRandom } from './random.js';
 
 /** @import { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify' */
 
-const SERVICES = /** @type {const} */ (['braintree', 'opencage', 'routes', 'smtp', 'dispatch']);
+const SERVICES = /** @type {const} */ (['braintree', 'opencage', 'routes', 'smtp', 'dispatch', 'fcm']);
 const MODES = /** @type {const} */ (['refuse', 'stall', 'lose', 'decline']);
 const OPERATIONS = /** @type {const} */ ([
   'clientToken',
@@ -49,6 +50,12 @@ const MOVES_MONEY = ['sale', 'capture', 'refund'];
 const canDecline = (fault, operation) =>
   MOVES_MONEY.includes(String(operation)) || fault.operation === 'vault';
 
+/** @type {(reply: FastifyReply, fault: Fault) => object} */
+function refusePlainly(reply, { status = 503 }) {
+  reply.code(status);
+  return { message: 'Refused' };
+}
+
 const FAULT_SCHEMA = {
   type: 'object',
   required: ['service', 'mode'],
@@ -57,7 +64,7 @@ const FAULT_SCHEMA = {
     mode: { enum: MODES },
     operation: { enum: OPERATIONS },
     ride: { type: 'string' },
-    code: { type: 'string', enum: DECLINE_CODES, default: 'soft_declined' },
+    code: { type: 'string', enum: [...DECLINE_CODES, ...FCM_ERROR_CODES], default: 'soft_declined' },
     status: { type: 'integer', minimum: 200, maximum: 599 },
     ms: { type: 'number', minimum: 0, default: 60_000 },
     times: { type: 'integer', minimum: 1 },
@@ -116,15 +123,19 @@ export function serveFaults(app) {
 
   /**
    * Subjects a route's handler to the rules.
-   * @param {{ service: Service, operation?: Operation, orderOf?: (request: FastifyRequest) => string | undefined }} call
+   * @param {object} call
+   * @param {Service} call.service
+   * @param {Operation} [call.operation]
+   * @param {(request: FastifyRequest) => string | undefined} [call.orderOf]
+   * @param {(reply: FastifyReply, fault: Fault) => object} [call.refuse] Words a refusal as the service would.
    * @param {Handler} handler
    * @returns {(request: FastifyRequest, reply: FastifyReply) => Promise<unknown>}
    */
   const guard =
-    ({ service, operation, orderOf }, handler) =>
+    ({ service, operation, orderOf, refuse = refusePlainly }, handler) =>
     async (request, reply) => {
       const fault = await strike(service, operation, orderOf?.(request)?.slice(0, RIDE_ID_LENGTH));
-      if (fault?.mode === 'refuse') return reply.code(fault.status ?? 503).send({ message: 'Refused' });
+      if (fault?.mode === 'refuse') return refuse(reply, fault);
       const body = handler(request, reply, fault?.mode === 'decline' ? fault.code : undefined);
       if (fault?.mode !== 'lose') return body;
       reply.hijack();

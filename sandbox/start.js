@@ -4,12 +4,17 @@ import { serveClock } from './clock.js';
 import { CREDENTIALS } from './credentials.js';
 import { serveDispatch } from './dispatch/serve.js';
 import { serveFaults } from './faults.js';
+import { serveFcm } from './fcm/serve.js';
 import { serveMail } from './mail.js';
 import { serveOpenCage } from './opencage/serve.js';
 import { serveRoutes } from './roads/serve.js';
 import { openStore } from './store.js';
 
-/** @import { Mail } from './mail.js' */
+/**
+ * @import { GuestText } from './dispatch/guestTexts.js'
+ * @import { Push } from './fcm/serve.js'
+ * @import { Mail } from './mail.js'
+ */
 
 const LOOPBACK = '127.0.0.1';
 const SERVER_SCHEMA = {
@@ -21,8 +26,9 @@ const SERVER_SCHEMA = {
 /**
  * @param {string} url
  * @param {number} smtpPort
+ * @param {string} fcmKey
  */
-const settingsFor = (url, smtpPort) => ({
+const settingsFor = (url, smtpPort, fcmKey) => ({
   braintree: {
     BRAINTREE_URL: url,
     BRAINTREE_MERCHANT_ID: CREDENTIALS.merchantId,
@@ -34,6 +40,12 @@ const settingsFor = (url, smtpPort) => ({
   routes: { GOOGLE_ROUTES_URL: url, GOOGLE_ROUTES_KEY: CREDENTIALS.routesKey },
   mail: { SMTP_URL: `smtp://${LOOPBACK}:${smtpPort}` },
   dispatch: { DISPATCH_URL: `${url}/dispatch-messages`, DISPATCH_SECRET: CREDENTIALS.dispatchSecret },
+  fcm: {
+    FCM_URL: url,
+    FCM_PROJECT_ID: CREDENTIALS.fcmProjectId,
+    FCM_CLIENT_EMAIL: CREDENTIALS.fcmClientEmail,
+    FCM_PRIVATE_KEY: fcmKey,
+  },
 });
 
 /**
@@ -43,8 +55,17 @@ const settingsFor = (url, smtpPort) => ({
  * @param {string | null} [options.dataDir] Where state is kept; null keeps it in memory.
  * @param {'auto' | 'manual'} [options.dispatch]
  * @param {(mail: Mail) => void} [options.onMail]
+ * @param {(push: Push) => void} [options.onPush]
+ * @param {(text: GuestText) => void} [options.onText]
  */
-export async function startSandbox({ port = 0, dataDir = null, dispatch = 'auto', onMail } = {}) {
+export async function startSandbox({
+  port = 0,
+  dataDir = null,
+  dispatch = 'auto',
+  onMail,
+  onPush,
+  onText,
+} = {}) {
   const app = Fastify({ forceCloseConnections: true });
   const store = openStore(dataDir);
   app.addHook('onClose', async () => store.close());
@@ -61,11 +82,12 @@ export async function startSandbox({ port = 0, dataDir = null, dispatch = 'auto'
   serveBraintree(app, context);
   serveOpenCage(app, context);
   serveRoutes(app, context);
-  const dispatcher = serveDispatch(app, context, dispatch);
+  const dispatcher = serveDispatch(app, context, { mode: dispatch, onText });
+  const fcmKey = serveFcm(app, context, onPush);
   const smtpPort = await serveMail(app, context, { host: LOOPBACK, onMail });
 
   // How a further server joins: it reads the settings, and asks for its share of dispatch's events.
-  app.get('/settings', async () => settingsFor(app.listeningOrigin, smtpPort));
+  app.get('/settings', async () => settingsFor(app.listeningOrigin, smtpPort, fcmKey));
   app.post('/servers', { schema: { body: SERVER_SCHEMA } }, async ({ body }) => {
     dispatcher.addApiUrl(Object(body).url);
     return {};
@@ -77,7 +99,7 @@ export async function startSandbox({ port = 0, dataDir = null, dispatch = 'auto'
   });
   return {
     url,
-    settings: settingsFor(url, smtpPort),
+    settings: settingsFor(url, smtpPort, fcmKey),
     addApiUrl: dispatcher.addApiUrl,
     close: async () => void (await app.close()),
   };

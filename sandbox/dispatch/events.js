@@ -1,7 +1,7 @@
 import { Webhook } from 'standardwebhooks';
 import { Agent, request } from 'undici';
 import { CREDENTIALS } from '../credentials.js';
-import { assignmentFor } from './fleet.js';
+import { assignmentFor, relayFor } from './fleet.js';
 
 /**
  * @import { Table } from '../store.js'
@@ -16,13 +16,22 @@ import { assignmentFor } from './fleet.js';
  * @property {object[]} [extras]
  * @property {boolean} [backgroundCheckVerified]
  * @property {object} [assignment] Overrides for the chauffeur and car that the fleet supplies.
+ * @property {object | false} [relay] In place of the usual one. False sends none, as a system without a relay would.
+ * @property {string} [message] From the chauffeur.
  * @property {number} [sequence]
  * @property {string} [occurredAt]
  *
- * @typedef {Order & { reservationId: string, sequence: number }} DispatchEvent
+ * @typedef {Omit<Order, 'message'> & { reservationId: string, sequence: number, message?: { text: string } }} DispatchEvent
  */
 
 const REPLY_TIMEOUT_MS = 15_000;
+const OPENS_RELAY = ['CONFIRMED', 'ASSIGNED'];
+
+/**
+ * Whether the API's answer means that an event must not be sent again.
+ * @param {number} statusCode
+ */
+export const isFinal = (statusCode) => [200, 404, 422].includes(statusCode);
 
 /**
  * Numbers, signs and sends the dispatcher's events.
@@ -68,17 +77,26 @@ export function openEvents({ store, now }, rides) {
      * @param {Order} order
      * @returns {DispatchEvent}
      */
-    compose(reservationId, { backgroundCheckVerified, assignment, ...order }) {
+    compose(reservationId, { backgroundCheckVerified, assignment, message, ...order }) {
       const last = sequences.get(reservationId) ?? 0;
       const sequence = order.sequence ?? last + 1;
       if (sequence > last) sequences.set(reservationId, sequence);
 
-      const event = { occurredAt: new Date(now()).toISOString(), ...order, reservationId, sequence };
+      const ride = rides.get(reservationId)?.ride;
+      const relay = order.relay ?? (OPENS_RELAY.includes(order.status ?? '') && relayFor(ride));
+      const event = {
+        occurredAt: new Date(now()).toISOString(),
+        ...order,
+        relay: relay || undefined,
+        message: message === undefined ? undefined : { text: message },
+        reservationId,
+        sequence,
+      };
       if (order.status !== 'ASSIGNED' && !assignment && backgroundCheckVerified === undefined) return event;
       return {
         ...event,
         assignment: {
-          ...assignmentFor(rides.get(reservationId)?.ride, `${reservationId} ${sequence}`),
+          ...assignmentFor(ride, `${reservationId} ${sequence}`),
           backgroundCheckVerified: backgroundCheckVerified ?? true,
           ...assignment,
         },
@@ -106,7 +124,7 @@ export function openEvents({ store, now }, rides) {
         });
         const body = JSON.parse((await response.body.text()) || '{}');
         const status = body.status === 'CANCELLED' ? body.status : event.status;
-        if (response.statusCode === 200 && status) rides.move(event.reservationId, status);
+        if (response.statusCode === 200) rides.move(event.reservationId, status, event.assignment);
         return { statusCode: response.statusCode, body };
       } catch (error) {
         return {

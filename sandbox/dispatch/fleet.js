@@ -33,6 +33,20 @@ const COLORS = ['Black', 'Graphite', 'Midnight blue'];
 const PLATES = { 'new-york': 'T######C', london: 'LC7# PCB', tokyo: '品川 300 あ ##-##' };
 const OTHER_PLATE = '#PCB###';
 
+/** @type {Record<string, string>} From the ranges kept for fiction. Japan has none, so Tokyo borrows New York's. */
+const RELAY_NUMBERS = {
+  'new-york': '+12125550142',
+  'los-angeles': '+12135550142',
+  chicago: '+13125550142',
+  london: '+442079460142',
+};
+
+/** @param {RideDetails | null | undefined} ride */
+export const relayFor = (ride) => ({
+  phone: RELAY_NUMBERS[ride?.market ?? ''] ?? RELAY_NUMBERS['new-york'],
+  messages: true,
+});
+
 /**
  * A chauffeur and a car of the ride's class; always the same for the same seed.
  * @param {RideDetails | null | undefined} ride

@@ -8,9 +8,13 @@
  * @property {'ON_DEMAND' | 'PRE_ARRANGED'} type
  * @property {string} market
  * @property {string} classCode
- * @property {Point} pickup
- * @property {Point} dropoff
+ * @property {Point & { address: string }} pickup
+ * @property {Point & { address: string }} dropoff
  * @property {string} pickupAt
+ * @property {string} pickupTimezone
+ * @property {boolean} [forGuest]
+ * @property {string | null} passengerPhone
+ * @property {{ name: string | null }} [booker]
  *
  * @typedef {object} Message
  * @property {'ride.requested' | 'ride.updated' | 'ride.cancelled'} type
@@ -26,6 +30,7 @@
  * @property {number} sequence The highest of the messages received.
  * @property {RideDetails | null} ride
  * @property {string | null} reason
+ * @property {string | null} [chauffeur] As a guest is told of them.
  */
 
 const JOURNEY = ['REQUESTED', 'CONFIRMED', 'ASSIGNED', 'EN_ROUTE', 'ARRIVED', 'ON_BOARD', 'COMPLETED'];
@@ -43,11 +48,18 @@ function mayFollow(from, to) {
   return to === 'CANCELLED' || JOURNEY.indexOf(to) > JOURNEY.indexOf(from);
 }
 
+/** @param {Record<string, unknown>} assignment */
+const describeChauffeur = (assignment) =>
+  assignment.backgroundCheckVerified
+    ? `${assignment.chauffeurFirstName} in the ${assignment.vehicleMake} ${assignment.vehicleModel}, plate ${assignment.plate}`
+    : null;
+
 /**
  * The dispatcher's own view of each ride.
  * @param {Context} context
+ * @param {(before: Ride, after: Ride) => void} onChange
  */
-export function openRides({ store }) {
+export function openRides({ store }, onChange) {
   /** @type {Table<Ride>} */
   const rides = store.table('rides');
 
@@ -75,17 +87,22 @@ export function openRides({ store }) {
       const next = { ...known, sequence: Math.max(known.sequence, sequence) };
       if (type === 'ride.cancelled') Object.assign(next, { status: 'CANCELLED', reason });
       else if (ride && (sequence > known.sequence || !known.ride)) next.ride = ride;
-      rides.set(reservationId, next);
+      onChange(known, rides.set(reservationId, next));
     },
 
     /**
      * @param {string} reservationId
-     * @param {string} status
+     * @param {string | undefined} status
+     * @param {object} [assignment]
      */
-    move(reservationId, status) {
+    move(reservationId, status, assignment) {
       const known = getOrNew(reservationId);
-      if (mayFollow(known.status, status))
-        rides.set(reservationId, { ...known, status, statusAt: Date.now() });
+      const changes = {
+        ...(status && mayFollow(known.status, status) && { status, statusAt: Date.now() }),
+        ...(assignment && { chauffeur: describeChauffeur({ ...assignment }) }),
+      };
+      if (Object.keys(changes).length > 0)
+        onChange(known, rides.set(reservationId, { ...known, ...changes }));
     },
   };
 }

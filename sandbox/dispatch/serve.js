@@ -1,24 +1,20 @@
 import { Webhook, WebhookVerificationError } from 'standardwebhooks';
 import { CREDENTIALS } from '../credentials.js';
+import { startAnswering } from './answers.js';
 import { startAutopilot } from './autopilot.js';
 import { openEvents } from './events.js';
+import { openGuestTexts } from './guestTexts.js';
 import { openRides } from './rides.js';
+import { openThreads } from './threads.js';
 
 /**
  * @import { FastifyInstance, FastifyRequest } from 'fastify'
  * @import { Context } from '../types.js'
  * @import { Order } from './events.js'
+ * @import { GuestText } from './guestTexts.js'
  * @import { Message, Ride } from './rides.js'
+ * @import { RiderMessage } from './threads.js'
  */
-
-/** @param {Ride} ride */
-const describe = ({ reservationId, status, sequence, ride, reason }) => ({
-  reservationId,
-  status,
-  sequence,
-  ride,
-  reason,
-});
 
 /** @param {FastifyRequest} request */
 const idOf = (request) => /** @type {{ id: string }} */ (request.params).id;
@@ -27,16 +23,41 @@ const idOf = (request) => /** @type {{ id: string }} */ (request.params).id;
  * A dispatch system that speaks the protocol of docs/dispatch.md.
  * @param {FastifyInstance} app
  * @param {Context} context
- * @param {'auto' | 'manual'} mode
+ * @param {{ mode: 'auto' | 'manual', onText?: (text: GuestText) => void }} options
  */
-export function serveDispatch(app, context, mode) {
+export function serveDispatch(app, context, { mode, onText }) {
   const webhook = new Webhook(CREDENTIALS.dispatchSecret);
-  const rides = openRides(context);
+  const texts = openGuestTexts(context, onText);
+  const threads = openThreads(context);
+  const rides = openRides(context, texts.tellOfChange);
   const events = openEvents(context, rides);
   const autopilot = mode === 'auto' ? startAutopilot(context, rides, events) : null;
+  const chauffeur = mode === 'auto' ? startAnswering(context, rides, events) : null;
+
+  /** @param {Ride} ride */
+  const describe = ({ reservationId, status, sequence, ride, reason }) => ({
+    reservationId,
+    status,
+    sequence,
+    ride,
+    reason,
+    messages: threads.of(reservationId).map(({ text }) => ({ text })),
+    texts: texts.of(reservationId),
+  });
+
+  /** @param {Message | RiderMessage} message */
+  function receive(message) {
+    if (message.type === 'ride.message') {
+      if (threads.add(message)) chauffeur?.answer(message.reservationId);
+    } else {
+      rides.receive(message);
+      autopilot?.take(message.reservationId);
+    }
+  }
 
   app.addHook('onClose', async () => {
     autopilot?.stop();
+    chauffeur?.stop();
     await events.close();
   });
 
@@ -51,9 +72,7 @@ export function serveDispatch(app, context, mode) {
       context.faults.guard({ service: 'dispatch' }, (request, reply) => {
         try {
           const headers = /** @type {Record<string, string>} */ (request.headers);
-          const message = /** @type {Message} */ (webhook.verify(String(request.body), headers));
-          rides.receive(message);
-          autopilot?.take(message.reservationId);
+          receive(/** @type {Message | RiderMessage} */ (webhook.verify(String(request.body), headers)));
           return {};
         } catch (error) {
           if (!(error instanceof WebhookVerificationError)) throw error;

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
+import { isValidPhoneNumber } from 'libphonenumber-js/max';
 import { Webhook } from 'standardwebhooks';
 import { nextOrder } from '../../../sandbox/dispatch/itinerary.js';
 import { metersBetween } from '../../../sandbox/geometry.js';
@@ -69,6 +70,8 @@ test('the highest message wins, and a cancellation is final', async (t) => {
     sequence: 3,
     ride: edited,
     reason: 'RIDER',
+    messages: [],
+    texts: [],
   });
 });
 
@@ -109,6 +112,94 @@ test('the autopilot repeats an event until it is acknowledged, across a restart'
   const api = await playApi(t, second);
   await until(async () => (await second.read(`/dispatch/${ID}`)).status === 'CONFIRMED');
   assert.deepEqual(api.events[0], failing.events[0]);
+});
+
+test('accepting or assigning a ride opens its relay, unless told not to', async (t) => {
+  const sandbox = await openSandbox(t);
+  const api = await playApi(t, sandbox);
+  async function eventFor(order) {
+    await sandbox.call('POST', `/dispatch/${ID}`, order);
+    return api.events.at(-1);
+  }
+  for (const [index, market] of ['new-york', 'los-angeles', 'chicago', 'london', 'tokyo'].entries()) {
+    await tell(sandbox, { sequence: index + 1, ride: { ...RIDE, market } });
+    const { relay } = await eventFor({ status: 'CONFIRMED' });
+    assert.deepEqual([isValidPhoneNumber(relay.phone), relay.messages], [true, true], market);
+  }
+  assert.equal((await eventFor({ status: 'ASSIGNED' })).relay.messages, true);
+  assert.equal('relay' in (await eventFor({ status: 'ASSIGNED', relay: false })), false);
+  assert.equal('relay' in (await eventFor({ status: 'EN_ROUTE' })), false);
+  assert.deepEqual((await eventFor({ relay: { phone: null } })).relay, { phone: null });
+  assert.deepEqual((await eventFor({ message: 'At door 4' })).message, { text: 'At door 4' });
+});
+
+const write = (sandbox, id, text) =>
+  tell(sandbox, { type: 'ride.message', sequence: undefined, ride: undefined, message: { id, text } });
+
+test("a rider's message is kept once, and leaves the ride's sequence alone", async (t) => {
+  const sandbox = await openSandbox(t);
+  await tell(sandbox, {});
+  for (const id of ['first', 'second', 'first']) await write(sandbox, id, `My ${id}`);
+  const { messages, sequence } = await sandbox.read(`/dispatch/${ID}`);
+  assert.deepEqual([messages, sequence], [[{ text: 'My first' }, { text: 'My second' }], 1]);
+});
+
+test('the automatic chauffeur answers a message until acknowledged, across a restart', async (t) => {
+  const options = { dispatch: 'auto', dataDir: temporaryFolder(t) };
+  const first = await openSandbox(t, options);
+  const failing = await playApi(t, first);
+  failing.reply = [503, {}];
+  await write(first, 'only', 'I left my umbrella');
+  await until(() => failing.events.length > 0);
+  await first.close();
+
+  const api = await playApi(t, await openSandbox(t, options));
+  await until(() => api.events.length > 0);
+  assert.match(api.events[0].message.text, /^Thank you/);
+  assert.deepEqual(api.events[0], failing.events[0]);
+});
+
+test('a guest is texted at each step, and a rider who travels is not', async (t) => {
+  const printed = [];
+  const sandbox = await openSandbox(t, { onText: (each) => printed.push(each) });
+  await playApi(t, sandbox);
+  const order = (body) => sandbox.call('POST', `/dispatch/${ID}`, body);
+  const [GRACE, ALAN] = ['+12125550177', '+12125550188'];
+  const own = {
+    ...RIDE,
+    type: 'PRE_ARRANGED',
+    pickup: { ...RIDE.pickup, address: 'The Plaza' },
+    dropoff: { ...RIDE.dropoff, address: 'JFK' },
+    pickupTimezone: 'America/New_York',
+    booker: { name: 'Ada' },
+    passengerPhone: '+12125550123',
+  };
+  const later = { ...own, forGuest: true, pickupAt: '2027-02-12T14:00:00.000Z' };
+  await tell(sandbox, { ride: own });
+  await order({ status: 'CONFIRMED' });
+  await tell(sandbox, { sequence: 2, ride: { ...own, forGuest: true, passengerPhone: GRACE } });
+  await tell(sandbox, { sequence: 3, ride: { ...later, passengerPhone: GRACE } });
+  await tell(sandbox, { sequence: 4, ride: { ...later, passengerPhone: ALAN } });
+  await order({ status: 'ASSIGNED', backgroundCheckVerified: false });
+  const assignment = { chauffeurFirstName: 'Marcus', vehicleMake: 'Audi', vehicleModel: 'A8', plate: 'T1' };
+  await order({ status: 'ARRIVED', assignment, extras: [{ kind: 'TOLL', amount: 694 }] });
+  const cancellation = { type: 'ride.cancelled', sequence: 5, ride: undefined, reason: 'RIDER' };
+  await tell(sandbox, cancellation);
+  await tell(sandbox, cancellation);
+
+  assert.deepEqual(
+    printed.map(({ to, text }) => [to, text]),
+    [
+      [GRACE, 'Ada has booked you a car on Fri 12 Feb at 08:00, from The Plaza to JFK.'],
+      [GRACE, 'Your ride has changed. The car comes on Fri 12 Feb at 09:00, from The Plaza to JFK.'],
+      [GRACE, 'The car that Ada booked is no longer for you.'],
+      [ALAN, 'Ada has booked you a car on Fri 12 Feb at 09:00, from The Plaza to JFK.'],
+      [ALAN, 'You have a chauffeur.'],
+      [ALAN, 'Your car is waiting at The Plaza. Look for Marcus in the Audi A8, plate T1.'],
+      [ALAN, 'The car that Ada booked for you is cancelled.'],
+    ],
+  );
+  assert.deepEqual((await sandbox.read(`/dispatch/${ID}`)).texts, printed);
 });
 
 /** Every order of a ride, stepped through in two-second ticks. */
