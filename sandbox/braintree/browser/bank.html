@@ -14,7 +14,7 @@
           1rem/1.4 system-ui,
           sans-serif;
       }
-      main {
+      section {
         display: grid;
         gap: 12px;
         padding: 20px;
@@ -43,13 +43,13 @@
     </style>
   </head>
   <body>
-    <main>
+    <section aria-label="Sandbox Bank">
       <h1>Sandbox Bank</h1>
       <p>A real bank would ask for a code, or for a tap in its own app.</p>
       <button value="approve">Approve</button>
       <button value="reject">Reject</button>
       <button value="cancel">Cancel</button>
-    </main>
+    </section>
     <script>
       for (const button of document.querySelectorAll('button'))
         button.addEventListener('click', () => parent.postMessage(button.value, '*'));

@@ -73,9 +73,16 @@
     return input;
   }
 
+  /** @type {Record<string, string>} */
+  const HINTS = {
+    en: 'Sandbox: use test card 4111 1111 1111 1111 with any future date and any CVV.',
+    es: 'Sandbox: use la tarjeta de prueba 4111 1111 1111 1111 con cualquier fecha futura y cualquier CVV.',
+    ja: 'サンドボックス：テストカード 4111 1111 1111 1111 をお使いください。有効期限とCVVは任意です。',
+  };
+
   function showHint() {
     const hint = document.createElement('p');
-    hint.textContent = 'Sandbox: use test card 4111 1111 1111 1111 with any future date and any CVV.';
+    hint.textContent = HINTS[document.documentElement.lang] ?? HINTS.en;
     document.querySelector('form')?.prepend(hint);
   }
 

@@ -3,7 +3,7 @@
   --ground: #0d0d0e;
   --surface: #171718;
   --raised: #232324;
-  --line: #333231;
+  --edge: #6b6761;
   --text: #f4efe6;
   --muted: #a8a298;
   --accent: #cdb07a;
@@ -75,7 +75,7 @@ label {
 .field {
   height: 52px;
   padding: 0 16px;
-  border: 1px solid var(--line);
+  border: 1px solid var(--edge);
   border-radius: 4px;
   background: var(--surface);
   /* Braintree's frames are light pages, which a browser makes opaque inside a dark one. */
@@ -123,4 +123,31 @@ button:disabled {
   background: var(--raised);
   color: var(--muted);
   cursor: default;
+}
+
+#checking {
+  display: grid;
+  place-items: center;
+  min-height: 100vh;
+  margin: 0;
+  padding: 20px;
+  font-size: inherit;
+  text-align: center;
+}
+
+#challenge {
+  position: relative;
+  /* No bank's page is made for less, and most expect white behind them. */
+  height: max(100vh, 400px);
+  background: #fff;
+  color-scheme: light;
+}
+
+/* Cardinal gives the bank's frame a size of its own, wider than a small phone. */
+#challenge iframe {
+  position: absolute;
+  inset: 0;
+  width: 100% !important;
+  height: 100% !important;
+  border: 0;
 }

@@ -1,1 +1,23 @@
-export const cardPage = { cardPage: { title: 'Card details' } };
+export const cardPage = {
+  cardPage: {
+    title: 'Card details',
+    number: 'Card number',
+    numberError: 'Check the card number.',
+    expirationDate: 'Expiry date',
+    expirationDatePlaceholder: 'MM / YY',
+    expirationDateError: 'Check the expiry date.',
+    cvv: 'CVV',
+    cvvError: 'Enter 3 or 4 digits.',
+    postalCode: 'Postal code (optional)',
+    postalCodeError: 'Check the postal code.',
+    loading: 'Loading…',
+    add: 'Add card',
+    adding: 'Adding card…',
+    retry: 'Try again',
+    notLoaded: 'The card form could not load. Check your connection and try again.',
+    notSent: 'The card could not be sent. Check your connection and try again.',
+    notAdded: 'This card could not be added. Check its details, or use another.',
+    bankTitle: 'Your bank’s security check',
+    checking: 'Checking with your bank…',
+  },
+};

@@ -1,1 +1,23 @@
-export { cardPage } from '../en/cardPage.js';
+export const cardPage = {
+  cardPage: {
+    title: 'Datos de la tarjeta',
+    number: 'Número de tarjeta',
+    numberError: 'Revise el número de la tarjeta.',
+    expirationDate: 'Vencimiento',
+    expirationDatePlaceholder: 'MM / AA',
+    expirationDateError: 'Revise la fecha de vencimiento.',
+    cvv: 'CVV',
+    cvvError: 'Escriba 3 o 4 dígitos.',
+    postalCode: 'Código postal (opcional)',
+    postalCodeError: 'Revise el código postal.',
+    loading: 'Cargando…',
+    add: 'Añadir tarjeta',
+    adding: 'Añadiendo la tarjeta…',
+    retry: 'Reintentar',
+    notLoaded: 'No se pudo cargar el formulario de la tarjeta. Revise su conexión e inténtelo de nuevo.',
+    notSent: 'No se pudo enviar la tarjeta. Revise su conexión e inténtelo de nuevo.',
+    notAdded: 'No se pudo añadir esta tarjeta. Revise sus datos o use otra.',
+    bankTitle: 'Control de seguridad de su banco',
+    checking: 'Consultando con su banco…',
+  },
+};

@@ -1,1 +1,23 @@
-export { cardPage } from '../en/cardPage.js';
+export const cardPage = {
+  cardPage: {
+    title: 'カード情報',
+    number: 'カード番号',
+    numberError: 'カード番号をご確認ください。',
+    expirationDate: '有効期限',
+    expirationDatePlaceholder: '月 / 年',
+    expirationDateError: '有効期限をご確認ください。',
+    cvv: 'CVV',
+    cvvError: '3桁または4桁で入力してください。',
+    postalCode: '郵便番号（任意）',
+    postalCodeError: '郵便番号をご確認ください。',
+    loading: '読み込み中…',
+    add: 'カードを追加',
+    adding: 'カードを追加しています…',
+    retry: '再試行',
+    notLoaded: 'カードの入力画面を読み込めませんでした。通信状況をご確認のうえ、もう一度お試しください。',
+    notSent: 'カード情報を送信できませんでした。通信状況をご確認のうえ、もう一度お試しください。',
+    notAdded: 'このカードは追加できませんでした。入力内容をご確認いただくか、別のカードをお使いください。',
+    bankTitle: 'カード会社による本人認証',
+    checking: 'カード会社に確認しています…',
+  },
+};
