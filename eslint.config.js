@@ -19,12 +19,16 @@ const screenName = (entry) => entry.split('.')[0];
 /** A feature may import only those before it. */
 const FEATURES = [
   'markets',
+  'pages',
   'riders',
+  'passkeys',
+  'guests',
   'places',
   'cards',
   'quotes',
   'rides',
   'payments',
+  'messages',
   'tracking',
   'notices',
   'dispatch',

@@ -40,7 +40,8 @@ export async function serve(env, wantsApp) {
 
   if (sandbox) {
     await sandbox.addApiUrl(server.url);
-    if (webDir) console.log(`App      ${server.url}`);
+    // A passkey belongs to a domain name, which 127.0.0.1 is not.
+    if (webDir) console.log(`App      ${server.url.replace('127.0.0.1', 'localhost')}`);
     console.log(`API      ${server.url}\nSandbox  ${sandbox.url}`);
     if (sandbox.dataDir) {
       console.log(

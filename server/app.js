@@ -7,11 +7,20 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { SECOND } from '../src/shared/rules/limits.js';
 import { PROBLEM_MESSAGES } from '../src/shared/rules/messages.js';
+import { deletionPageRoutes } from './features/account/deletionPage.js';
 import { accountRoutes } from './features/account/routes.js';
 import { bookingRoutes } from './features/booking/routes.js';
 import { cardFormRoutes } from './features/cards/formRoutes.js';
 import { cardRoutes } from './features/cards/routes.js';
+import { verificationReply } from './features/cards/schemas.js';
 import { dispatchRoutes } from './features/dispatch/routes.js';
+import { guestRoutes } from './features/guests/routes.js';
+import { marketRoutes } from './features/markets/routes.js';
+import { messageRoutes } from './features/messages/routes.js';
+import { noticeRoutes } from './features/notices/routes.js';
+import { pageAssetRoutes } from './features/pages/page.js';
+import { associationRoutes } from './features/passkeys/origins.js';
+import { passkeyRoutes } from './features/passkeys/routes.js';
 import { placeRoutes } from './features/places/routes.js';
 import { quoteRoutes } from './features/quotes/routes.js';
 import { signInRoutes } from './features/riders/routes.js';
@@ -21,7 +30,17 @@ import { reservationReply, reservationSchema } from './features/rides/schemas.js
 import { trackingRoutes } from './features/tracking/routes.js';
 import { errorHandler } from './platform/http/errors.js';
 import { countRequests } from './platform/http/requestsUnderWay.js';
-import { flag, integer, listOf, named, oneOf, shape, text, useSchemas } from './platform/http/schemas.js';
+import {
+  flag,
+  integer,
+  listOf,
+  named,
+  oneOf,
+  orNull,
+  shape,
+  text,
+  useSchemas,
+} from './platform/http/schemas.js';
 import { networkOf } from './platform/limits.js';
 import { Problem, SetupError } from './platform/problem.js';
 import { isLoopback } from './platform/settings/production.js';
@@ -29,13 +48,21 @@ import { atMost } from './platform/time.js';
 
 const FEATURES = [
   signInRoutes,
+  passkeyRoutes,
+  associationRoutes,
   accountRoutes,
+  deletionPageRoutes,
+  pageAssetRoutes,
+  noticeRoutes,
+  marketRoutes,
+  guestRoutes,
   placeRoutes,
   cardRoutes,
   cardFormRoutes,
   quoteRoutes,
   rideRoutes,
   bookingRoutes,
+  messageRoutes,
   trackingRoutes,
   dispatchRoutes,
 ];
@@ -52,6 +79,7 @@ const problemSchema = {
       retryAfter: integer,
       fee: integer,
       moved: integer,
+      verification: verificationReply,
       reservation: reservationReply,
       reservations: listOf(reservationReply),
     },
@@ -63,6 +91,7 @@ const HEALTH = {
       status: oneOf(['ok']),
       sandbox: flag,
       standIns: shape({ mail: flag, search: flag, routes: flag }),
+      passkeyDomain: orNull(text),
     }),
   },
 };
@@ -124,7 +153,12 @@ function serviceRoutes(api, { settings, db }, stopping) {
   api.get('/health', { schema: HEALTH, config: { public: true } }, async () => {
     if (stopping?.aborted || !(await atMost(HEALTH_WAIT, sql`select`.execute(db))))
       throw new Problem('UNAVAILABLE');
-    return { status: 'ok', sandbox: !settings.braintree.live, standIns };
+    return {
+      status: 'ok',
+      sandbox: !settings.braintree.live,
+      standIns,
+      passkeyDomain: settings.passkeys.domain || null,
+    };
   });
   api.get('/openapi.json', { config: { public: true } }, () => api.swagger());
 }

@@ -11,6 +11,7 @@ import { repeat } from './platform/repeat.js';
 import { createUptime } from './platform/uptime.js';
 import { createGateway } from './services/braintree/gateway.js';
 import { createDispatch } from './services/dispatch.js';
+import { createFcm } from './services/fcm.js';
 import { createRoads } from './services/googleRoutes.js';
 import { createHttpClient } from './services/httpClient.js';
 import { createMailer } from './services/mailer.js';
@@ -51,6 +52,7 @@ export async function assemble(settings, { now = Date.now, log = createLog() } =
     uptime: createUptime(db, now),
     gateway: createGateway(settings.braintree),
     dispatch: createDispatch(settings.dispatch, http),
+    fcm: settings.fcm ? createFcm(settings.fcm, http) : null,
     roads: createRoads(settings.routes, http, limits),
     geocoder: createGeocoder(settings.opencage, http, limits),
     mailer: createMailer(settings, log),

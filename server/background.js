@@ -1,15 +1,17 @@
 /** @import { Context } from './context.js' */
 import { HOUR, MINUTE, SECOND } from '../src/shared/rules/limits.js';
-import { sendFarewell } from './features/account/deletion.js';
 import { eraseRider, queueErasures } from './features/account/erasure.js';
 import { purgeRemovedCards } from './features/booking/removeCard.js';
 import { unvault } from './features/cards/add.js';
 import { reviewDueRides } from './features/deadlines/review.js';
 import { deliver, deliverAgain } from './features/dispatch/deliver.js';
-import { sendNotice } from './features/notices/notices.js';
+import { relayMessages } from './features/messages/relay.js';
+import { sendNotice } from './features/notices/mail.js';
+import { sendPush } from './features/notices/push.js';
 import { queueDuePayments } from './features/payments/due.js';
 import { reconcileIfDue } from './features/payments/reconcile.js';
 import { settleRide } from './features/payments/settle.js';
+import { sendLetter } from './features/riders/letters.js';
 import { sweepPositions } from './features/tracking/positions.js';
 import { repeat } from './platform/repeat.js';
 import { atMost, iso } from './platform/time.js';
@@ -19,8 +21,8 @@ const WORKER_PATIENCE = SECOND;
 
 /** @param {Context} context */
 async function sweepExpired({ db, limits, now }) {
-  await db.deleteFrom('signInCodes').where('expiresAt', '<', iso(now())).execute();
-  await db.deleteFrom('sessions').where('expiresAt', '<', iso(now())).execute();
+  for (const table of /** @type {const} */ (['codes', 'challenges', 'sessions']))
+    await db.deleteFrom(table).where('expiresAt', '<', iso(now())).execute();
   // Kept a while, so that a late Confirm is told "expired" rather than "not found".
   await db
     .deleteFrom('quotes')
@@ -72,7 +74,9 @@ export async function startBackgroundWork(context, stopping) {
     settle,
     resettle: settle,
     notice: (job) => sendNotice(context, job),
-    farewell: ({ userId }) => sendFarewell(context, userId),
+    push: (job) => sendPush(context, job),
+    relay: ({ rideId }) => relayMessages(context, rideId),
+    letter: ({ id }) => sendLetter(context, id),
     unvault: ({ token }) => unvault(context, token),
     erase: ({ userId }) => eraseRider(context, userId),
   });

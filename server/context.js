@@ -12,6 +12,7 @@
  * @property {import('./platform/uptime.js').Uptime} uptime
  * @property {import('./services/braintree/gateway.js').Gateway} gateway
  * @property {import('./services/dispatch.js').Dispatch} dispatch
+ * @property {import('./services/fcm.js').Fcm | null} fcm Null until the operator sets push up.
  * @property {import('./services/googleRoutes.js').Roads} roads
  * @property {import('./services/mailer.js').Mailer} mailer
  * @property {import('./services/openCage.js').Geocoder} geocoder

@@ -7,9 +7,16 @@
   countryCode: US
   currency: USD
   merchantAccountId: premium_usd
-  operator: { name: Premium Car New York LLC, address: '1 Example Plaza, New York, NY 10001' }
+  operator:
+    name: Premium Car New York LLC
+    address: '1 Example Plaza, New York, NY 10001'
+    phone: +1 212 555 0100
   areas:
     - { name: The city with JFK and LaGuardia and Newark, lat: 40.7549, lng: -73.984, radiusKm: 50 }
+  airports:
+    - { code: JFK, name: John F. Kennedy International, area: { lat: 40.6446, lng: -73.7858, radiusKm: 2 } }
+    - { code: LGA, name: LaGuardia, area: { lat: 40.7745, lng: -73.872, radiusKm: 1 } }
+    - { code: EWR, name: Newark Liberty International, area: { lat: 40.6905, lng: -74.1775, radiusKm: 1.6 } }
   taxPercent: 8.875
   fees: 2.75
   rates:
@@ -23,9 +30,16 @@
   countryCode: US
   currency: USD
   merchantAccountId: premium_usd
-  operator: { name: Premium Car California LLC, address: '1 Example Boulevard, Los Angeles, CA 90012' }
+  operator:
+    name: Premium Car California LLC
+    address: '1 Example Boulevard, Los Angeles, CA 90012'
+    phone: +1 213 555 0100
   areas:
     - { name: The city with LAX and Burbank and Long Beach, lat: 34.0522, lng: -118.2437, radiusKm: 65 }
+  airports:
+    - { code: LAX, name: Los Angeles International, area: { lat: 33.9425, lng: -118.4081, radiusKm: 1.5 } }
+    - { code: BUR, name: Hollywood Burbank, area: { lat: 34.1987, lng: -118.3567, radiusKm: 0.9 } }
+    - { code: LGB, name: Long Beach, area: { lat: 33.8177, lng: -118.1496, radiusKm: 1 } }
   taxPercent: 0
   fees: 4
   rates:
@@ -39,9 +53,15 @@
   countryCode: US
   currency: USD
   merchantAccountId: premium_usd
-  operator: { name: Premium Car Illinois LLC, address: '1 Example Avenue, Chicago, IL 60601' }
+  operator:
+    name: Premium Car Illinois LLC
+    address: '1 Example Avenue, Chicago, IL 60601'
+    phone: +1 312 555 0100
   areas:
     - { name: The city with O'Hare and Midway, lat: 41.8781, lng: -87.6298, radiusKm: 50 }
+  airports:
+    - { code: ORD, name: O'Hare International, area: { lat: 41.9786, lng: -87.9048, radiusKm: 2.2 } }
+    - { code: MDW, name: Midway International, area: { lat: 41.7868, lng: -87.7482, radiusKm: 1 } }
   taxPercent: 0
   fees: 7.5
   rates:
@@ -55,7 +75,11 @@
   countryCode: GB
   currency: GBP
   merchantAccountId: premium_gbp
-  operator: { name: Premium Car London Ltd, address: '1 Example Street, London W1A 1AA' }
+  threeDSecure: true
+  operator:
+    name: Premium Car London Ltd
+    address: '1 Example Street, London W1A 1AA'
+    phone: +44 20 7946 0100
   areas:
     - {
         name: The city with Heathrow and Gatwick and Luton and Stansted,
@@ -63,6 +87,12 @@
         lng: -0.1278,
         radiusKm: 60,
       }
+  airports:
+    - { code: LHR, name: Heathrow, area: { lat: 51.47, lng: -0.4619, radiusKm: 2.3 } }
+    - { code: LGW, name: Gatwick, area: { lat: 51.1565, lng: -0.172, radiusKm: 1.4 } }
+    - { code: LCY, name: London City, area: { lat: 51.5048, lng: 0.0495, radiusKm: 0.5 } }
+    - { code: STN, name: Stansted, area: { lat: 51.888, lng: 0.251, radiusKm: 1.6 } }
+    - { code: LTN, name: Luton, area: { lat: 51.8783, lng: -0.3747, radiusKm: 1 } }
   taxPercent: 20
   fees: 0
   rates:
@@ -76,10 +106,16 @@
   countryCode: JP
   currency: JPY
   merchantAccountId: premium_jpy
-  operator: { name: Premium Car Tokyo K.K., address: '1-1 Example, Chiyoda, Tokyo 100-0005' }
+  operator:
+    name: Premium Car Tokyo K.K.
+    address: '1-1 Example, Chiyoda, Tokyo 100-0005'
+    phone: +81 3 5555 0100
   areas:
     - { name: The city with Haneda, lat: 35.6812, lng: 139.7671, radiusKm: 45 }
     - { name: Narita, lat: 35.772, lng: 140.3929, radiusKm: 15 }
+  airports:
+    - { code: HND, name: Haneda, area: { lat: 35.5494, lng: 139.7798, radiusKm: 1.6 } }
+    - { code: NRT, name: Narita International, area: { lat: 35.769, lng: 140.388, radiusKm: 2 } }
   taxPercent: 10
   fees: 0
   rates:

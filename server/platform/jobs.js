@@ -1,5 +1,5 @@
 /** @import { Logger } from 'pino' */
-/** @import { CancelReason } from '../../src/shared/rules/types.js' */
+/** @import { CancelReason, Status } from '../../src/shared/rules/types.js' */
 /** @import { Database } from './database/tables.js' */
 /** @import { Writes } from './database/writes.js' */
 import { CompiledQuery, sql } from 'kysely';
@@ -17,10 +17,13 @@ import { waitTurn } from './leases.js';
  * @property {{ rideId: string }} settle
  * @property {{ rideId: string }} resettle
  * @property {{ rideId: string, about: 'ending' | 'card' | 'expiry' }} notice
- * @property {{ userId: string }} farewell
+ * @property {{ rideId: string, about: PushTopic, status: Status, at: number, message?: number, device?: string, tries?: number }} push
+ * @property {{ rideId: string }} relay
+ * @property {{ id: string }} letter
  * @property {{ token: string }} unvault
  * @property {{ userId: string }} erase
  *
+ * @typedef {'confirmed' | 'assigned' | 'enRoute' | 'arrived' | 'completed' | 'message' | JobData['notice']['about']} PushTopic
  * @typedef {keyof JobData} JobName
  * @typedef {{ [N in JobName]: { name: N, data: JobData[N], startAfter?: string, id?: string, singletonKey?: string } }[JobName]} Job
  * @typedef {{ [N in JobName]: (data: JobData[N]) => Promise<unknown> }} JobHandlers
@@ -44,7 +47,9 @@ const QUEUES = {
   settle: { workers: 8, batchSize: 8, retryLimit: 0, expireInSeconds: 10 },
   resettle: { workers: 2, batchSize: 8, retryLimit: 0, expireInSeconds: 10, policy: 'short' },
   notice: { workers: 2, batchSize: 8, retryDelay: 20, expireInSeconds: 60 },
-  farewell: { workers: 1, batchSize: 8, retryDelay: 20, expireInSeconds: 60 },
+  push: { workers: 4, batchSize: 100, retryDelay: 5, expireInSeconds: 20 },
+  relay: { workers: 4, batchSize: 20, retryDelay: 2, expireInSeconds: 30 },
+  letter: { workers: 1, batchSize: 8, retryDelay: 20, expireInSeconds: 60 },
   unvault: { workers: 1, batchSize: 8, retryDelay: 30, expireInSeconds: 150 },
   erase: { workers: 1, batchSize: 4, retryDelay: 30, expireInSeconds: 150 },
 };

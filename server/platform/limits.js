@@ -3,20 +3,21 @@ import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 import { hash } from 'node:crypto';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
-import { DAY, HOUR, MINUTE, SECOND } from '../../src/shared/rules/limits.js';
+import { DAY, HOUR, LIMITS, MINUTE, SECOND } from '../../src/shared/rules/limits.js';
 import { batched } from './database/batched.js';
 import { Problem } from './problem.js';
-import { iso } from './time.js';
+import { formatWait, iso } from './time.js';
 
 /**
  * @typedef {ReturnType<typeof createLimits>} Limits
- * @typedef {{ most: number, per: number }} Rate
+ * @typedef {keyof typeof QUOTAS} Quota
  * @typedef {{ key: string, cost: number, per: number }} Use
  */
 
 /** These only protect a server from being swamped, so each server counts for itself. */
 export const PACES = {
   strangersPerAddress: { most: 600, per: MINUTE },
+  passkeyCallsPerAddress: { most: 1200, per: MINUTE },
   requestsPerRider: { most: 1200, per: MINUTE },
   searchesPerRider: { most: 60, per: MINUTE },
   quotesPerRider: { most: 120, per: MINUTE },
@@ -24,10 +25,20 @@ export const PACES = {
 
 /** These protect accounts, cards and the operator's bills, so PostgreSQL counts for all servers. */
 export const QUOTAS = {
-  codesPerEmail: { most: 5, per: 15 * MINUTE },
-  codesPerEmailDaily: { most: 20, per: DAY },
-  codesPerAddress: { most: 100, per: 10 * MINUTE },
-  guessesPerAddress: { most: 200, per: 10 * MINUTE },
+  codesPerAddress: { most: 500, per: HOUR },
+  guessesPerAddress: { most: 1000, per: HOUR },
+  // A pair is an email and a network address, so that a stranger uses up only a share of their own.
+  codesPerPair: { most: 5, per: 15 * MINUTE },
+  codesPerPairDaily: { most: 20, per: DAY },
+  guessesPerPairDaily: { most: 50, per: DAY },
+  // What all pairs share. A pair's first of the day has a reserve, which a few addresses cannot drain.
+  firstCodesPerEmail: { most: 100, per: DAY },
+  laterCodesPerEmail: { most: 50, per: DAY },
+  firstGuessesPerEmail: { most: 124, per: DAY },
+  laterGuessesPerEmail: { most: 125, per: DAY },
+  addressChangesPerRider: { most: 20, per: DAY },
+  passkeysPerRider: { most: 30, per: DAY },
+  messagesPerRider: { most: LIMITS.messagesPerMinute, per: MINUTE },
   holdsPerEmail: { most: 60, per: MINUTE },
   cardsPerEmail: { most: 20, per: HOUR },
   cardsPerAddress: { most: 200, per: HOUR },
@@ -48,7 +59,11 @@ export function networkOf(ip) {
 }
 
 /** @param {number} ms */
-const tooSoon = (ms) => new Problem('RATE_LIMITED', { retryAfter: Math.max(1, Math.ceil(ms / SECOND)) });
+function tooSoon(ms) {
+  const retryAfter = Math.max(1, Math.ceil(ms / SECOND));
+  const message = `Too many tries. Try again ${formatWait('en', retryAfter)}`;
+  return new Problem('RATE_LIMITED', { retryAfter, message });
+}
 
 /**
  * Gives each use its counter as it stood before that use.
@@ -100,24 +115,52 @@ export function createLimits(db, now, secret) {
 
   /**
    * Keys are hashed because counters outlive the erasure of a rider.
-   * @param {keyof typeof QUOTAS} name
+   * @param {Quota} name
    * @param {string} subject
-   * @param {number} cost
    */
-  async function use(name, subject, cost) {
-    const key = hash('sha256', `${name} ${subject} ${secret}`, 'base64url');
-    const { used, resetAt } = await count(owner, { key, cost, per: QUOTAS[name].per });
-    return used < QUOTAS[name].most ? null : Date.parse(resetAt) - now();
-  }
+  const keyOf = (name, subject) => hash('sha256', `${name} ${subject} ${secret}`, 'base64url');
+
+  /** @type {(name: Quota, subject: string, cost: number) => ReturnType<typeof count>} */
+  const use = (name, subject, cost) =>
+    count(owner, { key: keyOf(name, subject), cost, per: QUOTAS[name].per });
 
   /**
-   * @param {number} cost
-   * @returns {(name: keyof typeof QUOTAS, subject: string) => Promise<void>}
+   * Counts a use, and refuses it if the quota has no room. Gives how much had been used before.
+   * @param {Quota} name
+   * @param {string} subject
    */
-  const refusingAt = (cost) => async (name, subject) => {
-    const wait = await use(name, subject, cost);
-    if (wait !== null) throw tooSoon(wait);
-  };
+  async function spend(name, subject, cost = 1) {
+    const { used, resetAt } = await use(name, subject, cost);
+    if (used + Math.max(cost, 1) > QUOTAS[name].most) throw tooSoon(Date.parse(resetAt) - now());
+    return used;
+  }
+
+  /** For an attempt that draws on several quotas, and costs none of them anything if one refuses it. */
+  function openTab() {
+    /** @type {Parameters<typeof use>[]} */
+    const spent = [];
+    const giveBack = () =>
+      Promise.all(
+        spent.splice(0).map(([name, subject, cost]) =>
+          db
+            .updateTable('limits')
+            .set({ used: sql`greatest("used" - ${cost}, 0)` })
+            .where('key', '=', keyOf(name, subject))
+            .execute(),
+        ),
+      );
+    return {
+      giveBack,
+      /** @type {typeof spend} */
+      spend(name, subject, cost = 1) {
+        spent.push([name, subject, cost]);
+        return spend(name, subject, cost).catch(async (error) => {
+          await giveBack();
+          throw error;
+        });
+      },
+    };
+  }
 
   return {
     /**
@@ -129,14 +172,17 @@ export function createLimits(db, now, secret) {
         throw tooSoon(msBeforeNext);
       }),
 
-    /** Counts one use, and refuses it if the quota is used up. */
-    spend: refusingAt(1),
+    spend,
+    openTab,
 
-    /** Refuses if the quota is used up, without counting. */
-    check: refusingAt(0),
+    /** @type {(name: Quota, subject: string) => Promise<unknown>} Refuses if the quota is used up, without counting. */
+    check: (name, subject) => spend(name, subject, 0),
 
-    /** @type {(name: keyof typeof QUOTAS, subject: string) => Promise<unknown>} Counts without refusing. */
+    /** @type {(name: Quota, subject: string) => Promise<unknown>} Counts without refusing. */
     note: (name, subject) => use(name, subject, 1),
+
+    /** @type {(name: Quota, subject: string) => Promise<unknown>} */
+    forget: (name, subject) => db.deleteFrom('limits').where('key', '=', keyOf(name, subject)).execute(),
 
     /**
      * Counts one call to a paid service, and says whether the day's cap allows it.

@@ -17,3 +17,16 @@ export async function atMost(ms, work) {
     done.abort();
   }
 }
+
+/**
+ * "in 12 minutes", rounded up.
+ * @param {string} language
+ * @param {number} seconds
+ */
+export function formatWait(language, seconds) {
+  const words = new Intl.RelativeTimeFormat(language);
+  if (seconds <= 60) return words.format(seconds, 'second');
+  return seconds <= 90 * 60
+    ? words.format(Math.ceil(seconds / 60), 'minute')
+    : words.format(Math.ceil(seconds / 3600), 'hour');
+}

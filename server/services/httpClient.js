@@ -13,12 +13,12 @@ export function createHttpClient() {
   });
   return {
     /**
-     * Resolves to the reply's text. Rejects unless the status is 2xx, with that status as `code`.
+     * Resolves to the reply's text. Rejects unless the status is 2xx, with that status as `code`, and the `reply`.
      * @param {URL} url
      * @param {{ headers: Record<string, string>, body: string }} [post] Without it, a GET.
      */
     async send(url, post) {
-      const { statusCode, body } = await agent.request({
+      const { statusCode, headers, body } = await agent.request({
         origin: url.origin,
         path: url.pathname + url.search,
         method: post ? 'POST' : 'GET',
@@ -26,7 +26,8 @@ export function createHttpClient() {
         body: post?.body,
       });
       const text = await body.text();
-      if (statusCode >= 300) throw Object.assign(new Error(`HTTP ${statusCode}`), { code: statusCode });
+      if (statusCode >= 300)
+        throw Object.assign(new Error(`HTTP ${statusCode}`), { code: statusCode, reply: { headers, text } });
       return text;
     },
     close: () => agent.destroy(),

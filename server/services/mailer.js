@@ -1,5 +1,5 @@
 import nodemailer from 'nodemailer';
-import { outage } from '../platform/problem.js';
+import { coded, Problem } from '../platform/problem.js';
 
 /**
  * @typedef {ReturnType<typeof createMailer>} Mailer
@@ -19,24 +19,29 @@ export function createMailer({ mail, production }, log) {
   }
   if (production) url.searchParams.set('requireTLS', 'true');
   const transport = nodemailer.createTransport(url.href, { from: mail.from });
-  const mailDown = outage('MAIL_UNAVAILABLE');
+
+  /** @param {Message} message */
+  async function send(message) {
+    await transport.sendMail(message).catch((error) => {
+      // A 5xx anywhere else is about this server's own login or sender, which can be mended.
+      const isFinal = error.responseCode >= 500 && (error.command === 'RCPT TO' || error.command === 'DATA');
+      throw isFinal
+        ? new Problem('EMAIL_REFUSED', { field: 'email' }, coded(error.responseCode))
+        : new Problem('MAIL_UNAVAILABLE', {}, error);
+    });
+  }
+
   return {
-    /** @param {Message} message */
-    async send(message) {
-      await transport.sendMail(message).catch(mailDown);
-    },
+    send,
 
     /**
      * For mail that is retried until it goes: an address that is refused for good ends the retries.
      * @param {Message} message
      */
-    async sendUnlessRefused(message) {
-      await transport.sendMail(message).catch((error) => {
-        const isFinal =
-          error.responseCode >= 500 && (error.command === 'RCPT TO' || error.command === 'DATA');
-        if (!isFinal) mailDown(error);
-        log.warn({ code: error.responseCode }, 'mail refused for good');
-      });
-    },
+    sendUnlessRefused: (message) =>
+      send(message).catch((error) => {
+        if (error.code !== 'EMAIL_REFUSED') throw error;
+        log.warn({ code: error.cause.code }, 'mail refused for good');
+      }),
   };
 }

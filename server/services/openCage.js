@@ -72,10 +72,16 @@ export function createGeocoder({ url, key, dailyCap }, http, limits) {
   return {
     /**
      * @param {string} text
+     * @param {string} language
      * @param {Point} [near]
      */
-    async search(text, near) {
-      const results = await geocode({ q: text, limit: '5', ...(near && { proximity: coordinates(near) }) });
+    async search(text, language, near) {
+      const results = await geocode({
+        q: text,
+        language,
+        limit: '5',
+        ...(near && { proximity: coordinates(near) }),
+      });
       return {
         places: results.filter((result) => !isArea(result)).flatMap(placesIn),
         areas: results.filter(isArea).flatMap(placesIn),
@@ -85,9 +91,10 @@ export function createGeocoder({ url, key, dailyCap }, http, limits) {
     /**
      * The car comes to where the rider stands, not to the middle of the building found there.
      * @param {Point} point
+     * @param {string} language
      */
-    async placeAt(point) {
-      const [place] = (await geocode({ q: coordinates(point), limit: '1' })).flatMap(placesIn);
+    async placeAt(point, language) {
+      const [place] = (await geocode({ q: coordinates(point), language, limit: '1' })).flatMap(placesIn);
       return place ? { ...place, ...point } : null;
     },
   };

@@ -21,7 +21,7 @@ const LONGEST_WAIT = 29 * DAY;
  */
 async function erasable({ db, uptime, now }, userId) {
   const hasBusiness = sql`(
-    "farewellDue"
+    exists (select from "letters" where "userId" = "users"."id")
     or ${hasChargeableRide('users.id', extrasOpenSince(await uptime.beat(), now()))}
     or exists (select from "gatewayCalls" where "userId" = "users"."id" and "dueAt" is not null)
   )`;
@@ -99,6 +99,7 @@ export const eraseRider = (context, userId) =>
         .executeTakeFirst();
       if (!stillThere) return false;
       await replaceRidesWithRecords(trx, userId);
+      await trx.deleteFrom('challenges').where('userId', '=', userId).execute();
       await trx.deleteFrom('quotes').where('userId', '=', userId).execute();
       await trx.deleteFrom('gatewayCalls').where('userId', '=', userId).execute();
       await trx.deleteFrom('users').where('id', '=', userId).execute();

@@ -1,11 +1,14 @@
 /** @import { Api } from 'fastify' */
 /** @import { Context } from '../../context.js' */
 import { mixed, object } from 'yup';
-import { profileFields } from '../../../src/shared/rules/inputs.js';
+import { codeField, emailField, profileFields } from '../../../src/shared/rules/inputs.js';
+import { LANGUAGES, PHONE_LOCALE } from '../../../src/shared/rules/languages.js';
 import { LIMITS } from '../../../src/shared/rules/limits.js';
+import { textField } from '../../platform/http/input.js';
 import { integer, nothing } from '../../platform/http/schemas.js';
 import { found } from '../../platform/problem.js';
-import { lockRider, selectRider, userReply } from '../riders/riders.js';
+import { lockRider, selectRider, userOf, userReply } from '../riders/riders.js';
+import { askToChangeEmail, confirmEmail } from './changeEmail.js';
 import { requestDeletion } from './deletion.js';
 
 /**
@@ -14,7 +17,16 @@ import { requestDeletion } from './deletion.js';
  */
 const isFeeList = (value) => value instanceof Object && Object.values(value).every(Number.isSafeInteger);
 
-const SAVE = { body: object(profileFields), response: { 200: userReply } };
+const SAVE = {
+  body: object({
+    ...profileFields,
+    language: textField.oneOf(LANGUAGES),
+    phoneLocale: textField.matches(PHONE_LOCALE),
+  }),
+  response: { 200: userReply },
+};
+const NEW_EMAIL = { body: object({ email: emailField }), response: { 204: nothing } };
+const CONFIRM_EMAIL = { body: object({ code: codeField }), response: { 200: userReply } };
 const DELETE = {
   body: object({
     expectedFees: mixed(isFeeList).default({}).meta({ type: 'object', additionalProperties: integer }),
@@ -30,19 +42,29 @@ const DELETION_BODY_LIMIT = 128 * LIMITS.upcomingRides;
  */
 export function accountRoutes(api, context) {
   api.get('/me', { schema: { response: { 200: userReply } } }, async ({ userId }) =>
-    found(await selectRider(context.db, userId).executeTakeFirst()),
+    userOf(found(await selectRider(context.db, userId).executeTakeFirst())),
   );
 
-  api.patch('/me', { schema: SAVE }, ({ userId, body: changes }) =>
+  api.patch('/me', { schema: SAVE }, ({ userId, body: { language, ...rest } }) =>
     context.jobs.commitWith(async (trx, jobs) => {
       const rider = await lockRider(trx, userId);
-      if (Object.entries(changes).every(([field, value]) => Reflect.get(rider, field) === value))
-        return rider;
-      await trx.updateTable('users').set(changes).where('id', '=', userId).execute();
-      jobs.push({ name: 'redispatch', data: { userId }, singletonKey: userId });
-      return { ...rider, ...changes };
+      const wanted = { ...rest, ...(language && { chosenLanguage: language }) };
+      const changed = Object.keys(wanted).filter(
+        (field) => Reflect.get(rider, field) !== Reflect.get(wanted, field),
+      );
+      if (changed.length > 0) await trx.updateTable('users').set(wanted).where('id', '=', userId).execute();
+      if (changed.some((field) => field in profileFields))
+        jobs.push({ name: 'redispatch', data: { userId }, singletonKey: userId });
+      return userOf({ ...rider, ...wanted });
     }),
   );
+
+  api.post('/me/email', { schema: NEW_EMAIL }, async (request, reply) => {
+    await askToChangeEmail(context, request, request.body.email);
+    reply.code(204);
+  });
+
+  api.post('/me/email/confirm', { schema: CONFIRM_EMAIL }, (request) => confirmEmail(context, request));
 
   api.post(
     '/me/deletion',

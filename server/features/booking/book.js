@@ -7,10 +7,12 @@ import { partyProblem } from '../../../src/shared/rules/vehicleClasses.js';
 import { batchedById } from '../../platform/database/batched.js';
 import { ownedBy, Problem, refuseIf } from '../../platform/problem.js';
 import { keepCard, riderCard } from '../cards/cards.js';
+import { rememberGuest } from '../guests/guests.js';
 import { holdForRider, inTurn, isRiderAtGateway } from '../payments/holds.js';
 import { checkQuote, findQuote, spending, spendQuote, unspent } from '../quotes/store.js';
 import { newRide } from '../rides/lifecycle.js';
 import { findRide } from '../rides/store.js';
+import { checkedDetails } from './details.js';
 
 const countUpcoming = batchedById(async (db, ids) => {
   /** @type {import('kysely').RawBuilder<{ id: string, count: number }>} */
@@ -24,7 +26,7 @@ const countUpcoming = batchedById(async (db, ids) => {
  * @param {Payer} payer
  * @param {{ quoteId: string, paymentMethodId: string, details: RideDetails }} booking
  */
-export const bookRide = (context, payer, { quoteId, paymentMethodId, details }) =>
+export const bookRide = (context, payer, { quoteId, paymentMethodId, details: given }) =>
   inTurn(context, async () => {
     const { db, now } = context;
     const { userId } = payer;
@@ -33,6 +35,7 @@ export const bookRide = (context, payer, { quoteId, paymentMethodId, details }) 
     if (booked) return ownedBy(booked, userId);
 
     const quote = checkQuote(ownedBy(stored, userId), now());
+    const details = checkedDetails(context.markets, given, quote.trip.pickup);
     refuseIf(partyProblem(quote.classCode, details));
     const [card, upcoming] = await Promise.all([
       riderCard(db, userId, paymentMethodId, 'paymentMethodId'),
@@ -47,11 +50,12 @@ export const bookRide = (context, payer, { quoteId, paymentMethodId, details }) 
       payer,
       amount: quote.fare.total,
       guard: unspent(quoteId),
-      readsNothing: true,
+      isNew: true,
     };
     return holdForRider(context, request, ({ write, save }, hold) => {
       keepCard(write, card);
       spendQuote(write, quote);
+      rememberGuest(write, { userId, ...details }, now());
       return save(null, newRide({ quote, card, details, hold }, now()));
     });
   });

@@ -11,6 +11,7 @@ import { isOpen } from '../../../src/shared/rules/status.js';
 import { partyProblem } from '../../../src/shared/rules/vehicleClasses.js';
 import { found, ownedBy, Problem, refuseIf } from '../../platform/problem.js';
 import { keepCard, riderCard } from '../cards/cards.js';
+import { rememberGuest } from '../guests/guests.js';
 import { unchanged } from '../payments/calls.js';
 import { holdForRider, inTurn, isRiderAtGateway } from '../payments/holds.js';
 import { checkQuote, findQuote, spendQuote } from '../quotes/store.js';
@@ -21,6 +22,7 @@ import { FRESH_START, withPayment } from '../rides/payment.js';
 import { holdCovers } from '../rides/plan.js';
 import { findRideRow, withRides } from '../rides/store.js';
 import { reservationOf } from '../rides/view.js';
+import { checkedDetails } from './details.js';
 
 /**
  * @typedef {{ quoteId?: string, paymentMethodId?: string } & Partial<RideDetails>} Changes
@@ -84,14 +86,15 @@ function needsNewHold(before, after, changes) {
  * @param {Changes} changes
  * @returns {Promise<Edit>}
  */
-async function readEdit({ db, now }, ride, changes) {
+async function readEdit({ db, markets, now }, ride, changes) {
   const { quoteId = ride.quoteId, paymentMethodId = ride.paymentMethodId } = changes;
-  const edit = {
-    card: await riderCard(db, ride.userId, paymentMethodId, 'paymentMethodId'),
-    details: detailsOf(ride, changes),
-  };
-  if (quoteId === ride.quoteId) return edit;
-  return { ...edit, quote: checkQuote(ownedBy(await findQuote(db, quoteId), ride.userId), now()) };
+  const card = await riderCard(db, ride.userId, paymentMethodId, 'paymentMethodId');
+  const quote =
+    quoteId === ride.quoteId
+      ? undefined
+      : checkQuote(ownedBy(await findQuote(db, quoteId), ride.userId), now());
+  const details = checkedDetails(markets, detailsOf(ride, changes), (quote?.trip ?? ride).pickup, ride);
+  return { card, quote, details };
 }
 
 /**
@@ -122,14 +125,17 @@ export const editRide = (context, payer, { id, version }, changes) =>
       if (!haveSameChoices(current, ride) || !isHoldAsJudged) throw stale(current);
       const after = edited(current, edit, askedAt);
       if (edit.quote) spendQuote(write, edit.quote);
+      if (after.passengerName !== current.passengerName || after.passengerPhone !== current.passengerPhone)
+        rememberGuest(write, after, askedAt);
       return save(current, hold ? withPayment(after, { hold, ...FRESH_START }) : after);
     }
 
     if (!needsNewHold(ride, planned, changes)) return withRides(context, commit);
     const amount = isOpen(ride.status) ? planned.fare.total : amountOwed(ride);
+    const hasBankAsked = ride.payment.needsAuthentication && edit.card.id === ride.paymentMethodId;
     return holdForRider(
       context,
-      { ride: planned, card: edit.card, amount, payer, guard: unchanged(row) },
+      { ride: planned, card: edit.card, amount, payer, hasBankAsked, guard: unchanged(row) },
       commit,
     );
   });

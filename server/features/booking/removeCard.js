@@ -13,7 +13,7 @@ import { lockRider } from '../riders/riders.js';
 import { awaitsItsEnding, paymentStatusOf } from '../rides/charge.js';
 import { extrasOpenSince } from '../rides/deadlines.js';
 import { cardFields } from '../rides/lifecycle.js';
-import { hasChargeableRide, rideRecords, withRides } from '../rides/store.js';
+import { hasChargeableRide, unsettledRidesOf, withRides } from '../rides/store.js';
 import { reservationOf } from '../rides/view.js';
 import { editRide } from './edit.js';
 
@@ -25,14 +25,8 @@ const LONGEST_MOVE = 45 * SECOND;
  * @param {Database} db
  * @param {Card} card
  */
-async function dependentRides(db, card) {
-  const rows = await rideRecords(db)
-    .where('userId', '=', card.userId)
-    .where(({ not }) => not('settled'))
-    .orderBy('pickupAt')
-    .execute();
-  return rows.map(({ record }) => record).filter((ride) => ride.paymentMethodId === card.id);
-}
+const dependentRides = async (db, card) =>
+  (await unsettledRidesOf(db, card.userId)).filter((ride) => ride.paymentMethodId === card.id);
 
 /**
  * @param {Context} context

@@ -6,7 +6,7 @@ import { countField, idField, idParams } from '../../platform/http/input.js';
 import { shape } from '../../platform/http/schemas.js';
 import { listCards } from '../cards/cards.js';
 import { payerOf } from '../cards/payer.js';
-import { walletReply } from '../cards/schemas.js';
+import { proofFields, walletReply } from '../cards/schemas.js';
 import { reservationOrNull, reservationReply } from '../rides/schemas.js';
 import { reservationOf } from '../rides/view.js';
 import { bookRide, withdrawQuote } from './book.js';
@@ -18,7 +18,12 @@ const QUOTED_FIELDS = ['pickup', 'dropoff', 'pickupAt', 'classCode'];
 const response = { 200: reservationReply };
 
 const BOOK = {
-  body: object({ quoteId: idField.required(), paymentMethodId: idField.required(), ...rideDetailFields }),
+  body: object({
+    quoteId: idField.required(),
+    paymentMethodId: idField.required(),
+    ...rideDetailFields,
+    ...proofFields,
+  }),
   response,
 };
 const WITHDRAW = { params: idParams, response: { 200: shape({ reservation: reservationOrNull }) } };
@@ -29,6 +34,7 @@ const EDIT = {
     quoteId: idField,
     paymentMethodId: idField,
     ...rideDetailFields,
+    ...proofFields,
   })
     // Ignoring these would leave the rider believing in a pickup that was never changed.
     .test('quoted', ({ quoteId }, { originalValue, createError }) => {
@@ -52,7 +58,7 @@ export function bookingRoutes(api, context) {
   api.post('/reservations', { schema: BOOK }, async (request) => {
     const { quoteId, paymentMethodId } = request.body;
     const booking = { quoteId, paymentMethodId, details: detailsOf(request.body) };
-    return reservationOf(await bookRide(context, payerOf(request), booking));
+    return reservationOf(await bookRide(context, payerOf(context, request, request.body), booking));
   });
 
   api.post('/quotes/:id/withdraw', { schema: WITHDRAW }, async ({ userId, params }) => {
@@ -63,7 +69,12 @@ export function bookingRoutes(api, context) {
   api.patch('/reservations/:id', { schema: EDIT }, async (request) => {
     const { version, ...changes } = request.body;
     return reservationOf(
-      await editRide(context, payerOf(request), { id: request.params.id, version }, changes),
+      await editRide(
+        context,
+        payerOf(context, request, request.body),
+        { id: request.params.id, version },
+        changes,
+      ),
     );
   });
 
@@ -72,7 +83,7 @@ export function bookingRoutes(api, context) {
   );
 
   api.delete('/me/payment-methods/:id', { schema: REMOVE_CARD }, async (request) => {
-    await removeCard(context, payerOf(request), { ...request.params, ...request.query });
+    await removeCard(context, payerOf(context, request), { ...request.params, ...request.query });
     return { paymentMethods: await listCards(context.db, request.userId) };
   });
 }

@@ -6,10 +6,10 @@ import { hash, randomUUID } from 'node:crypto';
 import { v7 as newId } from 'uuid';
 import { LIMITS, MINUTE } from '../../../src/shared/rules/limits.js';
 import { waitTurn } from '../../platform/leases.js';
-import { coded, Problem } from '../../platform/problem.js';
+import { Problem } from '../../platform/problem.js';
 import { lockRider } from '../riders/riders.js';
+import { askBankOfNewCard, cardProblem, marketForCard } from './authentication.js';
 import { cardsOf, setDefaultCard } from './cards.js';
-import { checkDeclines, noteDecline } from './payer.js';
 
 /**
  * One server at a time works on a rider's entry in the gateway's vault.
@@ -34,14 +34,43 @@ const isSameCard = (own, added) =>
   );
 
 /**
+ * Has the card's bank verify it, on the merchant account that will charge it, and gives it a token in the vault.
+ * @param {Context} context
+ * @param {Payer} payer
+ * @param {{ nonce: string, market: import('../markets/load.js').Market }} wanted
+ */
+async function vaultCard(context, payer, { nonce, market }) {
+  const { gateway, jobs, settings } = context;
+  const authentication = await gateway.authenticationOf(nonce);
+  if (authentication === 'untried' && market.threeDSecure) throw await askBankOfNewCard(context, market);
+  if (authentication === 'failed' || authentication === 'unknown') {
+    await payer.noteDecline();
+    throw new Problem(authentication === 'failed' ? 'AUTHENTICATION_FAILED' : 'CARD_NOT_ACCEPTED');
+  }
+
+  // The token is ours to choose, so a card that is vaulted and never saved can still be removed.
+  const token = randomUUID();
+  const startAfter = `${2 * settings.braintree.timeoutMs + MINUTE} milliseconds`;
+  await jobs.add([{ name: 'unvault', data: { token }, startAfter }]);
+  const { userId: customerId, deviceData } = payer;
+  const { merchantAccountId } = market;
+  const vaulted = await gateway.vault({ customerId, token, nonce, merchantAccountId, deviceData });
+  if (vaulted.card) return { token, card: vaulted.card, hasMandate: authentication === 'passed' };
+  if (vaulted.refusal.reason === 'authenticate' && authentication === 'untried')
+    throw await askBankOfNewCard(context, market);
+  await payer.noteDecline();
+  throw cardProblem(vaulted.refusal, 'CARD_NOT_ACCEPTED');
+}
+
+/**
  * Gives the card's id. A nonce sent again, or a card that the rider already has, gives that card's.
  * @param {Context} context
  * @param {Payer} payer
- * @param {string} nonce
+ * @param {{ nonce: string, near?: import('../../../src/shared/rules/types.js').Point }} wanted
  */
-export const addCard = (context, payer, nonce) =>
+export const addCard = (context, payer, { nonce, near }) =>
   inVault(context, payer.userId, async () => {
-    const { db, gateway, jobs, limits, settings } = context;
+    const { db, jobs, limits } = context;
     const { userId } = payer;
     await lockRider(db, userId);
     const nonceHash = hash('sha256', nonce, 'base64url');
@@ -49,27 +78,19 @@ export const addCard = (context, payer, nonce) =>
     const repeated = cards.find((card) => card.nonceHash === nonceHash);
     if (repeated) return repeated.id;
     if (cards.length >= LIMITS.cards) throw new Problem('TOO_MANY_CARDS');
-    await checkDeclines(context, payer);
+    await payer.checkDeclines();
     await limits.spend('cardsPerEmail', payer.email);
     await limits.spend('cardsPerAddress', payer.network);
-
-    // The token is ours to choose, so a card that is vaulted and never saved can still be removed.
-    const token = randomUUID();
-    const startAfter = `${2 * settings.braintree.timeoutMs + MINUTE} milliseconds`;
-    await jobs.add([{ name: 'unvault', data: { token }, startAfter }]);
-    const vaulted = await gateway.vault({ customerId: userId, token, nonce });
-    if (!vaulted.card) {
-      await noteDecline(context, payer);
-      throw new Problem('CARD_NOT_ACCEPTED', {}, coded(vaulted.refusal.code));
-    }
+    const market = await marketForCard(context, userId, near);
+    const { token, card: added, hasMandate } = await vaultCard(context, payer, { nonce, market });
 
     return jobs.commitWith(async (trx, queued) => {
       const rider = await lockRider(trx, userId);
-      const same = (await cardsOf(trx, userId)).find((card) => isSameCard(card, vaulted.card));
+      const same = (await cardsOf(trx, userId)).find((card) => isSameCard(card, added));
       if (same) {
         await trx
           .updateTable('cards')
-          .set({ nonceHash, fingerprint: vaulted.card.fingerprint })
+          .set({ nonceHash, fingerprint: added.fingerprint })
           .where('id', '=', same.id)
           .execute();
         queued.push({ name: 'unvault', data: { token } });
@@ -78,7 +99,7 @@ export const addCard = (context, payer, nonce) =>
       const id = newId();
       await trx
         .insertInto('cards')
-        .values({ id, userId, processorToken: token, nonceHash, ...vaulted.card })
+        .values({ id, userId, processorToken: token, nonceHash, hasMandate, ...added })
         .execute();
       if (!rider.defaultPaymentMethodId) await setDefaultCard(trx, userId, id);
       return id;

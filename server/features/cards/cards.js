@@ -23,6 +23,7 @@ const selectCards = (db) =>
       'nonceHash',
       'removedAt',
       'replacementId',
+      'hasMandate',
     ]);
 
 const findCard = batchedById((db, ids) => selectCards(db).where('id', '=', anyOf(ids)).execute());
@@ -113,3 +114,10 @@ export async function cardToCharge(db, { userId, paymentMethodId }) {
  */
 export const setDefaultCard = (trx, userId, id) =>
   trx.updateTable('users').set({ defaultPaymentMethodId: id }).where('id', '=', userId).execute();
+
+/**
+ * @param {Database} db
+ * @param {Card} card
+ */
+export const noteMandate = (db, { id }) =>
+  db.updateTable('cards').set({ hasMandate: true }).where('id', '=', id).execute();

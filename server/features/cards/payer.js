@@ -3,35 +3,32 @@
 /** @import { Context } from '../../context.js' */
 import { networkOf } from '../../platform/limits.js';
 
-/** @typedef {{ userId: string, email: string, network: string, isCounted?: boolean }} Payer One request's. */
+/**
+ * @typedef {ReturnType<typeof payerOf>} Payer The rider of one request.
+ * @typedef {{ verifiedNonce?: string, deviceData?: string }} Proof What the card sheet gave the app.
+ */
 
 /**
+ * @param {Context} context
  * @param {{ userId: string, email: string, ip: string }} request
- * @returns {Payer}
+ * @param {Proof} [proof]
  */
-export const payerOf = ({ userId, email, ip }) => ({ userId, email, network: networkOf(ip) });
-
-/**
- * @param {Context} context
- * @param {Payer} payer
- */
-export const checkDeclines = ({ limits }, { email, network }) =>
-  Promise.all([limits.check('declinesPerEmail', email), limits.check('declinesPerAddress', network)]);
-
-/**
- * A request counts once, however many rides it moves and however often it must wait its turn.
- * @param {Context} context
- * @param {Payer} payer
- */
-export function allowHold(context, payer) {
-  const counting = !payer.isCounted && context.limits.spend('holdsPerEmail', payer.email);
-  payer.isCounted = true;
-  return Promise.all([counting, checkDeclines(context, payer)]);
+export function payerOf({ limits, settings }, { userId, email, ip }, { verifiedNonce, deviceData } = {}) {
+  const network = networkOf(ip);
+  const checkDeclines = () =>
+    Promise.all([limits.check('declinesPerEmail', email), limits.check('declinesPerAddress', network)]);
+  /** @type {Promise<unknown> | undefined} */
+  let counted;
+  return {
+    userId,
+    email,
+    network,
+    verifiedNonce,
+    deviceData: settings.braintree.fraudTools ? deviceData : undefined,
+    checkDeclines,
+    /** A request counts once, however many rides it moves and however often it must wait its turn. */
+    allowHold: () => Promise.all([(counted ??= limits.spend('holdsPerEmail', email)), checkDeclines()]),
+    noteDecline: () =>
+      Promise.all([limits.note('declinesPerEmail', email), limits.note('declinesPerAddress', network)]),
+  };
 }
-
-/**
- * @param {Context} context
- * @param {Payer} payer
- */
-export const noteDecline = ({ limits }, { email, network }) =>
-  Promise.all([limits.note('declinesPerEmail', email), limits.note('declinesPerAddress', network)]);

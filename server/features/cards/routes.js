@@ -1,19 +1,21 @@
 /** @import { Api } from 'fastify' */
 /** @import { Context } from '../../context.js' */
 import { object } from 'yup';
-import { idParams, textField } from '../../platform/http/input.js';
+import { idParams, pointFields } from '../../platform/http/input.js';
 import { nothing, shape, text } from '../../platform/http/schemas.js';
 import { found } from '../../platform/problem.js';
 import { lockRider } from '../riders/riders.js';
 import { addCard } from './add.js';
+import { marketForCard } from './authentication.js';
 import { listCards, riderCard, setDefaultCard } from './cards.js';
 import { payerOf } from './payer.js';
-import { cardReply, walletReply } from './schemas.js';
+import { cardReply, deviceDataField, nonceField, walletReply } from './schemas.js';
 
 const LIST = { response: { 200: walletReply } };
-const FORM = { response: { 200: shape({ clientToken: text }) } };
+const near = object(pointFields).default(undefined).optional();
+const FORM = { body: object({ near }), response: { 200: shape({ clientToken: text }) } };
 const ADD = {
-  body: object({ nonce: textField.required().matches(/^[\w.-]{1,200}$/) }),
+  body: object({ nonce: nonceField.required(), near, deviceData: deviceDataField }),
   response: { 200: cardReply },
 };
 const PREFER = { params: idParams, response: { 200: walletReply } };
@@ -29,13 +31,14 @@ export function cardRoutes(api, context) {
     paymentMethods: await listCards(db, userId),
   }));
 
-  api.post('/me/payment-methods/client-token', { schema: FORM }, async ({ email }) => {
+  api.post('/me/payment-methods/client-token', { schema: FORM }, async ({ userId, email, body }) => {
     await limits.spend('holdsPerEmail', email);
-    return { clientToken: await gateway.clientToken() };
+    const { merchantAccountId } = await marketForCard(context, userId, body.near);
+    return { clientToken: await gateway.clientToken(merchantAccountId) };
   });
 
   api.post('/me/payment-methods', { schema: ADD }, async (request) => {
-    const id = await addCard(context, payerOf(request), request.body.nonce);
+    const id = await addCard(context, payerOf(context, request, request.body), request.body);
     return found((await listCards(db, request.userId)).find((card) => card.id === id));
   });
 

@@ -29,6 +29,16 @@ function withAssignment(ride, { assignment, sequence }) {
 
 /**
  * @param {Ride} ride
+ * @param {DispatchEvent} event
+ * @returns {Ride}
+ */
+function withRelay(ride, { relay, sequence }) {
+  if (!relay || sequence <= ride.relay.sequence) return ride;
+  return { ...ride, relay: { phone: relay.phone ?? null, takesMessages: relay.messages === true, sequence } };
+}
+
+/**
+ * @param {Ride} ride
  * @param {Status | undefined} status
  * @param {number} at
  * @returns {Ride}
@@ -96,7 +106,8 @@ export const timeOf = (event, now) => Math.min(Date.parse(event.occurredAt), now
 export function applyEvent(ride, event, { now, extrasOpenSince }) {
   if (!JOURNEY.includes(ride.status)) return ride;
   const at = Math.max(timeOf(event, now), Date.parse(ride.createdAt));
-  const detailed = withWord(withExtras(withAssignment(ride, event), event, extrasOpenSince), event, at);
+  const staffed = withRelay(withAssignment(ride, event), event);
+  const detailed = withWord(withExtras(staffed, event, extrasOpenSince), event, at);
   const moved = withStatus(withStatus(detailed, event.assignment && 'ASSIGNED', at), event.status, at);
   const { position, sequence } = event;
   const isFirstEta = position && sequence >= moved.assignmentSequence && awaitsEta(moved, now);

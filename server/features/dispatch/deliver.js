@@ -17,6 +17,10 @@ async function messageFor({ db }, { rideId, sequence, reason }) {
   if (!row || row.record.dispatchSequence > sequence || !isOpen(row.record.status)) return null;
 
   const ride = row.record;
+  const booker = {
+    name: [row.firstName, row.lastName].filter(Boolean).join(' ') || null,
+    phone: row.phoneE164,
+  };
   return {
     type: sequence === 1 ? 'ride.requested' : 'ride.updated',
     reservationId: rideId,
@@ -30,9 +34,11 @@ async function messageFor({ db }, { rideId, sequence, reason }) {
       pickupAt: ride.pickupAt,
       pickupTimezone: ride.pickupTimezone,
       acceptBy: ride.acceptBy,
-      passengerName: [row.firstName, row.lastName].filter(Boolean).join(' ') || null,
-      passengerPhone: row.phoneE164,
       ...detailsOf(ride),
+      passengerName: ride.passengerName ?? booker.name,
+      passengerPhone: ride.passengerPhone ?? booker.phone,
+      forGuest: ride.passengerName !== null,
+      booker,
       currency: ride.fare.currency,
     },
   };

@@ -4,6 +4,7 @@
 import { listOf, shape, text } from '../../platform/http/schemas.js';
 import { found } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
+import { takeFromChauffeur } from '../messages/thread.js';
 import { extrasOpenSince } from '../rides/deadlines.js';
 import { statusReply } from '../rides/schemas.js';
 import { changeRide } from '../rides/store.js';
@@ -35,10 +36,11 @@ async function record(context, event) {
  * @param {DispatchEvent} event
  */
 async function receive(context, event) {
-  const { reservationId, sequence, position } = event;
+  const { reservationId, sequence, position, message } = event;
+  if (message) await takeFromChauffeur(context, reservationId, { sequence, ...message });
   if (!position) return (await record(context, event)).status;
 
-  const isPositionAlone = !event.status && !event.assignment && !event.extras;
+  const isPositionAlone = !event.status && !event.assignment && !event.extras && !event.relay;
   if (!isPositionAlone) await record(context, event);
   const track = found(await findTrack(context.db, reservationId));
   if (isPositionAlone && track.progress.awaitsEta) await record(context, event);

@@ -1,5 +1,5 @@
 import { array, ArraySchema, boolean, number, object, ObjectSchema } from 'yup';
-import { nameField } from '../../../src/shared/rules/inputs.js';
+import { messageField, nameField } from '../../../src/shared/rules/inputs.js';
 import { JOURNEY } from '../../../src/shared/rules/status.js';
 import { countField, idField, instantField, pointFields, textField } from '../../platform/http/input.js';
 import { EXTRA_KINDS } from '../rides/charge.js';
@@ -37,6 +37,16 @@ export const eventSchema = object({
   })
     .default(undefined)
     .optional(),
+  relay: object({
+    phone: textField
+      .matches(/^\+[1-9]\d{6,14}$/)
+      .nullable()
+      .default(null),
+    messages: boolean().strict().default(false),
+  })
+    .default(undefined)
+    .optional(),
+  message: object({ text: messageField }).default(undefined).optional(),
   extras: array(
     object({ kind: textField.oneOf(EXTRA_KINDS).required(), amount: countField.max(10_000_000).required() }),
   ).max(50),

@@ -28,3 +28,13 @@ export function withCoverage(markets, place) {
   const market = marketAt(markets, place);
   return { ...inMarket(place, market), served: market !== undefined };
 }
+
+/**
+ * What a ride keeps of its market, so that its receipt and its payments outlast a change to the file.
+ * @param {Market} market
+ */
+export const keptOf = ({ id, merchantAccountId, operator: { name, address } }) => ({
+  id,
+  merchantAccountId,
+  operator: { name, address },
+});

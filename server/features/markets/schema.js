@@ -1,4 +1,5 @@
-import { array, number, object, string } from 'yup';
+import { array, boolean, number, object, string } from 'yup';
+import { toE164 } from '../../../src/shared/rules/inputs.js';
 import { timezoneNamed } from '../../../src/shared/rules/localTime.js';
 import { minorDigits } from '../../../src/shared/rules/money.js';
 
@@ -55,6 +56,31 @@ const rate = group({
   gratuityPercent: percent,
 });
 
+const circle = { lat: decimal(-90, 90), lng: decimal(-180, 180), radiusKm: decimal(0.1, 500) };
+
+const yesOrNo = boolean()
+  .transform((value) => (/^(yes|on|no|off)$/i.test(value) ? /^(yes|on)$/i.test(value) : value))
+  .typeError('must be true or false');
+
+const phone = string()
+  .typeError('must be text')
+  .transform((given) => (typeof given === 'string' && toE164(given)) || given)
+  .test(
+    'phone',
+    'must be a phone number with its country code, such as +1 212 555 0100',
+    (given) => given == null || toE164(given) !== null,
+  )
+  .nullable()
+  .default(null);
+
+const airport = group({
+  code: text('LHR')
+    .uppercase()
+    .matches(/^[A-Z]{3}$/, 'must be three letters, such as LHR'),
+  name: text(),
+  area: group(circle),
+});
+
 export const marketSchema = group({
   id: text('new-york'),
   timezone: text('Europe/London')
@@ -71,13 +97,13 @@ export const marketSchema = group({
     .uppercase()
     .oneOf(Intl.supportedValuesOf('currency'), 'must be an ISO 4217 code such as USD'),
   merchantAccountId: text(),
-  operator: group({ name: text(), address: text() }),
-  areas: array(
-    group({ name: text(), lat: decimal(-90, 90), lng: decimal(-180, 180), radiusKm: decimal(0.1, 500) }),
-  )
+  threeDSecure: yesOrNo.default(false),
+  operator: group({ name: text(), address: text(), phone }),
+  areas: array(group({ name: text(), ...circle }))
     .typeError('must be a list')
     .required(MISSING)
     .min(1, 'needs at least one circle'),
+  airports: array(airport).typeError('must be a list').default([]),
   taxPercent: percent,
   fees: wholeAmount,
   rates: group({ SEDAN: rate, SUV: rate, VAN: rate, STRETCH: rate }),

@@ -24,7 +24,7 @@ import { setBack } from './pace.js';
 
 /** @param {Refusal} refusal */
 export const isCardAtFault = ({ reason }) =>
-  reason === 'soft' || reason === 'hard' || reason === 'unsupported';
+  ['soft', 'hard', 'unsupported', 'authenticate', 'unverified'].includes(reason);
 
 /**
  * @param {string} code
@@ -59,7 +59,7 @@ function afterHold(call, outcome, found, now) {
     return {
       result,
       ride: isCardAtFault(outcome)
-        ? declined(ride, now, outcome.reason !== 'soft')
+        ? declined(ride, now, outcome.reason)
         : setBack(ride, call, outcome.reason),
     };
   }

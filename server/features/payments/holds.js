@@ -8,7 +8,8 @@
 import { toDecimal } from '../../../src/shared/rules/money.js';
 import { LEASE_LIFE, waitTurn } from '../../platform/leases.js';
 import { coded, Problem } from '../../platform/problem.js';
-import { allowHold, noteDecline } from '../cards/payer.js';
+import { askBankOfHold, cardProblem } from '../cards/authentication.js';
+import { noteMandate } from '../cards/cards.js';
 import { withRides } from '../rides/store.js';
 import { isInDoubt, makeCall, readBooks, recordResult, takeOver } from './calls.js';
 import { carryOn, conclude } from './conclude.js';
@@ -27,12 +28,12 @@ import { asHold, newOrderId } from './orders.js';
  * @template T
  * @param {Context} context
  * @param {HoldRequest} request
- * @param {boolean} riderPresent
+ * @param {Payer | null} payer The rider, if they are waiting for it.
  * @param {(call: Call, outcome: Outcome) => Promise<T>} finish
  */
-export function sendHold(context, { ride, card, amount, guard }, riderPresent, finish) {
+export function sendHold(context, { ride, card, amount, guard }, payer, finish) {
   const orderId = newOrderId(ride.id, 'hold');
-  const request = { orderId, amount, cardId: card.id, riderPresent };
+  const request = { orderId, amount, cardId: card.id, riderPresent: payer !== null };
   const sale = {
     orderId,
     amount: toDecimal(amount, ride.fare.currency),
@@ -43,16 +44,8 @@ export function sendHold(context, { ride, card, amount, guard }, riderPresent, f
     context,
     { rideId: ride.id, userId: ride.userId, kind: 'hold', request, transactionId: null },
     guard,
-    async (call) => finish(call, await context.gateway.hold(sale, riderPresent)),
+    async (call) => finish(call, await context.gateway.hold(sale, payer)),
   );
-}
-
-/** @param {Exclude<Outcome, { is: 'done' }>} outcome */
-function problemOf(outcome) {
-  const cause = coded(outcome.code);
-  if (outcome.is === 'unknown' || !isCardAtFault(outcome))
-    return new Problem('PAYMENTS_UNAVAILABLE', {}, cause);
-  return new Problem(outcome.reason === 'unsupported' ? 'CARD_NOT_SUPPORTED' : 'CARD_DECLINED', {}, cause);
 }
 
 /**
@@ -90,20 +83,42 @@ async function clearTheWay(context, rideId) {
  * Holds an amount for a rider who is waiting, and commits the call's result with whatever `attach`
  * saves. A hold that does not get that far is voided. Gives undefined if another request came first.
  * @param {Context} context
- * @param {HoldRequest & { payer: Payer, readsNothing?: boolean }} request
+ * @param {HoldRequest & { payer: Payer, isNew?: boolean, hasBankAsked?: boolean }} request A new ride reads nothing in its commit.
  * @param {(transaction: RideTransaction, hold: Hold) => Promise<Ride>} attach
  */
 export async function holdForRider(context, request, attach) {
-  const { ride, payer } = request;
-  await allowHold(context, payer);
+  const { ride, card, payer, isNew = false, hasBankAsked = false } = request;
+  await payer.allowHold();
+  /** @param {boolean} asked */
+  const askBank = (asked) =>
+    askBankOfHold(
+      context,
+      {
+        card,
+        merchantAccountId: ride.market.merchantAccountId,
+        amount: toDecimal(request.amount, ride.fare.currency),
+        reservationId: isNew ? null : ride.id,
+      },
+      asked,
+    );
+  const isRequired = hasBankAsked || context.markets.find(({ id }) => id === ride.market.id)?.threeDSecure;
+  if (isRequired && !payer.verifiedNonce) throw await askBank(hasBankAsked);
 
   /** @type {(call: Call, outcome: Outcome) => Promise<Ride>} */
   async function keep(call, outcome) {
-    if (outcome.is !== 'done') {
-      if (outcome.is === 'refused' && isCardAtFault(outcome)) await noteDecline(context, payer);
-      throw problemOf(outcome);
+    if (outcome.is === 'refused' && outcome.reason === 'authenticate') throw await askBank(true);
+    if (outcome.is === 'refused' && isCardAtFault(outcome)) {
+      await payer.noteDecline();
+      throw cardProblem(outcome, 'CARD_DECLINED');
     }
+    if (outcome.is !== 'done') throw new Problem('PAYMENTS_UNAVAILABLE', {}, coded(outcome.code));
     const sale = outcome.transaction;
+    // The nonce comes from the phone, and may stand for any card at all.
+    if (payer.verifiedNonce && sale.cardToken !== card.processorToken) {
+      await payer.noteDecline();
+      throw new Problem('AUTHENTICATION_FAILED', {}, coded('ANOTHER_CARD'));
+    }
+    if (payer.verifiedNonce && !card.hasMandate) await noteMandate(context.db, card);
     if (sale.currency !== ride.fare.currency) {
       throw new Problem('PAYMENTS_UNAVAILABLE', {}, coded(`WRONG_CURRENCY for market ${ride.market.id}`));
     }
@@ -114,11 +129,11 @@ export async function holdForRider(context, request, attach) {
         recordResult(transaction.write, call, { state: 'done', transactionId: sale.id });
         return saved;
       },
-      request,
+      { readsNothing: isNew },
     );
   }
 
-  const saved = await sendHold(context, request, true, (call, outcome) =>
+  const saved = await sendHold(context, request, payer, (call, outcome) =>
     keep(call, outcome).catch(async (error) => {
       // If this fails too, the lease runs out and a worker takes the call over.
       await conclude(context, call, outcome)

@@ -46,10 +46,10 @@ async function takeStep(context, books, ride, step) {
       return rewrite(context, books, ride, ride, step.capture.transactionId);
     case 'hold': {
       const card = await cardToCharge(context.db, ride);
-      if (!card) return rewrite(context, books, ride, declined(ride, context.now(), true));
+      if (!card) return rewrite(context, books, ride, declined(ride, context.now(), 'hard'));
       if (card.id !== ride.paymentMethodId)
         return rewrite(context, books, ride, { ...ride, ...cardFields(card) });
-      return sendHold(context, { ride, card, amount: step.amount, guard }, false, (call, outcome) =>
+      return sendHold(context, { ride, card, amount: step.amount, guard }, null, (call, outcome) =>
         conclude(context, call, outcome),
       );
     }

@@ -4,6 +4,7 @@
 import { object } from 'yup';
 import { labelField, searchField } from '../../../src/shared/rules/inputs.js';
 import { idParams, latField, lngField, placeSchema } from '../../platform/http/input.js';
+import { spokenBy } from '../../platform/http/language.js';
 import { listOf, nothing, orNull, shape, text } from '../../platform/http/schemas.js';
 import { withCoverage } from '../markets/coverage.js';
 import { listPlaces, removePlace, renamePlace, savePlace } from './saved.js';
@@ -41,6 +42,7 @@ export function placeRoutes(api, { db, geocoder, limits, markets }) {
     await spendSearch(request);
     const { places, areas } = await geocoder.search(
       q,
+      spokenBy(request).language,
       lat === undefined || lng === undefined ? undefined : { lat, lng },
     );
     return { places: places.map(covered), tooBroad: areas.map(({ address }) => address) };
@@ -48,7 +50,7 @@ export function placeRoutes(api, { db, geocoder, limits, markets }) {
 
   api.get('/places/reverse', { schema: REVERSE }, async (request) => {
     await spendSearch(request);
-    const place = await geocoder.placeAt(request.query);
+    const place = await geocoder.placeAt(request.query, spokenBy(request).language);
     return { place: place && covered(place) };
   });
 

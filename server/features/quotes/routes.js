@@ -9,7 +9,7 @@ import { instantField, placeSchema } from '../../platform/http/input.js';
 import { listOf, shape } from '../../platform/http/schemas.js';
 import { Problem, refuseIf } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
-import { inMarket, marketAt } from '../markets/coverage.js';
+import { inMarket, keptOf, marketAt } from '../markets/coverage.js';
 import { fareFor } from './pricing.js';
 import { quoteReply, routeReply } from './schemas.js';
 import { saveQuotes } from './store.js';
@@ -46,7 +46,7 @@ export function quoteRoutes(api, { db, limits, markets, roads, now }) {
       pickupAt,
       pickupTimezone: market.timezone,
       route,
-      market: { id: market.id, merchantAccountId: market.merchantAccountId, operator: market.operator },
+      market: keptOf(market),
     };
     const expiresAt = iso(now() + QUOTE_LIFE);
     const prices = CLASS_CODES.map((classCode) => ({

@@ -1,20 +1,55 @@
-/** @import { Database } from '../../platform/database/tables.js' */
-import { instant, orNull, shape, text } from '../../platform/http/schemas.js';
+/** @import { User } from '../../../src/shared/rules/types.js' */
+/** @import { Database, Tables } from '../../platform/database/tables.js' */
+import { LANGUAGES, languageOf } from '../../../src/shared/rules/languages.js';
+import { localeFor } from '../../../src/shared/text/locale.js';
+import { flag, instant, oneOf, orNull, shape, text } from '../../platform/http/schemas.js';
 import { Problem } from '../../platform/problem.js';
 
-const userFields = {
+/** @typedef {Pick<Tables['users'], (typeof USER_COLUMNS)[number]>} Rider */
+
+export const userReply = shape({
   id: text,
   email: text,
   firstName: orNull(text),
   lastName: orNull(text),
   phoneE164: orNull(text),
+  language: oneOf(LANGUAGES),
+  hasChosenLanguage: flag,
+  phoneLocale: orNull(text),
   defaultPaymentMethodId: orNull(text),
   deletionRequestedAt: orNull(instant),
   createdAt: instant,
-};
+});
 
-export const userReply = shape(userFields);
-export const USER_COLUMNS = /** @type {(keyof typeof userFields)[]} */ (Object.keys(userFields));
+export const USER_COLUMNS = /** @type {const} */ ([
+  'id',
+  'email',
+  'firstName',
+  'lastName',
+  'phoneE164',
+  'chosenLanguage',
+  'phoneLocale',
+  'defaultPaymentMethodId',
+  'deletionRequestedAt',
+  'createdAt',
+]);
+
+/**
+ * @param {Rider} rider
+ * @returns {User}
+ */
+export const userOf = ({ chosenLanguage, ...rider }) => ({
+  ...rider,
+  language: languageOf(chosenLanguage, rider.phoneLocale),
+  hasChosenLanguage: chosenLanguage !== null,
+});
+
+/**
+ * How to write to a rider.
+ * @param {Pick<Rider, 'chosenLanguage' | 'phoneLocale'>} rider
+ */
+export const localeOf = ({ chosenLanguage, phoneLocale }) =>
+  localeFor(languageOf(chosenLanguage, phoneLocale), phoneLocale);
 
 /**
  * @param {Database} db
@@ -22,6 +57,18 @@ export const USER_COLUMNS = /** @type {(keyof typeof userFields)[]} */ (Object.k
  */
 export const selectRider = (db, userId) =>
   db.selectFrom('users').select(USER_COLUMNS).where('id', '=', userId);
+
+/**
+ * @param {Database} db
+ * @param {string} email
+ */
+export const riderWithEmail = (db, email) =>
+  db
+    .selectFrom('users')
+    .select(USER_COLUMNS)
+    .where('email', '=', email)
+    .where('deletionRequestedAt', 'is', null)
+    .executeTakeFirst();
 
 /**
  * Locks the rider's row, so that cards, places and deletion cannot change under a transaction.

@@ -1,45 +1,53 @@
 /** @import { Api } from 'fastify' */
 /** @import { Context } from '../../context.js' */
+import { sql } from 'kysely';
+import { v7 as newId } from 'uuid';
 import { object } from 'yup';
 import { codeField, emailField } from '../../../src/shared/rules/inputs.js';
-import { nothing, shape, text } from '../../platform/http/schemas.js';
-import { networkOf } from '../../platform/limits.js';
+import { spokenBy } from '../../platform/http/language.js';
+import { nothing } from '../../platform/http/schemas.js';
+import { iso } from '../../platform/time.js';
 import { redeemCode, sendCode } from './codes.js';
-import { userReply } from './riders.js';
-import { bearerToken, endSessions, hashToken } from './sessions.js';
+import { riderWithEmail, USER_COLUMNS } from './riders.js';
+import { endSessions, openSession, sessionReply, tokenHashOf } from './sessions.js';
 
 const ASK = { body: object({ email: emailField }), response: { 204: nothing } };
-const REDEEM = {
-  body: object({ email: emailField, code: codeField }),
-  response: { 200: shape({ token: text, user: userReply }) },
-};
+const REDEEM = { body: object({ email: emailField, code: codeField }), response: { 200: sessionReply } };
 
 /**
  * @param {Api} api
  * @param {Context} context
  */
 export function signInRoutes(api, context) {
-  const { limits, db } = context;
+  const { db, now } = context;
 
-  api.post(
-    '/auth/code',
-    { schema: ASK, config: { public: true } },
-    async ({ body: { email }, ip }, reply) => {
-      await limits.spend('codesPerAddress', networkOf(ip));
-      await limits.spend('codesPerEmail', email);
-      await limits.spend('codesPerEmailDaily', email);
-      await sendCode(context, email);
-      reply.code(204);
-    },
-  );
+  api.post('/auth/code', { schema: ASK, config: { public: true } }, async (request, reply) => {
+    const { email } = request.body;
+    const language = (await riderWithEmail(db, email))?.chosenLanguage ?? spokenBy(request).language;
+    await sendCode(context, { email, purpose: 'signIn' }, request, language);
+    reply.code(204);
+  });
 
-  api.post('/auth/token', { schema: REDEEM, config: { public: true } }, async ({ body, ip }) => {
-    await limits.spend('guessesPerAddress', networkOf(ip));
-    return redeemCode(context, body.email, body.code);
+  api.post('/auth/token', { schema: REDEEM, config: { public: true } }, (request) => {
+    const { email } = request.body;
+    return redeemCode(context, { email, purpose: 'signIn' }, request, async (trx) => {
+      const rider = await trx
+        .insertInto('users')
+        .values({ id: newId(), email, phoneLocale: spokenBy(request).phoneLocale, createdAt: iso(now()) })
+        .onConflict((conflict) =>
+          conflict
+            .column('email')
+            .where('deletionRequestedAt', 'is', null)
+            .doUpdateSet({ phoneLocale: sql`coalesce("users"."phoneLocale", excluded."phoneLocale")` }),
+        )
+        .returning(USER_COLUMNS)
+        .executeTakeFirstOrThrow();
+      return openSession(trx, rider, now());
+    });
   });
 
   api.delete('/auth/token', { schema: { response: { 204: nothing } } }, async (request, reply) => {
-    await endSessions(db, 'tokenHash', hashToken(bearerToken(request)));
+    await endSessions(db, 'tokenHash', tokenHashOf(request)).execute();
     reply.code(204);
   });
 }

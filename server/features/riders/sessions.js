@@ -4,29 +4,35 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY } from '../../../src/shared/rules/limits.js';
 import { anyOf, batchedById } from '../../platform/database/batched.js';
+import { shape, text } from '../../platform/http/schemas.js';
 import { iso } from '../../platform/time.js';
+import { userOf, userReply } from './riders.js';
 
 const SESSION_LIFE = 180 * DAY;
 
 /** @param {string} token */
-export const hashToken = (token) => hash('sha256', token, 'base64url');
+const hashToken = (token) => hash('sha256', token, 'base64url');
 
 /** @param {FastifyRequest} request */
-export const bearerToken = (request) =>
-  /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+const bearerToken = (request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+
+/** @param {FastifyRequest} request */
+export const tokenHashOf = (request) => hashToken(bearerToken(request));
+
+export const sessionReply = shape({ token: text, user: userReply });
 
 /**
  * @param {Database} trx
- * @param {string} userId
+ * @param {import('./riders.js').Rider} rider
  * @param {number} now
  */
-export async function openSession(trx, userId, now) {
+export async function openSession(trx, rider, now) {
   const token = randomBytes(32).toString('base64url');
   await trx
     .insertInto('sessions')
-    .values({ tokenHash: hashToken(token), userId, expiresAt: iso(now + SESSION_LIFE) })
+    .values({ tokenHash: hashToken(token), userId: rider.id, expiresAt: iso(now + SESSION_LIFE) })
     .execute();
-  return token;
+  return { token, user: userOf(rider) };
 }
 
 const findSession = batchedById((db, hashes) =>
@@ -54,5 +60,4 @@ export async function sessionOf({ db, now }, request) {
  * @param {'tokenHash' | 'userId'} column
  * @param {string} value
  */
-export const endSessions = (trx, column, value) =>
-  trx.deleteFrom('sessions').where(column, '=', value).execute();
+export const endSessions = (trx, column, value) => trx.deleteFrom('sessions').where(column, '=', value);

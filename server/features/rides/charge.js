@@ -105,6 +105,7 @@ export function chargeOf(ride) {
     currency: ride.fare.currency,
     capturedAt: captures.at(-1)?.at ?? null,
     paymentStatus,
+    needsAuthentication: paymentStatus === 'FAILED' && ride.payment.needsAuthentication,
     due: isOpen(ride.status) && paymentStatus !== 'FAILED' ? 0 : Math.max(0, total - amountCollected(ride)),
     payments: captures.map(({ card, amount }) => ({ brand: card.brand, last4: card.last4, amount })),
     refunds: refunds.map(({ amount, at, kind }) => ({ amount, at, kind })),

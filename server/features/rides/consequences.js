@@ -1,9 +1,9 @@
 // What follows from a change is worked out here from the ride before and after, so that no caller
 // can forget a message, a payment or a deadline.
-/** @import { Job } from '../../platform/jobs.js' */
+/** @import { Job, PushTopic } from '../../platform/jobs.js' */
 /** @import { Progress, Ride } from './record.js' */
 import { SECOND } from '../../../src/shared/rules/limits.js';
-import { isOpen } from '../../../src/shared/rules/status.js';
+import { isBeforeBoarding, isOpen } from '../../../src/shared/rules/status.js';
 import { iso } from '../../platform/time.js';
 import { awaitsEta, nextDeadline } from './deadlines.js';
 import { closedAtOf } from './lifecycle.js';
@@ -16,6 +16,35 @@ export const LOOK_AGAIN = 5 * SECOND;
 const endedWithoutRider = ({ status, cancelReason }) =>
   status === 'NO_SHOW' ||
   (cancelReason !== null && cancelReason !== 'RIDER' && cancelReason !== 'ACCOUNT_DELETED');
+
+/**
+ * What the rider is told of.
+ * @param {Ride} before
+ * @param {Ride} after
+ */
+function newsFor(before, after) {
+  /** @param {Ride['status']} status */
+  const reached = (status) => after.status === status && before.status !== status;
+  const [car, oldCar] = [after, before].map(
+    ({ assignment }) => assignment && assignment.chauffeurFirstName + assignment.plate,
+  );
+  /** @type {[applies: boolean, PushTopic][]} */
+  const all = [
+    [reached('CONFIRMED'), 'confirmed'],
+    // The news of an arrival names the car itself.
+    [car !== null && car !== oldCar && isBeforeBoarding(after.status) && !reached('ARRIVED'), 'assigned'],
+    [reached('EN_ROUTE'), 'enRoute'],
+    [reached('ARRIVED'), 'arrived'],
+    [reached('COMPLETED'), 'completed'],
+    [isOpen(before.status) && endedWithoutRider(after), 'ending'],
+    [after.thread.lastReply > before.thread.lastReply, 'message'],
+    [before.payment.declines === 0 && after.payment.declines > 0, 'card'],
+    // Tries on the card stop here, so the rider must hear of it even after an ordinary decline.
+    [!before.payment.needsAuthentication && after.payment.needsAuthentication, 'card'],
+    [!before.remindedOfCard && after.remindedOfCard, 'expiry'],
+  ];
+  return new Set(all.filter(([applies]) => applies).map(([, topic]) => topic));
+}
 
 /**
  * The hold that the ride gave up without its being captured.
@@ -49,14 +78,12 @@ export function jobsAfter(before, after, now) {
     jobs.push({ name: 'settle', data: { rideId } });
   }
   if (!before) return jobs;
-  if (isOpen(before.status) && endedWithoutRider(after)) {
-    jobs.push({ name: 'notice', data: { rideId, about: 'ending' } });
-  }
-  if (before.payment.declines === 0 && after.payment.declines > 0) {
-    jobs.push({ name: 'notice', data: { rideId, about: 'card' } });
-  }
-  if (!before.remindedOfCard && after.remindedOfCard) {
-    jobs.push({ name: 'notice', data: { rideId, about: 'expiry' } });
+  if (after.thread.fromRider > before.thread.fromRider) jobs.push({ name: 'relay', data: { rideId } });
+  for (const about of newsFor(before, after)) {
+    const message = about === 'message' ? after.thread.lastReply : undefined;
+    jobs.push({ name: 'push', data: { rideId, about, status: after.status, at: now, message } });
+    if (about === 'ending' || about === 'card' || about === 'expiry')
+      jobs.push({ name: 'notice', data: { rideId, about } });
   }
   return jobs;
 }
@@ -72,6 +99,7 @@ const progressOf = (ride, now) => ({
   shownFrom: ride.assignment && isOpen(ride.status) ? ride.assignmentSequence : null,
   boardedFrom: ride.boardedSequence,
   awaitsEta: awaitsEta(ride, now),
+  thread: ride.thread.revision,
 });
 
 /**
@@ -91,6 +119,7 @@ export function rowFor(ride, now) {
     dueAt: deadline ? iso(deadline.at) : null,
     // A step that is due has its job already.
     payAt: step ? iso(step.at > now ? step.at : now + LOOK_AGAIN) : null,
+    guest: ride.passengerName,
     progress: progressOf(ride, now),
     record: ride,
   };

@@ -73,6 +73,8 @@ export function newRide({ quote, card, details, hold }, now) {
     boardedSequence: null,
     firstEta: null,
     heardAt: createdAt,
+    relay: { phone: null, takesMessages: false, sequence: 0 },
+    thread: { revision: 0, length: 0, fromRider: 0, lastReply: 0 },
     extras: {},
     cancelFee: 0,
     cancelReason: null,

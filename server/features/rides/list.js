@@ -13,9 +13,9 @@ export const CURSOR = new RegExp(`^\\d{1,13}_${ID_PATTERN}$`);
 /**
  * @param {Database} db
  * @param {string} userId
- * @param {{ scope: 'upcoming' | 'past', cursor?: string }} query
+ * @param {{ scope: 'upcoming' | 'past', cursor?: string, guest?: string | null, own?: boolean }} query
  */
-export async function listRides(db, userId, { scope, cursor }) {
+export async function listRides(db, userId, { scope, cursor, guest, own }) {
   const upcoming = scope === 'upcoming';
   const [time, direction] = ORDERS[scope];
   let query = db
@@ -23,6 +23,8 @@ export async function listRides(db, userId, { scope, cursor }) {
     .select(['id', time, 'record'])
     .where('userId', '=', userId)
     .where('open', '=', sql.lit(upcoming))
+    .$if(Boolean(guest), (all) => all.where('guest', '=', String(guest)))
+    .$if(Boolean(own), (all) => all.where('guest', 'is', null))
     .orderBy(time, direction)
     .orderBy('id', direction)
     .limit(sql.lit(PAGE_SIZE + 1));

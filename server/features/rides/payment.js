@@ -9,7 +9,7 @@ import { knownTotal } from './charge.js';
 const RETRY_PAUSES = [10 * MINUTE, HOUR, 6 * HOUR, DAY, DAY, DAY, 3 * DAY, 7 * DAY];
 
 const NO_SETBACKS = { setbacks: 0, pausedUntil: null };
-export const FRESH_START = { declines: 0, retryAt: null, ...NO_SETBACKS };
+export const FRESH_START = { declines: 0, retryAt: null, needsAuthentication: false, ...NO_SETBACKS };
 
 /**
  * @param {Ride} ride
@@ -29,15 +29,16 @@ export const held = (ride, hold) =>
 /**
  * @param {Ride} ride
  * @param {number} now
- * @param {boolean} [isFinal] The card must not be tried again.
+ * @param {import('../../services/braintree/replies.js').Refusal['reason']} [reason] Only a soft decline is tried again.
  */
-export function declined(ride, now, isFinal = false) {
-  const pause = isFinal ? undefined : RETRY_PAUSES.at(ride.payment.declines);
+export function declined(ride, now, reason = 'soft') {
+  const pause = reason === 'soft' ? RETRY_PAUSES.at(ride.payment.declines) : undefined;
   return withPayment(ride, {
     ...NO_SETBACKS,
     hold: null,
     declines: ride.payment.declines + 1,
     retryAt: pause ? iso(now + pause) : null,
+    needsAuthentication: reason === 'authenticate' || reason === 'unverified',
   });
 }
 

@@ -18,6 +18,7 @@
  * @property {RideRefund[]} refunds
  * @property {number} declines The card's refusals in a row.
  * @property {string | null} retryAt When a declined card is next tried; null if never.
+ * @property {boolean} needsAuthentication The last refusal was for want of the rider.
  * @property {number} setbacks Calls in a row that failed through no fault of the card.
  * @property {string | null} pausedUntil
  * @property {{ total: number, isAbove: boolean } | null} asCharged What the gateway took for events that a restored backup lacks.
@@ -58,6 +59,8 @@
  * @property {number | null} boardedSequence The first event that had the rider on board.
  * @property {string | null} firstEta When an on-demand car was first expected.
  * @property {string} heardAt The last word from dispatch.
+ * @property {{ phone: string | null, takesMessages: boolean, sequence: number }} relay As the event with this sequence stated it.
+ * @property {{ revision: number, length: number, fromRider: number, lastReply: number }} thread Its messages are rows of their own.
  * @property {string | null} freeUntil Replaces a deadline for changes that passed while the API was down.
  * @property {Partial<Record<ExtraKind, { amount: number, sequence: number }>>} extras
  * @property {number} cancelFee
@@ -75,6 +78,7 @@
  * @property {number | null} shownFrom The first event whose position the rider may see.
  * @property {number | null} boardedFrom The first event whose ETA counts to the drop-off.
  * @property {boolean} awaitsEta
+ * @property {number} thread Its revision.
  */
 
 export {};

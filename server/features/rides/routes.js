@@ -1,6 +1,7 @@
 /** @import { Api } from 'fastify' */
 /** @import { Context } from '../../context.js' */
-import { object } from 'yup';
+import { boolean, object } from 'yup';
+import { guestNameField } from '../../../src/shared/rules/inputs.js';
 import { idParams, textField } from '../../platform/http/input.js';
 import { listOf, orNull, shape, text } from '../../platform/http/schemas.js';
 import { ownedBy } from '../../platform/problem.js';
@@ -13,6 +14,8 @@ const LIST = {
   querystring: object({
     scope: textField.oneOf(/** @type {const} */ (['upcoming', 'past'])).required(),
     cursor: textField.matches(CURSOR),
+    guest: guestNameField,
+    own: boolean(),
   }),
   response: { 200: shape({ reservations: listOf(reservationReply), nextCursor: orNull(text) }) },
 };

@@ -38,6 +38,20 @@ export const openRidesOf = (db, userId) =>
     .orderBy('pickupAt')
     .orderBy('id');
 
+/**
+ * Those that are open, or have money still to move. Soonest first.
+ * @param {Database} db
+ * @param {string} userId
+ */
+export async function unsettledRidesOf(db, userId) {
+  const rows = await rideRecords(db)
+    .where('userId', '=', userId)
+    .where(({ not }) => not('settled'))
+    .orderBy('pickupAt')
+    .execute();
+  return rows.map(({ record }) => record);
+}
+
 /** `revision` rises with every save, seen by the rider or not. */
 export const findRideRow = batchedById((db, ids) =>
   rideRecords(db).select(['id', 'revision']).where('id', '=', anyOf(ids)).execute(),
@@ -53,6 +67,7 @@ export const findRideAndRider = batchedById((db, ids) =>
   rideRecords(db)
     .innerJoin('users', 'users.id', 'rides.userId')
     .select(['rides.id', 'email', 'firstName', 'lastName', 'phoneE164', 'deletionRequestedAt'])
+    .select(['chosenLanguage', 'phoneLocale'])
     .where('rides.id', '=', anyOf(ids))
     .execute(),
 );

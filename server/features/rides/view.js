@@ -1,8 +1,22 @@
 /** @import { Reservation } from '../../../src/shared/rules/types.js' */
 /** @import { Ride } from './record.js' */
+import { RELAY_OUTLASTS } from '../../../src/shared/rules/relay.js';
 import { detailsOf } from '../../../src/shared/rules/rideDetails.js';
+import { iso } from '../../platform/time.js';
 import { chargeOf } from './charge.js';
 import { cardExpiresFirst, deadlinesOf } from './deadlines.js';
+import { closedAtOf } from './lifecycle.js';
+
+/** @param {Ride} ride */
+function relayOf(ride) {
+  const closedAt = closedAtOf(ride);
+  return {
+    phone: ride.relay.phone,
+    takesMessages: ride.relay.takesMessages,
+    until: closedAt && iso(Date.parse(closedAt) + RELAY_OUTLASTS),
+    lastReply: ride.thread.lastReply,
+  };
+}
 
 /**
  * What a rider may see of a ride.
@@ -15,6 +29,7 @@ export const reservationOf = (ride) => ({
   version: ride.version,
   type: ride.type,
   status: ride.status,
+  marketId: ride.market.id,
   pickup: ride.pickup,
   dropoff: ride.dropoff,
   pickupAt: ride.pickupAt,
@@ -33,6 +48,7 @@ export const reservationOf = (ride) => ({
   timeline: ride.timeline,
   deadlines: deadlinesOf(ride),
   assignment: ride.assignment && { reservationId: ride.id, ...ride.assignment },
+  relay: relayOf(ride),
   charge: chargeOf(ride),
   createdAt: ride.createdAt,
   updatedAt: ride.updatedAt,

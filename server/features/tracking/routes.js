@@ -13,6 +13,8 @@ import {
   text,
 } from '../../platform/http/schemas.js';
 import { found, ownedBy, Problem } from '../../platform/problem.js';
+import { threadReply } from '../messages/routes.js';
+import { readThread } from '../messages/thread.js';
 import { sessionOf } from '../riders/sessions.js';
 import { reservationOrNull } from '../rides/schemas.js';
 import { findRide } from '../rides/store.js';
@@ -38,8 +40,14 @@ const POSITION = {
 };
 const LIVE = {
   params: idParams,
-  querystring: object({ version: counter.default(0), after: counter.default(0) }),
-  response: { 200: shape({ reservation: reservationOrNull, position: orNull(positionReply) }) },
+  querystring: object({ version: counter.default(0), after: counter.default(0), thread: counter }),
+  response: {
+    200: shape({
+      reservation: reservationOrNull,
+      position: orNull(positionReply),
+      thread: orNull(threadReply),
+    }),
+  },
 };
 
 /**
@@ -52,9 +60,9 @@ export function trackingRoutes(api, context) {
   /**
    * @param {FastifyRequest & { params: { id: string } }} request
    * @param {FastifyReply} reply
-   * @param {{ version: number, after: number }} known What the caller has already.
+   * @param {{ version: number, after: number, thread?: number }} known What the caller has already.
    */
-  function news(request, reply, { version, after }) {
+  function news(request, reply, { version, after, thread = Infinity }) {
     const { userId, params } = request;
     let isFirst = true;
     async function read() {
@@ -66,13 +74,18 @@ export function trackingRoutes(api, context) {
       isFirst = false;
       if (!session) throw new Problem('UNAUTHENTICATED');
       const own = ownedBy(track, userId);
-      return { isNewer: own.progress.version > version, position: visiblePosition(own) };
+      const { progress } = own;
+      return {
+        isNewer: progress.version > version,
+        revision: progress.thread > thread ? progress.thread : null,
+        position: visiblePosition(own),
+      };
     }
     const poll = { rideId: params.id, userId, response: reply.raw };
     return watchers.watch(
       poll,
       read,
-      ({ isNewer, position }) => isNewer || (position?.sequence ?? 0) > after,
+      ({ isNewer, revision, position }) => isNewer || revision !== null || (position?.sequence ?? 0) > after,
     );
   }
 
@@ -82,10 +95,11 @@ export function trackingRoutes(api, context) {
   });
 
   api.get('/reservations/:id/live', { schema: LIVE }, async (request, reply) => {
-    const { isNewer, position } = await news(request, reply, request.query);
+    const { isNewer, revision, position } = await news(request, reply, request.query);
     return {
       reservation: isNewer ? reservationOf(found(await findRide(db, request.params.id))) : null,
       position,
+      thread: revision === null ? null : await readThread(db, request.params.id, revision),
     };
   });
 }

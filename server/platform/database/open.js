@@ -3,6 +3,7 @@ import { Migrator } from 'kysely';
 import { Problem, SetupError } from '../problem.js';
 import * as firstRelease from './migrations/0001-first-release.js';
 import * as severalServers from './migrations/0002-several-servers.js';
+import * as ridersAndGuests from './migrations/0003-riders-and-guests.js';
 import { connect } from './pool.js';
 
 /**
@@ -18,7 +19,11 @@ import { connect } from './pool.js';
  * @property {() => Promise<void>} close
  */
 
-const MIGRATIONS = { '0001-first-release': firstRelease, '0002-several-servers': severalServers };
+const MIGRATIONS = {
+  '0001-first-release': firstRelease,
+  '0002-several-servers': severalServers,
+  '0003-riders-and-guests': ridersAndGuests,
+};
 
 /** @param {Engine} engine */
 async function migrate({ poolConfig, beforeCheckout }) {

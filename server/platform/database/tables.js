@@ -1,5 +1,7 @@
 /** @import { Generated, Kysely } from 'kysely' */
-/** @import { ChargeLine, ClassCode, Fare, Place } from '../../../src/shared/rules/types.js' */
+/** @import { Language } from '../../../src/shared/rules/languages.js' */
+/** @import { PushKind } from '../../../src/shared/rules/push.js' */
+/** @import { ChargeLine, ClassCode, Fare, Guest, Message, Passkey, Place } from '../../../src/shared/rules/types.js' */
 /** @import { Call } from '../../features/payments/calls.js' */
 /** @import { Trip } from '../../features/quotes/store.js' */
 /** @import { Progress, Ride } from '../../features/rides/record.js' */
@@ -10,18 +12,26 @@
  *
  * @typedef {object} Tables
  * @property {{ id: string, email: string, firstName: string | null, lastName: string | null, phoneE164: string | null,
- *   defaultPaymentMethodId: string | null, deletionRequestedAt: string | null, farewellDue: Generated<boolean>,
- *   createdAt: string }} users
- * @property {{ email: string, codeHash: string, triesLeft: number, expiresAt: string }} signInCodes
+ *   defaultPaymentMethodId: string | null, deletionRequestedAt: string | null, chosenLanguage: Language | null,
+ *   phoneLocale: string | null, mutedPushes: Generated<PushKind[]>, createdAt: string }} users
+ * @property {{ id: string, email: string, purpose: 'signIn' | 'email' | 'deletion', userId: string | null,
+ *   codeHash: string, askedFrom: string, tries: Generated<Record<string, number>>, expiresAt: string }} codes
+ * @property {Passkey & { userId: string, credentialId: string, publicKey: string, counter: number }} passkeys
+ * @property {{ id: string, userId: string | null, expiresAt: string }} challenges
+ * @property {{ id: string, userId: string, about: 'passkeyAdded' | 'emailChanged' | 'farewell', to: string }} letters
+ * @property {{ token: string, tokenHash: string, platform: 'ios' | 'android' }} devices
+ * @property {Guest & { userId: string, usedAt: string }} guests
+ * @property {Message & { rideId: string }} messages
  * @property {{ tokenHash: string, userId: string, expiresAt: string }} sessions
  * @property {Place & { id: string, userId: string, label: string }} savedPlaces
  * @property {{ id: string, userId: string, processorToken: string, brand: string, last4: string, expMonth: number,
  *   expYear: number, fingerprint: string | null, nonceHash: string | null, removedAt: string | null,
- *   replacementId: string | null }} cards
+ *   replacementId: string | null, hasMandate: boolean }} cards
  * @property {{ id: string, userId: string, classCode: ClassCode, fare: Fare, trip: Trip, expiresAt: string,
  *   spent: boolean }} quotes
  * @property {{ id: string, userId: string, revision: number, open: boolean, settled: boolean, pickupAt: string,
- *   closedAt: string | null, dueAt: string | null, payAt: string | null, progress: Progress, record: Ride }} rides
+ *   closedAt: string | null, dueAt: string | null, payAt: string | null, guest: string | null, progress: Progress,
+ *   record: Ride }} rides
  * @property {Call & { leaseUntil: string | null }} gatewayCalls
  * @property {{ id: string, lease: string, leaseUntil: string }} leases
  * @property {{ rideId: string, kind: 'NO_RIDE' | 'RIDE_OPEN' | 'REFUND_REFUSED' | 'UNCHECKED', foundAt: string }} differences

@@ -1,4 +1,4 @@
-const WEB_SERVICES = ['OPENCAGE_URL', 'GOOGLE_ROUTES_URL', 'BRAINTREE_SCRIPT_URL', 'DISPATCH_URL'];
+const WEB_SERVICES = ['OPENCAGE_URL', 'GOOGLE_ROUTES_URL', 'BRAINTREE_SCRIPT_URL', 'DISPATCH_URL', 'FCM_URL'];
 
 /** @param {string} url */
 export const isLoopback = (url) => /^(localhost|127(\.\d+){3}|\[::1\])$/.test(URL.parse(url)?.hostname ?? '');

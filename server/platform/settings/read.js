@@ -1,4 +1,5 @@
 import ipaddr from 'ipaddr.js';
+import { createPrivateKey } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 import { SetupError } from '../problem.js';
 import { isLoopback, productionFaults } from './production.js';
@@ -72,6 +73,21 @@ const splitList = (list) => list.split(/[\s,]+/).filter(Boolean);
 /** @param {string} url */
 const withoutLastSlash = (url) => url.replace(/\/$/, '');
 
+/**
+ * Copied out of JSON, a key keeps its quotes and has its line breaks written as \n.
+ * @param {string} value
+ */
+const pemIn = (value) => value.replace(/^"|",?$/g, '').replaceAll('\\n', '\n');
+
+/** @param {string} pem */
+function isPrivateKey(pem) {
+  try {
+    return createPrivateKey(pem).asymmetricKeyType === 'rsa';
+  } catch {
+    return false;
+  }
+}
+
 /** @param {Environment} env */
 export function readSettings(env) {
   const { faults, optional, text, checked, url, whole } = reader(env);
@@ -80,6 +96,8 @@ export function readSettings(env) {
   const outsideProduction = (value) => (production ? undefined : value);
   /** @param {string} name */
   const dailyCap = (name) => whole(name, 1_000_000_000, production ? 25_000 : 5_000_000);
+  /** @param {string[]} names Of a service that is off unless one is set, and then needs them all. */
+  const anyOf = (...names) => names.some(optional);
   const WEB = ['https', 'http'];
   const gatewayStandIn = url('BRAINTREE_URL', ['http'], '');
 
@@ -96,10 +114,9 @@ export function readSettings(env) {
       (value) => value.length >= 32,
       outsideProduction('sandbox-only-secret-for-sign-in-codes'),
     ),
-    tls:
-      optional('TLS_CERT_FILE') || optional('TLS_KEY_FILE')
-        ? { certFile: text('TLS_CERT_FILE'), keyFile: text('TLS_KEY_FILE') }
-        : null,
+    tls: anyOf('TLS_CERT_FILE', 'TLS_KEY_FILE')
+      ? { certFile: text('TLS_CERT_FILE'), keyFile: text('TLS_KEY_FILE') }
+      : null,
     trustedProxies: splitList(
       checked(
         'TRUSTED_PROXY',
@@ -144,6 +161,40 @@ export function readSettings(env) {
         checked('BRAINTREE_FRAUD_TOOLS', '"on" or "off"', (value) => /^(on|off)$/.test(value), 'off') ===
         'on',
       timeoutMs: whole('BRAINTREE_TIMEOUT_MS', 120_000, 60_000),
+    },
+    passkeys: {
+      domain: checked(
+        'PASSKEY_DOMAIN',
+        'a domain name alone, such as rides.example.com',
+        (value) => /^([a-z0-9-]+\.)*[a-z][a-z0-9-]*$/i.test(value),
+        outsideProduction('localhost') ?? '',
+      ).toLowerCase(),
+      appleAppId: checked(
+        'APPLE_APP_ID',
+        'the team id and the bundle id, such as ABCDE12345.com.example.rides',
+        (value) => /^[A-Z0-9]{10}\.[\w.-]+$/.test(value),
+        '',
+      ),
+      android: anyOf('ANDROID_PACKAGE', 'ANDROID_CERT_SHA256') && {
+        packageName: text('ANDROID_PACKAGE'),
+        fingerprints: splitList(
+          checked(
+            'ANDROID_CERT_SHA256',
+            'a list of SHA-256 fingerprints, each 32 pairs of hex digits joined by colons',
+            (value) => splitList(value).every((entry) => /^([\da-f]{2}:){31}[\da-f]{2}$/i.test(entry)),
+          ).toUpperCase(),
+        ),
+      },
+    },
+    fcm: anyOf('FCM_PROJECT_ID', 'FCM_CLIENT_EMAIL', 'FCM_PRIVATE_KEY') && {
+      url: withoutLastSlash(url('FCM_URL', WEB, 'https://fcm.googleapis.com')),
+      projectId: text('FCM_PROJECT_ID'),
+      clientEmail: text('FCM_CLIENT_EMAIL'),
+      privateKey: pemIn(
+        checked('FCM_PRIVATE_KEY', "the private_key of a service account's file", (value) =>
+          isPrivateKey(pemIn(value)),
+        ),
+      ),
     },
     dispatch: {
       url: url('DISPATCH_URL', WEB),

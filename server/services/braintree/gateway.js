@@ -12,6 +12,7 @@ import { errorCodes, outcomeOfError, refusalOf, summarize } from './replies.js';
  * @typedef {{ brand: string, last4: string, expMonth: number, expYear: number, fingerprint: string | null }} VaultedCard
  */
 
+const NO_SUCH_ACCOUNT = '91728';
 const CUSTOMER_EXISTS = '91609';
 /** A search silently stops at a limit, which is at least this. */
 const FULL_SEARCH = 20_000;
@@ -64,8 +65,11 @@ export function createGateway(settings) {
   /** @param {{ type?: string }} error */
   const unlessMissing = (error) => (error.type === 'notFoundError' ? null : gatewayDown(error));
 
-  async function clientToken() {
-    const result = await sdk.clientToken.generate({}).catch(gatewayDown);
+  /** @param {string} [merchantAccountId] The one that 3-D Secure is to run on. */
+  async function clientToken(merchantAccountId) {
+    const result = await sdk.clientToken
+      .generate(merchantAccountId ? { merchantAccountId } : {})
+      .catch(gatewayDown);
     if (!result.success) throw unavailable(errorCodes(result).join());
     return result.clientToken;
   }
@@ -137,19 +141,52 @@ export function createGateway(settings) {
     checkAvailable: probe.check,
 
     /**
-     * @param {{ customerId: string, token: string, nonce: string }} card
+     * A nonce for a vaulted card, which the rider's bank can be asked to verify. Null if the card has gone.
+     * @param {string} token
+     */
+    async nonceFor(token) {
+      const result = await sdk.paymentMethodNonce.create(token).catch(unlessMissing);
+      if (!result) return null;
+      if (!result.success) throw unavailable(errorCodes(result).join());
+      const { nonce, details } = result.paymentMethodNonce;
+      return { nonce, bin: details?.bin ?? null };
+    },
+
+    /**
+     * What 3-D Secure made of a new card's nonce. A card whose bank takes no part in it has passed.
+     * @param {string} nonce
+     * @returns {Promise<'unknown' | 'untried' | 'passed' | 'failed'>}
+     */
+    async authenticationOf(nonce) {
+      const known = await sdk.paymentMethodNonce.find(nonce).catch(unlessMissing);
+      if (!known) return 'unknown';
+      if (!known.threeDSecureInfo) return 'untried';
+      const { liabilityShifted, liabilityShiftPossible } = known.threeDSecureInfo;
+      return liabilityShifted || !liabilityShiftPossible ? 'passed' : 'failed';
+    },
+
+    /**
+     * @param {{ customerId: string, token: string, nonce: string, merchantAccountId: string, deviceData?: string }} card
      * @returns {Promise<{ card: VaultedCard } | { card: null, refusal: Refusal }>}
      */
-    async vault({ customerId, token, nonce }) {
+    async vault({ customerId, token, nonce, merchantAccountId, deviceData }) {
       const customer = await sdk.customer.create({ id: customerId }).catch(gatewayDown);
       if (!customer.success && !errorCodes(customer).includes(CUSTOMER_EXISTS))
         throw unavailable(errorCodes(customer).join());
-      const request = { customerId, token, paymentMethodNonce: nonce, options: { verifyCard: true } };
+      const options = { verifyCard: true, verificationMerchantAccountId: merchantAccountId };
+      const request = {
+        customerId,
+        token,
+        paymentMethodNonce: nonce,
+        options,
+        ...(deviceData && { deviceData }),
+      };
       const result = await sdk.paymentMethod.create(request).catch(gatewayDown);
       if (!result.success) {
         const refusal = refusalOf(result);
-        // A validation error here is about the nonce or the card behind it.
-        if (refusal.reason === 'operator' && 'verification' in result) throw unavailable(refusal.code);
+        // Any other validation error here is about the nonce or the card behind it.
+        const isOurs = 'verification' in result || errorCodes(result).includes(NO_SUCH_ACCOUNT);
+        if (refusal.reason === 'operator' && isOurs) throw unavailable(refusal.code);
         return { card: null, refusal };
       }
       const card = /** @type {braintree.CreditCard} */ (result.paymentMethod);
@@ -173,15 +210,19 @@ export function createGateway(settings) {
     /**
      * Never settles in the same call, so a request whose reply is lost can leave a hold but cannot take money.
      * @param {{ amount: string, paymentMethodToken: string, merchantAccountId: string, orderId: string }} sale
-     * @param {boolean} customerPresent
+     * @param {{ verifiedNonce?: string, deviceData?: string } | null} customer Null when they are not there.
      */
-    hold: (sale, customerPresent) =>
+    hold: ({ paymentMethodToken, ...sale }, customer) =>
       // The SDK's `sale` is this call after a check of the keys' spelling, which costs a twelfth of a booking.
       outcomeOf(
         Object(sdk.transaction).create({
           ...sale,
           type: 'sale',
-          ...(!customerPresent && { transactionSource: 'unscheduled' }),
+          ...(customer?.verifiedNonce
+            ? { paymentMethodNonce: customer.verifiedNonce, options: { threeDSecure: { required: true } } }
+            : { paymentMethodToken }),
+          ...(customer?.deviceData && { deviceData: customer.deviceData }),
+          ...(!customer && { transactionSource: 'unscheduled' }),
         }),
       ),
 

@@ -11,6 +11,7 @@
  * @property {string} orderId
  * @property {string} merchantAccountId
  * @property {{ brand: string, last4: string }} card
+ * @property {string | undefined} cardToken
  * @property {string | null} refundedId The sale that a credit refunds.
  * @property {string[]} refundIds
  * @property {string} createdAt
@@ -19,8 +20,9 @@
  * @property {Refusal | null} refusal
  *
  * @typedef {object} Refusal
- * @property {'soft' | 'hard' | 'unsupported' | 'operator' | 'unsettled' | 'outage'} reason The first three are
- *   the card's fault, and only a soft decline may be tried again. `operator` is the merchant's account or its processor.
+ * @property {'soft' | 'hard' | 'unsupported' | 'authenticate' | 'unverified' | 'operator' | 'unsettled' | 'outage'} reason
+ *   The first five are the card's fault, and only a soft decline may be tried again. With `authenticate` the bank asks
+ *   for 3-D Secure, and with `unverified` it was not passed. `operator` is the merchant's account or its processor.
  * @property {string} code Braintree's own, for the log.
  *
  * @typedef {{ is: 'done', transaction: Transaction } | ({ is: 'refused' } & Refusal) | { is: 'unknown', code: string }} Outcome
@@ -41,6 +43,8 @@ const STATES = {
 
 /** @type {Record<string, Refusal['reason'] | undefined>} Any other validation error is the operator's to mend. */
 const VALIDATION_ERRORS = {
+  81571: 'unverified',
+  81703: 'unsupported',
   91506: 'unsettled',
   91507: 'soft',
   91512: 'hard',
@@ -49,12 +53,19 @@ const VALIDATION_ERRORS = {
   91521: 'hard',
   91522: 'soft',
   91547: 'hard',
+  91564: 'unverified',
+  91565: 'unverified',
+  91567: 'unsupported',
+  91570: 'unverified',
   91577: 'unsupported',
+  91584: 'unverified',
+  91734: 'unsupported',
   95601: 'soft',
   915200: 'hard',
   915201: 'soft',
 };
 
+const BANK_ASKS = '2099';
 const REJECTIONS_NOT_OF_THE_CARD = ['application_incomplete', 'duplicate'];
 
 /** Replies that Braintree gives before it has looked at a request. */
@@ -74,9 +85,12 @@ const NEVER_CONNECTED = /ECONNREFUSED|ENOTFOUND|EAI_AGAIN/;
 function refusalIn({ status, processorResponseCode, processorResponseType, gatewayRejectionReason = '' }) {
   const code = `${status} ${gatewayRejectionReason || processorResponseCode}`;
   if (status === 'failed') return { reason: 'operator', code };
+  if (status === 'processor_declined' && processorResponseCode === BANK_ASKS)
+    return { reason: 'authenticate', code };
   if (status === 'processor_declined')
     return { reason: processorResponseType === 'hard_declined' ? 'hard' : 'soft', code };
   if (status !== 'gateway_rejected') return null;
+  if (gatewayRejectionReason === 'three_d_secure') return { reason: 'unverified', code };
   return { reason: REJECTIONS_NOT_OF_THE_CARD.includes(gatewayRejectionReason) ? 'operator' : 'soft', code };
 }
 
@@ -93,6 +107,7 @@ export const summarize = (transaction) => ({
   orderId: transaction.orderId ?? '',
   merchantAccountId: transaction.merchantAccountId ?? '',
   card: { brand: transaction.creditCard?.cardType ?? '', last4: transaction.creditCard?.last4 ?? '' },
+  cardToken: transaction.creditCard?.token,
   refundedId: transaction.refundedTransactionId ?? null,
   refundIds: transaction.refundIds ?? [],
   createdAt: transaction.createdAt,

@@ -52,6 +52,6 @@ describe('the OpenAPI document', () => {
       await ok(rider.api('PATCH', '/me', {})),
       await rider.ride(ride),
     ];
-    assert.doesNotMatch(JSON.stringify(replies), /hidden|farewell/);
+    assert.doesNotMatch(JSON.stringify(replies), /hidden|mutedPushes/);
   });
 });

@@ -7,14 +7,28 @@ import { JFK, PLAZA } from '../../support/places.js';
 import { useStack } from '../../support/useStack.js';
 
 const PUBLIC = [
+  'GET /.well-known/apple-app-site-association',
+  'GET /.well-known/assetlinks.json',
   'GET /card-form',
   'GET /card-form/form.css',
   'GET /card-form/form.js',
   'GET /card-form/jost.woff2',
+  'GET /card-form/page.js',
+  'GET /card-form/verify',
+  'GET /card-form/verify.js',
+  'GET /delete-account',
   'GET /health',
+  'GET /markets',
   'GET /openapi.json',
+  'GET /pages/jost.woff2',
+  'GET /pages/page.css',
   'POST /auth/code',
+  'POST /auth/passkey',
+  'POST /auth/passkey/options',
   'POST /auth/token',
+  'POST /delete-account/code',
+  'POST /delete-account/confirm',
+  'POST /delete-account/review',
   'POST /dispatch/events',
 ];
 const nameOf = ({ method, url }) => `${method} ${url}`;
@@ -27,7 +41,9 @@ describe('every route', () => {
   async function furnished() {
     const rider = await stack.signUp();
     const place = await ok(rider.api('POST', '/me/places', { ...PLAZA, label: 'Home' }));
-    const ride = await rider.book();
+    const guest = { passengerName: 'Grace Hopper', passengerPhone: '+12125550199' };
+    const ride = await rider.book({}, guest);
+    const { guests } = await ok(rider.api('GET', '/me/guests'));
     await stack.drive(ride, { status: 'ASSIGNED', position: { ...JFK, heading: 0, etaMinutes: 5 } });
     const quote = await rider.quote();
     const body = {
@@ -49,8 +65,19 @@ describe('every route', () => {
       note: '',
       expectedFee: 99_999,
       expectedFees: {},
+      ...guest,
+      flightNumber: null,
+      id: crypto.randomUUID(),
+      text: 'Hello',
+      token: 'a-token',
+      platform: 'ios',
+      language: 'en',
+      phoneLocale: 'en-US',
+      near: PLAZA,
+      credential: { id: 'abc', response: { clientDataJSON: 'e30' } },
+      pass: 'a.1.b',
     };
-    return { rider, ride, quote, body, ids: [ride.id, quote.id, place.id, rider.card.id] };
+    return { rider, ride, quote, body, ids: [ride.id, quote.id, place.id, rider.card.id, guests[0].id] };
   }
   const send = (rider, { method, url }, id, body, query = '') =>
     rider.api(method, url.replace(':id', id) + query, method === 'GET' ? undefined : body);
@@ -79,8 +106,8 @@ describe('every route', () => {
     const [owner, other] = [await furnished(), await furnished()];
     const belongings = () =>
       Promise.all(
-        ['/me', '/me/places', '/me/payment-methods', '/reservations?scope=upcoming'].map((path) =>
-          ok(owner.rider.api('GET', path)),
+        ['/me', '/me/guests', '/me/places', '/me/payment-methods', '/reservations?scope=upcoming'].map(
+          (path) => ok(owner.rider.api('GET', path)),
         ),
       );
     const before = await belongings();
@@ -144,6 +171,7 @@ describe('every route', () => {
       '?after=x&version=-1',
       '?replacementId=%27',
       '?q=%E0%A4',
+      '?scope=past&guest=%00&own=x&thread=x&language[]=1',
     ];
     const bodies = [...odd, '{', '{"__proto__":{"a":1}}', '{"constructor":1}'];
     let { rider, ride, body } = await furnished();
@@ -154,7 +182,7 @@ describe('every route', () => {
         reply.status < 500,
         `${nameOf(route)} ${query ?? ''} ${JSON.stringify(probeBody)?.slice(0, 600)}`,
       );
-      if (reply.status >= 400)
+      if (reply.status >= 400 && !reply.headers.get('content-type').includes('html'))
         assert.deepEqual([typeof reply.body.code, typeof reply.body.message], ['string', 'string']);
       sent += 1;
     }

@@ -54,7 +54,7 @@ describe('signing in', () => {
     const { token } = await stack.signIn();
     const { code } = await codeFor('hashed@example.com');
     const rows = await Promise.all(
-      ['sessions', 'signInCodes'].map((table) => stack.db.selectFrom(table).selectAll().execute()),
+      ['sessions', 'codes'].map((table) => stack.db.selectFrom(table).selectAll().execute()),
     );
     assert.ok(rows.every((table) => table.length > 0));
     assert.doesNotMatch(JSON.stringify(rows), new RegExp(`${token}|"${code}"`));
@@ -94,7 +94,7 @@ describe('signing in', () => {
     await codeFor('swept@example.com');
     await stack.advance(181 * DAY);
     await refused(rider.api('GET', '/me'), 401, 'UNAUTHENTICATED');
-    for (const table of ['sessions', 'signInCodes', 'quotes']) {
+    for (const table of ['sessions', 'codes', 'quotes']) {
       assert.deepEqual(await stack.db.selectFrom(table).selectAll().execute(), [], table);
     }
   });

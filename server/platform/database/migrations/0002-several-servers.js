@@ -70,8 +70,6 @@ const TABLES = `
   create unlogged table "positions" ("rideId" uuid primary key, "sequence" bigint not null, "fixes" json not null);
   create unlogged table "seal" ("writtenBy" xid not null);
 
-  alter table "users" add "farewellDue" boolean not null default false;
-
   alter table "cards"
     add "fingerprint" text,
     add "nonceHash" text,

@@ -108,7 +108,6 @@ export const server = {
     noAccountTitle: 'No account here',
     noAccount: 'No account uses {{email}}, so there is nothing to delete.',
     account: 'This deletes the account of {{email}}.',
-    expired: 'That took too long, so please ask for a new code',
     doneTitle: 'Deletion requested',
     done: 'Your data will be erased within 30 days, and an email confirms it.',
   },

@@ -202,7 +202,6 @@ export const server = {
     noAccountTitle: 'No hay ninguna cuenta',
     noAccount: 'Ninguna cuenta usa {{email}}, así que no hay nada que eliminar.',
     account: 'Se eliminará la cuenta de {{email}}.',
-    expired: 'Ha pasado demasiado tiempo. Pida un código nuevo',
     doneTitle: 'Eliminación solicitada',
     done: 'Sus datos se borrarán en un plazo de 30 días, y un correo se lo confirmará.',
   },

@@ -204,7 +204,6 @@ export const server = {
     noAccountTitle: 'アカウントがありません',
     noAccount: '{{email}} のアカウントはないため、削除するものはありません。',
     account: '{{email}} のアカウントを削除します。',
-    expired: '時間が経過したため、新しいコードをリクエストしてください',
     doneTitle: '削除を受け付けました',
     done: 'データは30日以内に消去されます。確認のメールをお送りします。',
   },

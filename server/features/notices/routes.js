@@ -1,0 +1,71 @@
+/** @import { Api } from 'fastify' */
+/** @import { PushKind } from '../../../src/shared/rules/push.js' */
+/** @import { Context } from '../../context.js' */
+import { sql } from 'kysely';
+import { boolean, object } from 'yup';
+import { PUSH_KINDS } from '../../../src/shared/rules/push.js';
+import { textField } from '../../platform/http/input.js';
+import { flag, nothing, shape } from '../../platform/http/schemas.js';
+import { found, Problem } from '../../platform/problem.js';
+import { tokenHashOf } from '../riders/sessions.js';
+
+/**
+ * @template T
+ * @param {(kind: PushKind) => T} valueOf
+ */
+const byKind = (valueOf) => Object.fromEntries(PUSH_KINDS.map((kind) => [kind, valueOf(kind)]));
+
+const REGISTER = {
+  body: object({
+    token: textField.required().matches(/^[!-~]{1,2000}$/),
+    platform: textField.oneOf(/** @type {const} */ (['ios', 'android'])).required(),
+  }),
+  response: { 204: nothing },
+};
+const READ = { response: { 200: shape(byKind(() => flag)) } };
+const SWITCH = { body: object(byKind(() => boolean().strict())), ...READ };
+
+/** @param {{ mutedPushes: PushKind[] } | undefined} rider */
+const switchesOf = (rider) => byKind((kind) => !found(rider).mutedPushes.includes(kind));
+
+/**
+ * @param {Api} api
+ * @param {Context} context
+ */
+export function noticeRoutes(api, { db }) {
+  // A sign-in has one token and a token one sign-in, so the last rider on a phone is the one that it hears of.
+  api.post('/me/devices', { schema: REGISTER }, async (request, reply) => {
+    const { token, platform } = request.body;
+    const tokenHash = tokenHashOf(request);
+    await db.transaction().execute(async (trx) => {
+      const session = trx.selectFrom('sessions').select('userId').where('tokenHash', '=', tokenHash);
+      if (!(await session.forNoKeyUpdate().executeTakeFirst())) throw new Problem('UNAUTHENTICATED');
+      await trx.deleteFrom('devices').where('tokenHash', '=', tokenHash).execute();
+      await trx
+        .insertInto('devices')
+        .values({ token, tokenHash, platform })
+        .onConflict((conflict) => conflict.column('token').doUpdateSet({ tokenHash, platform }))
+        .execute();
+    });
+    reply.code(204);
+  });
+
+  api.get('/me/notifications', { schema: READ }, async ({ userId }) =>
+    switchesOf(
+      await db.selectFrom('users').select('mutedPushes').where('id', '=', userId).executeTakeFirst(),
+    ),
+  );
+
+  api.patch('/me/notifications', { schema: SWITCH }, async ({ userId, body }) => {
+    const [on, off] = [true, false].map((value) => PUSH_KINDS.filter((kind) => body[kind] === value));
+    const mutedPushes = sql`array(select unnest("mutedPushes" || ${off}::text[]) except select unnest(${on}::text[]))`;
+    return switchesOf(
+      await db
+        .updateTable('users')
+        .set({ mutedPushes: mutedPushes.$castTo() })
+        .where('id', '=', userId)
+        .returning('mutedPushes')
+        .executeTakeFirst(),
+    );
+  });
+}
