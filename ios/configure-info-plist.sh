@@ -1,5 +1,5 @@
 #!/bin/bash
-# Run by Xcode on the built app's Info.plist, for the values that depend on the build.
+# Run by Xcode on the built app, for the settings that depend on the build.
 set -e
 
 source "$PROJECT_DIR/.xcode.env"
@@ -18,3 +18,9 @@ fi
 script="require('@expo/env').loadProjectEnv(process.argv[1], { mode: process.argv[2], silent: true }); process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY ?? ''"
 key="$("$NODE_BINARY" --print "$script" "$PWD" "$mode")"
 plutil -replace GMSApiKey -string "$key" "$plist"
+
+# Copied here and not listed in the project, where a missing file would fail the build.
+firebase=GoogleService-Info.plist
+resources="$TARGET_BUILD_DIR/$UNLOCALIZED_RESOURCES_FOLDER_PATH"
+rm -f "$resources/$firebase"
+if [[ -f "ios/PremiumCar/$firebase" ]]; then cp "ios/PremiumCar/$firebase" "$resources/"; fi

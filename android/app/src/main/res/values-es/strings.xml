@@ -1,0 +1,3 @@
+<resources>
+  <string name="rides_channel">Novedades del viaje</string>
+</resources>
