@@ -1,32 +1,36 @@
 import assert from 'node:assert/strict';
 import { describe } from 'node:test';
-import { audit, enlargeText } from './support/audit.js';
+import { LANGUAGES } from '../src/shared/rules/languages.js';
+import { audit, SMALLEST } from './support/audit.js';
 import { useApp } from './support/useApp.js';
 import { ACCOUNT_TOURS } from './tours/account.js';
 import { RIDE_TOURS } from './tours/rides.js';
 
-const SIZES = [
-  { width: 320, height: 568 },
-  { width: 430, height: 932 },
-  { width: 360, height: 740, largeText: true },
-];
+const PHONES = { en: 'en-US', es: 'es-ES', ja: 'ja-JP' };
 
 // With SCREENSHOTS set to a folder, each screen is also saved there.
 describe('every screen passes axe and fits its width', () => {
   const { stack, check } = useApp();
-  const tours = { ...ACCOUNT_TOURS, ...RIDE_TOURS };
 
-  for (const size of SIZES) {
-    for (const [title, tour] of Object.entries(tours)) {
-      check(`${title}, ${size.width} wide${size.largeText ? ' with large text' : ''}`, async (phones) => {
+  for (const language of LANGUAGES) {
+    const device = { ...SMALLEST, locale: PHONES[language] };
+    for (const [title, tour] of Object.entries({ ...ACCOUNT_TOURS, ...RIDE_TOURS })) {
+      check(`${title}, in ${language}`, async ({ install, signInAs }) => {
         const problems = [];
         async function inspect({ page }, name) {
-          if (size.largeText) await page.evaluate(enlargeText);
-          problems.push(...(await audit(page)).map((problem) => `${name}: ${problem}`));
           const folder = process.env.SCREENSHOTS;
-          if (folder) await page.screenshot({ path: `${folder}/${size.width}-${name}.png` });
+          const save = (width) => page.screenshot({ path: `${folder}/${language}-${width}-${name}.png` });
+          problems.push(
+            ...(await audit(page, folder ? save : undefined)).map((problem) => `${name}: ${problem}`),
+          );
+          assert.equal(await page.getAttribute('html', 'lang'), language);
         }
-        await tour({ ...phones, stack, size, inspect });
+        await tour({
+          stack,
+          inspect,
+          install: (options) => install({ ...device, ...options }),
+          signInAs: (rider, options) => signInAs(rider, { ...device, ...options }),
+        });
         assert.deepEqual(problems, []);
       });
     }

@@ -29,38 +29,57 @@ async function comeToRest() {
   changes.disconnect();
 }
 
-/** The accessibility violations and sideways overflow of what is on screen, frames included. */
-export async function audit(page) {
-  await page.evaluate(comeToRest);
-  const problems = [];
-  for (const frame of page.frames()) {
-    if (!(await frame.evaluate(() => 'axe' in window))) await frame.evaluate(axe.source);
-    problems.push(...(await frame.evaluate(findOverflow)).map((what) => `overflow: ${what}`));
-  }
-  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
-  for (const { id, nodes } of violations) {
-    problems.push(
-      ...nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`),
-    );
-  }
-  return problems;
-}
-
 /**
  * Runs in the page: stands in for a phone's large-text setting, which a browser lacks. Titles grow
- * less and icons not at all, as on a phone.
+ * less and icons not at all, as on a phone. Returns what puts the text back.
  */
-export function enlargeText() {
+function enlargeText() {
   const texts = [...document.querySelectorAll('div[dir=auto], h1, h2, input, textarea')]
-    .filter((element) => !element.dataset.enlarged && !/ionicons/i.test(getComputedStyle(element).fontFamily))
+    .filter((element) => !/ionicons/i.test(getComputedStyle(element).fontFamily))
     .map((element) => {
+      const { style } = element;
       const { fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
+      const own = { fontSize: style.fontSize, lineHeight: style.lineHeight };
+      return { style, own, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
     });
-  for (const { element, fontSize, lineHeight } of texts) {
+  for (const { style, fontSize, lineHeight } of texts) {
     const scale = fontSize > 30 ? 1.3 : 1.5;
-    element.dataset.enlarged = 'yes';
-    element.style.fontSize = `${fontSize * scale}px`;
-    if (lineHeight) element.style.lineHeight = `${lineHeight * scale}px`;
+    style.fontSize = `${fontSize * scale}px`;
+    if (lineHeight) style.lineHeight = `${lineHeight * scale}px`;
   }
+  return () => texts.forEach(({ style, own }) => Object.assign(style, own));
+}
+
+async function violations(page) {
+  for (const frame of page.frames()) {
+    if (!(await frame.evaluate(() => 'axe' in window))) await frame.evaluate(axe.source);
+  }
+  const found = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
+  return found.violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`),
+  );
+}
+
+export const SMALLEST = { width: 320, height: 568 };
+
+const SIZES = [{ width: 430, height: 932 }, { width: 360, height: 740, largeText: true }, SMALLEST];
+
+/**
+ * What is wrong with the screen, frames included: sideways overflow at each size, and accessibility
+ * violations at the smallest, where it leaves the page. Resizing costs far less than coming here again.
+ * @param {(width: number) => Promise<unknown>} [atEachSize]
+ */
+export async function audit(page, atEachSize) {
+  const problems = [];
+  for (const { width, height, largeText } of SIZES) {
+    await page.setViewportSize({ width, height });
+    const enlarged = largeText && (await page.evaluateHandle(enlargeText));
+    await page.evaluate(comeToRest);
+    for (const frame of page.frames()) {
+      problems.push(...(await frame.evaluate(findOverflow)).map((what) => `overflow at ${width}: ${what}`));
+    }
+    await atEachSize?.(width);
+    if (enlarged) await enlarged.evaluate((restore) => restore());
+  }
+  return [...problems, ...(await violations(page))];
 }

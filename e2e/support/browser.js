@@ -17,5 +17,10 @@ export function launchBrowser() {
   const executablePath = process.env.CHROMIUM_PATH || onPath.find(existsSync);
   if (!executablePath)
     throw new Error('Install Chromium, or set CHROMIUM_PATH to a Chrome or Chromium program.');
-  return chromium.launch({ executablePath, args: NO_BACKGROUND_TRAFFIC });
+  // A page that asks for no locale gets this one, whatever the machine's own is.
+  return chromium.launch({
+    executablePath,
+    args: [...NO_BACKGROUND_TRAFFIC, '--lang=en-US'],
+    env: { ...process.env, LANGUAGE: 'en_US', LC_ALL: 'C.UTF-8' },
+  });
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { eventually, ok } from '../../test/support/clients.js';
 import { JFK, PLAZA } from '../../test/support/places.js';
+import { wordsFor } from './words.js';
 
 const PATIENCE_MS = 20_000;
 
@@ -26,13 +27,19 @@ export async function returningRider(stack, options) {
   return rider;
 }
 
-/** A fresh install, on a phone at The Plaza that keeps New York time. A null `location` denies it. */
-export async function openPhone(browser, stack, { width = 390, height = 844, location = PLAZA } = {}) {
+/**
+ * A fresh install, on a phone at The Plaza that keeps New York time. A null `location` denies it.
+ * Its helpers take words as they are shown, and `t` gives those in the phone's language.
+ */
+export async function openPhone(browser, stack, options) {
+  const { width = 390, height = 844, location = PLAZA, locale = 'en-US' } = options ?? {};
+  const words = wordsFor(locale);
+  const { t, starting } = words;
   const context = await browser.newContext({
     viewport: { width, height },
     isMobile: true,
     hasTouch: true,
-    locale: 'en-US',
+    locale,
     timezoneId: 'America/New_York',
     permissions: location ? ['geolocation'] : [],
     geolocation: location ? { latitude: location.lat, longitude: location.lng } : undefined,
@@ -44,9 +51,12 @@ export async function openPhone(browser, stack, { width = 390, height = 844, loc
   await page.goto(stack.apiUrl);
 
   const find = (role, name) => page.getByRole(role, { name, exact: true });
-  const text = (words) => page.getByText(words, { exact: true }).filter({ visible: true });
+  const text = (shown) => page.getByText(shown, { exact: true }).filter({ visible: true });
+
+  const zone = t('time.zone', { city: '' }).trim();
 
   const phone = {
+    ...words,
     page,
     context,
     crashes,
@@ -63,9 +73,9 @@ export async function openPhone(browser, stack, { width = 390, height = 844, loc
     type: (label, value) => find('textbox', label).fill(value),
     isOn: (heading) => find('heading', heading).waitFor(),
     async sees(...texts) {
-      for (const words of texts) await text(words).first().waitFor();
+      for (const shown of texts) await text(shown).first().waitFor();
     },
-    seesNo: (words) => text(words).first().waitFor({ state: 'hidden' }),
+    seesNo: (shown) => text(shown).first().waitFor({ state: 'hidden' }),
     /** Waits until the element's last line is on screen, under nothing else. */
     seesUnscrolled: (locator) =>
       eventually(async () => assert.ok(await locator.evaluate(isFootInView), 'below the fold'), PATIENCE_MS),
@@ -80,59 +90,59 @@ export async function openPhone(browser, stack, { width = 390, height = 844, loc
       }, PATIENCE_MS),
 
     async enterCode(email) {
-      await phone.isOn('Check your email');
-      await phone.type('Code', await stack.lastCode(email));
+      await phone.isOn(t('signIn.codeTitle'));
+      await phone.type(t('signIn.code'), await stack.lastCode(email));
     },
     async signIn(email) {
-      await phone.type('Email', email);
-      await phone.tap('Send code');
+      await phone.type(t('signIn.email'), email);
+      await phone.tap(t('signIn.send'));
       await phone.enterCode(email);
     },
 
     /** Fills in the card form, and returns its button. */
     async fillCard(number, { cvv = '123', expiry = '12/45' } = {}) {
-      const form = page.getByTitle('Card details').contentFrame();
-      await form.getByRole('textbox', { name: 'Card number' }).fill(number);
-      await form.getByRole('textbox', { name: 'Expiry date' }).fill(expiry);
-      await form.getByRole('textbox', { name: 'CVV' }).fill(cvv);
-      return form.getByRole('button', { name: 'Add card' });
+      const form = page.getByTitle(t('cards.form')).contentFrame();
+      await form.getByRole('textbox', { name: t('cardPage.number') }).fill(number);
+      await form.getByRole('textbox', { name: t('cardPage.expirationDate') }).fill(expiry);
+      await form.getByRole('textbox', { name: t('cardPage.cvv') }).fill(cvv);
+      return form.getByRole('button', { name: t('cardPage.add') });
     },
 
     async search(query) {
-      await phone.type('Address or place', query);
-      await phone.tap('Search');
+      await phone.type(t('search.field'), query);
+      await phone.tap(t('search.submit'));
     },
     /** Sets "Pickup" or "Drop-off" to the search result whose address starts with `name`. */
     async choose(end, name) {
-      await phone.tap(new RegExp(`^${end}: `));
+      await phone.tap(new RegExp(`^${end}[:：]`));
       await phone.search(name);
-      await phone.isOn('Results');
+      await phone.isOn(t('search.results'));
       await phone.tap(new RegExp(`^${name}`));
-      await find('button', new RegExp(`^${end}: ${name}`)).waitFor();
+      await find('button', new RegExp(`^${end}[:：] ?${name}`)).waitFor();
     },
 
-    /** On the Schedule picker. `day` reads "12 February 2027", and is not before the month shown. */
+    /** On the Schedule picker. `day` is as the calendar words it, and is not before the month shown. */
     async pickTime({ day, time }) {
-      await phone.isOn('Pickup time');
-      const button = find('button', new RegExp(` ${day}$`));
-      while ((await button.count()) === 0) await phone.tap('Next month');
+      await phone.isOn(t('schedule.title'));
+      const button = find('button', new RegExp(`(^|\\D)${day}(?!\\d)`));
+      while ((await button.count()) === 0) await phone.tap(t('schedule.nextMonth'));
       await button.tap();
-      await phone.type('Time', time);
+      await phone.type(t('schedule.time'), time);
     },
 
     /** From Home to Confirm, for a ride to the saved airport. */
     async startBooking() {
       await phone.tap('Airport');
-      await phone.tap('Book Now');
-      await phone.isOn('Your ride');
+      await phone.tap(t('home.bookNow'));
+      await phone.isOn(t('confirm.title'));
     },
 
     async openList(tab) {
-      await phone.tap(/^Reservations/);
+      await phone.tap(starting(t('reservations.title')));
       await phone.tap(tab, 'tab');
     },
     /** The rows of the open list that have this status. */
-    rows: (status) => find('button', new RegExp(` time\\b.* ${status}\\b`)),
+    rows: (status) => find('button', new RegExp(`${zone}.*${status}`)),
     async openRide(tab, status) {
       await phone.openList(tab);
       await phone.rows(status).tap();
@@ -145,6 +155,6 @@ export async function openPhone(browser, stack, { width = 390, height = 844, loc
 export async function signedInPhone(browser, stack, rider, options) {
   const phone = await openPhone(browser, stack, options);
   await phone.signIn(rider.email);
-  await phone.isOn('Where to?');
+  await phone.isOn(phone.t('home.title'));
   return phone;
 }

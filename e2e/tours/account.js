@@ -1,68 +1,73 @@
-async function asNewRider({ install, size, inspect }) {
-  const email = `new-${size.width}@example.com`;
-  const phone = await install(size);
+async function asNewRider({ install, inspect }) {
+  const phone = await install();
+  const { t, like, place } = phone;
+  const email = `new-${phone.locale.language}@example.com`;
   const look = (name) => inspect(phone, name);
-  await phone.tap('Send code');
-  await phone.sees(/^Enter an email address/);
+  await phone.tap(t('signIn.send'));
+  await phone.sees(t('problems.EMAIL_INVALID'));
   await look('sign-in');
-  await phone.type('Email', email);
-  await phone.tap('Send code');
-  await phone.isOn('Check your email');
+  await phone.type(t('signIn.email'), email);
+  await phone.tap(t('signIn.send'));
+  await phone.isOn(t('signIn.codeTitle'));
   await look('code');
   await phone.enterCode(email);
 
-  await phone.tap('Save');
-  await phone.sees('Enter your name');
+  await phone.tap(t('common.save'));
+  await phone.sees(t('problems.NAME_REQUIRED'));
   await look('profile-setup');
-  await phone.tap(/^Country: /);
-  await phone.type('Search countries', 'united');
+  await phone.tap(like('profile.countryChoice'));
+  await phone.type(t('profile.countrySearch'), 'united');
   await look('country-dialog');
-  await phone.tap('Close');
-  await phone.type('First name', 'Maximiliana-Alexandra');
-  await phone.type('Last name', 'Wolfeschlegelsteinhausen');
-  await phone.type('Mobile number', '+44 7400 123456');
-  await phone.tap('Save');
-  await phone.sees('No rides yet', 'The Plaza');
+  await phone.tap(t('common.close'));
+  await phone.type(t('profile.firstName'), 'Maximiliana-Alexandra');
+  await phone.type(t('profile.lastName'), 'Wolfeschlegelsteinhausen');
+  await phone.type(t('profile.phone'), '+44 7400 123456');
+  await phone.tap(t('common.save'));
+  await phone.sees(t('reservations.empty'), place('The Plaza'));
   await look('home-empty');
 
-  await phone.openList('Upcoming');
-  await phone.seesEnabled('Book');
+  await phone.openList(t('reservations.upcoming'));
+  await phone.seesEnabled(t('reservations.book'));
   await look('reservations-empty');
-  await phone.tap('Book');
+  await phone.tap(t('reservations.book'));
 
-  await phone.tap('Profile');
-  await phone.isOn('Profile');
+  await phone.tap(t('profile.title'));
+  await phone.isOn(t('profile.title'));
   await look('profile');
-  await phone.tap('Payment methods');
-  await phone.sees('No cards yet');
+  await phone.tap(t('cards.title'));
+  await phone.sees(t('cards.empty'));
   await look('cards-empty');
-  await phone.tap('Add card');
-  await phone.page.getByTitle('Card details').contentFrame().getByRole('button', { name: 'Add card' }).tap();
+  await phone.tap(t('cards.add'));
+  await phone.page
+    .getByTitle(t('cards.form'))
+    .contentFrame()
+    .getByRole('button', { name: t('cardPage.add') })
+    .tap();
   await look('add-card');
-  await phone.tap('Back');
-  await phone.tap('Back');
+  await phone.tap(t('common.back'));
+  await phone.tap(t('common.back'));
 
-  await phone.tap('Saved places');
-  await phone.sees('No saved places');
+  await phone.tap(t('places.title'));
+  await phone.sees(t('places.empty'));
   await look('places-empty');
-  await phone.tap('Add place');
+  await phone.tap(t('places.add'));
   await phone.search('Atlantis');
-  await phone.sees('Nothing found', /^The sandbox knows only/);
+  await phone.sees(t('search.nothing'), t('search.sandboxHint'));
   await look('search-nothing');
   await phone.search('London');
-  await phone.sees(/^This is a whole town/);
+  await phone.sees(t('search.tooBroad'));
   await look('search-too-broad');
   await phone.search('airport');
-  await phone.tap(/^LaGuardia/);
-  await phone.type('Name', 'The airport I use for work');
+  await phone.tap(place('LaGuardia Airport'));
+  await phone.type(t('places.name'), 'The airport I use for work');
   await look('save-place-dialog');
-  await phone.tap('Save');
-  await phone.isOn('Saved places');
+  await phone.tap(t('common.save'));
+  await phone.isOn(t('places.title'));
   await look('places');
-  await phone.tap(/^Rename /);
+  await phone.tap(like('places.renameLabel'));
   await look('rename-place-dialog');
-  await phone.tap('Close');
-  await phone.tap(/^Remove /);
+  await phone.tap(t('common.close'));
+  await phone.tap(like('places.removeLabel'));
   await phone.find('dialog').waitFor();
   await look('remove-place-dialog');
 }
