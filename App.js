@@ -1,4 +1,6 @@
 /** @import { AppStore } from './src/redux/store.js' */
+// Hermes has no Intl.PluralRules, and i18next needs it. Where there is one, this leaves it alone.
+import 'intl-pluralrules';
 import { useFonts } from 'expo-font';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';

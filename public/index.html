@@ -31,6 +31,10 @@
         scrollbar-width: thin;
         scrollbar-color: #333231 transparent;
       }
+      :lang(ja) {
+        line-break: strict;
+        word-break: auto-phrase;
+      }
       :focus-visible {
         outline: 2px solid #f4efe6;
         outline-offset: -2px;

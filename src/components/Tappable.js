@@ -1,5 +1,6 @@
 /** @import { PressableProps, StyleProp, ViewStyle } from 'react-native' */
 import { Pressable, StyleSheet } from 'react-native';
+import { i18n } from '../shared/text/i18n.js';
 import { colors, size } from '../shared/theme.js';
 import { useLocked } from './actions/actionContext.js';
 
@@ -28,6 +29,7 @@ export function Tappable({
     <Pressable
       role="button"
       aria-label={label}
+      accessibilityLanguage={i18n.language}
       disabled={disabled || locked}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, style, pressed && pressedStyle]}

@@ -1,5 +1,6 @@
 /** @import { TextProps } from 'react-native' */
 import { Text as NativeText, StyleSheet } from 'react-native';
+import { i18n } from '../shared/text/i18n.js';
 import { colors, type } from '../shared/theme.js';
 
 /** @typedef {'text' | 'muted' | 'accent' | 'danger' | 'ground'} Tone */
@@ -14,6 +15,8 @@ const LARGEST_SCALE = { title: 1.3, heading: 1.5, body: 2, action: 2, small: 2, 
 export function Text({ variant = 'body', tone = 'text', figures, centred, style, ...rest }) {
   return (
     <NativeText
+      accessibilityLanguage={i18n.language}
+      lineBreakStrategyIOS="standard"
       maxFontSizeMultiplier={LARGEST_SCALE[variant]}
       style={[
         type[variant],

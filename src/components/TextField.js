@@ -2,6 +2,7 @@
 /** @import { TextInputProps } from 'react-native' */
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { i18n } from '../shared/text/i18n.js';
 import { colors, layout, space, type } from '../shared/theme.js';
 import { useLocked } from './actions/actionContext.js';
 import { Notice } from './Notice.js';
@@ -38,6 +39,7 @@ export function TextField({ label, error, counter, before, after, onBlur, ...res
         {before}
         <TextInput
           aria-label={label}
+          accessibilityLanguage={i18n.language}
           aria-invalid={Boolean(error)}
           readOnly={locked}
           keyboardAppearance="dark"

@@ -3,8 +3,10 @@
 /** @import { Problem } from '../shared/types.js' */
 import axios from 'axios';
 import { API_ADDRESS } from '../shared/device/apiAddress';
+import { phoneRegion } from '../shared/device/phoneLocale.js';
 import { asProblem } from '../shared/problem.js';
 import { SECOND } from '../shared/rules/limits.js';
+import { i18n } from '../shared/text/i18n.js';
 import { apiAnswered, apiUnreachable, tokenRejected } from './events.js';
 
 export const TIMEOUTS = {
@@ -16,12 +18,17 @@ export const TIMEOUTS = {
   gateway: 75 * SECOND,
 };
 
-const PUBLIC_PATHS = ['/health', '/auth/code', '/auth/token'];
+const PUBLIC_PATHS = ['/health', '/auth/code', '/auth/token', '/auth/passkey', '/auth/passkey/options'];
 
 export const http = axios.create({ baseURL: API_ADDRESS, timeout: TIMEOUTS.ordinary, validateStatus: null });
 
 /** @param {string | null} token */
 const authorization = (token) => (token ? { Authorization: `Bearer ${token}` } : {});
+
+/** It decides the language of sign-in emails and of addresses. */
+const acceptLanguage = () => ({
+  'Accept-Language': [i18n.language, phoneRegion()].filter(Boolean).join('-'),
+});
 
 /**
  * How far the API's clock is ahead of the phone's. The header drops fractions of a second.
@@ -63,7 +70,7 @@ export async function callApi(request, { signal, dispatch, getState }) {
   // Screens outlive a sign-out by a moment, and would fetch again what it has just cleared.
   if (!token && !PUBLIC_PATHS.includes(request.url ?? '')) return { error: { code: 'ABORTED' } };
   const response = await http
-    .request({ ...request, signal, headers: authorization(token) })
+    .request({ ...request, signal, headers: { ...acceptLanguage(), ...authorization(token) } })
     .catch(() => null);
 
   if (signal.aborted || token !== currentToken()) return { error: { code: 'ABORTED' } };

@@ -3,6 +3,7 @@ import { combineReducers, configureStore, createListenerMiddleware } from '@redu
 import { persistStore } from 'redux-persist';
 import { baseApi } from './api/baseApi.js';
 import { tokenRejected } from './events.js';
+import { followLanguage } from './language.js';
 import { createSavedReducer } from './persistence.js';
 import { restoreSession, signOut } from './session.js';
 import { connection } from './slices/connection.js';
@@ -51,5 +52,6 @@ export function createStore() {
     effect: () => store.dispatch(signOut(store.getState().saved.deletionPending ? 'DELETED' : 'EXPIRED')),
   });
   restartStaleReads(listeners);
+  followLanguage(store, listeners);
   return store;
 }

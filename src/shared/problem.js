@@ -30,8 +30,24 @@ export const isCardMissing = (problem) =>
  * @param {Partial<Problem> | undefined} problem
  */
 export const isCardRefusal = (problem) =>
-  ['CARD_DECLINED', 'CARD_NOT_SUPPORTED', 'CARD_GONE'].includes(problem?.code ?? '') ||
-  isCardMissing(problem);
+  [
+    'CARD_DECLINED',
+    'CARD_NOT_SUPPORTED',
+    'CARD_GONE',
+    'AUTHENTICATION_FAILED',
+    'AUTHENTICATION_CANCELLED',
+  ].includes(problem?.code ?? '') || isCardMissing(problem);
+
+/**
+ * Rounds up, so that a rider who waits as long as they are told is let in.
+ * @param {number} seconds
+ */
+function waitText(seconds) {
+  const minutes = Math.ceil(seconds / 60);
+  if (seconds < 60) return i18n.t('wait.seconds', { count: Math.ceil(seconds) });
+  if (minutes < 120) return i18n.t('wait.minutes', { count: minutes });
+  return i18n.t('wait.hours', { count: Math.ceil(minutes / 60) });
+}
 
 /**
  * The sentence for a failed call or a rule's code, and nothing when there is no problem.
@@ -39,5 +55,6 @@ export const isCardRefusal = (problem) =>
  */
 export function problemText(problem) {
   if (!problem) return undefined;
-  return i18n.t(`problems.${asProblem(typeof problem === 'string' ? { code: problem } : problem).code}`);
+  const { code, retryAfter } = asProblem(typeof problem === 'string' ? { code: problem } : problem);
+  return code === 'RATE_LIMITED' && retryAfter ? waitText(retryAfter) : i18n.t(`problems.${code}`);
 }

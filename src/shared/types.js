@@ -1,6 +1,6 @@
 /**
  * @import { StackScreenProps } from '@react-navigation/stack'
- * @import { Place, Point, Quote, Reservation, Route, SavedPlace } from './rules/types.js'
+ * @import { Place, Point, Quote, Reservation, Route, SavedPlace, Verification } from './rules/types.js'
  * @import { en } from './text/en.js'
  */
 
@@ -26,6 +26,8 @@
  * @property {string} [field]
  * @property {number} [fee]
  * @property {number} [moved] How many rides left a card before its removal stopped.
+ * @property {number} [retryAfter] In seconds.
+ * @property {Verification} [verification]
  * @property {Reservation} [reservation]
  * @property {Reservation[]} [reservations]
  */
@@ -40,6 +42,18 @@
  * @property {ActionName} [name]
  * @property {Problem} [problem]
  * @property {boolean} online
+ */
+
+/**
+ * How the system's passkey sheet ended. The credential is WebAuthn's, as JSON.
+ *
+ * @typedef {{ credential: { id: string }, failure?: undefined }
+ *   | { credential?: undefined, failure: 'cancelled' | 'exists' | 'failed' }} PasskeyAnswer
+ */
+
+/**
+ * @typedef {'on' | 'off' | 'unavailable'} PushPermission
+ * @typedef {{ rideId: string, title?: string, body?: string }} Push
  */
 
 /**
@@ -59,7 +73,7 @@
  *   Receipt: { id: string },
  *   Profile: undefined,
  *   PaymentMethods: undefined,
- *   AddCard: { purpose: CardPurpose, first?: boolean } | undefined,
+ *   AddCard: { purpose: CardPurpose, first?: boolean, rideId?: string } | undefined,
  *   SavedPlaces: undefined,
  *   DataDeletion: undefined,
  * }} Routes

@@ -1,9 +1,12 @@
 /** @import { CountryCode } from 'libphonenumber-js/max' */
+/** @import { Locale } from '../../shared/text/locale.js' */
 import { getCountries, getCountryCallingCode } from 'libphonenumber-js/max';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { COUNTRY_ALIASES } from '../../shared/text/countryAliases.js';
+import { en } from '../../shared/text/en.js';
 import { matches } from '../../shared/text/matches.js';
 import { layout, space } from '../../shared/theme.js';
 import { Dialog } from '../Dialog.js';
@@ -15,24 +18,39 @@ import { TextField } from '../TextField.js';
 
 /** @typedef {{ country: CountryCode, onPick: (country: CountryCode) => void }} Props */
 
-/** @param {CountryCode} code */
-const shortNamesOf = (code) =>
-  [code, ...(COUNTRY_ALIASES[code]?.split(', ') ?? [])].map((name) => name.toLowerCase());
+/**
+ * In the language's own order. Each also goes by its code, its nicknames and its English names.
+ * @param {Locale} locale
+ */
+function countriesIn({ t, language }) {
+  const { compare } = new Intl.Collator(language);
+  return getCountries()
+    .map((code) => {
+      const name = t(`countries.${code}`);
+      const aliases = [COUNTRY_ALIASES[language][code], COUNTRY_ALIASES.en[code]];
+      const names = [code, name, en.countries[code], ...aliases.flatMap((list) => list?.split(', ') ?? [])];
+      return {
+        code,
+        title: `${name} +${getCountryCallingCode(code)}`,
+        names: names.map((each) => each.replaceAll('.', '').toLowerCase()),
+      };
+    })
+    .sort((a, b) => compare(a.title, b.title));
+}
 
 /** @param {Props} props */
 function CountryList({ country, onPick }) {
-  const { t } = useTranslation();
+  const locale = useLocale();
+  const { t } = locale;
   const [typed, setTyped] = useState('');
+  const countries = useMemo(() => countriesIn(locale), [locale]);
   const wanted = typed.replaceAll('.', '').trim().toLowerCase();
   // "uk" is also how Ukraine begins.
-  const rank = (/** @type {CountryCode} */ code) =>
-    2 * Number(shortNamesOf(code).includes(wanted)) + Number(code === country);
-  const found = getCountries()
-    .map((code) => ({ code, title: `${t(`countries.${code}`)} +${getCountryCallingCode(code)}` }))
-    .filter(({ code, title }) =>
-      matches(`${title.replaceAll('.', '')} ${shortNamesOf(code).join(' ')}`, wanted),
-    )
-    .sort((a, b) => rank(b.code) - rank(a.code) || a.title.localeCompare(b.title));
+  const rank = (/** @type {(typeof countries)[number]} */ { code, names }) =>
+    2 * Number(names.includes(wanted)) + Number(code === country);
+  const found = countries
+    .filter(({ title, names }) => matches([title, ...names].join(' '), wanted))
+    .sort((a, b) => rank(b) - rank(a));
   return (
     <>
       <TextField

@@ -10,11 +10,12 @@ import { object } from 'yup';
 import { saveProfile } from '../../redux/actions/account.js';
 import { useAction } from '../../redux/hooks/useAction.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
+import { phoneRegion } from '../../shared/device/phoneLocale.js';
 import { profileFields } from '../../shared/rules/inputs.js';
 
 /** @returns {CountryCode} */
-function phoneRegion() {
-  const region = /-([A-Z]{2})\b/.exec(Intl.DateTimeFormat().resolvedOptions().locale)?.[1];
+function phoneCountry() {
+  const region = phoneRegion();
   return region && isSupportedCountry(region) ? region : 'US';
 }
 
@@ -28,7 +29,7 @@ function valuesOf(user) {
     firstName: user?.firstName ?? '',
     lastName: user?.lastName ?? '',
     phoneE164: (phone?.country ? phone.formatNational() : user?.phoneE164) ?? '',
-    country: phone?.country ?? phoneRegion(),
+    country: phone?.country ?? phoneCountry(),
   };
 }
 

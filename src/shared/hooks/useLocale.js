@@ -1,9 +1,15 @@
+/** @import { Locale } from '../text/locale.js' */
 import { useTranslation } from 'react-i18next';
-import { LANGUAGES, languageOf } from '../rules/languages.js';
-import { PHONE_TAG } from '../device/phoneLocale.js';
+import { phoneTag } from '../device/phoneLocale.js';
+import { languageOf } from '../rules/languages.js';
 import { localeFor } from '../text/locale.js';
 
-const LOCALES = Object.fromEntries(LANGUAGES.map((language) => [language, localeFor(language, PHONE_TAG)]));
+/** @type {Locale | undefined} */
+let current;
 
-/** What every formatter takes. A change of language draws the caller again. */
-export const useLocale = () => LOCALES[languageOf(useTranslation().i18n.language)];
+/** What every formatter takes. A change of language or region draws the caller again. */
+export function useLocale() {
+  const language = languageOf(useTranslation().i18n.language);
+  if (current?.language !== language || current.tag !== phoneTag()) current = localeFor(language, phoneTag());
+  return current;
+}

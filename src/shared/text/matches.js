@@ -1,12 +1,16 @@
+const KATAKANA_OFFSET = 0x60;
+
 /** @param {string} text */
 const plain = (text) =>
   text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
+    // Japanese is typed in hiragana, and foreign names are written in katakana.
+    .replace(/[ぁ-ゖ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_OFFSET))
     .toLowerCase();
 
 /**
- * Whether `text` holds every word typed, whatever the case or accents.
+ * Whether `text` holds every word typed, whatever the case, accents or kana.
  * @param {string} text
  * @param {string} typed
  */

@@ -47,6 +47,7 @@ export function startFakeApi(state) {
       params,
       body: data && JSON.parse(data),
       token: headers.Authorization,
+      language: headers['Accept-Language'],
       signal,
     };
     api.calls.push(call);

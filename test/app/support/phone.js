@@ -46,6 +46,15 @@ export const secureStore = {
   deleteItemAsync: async (key) => void mockPhone.keychain.delete(key),
 };
 
+export const localization = {
+  getLocales: () =>
+    mockPhone.languages.map((tag) => ({
+      languageCode: tag.split('-')[0],
+      regionCode: tag.split('-')[1] ?? null,
+    })),
+  getCalendars: () => [{ uses24hourClock: mockPhone.uses24hourClock }],
+};
+
 const listenIn = (listeners) => (_event, listener) => {
   listeners.add(listener);
   return { remove: () => listeners.delete(listener) };
@@ -60,6 +69,8 @@ export function resetPhone() {
     fixAge: 0,
     permission: 'precise',
     keychainFails: false,
+    languages: ['en-US'],
+    uses24hourClock: false,
   });
   AppState.currentState = 'active';
   AppState.addEventListener = listenIn(appStateListeners);

@@ -49,7 +49,17 @@ jest.mock('react-native-maps', () => ({
   PROVIDER_GOOGLE: 'google',
 }));
 jest.mock('@react-native-community/geolocation', () => require('./phone.js').geolocation);
+jest.mock('expo-localization', () => require('./phone.js').localization);
 jest.mock('expo-secure-store', () => require('./phone.js').secureStore);
+
+// Every test runs with no more of Intl than Hermes has on both phones.
+for (const part of Object.getOwnPropertyNames(Intl)) {
+  if (!['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'].includes(part))
+    delete Intl[part];
+}
+for (const format of [Intl.DateTimeFormat.prototype, Intl.NumberFormat.prototype]) {
+  for (const method of ['formatToParts', 'formatRange', 'formatRangeToParts']) delete format[method];
+}
 
 // React Navigation's stack reads this deprecated module as it loads, which prints a warning in every file.
 Object.defineProperty(require('react-native'), 'InteractionManager', { value: undefined });

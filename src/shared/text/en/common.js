@@ -4,6 +4,14 @@ export const common = {
     ABORTED: 'That was interrupted. Try again',
     OUTCOME_UNKNOWN: 'We could not tell yet whether that went through',
   },
+  wait: {
+    seconds_one: 'Too many tries. Try again in {{count}} second',
+    seconds_other: 'Too many tries. Try again in {{count}} seconds',
+    minutes_one: 'Too many tries. Try again in {{count}} minute',
+    minutes_other: 'Too many tries. Try again in {{count}} minutes',
+    hours_one: 'Too many tries. Try again in {{count}} hour',
+    hours_other: 'Too many tries. Try again in {{count}} hours',
+  },
   unknown: {
     checking: 'Checking whether that went through…',
     overdue:
