@@ -19,7 +19,17 @@ function dueOf({ status, charge }) {
 const withAddedFields = (ride) => ({
   ...ride,
   cardExpiresFirst: false,
-  charge: { ...ride.charge, due: dueOf(ride), refunds: [] },
+  passengerName: null,
+  passengerPhone: null,
+  flightNumber: null,
+  marketId: '',
+  relay: {
+    phone: null,
+    takesMessages: false,
+    until: isOpen(ride.status) ? null : ride.updatedAt,
+    lastReply: 0,
+  },
+  charge: { ...ride.charge, due: dueOf(ride), refunds: [], needsAuthentication: false },
 });
 
 /**
@@ -28,8 +38,12 @@ const withAddedFields = (ride) => ({
  */
 export const MIGRATIONS = {
   2(stored) {
-    const { rides = {} } = /** @type {Partial<Saved>} */ (stored);
+    const { owner, rides = {} } = /** @type {Partial<Saved>} */ (stored);
     const upgraded = Object.values(rides).map((ride) => [ride.id, withAddedFields(ride)]);
-    return /** @type {PersistedState} */ ({ ...stored, rides: Object.fromEntries(upgraded) });
+    return /** @type {PersistedState} */ ({
+      ...stored,
+      owner: owner ? { ...owner, language: 'en', hasChosenLanguage: false, phoneLocale: null } : null,
+      rides: Object.fromEntries(upgraded),
+    });
   },
 };

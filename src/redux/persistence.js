@@ -2,6 +2,7 @@
 /** @import { Saved } from './slices/saved.js' */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createMigrate, createTransform, persistReducer } from 'redux-persist';
+import { isRelayOpen } from '../shared/rules/relay.js';
 import { MIGRATIONS } from './migrations.js';
 import { pastOf, upcomingOf } from './rideOrder.js';
 import { saved } from './slices/saved.js';
@@ -24,6 +25,16 @@ const ridesWorthStoring = (rides) =>
     ]),
   );
 
+/**
+ * @param {Saved['threads']} threads
+ * @param {unknown} _key
+ * @param {Saved} state
+ */
+const openThreads = (threads, _key, { rides }) =>
+  Object.fromEntries(
+    Object.entries(threads).filter(([id]) => rides[id] && isRelayOpen(rides[id], Date.now())),
+  );
+
 export const createSavedReducer = () =>
   persistReducer(
     {
@@ -31,7 +42,10 @@ export const createSavedReducer = () =>
       version: 2,
       migrate: createMigrate(MIGRATIONS),
       storage: AsyncStorage,
-      transforms: [createTransform(ridesWorthStoring, null, { whitelist: ['rides'] })],
+      transforms: [
+        createTransform(ridesWorthStoring, null, { whitelist: ['rides'] }),
+        createTransform(openThreads, null, { whitelist: ['threads'] }),
+      ],
       // By default a slow disk is given up on after 5 s, and what it held is then overwritten.
       timeout: 0,
     },

@@ -1,10 +1,13 @@
+/** @import { Reservation } from '../shared/rules/types.js' */
 /** @import { DraftName } from '../shared/types.js' */
 /** @import { State } from './store.js' */
 import { createSelector } from '@reduxjs/toolkit';
 import { needsAnotherCard, wasCancelledForRider } from '../shared/rides.js';
 import { LIMITS } from '../shared/rules/limits.js';
-import { BLANK_DRAFT, draftOf, withLocalTime } from '../shared/trips.js';
+import { isRelayOpen } from '../shared/rules/relay.js';
+import { BLANK_DRAFT, draftOf, withFlightInPlace, withLocalTime } from '../shared/trips.js';
 import { pastOf, upcomingOf } from './rideOrder.js';
+import { NO_THREAD } from './slices/messages.js';
 
 /** @param {State} state */
 export const selectOnline = (state) => state.connection.online;
@@ -28,6 +31,9 @@ export const selectRouteIsStandIn = (state) => state.connection.standIns.routes;
 export const selectPlaces = (state) => state.saved.places;
 
 /** @param {State} state */
+export const selectMarkets = (state) => state.saved.markets;
+
+/** @param {State} state */
 const selectRides = (state) => state.saved.rides;
 
 export const selectUpcomingRides = createSelector([selectRides], upcomingOf);
@@ -43,6 +49,23 @@ export const selectUnseenCancellations = createSelector(
   [selectPastRides, (/** @type {State} */ state) => state.saved.seenCancellations],
   (rides, seen) => rides.filter((ride) => wasCancelledForRider(ride) && !seen.includes(ride.id)),
 );
+
+/**
+ * @param {State} state
+ * @param {string} rideId
+ */
+export const selectThread = (state, rideId) => state.saved.threads[rideId] ?? NO_THREAD;
+
+/**
+ * @param {State} state
+ * @param {Reservation} ride
+ */
+export const selectHasUnread = (state, ride) =>
+  ride.relay.lastReply > selectThread(state, ride.id).read && isRelayOpen(ride, serverNow(state));
+
+/** @param {State} state */
+export const selectRideWithUnread = (state) =>
+  Object.values(selectRides(state)).find((ride) => selectHasUnread(state, ride));
 
 /**
  * Until the rider chooses a pickup it is where they are or, once that is known to be out of reach,
@@ -68,8 +91,12 @@ export function selectPickupDoubt(state) {
 }
 
 const selectBookingDraft = createSelector(
-  [(/** @type {State} */ state) => state.drafts.booking, selectUsualPickup],
-  (chosen, usualPickup) => withLocalTime({ ...BLANK_DRAFT, ...chosen, pickup: chosen.pickup ?? usualPickup }),
+  [(/** @type {State} */ state) => state.drafts.booking, selectUsualPickup, selectMarkets],
+  (chosen, usualPickup, markets) =>
+    withFlightInPlace(
+      markets,
+      withLocalTime({ ...BLANK_DRAFT, ...chosen, pickup: chosen.pickup ?? usualPickup }),
+    ),
 );
 
 /** The rider's changes lie over the ride as it is now, so that they undo nobody else's. */
@@ -77,8 +104,10 @@ const selectEditDraft = createSelector(
   [
     (/** @type {State} */ state) => state.drafts.edit,
     (/** @type {State} */ { saved, drafts }) => saved.rides[drafts.editedId ?? ''],
+    selectMarkets,
   ],
-  (changes, ride) => withLocalTime({ ...(ride ? draftOf(ride) : BLANK_DRAFT), ...changes }),
+  (changes, ride, markets) =>
+    withFlightInPlace(markets, withLocalTime({ ...(ride ? draftOf(ride) : BLANK_DRAFT), ...changes })),
 );
 
 /**

@@ -3,6 +3,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { accountApi } from './api/accountApi.js';
 import { baseApi } from './api/baseApi.js';
 import { cardsApi } from './api/cardsApi.js';
+import { guestsApi } from './api/guestsApi.js';
 import { placesApi } from './api/placesApi.js';
 
 const account = accountApi.endpoints;
@@ -12,6 +13,7 @@ const places = placesApi.endpoints;
 const CHANGES_TO = {
   profile: [account.saveProfile],
   cards: [cards.addCard, cards.makeDefaultCard, cards.removeCard],
+  guests: [guestsApi.endpoints.forgetGuest],
   savedPlaces: [places.savePlace, places.renamePlace, places.removePlace],
 };
 

@@ -21,6 +21,7 @@ import { receiptHtml } from '../shared/receipt/receiptHtml.js';
 import { receiptOf } from '../shared/receipt/receiptOf.js';
 import { needsAnotherCard } from '../shared/rides.js';
 import { isOpen } from '../shared/rules/status.js';
+import { AfterRideContact } from './common/AfterRideContact.js';
 import { RideCardDialog } from './common/RideCardDialog.js';
 import { useLiveRide } from './common/useLiveRide.js';
 
@@ -76,6 +77,7 @@ function Receipt({ ride, onBack }) {
       <Section title={t('receipt.payment')}>
         <Facts facts={receipt.payments} />
       </Section>
+      <AfterRideContact ride={ride} />
       <Section title={t('ride.trip')}>
         <Stops pickup={ride.pickup} dropoff={ride.dropoff} />
       </Section>

@@ -13,6 +13,9 @@ export const needsAnotherCard = (ride) => ride.charge.paymentStatus === 'FAILED'
 export const wasCancelledForRider = ({ status, cancelReason }) =>
   status === 'CANCELLED' && cancelReason !== 'RIDER';
 
+/** @param {Reservation} ride */
+export const hasThread = ({ relay }) => relay.takesMessages || relay.lastReply > 0;
+
 /** @param {Reservation} ride A closed one. */
 export const endedAt = ({ timeline, status, updatedAt }) => timeline[status] ?? updatedAt;
 

@@ -1,5 +1,7 @@
-/** @import { ClassCode, Reservation } from './rules/types.js' */
+/** @import { ClassCode, MarketFacts, Point, Reservation } from './rules/types.js' */
 /** @import { ChosenPlace, Stop, Trip } from './types.js' */
+import { airportAt } from './rules/airports.js';
+import { flightField } from './rules/inputs.js';
 import { instantsAt, timezoneNamed, wallClockAt } from './rules/localTime.js';
 import { distanceProblem, pickupTimeProblem } from './rules/trip.js';
 
@@ -12,10 +14,11 @@ import { distanceProblem, pickupTimeProblem } from './rules/trip.js';
  * @property {{ instant: string, timezone: string, unclear?: boolean } | null} when Null for a ride now.
  *   `unclear` marks a time that the pickup's clocks skip or repeat, which the rider must choose again.
  * @property {ClassCode} classCode
+ * @property {{ typed: string, pickup: Point } | null} flight Its number, and the pickup that it was given for.
  */
 
 /** @type {Draft} */
-export const BLANK_DRAFT = { pickup: null, dropoff: null, when: null, classCode: 'SEDAN' };
+export const BLANK_DRAFT = { pickup: null, dropoff: null, when: null, classCode: 'SEDAN', flight: null };
 
 /** @param {ChosenPlace | null} place */
 export const timezoneOf = (place) => (place?.timezone ? timezoneNamed(place.timezone) : null);
@@ -36,6 +39,28 @@ export function withLocalTime(draft) {
   };
 }
 
+/**
+ * A flight lands at one airport, so it goes when the pickup leaves that airport.
+ * @param {MarketFacts[]} markets
+ * @param {Draft} draft
+ * @returns {Draft}
+ */
+export function withFlightInPlace(markets, draft) {
+  const { flight, pickup } = draft;
+  if (!flight) return draft;
+  const stays = pickup && airportAt(markets, pickup) === airportAt(markets, flight.pickup);
+  return stays ? draft : { ...draft, flight: null };
+}
+
+/**
+ * The flight's number as airlines write it: null for none, and undefined if it is not one.
+ * @param {string | undefined} typed
+ */
+export function flightNumberOf(typed) {
+  if (!typed) return null;
+  return flightField.isValidSync(typed) ? flightField.cast(typed) : undefined;
+}
+
 /** @param {Stop} place */
 const stopAt = ({ address, lat, lng }) => ({ address, lat, lng });
 
@@ -50,10 +75,11 @@ export const tripOf = ({ pickup, dropoff, when }) =>
  * @param {Reservation} ride
  * @returns {Draft}
  */
-export const draftOf = ({ pickup, dropoff, classCode, type, pickupAt, pickupTimezone }) => ({
+export const draftOf = ({ pickup, dropoff, classCode, type, pickupAt, pickupTimezone, flightNumber }) => ({
   pickup,
   dropoff,
   classCode,
+  flight: flightNumber ? { typed: flightNumber, pickup } : null,
   when: type === 'ON_DEMAND' ? null : { instant: pickupAt, timezone: pickupTimezone },
 });
 

@@ -1,3 +1,4 @@
+/** @import { ReactNode } from 'react' */
 /** @import { Control } from 'react-hook-form' */
 /** @import { CardFace, ClassCode } from '../../shared/rules/types.js' */
 /** @import { RideDetails } from '../../shared/types.js' */
@@ -14,9 +15,9 @@ import { Stepper } from './Stepper.js';
 
 /**
  * Everything about a ride that does not change its price.
- * @param {{ control: Control<RideDetails>, classCode: ClassCode, card: CardFace | undefined, onChooseCard: () => void }} props
+ * @param {{ control: Control<RideDetails>, classCode: ClassCode, card: CardFace | undefined, onChooseCard: () => void, passenger: ReactNode }} props
  */
-export function RideDetailsFields({ control, classCode, card, onChooseCard }) {
+export function RideDetailsFields({ control, classCode, card, onChooseCard, passenger }) {
   const { t } = useTranslation();
   const { field: passengers } = useController({ control, name: 'passengers' });
   const { field: bags } = useController({ control, name: 'bags' });
@@ -25,6 +26,7 @@ export function RideDetailsFields({ control, classCode, card, onChooseCard }) {
   return (
     <>
       <View style={layout.ruleAbove}>
+        {passenger}
         <CardRow card={card} onPress={onChooseCard} />
         <Stepper
           name="passengers"

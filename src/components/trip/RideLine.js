@@ -19,6 +19,11 @@ export function RideLine({ ride, consequence }) {
       <Text variant="small" tone="muted">
         {t('reservations.to', { place: addressLines(ride.dropoff.address).name })}
       </Text>
+      {ride.passengerName !== null && (
+        <Text variant="small" tone="muted">
+          {t('passenger.for', { name: ride.passengerName })}
+        </Text>
+      )}
       {consequence && (
         <Text variant="small" tone="accent" figures>
           {consequence}

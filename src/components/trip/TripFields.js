@@ -7,8 +7,8 @@ import { addressLines, localTime } from '../../shared/text/format.js';
 import { layout, space } from '../../shared/theme.js';
 import { Tappable } from '../Tappable.js';
 import { Text } from '../Text.js';
-import { PickupTime } from './PickupTime.js';
 import { StopMark } from './StopMark.js';
+import { PickupTime } from './TripLine.js';
 
 /**
  * Where from, where to and, for a scheduled ride, when.

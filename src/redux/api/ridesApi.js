@@ -1,5 +1,8 @@
-/** @import { Quote, Reservation, Route, VehiclePosition } from '../../shared/rules/types.js' */
+/** @import { InfiniteQueryDefinition } from '@reduxjs/toolkit/query' */
+/** @import { PassengerFilter } from '../../shared/passengers.js' */
+/** @import { MarketFacts, Message, Quote, Reservation, Route, Thread, VehiclePosition } from '../../shared/rules/types.js' */
 /** @import { RideDetails, Trip } from '../../shared/types.js' */
+/** @import { callApi } from '../http.js' */
 /** @import { Mutation, Query } from './baseApi.js' */
 import { TIMEOUTS } from '../http.js';
 import { baseApi } from './baseApi.js';
@@ -8,13 +11,15 @@ import { fetchUpcomingRides } from './fetchUpcomingRides.js';
 /**
  * @typedef {RideDetails & { quoteId: string, paymentMethodId: string }} Booking
  * @typedef {{ reservations: Reservation[], nextCursor: string | null }} RidePage
- * @typedef {{ reservation: Reservation | null, position: VehiclePosition | null }} RideNews
+ * @typedef {{ reservation: Reservation | null, position: VehiclePosition | null, thread: Thread | null }} RideNews
  */
 
 const timeout = TIMEOUTS.gateway;
 
 export const ridesApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
+    /** @type {Query<void, { markets: MarketFacts[] }>} */
+    markets: build.query({ query: () => ({ url: '/markets' }) }),
     /** @type {Query<Trip, { quotes: Quote[], route: Route }>} */
     quotes: build.query({
       query: (data) => ({ method: 'POST', url: '/quotes', data }),
@@ -32,6 +37,17 @@ export const ridesApi = baseApi.injectEndpoints({
     pastRides: build.query({
       query: (cursor) => ({ url: '/reservations', params: { scope: 'past', cursor } }),
     }),
+    /**
+     * These are not stored, since they would leave gaps in the list of everyone's rides.
+     * @type {InfiniteQueryDefinition<PassengerFilter, string | null, typeof callApi, 'Quotes', RidePage, 'api'>}
+     */
+    pastRidesFor: build.infiniteQuery({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
+      query: ({ queryArg, pageParam: cursor }) => ({
+        url: '/reservations',
+        params: { scope: 'past', ...queryArg, cursor },
+      }),
+    }),
     /** @type {Mutation<{ id: string, version: number } & Partial<Booking>, Reservation>} */
     editRide: build.mutation({
       query: ({ id, ...data }) => ({ method: 'PATCH', url: `/reservations/${id}`, data, timeout }),
@@ -41,9 +57,13 @@ export const ridesApi = baseApi.injectEndpoints({
     cancelRide: build.mutation({
       query: ({ id, ...data }) => ({ method: 'POST', url: `/reservations/${id}/cancel`, data }),
     }),
-    /** @type {Mutation<{ id: string, version: number, after: number }, RideNews>} */
+    /** @type {Mutation<{ id: string, version: number, after: number, thread?: number }, RideNews>} */
     awaitRideNews: build.mutation({
       query: ({ id, ...params }) => ({ url: `/reservations/${id}/live`, params, timeout: TIMEOUTS.longPoll }),
+    }),
+    /** @type {Mutation<{ rideId: string, id: string, text: string }, Message>} */
+    sendMessage: build.mutation({
+      query: ({ rideId, ...data }) => ({ method: 'POST', url: `/reservations/${rideId}/messages`, data }),
     }),
   }),
 });

@@ -1,13 +1,16 @@
 /** @import { PayloadAction } from '@reduxjs/toolkit' */
-/** @import { PaymentMethod, Place, Reservation, SavedPlace, User } from '../../shared/rules/types.js' */
+/** @import { Guest, MarketFacts, PaymentMethod, Place, Reservation, SavedPlace, User } from '../../shared/rules/types.js' */
 /** @import { ChosenPlace } from '../../shared/types.js' */
+/** @import { HeldThread, Unsent } from './messages.js' */
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { accountApi } from '../api/accountApi.js';
 import { isRefusal } from '../api/baseApi.js';
 import { cardsApi } from '../api/cardsApi.js';
+import { guestsApi } from '../api/guestsApi.js';
 import { placesApi } from '../api/placesApi.js';
 import { ridesApi } from '../api/ridesApi.js';
 import { confirmFailed, confirmSent, deletionRefused, deletionSent, signedIn, signedOut } from '../events.js';
+import { followMessages, messageReducers } from './messages.js';
 
 /**
  * Everything that survives a restart. A change of shape needs a migration in `persistence.js`.
@@ -17,6 +20,10 @@ import { confirmFailed, confirmSent, deletionRefused, deletionSent, signedIn, si
  * @property {Record<string, Reservation>} rides
  * @property {SavedPlace[] | null} places Null until first loaded.
  * @property {PaymentMethod[] | null} cards Null until first loaded.
+ * @property {Guest[]} guests
+ * @property {MarketFacts[]} markets
+ * @property {Record<string, HeldThread>} threads By ride.
+ * @property {Unsent[]} outbox Oldest first.
  * @property {ChosenPlace[]} recentPlaces
  * @property {Place | null} lastPickup
  * @property {string | null} pendingQuoteId The quote of a Confirm whose outcome is not known yet.
@@ -32,6 +39,10 @@ const initialState = {
   rides: {},
   places: null,
   cards: null,
+  guests: [],
+  markets: [],
+  threads: {},
+  outbox: [],
   recentPlaces: [],
   lastPickup: null,
   pendingQuoteId: null,
@@ -84,6 +95,7 @@ export const saved = createSlice({
   name: 'saved',
   initialState,
   reducers: {
+    ...messageReducers,
     placeUsed(state, /** @type {PayloadAction<ChosenPlace>} */ { payload }) {
       const others = state.recentPlaces.filter(({ address }) => address !== payload.address);
       state.recentPlaces = [payload, ...others].slice(0, RECENT_PLACES);
@@ -93,7 +105,7 @@ export const saved = createSlice({
       state.seenCancellations = [...others, payload];
     },
   },
-  extraReducers: (builder) =>
+  extraReducers(builder) {
     builder
       .addCase(signedIn, (state, { payload: { user } }) => ({
         ...(state.owner?.id === user.id ? state : initialState),
@@ -143,6 +155,15 @@ export const saved = createSlice({
       .addMatcher(cards.addCard.matchFulfilled, (state, { payload }) => {
         state.cards = withItem(state.cards, payload);
       })
+      .addMatcher(guestsApi.endpoints.guests.matchFulfilled, (state, { payload }) => {
+        state.guests = payload.guests;
+      })
+      .addMatcher(guestsApi.endpoints.forgetGuest.matchFulfilled, (state, { meta }) => {
+        state.guests = state.guests.filter(({ id }) => id !== meta.arg.originalArgs);
+      })
+      .addMatcher(rides.markets.matchFulfilled, (state, { payload }) => {
+        state.markets = payload.markets;
+      })
       .addMatcher(rides.book.matchFulfilled, (state, { payload }) => settleConfirm(state, payload))
       .addMatcher(rides.withdrawQuote.matchFulfilled, (state, { payload }) =>
         settleConfirm(state, payload.reservation),
@@ -163,7 +184,10 @@ export const saved = createSlice({
       })
       .addMatcher(isRefusal, (state, { payload }) =>
         mergeRides(state, [payload.reservation, ...(payload.reservations ?? [])]),
-      ),
+      );
+    followMessages(builder);
+  },
 });
 
-export const { cancellationSeen, placeUsed } = saved.actions;
+export const { cancellationSeen, messageDiscarded, messageQueued, messageRefused, placeUsed, repliesRead } =
+  saved.actions;

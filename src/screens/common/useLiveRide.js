@@ -8,13 +8,13 @@ import { abortWith, repeat } from '../../redux/repeat.js';
 import { selectOnline } from '../../redux/selectors.js';
 import { cancellationSeen } from '../../redux/slices/saved.js';
 import { useForeground } from '../../shared/hooks/useForeground.js';
-import { wasCancelledForRider } from '../../shared/rides.js';
+import { hasThread, wasCancelledForRider } from '../../shared/rides.js';
 import { SECOND } from '../../shared/rules/limits.js';
 
 const RETRY_DELAY = 3 * SECOND;
 
 /**
- * A ride, kept current by long poll for as long as the rider is looking at the screen.
+ * A ride and its messages, kept current by long poll for as long as the rider is looking at the screen.
  * @param {string} id
  */
 export function useLiveRide(id) {
@@ -30,10 +30,12 @@ export function useLiveRide(id) {
     if (!online || !watching) return;
     return repeat(async (signal) => {
       const { saved, whereabouts } = /** @type {State} */ (store.getState());
+      const known = saved.rides[id];
       const held = {
         id,
-        version: saved.rides[id]?.version ?? 0,
+        version: known?.version ?? 0,
         after: whereabouts.vehicles[id]?.sequence ?? 0,
+        ...(known && hasThread(known) && { thread: saved.threads[id]?.revision ?? 0 }),
       };
       const poll = dispatch(ridesApi.endpoints.awaitRideNews.initiate(held, { track: false }));
       const { error } = await abortWith(signal, poll);

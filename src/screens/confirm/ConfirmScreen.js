@@ -17,6 +17,7 @@ import { showBookedRide } from '../../shared/rides.js';
 import { expiresBefore } from '../../shared/rules/cards.js';
 import { fareLines } from '../../shared/rules/lines.js';
 import { cardName, formatMoney } from '../../shared/text/format.js';
+import { PassengerField } from '../common/passenger/PassengerField.js';
 import { TripSummary } from './TripSummary.js';
 import { useBooking } from './useBooking.js';
 
@@ -41,9 +42,17 @@ function ConfirmFooter({ booking }) {
         message={idle && expires && t('confirm.cardExpires', { card: cardName(locale, card) })}
         action={!action.problem && changeCard}
       />
+      <Notice tone="accent" message={booking.clash} />
       <Submit
         title={t('confirm.submit')}
-        terms={[quoted?.trip, quoted?.quote.total, card?.id, booking.pickupWarning]}
+        terms={[
+          quoted?.trip,
+          quoted?.quote.total,
+          card?.id,
+          booking.pickupWarning,
+          booking.guest,
+          booking.clash,
+        ]}
         notice={booking.notice ?? ((!action.problem || refusalIsPrice) && repriced)}
         remedy={planner.retry ?? ((picker.isGone || isCardRefusal(action.problem)) && changeCard)}
         disabled={!booking.canConfirm}
@@ -80,13 +89,20 @@ export function ConfirmScreen({ navigation }) {
       onBack={navigation.goBack}
       footer={<ConfirmFooter booking={booking} />}
     >
-      <TripSummary draft={draft} quoted={quoted} card={card} />
+      <TripSummary
+        draft={draft}
+        quoted={quoted}
+        card={card}
+        guest={booking.guest}
+        flightNumber={booking.flightNumber}
+      />
       <BelowFold>
         <RideDetailsFields
           control={booking.control}
           classCode={classCode}
           card={card}
           onChooseCard={picker.open}
+          passenger={<PassengerField control={booking.control} />}
         />
         {quoted && (
           <Section title={t('confirm.price')}>

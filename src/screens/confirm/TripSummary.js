@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Pending } from '../../components/Pending.js';
 import { ClassSummary } from '../../components/trip/ClassSummary.js';
-import { PickupTime } from '../../components/trip/PickupTime.js';
 import { Stops } from '../../components/trip/Stops.js';
 import { CancellationTerms, PaymentTerms } from '../../components/trip/Terms.js';
+import { FlightLine, GuestLine, PickupTime } from '../../components/trip/TripLine.js';
 import { useNow } from '../../redux/hooks/useNow.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectRouteIsStandIn } from '../../redux/selectors.js';
@@ -22,10 +22,12 @@ const SHORT_SCREEN = 700;
 
 /** What the rider is about to agree to. Google's distance and time carry its name, as there is no map here. */
 export const TripSummary = memo(function TripSummary(
-  /** @type {{ draft: Draft, quoted: QuotedTrip | null, card: CardFace | undefined }} */ {
+  /** @type {{ draft: Draft, quoted: QuotedTrip | null, card: CardFace | undefined, guest: string | null, flightNumber: string | null }} */ {
     draft,
     quoted,
     card,
+    guest,
+    flightNumber,
   },
 ) {
   const { t } = useTranslation();
@@ -40,6 +42,8 @@ export const TripSummary = memo(function TripSummary(
     <>
       <View style={layout.stack}>
         <PickupTime time={when ? localTime(locale, when.instant, when.timezone) : t('trip.soonest')} />
+        <GuestLine name={guest} />
+        <FlightLine number={flightNumber} />
         {isShort && paymentTerms}
         {pickup && dropoff ? <Stops pickup={pickup} dropoff={dropoff} /> : <Pending />}
         {!isShort && paymentTerms}

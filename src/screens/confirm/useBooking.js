@@ -13,6 +13,8 @@ import { useHeld } from '../../shared/hooks/useHeld.js';
 import { problemText } from '../../shared/problem.js';
 import { rideDetailsSchema } from '../../shared/rules/rideDetails.js';
 import { partyProblem } from '../../shared/rules/vehicleClasses.js';
+import { flightNumberOf } from '../../shared/trips.js';
+import { useClashWarning } from '../common/passenger/useClashWarning.js';
 import { useCardPicker } from '../common/useCardPicker.js';
 import { usePriceNotice } from '../common/usePriceNotice.js';
 import { useTripPlanner } from '../common/useTripPlanner.js';
@@ -46,15 +48,24 @@ export function useBooking(onBooked) {
 
   // What was sent stays on the screen, though the draft moves on and is then cleared.
   const sending = action.phase !== 'idle';
-  const live = { draft: planner.draft, quoted: planner.quoted, card: picker.card };
-  const { draft, quoted, card } = useHeld(live, !useIsFocused() || sending);
-  const pickup = usePickupCheck(draft.pickup, sending);
+  const focused = useIsFocused();
+  const live = {
+    draft: planner.draft,
+    quoted: planner.quoted,
+    card: picker.card,
+    guest: details.passengerName,
+  };
+  const { draft, quoted, card, guest } = useHeld(live, !focused || sending);
+  const pickup = usePickupCheck(draft.pickup, guest, sending);
+  const clash = useClashWarning(details, draft.when, quoted?.route);
+  const flightNumber = flightNumberOf(draft.flight?.typed) ?? null;
   const repriced = usePriceNotice(quoted);
   const obstacle = planner.problem ?? partyProblem(draft.classCode, details);
 
   const confirm = handleSubmit((values) => {
-    if (!card) picker.open();
-    else if (quoted) action.run(book(quoted, { ...values, paymentMethodId: card.id }), { onDone: onBooked });
+    if (!card) return picker.open();
+    const booking = { ...values, flightNumber, paymentMethodId: card.id };
+    if (quoted) action.run(book(quoted, booking), { onDone: onBooked });
   });
 
   return {
@@ -65,7 +76,11 @@ export function useBooking(onBooked) {
     draft,
     quoted,
     card,
+    guest,
+    flightNumber,
     confirm,
+    // Once it is booked, the ride would clash with itself.
+    clash: focused && !sending && clash,
     pickupWarning: pickup.warning,
     notice: gate.reason ?? problemText(obstacle ?? (picker.isGone ? 'CARD_GONE' : null)),
     repriced,

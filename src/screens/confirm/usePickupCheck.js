@@ -13,11 +13,12 @@ const LONGEST_WAIT = 2 * SECOND;
 
 /**
  * Checks a pickup that the rider left to the app against a fresh position. Booking waits a moment for
- * that, and goes ahead on anything less only beside a warning.
+ * that, and goes ahead on anything less only beside a warning. For a guest there is always one.
  * @param {ChosenPlace | null} pickup
+ * @param {string | null} guest
  * @param {boolean} sending
  */
-export function usePickupCheck(pickup, sending) {
+export function usePickupCheck(pickup, guest, sending) {
   const { t } = useTranslation();
   const follows = useAppSelector(selectPickupFollows);
   const doubt = useAppSelector(selectPickupDoubt);
@@ -28,9 +29,11 @@ export function usePickupCheck(pickup, sending) {
   function warning() {
     if (!follows) return null;
     if (!pickup) return t('trip.locating');
+    const place = addressLines(pickup.address).name;
+    if (guest) return t(`pickup.forGuest.${doubt === 'LAST' ? doubt : 'HERE'}`, { place, name: guest });
     const moved = pickup.address !== firstAddress && 'MOVED';
     const reason = doubt ?? (slow ? 'COMING' : moved);
-    return reason && t(`pickup.doubts.${reason}`, { place: addressLines(pickup.address).name });
+    return reason && t(`pickup.doubts.${reason}`, { place });
   }
 
   return { waiting: coming && !slow && !doubt, warning: warning() };

@@ -6,8 +6,10 @@ import { View } from 'react-native';
 import { DiscardGuard } from '../../components/actions/DiscardGuard.js';
 import { Submit } from '../../components/actions/Submit.js';
 import { CardPicker } from '../../components/cards/CardPicker.js';
+import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
+import { TextField } from '../../components/TextField.js';
 import { ClassList } from '../../components/trip/ClassList.js';
 import { MissingRide } from '../../components/trip/MissingRide.js';
 import { RideDetailsFields } from '../../components/trip/RideDetailsFields.js';
@@ -21,6 +23,7 @@ import { isCardRefusal } from '../../shared/problem.js';
 import { formatMoney } from '../../shared/text/format.js';
 import { layout } from '../../shared/theme.js';
 import { showMessage } from '../../shared/toast.js';
+import { PassengerField } from '../common/passenger/PassengerField.js';
 import { useLiveRide } from '../common/useLiveRide.js';
 import { useRideEdit } from './useRideEdit.js';
 
@@ -34,6 +37,7 @@ function EditRide({ ride, navigation }) {
   });
   const { action, draft, picker } = edit;
   const { pricing, retry, change, chooseEnd, chooseTime } = edit.planner;
+  const idle = action.phase === 'idle';
   const previous = formatMoney(locale, edit.ride.fare.total, edit.ride.fare.currency);
   const total = edit.fare && formatMoney(locale, edit.fare.total, edit.fare.currency);
   const repriced = total !== undefined && total !== previous;
@@ -44,26 +48,34 @@ function EditRide({ ride, navigation }) {
       action={action}
       onBack={navigation.goBack}
       footer={
-        <Submit
-          title={repriced ? t('edit.accept', { total }) : t('common.save')}
-          terms={[total, draft, edit.card]}
-          notice={edit.notice}
-          remedy={
-            retry ??
-            ((picker.isGone || isCardRefusal(action.problem)) && {
-              title: t('ride.changeCard'),
-              onPress: picker.open,
-            })
-          }
-          disabled={!edit.canSave}
-          onPress={edit.save}
-        >
-          {total && (
-            <Text aria-live="polite" variant="small" tone={repriced ? 'accent' : 'muted'} figures centred>
-              {repriced ? t('edit.newPrice', { total, previous }) : t('edit.samePrice', { total })}
-            </Text>
-          )}
-        </Submit>
+        <>
+          <Notice
+            tone="accent"
+            message={idle && edit.pickupWarning}
+            action={{ title: t('pickup.change'), onPress: () => chooseEnd('pickup') }}
+          />
+          <Notice tone="accent" message={idle && edit.clash} />
+          <Submit
+            title={repriced ? t('edit.accept', { total }) : t('common.save')}
+            terms={[total, { ...draft, flight: null }, edit.card, edit.pickupWarning, edit.clash]}
+            notice={edit.notice}
+            remedy={
+              retry ??
+              ((picker.isGone || isCardRefusal(action.problem)) && {
+                title: t('ride.changeCard'),
+                onPress: picker.open,
+              })
+            }
+            disabled={!edit.canSave}
+            onPress={edit.save}
+          >
+            {total && (
+              <Text aria-live="polite" variant="small" tone={repriced ? 'accent' : 'muted'} figures centred>
+                {repriced ? t('edit.newPrice', { total, previous }) : t('edit.samePrice', { total })}
+              </Text>
+            )}
+          </Submit>
+        </>
       }
     >
       <View>
@@ -79,6 +91,7 @@ function EditRide({ ride, navigation }) {
         </View>
         <TripFields draft={draft} onChooseEnd={chooseEnd} onChooseTime={chooseTime} />
       </View>
+      {edit.flightField && <TextField {...edit.flightField} />}
       <CancellationTerms scheduled={draft.when !== null} fare={edit.fare ?? edit.ride.fare} />
       <ClassList
         selected={draft.classCode}
@@ -91,6 +104,7 @@ function EditRide({ ride, navigation }) {
         classCode={draft.classCode}
         card={edit.card}
         onChooseCard={picker.open}
+        passenger={<PassengerField control={edit.control} />}
       />
       <CardPicker {...picker.props} />
       <DiscardGuard when={edit.changed} />

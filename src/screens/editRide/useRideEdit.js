@@ -17,9 +17,12 @@ import { partyProblem } from '../../shared/rules/vehicleClasses.js';
 import { twoSentences } from '../../shared/text/format.js';
 import { statusExplanation } from '../../shared/text/rideText.js';
 import { draftOf, tripOf } from '../../shared/trips.js';
+import { useClashWarning } from '../common/passenger/useClashWarning.js';
 import { useCardPicker } from '../common/useCardPicker.js';
+import { useFlightField } from '../common/useFlightField.js';
 import { usePriceNotice } from '../common/usePriceNotice.js';
 import { useTripPlanner } from '../common/useTripPlanner.js';
+import { useGuestPickupWarning } from './useGuestPickupWarning.js';
 
 /**
  * Why the ride can be edited no more, if so.
@@ -65,13 +68,24 @@ export function useRideEdit(liveRide, onSaved) {
     resetOptions: { keepDirtyValues: true },
     mode: 'onChange',
   });
-  const [passengers, bags, note] = useWatch({ control, name: ['passengers', 'bags', 'note'] });
+  const [passengers, bags, note, passengerName, passengerPhone] = useWatch({
+    control,
+    name: ['passengers', 'bags', 'note', 'passengerName', 'passengerPhone'],
+  });
   const touched = /** @type {(keyof RideDetails)[]} */ (Object.keys(formState.dirtyFields));
+  const isNewPassenger = touched.includes('passengerName') || touched.includes('passengerPhone');
+  const flight = useFlightField(draft.pickup, draft.flight?.typed ?? '', (typed) =>
+    planner.change({ flight: draft.pickup && { typed, pickup: draft.pickup } }),
+  );
 
   const sameTrip = JSON.stringify(tripOf(draft)) === JSON.stringify(tripOf(draftOf(ride)));
   const requoting = !sameTrip || draft.classCode !== ride.classCode;
   const newCard = picker.card?.id === ride.paymentMethodId ? undefined : picker.card;
-  const changed = requoting || newCard !== undefined || picker.isGone || touched.length > 0;
+  // The API drops a flight that is not sent with a pickup at another airport.
+  const sendsFlight =
+    flight.number !== ride.flightNumber ||
+    (flight.number !== null && draft.pickup?.address !== ride.pickup.address);
+  const changed = requoting || sendsFlight || newCard !== undefined || picker.isGone || touched.length > 0;
   const repriced = usePriceNotice(requoting ? quoted : null);
 
   // The ride as it was when the rider began, or as a conflict last showed it to them.
@@ -86,9 +100,16 @@ export function useRideEdit(liveRide, onSaved) {
     (picker.isGone ? problemText('CARD_GONE') : undefined);
   const fare = requoting ? quoted?.quote : ride.fare;
 
+  const route = requoting ? quoted?.route : ride.route;
+  const clash = useClashWarning({ passengerName, passengerPhone }, draft.when, route, ride.id);
+  const pickupWarning = useGuestPickupWarning(ride, draft.pickup, isNewPassenger ? passengerName : null);
+
   const save = handleSubmit((details) => {
+    if (!flight.check()) return;
     const changes = {
       ...Object.fromEntries(touched.map((name) => [name, details[name]])),
+      ...(isNewPassenger && { passengerName, passengerPhone }),
+      ...(sendsFlight && { flightNumber: flight.number }),
       ...(newCard && { paymentMethodId: newCard.id }),
     };
     action.run(editRide(opened, changes, requoting ? quoted : null), {
@@ -108,6 +129,9 @@ export function useRideEdit(liveRide, onSaved) {
     changed,
     fare,
     save,
+    flightField: flight.props,
+    pickupWarning,
+    clash: (requoting || isNewPassenger) && clash,
     card: picker.isGone ? undefined : (newCard ?? ride.card),
     // The booked class keeps its booked price, whatever it would be quoted at today.
     fares: sameTrip ? [{ ...ride.fare, classCode: ride.classCode }, ...quotes] : quotes,

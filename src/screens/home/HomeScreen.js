@@ -55,7 +55,11 @@ export function HomeScreen({ navigation }) {
         <Text role="heading" aria-level={1} variant="heading">
           {t('home.title')}
         </Text>
-        <WhenToggle scheduled={when !== null} onNow={() => change({ when: null })} onSchedule={chooseTime} />
+        <WhenToggle
+          scheduled={when !== null}
+          onNow={() => change({ when: null, flight: null })}
+          onSchedule={chooseTime}
+        />
       </View>
       <TripFields
         draft={draft}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice.js';
 import { useNow } from '../../redux/hooks/useNow.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
-import { selectUnpaidRide, selectUnseenCancellations } from '../../redux/selectors.js';
+import { selectRideWithUnread, selectUnpaidRide, selectUnseenCancellations } from '../../redux/selectors.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { screenFor } from '../../shared/rides.js';
 import { DAY, HOUR } from '../../shared/rules/limits.js';
@@ -19,17 +19,32 @@ function RideAlert({ ride, message }) {
   return <Notice message={message} action={{ title: t('home.openRide'), onPress: open }} />;
 }
 
-/** A failed payment, until it is paid; a ride that was cancelled for the rider, until it is opened or long past. */
+/**
+ * A chauffeur's message, until it is read; a failed payment, until it is paid; a ride that was cancelled
+ * for the rider, until it is opened or long past.
+ */
 export function RideAlerts() {
   const { t } = useTranslation();
   const locale = useLocale();
   const now = useNow(HOUR);
   const unpaid = useAppSelector(selectUnpaidRide);
+  const navigation = useNavigation();
+  const replied = useAppSelector(selectRideWithUnread);
   const cancelled = useAppSelector(selectUnseenCancellations).find(
     ({ pickupAt }) => Date.parse(pickupAt) + DAY > now,
   );
   return (
     <>
+      {replied && (
+        <Notice
+          tone="accent"
+          message={t('home.replied')}
+          action={{
+            title: t('home.read'),
+            onPress: () => navigation.navigate('Messages', { id: replied.id }),
+          }}
+        />
+      )}
       {cancelled && (
         <RideAlert ride={cancelled} message={t('home.cancelled', { time: pickupTime(locale, cancelled) })} />
       )}

@@ -22,7 +22,7 @@ function useNextRideText() {
   if (next)
     return {
       label: t('home.nextRide', { status: statusName(locale, next) }),
-      summary: capitalised(pickupTime(locale, next)),
+      summary: [next.passengerName, capitalised(pickupTime(locale, next))].filter(Boolean).join(' · '),
     };
   const summary = hasPast ? t('home.noUpcoming') : t(loaded ? 'reservations.empty' : 'home.yourRides');
   return { label: t('reservations.title'), summary };

@@ -12,6 +12,7 @@ import { TabPanel } from '../../components/TabPanel';
 import { Vehicle } from '../../components/vehicles/Vehicle.js';
 import { useBottomPadding } from '../../shared/hooks/useBottomPadding.js';
 import { layout } from '../../shared/theme.js';
+import { usePassengerChoice } from './PassengerChoice.js';
 import { RideRow } from './RideRow.js';
 
 /**
@@ -27,10 +28,23 @@ import { RideRow } from './RideRow.js';
 function NoRides({ scope, query }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { filter, clear } = usePassengerChoice();
   if (!query.data) {
     return (
       <Screen>
         <Pending error={query.error} title={t('reservations.failed')} onRetry={query.refetch} />
+      </Screen>
+    );
+  }
+  if (filter) {
+    return (
+      <Screen footer={<Button kind="quiet" title={t('reservations.showAll')} onPress={clear} />}>
+        <EmptyState
+          icon="person-outline"
+          title={
+            'guest' in filter ? t('reservations.noneFor', { name: filter.guest }) : t('reservations.noneOwn')
+          }
+        />
       </Screen>
     );
   }

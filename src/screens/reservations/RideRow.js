@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Tappable } from '../../components/Tappable.js';
 import { Text } from '../../components/Text.js';
 import { StopMark } from '../../components/trip/StopMark.js';
+import { GuestLine } from '../../components/trip/TripLine.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { needsAnotherCard, screenFor } from '../../shared/rides.js';
 import { isOpen } from '../../shared/rules/status.js';
@@ -38,8 +39,9 @@ function Ride({ ride, day }) {
         <Text variant="action" figures>
           {capitalised(pickupTime(locale, ride, pickupDay(locale, ride) === day ? 'clock' : 'dayAndClock'))}
         </Text>
+        <GuestLine name={ride.passengerName} />
         {ENDS.map((end) => (
-          <View key={end} style={layout.row}>
+          <View key={end} style={[layout.row, styles.stop]}>
             <StopMark end={end} />
             <Text numberOfLines={2} style={layout.fill}>
               {addressLines(ride[end].address).name}
@@ -80,5 +82,6 @@ export const RideRow = memo(function RideRow(
 const styles = StyleSheet.create({
   day: { paddingTop: space.xl },
   row: { gap: 6, paddingVertical: space.lg },
+  stop: { gap: space.lg },
   foot: { marginTop: space.xs },
 });

@@ -2,22 +2,27 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text.js';
 import { Stops } from '../../components/trip/Stops.js';
+import { FlightLine, GuestLine } from '../../components/trip/TripLine.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { capitalised, pickupTime } from '../../shared/text/format.js';
 import { layout } from '../../shared/theme.js';
 
 /**
- * When and where. Once there is a car, where to meet it comes first.
+ * Who, when and where. Once there is a car, where to meet it comes first.
  * @param {{ ride: Reservation }} props
  */
 export function Itinerary({ ride }) {
   const locale = useLocale();
   return (
-    <View style={[layout.stack, ride.assignment && styles.whereFirst]}>
-      <Text variant="action" tone="accent" figures>
-        {capitalised(pickupTime(locale, ride))}
-      </Text>
-      <Stops pickup={ride.pickup} dropoff={ride.dropoff} />
+    <View style={layout.stack}>
+      <GuestLine name={ride.passengerName} />
+      <View style={[layout.stack, ride.assignment && styles.whereFirst]}>
+        <Text variant="action" tone="accent" figures>
+          {capitalised(pickupTime(locale, ride))}
+        </Text>
+        <Stops pickup={ride.pickup} dropoff={ride.dropoff} />
+      </View>
+      <FlightLine number={ride.flightNumber} />
     </View>
   );
 }

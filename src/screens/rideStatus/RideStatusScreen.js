@@ -3,6 +3,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { BelowFold } from '../../components/BelowFold.js';
 import { Button } from '../../components/Button.js';
 import { CardRow } from '../../components/cards/CardRow.js';
@@ -16,10 +17,14 @@ import { MissingRide } from '../../components/trip/MissingRide.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectOnline } from '../../redux/selectors.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
-import { hasReceipt } from '../../shared/rides.js';
+import { hasReceipt, hasThread } from '../../shared/rides.js';
 import { formatMoney } from '../../shared/text/format.js';
-import { isOpen } from '../../shared/rules/status.js';
+import { hasReached, isOpen } from '../../shared/rules/status.js';
+import { layout } from '../../shared/theme.js';
+import { AfterRideContact } from '../common/AfterRideContact.js';
+import { Contact } from '../common/Contact.js';
 import { RideCardDialog } from '../common/RideCardDialog.js';
+import { useCall } from '../common/useCall.js';
 import { useLiveRide } from '../common/useLiveRide.js';
 import { CancelDialog } from './CancelDialog.js';
 import { Chauffeur } from './Chauffeur.js';
@@ -68,16 +73,22 @@ function RideStatus({ ride, navigation }) {
   const receipt = hasReceipt(ride) && (
     <Button title={t('ride.viewReceipt')} onPress={() => navigation.navigate('Receipt', { id })} />
   );
+  const actions = <RideActions ride={ride} onCancel={() => setDialog('cancel')} />;
+  // Once a car is coming, reaching it matters more than changing the ride.
+  const reachable = useCall(ride) !== null || hasThread(ride);
+  const contactLeads = open && reachable && hasReached(ride.status, 'ASSIGNED');
+  const whileOpen = contactLeads ? <Contact leads ride={ride} /> : actions;
   return (
     <Screen
       header={<TrackingMap ride={ride} onBack={navigation.goBack} />}
-      footer={open ? <RideActions ride={ride} onCancel={() => setDialog('cancel')} /> : receipt}
+      footer={open ? whileOpen : receipt}
     >
       <StatusHeadline ride={ride} />
       <PaymentAlert ride={ride} {...changeCard} />
       {open && ride.assignment && <Chauffeur assignment={ride.assignment} />}
       <Itinerary ride={ride} />
       <BelowFold>
+        {open ? !contactLeads && <Contact ride={ride} /> : <AfterRideContact ride={ride} />}
         <Section title={t('ride.progress')}>
           <Timeline ride={ride} />
         </Section>
@@ -95,6 +106,7 @@ function RideStatus({ ride, navigation }) {
             <CardRow card={ride.card} {...changeCard} />
           </>
         )}
+        {contactLeads && <View style={layout.stack}>{actions}</View>}
       </BelowFold>
       {dialog === 'cancel' && <CancelDialog ride={ride} onClose={close} />}
       {dialog === 'card' && <RideCardDialog ride={ride} onClose={close} />}

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
+import { TextField } from '../../components/TextField.js';
 import { DatePicker } from '../../components/time/DatePicker.js';
 import { TimePicker } from '../../components/time/TimePicker';
 import { Title } from '../../components/Title.js';
@@ -20,6 +21,7 @@ import { instantsAt, wallClockAt } from '../../shared/rules/localTime.js';
 import { MAX_LEAD, MIN_LEAD, pickupTimeProblem } from '../../shared/rules/trip.js';
 import { capitalised, formatClock, localTime, zoneName } from '../../shared/text/format.js';
 import { layout } from '../../shared/theme.js';
+import { useFlightField } from '../common/useFlightField.js';
 import { RepeatedTimeChoice } from './RepeatedTimeChoice.js';
 
 const QUARTER_HOUR = 15 * MINUTE;
@@ -37,9 +39,12 @@ export function ScheduleScreen({ navigation, route }) {
   const locale = useLocale();
   const dispatch = useAppDispatch();
   const now = useNow(10 * SECOND);
-  const current = useAppSelector((state) => selectDraft(state, draft).when?.instant);
+  const { when, pickup, flight } = useAppSelector((state) => selectDraft(state, draft));
+  const current = when?.instant;
   const [wallClock, setWallClock] = useState(() => wallClockAt(current ?? suggestedTime(now), timezone));
   const [chosen, setChosen] = useState(current);
+  const [typedFlight, setTypedFlight] = useState(flight?.typed ?? '');
+  const flightField = useFlightField(pickup, typedFlight, setTypedFlight);
 
   const [date, time] = wallClock.split('T');
   const dateAt = (/** @type {number} */ at) => wallClockAt(at, timezone).split('T')[0];
@@ -49,7 +54,12 @@ export function ScheduleScreen({ navigation, route }) {
   const refusal = missing || problemText(pickupTimeProblem(instant ?? null, now));
 
   function confirm() {
-    if (instant) dispatch(draftChanged({ draft, when: { instant, timezone } }));
+    if (!instant || (flightField.props && !flightField.check())) return;
+    const typed = flightField.number ?? '';
+    const isNewFlight = pickup && typed !== (flight?.typed ?? '');
+    dispatch(
+      draftChanged({ draft, when: { instant, timezone }, ...(isNewFlight && { flight: { typed, pickup } }) }),
+    );
     navigation.goBack();
   }
 
@@ -102,6 +112,7 @@ export function ScheduleScreen({ navigation, route }) {
         latest={dateAt(now + MAX_LEAD)}
         onChange={(picked) => setWallClock(`${picked}T${time}`)}
       />
+      {flightField.props && <TextField {...flightField.props} />}
     </Screen>
   );
 }

@@ -21,7 +21,10 @@ export const chargeFacts = (locale, lines, currency) =>
  * @param {Locale} locale
  * @param {Reservation} ride
  */
-function tripFacts(locale, { pickupLocal, pickupTimezone, timeline, classCode, assignment }) {
+function tripFacts(
+  locale,
+  { pickupLocal, pickupTimezone, timeline, classCode, assignment, passengerName, flightNumber },
+) {
   const times = /** @type {const} */ (['ON_BOARD', 'COMPLETED', 'CANCELLED', 'NO_SHOW']).flatMap((status) => {
     const at = timeline[status];
     if (!at) return [];
@@ -31,6 +34,8 @@ function tripFacts(locale, { pickupLocal, pickupTimezone, timeline, classCode, a
     };
   });
   return [
+    ...(passengerName ? [{ label: locale.t('passenger.title'), value: passengerName }] : []),
+    ...(flightNumber ? [{ label: locale.t('flight.title'), value: flightNumber }] : []),
     { label: locale.t('receipt.bookedFor'), value: formatWallClock(locale, pickupLocal, 'dateAndClock') },
     ...times,
     { label: locale.t('trip.vehicleClass'), value: locale.t(`classes.${classCode}`) },

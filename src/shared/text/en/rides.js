@@ -15,6 +15,8 @@ export const rides = {
     editRide: 'Saving your changes…',
     changeRideCard: 'Checking with your bank…',
     cancelRide: 'Cancelling your ride…',
+    forgetGuest: 'Forgetting the guest…',
+    sendMessage: 'Sending…',
   },
   classes: { SEDAN: 'Sedan', SUV: 'SUV', VAN: 'Van', STRETCH: 'Stretch' },
   statuses: {
@@ -91,6 +93,7 @@ export const rides = {
       MOVED: 'You have moved, so the pickup is now {{place}}.',
     },
     forGuest: {
+      KEPT: 'The pickup is still {{place}}. Check that {{name}} will be there.',
       HERE: 'The pickup is your own location, {{place}}. Check that {{name}} will be there.',
       LAST: 'The pickup is your last one, {{place}}. Check that {{name}} will be there.',
     },
@@ -249,12 +252,9 @@ export const rides = {
   },
   contact: {
     call: 'Call',
-    callsChauffeur: 'Reaches your chauffeur through dispatch',
-    callsDispatch: 'Reaches dispatch',
     cannotCall: 'This device cannot make calls. The number is {{number}}',
     message: 'Message',
     messageUnread: 'Message, with a new reply',
-    newReply: 'New reply',
     lostItem: 'Left something in the car? You can reach us until {{time}}.',
   },
   messages: {
@@ -268,7 +268,6 @@ export const rides = {
     from: { RIDER: 'You: {{text}}', CHAUFFEUR: 'Your chauffeur: {{text}}' },
     states: {
       WAITING: 'Will be sent when you are back online',
-      SENDING: 'Sending…',
       SENT: 'Sent',
       FAILED: 'Not delivered',
     },

@@ -16,6 +16,8 @@ export const rides = {
     editRide: 'Guardando sus cambios…',
     changeRideCard: 'Consultando con su banco…',
     cancelRide: 'Cancelando su viaje…',
+    forgetGuest: 'Olvidando al invitado…',
+    sendMessage: 'Enviando…',
   },
   classes: { SEDAN: 'Sedán', SUV: 'SUV', VAN: 'Van', STRETCH: 'Limusina' },
   statuses: {
@@ -91,6 +93,7 @@ export const rides = {
       MOVED: 'Se ha desplazado, así que ahora la recogida es en {{place}}.',
     },
     forGuest: {
+      KEPT: 'La recogida sigue siendo {{place}}. Compruebe que {{name}} estará allí.',
       HERE: 'La recogida es donde está usted: {{place}}. Compruebe que {{name}} estará allí.',
       LAST: 'La recogida es la última que usó: {{place}}. Compruebe que {{name}} estará allí.',
     },
@@ -250,12 +253,9 @@ export const rides = {
   },
   contact: {
     call: 'Llamar',
-    callsChauffeur: 'Comunica con su chófer a través de la central',
-    callsDispatch: 'Comunica con la central',
     cannotCall: 'Este dispositivo no puede hacer llamadas. El número es {{number}}',
     message: 'Mensaje',
     messageUnread: 'Mensaje, con una respuesta nueva',
-    newReply: 'Respuesta nueva',
     lostItem: '¿Olvidó algo en el vehículo? Puede contactarnos hasta el {{time}}.',
   },
   messages: {
@@ -270,7 +270,6 @@ export const rides = {
     from: { RIDER: 'Usted: {{text}}', CHAUFFEUR: 'Su chófer: {{text}}' },
     states: {
       WAITING: 'Se enviará cuando vuelva la conexión',
-      SENDING: 'Enviando…',
       SENT: 'Enviado',
       FAILED: 'No entregado',
     },

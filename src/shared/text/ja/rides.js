@@ -16,6 +16,8 @@ export const rides = {
     editRide: '変更を保存しています…',
     changeRideCard: 'カード会社に確認しています…',
     cancelRide: '予約をキャンセルしています…',
+    forgetGuest: 'ゲストを削除しています…',
+    sendMessage: '送信中…',
   },
   classes: { SEDAN: 'セダン', SUV: 'SUV', VAN: 'バン', STRETCH: 'リムジン' },
   statuses: {
@@ -91,6 +93,7 @@ export const rides = {
       MOVED: '移動されたため、乗車地を{{place}}に変更しました。',
     },
     forGuest: {
+      KEPT: '乗車地は{{place}}のままです。{{name}}様もここから乗車されるかご確認ください。',
       HERE: '乗車地はお客様の現在地（{{place}}）です。{{name}}様もここから乗車されるかご確認ください。',
       LAST: '乗車地は前回と同じ（{{place}}）です。{{name}}様もここから乗車されるかご確認ください。',
     },
@@ -241,12 +244,9 @@ export const rides = {
   },
   contact: {
     call: '電話',
-    callsChauffeur: '配車センター経由でドライバーにつながります',
-    callsDispatch: '配車センターにつながります',
     cannotCall: 'この端末では発信できません。電話番号は{{number}}です',
     message: 'メッセージ',
     messageUnread: 'メッセージ、新しい返信があります',
-    newReply: '新着あり',
     lostItem: 'お忘れ物はありませんか？{{time}}までご連絡いただけます。',
   },
   messages: {
@@ -260,7 +260,6 @@ export const rides = {
     from: { RIDER: '自分：{{text}}', CHAUFFEUR: 'ドライバー：{{text}}' },
     states: {
       WAITING: '接続が戻りしだい送信します',
-      SENDING: '送信中…',
       SENT: '送信済み',
       FAILED: '届きませんでした',
     },
