@@ -1,5 +1,5 @@
 /** @import { Reservation } from '../shared/rules/types.js' */
-/** @import { DraftName } from '../shared/types.js' */
+/** @import { DraftName, Routes } from '../shared/types.js' */
 /** @import { State } from './store.js' */
 import { createSelector } from '@reduxjs/toolkit';
 import { needsAnotherCard, wasCancelledForRider } from '../shared/rides.js';
@@ -115,6 +115,23 @@ const selectEditDraft = createSelector(
  * @param {DraftName} name
  */
 export const selectDraft = (state, name) => (name === 'edit' ? selectEditDraft : selectBookingDraft)(state);
+
+/**
+ * Where a new card will be used: the pickup that it is for, or else the likeliest one.
+ * @param {State} state
+ * @param {Routes['AddCard']} cardIsFor
+ */
+export function selectPlaceOfUse(state, cardIsFor) {
+  const forRide = selectRides(state)[cardIsFor?.rideId ?? ''];
+  const drafted = selectDraft(state, cardIsFor?.purpose === 'edit' ? 'edit' : 'booking').pickup;
+  const pickups = [
+    forRide?.pickup,
+    drafted?.served !== false && drafted,
+    selectUpcomingRides(state).at(0)?.pickup,
+    state.saved.lastPickup,
+  ];
+  return pickups.find(Boolean) || null;
+}
 
 /**
  * The quote of a Confirm that was sent and got no clear answer.

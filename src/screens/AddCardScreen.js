@@ -1,3 +1,5 @@
+/** @import { TypedCard } from '../shared/bank.js' */
+/** @import { Point } from '../shared/rules/types.js' */
 /** @import { ScreenProps } from '../shared/types.js' */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,14 +8,16 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ActionScope } from '../components/actions/ActionScope.js';
 import { ActionStatus } from '../components/actions/ActionStatus.js';
 import { BackButton } from '../components/BackButton.js';
-import { CardForm } from '../components/cards/CardForm';
+import { BankSheet } from '../components/cards/BankSheet.js';
+import { CardPage } from '../components/cards/CardPage';
+import { cardFormAddress } from '../components/cards/cardPages.js';
 import { Pending } from '../components/Pending.js';
 import { Title } from '../components/Title.js';
 import { addCard } from '../redux/actions/cards.js';
 import { cardsApi } from '../redux/api/cardsApi.js';
 import { useAction } from '../redux/hooks/useAction.js';
 import { useAppDispatch, useAppSelector } from '../redux/hooks/useStore.js';
-import { selectCardsAreFull } from '../redux/selectors.js';
+import { selectCardsAreFull, selectPlaceOfUse } from '../redux/selectors.js';
 import { cardChosen } from '../redux/slices/drafts.js';
 import { useBottomPadding } from '../shared/hooks/useBottomPadding.js';
 import { useHeld } from '../shared/hooks/useHeld.js';
@@ -22,13 +26,14 @@ import { problemText } from '../shared/problem.js';
 import { cardName } from '../shared/text/format.js';
 import { layout } from '../shared/theme.js';
 import { showMessage } from '../shared/toast.js';
+import { useBankSheet } from './common/useBankSheet.js';
 
-/** @param {{ attempt: number, onNonce: (nonce: string) => void }} props A new `attempt` is an empty form. */
-function Form({ attempt, onNonce }) {
-  const { t } = useTranslation();
+/** @param {{ attempt: number, near: Point | undefined, onCard: (card: TypedCard) => void }} props A new `attempt` is an empty form. */
+function Form({ attempt, near, onCard }) {
+  const { t, language } = useLocale();
   const paddingBottom = useBottomPadding();
   // A new token on reconnecting would reload the page, and lose what was typed.
-  const token = cardsApi.useCardFormTokenQuery(undefined, { refetchOnReconnect: false });
+  const token = cardsApi.useCardFormTokenQuery({ near }, { refetchOnReconnect: false });
   const [pageFailed, setPageFailed] = useState(false);
   const fault = token.error ?? (pageFailed ? { code: 'OFFLINE' } : undefined);
 
@@ -46,10 +51,11 @@ function Form({ attempt, onNonce }) {
   }
   return (
     <View style={[layout.fill, { paddingBottom }]}>
-      <CardForm
+      <CardPage
         key={attempt}
-        clientToken={token.data.clientToken}
-        onNonce={onNonce}
+        title={t('cards.form')}
+        address={cardFormAddress(language, token.data.clientToken)}
+        onMessage={(message) => message.type === 'nonce' && onCard(message)}
         onFailure={() => setPageFailed(true)}
       />
     </View>
@@ -68,11 +74,15 @@ export function AddCardScreen({ navigation, route: { params } }) {
   const declined = useAppSelector((state) => state.drafts.declined);
   const full = useHeld(useAppSelector(selectCardsAreFull), action.phase !== 'idle');
   const [attempt, setAttempt] = useState(0);
+  const bank = useBankSheet();
+  // Another place would need another token, and the form would lose what was typed.
+  const [place] = useState(useAppSelector((state) => selectPlaceOfUse(state, params)));
+  const near = place ? { lat: place.lat, lng: place.lng } : undefined;
   const purpose = params?.purpose ?? (declined ? 'booking' : null);
 
-  /** @param {string} nonce */
-  const save = (nonce) =>
-    action.run(addCard(nonce), {
+  /** @param {TypedCard} typed */
+  const save = (typed) =>
+    action.run(addCard(typed, near, bank.ask), {
       onDone(card) {
         showMessage(t('cards.added', { card: cardName(locale, card) }));
         if (purpose) dispatch(cardChosen({ purpose, id: card.id }));
@@ -91,7 +101,8 @@ export function AddCardScreen({ navigation, route: { params } }) {
           <Title>{t('cards.add')}</Title>
           <ActionStatus notice={full && problemText('TOO_MANY_CARDS')} />
         </View>
-        {!full && <Form attempt={attempt} onNonce={save} />}
+        {!full && <Form attempt={attempt} near={near} onCard={save} />}
+        <BankSheet {...bank.props} />
       </KeyboardAvoidingView>
     </ActionScope>
   );

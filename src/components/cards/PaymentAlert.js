@@ -11,7 +11,7 @@ import { Button } from '../Button.js';
 import { Notice } from '../Notice.js';
 
 /**
- * Says when a ride's card has failed, or will have expired by the time it is needed.
+ * Says when a ride's card has failed, needs a word with its bank, or will have expired by the time it is needed.
  * @param {{ ride: Reservation, onPress: () => void, disabled: boolean }} props
  */
 export function PaymentAlert({ ride, ...button }) {
@@ -30,10 +30,18 @@ export function PaymentAlert({ ride, ...button }) {
   }
   const stage = open ? 'open' : 'closed';
   const amount = amountDue(locale, ride);
+  const { needsAuthentication } = ride.charge;
   return (
     <View style={layout.stack}>
-      <Notice message={t(`ride.unpaid.${stage}.message`, { amount })} />
-      <Button title={t(`ride.unpaid.${stage}.button`, { amount })} {...button} />
+      <Notice
+        message={t(needsAuthentication ? `ride.bankAsks.${stage}` : `ride.unpaid.${stage}.message`, {
+          amount,
+        })}
+      />
+      <Button
+        title={t(needsAuthentication ? 'bank.confirm' : `ride.unpaid.${stage}.button`, { amount })}
+        {...button}
+      />
     </View>
   );
 }

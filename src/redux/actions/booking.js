@@ -1,6 +1,8 @@
+/** @import { AskBank } from '../../shared/bank.js' */
 /** @import { Reservation } from '../../shared/rules/types.js' */
 /** @import { QuotedTrip, RideDetails } from '../../shared/types.js' */
-/** @import { Action } from './perform.js' */
+/** @import { Booking } from '../api/ridesApi.js' */
+/** @import { Action, Outcome, Tools } from './perform.js' */
 import { isCardMissing, isOutcomeUnknown } from '../../shared/problem.js';
 import { ridesApi } from '../api/ridesApi.js';
 import { confirmFailed, confirmSent } from '../events.js';
@@ -8,6 +10,7 @@ import { cardChosen } from '../slices/drafts.js';
 import { atQuotedPrice } from './atQuotedPrice.js';
 import { cardIsGone } from './cards.js';
 import { refused } from './perform.js';
+import { withBank } from './withBank.js';
 
 const api = ridesApi.endpoints;
 
@@ -31,27 +34,38 @@ export const settleConfirm = (quoteId) => ({
 
 /**
  * Notes the Confirm on disk first, so that even a crash cannot hide a ride that it booked.
+ * @param {Tools} tools
+ * @param {Booking} booking
+ * @returns {Promise<Outcome<Reservation>>}
+ */
+async function confirm(tools, booking) {
+  const { once, inDoubt, dispatch, disk } = tools;
+  dispatch(confirmSent(booking.quoteId));
+  await disk.flush();
+  const outcome = await once(api.book, booking);
+  if (!outcome.problem) return outcome;
+  if (isOutcomeUnknown(outcome.problem)) {
+    inDoubt();
+    return settleConfirm(booking.quoteId).send(tools);
+  }
+  dispatch(confirmFailed({ outcomeKnown: true }));
+  if (!isCardMissing(outcome.problem)) return outcome;
+  // Staying chosen, it keeps the next default from taking its place unasked.
+  dispatch(cardChosen({ purpose: 'booking', id: booking.paymentMethodId }));
+  return cardIsGone(tools);
+}
+
+/**
+ * A quote that lapses while the rider answers their bank is renewed without asking the bank again.
  * @param {QuotedTrip} quoted
  * @param {RideDetails & { paymentMethodId: string }} details
+ * @param {AskBank} askBank
  * @returns {Action<Reservation>}
  */
-export const book = (quoted, details) => ({
+export const book = (quoted, details, askBank) => ({
   name: 'book',
   send: (tools) =>
-    atQuotedPrice(tools, quoted, async ({ id: quoteId }) => {
-      const { once, inDoubt, dispatch, disk } = tools;
-      dispatch(confirmSent(quoteId));
-      await disk.flush();
-      const outcome = await once(api.book, { ...details, quoteId });
-      if (!outcome.problem) return outcome;
-      if (isOutcomeUnknown(outcome.problem)) {
-        inDoubt();
-        return settleConfirm(quoteId).send(tools);
-      }
-      dispatch(confirmFailed({ outcomeKnown: true }));
-      if (!isCardMissing(outcome.problem)) return outcome;
-      // Staying chosen, it keeps the next default from taking its place unasked.
-      dispatch(cardChosen({ purpose: 'booking', id: details.paymentMethodId }));
-      return cardIsGone(tools);
-    }),
+    withBank(askBank, (proof) =>
+      atQuotedPrice(tools, quoted, ({ id }) => confirm(tools, { ...details, ...proof, quoteId: id })),
+    ),
 });

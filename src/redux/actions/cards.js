@@ -1,7 +1,9 @@
-/** @import { PaymentMethod } from '../../shared/rules/types.js' */
+/** @import { AskBank, TypedCard } from '../../shared/bank.js' */
+/** @import { PaymentMethod, Point } from '../../shared/rules/types.js' */
 /** @import { Action, Outcome, Tools } from './perform.js' */
 import { cardsApi } from '../api/cardsApi.js';
 import { refused } from './perform.js';
+import { withBank } from './withBank.js';
 
 const api = cardsApi.endpoints;
 
@@ -17,12 +19,23 @@ export async function cardIsGone({ once }) {
 
 /**
  * The API answers a nonce that it has seen with the card that it made.
- * @param {string} nonce
+ * @param {TypedCard} card
+ * @param {Point | undefined} near Where it will be used, which decides the merchant account that verifies it.
+ * @param {AskBank} askBank
  * @returns {Action<PaymentMethod>}
  */
-export const addCard = (nonce) => ({
+export const addCard = ({ nonce, spareNonce = nonce, bin, deviceData }, near, askBank) => ({
   name: 'addCard',
-  send: ({ untilAnswered }) => untilAnswered(api.addCard, { nonce }),
+  send: ({ untilAnswered }) =>
+    withBank(
+      (verification) => askBank({ ...verification, nonce: spareNonce, bin: bin ?? null }),
+      (proof) =>
+        untilAnswered(api.addCard, {
+          nonce: proof.verifiedNonce ?? nonce,
+          near,
+          deviceData: proof.deviceData ?? deviceData,
+        }),
+    ),
 });
 
 /**
@@ -34,20 +47,5 @@ export const makeDefaultCard = (id) => ({
   async send(tools) {
     const outcome = await tools.untilAnswered(api.makeDefaultCard, id);
     return outcome.problem?.code === 'NOT_FOUND' ? cardIsGone(tools) : outcome;
-  },
-});
-
-/**
- * @param {{ id: string, replacementId?: string }} removal
- * @returns {Action<{ paymentMethods: PaymentMethod[] }>}
- */
-export const removeCard = (removal) => ({
-  name: 'removeCard',
-  async send({ untilAnswered }) {
-    const outcome = await untilAnswered(api.removeCard, removal);
-    if (outcome.problem?.code !== 'NOT_FOUND') return outcome;
-    // Either this card is gone, as the rider wished, or its replacement is.
-    const list = await untilAnswered(api.cards, undefined);
-    return list.result?.paymentMethods.some(({ id }) => id === removal.id) ? refused('CARD_GONE') : list;
   },
 });

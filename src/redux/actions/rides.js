@@ -1,12 +1,15 @@
+/** @import { AskBank } from '../../shared/bank.js' */
 /** @import { Quote, Reservation } from '../../shared/rules/types.js' */
 /** @import { RideChanges } from '../../shared/rideChanges.js' */
 /** @import { QuotedTrip } from '../../shared/types.js' */
 /** @import { Action, Outcome, Tools } from './perform.js' */
+/** @import { Proof } from './withBank.js' */
 import { isCardMissing } from '../../shared/problem.js';
 import { conflicts, isApplied } from '../../shared/rideChanges.js';
 import { ridesApi } from '../api/ridesApi.js';
 import { atQuotedPrice } from './atQuotedPrice.js';
 import { cardIsGone } from './cards.js';
+import { withBank } from './withBank.js';
 
 const api = ridesApi.endpoints;
 
@@ -19,14 +22,15 @@ const MOST_VERSIONS = 4;
  * @param {Tools} tools
  * @param {Reservation} opened
  * @param {RideChanges} changes
+ * @param {Proof} proof
  * @param {Quote} [quote]
  * @returns {Promise<Outcome<Reservation>>}
  */
-async function sendChanges(tools, opened, changes, quote) {
+export async function sendChanges(tools, opened, changes, proof, quote) {
   const edit = { ...changes, ...(quote && { quoteId: quote.id }) };
   let { version } = opened;
   for (let tries = 1; ; tries++) {
-    const outcome = await tools.untilAnswered(api.editRide, { id: opened.id, version, ...edit });
+    const outcome = await tools.untilAnswered(api.editRide, { id: opened.id, version, ...edit, ...proof });
     const { problem } = outcome;
     if (problem && isCardMissing(problem)) return cardIsGone(tools);
     const current = problem?.code === 'VERSION_STALE' && problem.reservation;
@@ -41,25 +45,29 @@ async function sendChanges(tools, opened, changes, quote) {
  * @param {Reservation} opened The ride as the rider saw it when they began.
  * @param {RideChanges} changes Only what they changed.
  * @param {QuotedTrip | null} quoted For a new time, address or class.
+ * @param {AskBank} askBank
  * @returns {Action<Reservation>}
  */
-export const editRide = (opened, changes, quoted) => ({
+export const editRide = (opened, changes, quoted, askBank) => ({
   name: 'editRide',
   send: (tools) =>
-    quoted
-      ? atQuotedPrice(tools, quoted, (quote) => sendChanges(tools, opened, changes, quote))
-      : sendChanges(tools, opened, changes),
+    withBank(askBank, (proof) =>
+      quoted
+        ? atQuotedPrice(tools, quoted, (quote) => sendChanges(tools, opened, changes, proof, quote))
+        : sendChanges(tools, opened, changes, proof),
+    ),
 });
 
 /**
  * Moves a ride to this card, which then holds or pays whatever is due.
  * @param {Reservation} ride
  * @param {string} paymentMethodId
+ * @param {AskBank} askBank
  * @returns {Action<Reservation>}
  */
-export const changeRideCard = (ride, paymentMethodId) => ({
+export const changeRideCard = (ride, paymentMethodId, askBank) => ({
   name: 'changeRideCard',
-  send: (tools) => sendChanges(tools, ride, { paymentMethodId }),
+  send: (tools) => withBank(askBank, (proof) => sendChanges(tools, ride, { paymentMethodId }, proof)),
 });
 
 /**

@@ -1,4 +1,4 @@
-/** @import { PaymentMethod } from '../../shared/rules/types.js' */
+/** @import { PaymentMethod, Point } from '../../shared/rules/types.js' */
 /** @import { Mutation, Query } from './baseApi.js' */
 import { TIMEOUTS } from '../http.js';
 import { baseApi } from './baseApi.js';
@@ -12,11 +12,11 @@ export const cardsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     /** @type {Query<void, Cards>} */
     cards: build.query({ query: () => ({ url: CARDS }) }),
-    /** @type {Query<void, { clientToken: string }>} */
+    /** @type {Query<{ near?: Point }, { clientToken: string }>} */
     cardFormToken: build.query({
-      query: () => ({ method: 'POST', url: `${CARDS}/client-token`, data: {}, timeout }),
+      query: (data) => ({ method: 'POST', url: `${CARDS}/client-token`, data, timeout }),
     }),
-    /** @type {Mutation<{ nonce: string }, PaymentMethod>} */
+    /** @type {Mutation<{ nonce: string, near?: Point, deviceData?: string }, PaymentMethod>} */
     addCard: build.mutation({ query: (data) => ({ method: 'POST', url: CARDS, data, timeout }) }),
     /** @type {Mutation<string, Cards>} */
     makeDefaultCard: build.mutation({

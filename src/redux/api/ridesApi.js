@@ -2,6 +2,7 @@
 /** @import { PassengerFilter } from '../../shared/passengers.js' */
 /** @import { MarketFacts, Message, Quote, Reservation, Route, Thread, VehiclePosition } from '../../shared/rules/types.js' */
 /** @import { RideDetails, Trip } from '../../shared/types.js' */
+/** @import { Proof } from '../actions/withBank.js' */
 /** @import { callApi } from '../http.js' */
 /** @import { Mutation, Query } from './baseApi.js' */
 import { TIMEOUTS } from '../http.js';
@@ -9,7 +10,7 @@ import { baseApi } from './baseApi.js';
 import { fetchUpcomingRides } from './fetchUpcomingRides.js';
 
 /**
- * @typedef {RideDetails & { quoteId: string, paymentMethodId: string }} Booking
+ * @typedef {RideDetails & Proof & { quoteId: string, paymentMethodId: string }} Booking
  * @typedef {{ reservations: Reservation[], nextCursor: string | null }} RidePage
  * @typedef {{ reservation: Reservation | null, position: VehiclePosition | null, thread: Thread | null }} RideNews
  */

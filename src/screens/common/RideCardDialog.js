@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Submit } from '../../components/actions/Submit.js';
 import { Button } from '../../components/Button.js';
+import { BankSheet } from '../../components/cards/BankSheet.js';
 import { CardChoices } from '../../components/cards/CardChoices.js';
 import { Dialog } from '../../components/Dialog.js';
 import { changeRideCard } from '../../redux/actions/rides.js';
@@ -19,6 +20,7 @@ import { isOpen } from '../../shared/rules/status.js';
 import { cardName } from '../../shared/text/format.js';
 import { amountDue } from '../../shared/text/rideText.js';
 import { showMessage } from '../../shared/toast.js';
+import { useBankSheet } from './useBankSheet.js';
 import { useCardChoice } from './useCardPicker.js';
 
 /**
@@ -31,6 +33,7 @@ export function RideCardDialog({ ride: liveRide, onClose }) {
   const dispatch = useAppDispatch();
   const focused = useIsFocused();
   const action = useAction();
+  const bank = useBankSheet();
   const ride = useHeld(liveRide, action.phase !== 'idle');
   const { card, isGone, choices, add } = useCardChoice('ride', ride.paymentMethodId, action.dismiss);
   useEffect(() => () => void dispatch(cardChosen({ purpose: 'ride' })), [dispatch]);
@@ -43,7 +46,7 @@ export function RideCardDialog({ ride: liveRide, onClose }) {
 
   function submit() {
     if (!card) return;
-    action.run(changeRideCard(ride, card.id), {
+    action.run(changeRideCard(ride, card.id, bank.ask), {
       onDone() {
         showMessage(t(unpaid ? `ride.unpaid.${unpaid}.done` : 'ride.cardChanged', words));
         onClose();
@@ -54,7 +57,7 @@ export function RideCardDialog({ ride: liveRide, onClose }) {
   return (
     <Dialog title={t('cards.method')} action={action} onClose={onClose}>
       <CardChoices label={t('cards.title')} {...choices} />
-      <Button kind="quiet" title={t('cards.add')} onPress={add} />
+      <Button kind="quiet" title={t('cards.add')} onPress={() => add(ride.id)} />
       <Submit
         title={card ? t(unpaid ? `ride.unpaid.${unpaid}.submit` : 'ride.useCard', words) : t('cards.choose')}
         terms={[ride.charge.total]}
@@ -62,6 +65,7 @@ export function RideCardDialog({ ride: liveRide, onClose }) {
         disabled={!card || Boolean(obstacle) || (!unpaid && card.id === ride.paymentMethodId)}
         onPress={submit}
       />
+      <BankSheet {...bank.props} />
     </Dialog>
   );
 }

@@ -35,7 +35,8 @@ export function useCardChoice(purpose, usualId, onChosen) {
       selectedId,
       onPick: (/** @type {PaymentMethod} */ { id }) => dispatch(cardChosen({ purpose, id })),
     },
-    add: () => navigation.navigate('AddCard', { purpose }),
+    add: (/** @type {string=} */ rideId) =>
+      navigation.navigate('AddCard', { purpose, ...(rideId && { rideId }) }),
   };
 }
 

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Submit } from '../../components/actions/Submit.js';
 import { BelowFold } from '../../components/BelowFold.js';
+import { BankSheet } from '../../components/cards/BankSheet.js';
 import { CardPicker } from '../../components/cards/CardPicker.js';
 import { Facts, Total } from '../../components/Facts.js';
 import { Notice } from '../../components/Notice.js';
@@ -111,6 +112,7 @@ export function ConfirmScreen({ navigation }) {
         )}
       </BelowFold>
       <CardPicker {...picker.props} />
+      <BankSheet {...booking.bank.props} />
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import { rideDetailsSchema } from '../../shared/rules/rideDetails.js';
 import { partyProblem } from '../../shared/rules/vehicleClasses.js';
 import { flightNumberOf } from '../../shared/trips.js';
 import { useClashWarning } from '../common/passenger/useClashWarning.js';
+import { useBankSheet } from '../common/useBankSheet.js';
 import { useCardPicker } from '../common/useCardPicker.js';
 import { usePriceNotice } from '../common/usePriceNotice.js';
 import { useTripPlanner } from '../common/useTripPlanner.js';
@@ -27,6 +28,7 @@ import { usePickupCheck } from './usePickupCheck.js';
 export function useBooking(onBooked) {
   const dispatch = useAppDispatch();
   const action = useAction();
+  const bank = useBankSheet();
   const gate = useBookingGate();
   const planner = useTripPlanner('booking');
   const defaultId = useAppSelector((state) => selectCards(state)?.find(({ isDefault }) => isDefault)?.id);
@@ -65,11 +67,12 @@ export function useBooking(onBooked) {
   const confirm = handleSubmit((values) => {
     if (!card) return picker.open();
     const booking = { ...values, flightNumber, paymentMethodId: card.id };
-    if (quoted) action.run(book(quoted, booking), { onDone: onBooked });
+    if (quoted) action.run(book(quoted, booking, bank.ask), { onDone: onBooked });
   });
 
   return {
     action,
+    bank,
     planner,
     picker,
     control,

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DiscardGuard } from '../../components/actions/DiscardGuard.js';
 import { Submit } from '../../components/actions/Submit.js';
+import { BankSheet } from '../../components/cards/BankSheet.js';
 import { CardPicker } from '../../components/cards/CardPicker.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
@@ -107,6 +108,7 @@ function EditRide({ ride, navigation }) {
         passenger={<PassengerField control={edit.control} />}
       />
       <CardPicker {...picker.props} />
+      <BankSheet {...edit.bank.props} />
       <DiscardGuard when={edit.changed} />
     </Screen>
   );

@@ -18,6 +18,7 @@ import { twoSentences } from '../../shared/text/format.js';
 import { statusExplanation } from '../../shared/text/rideText.js';
 import { draftOf, tripOf } from '../../shared/trips.js';
 import { useClashWarning } from '../common/passenger/useClashWarning.js';
+import { useBankSheet } from '../common/useBankSheet.js';
 import { useCardPicker } from '../common/useCardPicker.js';
 import { useFlightField } from '../common/useFlightField.js';
 import { usePriceNotice } from '../common/usePriceNotice.js';
@@ -57,6 +58,7 @@ function conflictText({ t }, problem, note) {
 export function useRideEdit(liveRide, onSaved) {
   const action = useAction();
   const locale = useLocale();
+  const bank = useBankSheet();
   const planner = useTripPlanner('edit');
   const live = { ride: liveRide, draft: planner.draft, quoted: planner.quoted };
   const { ride, draft, quoted } = useHeld(live, action.phase !== 'idle');
@@ -112,7 +114,7 @@ export function useRideEdit(liveRide, onSaved) {
       ...(sendsFlight && { flightNumber: flight.number }),
       ...(newCard && { paymentMethodId: newCard.id }),
     };
-    action.run(editRide(opened, changes, requoting ? quoted : null), {
+    action.run(editRide(opened, changes, requoting ? quoted : null, bank.ask), {
       onDone: onSaved,
       onRefused: ({ reservation }) => reservation && setOpened(reservation),
     });
@@ -121,6 +123,7 @@ export function useRideEdit(liveRide, onSaved) {
   const { quotes = [] } = planner;
   return {
     action,
+    bank,
     planner,
     picker,
     control,

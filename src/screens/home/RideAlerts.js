@@ -49,7 +49,12 @@ export function RideAlerts() {
         <RideAlert ride={cancelled} message={t('home.cancelled', { time: pickupTime(locale, cancelled) })} />
       )}
       {unpaid && (
-        <RideAlert ride={unpaid} message={t('home.paymentNeeded', { amount: amountDue(locale, unpaid) })} />
+        <RideAlert
+          ride={unpaid}
+          message={t(unpaid.charge.needsAuthentication ? 'home.bankAsks' : 'home.paymentNeeded', {
+            amount: amountDue(locale, unpaid),
+          })}
+        />
       )}
     </>
   );

@@ -4,22 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Submit } from '../../components/actions/Submit.js';
 import { Button } from '../../components/Button.js';
+import { BankSheet } from '../../components/cards/BankSheet.js';
 import { CardChoices } from '../../components/cards/CardChoices.js';
 import { Dialog } from '../../components/Dialog.js';
 import { Notice } from '../../components/Notice.js';
 import { Text } from '../../components/Text.js';
 import { RideLine } from '../../components/trip/RideLine.js';
-import { removeCard } from '../../redux/actions/cards.js';
+import { removeCard } from '../../redux/actions/removeCard.js';
 import { useAction } from '../../redux/hooks/useAction.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { cardName } from '../../shared/text/format.js';
 import { showMessage } from '../../shared/toast.js';
+import { useBankSheet } from '../common/useBankSheet.js';
 
 /** @param {{ card: PaymentMethod, others: PaymentMethod[], onAdd: () => void, onClose: () => void }} props */
 export function RemoveCardDialog({ card, others, onAdd, onClose }) {
   const { t } = useTranslation();
   const locale = useLocale();
   const action = useAction();
+  const bank = useBankSheet();
   const [rides, setRides] = useState(/** @type {Reservation[]} */ ([]));
   const [pickedId, setPickedId] = useState(/** @type {string | null} */ (null));
   const [moved, setMoved] = useState(0);
@@ -29,7 +32,7 @@ export function RemoveCardDialog({ card, others, onAdd, onClose }) {
   const inUse = rides.length > 0;
 
   const remove = () =>
-    action.run(removeCard({ id: card.id, replacementId: inUse ? heir?.id : undefined }), {
+    action.run(removeCard({ id: card.id, replacementId: inUse ? heir?.id : undefined }, bank.ask), {
       onDone({ paymentMethods }) {
         const successor = card.isDefault && paymentMethods.find(({ isDefault }) => isDefault);
         if (successor) showMessage(t('cards.nowDefault', { card: cardName(locale, successor) }));
@@ -80,6 +83,7 @@ export function RemoveCardDialog({ card, others, onAdd, onClose }) {
         />
       )}
       <Button leaves title={t('common.keep')} onPress={onClose} />
+      <BankSheet {...bank.props} />
     </Dialog>
   );
 }

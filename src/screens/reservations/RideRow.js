@@ -24,7 +24,10 @@ function Ride({ ride, day }) {
   const open = isOpen(ride.status);
   const unpaid = needsAnotherCard(ride);
   const { total, currency } = open ? ride.fare : ride.charge;
-  const status = unpaid ? t('receipt.paymentStatuses.FAILED') : statusName(locale, ride);
+  const trouble = ride.charge.needsAuthentication
+    ? 'reservations.bankAsks'
+    : 'receipt.paymentStatuses.FAILED';
+  const status = unpaid ? t(trouble) : statusName(locale, ride);
   const summary = [t(`classes.${ride.classCode}`), total > 0 && formatMoney(locale, total, currency)]
     .filter(Boolean)
     .join(' · ');

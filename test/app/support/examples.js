@@ -21,6 +21,7 @@ export const asStop = ({ served, ...stop }) => stop;
 
 export const PLAZA = place('The Plaza, 768 5th Avenue, New York', 40.7644, -73.9745);
 export const JFK = place('JFK Airport, Queens, New York', 40.6413, -73.7781);
+export const LAGUARDIA = place('LaGuardia Airport, Queens, New York', 40.7769, -73.874);
 export const WALL_STREET = place('11 Wall Street, New York', 40.7069, -74.0113);
 export const TOKYO = place('東京駅, Chiyoda, Tokyo', 35.6812, 139.7671, 'Asia/Tokyo');
 export const LONDON = place('The Savoy, Strand, London', 51.5104, -0.1204, 'Europe/London');
@@ -32,6 +33,9 @@ export const RIDER = {
   firstName: 'Eleanor',
   lastName: 'Vance',
   phoneE164: '+12125550123',
+  language: 'en',
+  hasChosenLanguage: false,
+  phoneLocale: 'en-US',
   defaultPaymentMethodId: 'visa',
   deletionRequestedAt: null,
   createdAt: NOW,
@@ -72,6 +76,20 @@ export const CHAUFFEUR = {
   plate: 'T167994C',
 };
 
+const airport = (code, { address, lat, lng }) => ({ code, name: address, area: { lat, lng, radiusKm: 2 } });
+
+export const MARKETS = [
+  { id: 'new-york', phone: '+12125550100', airports: [airport('JFK', JFK), airport('LGA', LAGUARDIA)] },
+];
+
+const NO_RELAY = { phone: null, takesMessages: false, until: null, lastReply: 0 };
+export const RELAY = { ...NO_RELAY, phone: '+12125550199', takesMessages: true };
+
+export const GRACE = { id: 'grace', name: 'Grace Hopper', phone: '+12125550147' };
+export const ALAN = { id: 'alan', name: 'Alan Turing', phone: '+447400123456' };
+
+export const forGuest = ({ name, phone }) => ({ passengerName: name, passengerPhone: phone });
+
 export function aRide({ charge, ...changes } = {}) {
   const { id = 'ride', type = 'ON_DEMAND', pickupAt = NOW, pickup = PLAZA, fare = FARE } = changes;
   return {
@@ -90,6 +108,11 @@ export function aRide({ charge, ...changes } = {}) {
     passengers: 1,
     bags: 0,
     note: '',
+    passengerName: null,
+    passengerPhone: null,
+    flightNumber: null,
+    marketId: 'new-york',
+    relay: NO_RELAY,
     paymentMethodId: VISA.id,
     card: { brand: VISA.brand, last4: VISA.last4 },
     cancelFee: 0,
@@ -108,6 +131,7 @@ export function aRide({ charge, ...changes } = {}) {
       capturedAt: null,
       paymentStatus: 'AUTHORIZED',
       payments: [],
+      needsAuthentication: false,
       due: 0,
       refunds: [],
       ...charge,
@@ -127,6 +151,7 @@ export const aFinishedRide = (changes) =>
   aRide({
     status: 'COMPLETED',
     route: null,
+    relay: { ...NO_RELAY, until: minutesFromNow(40 + 24 * 60) },
     timeline: { ON_BOARD: minutesFromNow(5), COMPLETED: minutesFromNow(40) },
     charge: { paymentStatus: 'CAPTURED', payments: [{ brand: 'Visa', last4: '1111', amount: FARE.total }] },
     ...changes,
@@ -143,5 +168,5 @@ export const cancelledFree = (cancelReason) => ({
   charge: { ...aRide().charge, lines: [], total: 0, paymentStatus: 'VOIDED' },
 });
 
-export const PLACES = [PLAZA, JFK, TOKYO, LONDON, DUBAI, WALL_STREET];
+export const PLACES = [PLAZA, JFK, TOKYO, LONDON, DUBAI, WALL_STREET, LAGUARDIA];
 export const placeAt = ({ lat }) => PLACES.find((place) => place.lat === lat) ?? PLAZA;

@@ -1,12 +1,32 @@
 import { isOpen } from '../../../src/shared/rules/status.js';
 import { QUOTE_LIFE } from '../../../src/shared/rules/trip.js';
 import { CLASS_CODES } from '../../../src/shared/rules/vehicleClasses.js';
-import { AMEX, aRide, asStop, cancelledFree, placeAt, ROUTE, VISA } from './examples.js';
+import { AMEX, aRide, asStop, cancelledFree, MARKETS, placeAt, ROUTE, VISA } from './examples.js';
 import { refusal, reply } from './replies.js';
 
 const PAGE = 30;
 
+/** Adds a message to the one thread that the fake keeps, and answers the long polls. */
+export function addMessage(api, rideId, message) {
+  const { messages, revision } = api.thread;
+  const number = messages.length + 1;
+  const added = {
+    id: `reply-${number}`,
+    number,
+    from: 'CHAUFFEUR',
+    at: new Date(api.now()).toISOString(),
+    state: 'SENT',
+    ...message,
+  };
+  api.thread = { messages: [...messages, added], revision: revision + 1 };
+  const { relay } = api.rides.find(({ id }) => id === rideId);
+  api.change(rideId, added.from === 'CHAUFFEUR' ? { relay: { ...relay, lastReply: number } } : {});
+  return added;
+}
+
 export function rideRoutes(api) {
+  api.guests ??= [];
+  api.thread ??= { messages: [], revision: 0 };
   const rideOf = (id) => api.rides.find((ride) => ride.id === id);
   const termsOf = (quoteId) => {
     const { id, expiresAt, pickup, dropoff, classCode, pickupAt, ...fare } = api.quotes.find(
@@ -22,6 +42,15 @@ export function rideRoutes(api) {
       return api.cards.at(-1);
     },
     'GET /payments/status': () => reply(204),
+    'GET /markets': () => ({ markets: MARKETS }),
+    'GET /me/guests': () => ({ guests: api.guests }),
+    'DELETE /me/guests/:id': ({ id }) => {
+      api.guests = api.guests.filter((guest) => guest.id !== id);
+      return reply(204);
+    },
+    'POST /reservations/:id/messages': ({ id, body }) =>
+      api.thread.messages.find((message) => message.id === body.id) ??
+      addMessage(api, id, { ...body, from: 'RIDER' }),
     'POST /quotes': ({ body }) => {
       const quotes = CLASS_CODES.map((classCode, index) => ({
         ...api.fare,
@@ -36,7 +65,7 @@ export function rideRoutes(api) {
       api.quotes.push(...quotes);
       return { quotes, route: ROUTE };
     },
-    'POST /reservations': ({ body }) => {
+    'POST /reservations': ({ body: { verifiedNonce, deviceData, ...body } }) => {
       api.rides.push(
         aRide({ id: `ride-${api.rides.length}`, status: 'REQUESTED', ...body, ...termsOf(body.quoteId) }),
       );
@@ -45,8 +74,10 @@ export function rideRoutes(api) {
     'POST /quotes/:id/withdraw': ({ id }) => ({
       reservation: api.rides.find(({ quoteId }) => quoteId === id) ?? null,
     }),
-    'GET /reservations': ({ params: { scope, cursor } }) => {
-      const rides = api.rides.filter(({ status }) => isOpen(status) === (scope === 'upcoming'));
+    'GET /reservations': ({ params: { scope, cursor, guest, own } }) => {
+      const rides = api.rides
+        .filter(({ status }) => isOpen(status) === (scope === 'upcoming'))
+        .filter(({ passengerName }) => (own ? passengerName === null : !guest || passengerName === guest));
       const end = Number(cursor ?? 0) + PAGE;
       return {
         reservations: rides.slice(end - PAGE, end),
@@ -54,14 +85,16 @@ export function rideRoutes(api) {
       };
     },
     'GET /reservations/:id': ({ id }) => rideOf(id) ?? refusal(404, 'NOT_FOUND'),
-    'PATCH /reservations/:id': ({ id, body: { version, ...changes } }) => {
+    'PATCH /reservations/:id': ({ id, body: { version, verifiedNonce, deviceData, ...changes } }) => {
       const ride = rideOf(id);
       if (version !== ride.version) return refusal(409, 'VERSION_STALE', { reservation: ride });
       const paymentStatus = isOpen(ride.status) ? 'AUTHORIZED' : 'CAPTURED';
       return api.change(id, {
         ...changes,
         ...(changes.quoteId && termsOf(changes.quoteId)),
-        ...(changes.paymentMethodId && { charge: { ...ride.charge, paymentStatus, due: 0 } }),
+        ...(changes.paymentMethodId && {
+          charge: { ...ride.charge, paymentStatus, due: 0, needsAuthentication: false },
+        }),
       });
     },
     'POST /reservations/:id/cancel': ({ id, body }) =>
@@ -69,14 +102,19 @@ export function rideRoutes(api) {
     'GET /reservations/:id/live': async ({ id, params }) => {
       if (!rideOf(id)) return refusal(404, 'NOT_FOUND');
       const isNewer = () => rideOf(id).version > params.version;
-      while (!isNewer() && (api.position?.sequence ?? 0) <= params.after) {
+      const hasMessages = () => api.thread.revision > params.thread;
+      while (!isNewer() && !hasMessages() && (api.position?.sequence ?? 0) <= params.after) {
         const expired = await new Promise((wake) => {
           api.waiting.push(wake);
           setTimeout(wake, 25_000, true);
         });
         if (expired) break;
       }
-      return { reservation: isNewer() ? rideOf(id) : null, position: api.position };
+      return {
+        reservation: isNewer() ? rideOf(id) : null,
+        position: api.position,
+        thread: hasMessages() ? api.thread : null,
+      };
     },
   };
 }

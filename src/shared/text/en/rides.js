@@ -313,6 +313,7 @@ export const rides = {
     failed: 'Your rides could not be loaded',
     book: 'Book',
     to: 'To {{place}}',
+    bankAsks: 'Bank needs you',
     everyone: 'Everyone',
     noneOwn: 'No rides for you here',
     noneFor: 'No rides for {{name}} here',
@@ -342,8 +343,8 @@ export const rides = {
     shareFailed: 'The PDF could not be shared. Try again',
   },
   bank: {
-    title: 'Confirm with your bank',
-    checking: 'Checking with your bank',
+    title: 'Card verification',
+    confirm: 'Confirm with your bank',
     frame: 'Bank check',
   },
   cards: {

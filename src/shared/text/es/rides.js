@@ -317,6 +317,7 @@ export const rides = {
     failed: 'No se pudieron cargar sus viajes',
     book: 'Reservar',
     to: 'A {{place}}',
+    bankAsks: 'Confirmar con el banco',
     everyone: 'Todos',
     noneOwn: 'Aquí no hay viajes para usted',
     noneFor: 'Aquí no hay viajes para {{name}}',
@@ -351,8 +352,8 @@ export const rides = {
     shareFailed: 'No se pudo compartir el PDF. Inténtelo de nuevo',
   },
   bank: {
-    title: 'Confirmar con su banco',
-    checking: 'Consultando con su banco',
+    title: 'Verificación de tarjeta',
+    confirm: 'Confirmar con su banco',
     frame: 'Comprobación del banco',
   },
   cards: {

@@ -307,6 +307,7 @@ export const rides = {
     failed: '予約を読み込めませんでした',
     book: '予約する',
     to: '{{place}}まで',
+    bankAsks: '本人認証が必要',
     everyone: '全員',
     noneOwn: 'ご自身の予約はここにはありません',
     noneFor: '{{name}}様の予約はここにはありません',
@@ -336,8 +337,8 @@ export const rides = {
     shareFailed: 'PDFを共有できませんでした。もう一度お試しください',
   },
   bank: {
-    title: '本人認証を行う',
-    checking: 'カード会社に確認中',
+    title: 'カードの本人認証',
+    confirm: '本人認証を行う',
     frame: 'カード会社の確認',
   },
   cards: {
