@@ -36,6 +36,9 @@ describe('a returning rider', () => {
       passengers: 1,
       bags: 0,
       note: '',
+      passengerName: null,
+      passengerPhone: null,
+      flightNumber: null,
     });
 
     await tap('Back');
@@ -63,7 +66,7 @@ describe('a returning rider', () => {
 test("a rider with no card adds one on the API's own page and goes on to Confirm", async () => {
   const api = await reachConfirm({ cards: [] });
   const form = screen.getByLabelText('Card details');
-  expect(form.props.source.uri).toBe('http://localhost:3000/card-form#a%2Bb%2Fc%3D');
+  expect(form.props.source.uri).toBe('http://localhost:3000/card-form?language=en#a%2Bb%2Fc%3D');
   const post = (url, data) => fireEvent(form, 'message', { nativeEvent: { url, data } });
   post('http://localhost:3000.example.com/card-form', '{"type":"nonce","nonce":"foreign"}');
   post('http://localhost:3000', 'not JSON');

@@ -162,5 +162,5 @@ test.each([
   await tap('Airport');
   expect(screen.queryByTestId('route-line', { includeHiddenElements: true }) !== null).toBe(routes);
   await tap('Book Now');
-  expectText(routes ? '23.8 km · 33 min' : '23.8 km · 33 min · Google Maps');
+  expectText(routes ? '14.8 mi · 33 min' : '14.8 mi · 33 min · Google Maps');
 });

@@ -61,7 +61,7 @@ describe('tracking', () => {
     expectText(/edited only until a chauffeur is assigned/);
     expectNoText(/Last updated/);
     await wait(30_000);
-    expectText('Last updated 10:00');
+    expectText('Last updated 10:00 AM');
 
     await dispatch(api, aFinishedRide());
     expect(button('Share PDF')).toBeOnTheScreen();

@@ -12,23 +12,23 @@ const quotedTime = (api) => api.callsTo('POST /quotes').at(-1).body.pickupAt;
 
 test('a Tokyo pickup from a New York phone is sent in UTC and shown in Tokyo time', async () => {
   const api = await openSchedule('東京駅');
-  await pickDay('12 February', 1);
+  await pickDay('February 12', 1);
   await pickTime('08:00');
   await tap('Confirm time');
-  await tap('Book for Friday 12 February 08:00');
+  await tap('Book for Friday, February 12 at 8:00 AM');
   expectText(/until 60 minutes before pickup/);
   await tap('Confirm');
   expect(api.rides[0].pickupAt).toBe('2027-02-11T23:00:00.000Z');
-  expectText('Friday 12 February 08:00, Tokyo time');
+  expectText('Friday, February 12 at 8:00 AM, Tokyo time');
 });
 
 test('moving the pickup to another zone keeps the time on the clock', async () => {
   const api = await openSchedule();
-  await pickDay('12 January', 0);
+  await pickDay('January 12', 0);
   await pickTime('08:00');
   await tap('Confirm time');
   await choosePlace('Pickup', 'The Savoy');
-  expectText('Tuesday 12 January 08:00, London time');
+  expectText('Tuesday, January 12 at 8:00 AM, London time');
   expect(quotedTime(api)).toBe('2027-01-12T08:00:00.000Z');
 });
 
@@ -43,7 +43,7 @@ test("a time under an hour ahead by the API's clock is refused, whatever the pho
 
 test('a time beyond 365 days is refused', async () => {
   await openSchedule();
-  await pickDay('5 January', 12);
+  await pickDay('January 5', 12);
   expectText('Choose a time within the next 365 days');
   expect(button('Confirm time')).toBeDisabled();
   expect(button('Next month')).toBeDisabled();
@@ -51,7 +51,7 @@ test('a time beyond 365 days is refused', async () => {
 
 test('a time that the clocks skip is refused with the reason', async () => {
   await openSchedule();
-  await pickDay('14 March', 2);
+  await pickDay('March 14', 2);
   await pickTime('02:30');
   expectText(/does not exist: the clocks go forward/);
   expect(button('Confirm time')).toBeDisabled();
@@ -59,18 +59,18 @@ test('a time that the clocks skip is refused with the reason', async () => {
 
 test('a time that happens twice is asked about', async () => {
   const api = await openSchedule('The Savoy');
-  await pickDay('31 October', 9);
+  await pickDay('October 31', 9);
   await pickTime('01:30');
-  expectText(/01:30 happens twice/);
+  expectText(/1:30 AM happens twice/);
   expect(button('Confirm time')).toBeDisabled();
-  await tap('The second 01:30', 'radio');
+  await tap('The second 1:30 AM', 'radio');
   await tap('Confirm time');
   expect(quotedTime(api)).toBe('2027-10-31T01:30:00.000Z');
 });
 
 test.each([
-  ['skip', '28 March', 2],
-  ['repeat', '31 October', 9],
+  ['skip', 'March 28', 2],
+  ['repeat', 'October 31', 9],
 ])('moving the pickup to where the clocks %s the chosen time asks for it again', async (_, day, months) => {
   const api = await openSchedule();
   await pickDay(day, months);
@@ -85,5 +85,5 @@ test.each([
   await tap('Schedule', 'radio');
   await pickTime('09:00');
   await tap('Confirm time');
-  expect(button(`Book for Sunday ${day} 09:00`)).toBeEnabled();
+  expect(button(`Book for Sunday, ${day} at 9:00 AM`)).toBeEnabled();
 });

@@ -32,7 +32,12 @@ test('what 0.1.0 stored opens whole, without the API', async () => {
   const fields = Object.entries(written).map(([key, value]) => [key, JSON.parse(value)]);
   expect(store.getState().saved).toMatchObject(Object.fromEntries(fields));
   for (const ride of Object.values(store.getState().saved.rides))
-    expect(ride).toMatchObject({ cardExpiresFirst: false, charge: { due: 0, refunds: [] } });
+    expect(ride).toMatchObject({
+      cardExpiresFirst: false,
+      passengerName: null,
+      relay: { takesMessages: false },
+      charge: { due: 0, refunds: [] },
+    });
   await openRide('Past', 'John F. Kennedy International Airport');
   expectText('$192.24');
 });

@@ -44,7 +44,7 @@ describe('Home', () => {
     expectNoText(/was cancelled/);
     api.change('ride', cancelledFree('DISPATCH'));
     await wait(30_000);
-    expectText('Your ride of Tuesday 5 January 20:00, New York time was cancelled');
+    expectText('Your ride of Tuesday, January 5 at 8:00 PM, New York time was cancelled');
     await tap('Open ride');
     expectText(/could not provide this ride/);
     await restart();
@@ -82,7 +82,7 @@ test('refunds are lines of the receipt and its PDF', async () => {
   ];
   await openWith(aFinishedRide({ charge: { ...aFinishedRide().charge, refunds } }));
   await tap('Share PDF');
-  for (const text of ['Correction, Tuesday 5 January', '-$5.00', 'Refund, Tuesday 5 January', '-$20.00']) {
+  for (const text of ['Correction, Tuesday, January 5', '-$5.00', 'Refund, Tuesday, January 5', '-$20.00']) {
     expectText(text);
     expect(generatePDF.mock.lastCall[0].html).toContain(text);
   }
@@ -104,13 +104,13 @@ describe('Confirm', () => {
   });
 
   test("says when a distant ride's hold is placed", async () => {
-    await confirmFor('12 February', 1);
-    expectText(/held on Thursday 11 February, a day before pickup/);
+    await confirmFor('February 12', 1);
+    expectText(/held on Thursday, February 11, a day before pickup/);
     expectNoText(/expires/);
   });
 
   test('says when the card expires before the ride', async () => {
-    await confirmFor('12 February', 1, { cards: [{ ...VISA, expMonth: 1, expYear: 2027 }] });
+    await confirmFor('February 12', 1, { cards: [{ ...VISA, expMonth: 1, expYear: 2027 }] });
     expectText(/^Visa.*1111 expires before this ride/);
     expect(button('Change card')).toBeEnabled();
   });
@@ -123,7 +123,7 @@ describe('Reservations', () => {
     const rides = [120, 180, 363 * DAY].map((minutes) => aLaterRide(minutes, { id: `in-${minutes}` }));
     await launchSignedIn({ rides });
     await tap(/^Reservations/);
-    expect(days()).toEqual(['Tuesday 5 January', 'Monday 3 January 2028']);
+    expect(days()).toEqual(['Tuesday, January 5', 'Monday, January 3, 2028']);
   });
 
   test('orders Past by when rides ended', async () => {
@@ -135,7 +135,7 @@ describe('Reservations', () => {
     await launchSignedIn({ rides });
     await tap(/^Reservations/);
     await tap('Past', 'tab');
-    expect(days()).toEqual(['Monday 4 January', 'Tuesday 29 December 2026']);
-    expectText('Sunday 14 February 10:00, New York time');
+    expect(days()).toEqual(['Monday, January 4', 'Tuesday, December 29, 2026']);
+    expectText('Sunday, February 14 at 10:00 AM, New York time');
   });
 });

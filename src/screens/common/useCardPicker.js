@@ -35,8 +35,8 @@ export function useCardChoice(purpose, usualId, onChosen) {
       selectedId,
       onPick: (/** @type {PaymentMethod} */ { id }) => dispatch(cardChosen({ purpose, id })),
     },
-    add: (/** @type {string=} */ rideId) =>
-      navigation.navigate('AddCard', { purpose, ...(rideId && { rideId }) }),
+    /** @param {string} [rideId] The booked ride that the card is for. */
+    add: (rideId) => navigation.navigate('AddCard', { purpose, ...(rideId && { rideId }) }),
   };
 }
 
