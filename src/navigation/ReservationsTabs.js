@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { BackButton } from '../components/BackButton.js';
 import { Tabs } from '../components/Tabs.js';
 import { Title } from '../components/Title.js';
+import { PassengerChoice } from '../screens/reservations/PassengerChoice.js';
 import { PastRides } from '../screens/reservations/PastRides.js';
 import { UpcomingRides } from '../screens/reservations/UpcomingRides.js';
 import { layout } from '../shared/theme.js';
@@ -30,14 +31,16 @@ export function ReservationsTabs({ navigation }) {
       <View style={layout.gutters}>
         <Title>{t('reservations.title')}</Title>
       </View>
-      <Tab.Navigator tabBar={renderTabs} backBehavior="none" screenOptions={{ lazy: true }}>
-        <Tab.Screen
-          name="Upcoming"
-          component={UpcomingRides}
-          options={{ title: t('reservations.upcoming') }}
-        />
-        <Tab.Screen name="Past" component={PastRides} options={{ title: t('reservations.past') }} />
-      </Tab.Navigator>
+      <PassengerChoice>
+        <Tab.Navigator tabBar={renderTabs} backBehavior="none" screenOptions={{ lazy: true }}>
+          <Tab.Screen
+            name="Upcoming"
+            component={UpcomingRides}
+            options={{ title: t('reservations.upcoming') }}
+          />
+          <Tab.Screen name="Past" component={PastRides} options={{ title: t('reservations.past') }} />
+        </Tab.Navigator>
+      </PassengerChoice>
     </View>
   );
 }

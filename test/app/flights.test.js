@@ -64,7 +64,7 @@ test('a pickup outside an airport is not asked for one', async () => {
 
 test.each([
   ['the pickup leaves the airport', () => choosePlace('Pickup', 'The Plaza')],
-  ['the pickup moves to another airport', () => choosePlace('Pickup', 'LaGuardia')],
+  ['the pickup moves to another airport', () => choosePlace('Pickup', 'LaGuardia Airport')],
   ['the ride is for now after all', () => tap('Now', 'radio')],
 ])('it goes when %s', async (_when, change) => {
   const api = await withFlight('BA117');
@@ -105,7 +105,7 @@ describe('on Edit', () => {
 
   test('a diverted flight keeps its number if that is typed again', async () => {
     const { sent } = await editArrival();
-    await choosePlace('Pickup', 'LaGuardia');
+    await choosePlace('Pickup', 'LaGuardia Airport');
     expect(screen.getByLabelText('Flight number')).toHaveDisplayValue('');
     await type('Flight number', 'BA117');
     await tap('Save');

@@ -117,7 +117,7 @@ describe('Confirm', () => {
 });
 
 describe('Reservations', () => {
-  const days = () => screen.getAllByRole('heading', { name: /day \d/ }).map(({ props }) => props.children);
+  const days = () => screen.getAllByRole('heading', { name: /day, / }).map(({ props }) => props.children);
 
   test('has a heading for each day, with its weekday, and its year when that is not this one', async () => {
     const rides = [120, 180, 363 * DAY].map((minutes) => aLaterRide(minutes, { id: `in-${minutes}` }));

@@ -76,10 +76,14 @@ export const CHAUFFEUR = {
   plate: 'T167994C',
 };
 
-const airport = (code, { address, lat, lng }) => ({ code, name: address, area: { lat, lng, radiusKm: 2 } });
+const airport = (code, name, { lat, lng }) => ({ code, name, area: { lat, lng, radiusKm: 2 } });
 
 export const MARKETS = [
-  { id: 'new-york', phone: '+12125550100', airports: [airport('JFK', JFK), airport('LGA', LAGUARDIA)] },
+  {
+    id: 'new-york',
+    phone: '+12125550100',
+    airports: [airport('JFK', 'Kennedy', JFK), airport('LGA', 'LaGuardia', LAGUARDIA)],
+  },
 ];
 
 const NO_RELAY = { phone: null, takesMessages: false, until: null, lastReply: 0 };
