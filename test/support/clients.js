@@ -56,12 +56,25 @@ export const fromNewNetwork = () => ({
   'x-forwarded-for': `2001:db8:${randomUUID().slice(9, 18).replace('-', ':')}::1`,
 });
 
-function riderClient(api, { headers = fromNewNetwork(), ...session }) {
+function riderClient({ api, sandbox }, { headers = fromNewNetwork(), ...session }) {
   const rider = {
     ...session,
     headers,
     api: (method, path, body) => api(method, path, { token: session.token, body, headers }),
-    addCard: (nonce = 'fake-valid-nonce') => ok(rider.api('POST', '/me/payment-methods', { nonce })),
+    /** Calls `send` and, if the bank is to be asked, again with what it gave. `nonce` is a new card's. */
+    async verified(send, { outcome, nonce } = {}) {
+      const reply = await send({});
+      if (reply.body.code !== 'AUTHENTICATION_REQUIRED') return reply;
+      const asked = { ...reply.body.verification, ...(nonce && { nonce }), outcome };
+      const passed = await ok(sandbox('POST', '/three-d-secure', asked));
+      return send(nonce ? { nonce: passed.nonce } : { verifiedNonce: passed.nonce });
+    },
+    addCard: (nonce = 'fake-valid-nonce', near = undefined) =>
+      ok(
+        rider.verified((proof) => rider.api('POST', '/me/payment-methods', { nonce, near, ...proof }), {
+          nonce,
+        }),
+      ),
     async quote({ pickup = PLAZA, dropoff = JFK, pickupAt = null, classCode = 'SEDAN' } = {}) {
       const { quotes } = await ok(rider.api('POST', '/quotes', { pickup, dropoff, pickupAt }));
       return quotes.find((quote) => quote.classCode === classCode);
@@ -75,7 +88,10 @@ function riderClient(api, { headers = fromNewNetwork(), ...session }) {
         note: '',
         ...details,
       }),
-    book: async (trip, details) => ok(rider.confirm(await rider.quote(trip), details)),
+    async book(trip, details) {
+      const quote = await rider.quote(trip);
+      return ok(rider.verified((proof) => rider.confirm(quote, { ...details, ...proof })));
+    },
     ride: ({ id }) => ok(rider.api('GET', `/reservations/${id}`)),
     edit: async (ride, changes) =>
       rider.api('PATCH', `/reservations/${ride.id}`, {
@@ -93,14 +109,16 @@ export function clientsFor(apiUrl, sandboxUrl) {
   const sandbox = (method, path, body) => call(sandboxUrl + path, method, { body });
   const mail = (email) => ok(sandbox('GET', `/mail?to=${encodeURIComponent(email)}`));
   const lastCode = async (email) =>
-    (await mail(email)).findLast(({ subject }) => subject.includes('code')).text.match(/\b\d{6}\b/)[0];
+    (await mail(email))
+      .findLast(({ subject }) => /code|código|コード/.test(subject))
+      .text.match(/\b\d{6}\b/)[0];
 
   async function signIn(email = `rider-${randomUUID().slice(0, 8)}@example.com`, headers = fromNewNetwork()) {
     await ok(api('POST', '/auth/code', { body: { email }, headers }));
     const session = await ok(
       api('POST', '/auth/token', { body: { email, code: await lastCode(email) }, headers }),
     );
-    return riderClient(api, { ...session, email, headers });
+    return riderClient({ api, sandbox }, { ...session, email, headers });
   }
 
   return {
@@ -111,7 +129,7 @@ export function clientsFor(apiUrl, sandboxUrl) {
     mail,
     lastCode,
     signIn,
-    asRider: (session) => riderClient(api, session),
+    asRider: (session) => riderClient({ api, sandbox }, session),
 
     /** A rider with a profile and, unless `nonce` is null, a card. */
     async signUp({ email, nonce, profile, headers } = {}) {

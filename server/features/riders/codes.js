@@ -100,6 +100,8 @@ async function matchingCode(context, claim, { ip }, code) {
   const { email } = claim;
   const network = networkOf(ip);
   const pair = keyed(context, email, network);
+  const tab = limits.openTab();
+  await tab.spend('guessesPerAddress', network);
   /** @type {import('kysely').RawBuilder<number>} */
   const tries = sql`coalesce(("tries" ->> ${pair})::integer, 0)`;
   const live = await db
@@ -116,8 +118,6 @@ async function matchingCode(context, claim, { ip }, code) {
     .map(({ id }) => id);
   if (ids.length === 0) throw refusal('CODE_EXPIRED');
 
-  const tab = limits.openTab();
-  await tab.spend('guessesPerAddress', network);
   const earlier = await tab.spend('guessesPerPairDaily', pair, ids.length);
   await tab.spend(earlier === 0 ? 'firstGuessesPerEmail' : 'laterGuessesPerEmail', email, ids.length);
   const locked = db.selectFrom('codes').select('id').where('id', '=', anyOf(ids)).orderBy('id').forUpdate();

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import {
   addressField,
   codeField,
+  flightField,
   emailField,
   labelField,
   nameField,
@@ -112,4 +113,34 @@ test('any text becomes storable, and tidying it again changes nothing', () => {
     assert.ok(tidy.isWellFormed() && !tidy.includes('\0'));
     assert.equal(noteField.validateSync(tidy), tidy);
   });
+});
+
+test('a code is found in whatever was pasted, in any script', () => {
+  const zeros = fc.constantFrom(0x30, 0x660, 0x6f0, 0x966, 0xff10, 0x1d7d8);
+  const frames = fc.constantFrom(
+    '#',
+    ' # ',
+    'Your sign-in code is #.\n\nIt works once, for 10 minutes.',
+    '10分 #です',
+  );
+  forAll(fc.stringMatching(/^\d{6}$/), zeros, frames, (code, zero, frame) => {
+    const written = code.replace(/\d/g, (digit) => String.fromCodePoint(zero + Number(digit)));
+    assert.equal(codeField.validateSync(frame.replace('#', written)), code);
+  });
+  assert.deepEqual(
+    ['123 456', '12-34-56', '12345', '1234567'].map((text) => codeField.isValidSync(text)),
+    [true, true, false, false],
+  );
+});
+
+test('a flight number is the same however it is typed', () => {
+  const airlines = fc.constantFrom('BA', 'U2', '9W', 'EZY');
+  const gaps = fc.constantFrom('', ' ', '-', '\u3000');
+  forAll(airlines, gaps, fc.integer({ min: 1, max: 9999 }), fc.boolean(), (airline, gap, number, isWide) => {
+    const typed = ` ${airline.toLowerCase()}${gap}${String(number).padStart(4, '0')}`;
+    const wide = typed.replace(/[!-~]/g, (letter) => String.fromCharCode(letter.charCodeAt(0) + 0xfee0));
+    assert.equal(flightField.validateSync(isWide ? wide : typed), airline + number);
+  });
+  for (const nonsense of ['117', 'BA', 'BA0', 'BA12345', 'hello', 'BA117 BA118', '<b>1'])
+    assert.throws(() => flightField.validateSync(nonsense), /FLIGHT_INVALID/, nonsense);
 });

@@ -30,7 +30,7 @@ describe('editing and cancelling', () => {
       pickupAt: stack.ahead(9 * HOUR),
       classCode: 'VAN',
     });
-    const edited = await ok(rider.edit(ride, { quoteId: quote.id }));
+    const edited = await ok(rider.verified((proof) => rider.edit(ride, { quoteId: quote.id, ...proof })));
     assert.deepEqual(
       [edited.id, edited.classCode, edited.charge.total, edited.charge.currency, edited.pickupTimezone],
       [ride.id, 'VAN', quote.total, 'GBP', 'Europe/London'],

@@ -92,7 +92,7 @@ describe('dispatch and tracking', () => {
     await waiting(ride, 2);
     await stack.drive(ride, { position: at(4) });
     const [moved, position] = await Promise.all(polls);
-    assert.deepEqual([moved, position.etaMinutes], [{ reservation: null, position }, 4]);
+    assert.deepEqual([moved, position.etaMinutes], [{ reservation: null, position, thread: null }, 4]);
     assert.equal((await rider.ride(ride)).version, version);
 
     const next = live(position.sequence);

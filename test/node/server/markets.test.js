@@ -26,10 +26,25 @@ describe('the markets file', () => {
       'with quoted numbers and loose case',
       example.replace('base: 35,', "base: '35.00',").replace('currency: GBP', "currency: ' gbp '"),
     ],
+    [
+      'with yes for true, and a number and a code as people write them',
+      example
+        .replace('threeDSecure: true', 'threeDSecure: Yes')
+        .replace('+44 20 7946 0100', '0044 (0)20-7946-0100')
+        .replace('LHR', 'lhr'),
+    ],
     ['with a zone in another case', example.replace('Asia/Tokyo', 'asia/tokyo')],
   ]) {
     test(`reads the same ${form}`, () => assert.deepEqual(load(text), load(example)));
   }
+
+  test('needs none of the fields that 0.1.0 lacked', () => {
+    const old = parse(example).map(
+      ({ airports, threeDSecure, operator: { phone, ...operator }, ...rest }) => ({ ...rest, operator }),
+    );
+    const { airports, threeDSecure, operator } = load(JSON.stringify(old))[3];
+    assert.deepEqual([airports, threeDSecure, operator.phone], [[], false, null]);
+  });
 
   for (const [from, to, message] of [
     ['perKm: 2.4,', 'perKm: 2,40,', /market london: rates\.SEDAN has a field that is not known: 40/],
@@ -49,6 +64,13 @@ describe('the markets file', () => {
       /market london: rates\.VAN is missing/,
     ],
     ['name: Premium Car London Ltd', 'name: null', /market london: operator\.name is missing/],
+    [
+      '+44 20 7946 0100',
+      '020 7946 0100',
+      /market london: operator\.phone must be a phone number with its country/,
+    ],
+    ['threeDSecure: true', 'threeDSecure: always', /market london: threeDSecure must be true or false/],
+    ['code: LHR', 'code: EGLL', /market london: airports\[0\]\.code must be three letters/],
     ['id: chicago', 'id: london', /market london: id is used twice/],
     ['premium_jpy', 'premium_usd', /market tokyo: merchantAccountId is also used for USD/],
     ['  fees: 4\n', '  fees: 4\n  fees: 5\n', /unique at line \d+/],

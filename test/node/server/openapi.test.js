@@ -17,10 +17,11 @@ describe('the OpenAPI document', () => {
     assert.deepEqual(JSON.parse(readFileSync(COPY, 'utf8')), await document());
   });
 
-  test('has every route but the card form and itself, with its replies and who may call it', async () => {
+  test('has every route but pages, files and itself, with its replies and who may call it', async () => {
     const { paths } = await document();
     const routes = stack.server.routeTable.filter(
-      ({ method, url }) => method !== 'HEAD' && !/^\/(card-form|openapi)/.test(url),
+      ({ method, url }) =>
+        method !== 'HEAD' && !/^\/(card-form|pages|delete-account|\.well-known|openapi)/.test(url),
     );
     for (const { method, url, isPublic } of routes) {
       const { responses, security } = paths[url.replace(':id', '{id}')][method.toLowerCase()];

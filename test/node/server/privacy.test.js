@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { sql } from 'kysely';
 import { DAY, HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
+import { addPasskey, createAuthenticator } from '../../support/authenticator.js';
 import { ok, refused } from '../../support/clients.js';
 import { JFK } from '../../support/places.js';
 import { dollars, useStack } from '../../support/useStack.js';
@@ -35,8 +36,21 @@ describe('deletion and logs', () => {
     const home = { address: '77 Marrowbone Lane', lat: 40.712345, lng: -73.954321 };
     const rider = await stack.signUp({ email: 'philippa.q@example.com', profile });
     await ok(rider.api('POST', '/me/places', { ...home, label: 'Hideaway' }));
-    const finished = await rider.book({ pickup: home }, { note: 'Ring twice' });
-    await stack.drive(finished, 'ASSIGNED', 'COMPLETED');
+    const finished = await rider.book(
+      { pickup: home },
+      { note: 'Ring twice', passengerName: 'Hesper Gildersleeve', passengerPhone: '+447400654321' },
+    );
+    await ok(rider.api('POST', '/me/devices', { token: 'her-phone', platform: 'ios' }));
+    await stack.drive(finished, 'ASSIGNED', { message: 'By the fountain' }, 'COMPLETED');
+    await ok(
+      rider.api('POST', `/reservations/${finished.id}/messages`, {
+        id: crypto.randomUUID(),
+        text: 'My mauve scarf',
+      }),
+    );
+    await ok(addPasskey(stack, rider, createAuthenticator(), 'Her tablet'));
+    await ok(rider.api('POST', '/me/email', { email: 'philippa.new@example.com' }));
+    await stack.drain();
     const upcoming = await rider.book({ pickup: home, pickupAt: stack.ahead(3 * HOUR) });
     await ok(stack.api('POST', '/auth/code', { body: { email: rider.email } }));
     const code = await stack.lastCode(rider.email);
@@ -58,6 +72,13 @@ describe('deletion and logs', () => {
       '40.712345',
       'Hideaway',
       'Ring twice',
+      'Gildersleeve',
+      '+447400654321',
+      'her-phone',
+      'By the fountain',
+      'My mauve scarf',
+      'Her tablet',
+      'philippa.new@example.com',
       finished.id,
     ];
     const before = await everythingStored();

@@ -134,8 +134,10 @@ describe('serving in production', () => {
 
   test('behind the proxy, limits follow the address that the proxy added', async () => {
     const url = await serve({ trustedProxies: ['127.0.0.1'] });
-    for (let sent = 0; sent < QUOTAS.guessesPerAddress.most; sent += 1)
-      await guess(url, `198.51.100.${sent}, 203.0.113.1`);
+    for (let sent = 0; sent < QUOTAS.guessesPerAddress.most; sent += 50)
+      await Promise.all(
+        Array.from({ length: 50 }, (_, each) => guess(url, `198.51.100.${each}, 203.0.113.1`)),
+      );
     assert.equal((await guess(url, '203.0.113.1')).status, 429);
     assert.equal((await guess(url, '203.0.113.2')).status, 422);
   });

@@ -1,13 +1,15 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { QUOTAS } from '../../../server/platform/limits.js';
 import { DAY, MINUTE } from '../../../src/shared/rules/limits.js';
-import { ok, refused } from '../../support/clients.js';
+import { fromNewNetwork, ok, refused } from '../../support/clients.js';
 import { useStack } from '../../support/useStack.js';
 
 describe('signing in', () => {
-  const stack = useStack({ env: { TRUSTED_PROXY: '' } });
-  const askCode = (email) => stack.api('POST', '/auth/code', { body: { email } });
-  const tryCode = (email, code) => stack.api('POST', '/auth/token', { body: { email, code } });
+  const stack = useStack();
+  const askCode = (email, headers) => stack.api('POST', '/auth/code', { body: { email }, headers });
+  const tryCode = (email, code, headers) =>
+    stack.api('POST', '/auth/token', { body: { email, code }, headers });
   async function codeFor(email) {
     await ok(askCode(email));
     const code = await stack.lastCode(email);
@@ -99,14 +101,103 @@ describe('signing in', () => {
     }
   });
 
-  test('codes are limited by email, and then by network address', async () => {
-    for (let sent = 0; sent < 5; sent += 1) await ok(askCode('eager@example.com'));
-    const reply = await askCode(' EAGER@example.com');
-    assert.equal(reply.status, 429);
-    assert.ok(Number(reply.headers.get('retry-after')) > 0);
+  test('an address is the same with a curly apostrophe, and with its domain in any script', async () => {
+    for (const [typed, stored] of [
+      ['d’arcy.test@example.com', "d'arcy.test@example.com"],
+      ['rider@Bücher.example', 'rider@xn--bcher-kva.example'],
+    ]) {
+      await ok(askCode(typed));
+      const code = (await ok(stack.sandbox('GET', '/mail'))).at(-1).text;
+      assert.equal((await ok(tryCode(stored, code))).user.email, stored);
+    }
+  });
 
-    await Promise.all(Array.from({ length: 100 }, () => askCode('eager@example.com')));
-    const forged = { body: { email: 'other@example.com' }, headers: { 'x-forwarded-for': '203.0.113.9' } };
-    await refused(stack.api('POST', '/auth/code', forged), 429, 'RATE_LIMITED');
+  test('any code that has not expired works, from any network, and ends them all', async () => {
+    const [first, second] = [await codeFor('twice@example.com'), await codeFor('twice@example.com')];
+    await ok(tryCode('twice@example.com', first.code, fromNewNetwork()));
+    await refused(tryCode('twice@example.com', second.code), 422, 'CODE_EXPIRED');
+  });
+
+  test('while mail is down, the code already sent lives and nothing counts', async () => {
+    const { code } = await codeFor('patient@example.com');
+    await stack.fault({ service: 'smtp', mode: 'refuse' });
+    for (let sent = 0; sent < 8; sent += 1)
+      await refused(askCode('patient@example.com'), 503, 'MAIL_UNAVAILABLE');
+    await stack.heal();
+    for (let sent = 0; sent < 4; sent += 1) await ok(askCode('patient@example.com'));
+    await ok(tryCode('patient@example.com', code));
+  });
+
+  test('an address that the mail server refuses is named, and a limit says how long', async () => {
+    await stack.fault({ service: 'smtp', mode: 'refuse', status: 550, times: 1 });
+    assert.equal((await refused(askCode('nobody@example.com'), 422, 'EMAIL_REFUSED')).field, 'email');
+    for (let sent = 0; sent < 5; sent += 1) await ok(askCode('eager@example.com'));
+    const { retryAfter, message } = await refused(askCode(' EAGER@example.com'), 429, 'RATE_LIMITED');
+    assert.deepEqual([Math.ceil(retryAfter / 60), message], [15, 'Too many tries. Try again in 15 minutes']);
+  });
+
+  test('150 colleagues behind one address all get a code, though one keeps resending', async () => {
+    const office = fromNewNetwork();
+    for (let round = 0; round < 6; round += 1)
+      await Promise.all(Array.from({ length: 100 }, () => askCode('keen@example.com', office)));
+    await Promise.all(
+      Array.from({ length: 150 }, (_, each) => ok(askCode(`desk-${each}@example.com`, office))),
+    );
+    await ok(tryCode('desk-149@example.com', await stack.lastCode('desk-149@example.com'), office));
+  });
+
+  /** Asks and guesses from one network, for three quarters of an hour. */
+  async function besiege(email, headers) {
+    for (let round = 0; round < 3; round += 1) {
+      for (let sent = 0; sent < 6; sent += 1) await askCode(email, headers);
+      const codes = (await stack.mail(email)).map(({ text }) => text.match(/\d{6}/)[0]);
+      const wrong = ['000000', '000001'].find((code) => !codes.includes(code));
+      for (let sent = 0; sent < 6; sent += 1) await tryCode(email, wrong, headers);
+      if (round < 2) await stack.advance(16 * MINUTE);
+    }
+  }
+
+  test("strangers who ask and guess all they may end nobody else's code, and lock nobody out", async () => {
+    const email = 'besieged@example.com';
+    const { code, wrong } = await codeFor(email);
+    const stranger = fromNewNetwork();
+    for (let sent = 0; sent < 6; sent += 1) await tryCode(email, wrong, stranger);
+    await ok(tryCode(email, code));
+
+    for (let each = 0; each < 4; each += 1) await besiege(email, fromNewNetwork());
+    assert.equal((await stack.signIn(email)).user.email, email);
+  });
+
+  test("however many networks guess, an account's codes meet fewer than 500 guesses in any 24 hours", async () => {
+    const email = 'hunted@example.com';
+    for (let sent = 0; sent < 4; sent += 1) await codeFor(email);
+    const { wrong } = await codeFor(email);
+    await Promise.all(
+      Array.from({ length: 60 }, async () => {
+        const network = fromNewNetwork();
+        for (let sent = 0; sent < 3; sent += 1) await tryCode(email, wrong, network);
+      }),
+    );
+    const codes = await stack.db.selectFrom('codes').select('tries').where('email', '=', email).execute();
+    const compared = codes
+      .flatMap(({ tries }) => Object.values(tries))
+      .reduce((sum, tries) => sum + tries, 0);
+    // Any 24 hours meet at most two of the limit's days.
+    assert.ok(compared > 100 && 2 * compared < 500, String(compared));
+    assert.ok(2 * (QUOTAS.firstGuessesPerEmail.most + QUOTAS.laterGuessesPerEmail.most) < 1e6 / 2000);
+  });
+
+  test('a code asked for just after a deletion survives the erasure', async () => {
+    const rider = await stack.signUp({ nonce: null });
+    await stack.fault({ service: 'braintree', mode: 'refuse' });
+    await ok(rider.api('POST', '/me/deletion'));
+    await ok(askCode(rider.email));
+    await stack.heal();
+    await stack.drain();
+    assert.equal((await stack.db.selectFrom('erasures').selectAll().execute()).length, 1);
+    assert.notEqual(
+      (await ok(tryCode(rider.email, await stack.lastCode(rider.email)))).user.id,
+      rider.user.id,
+    );
   });
 });
