@@ -10,6 +10,7 @@ const PUBLISHED_UNCOMPILED = [
   '@gorhom',
   '@shopify/flash-list',
   'standard-navigation',
+  'uuid',
 ];
 
 // The phone is in New York, so that a pickup anywhere else shows whose zone a time is in.

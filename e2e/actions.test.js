@@ -1,8 +1,9 @@
 // Every action against every trouble. A row says:
 //   request      the call that the action makes
 //   arrange      what the rider has beforehand (optional)
+//   device       what the phone is opened with (optional)
 //   reach        the way from Home to the action's button
-//   button       that button, or else `press` and `pressTwice`
+//   button       that button, with its `role` if it has another; or else `press` and `pressTwice`
 //   showsDone    what the screen shows once it is done
 //   isDoneOnce   what the server holds then
 //   meanwhile    what a second device does
@@ -13,14 +14,22 @@ import { describe, test } from 'node:test';
 import { en } from '../src/shared/text/en.js';
 import { ACCOUNT_ACTIONS } from './actions/account.js';
 import { CARD_ACTIONS } from './actions/cards.js';
+import { PASSKEY_ACTIONS } from './actions/passkeys.js';
 import { PLACE_ACTIONS } from './actions/places.js';
 import { RIDE_ACTIONS } from './actions/rides.js';
+import { SETTINGS_ACTIONS } from './actions/settings.js';
 import { TROUBLES } from './actions/troubles.js';
 import { returningRider } from './support/phone.js';
 import { useApp } from './support/useApp.js';
 
 // Each part has its own server, since one allows only so many sign-ins from an address.
-const TABLE = { account: ACCOUNT_ACTIONS, cards: CARD_ACTIONS, places: PLACE_ACTIONS, rides: RIDE_ACTIONS };
+const TABLE = {
+  account: ACCOUNT_ACTIONS,
+  settings: { ...SETTINGS_ACTIONS, ...PASSKEY_ACTIONS },
+  cards: CARD_ACTIONS,
+  places: PLACE_ACTIONS,
+  rides: RIDE_ACTIONS,
+};
 
 // An action does not pass the type check without its sentence in `en.actions`.
 test('every action is in the table', () => {
@@ -35,7 +44,7 @@ for (const [part, rows] of Object.entries(TABLE)) {
         check(`${name} against ${title}`, async ({ install, signInAs }) => {
           const scene = { stack, rider: await returningRider(stack) };
           await row.arrange?.(scene);
-          scene.phone = await (row.signedOut ? install() : signInAs(scene.rider));
+          scene.phone = await (row.signedOut ? install(row.device) : signInAs(scene.rider, row.device));
           await row.reach(scene);
           await trouble(scene, row, en.actions[name]);
         });

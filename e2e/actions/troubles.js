@@ -21,13 +21,13 @@ async function intercept({ phone }, { request }, meddle = (route) => route.conti
 /** Runs in the page: whatever in the topmost dialog or screen can still be tapped or typed in. */
 function usableControls() {
   const top = document.querySelector('[role=dialog]') ?? document;
-  return [...top.querySelectorAll('[role=button], [role=radio], input, textarea')]
+  return [...top.querySelectorAll('[role=button], [role=radio], [role=switch], input, textarea')]
     .filter((control) => control.checkVisibility() && !control.closest('[aria-hidden=true], [inert]'))
     .filter((control) => control.ariaDisabled !== 'true' && !control.readOnly)
     .map((control) => control.ariaLabel ?? control.textContent);
 }
 
-const press = (scene, row) => (row.press ? row.press(scene) : scene.phone.tap(row.button));
+const press = (scene, row) => (row.press ? row.press(scene) : scene.phone.tap(row.button, row.role));
 
 async function expectDone(scene, row) {
   await row.showsDone(scene);
@@ -59,7 +59,7 @@ export const TROUBLES = {
 
   async 'a double tap'(scene, row) {
     const sent = await intercept(scene, row);
-    await (row.pressTwice ? row.pressTwice(scene) : scene.phone.tapTwice(row.button));
+    await (row.pressTwice ? row.pressTwice(scene) : scene.phone.tapTwice(row.button, row.role));
     await expectDone(scene, row);
     assert.equal(sent.length, 1);
   },

@@ -8,10 +8,10 @@ export const AMEX = 'American Express •••• 0005';
 
 export const usd = (cents) => (cents / 100).toLocaleString('en-US', { style: 'currency', currency: 'USD' });
 
-/** `{day: "12 February 2027", time: "08:00"}` */
+/** `{day: "February 12, 2027", time: "08:00"}` */
 export function wallClock(instant, timeZone = 'America/New_York') {
-  const read = (style) => new Intl.DateTimeFormat('en-GB', { timeZone, ...style }).format(instant);
-  return { day: read({ dateStyle: 'long' }), time: read({ timeStyle: 'short' }) };
+  const read = (locale, style) => new Intl.DateTimeFormat(locale, { timeZone, ...style }).format(instant);
+  return { day: read('en-US', { dateStyle: 'long' }), time: read('en-GB', { timeStyle: 'short' }) };
 }
 
 export const upcoming = async (rider) =>

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { eventually, ok } from '../../test/support/clients.js';
 import { JFK, PLAZA } from '../../test/support/places.js';
+import { addAuthenticator, passkeyOrigin } from './passkeys.js';
 import { wordsFor } from './words.js';
 
 const PATIENCE_MS = 20_000;
@@ -29,10 +30,11 @@ export async function returningRider(stack, options) {
 
 /**
  * A fresh install, on a phone at The Plaza that keeps New York time. A null `location` denies it.
+ * With `passkeys` it can make and use them.
  * Its helpers take words as they are shown, and `t` gives those in the phone's language.
  */
 export async function openPhone(browser, stack, options) {
-  const { width = 390, height = 844, location = PLAZA, locale = 'en-US' } = options ?? {};
+  const { width = 390, height = 844, location = PLAZA, locale = 'en-US', passkeys = false } = options ?? {};
   const words = wordsFor(locale);
   const { t, starting } = words;
   const context = await browser.newContext({
@@ -48,7 +50,8 @@ export async function openPhone(browser, stack, options) {
   const page = await context.newPage();
   const crashes = [];
   page.on('pageerror', (error) => crashes.push(error.stack));
-  await page.goto(stack.apiUrl);
+  const authenticator = passkeys && (await addAuthenticator(context, page));
+  await page.goto(passkeys ? passkeyOrigin(stack) : stack.apiUrl);
 
   const find = (role, name) => page.getByRole(role, { name, exact: true });
   const text = (shown) => page.getByText(shown, { exact: true }).filter({ visible: true });
@@ -60,12 +63,13 @@ export async function openPhone(browser, stack, options) {
     page,
     context,
     crashes,
+    authenticator,
     find,
     text,
     tap: (name, role = 'button') => find(role, name).tap(),
-    async tapTwice(name) {
-      await find('button', name).tap({ trial: true });
-      await find('button', name).evaluate(clickTwice);
+    async tapTwice(name, role = 'button') {
+      await find(role, name).tap({ trial: true });
+      await find(role, name).evaluate(clickTwice);
     },
     moveTo: ({ lat, lng }, accuracy = 10) =>
       context.setGeolocation({ latitude: lat, longitude: lng, accuracy }),

@@ -1,3 +1,6 @@
+import { signOut } from '../support/passkeys.js';
+import { returningRider } from '../support/phone.js';
+
 async function asNewRider({ install, inspect }) {
   const phone = await install();
   const { t, like, place } = phone;
@@ -72,4 +75,51 @@ async function asNewRider({ install, inspect }) {
   await look('remove-place-dialog');
 }
 
-export const ACCOUNT_TOURS = { 'as a new rider': asNewRider };
+async function inSettings({ stack, signInAs, inspect }) {
+  const rider = await returningRider(stack);
+  const phone = await signInAs(rider, { passkeys: true });
+  const { t, like, starting } = phone;
+  const look = (name) => inspect(phone, name);
+  const back = () => phone.tap(t('common.back'));
+  await phone.startBooking();
+  await phone.tap(t('confirm.submit'));
+  await phone.find('button', t('passkeys.add')).tap({ trial: true });
+  await look('passkey-offer');
+  await back();
+
+  await phone.tap(t('profile.title'));
+  await phone.find('button', t('profile.requestDeletion')).tap({ trial: true });
+  await look('profile-links');
+  await phone.tap(t('notifications.title'));
+  await phone.find('switch').first().waitFor();
+  await look('notifications');
+  await back();
+  await phone.tap(starting(t('language.title')));
+  await phone.isOn(t('language.title'));
+  await look('language');
+  await back();
+
+  const email = `a.rather.long.new.${rider.email}`;
+  await phone.tap(starting(t('signIn.email')));
+  await phone.type(t('changeEmail.field'), email);
+  await look('change-email');
+  await phone.tap(t('signIn.send'));
+  await phone.isOn(t('signIn.codeTitle'));
+  await look('change-email-code');
+  await phone.enterCode(email);
+
+  await phone.tap(t('passkeys.title'));
+  await phone.sees(t('passkeys.empty'));
+  await look('passkeys-empty');
+  await phone.tap(t('passkeys.add'));
+  await phone.find('button', like('passkeys.removeLabel')).waitFor();
+  await look('passkeys');
+  await phone.tap(like('passkeys.removeLabel'));
+  await phone.find('dialog').waitFor();
+  await look('remove-passkey-dialog');
+  await phone.tap(t('common.keep'));
+  await signOut(phone);
+  await look('sign-in-passkey');
+}
+
+export const ACCOUNT_TOURS = { 'as a new rider': asNewRider, 'in settings': inSettings };

@@ -13,6 +13,7 @@ import { Text } from './Text.js';
  * @param {string} props.title
  * @param {string} [props.detail]
  * @param {string} [props.label]
+ * @param {string} [props.language] The title's, where it is not the app's.
  * @param {IconName} [props.icon]
  * @param {Tone} [props.tone]
  * @param {boolean} [props.checked]
@@ -21,14 +22,28 @@ import { Text } from './Text.js';
  * @param {ReactNode} [props.accessory] A control of its own, in place of the chevron.
  * @param {ReactNode} [props.below] A lesser action, under the text.
  */
-export function Row({ title, detail, label, icon, tone, checked, disabled, onPress, accessory, below }) {
+export function Row({
+  title,
+  detail,
+  label,
+  language,
+  icon,
+  tone,
+  checked,
+  disabled,
+  onPress,
+  accessory,
+  below,
+}) {
   const isChoice = checked !== undefined;
   const style = [layout.row, styles.body, Boolean(below) && styles.above];
   const content = (
     <>
       {icon && <Icon name={icon} tone={tone} />}
       <View style={layout.fill}>
-        <Text tone={disabled ? 'muted' : tone}>{title}</Text>
+        <Text {...(language && { lang: language })} tone={disabled ? 'muted' : tone}>
+          {title}
+        </Text>
         {Boolean(detail) && (
           <Text variant="small" tone="muted">
             {detail}
@@ -49,6 +64,7 @@ export function Row({ title, detail, label, icon, tone, checked, disabled, onPre
             role={isChoice ? 'radio' : 'button'}
             aria-checked={checked}
             label={label}
+            {...(language && { accessibilityLanguage: language })}
             disabled={disabled}
             onPress={onPress}
             style={style}

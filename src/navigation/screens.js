@@ -2,10 +2,16 @@
 /** @import { Routes } from '../shared/types.js' */
 import { AddCardScreen } from '../screens/AddCardScreen.js';
 import { AddressSearchScreen } from '../screens/addressSearch/AddressSearchScreen.js';
+import { ChangeEmailScreen } from '../screens/changeEmail/ChangeEmailScreen.js';
+import { ConfirmEmailScreen } from '../screens/changeEmail/ConfirmEmailScreen.js';
 import { ConfirmScreen } from '../screens/confirm/ConfirmScreen.js';
 import { DataDeletionScreen } from '../screens/DataDeletionScreen.js';
 import { EditRideScreen } from '../screens/editRide/EditRideScreen.js';
 import { HomeScreen } from '../screens/home/HomeScreen.js';
+import { LanguageScreen } from '../screens/LanguageScreen.js';
+import { MessagesScreen } from '../screens/messages/MessagesScreen.js';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen.js';
+import { PasskeysScreen } from '../screens/passkeys/PasskeysScreen.js';
 import { PaymentMethodsScreen } from '../screens/paymentMethods/PaymentMethodsScreen.js';
 import { ProfileScreen } from '../screens/ProfileScreen.js';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen.js';
@@ -32,6 +38,9 @@ import { ReservationsTabs } from './ReservationsTabs.js';
 /** A draft lives in memory, so after a reload a screen that works on one gives way to the one above it. */
 const needsDraft = () => false;
 
+/** @type {Entry['opensWith']} */
+const hasEmail = ({ email }) => typeof email === 'string';
+
 /** @type {Record<keyof Routes, Entry>} */
 export const SCREENS = {
   SignIn: { stage: 'signedOut', path: 'app/sign-in', load: () => SignInScreen },
@@ -40,7 +49,7 @@ export const SCREENS = {
     path: 'app/sign-in/code',
     load: () => CodeScreen,
     above: 'SignIn',
-    opensWith: ({ email }) => typeof email === 'string',
+    opensWith: hasEmail,
   },
   ProfileSetup: { stage: 'setup', path: 'app/welcome', load: () => ProfileSetupScreen },
   Home: { stage: 'ready', path: '', load: () => HomeScreen },
@@ -75,6 +84,12 @@ export const SCREENS = {
   },
   RideStatus: { stage: 'ready', path: 'app/rides/:id', load: () => RideStatusScreen, above: 'Home' },
   EditRide: { stage: 'ready', path: 'app/rides/:id/edit', load: () => EditRideScreen, above: 'RideStatus' },
+  Messages: {
+    stage: 'ready',
+    path: 'app/rides/:id/messages',
+    load: () => MessagesScreen,
+    above: 'RideStatus',
+  },
   Receipt: { stage: 'ready', path: 'app/rides/:id/receipt', load: () => ReceiptScreen, above: 'Home' },
   Profile: { stage: 'ready', path: 'app/profile', load: () => ProfileScreen, above: 'Home' },
   PaymentMethods: { stage: 'ready', path: 'app/cards', load: () => PaymentMethodsScreen, above: 'Profile' },
@@ -86,6 +101,22 @@ export const SCREENS = {
     opensWith: (params) => Object.keys(params).length === 0,
   },
   SavedPlaces: { stage: 'ready', path: 'app/places', load: () => SavedPlacesScreen, above: 'Profile' },
+  Notifications: {
+    stage: 'ready',
+    path: 'app/notifications',
+    load: () => NotificationsScreen,
+    above: 'Profile',
+  },
+  Language: { stage: 'ready', path: 'app/language', load: () => LanguageScreen, above: 'Profile' },
+  ChangeEmail: { stage: 'ready', path: 'app/email', load: () => ChangeEmailScreen, above: 'Profile' },
+  ConfirmEmail: {
+    stage: 'ready',
+    path: 'app/email/code',
+    load: () => ConfirmEmailScreen,
+    above: 'ChangeEmail',
+    opensWith: hasEmail,
+  },
+  Passkeys: { stage: 'ready', path: 'app/passkeys', load: () => PasskeysScreen, above: 'Profile' },
   DataDeletion: { stage: 'ready', path: 'app/deletion', load: () => DataDeletionScreen, above: 'Profile' },
 };
 

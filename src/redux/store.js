@@ -8,7 +8,9 @@ import { createSavedReducer } from './persistence.js';
 import { restoreSession, signOut } from './session.js';
 import { connection } from './slices/connection.js';
 import { drafts } from './slices/drafts.js';
+import { createOffersReducer } from './slices/offers.js';
 import { session } from './slices/session.js';
+import { settings } from './slices/settings.js';
 import { whereabouts } from './slices/whereabouts.js';
 import { restartStaleReads } from './staleReads.js';
 
@@ -28,8 +30,10 @@ const createReducer = () =>
     api: baseApi.reducer,
     connection: connection.reducer,
     drafts: drafts.reducer,
+    offers: createOffersReducer(),
     saved: createSavedReducer(),
     session: session.reducer,
+    settings: settings.reducer,
     whereabouts: whereabouts.reducer,
   });
 

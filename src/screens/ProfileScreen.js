@@ -6,11 +6,12 @@ import { Submit } from '../components/actions/Submit.js';
 import { ProfileFields } from '../components/profile/ProfileFields.js';
 import { Row } from '../components/Row.js';
 import { Screen } from '../components/Screen.js';
+import { Section } from '../components/Section.js';
 import { Tappable } from '../components/Tappable.js';
 import { Text } from '../components/Text.js';
-import { Title } from '../components/Title.js';
 import { leave } from '../redux/actions/account.js';
 import { accountApi } from '../redux/api/accountApi.js';
+import { useAppSelector } from '../redux/hooks/useStore.js';
 import { space } from '../shared/theme.js';
 import { showMessage } from '../shared/toast.js';
 import { useProfileForm } from './common/useProfileForm.js';
@@ -19,17 +20,15 @@ import { useProfileForm } from './common/useProfileForm.js';
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const { fields, email, changed, action } = useProfileForm(() => showMessage(t('profile.saved')));
+  const takesPasskeys = useAppSelector((state) => state.connection.passkeyDomain !== null);
   accountApi.useProfileQuery(undefined, { refetchOnMountOrArgChange: true });
   return (
     <Screen
+      title={t('profile.title')}
       action={action}
       onBack={navigation.goBack}
       footer={<Submit title={t('common.save')} disabled={!changed} onPress={fields.onSubmit} />}
     >
-      <View>
-        <Title>{t('profile.title')}</Title>
-        <Text tone="muted">{email}</Text>
-      </View>
       <ProfileFields {...fields} />
       <View>
         <Row
@@ -42,8 +41,34 @@ export function ProfileScreen({ navigation }) {
           title={t('places.title')}
           onPress={() => navigation.navigate('SavedPlaces')}
         />
-        <Row icon="log-out-outline" title={t('profile.signOut')} onPress={() => action.run(leave())} />
+        <Row
+          icon="notifications-outline"
+          title={t('notifications.title')}
+          onPress={() => navigation.navigate('Notifications')}
+        />
+        <Row
+          icon="language-outline"
+          title={t('language.title')}
+          detail={t('language.name')}
+          onPress={() => navigation.navigate('Language')}
+        />
       </View>
+      <Section title={t('profile.account')}>
+        <Row
+          icon="mail-outline"
+          title={t('signIn.email')}
+          detail={email}
+          onPress={() => navigation.navigate('ChangeEmail')}
+        />
+        {takesPasskeys && (
+          <Row
+            icon="key-outline"
+            title={t('passkeys.title')}
+            onPress={() => navigation.navigate('Passkeys')}
+          />
+        )}
+        <Row icon="log-out-outline" title={t('profile.signOut')} onPress={() => action.run(leave())} />
+      </Section>
       <Tappable onPress={() => navigation.navigate('DataDeletion')} style={styles.deletion}>
         <Text variant="small" tone="muted" style={styles.link}>
           {t('profile.requestDeletion')}

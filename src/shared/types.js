@@ -69,12 +69,18 @@
  *   Confirm: undefined,
  *   RideStatus: { id: string },
  *   EditRide: { id: string },
+ *   Messages: { id: string },
  *   Reservations: undefined,
  *   Receipt: { id: string },
  *   Profile: undefined,
  *   PaymentMethods: undefined,
  *   AddCard: { purpose: CardPurpose, first?: boolean, rideId?: string } | undefined,
  *   SavedPlaces: undefined,
+ *   Notifications: undefined,
+ *   Language: undefined,
+ *   ChangeEmail: undefined,
+ *   ConfirmEmail: { email: string },
+ *   Passkeys: undefined,
  *   DataDeletion: undefined,
  * }} Routes
  */

@@ -78,7 +78,7 @@ describe('a receipt', () => {
       '$11.25',
       '$131.25',
       'Visa ••••\u00a01111',
-      'Tuesday 5 January 2027 10:40',
+      'Tuesday, January 5, 2027 at 10:40 AM',
     ];
     for (const text of [...facts, address]) expectText(text);
 
@@ -125,7 +125,7 @@ test('removing a card in use names its rides and moves them to a replacement', a
   await tap('Payment methods');
   await tap('Remove Visa •••• 1111');
   await tap('Remove');
-  expectText('Tuesday 5 January 20:00, New York time');
+  expectText('Tuesday, January 5 at 8:00 PM, New York time');
   await tap('Move rides and remove');
   expect(api.callsTo(route).at(-1)).toMatchObject({ id: 'visa', params: { replacementId: 'amex' } });
   expectNoText(/Visa/);

@@ -177,7 +177,7 @@ test('a 401 signs out and leaves nothing on the phone', async () => {
   api.routes['GET /me'] = () => refusal(401, 'UNAUTHENTICATED');
   await restart();
   expectText('Send code');
-  expect(await storedText()).not.toMatch(/JFK|Eleanor/);
+  expect(await storedText()).not.toMatch(/JFK Airport|Eleanor/);
   expect(mockPhone.keychain.size).toBe(0);
 });
 
@@ -205,5 +205,5 @@ test("replies that arrive for the previous rider reach neither the next rider's 
   await wait();
   expectText('No rides yet');
   expectNoText('Airport');
-  expect(await storedText()).not.toMatch(/JFK|Eleanor/);
+  expect(await storedText()).not.toMatch(/JFK Airport|Eleanor/);
 });

@@ -3,7 +3,7 @@ import { useHasLasted } from '../../shared/hooks/useHasLasted.js';
 import { useActionScope } from './actionContext.js';
 
 /** Longer than the gap between the two taps of a double tap. */
-const GUARD_TIME = 500;
+export const GUARD_TIME = 500;
 
 /**
  * True for the first half second after a control comes into reach or its terms change, so that a tap

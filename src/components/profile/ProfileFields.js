@@ -5,34 +5,31 @@ import { useTranslation } from 'react-i18next';
 import { FormField } from '../FormField.js';
 import { CountryPicker } from './CountryPicker.js';
 
+/** Japanese forms ask for the family name first. */
+const NAMES = /** @type {const} */ (['firstName', 'lastName']);
+
 /** @param {{ form: UseFormReturn<ProfileValues, unknown, ProfileChanges>, onSubmit: () => void }} props */
 export function ProfileFields({ form, onSubmit }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { field: country } = useController({ control: form.control, name: 'country' });
-  const name = /** @type {const} */ ({
-    control: form.control,
-    autoCapitalize: 'words',
-    autoCorrect: false,
-    enterKeyHint: 'next',
-    blurOnSubmit: false,
-  });
+  const order = i18n.language === 'ja' ? [...NAMES].reverse() : NAMES;
   return (
     <>
-      <FormField
-        {...name}
-        name="firstName"
-        label={t('profile.firstName')}
-        autoComplete="given-name"
-        onSubmitEditing={() => form.setFocus('lastName')}
-      />
-      <FormField
-        {...name}
-        name="lastName"
-        label={t('profile.lastName')}
-        placeholder={t('common.optional')}
-        autoComplete="family-name"
-        onSubmitEditing={() => form.setFocus('phoneE164')}
-      />
+      {order.map((name, index) => (
+        <FormField
+          key={name}
+          control={form.control}
+          name={name}
+          label={t(`profile.${name}`)}
+          placeholder={name === 'lastName' ? t('common.optional') : undefined}
+          autoComplete={name === 'lastName' ? 'family-name' : 'given-name'}
+          autoCapitalize="words"
+          autoCorrect={false}
+          enterKeyHint="next"
+          blurOnSubmit={false}
+          onSubmitEditing={() => form.setFocus(order[index + 1] ?? 'phoneE164')}
+        />
+      ))}
       <FormField
         control={form.control}
         name="phoneE164"

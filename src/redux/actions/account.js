@@ -1,6 +1,7 @@
+/** @import { Language } from '../../shared/rules/languages.js' */
 /** @import { User } from '../../shared/rules/types.js' */
 /** @import { ProfileChanges } from '../../shared/types.js' */
-/** @import { Action } from './perform.js' */
+/** @import { Action, Outcome, Tools } from './perform.js' */
 import { accountApi } from '../api/accountApi.js';
 import { deletionRefused, deletionSent } from '../events.js';
 import { revokeAndSignOut, signOut, startSession } from '../session.js';
@@ -9,11 +10,23 @@ import { refused } from './perform.js';
 const api = accountApi.endpoints;
 
 /**
- * Sent once, since a repeat would mail a second code and spoil the first.
+ * Sent once, since a repeat would mail a second code.
  * @param {string} email
  * @returns {Action<null>}
  */
 export const sendCode = (email) => ({ name: 'sendCode', send: ({ once }) => once(api.sendCode, { email }) });
+
+/**
+ * The last step of any sign-in.
+ * @param {Tools['dispatch']} dispatch
+ * @param {{ token: string, user: User }} session
+ * @returns {Promise<Outcome<void>>}
+ */
+export const keepSession = (dispatch, session) =>
+  dispatch(startSession(session)).then(
+    () => ({ result: undefined }),
+    () => refused('KEYCHAIN_UNWRITABLE'),
+  );
 
 /**
  * Sent once, since a code works once.
@@ -24,11 +37,7 @@ export const signIn = (proof) => ({
   name: 'signIn',
   async send({ once, dispatch }) {
     const { result, problem } = await once(api.redeemCode, proof);
-    if (problem) return { problem };
-    return dispatch(startSession(result)).then(
-      () => ({ result: undefined }),
-      () => refused('KEYCHAIN_UNWRITABLE'),
-    );
+    return problem ? { problem } : keepSession(dispatch, result);
   },
 });
 
@@ -46,6 +55,40 @@ export const leave = () => ({
 export const saveProfile = (changes) => ({
   name: 'saveProfile',
   send: ({ untilAnswered }) => untilAnswered(api.saveProfile, changes),
+});
+
+/**
+ * @param {Language} language
+ * @returns {Action<User>}
+ */
+export const chooseLanguage = (language) => ({
+  name: 'chooseLanguage',
+  send: ({ untilAnswered }) => untilAnswered(api.saveProfile, { language }),
+});
+
+/**
+ * Sent once, as a sign-in's code is.
+ * @param {string} email The new address.
+ * @returns {Action<null>}
+ */
+export const sendEmailCode = (email) => ({
+  name: 'sendEmailCode',
+  send: ({ once }) => once(api.sendEmailCode, { email }),
+});
+
+/**
+ * @param {{ email: string, code: string }} proof
+ * @returns {Action<User>}
+ */
+export const changeEmail = ({ email, code }) => ({
+  name: 'changeEmail',
+  async send({ untilAnswered }) {
+    const outcome = await untilAnswered(api.confirmEmail, { code });
+    if (outcome.problem?.code !== 'CODE_EXPIRED') return outcome;
+    // The code may have been used up by this very change, in a call whose reply was lost.
+    const { result } = await untilAnswered(api.profile, undefined);
+    return result?.email === email ? { result } : outcome;
+  },
 });
 
 /**

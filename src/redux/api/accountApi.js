@@ -1,3 +1,4 @@
+/** @import { Language } from '../../shared/rules/languages.js' */
 /** @import { User } from '../../shared/rules/types.js' */
 /** @import { ProfileChanges } from '../../shared/types.js' */
 /** @import { Mutation, Query } from './baseApi.js' */
@@ -5,7 +6,7 @@ import { baseApi } from './baseApi.js';
 
 export const accountApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    /** @type {Query<void, { sandbox: boolean, standIns: { mail: boolean, search: boolean, routes?: boolean } }>} */
+    /** @type {Query<void, { sandbox: boolean, standIns: { mail: boolean, search: boolean, routes?: boolean }, passkeyDomain?: string | null }>} */
     health: build.query({ query: () => ({ url: '/health' }) }),
     /** @type {Mutation<{ email: string }, null>} */
     sendCode: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/code', data }) }),
@@ -13,8 +14,17 @@ export const accountApi = baseApi.injectEndpoints({
     redeemCode: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/token', data }) }),
     /** @type {Query<void, User>} */
     profile: build.query({ query: () => ({ url: '/me' }) }),
-    /** @type {Mutation<ProfileChanges, User>} */
+    /** @type {Mutation<ProfileChanges | { language: Language }, User>} */
     saveProfile: build.mutation({ query: (data) => ({ method: 'PATCH', url: '/me', data }) }),
+    /**
+     * Its reply is left unused: it goes beside the rider's own changes, and could overtake one.
+     * @type {Mutation<{ phoneLocale: string }, unknown>}
+     */
+    reportLocale: build.mutation({ query: (data) => ({ method: 'PATCH', url: '/me', data }) }),
+    /** @type {Mutation<{ email: string }, null>} */
+    sendEmailCode: build.mutation({ query: (data) => ({ method: 'POST', url: '/me/email', data }) }),
+    /** @type {Mutation<{ code: string }, User>} */
+    confirmEmail: build.mutation({ query: (data) => ({ method: 'POST', url: '/me/email/confirm', data }) }),
     /** @type {Mutation<{ expectedFees: Record<string, number> }, unknown>} */
     requestDeletion: build.mutation({ query: (data) => ({ method: 'POST', url: '/me/deletion', data }) }),
   }),

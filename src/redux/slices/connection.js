@@ -16,6 +16,7 @@ export const connection = createSlice({
     outages: 0,
     sandbox: false,
     standIns: { mail: false, search: false, routes: false },
+    passkeyDomain: /** @type {string | null} */ (null),
     paymentsDown: false,
     clockOffset: 0,
   },
@@ -34,6 +35,7 @@ export const connection = createSlice({
       })
       .addMatcher(accountApi.endpoints.health.matchFulfilled, (state, { payload }) => {
         state.sandbox = payload.sandbox;
+        state.passkeyDomain = payload.passkeyDomain ?? null;
         Object.assign(state.standIns, { routes: false }, payload.standIns);
       })
       .addMatcher(cardsApi.endpoints.paymentsStatus.matchFulfilled, (state) => {

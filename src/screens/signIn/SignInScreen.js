@@ -1,26 +1,23 @@
 /** @import { ScreenProps } from '../../shared/types.js' */
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { object } from 'yup';
-import { Submit } from '../../components/actions/Submit.js';
-import { FormField } from '../../components/FormField.js';
+import { ActionButton } from '../../components/actions/ActionButton.js';
+import { ActionStatus } from '../../components/actions/ActionStatus.js';
 import { Notice } from '../../components/Notice.js';
+import { EmailField } from '../../components/profile/EmailField.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { Title } from '../../components/Title.js';
 import { Vehicle } from '../../components/vehicles/Vehicle.js';
 import { sendCode } from '../../redux/actions/account.js';
-import { useAction } from '../../redux/hooks/useAction.js';
+import { usePasskeysWork } from '../../redux/hooks/usePasskeysWork.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks/useStore.js';
 import { restoreSession } from '../../redux/session.js';
 import { useForeground } from '../../shared/hooks/useForeground.js';
-import { emailField } from '../../shared/rules/inputs.js';
 import { layout, size, space } from '../../shared/theme.js';
-
-const schema = object({ email: emailField });
+import { useEmailForm } from '../common/useEmailForm.js';
+import { PasskeyButton } from './PasskeyButton.js';
 
 /** Why the rider is here, if they did not sign out. */
 function Farewell() {
@@ -46,10 +43,9 @@ function Farewell() {
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const action = useAction();
-  const { control, handleSubmit } = useForm({ resolver: yupResolver(schema), defaultValues: { email: '' } });
-  const submit = handleSubmit(({ email }) =>
-    action.run(sendCode(email), { onDone: () => navigation.navigate('SignInCode', { email }) }),
+  const passkeysWork = usePasskeysWork();
+  const { action, control, submit } = useEmailForm(sendCode, (email) =>
+    navigation.navigate('SignInCode', { email }),
   );
   const headroom = Math.max(0, height - 600) * 0.45;
 
@@ -59,7 +55,13 @@ export function SignInScreen({ navigation }) {
       footer={
         <>
           <Farewell />
-          <Submit title={t('signIn.send')} onPress={submit} />
+          <ActionStatus />
+          {passkeysWork && <PasskeyButton action={action} />}
+          <ActionButton
+            title={t('signIn.send')}
+            busy={action.phase !== 'idle' && action.name === 'sendCode'}
+            onPress={submit}
+          />
         </>
       }
     >
@@ -73,18 +75,7 @@ export function SignInScreen({ navigation }) {
         <Title>{t('signIn.title')}</Title>
         <Text tone="muted">{t('signIn.promise')}</Text>
       </View>
-      <FormField
-        control={control}
-        name="email"
-        label={t('signIn.email')}
-        placeholder={t('signIn.emailExample')}
-        keyboardType="email-address"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
-        onSubmitEditing={() => submit()}
-      />
+      <EmailField control={control} label={t('signIn.email')} onSubmit={submit} />
     </Screen>
   );
 }

@@ -131,7 +131,7 @@ export async function pickTime(time) {
 export async function pickDay(day, monthsAhead) {
   const next = button('Next month');
   for (let month = 0; month < monthsAhead; month++) fireEvent.press(next);
-  await tap(new RegExp(` ${day} `));
+  await tap(new RegExp(` ${day},`));
 }
 
 export async function openRide(tab = 'Upcoming', destination = 'JFK Airport') {

@@ -1,14 +1,51 @@
-import { placeAt, PLACES } from './examples.js';
+import { NOW, placeAt, PLACES } from './examples.js';
 import { refusal, reply } from './replies.js';
 
+/** Each is new, so that a test can tell which one a credential answers. */
+const challenge = (api) => ({ options: { challenge: `challenge-${api.calls.length}` } });
+
 export const accountRoutes = (api) => ({
-  'GET /health': () => ({ status: 'ok', sandbox: false, standIns: api.standIns }),
+  'GET /health': () => ({
+    status: 'ok',
+    sandbox: false,
+    standIns: api.standIns,
+    passkeyDomain: api.passkeyDomain,
+  }),
   'POST /auth/code': () => reply(204),
   'POST /auth/token': ({ body }) =>
     body.code === '123456' ? { token: `token-${api.user.id}`, user: api.user } : refusal(422, 'CODE_WRONG'),
   'DELETE /auth/token': () => reply(204),
   'GET /me': () => api.user,
-  'PATCH /me': ({ body }) => (api.user = { ...api.user, ...body }),
+  'PATCH /me': ({ body }) =>
+    (api.user = { ...api.user, ...body, ...(body.language && { hasChosenLanguage: true }) }),
+  'POST /me/email': ({ body }) => {
+    api.newEmail = body.email;
+    return reply(204);
+  },
+  'POST /me/email/confirm': ({ body }) => {
+    if (!api.newEmail) return refusal(422, 'CODE_EXPIRED');
+    if (body.code !== '123456') return refusal(422, 'CODE_WRONG');
+    Object.assign(api, { user: { ...api.user, email: api.newEmail }, newEmail: null });
+    return api.user;
+  },
+  'POST /auth/passkey/options': () => challenge(api),
+  'POST /auth/passkey': () => ({ token: `token-${api.user.id}`, user: api.user }),
+  'GET /me/passkeys': () => ({ passkeys: api.passkeys }),
+  'POST /me/passkeys/options': () => challenge(api),
+  'POST /me/passkeys': ({ body: { name = null } }) => {
+    api.passkeys = [
+      ...api.passkeys,
+      { id: `passkey-${api.passkeys.length}`, name, createdAt: NOW, lastUsedAt: null },
+    ];
+    return api.passkeys.at(-1);
+  },
+  'DELETE /me/passkeys/:id': ({ id }) => {
+    api.passkeys = api.passkeys.filter((passkey) => passkey.id !== id);
+    return reply(204);
+  },
+  'POST /me/devices': () => reply(204),
+  'GET /me/notifications': () => api.notifications,
+  'PATCH /me/notifications': ({ body }) => (api.notifications = { ...api.notifications, ...body }),
   'POST /me/deletion': () => reply(202),
   'GET /places/reverse': ({ params }) => ({ place: placeAt(params) }),
   'GET /places/search': ({ params }) => ({

@@ -55,6 +55,20 @@ export const localization = {
   getCalendars: () => [{ uses24hourClock: mockPhone.uses24hourClock }],
 };
 
+/** `passkeyError` is how the system's sheet fails, in the library's words. */
+const passkeySheet = () =>
+  jest.fn(async ({ challenge }) => {
+    if (mockPhone.passkeyError) throw { error: mockPhone.passkeyError };
+    return { id: 'credential', response: { clientDataJSON: challenge } };
+  });
+
+export const Passkey = {
+  isSupported: () => mockPhone.hasPasskeys,
+  create: passkeySheet(),
+  get: passkeySheet(),
+  signalUnknownCredential: jest.fn(async () => {}),
+};
+
 const listenIn = (listeners) => (_event, listener) => {
   listeners.add(listener);
   return { remove: () => listeners.delete(listener) };
@@ -71,6 +85,8 @@ export function resetPhone() {
     keychainFails: false,
     languages: ['en-US'],
     uses24hourClock: false,
+    hasPasskeys: true,
+    passkeyError: null,
   });
   AppState.currentState = 'active';
   AppState.addEventListener = listenIn(appStateListeners);

@@ -3,6 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { contractFaults } from './contract.js';
 import { NOW } from './examples.js';
+import { resetPush } from './firebase.js';
 import { resetPhone } from './phone.js';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -50,6 +51,9 @@ jest.mock('react-native-maps', () => ({
 }));
 jest.mock('@react-native-community/geolocation', () => require('./phone.js').geolocation);
 jest.mock('expo-localization', () => require('./phone.js').localization);
+jest.mock('react-native-passkey', () => ({ Passkey: require('./phone.js').Passkey }));
+jest.mock('@react-native-firebase/app', () => require('./firebase.js').firebaseApp);
+jest.mock('@react-native-firebase/messaging', () => require('./firebase.js').firebaseMessaging);
 jest.mock('expo-secure-store', () => require('./phone.js').secureStore);
 
 // Every test runs with no more of Intl than Hermes has on both phones.
@@ -68,6 +72,7 @@ beforeEach(async () => {
   jest.clearAllMocks();
   jest.useFakeTimers({ now: Date.parse(NOW) });
   resetPhone();
+  resetPush();
   await AsyncStorage.clear();
 });
 
