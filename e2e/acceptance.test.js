@@ -99,7 +99,7 @@ describe('acceptance', () => {
         timed.map(({ total }) => total),
         totals,
       );
-      await phone.seesEnabled(new RegExp(`^Book for .* ${time}$`));
+      await phone.seesEnabled(new RegExp(`^Book for .* ${time.slice(1)}\\sAM$`));
       await phone.sees(...totals.map(usd));
     }
   });
@@ -133,7 +133,7 @@ describe('acceptance', () => {
       timeZone: 'Asia/Tokyo',
       weekday: 'long',
     });
-    const shown = `${weekday} ${day.replace(` ${today.getFullYear()}`, '')} 08:00, Tokyo time`;
+    const shown = `${weekday}, ${day.replace(`, ${today.getFullYear()}`, '')} at 8:00 AM, Tokyo time`;
 
     const phone = await signInAs(rider);
     await phone.choose('Pickup', 'Tokyo Station');

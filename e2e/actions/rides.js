@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { HOUR } from '../../src/shared/rules/limits.js';
 import { ok } from '../../test/support/clients.js';
 import { AMEX, upcoming, VISA } from '../support/expected.js';
+import { atDispatch, GRACE } from '../support/riding.js';
 import { addAmex, removeAmex } from './cards.js';
 
 async function bookLater(scene) {
@@ -11,6 +12,8 @@ async function bookLater(scene) {
 /** The last four digits of each card that the ride holds money on. */
 const heldCards = async ({ stack }, ride) =>
   (await stack.ledger(ride)).filter(({ status }) => status === 'authorized').map(({ last4 }) => last4);
+
+const recentGuests = async (rider) => (await ok(rider.api('GET', '/me/guests'))).guests;
 
 export const RIDE_ACTIONS = {
   book: {
@@ -106,5 +109,54 @@ export const RIDE_ACTIONS = {
       await phone.sees('You cancelled this ride. No fee was charged.');
     },
     isDoneOnce: async (scene) => assert.deepEqual(await heldCards(scene, scene.ride), []),
+  },
+
+  forgetGuest: {
+    request: 'DELETE /me/guests/:id',
+    async arrange(scene) {
+      scene.ride = await scene.rider.book({ pickupAt: scene.stack.ahead(5 * HOUR) }, GRACE);
+    },
+    async reach({ phone }) {
+      await phone.startBooking();
+      await phone.tap('Passenger: Me');
+    },
+    button: 'Forget Grace Hopper',
+    async meanwhile({ rider }) {
+      const [{ id }] = await recentGuests(rider);
+      await ok(rider.api('DELETE', `/me/guests/${id}`));
+    },
+    async showsDone({ phone }) {
+      await phone.seesNo('Grace Hopper');
+      await phone.seesEnabled('New guest');
+    },
+    async isDoneOnce({ rider, ride }) {
+      assert.deepEqual(
+        [await recentGuests(rider), (await rider.ride(ride)).passengerName],
+        [[], 'Grace Hopper'],
+      );
+    },
+  },
+
+  // It waits in the outbox, so nothing on the screen is locked.
+  sendMessage: {
+    request: 'POST /reservations/:id/messages',
+    needsNoReply: true,
+    async arrange(scene) {
+      scene.ride = await scene.rider.book();
+      await scene.stack.drive(scene.ride, 'ASSIGNED');
+    },
+    async reach({ phone }) {
+      await phone.openRide('Upcoming', 'Assigned');
+      await phone.tap('Message');
+    },
+    button: 'Where are you?',
+    meanwhile: ({ rider, ride }) => ok(rider.cancel(ride, ride.fare.baseFare)),
+    async showsDone({ phone }) {
+      await phone.sees(/ · Sent$/);
+      assert.equal(await phone.find('group', 'You: Where are you?').count(), 1);
+    },
+    async isDoneOnce({ stack, ride }) {
+      assert.deepEqual((await atDispatch(stack, ride)).messages, [{ text: 'Where are you?' }]);
+    },
   },
 };

@@ -1,122 +1,203 @@
 import { HOUR } from '../../src/shared/rules/limits.js';
-import { PLAZA } from '../../test/support/places.js';
-import { OFFLINE_BANNER } from '../support/expected.js';
+import { JFK, PLAZA } from '../../test/support/places.js';
+import { VISA } from '../support/expected.js';
 import { returningRider } from '../support/phone.js';
+import { bankButton, GRACE, writeMessage } from '../support/riding.js';
 
-async function whileBooking({ stack, signInAs, size, inspect }) {
-  const rider = await returningRider(stack);
+const LONG_NAMED = {
+  passengerName: 'Maximiliana-Alexandra Wolfeschlegelsteinhausen',
+  passengerPhone: '+447400123456',
+};
+
+async function start({ signInAs, inspect }, rider) {
+  const phone = await signInAs(rider);
+  return {
+    ...phone,
+    phone,
+    look: (name) => inspect(phone, name),
+    back: () => phone.tap(phone.t('common.back')),
+  };
+}
+
+async function whileBooking(tour) {
+  const rider = await returningRider(tour.stack);
   await rider.addCard('fake-valid-amex-nonce');
-  const phone = await signInAs(rider, size);
-  const look = (name) => inspect(phone, name);
-  await phone.tap(/^Drop-off: /);
-  await phone.isOn('Drop-off');
+  const { phone, t, like, starting, place, look, back } = await start(tour, rider);
+  await phone.tap(like('trip.labels.dropoff'));
+  await phone.isOn(t('trip.dropoff'));
   await look('search');
   await phone.search('airport');
-  await phone.isOn('Results');
+  await phone.isOn(t('search.results'));
   await look('search-results');
-  await phone.tap(/^Newark/);
-  await phone.seesEnabled('Book Now');
+  await phone.tap(place('Newark Liberty International Airport'));
+  await phone.seesEnabled(t('home.bookNow'));
   await look('home');
-  await phone.tap('Schedule', 'radio');
-  await phone.isOn('Pickup time');
-  await look('schedule');
-  await phone.tap('Back');
 
-  await phone.tap('Book Now');
-  await phone.seesEnabled('Confirm');
+  await phone.tap(t('home.bookNow'));
+  await phone.seesEnabled(t('confirm.submit'));
   await look('confirm');
-  await phone.type('Note to the chauffeur', 'Side entrance, please');
+  await phone.type(t('trip.note'), 'Side entrance, please');
   await look('confirm-details');
-  await phone.tap(/^Payment method: /);
+  await phone.tap(like('cards.methodLabel'));
   await phone.find('dialog').waitFor();
   await look('card-dialog');
-  await phone.tap('Close');
-  await phone.tap('Confirm');
-  await phone.isOn('Requested');
+  await phone.tap(t('common.close'));
+  await phone.tap(t('confirm.submit'));
+  await phone.isOn(t('statuses.REQUESTED'));
   await look('ride-requested');
-  await phone.tap('Edit');
-  await phone.tap(/^Stretch/, 'radio');
-  await phone.seesEnabled(/^Accept /);
+  await phone.tap(t('ride.edit'));
+  await phone.tap(starting(t('classes.STRETCH')), 'radio');
+  await phone.seesEnabled(like('edit.accept'));
   await look('edit');
-  await phone.tap('Back');
-  await phone.isOn('Discard your changes?');
+  await back();
+  await phone.isOn(t('discard.title'));
   await look('discard-dialog');
 }
 
-async function withRides({ stack, signInAs, size, inspect }) {
+async function forGuests(tour) {
+  const { stack } = tour;
+  const rider = await returningRider(stack);
+  const arrival = { pickup: JFK, dropoff: PLAZA, pickupAt: stack.ahead(30 * HOUR) };
+  await rider.book(arrival, { ...LONG_NAMED, flightNumber: 'BA117' });
+  await stack.drive(await rider.book({}, GRACE), 'CONFIRMED');
+  const { phone, t, like, starting, look, back } = await start(tour, rider);
+
+  await phone.startBooking();
+  await phone.tap(like('passenger.label'));
+  await phone.seesEnabled(t('passenger.forgetLabel', { name: GRACE.passengerName }));
+  await look('passenger-dialog');
+  await phone.tap(t('passenger.newGuest'));
+  await phone.type(t('passenger.phone'), '212');
+  await phone.tap(t('passenger.use'));
+  await phone.sees(t('problems.GUEST_INCOMPLETE'));
+  await look('guest-form');
+  await phone.tap(t('common.close'));
+  await phone.tap(like('passenger.label'));
+  await phone.tap(starting(GRACE.passengerName), 'radio');
+  await phone.sees(like('pickup.forGuest.HERE'), like('passenger.guestClash'));
+  await look('confirm-guest');
+  await back();
+
+  await phone.openList(t('reservations.upcoming'));
+  await phone.rows(t('statuses.REQUESTED')).waitFor();
+  await look('reservations-guests');
+  await phone.tap(t('passenger.me'), 'radio');
+  await phone.sees(t('reservations.noneOwn'));
+  await look('reservations-filtered');
+  await phone.tap(t('reservations.showAll'));
+  await phone.rows(t('statuses.REQUESTED')).tap();
+  await phone.sees(t('flight.named', { number: 'BA117' }));
+  await look('ride-guest');
+  await phone.tap(t('ride.edit'));
+  await phone.isOn(t('edit.title'));
+  await look('edit-flight');
+  await phone.tap(like('trip.changeTime'));
+  await phone.seesEnabled(t('schedule.confirm'));
+  await look('schedule');
+  await phone.type(t('flight.field'), '117');
+  await phone.tap(t('schedule.confirm'));
+  await phone.sees(t('problems.FLIGHT_INVALID'));
+  await look('schedule-flight');
+}
+
+async function withRides(tour) {
+  const { stack } = tour;
   const rider = await returningRider(stack);
   await rider.addCard('fake-valid-amex-nonce');
   await rider.book({ pickupAt: stack.ahead(30 * HOUR), classCode: 'STRETCH' });
   const ride = await rider.book();
   const position = { lat: 40.7484, lng: -73.9857, heading: 29, etaMinutes: 12 };
   await stack.drive(ride, 'ASSIGNED', { status: 'EN_ROUTE', position });
-  const phone = await signInAs(rider, size);
-  const look = (name) => inspect(phone, name);
+  const { phone, t, starting, look, back } = await start(tour, rider);
 
-  await phone.tap('Profile');
-  await phone.tap('Payment methods');
-  await phone.sees(/^Default/);
+  await phone.tap(t('profile.title'));
+  await phone.tap(t('cards.title'));
+  await phone.sees(starting(`${t('cards.default')} · `));
   await look('cards');
-  await phone.tap('Remove Visa •••• 1111');
-  await phone.tap('Remove');
-  await phone.seesEnabled('Move rides and remove');
+  await phone.tap(t('cards.removeLabel', { card: VISA }));
+  await phone.tap(t('common.remove'));
+  await phone.seesEnabled(t('cards.moveAndRemove'));
   await look('remove-card-dialog');
-  await phone.tap('Keep');
-  await phone.tap('Back');
-  await phone.tap('Request data deletion');
-  await phone.seesEnabled('Request deletion');
+  await phone.tap(t('common.keep'));
+  await back();
+  await phone.tap(t('profile.requestDeletion'));
+  await phone.seesEnabled(t('deletion.submit'));
   await look('deletion');
-  await phone.tap('Back');
-  await phone.tap('Back');
+  await back();
+  await back();
 
-  await phone.openList('Upcoming');
-  await phone.rows('En route').waitFor();
+  await phone.openList(t('reservations.upcoming'));
+  await phone.rows(t('statuses.EN_ROUTE')).waitFor();
   await look('reservations');
-  await phone.rows('En route').tap();
-  await phone.sees('12 min');
+  await phone.rows(t('statuses.EN_ROUTE')).tap();
+  await phone.sees(t('ride.eta', { minutes: 12 }));
+  await phone.tap(t('contact.message'));
+  await phone.sees(t('messages.empty'));
+  await look('messages-empty');
+  await phone.tap(t('messages.quick.where'));
+  await phone.sees(new RegExp(`${t('messages.states.SENT')}$`));
+  await back();
+  await stack.drive(ride, { message: 'Two minutes away. I will wait by the flagpoles on Fifth Avenue.' });
+  await phone.seesEnabled(t('contact.messageUnread'));
   await look('ride-en-route');
-  await phone.tap('Cancel');
-  await phone.isOn('Cancel this ride?');
+  await phone.tap(t('ride.cancel'));
+  await phone.isOn(t('cancel.title'));
   await look('cancel-dialog');
-  await phone.tap('Keep ride');
+  await phone.tap(t('cancel.keep'));
   await stack.drive(ride, 'ON_BOARD', 'COMPLETED');
-  await phone.isOn('Receipt');
+  await phone.isOn(t('receipt.title'));
   await look('receipt');
 
-  await phone.tap('Back');
+  await phone.tap(t('contact.messageUnread'));
+  await phone.sees(/^Two minutes away/);
   await phone.context.setOffline(true);
-  await phone.tap('Past', 'tab');
-  await phone.sees(OFFLINE_BANNER);
-  await phone.rows('Completed').waitFor();
+  await writeMessage(phone, 'https://example.com/a-very-long-link-to-a-picture-of-the-umbrella-that-I-left');
+  await phone.sees(t('app.offline'));
+  await look('messages');
+  await back();
+  await back();
+  await phone.tap(t('reservations.past'), 'tab');
+  await phone.rows(t('statuses.COMPLETED')).waitFor();
   await look('past-offline');
 }
 
-async function inTrouble({ stack, signInAs, size, inspect }) {
+async function inTrouble(tour) {
+  const { stack } = tour;
   const rider = await returningRider(stack);
   await stack.drive(await rider.book({ pickupAt: stack.ahead(30 * HOUR) }), 'CANCELLED');
   const ride = await rider.book();
   await stack.fault({ service: 'braintree', operation: 'sale', mode: 'decline' });
   await stack.drive(ride, 'ON_BOARD', { status: 'COMPLETED', extras: [{ kind: 'TOLL', amount: 694 }] });
-  const phone = await signInAs(rider, size);
-  const look = (name) => inspect(phone, name);
-  await phone.sees(/^A payment of/, /was cancelled$/);
+  const { phone, t, like, look, back } = await start(tour, rider);
+  await phone.sees(like('home.paymentNeeded'), like('home.cancelled'));
   await look('home-alerts');
 
-  await phone.find('button', 'Open ride').last().tap();
-  await phone.isOn('Receipt');
+  await phone.find('button', t('home.openRide')).last().tap();
+  await phone.isOn(t('receipt.title'));
   await look('receipt-unpaid');
-  await phone.tap('Pay $6.94');
-  await phone.tap(/^Pay .* with /);
-  await phone.sees('Card declined, choose another method');
+  await phone.tap(like('ride.unpaid.closed.button'));
+  await phone.tap(like('ride.unpaid.closed.submit'));
+  await phone.sees(t('problems.CARD_DECLINED'));
   await look('pay-dialog');
-  await phone.tap('Close');
-  await phone.tap('Back');
+  await phone.tap(t('common.close'));
+  await back();
 
   await phone.moveTo(PLAZA, 3000);
   await phone.startBooking();
-  await phone.tap('Confirm');
-  await phone.sees(/only approximate/, 'Card declined, choose another method');
+  await phone.tap(t('confirm.submit'));
+  await phone.sees(t('pickup.doubts.ROUGH'), t('problems.CARD_DECLINED'));
   await look('confirm-warnings');
+
+  await stack.heal();
+  await stack.fault({ service: 'braintree', operation: 'sale', mode: 'decline', code: '2099' });
+  await phone.tap(t('confirm.submit'));
+  await bankButton(phone, 'Approve').waitFor();
+  await look('bank-sheet');
 }
 
-export const RIDE_TOURS = { 'while booking': whileBooking, 'with rides': withRides, 'in trouble': inTrouble };
+export const RIDE_TOURS = {
+  'while booking': whileBooking,
+  'for guests': forGuests,
+  'with rides': withRides,
+  'in trouble': inTrouble,
+};

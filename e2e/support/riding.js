@@ -1,0 +1,22 @@
+// Steps that several journeys and tours take on the ride screens, in any language.
+import { ok } from '../../test/support/clients.js';
+
+export const GRACE = { passengerName: 'Grace Hopper', passengerPhone: '+12125550147' };
+export const CHALLENGED_CARD = '4000000000001091';
+
+/** What dispatch holds of a ride: its details, the rider's messages and the guest's texts. */
+export const atDispatch = (stack, { id }) => ok(stack.sandbox('GET', `/dispatch/${id}`));
+
+/** A button of the bank's challenge: Approve, Reject or Cancel. */
+export const bankButton = ({ page, t }, name) =>
+  page
+    .getByTitle(t('bank.frame'))
+    .contentFrame()
+    .getByTitle('Bank verification')
+    .contentFrame()
+    .getByRole('button', { name });
+
+export async function writeMessage(phone, text) {
+  await phone.type(phone.t('messages.field'), text);
+  await phone.tap(phone.t('messages.send'));
+}
