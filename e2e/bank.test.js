@@ -114,6 +114,8 @@ describe('3-D Secure', () => {
     await phone.tap(`Remove ${VISA}`);
     await phone.tap('Remove');
     await phone.tap('Move rides and remove');
+    // Only a card's first use there is challenged.
+    await bankButton(phone, 'Approve').tap();
     await phone.sees(`${AMEX} is now your default card`);
     for (const ride of rides) assert.deepEqual(await holds(ride), ['0005']);
   });

@@ -50,7 +50,7 @@ describe('guests and flights', () => {
     await phone.startBooking();
     await phone.tap('Passenger: Me');
     await phone.tap(/^Grace Hopper/, 'radio');
-    await phone.sees(/^Grace Hopper already has a ride at about this time/);
+    await phone.sees(/^Grace Hopper already has a ride at /);
   });
 
   check("three people's rides are told apart and filtered, offline too", async ({ signInAs }) => {

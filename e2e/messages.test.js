@@ -9,12 +9,12 @@ import { useApp } from './support/useApp.js';
 
 const UNREAD = 'Message, with a new reply';
 
-/** Taps Call, and gives the address that the page hands to the system. */
-async function dialled({ context, page, tap }) {
+/** Taps the button, and gives the address that the page hands to the system. */
+async function dialled({ context, page, tap }, button) {
   const devTools = await context.newCDPSession(page);
   await devTools.send('Page.enable');
   const navigation = new Promise((resolve) => devTools.once('Page.frameRequestedNavigation', resolve));
-  await tap('Call');
+  await tap(button);
   return (await navigation).url;
 }
 
@@ -43,14 +43,14 @@ describe('reaching the chauffeur', () => {
     const { phone } = await assignedRide(signInAs, { relay: { phone: '+12125550188', messages: true } });
     for (const name of ['Call', 'Message']) await phone.seesUnscrolled(phone.find('button', name));
     await phone.seesDisabled('Edit');
-    assert.equal(await dialled(phone), 'tel:+12125550188');
+    assert.equal(await dialled(phone, 'Call'), 'tel:+12125550188');
   });
 
   check('with a dispatch system that has no relay, Call dials the operator', async ({ signInAs }) => {
     const { phone } = await assignedRide(signInAs, { relay: false });
-    await phone.seesEnabled('Call');
+    await phone.seesEnabled('Call dispatch');
     assert.equal(await phone.find('button', 'Message').count(), 0);
-    assert.equal(await dialled(phone), 'tel:+12125550100');
+    assert.equal(await dialled(phone, 'Call dispatch'), 'tel:+12125550100');
   });
 
   check('a reply is marked unread, and comes at once into an open thread', async ({ signInAs }) => {
@@ -101,10 +101,11 @@ describe('reaching the chauffeur', () => {
     await dispatchGets(ride, ['I left something in the car']);
 
     await stack.advance(DAY + MINUTE);
-    await phone.page.reload();
-    await phone.sees('I left something in the car', 'Messages close 24 hours after the ride. Call instead');
-    await phone.tap('Back');
-    await phone.isOn('Receipt');
-    assert.equal(await phone.find('button', 'Message').count(), 0);
+    await writeMessage(phone, 'A black umbrella');
+    await phone.sees(
+      'A black umbrella',
+      / · Not delivered$/,
+      'Messages close 24 hours after the ride. Call instead',
+    );
   });
 });

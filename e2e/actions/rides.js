@@ -119,6 +119,7 @@ export const RIDE_ACTIONS = {
     async reach({ phone }) {
       await phone.startBooking();
       await phone.tap('Passenger: Me');
+      await phone.tap('Forget a guest');
     },
     button: 'Forget Grace Hopper',
     async meanwhile({ rider }) {

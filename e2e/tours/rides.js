@@ -64,7 +64,10 @@ async function forGuests(tour) {
 
   await phone.startBooking();
   await phone.tap(like('passenger.label'));
+  await phone.tap(t('passenger.forgetSome'));
   await phone.seesEnabled(t('passenger.forgetLabel', { name: GRACE.passengerName }));
+  await look('forget-dialog');
+  await phone.tap(t('passenger.done'));
   await look('passenger-dialog');
   await phone.tap(t('passenger.newGuest'));
   await phone.type(t('passenger.phone'), '212');

@@ -70,7 +70,8 @@ describe('on Confirm', () => {
   test('a recent guest is one tap, and one that is forgotten elsewhere leaves too', async () => {
     const api = await reachConfirm({ guests: [GRACE, ALAN] });
     await chooseRecent('Alan Turing');
-    await tap('Passenger: Alan Turing');
+    await tap(/^Passenger: Alan Turing/);
+    await tap('Forget a guest');
     api.guests = [ALAN];
     api.routes['DELETE /me/guests/:id'] = () => refusal(404, 'NOT_FOUND');
     await tap('Forget Grace Hopper');
@@ -112,7 +113,7 @@ describe('on Confirm', () => {
     await chooseRecent('Alan Turing');
     expectNoText(/already ha/);
     await chooseRecent('Grace Hopper');
-    expectText(/^Grace Hopper already has a ride at about this time: .*10:20 AM/);
+    expectText(/^Grace Hopper already has a ride at 10:20 AM/);
     await tap('Confirm');
     expect(api.rides).toHaveLength(3);
     expectNoText(/already ha/);
@@ -120,7 +121,7 @@ describe('on Confirm', () => {
 
   test('a ride whose car is late still counts as now', async () => {
     await reachConfirm({ rides: [aRide({ pickupAt: minutesFromNow(-50) })] });
-    expectText(/^You already have a ride at about this time/);
+    expectText(/^You already have a ride at 9:10 AM/);
   });
 });
 

@@ -51,7 +51,7 @@ describe('Call', () => {
     api.reachable = false;
     await restart();
     await openRide();
-    await tap('Call');
+    await tap('Call dispatch');
     expect(Linking.openURL.mock.calls).toEqual([['tel:+12125550100']]);
     expectNoText('Message');
   });

@@ -27,7 +27,7 @@ export function Contact({ ride, leads }) {
       <View style={styles.buttons}>
         {call && (
           <View style={styles.half}>
-            <Button kind={kind} title={t('contact.call')} onPress={call.start} />
+            <Button kind={kind} title={call.title} onPress={call.start} />
           </View>
         )}
         {hasThread(ride) && (

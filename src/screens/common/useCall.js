@@ -19,6 +19,7 @@ export function useCall(ride) {
   const [failed, setFailed] = useState(false);
   if (!number) return null;
   return {
+    title: t(number === ride.relay.phone ? 'contact.call' : 'contact.callDispatch'),
     start: () => dial(number).catch(() => setFailed(true)),
     failure: failed && t('contact.cannotCall', { number: formatPhone(number) }),
   };

@@ -26,12 +26,17 @@ export function Bubble({ line: { from, text, state, unsent }, time, onRetry, onD
       >
         <Text>{text}</Text>
       </View>
-      <Text variant="small" tone={state === 'FAILED' ? 'danger' : 'muted'} figures>
+      <Text
+        variant="small"
+        tone={state === 'FAILED' ? 'danger' : 'muted'}
+        figures
+        style={own && styles.right}
+      >
         {own ? `${time} · ${progress}` : time}
       </Text>
       {unsent?.refusal && (
         <>
-          <Text variant="small" tone="danger">
+          <Text variant="small" tone="danger" style={styles.right}>
             {problemText(unsent.refusal)}
           </Text>
           <View style={[layout.row, styles.remedies]}>
@@ -60,5 +65,6 @@ const styles = StyleSheet.create({
   },
   ownBubble: { backgroundColor: colors.raised },
   reply: { borderLeftWidth: 2, borderLeftColor: colors.accent, backgroundColor: colors.surface },
+  right: { textAlign: 'right' },
   remedies: { gap: space.xl },
 });

@@ -51,6 +51,13 @@ export function MessageList({ ride: { relay, pickupTimezone }, thread }) {
         <EmptyState icon="chatbubble-outline" title={t('messages.empty')} hint={t('messages.emptyHint')} />
       )}
       <Aside>{t('messages.limits', STATED_LIMITS)}</Aside>
+      {relay.until && !obstacle && (
+        <Aside>
+          {t('messages.openUntil', {
+            time: formatInstant(locale, relay.until, pickupTimezone, 'dayAndClock'),
+          })}
+        </Aside>
+      )}
       <LiveRegion role="log" message={thread.lastReply?.text ?? ''} style={layout.stack}>
         {lines.flatMap((line, index) => [
           days[index] !== days[index - 1] && <Aside key={`day-${line.id}`}>{days[index]}</Aside>,
@@ -64,13 +71,6 @@ export function MessageList({ ride: { relay, pickupTimezone }, thread }) {
         ])}
       </LiveRegion>
       {missing && <Pending error={thread.online ? undefined : { code: 'OFFLINE' }} />}
-      {relay.until && !obstacle && (
-        <Aside>
-          {t('messages.openUntil', {
-            time: formatInstant(locale, relay.until, pickupTimezone, 'dayAndClock'),
-          })}
-        </Aside>
-      )}
     </ScrollView>
   );
 }

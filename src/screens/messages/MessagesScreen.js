@@ -37,12 +37,7 @@ function Messages({ ride, onBack }) {
           )}
         </View>
         {call && (
-          <IconButton
-            icon="call-outline"
-            label={t('contact.call')}
-            onPress={call.start}
-            style={styles.beside}
-          />
+          <IconButton icon="call-outline" label={call.title} onPress={call.start} style={styles.beside} />
         )}
       </View>
       <MessageList ride={ride} thread={thread} />

@@ -8,21 +8,21 @@ import { capitalised, pickupTime } from '../../shared/text/format.js';
 import { layout } from '../../shared/theme.js';
 
 /**
- * Who, when and where. Once there is a car, where to meet it comes first.
+ * When, for whom and where. Once there is a car, where to meet it comes first.
  * @param {{ ride: Reservation }} props
  */
 export function Itinerary({ ride }) {
   const locale = useLocale();
   return (
-    <View style={layout.stack}>
-      <GuestLine name={ride.passengerName} />
-      <View style={[layout.stack, ride.assignment && styles.whereFirst]}>
-        <Text variant="action" tone="accent" figures>
-          {capitalised(pickupTime(locale, ride))}
-        </Text>
+    <View style={[layout.stack, ride.assignment && styles.whereFirst]}>
+      <Text variant="action" tone="accent" figures>
+        {capitalised(pickupTime(locale, ride))}
+      </Text>
+      <View style={layout.stack}>
+        <GuestLine name={ride.passengerName} />
+        <FlightLine number={ride.flightNumber} />
         <Stops pickup={ride.pickup} dropoff={ride.dropoff} />
       </View>
-      <FlightLine number={ride.flightNumber} />
     </View>
   );
 }

@@ -4,17 +4,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActionButton } from '../../../components/actions/ActionButton.js';
-import { ActionStatus } from '../../../components/actions/ActionStatus.js';
 import { Button } from '../../../components/Button.js';
 import { Dialog } from '../../../components/Dialog.js';
 import { Row } from '../../../components/Row.js';
-import { forgetGuest } from '../../../redux/actions/guests.js';
 import { guestsApi } from '../../../redux/api/guestsApi.js';
-import { useAction } from '../../../redux/hooks/useAction.js';
 import { useAppSelector } from '../../../redux/hooks/useStore.js';
 import { ME } from '../../../shared/passengers.js';
 import { formatPhone } from '../../../shared/text/formatPhone.js';
+import { ForgetGuestsDialog } from './ForgetGuestsDialog.js';
 import { GuestForm } from './GuestForm.js';
 
 /**
@@ -26,12 +23,12 @@ import { GuestForm } from './GuestForm.js';
  */
 export function PassengerDialog({ chosen: { passengerName, passengerPhone }, typed, onPick, onClose }) {
   const { t } = useTranslation();
-  const action = useAction();
-  const [adding, setAdding] = useState(false);
+  const [view, setView] = useState(/** @type {'choose' | 'add' | 'forget'} */ ('choose'));
   const recent = useAppSelector((state) => state.saved.guests);
   guestsApi.useGuestsQuery(undefined, { refetchOnMountOrArgChange: true });
 
-  if (adding) {
+  if (view === 'forget') return <ForgetGuestsDialog onClose={() => setView('choose')} />;
+  if (view === 'add') {
     return (
       <Dialog title={t('passenger.newGuest')} onClose={onClose}>
         <GuestForm typed={typed} onDone={onPick} />
@@ -47,7 +44,7 @@ export function PassengerDialog({ chosen: { passengerName, passengerPhone }, typ
       ? [{ id: null, name: passengerName, phone: passengerPhone }, ...recent]
       : recent;
   return (
-    <Dialog title={t('passenger.question')} action={action} onClose={onClose}>
+    <Dialog title={t('passenger.question')} onClose={onClose}>
       <View role="radiogroup" aria-label={t('passenger.title')}>
         <Row title={t('passenger.me')} checked={passengerName === null} onPress={() => onPick(ME)} />
         {guests.map(({ id, name, phone }) => (
@@ -57,22 +54,13 @@ export function PassengerDialog({ chosen: { passengerName, passengerPhone }, typ
             detail={formatPhone(phone)}
             checked={isChosen({ name, phone })}
             onPress={() => onPick({ passengerName: name, passengerPhone: phone })}
-            accessory={
-              id && (
-                <ActionButton
-                  kind="link"
-                  title={t('passenger.forget')}
-                  label={t('passenger.forgetLabel', { name })}
-                  terms={guests.map((guest) => guest.id)}
-                  onPress={() => action.run(forgetGuest(id))}
-                />
-              )
-            }
           />
         ))}
       </View>
-      <ActionStatus />
-      <Button kind="quiet" title={t('passenger.newGuest')} onPress={() => setAdding(true)} />
+      <Button kind="quiet" title={t('passenger.newGuest')} onPress={() => setView('add')} />
+      {recent.length > 0 && (
+        <Button kind="link" title={t('passenger.forgetSome')} onPress={() => setView('forget')} />
+      )}
     </Dialog>
   );
 }

@@ -19,7 +19,6 @@ export function PassengerField({ control }) {
   const { field: phone } = useController({ control, name: 'passengerPhone' });
   const [open, setOpen] = useState(false);
   const typed = useRef(/** @type {TypedGuest | null} */ (null));
-  const title = name.value ?? t('passenger.me');
 
   /** @param {Passenger} passenger */
   function pick({ passengerName, passengerPhone }) {
@@ -32,9 +31,8 @@ export function PassengerField({ control }) {
     <>
       <Row
         icon="person-outline"
-        title={title}
-        detail={phone.value ? formatPhone(phone.value) : t('passenger.meHint')}
-        label={t('passenger.label', { name: title })}
+        title={t('passenger.label', { name: name.value ?? t('passenger.me') })}
+        detail={phone.value ? formatPhone(phone.value) : undefined}
         onPress={() => setOpen(true)}
       />
       {open && (

@@ -7,7 +7,7 @@ import { selectUpcomingRides } from '../../../redux/selectors.js';
 import { useLocale } from '../../../shared/hooks/useLocale.js';
 import { clashingRide } from '../../../shared/passengers.js';
 import { MINUTE } from '../../../shared/rules/limits.js';
-import { pickupTime } from '../../../shared/text/format.js';
+import { formatWallClock } from '../../../shared/text/format.js';
 
 /**
  * Says so when the passenger has another ride at the same time. It stops nothing: a party may need two cars.
@@ -24,6 +24,6 @@ export function useClashWarning(passenger, when, route, id) {
   const name = other.passengerName;
   return locale.t(name ? 'passenger.guestClash' : 'passenger.ownClash', {
     name,
-    time: pickupTime(locale, other),
+    time: formatWallClock(locale, other.pickupLocal, 'clock'),
   });
 }
