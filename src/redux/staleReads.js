@@ -4,14 +4,19 @@ import { accountApi } from './api/accountApi.js';
 import { baseApi } from './api/baseApi.js';
 import { cardsApi } from './api/cardsApi.js';
 import { guestsApi } from './api/guestsApi.js';
+import { passkeysApi } from './api/passkeysApi.js';
 import { placesApi } from './api/placesApi.js';
+import { pushApi } from './api/pushApi.js';
 
 const account = accountApi.endpoints;
 const cards = cardsApi.endpoints;
+const passkeys = passkeysApi.endpoints;
 const places = placesApi.endpoints;
 
 const CHANGES_TO = {
-  profile: [account.saveProfile],
+  profile: [account.saveProfile, account.confirmEmail],
+  passkeys: [passkeys.addPasskey, passkeys.removePasskey],
+  notifications: [pushApi.endpoints.saveNotifications],
   cards: [cards.addCard, cards.makeDefaultCard, cards.removeCard],
   guests: [guestsApi.endpoints.forgetGuest],
   savedPlaces: [places.savePlace, places.renamePlace, places.removePlace],

@@ -53,7 +53,7 @@ test("the API's copy of a ride replaces the stored one at the same version", asy
 test("no route's line stays on the disk, not even one that 0.1.0 put there", async () => {
   const LINE = /polyline\\":\\"[^\\]/;
   expect(stored['persist:saved']).toMatch(LINE);
-  const user = JSON.parse(JSON.parse(stored['persist:saved']).owner);
+  const user = { ...RIDER, id: JSON.parse(JSON.parse(stored['persist:saved']).owner).id };
   const api = startFakeApi({ user, reachable: false });
   await AsyncStorage.multiSet(Object.entries(stored));
   mockPhone.keychain.set('session-token', 'token');

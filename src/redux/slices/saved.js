@@ -125,7 +125,11 @@ export const saved = createSlice({
         state.deletionPending = false;
       })
       .addMatcher(
-        isAnyOf(account.profile.matchFulfilled, account.saveProfile.matchFulfilled),
+        isAnyOf(
+          account.profile.matchFulfilled,
+          account.saveProfile.matchFulfilled,
+          account.confirmEmail.matchFulfilled,
+        ),
         (state, { payload }) => {
           state.owner = payload;
         },

@@ -23,6 +23,7 @@ import { hasReached, isOpen } from '../../shared/rules/status.js';
 import { layout } from '../../shared/theme.js';
 import { AfterRideContact } from '../common/AfterRideContact.js';
 import { Contact } from '../common/Contact.js';
+import { PasskeyOffer } from '../common/PasskeyOffer.js';
 import { RideCardDialog } from '../common/RideCardDialog.js';
 import { useCall } from '../common/useCall.js';
 import { useLiveRide } from '../common/useLiveRide.js';
@@ -88,6 +89,7 @@ function RideStatus({ ride, navigation }) {
       {open && ride.assignment && <Chauffeur assignment={ride.assignment} />}
       <Itinerary ride={ride} />
       <BelowFold>
+        {open && <PasskeyOffer />}
         {open ? !contactLeads && <Contact ride={ride} /> : <AfterRideContact ride={ride} />}
         <Section title={t('ride.progress')}>
           <Timeline ride={ride} />
