@@ -1,4 +1,4 @@
-import { AppState, BackHandler, PermissionsAndroid } from 'react-native';
+import { AppState, BackHandler, PermissionsAndroid, Platform } from 'react-native';
 import { PLAZA } from './examples.js';
 
 /**
@@ -87,6 +87,10 @@ export function resetPhone() {
     uses24hourClock: false,
     hasPasskeys: true,
     passkeyError: null,
+  });
+  Object.defineProperty(Platform, 'constants', {
+    value: { ...Platform.constants, Model: 'Pixel' },
+    configurable: true,
   });
   AppState.currentState = 'active';
   AppState.addEventListener = listenIn(appStateListeners);
