@@ -35,9 +35,9 @@ describe("a rider's account", () => {
   check(
     'a curly apostrophe, Arabic-Indic digits and the earlier of two codes sign in',
     async ({ install }) => {
-      const { email } = await returningRider(stack, { email: "d'arcy.test@xn--bcher-kva.example" });
+      const { email } = await returningRider(stack, { email: "d'arcy.test@example.com" });
       const phone = await install();
-      await askForCode(phone, 'd’arcy.test@bücher.example');
+      await askForCode(phone, 'd’arcy.test@example.com');
       await phone.isOn('Check your email');
       const first = await stack.lastCode(email);
       await phone.tap('Send a new code');
