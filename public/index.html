@@ -31,7 +31,8 @@
         scrollbar-width: thin;
         scrollbar-color: #333231 transparent;
       }
-      :lang(ja) {
+      html:lang(ja) * {
+        overflow-wrap: anywhere;
         line-break: strict;
         word-break: auto-phrase;
       }

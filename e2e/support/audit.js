@@ -34,7 +34,7 @@ async function comeToRest() {
  * less and icons not at all, as on a phone. Returns what puts the text back.
  */
 function enlargeText() {
-  const texts = [...document.querySelectorAll('div[dir=auto], h1, h2, input, textarea')]
+  const texts = [...document.querySelectorAll('div[dir=auto], div[lang], h1, h2, input, textarea')]
     .filter((element) => !/ionicons/i.test(getComputedStyle(element).fontFamily))
     .map((element) => {
       const { style } = element;

@@ -9,6 +9,9 @@ import { listenForPushes } from '../shared/device/push';
 import { screenFor } from '../shared/rides.js';
 import { showMessage } from '../shared/toast.js';
 
+/** These already show whatever a push would tell of their ride. */
+const LIVE_SCREENS = ['RideStatus', 'Receipt', 'Messages'];
+
 /** A push refreshes its ride, and a tap on one opens it. */
 export function usePushes() {
   const navigation = useContext(NavigationContainerRefContext);
@@ -18,8 +21,8 @@ export function usePushes() {
   useEffect(() => {
     /** @param {string} id */
     function isShowing(id) {
-      const params = navigation?.getCurrentRoute()?.params;
-      return params !== undefined && 'id' in params && params.id === id;
+      const { name = '', params = {} } = navigation?.getCurrentRoute() ?? {};
+      return LIVE_SCREENS.includes(name) && 'id' in params && params.id === id;
     }
 
     /** @param {Push} push */

@@ -19,6 +19,9 @@ import { layout, size, space } from '../../shared/theme.js';
 import { useEmailForm } from '../common/useEmailForm.js';
 import { PasskeyButton } from './PasskeyButton.js';
 
+/** On a shorter screen the car would push the email field out of sight. */
+const ROOM_FOR_CAR = 640;
+
 /** Why the rider is here, if they did not sign out. */
 function Farewell() {
   const { t } = useTranslation();
@@ -42,12 +45,12 @@ function Farewell() {
 /** @param {ScreenProps<'SignIn'>} props */
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const passkeysWork = usePasskeysWork();
   const { action, control, submit } = useEmailForm(sendCode, (email) =>
     navigation.navigate('SignInCode', { email }),
   );
-  const headroom = Math.max(0, height - 600) * 0.45;
+  const headroom = Math.max(0, height - ROOM_FOR_CAR) * 0.45;
 
   return (
     <Screen
@@ -68,9 +71,11 @@ export function SignInScreen({ navigation }) {
       <Text variant="label" tone="accent" style={styles.brand}>
         {t('app.name')}
       </Text>
-      <View style={{ paddingTop: headroom, paddingBottom: headroom / 3 }}>
-        <Vehicle classCode="SEDAN" width={Math.min(width, size.column) - 2 * space.gutter} />
-      </View>
+      {height / fontScale >= ROOM_FOR_CAR && (
+        <View style={{ paddingTop: headroom, paddingBottom: headroom / 3 }}>
+          <Vehicle classCode="SEDAN" width={Math.min(width, size.column) - 2 * space.gutter} />
+        </View>
+      )}
       <View style={layout.stack}>
         <Title>{t('signIn.title')}</Title>
         <Text tone="muted">{t('signIn.promise')}</Text>
