@@ -2,7 +2,7 @@
 /** @import { ThreadView } from './useThread.js' */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { DiscardGuard } from '../../components/actions/DiscardGuard.js';
 import { useGuard } from '../../components/actions/useGuard.js';
 import { Chip, Chips } from '../../components/Chips.js';
@@ -29,7 +29,7 @@ function QuickReplies({ ride, thread }) {
   const replies = isBeforeBoarding(ride.status) ? AT_THE_KERB : AFTERWARDS;
   const guarded = useGuard([thread.written, replies]);
   return (
-    <Chips role="group" aria-label={t('messages.quickReplies')}>
+    <Chips role="group" tabIndex={0} aria-label={t('messages.quickReplies')}>
       {replies.map((name) => {
         const text = t(`messages.quick.${name}`);
         return <Chip key={name} title={text} disabled={guarded} onPress={() => thread.send(text)} />;
@@ -45,6 +45,7 @@ function QuickReplies({ ride, thread }) {
 export function Composer({ ride, thread }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
+  // On phones the field grows by itself.
   const [grownTo, setGrownTo] = useState(ONE_LINE);
   const text = messageField.cast(typed);
   const tooLong = characterCount(text) > LIMITS.messageLength;
@@ -74,7 +75,11 @@ export function Composer({ ride, thread }) {
             value={typed}
             onChangeText={setTyped}
             onContentSizeChange={({ nativeEvent }) => setGrownTo(nativeEvent.contentSize.height)}
-            style={[layout.field, styles.input, { height: typed === '' ? ONE_LINE : grownTo }]}
+            style={[
+              layout.field,
+              styles.input,
+              Platform.OS === 'web' && { height: typed === '' ? ONE_LINE : grownTo },
+            ]}
           />
           <Tappable
             label={t('messages.send')}

@@ -33,7 +33,7 @@ export const rides = {
   },
   time: {
     zone: 'hora de {{city}}',
-    withZone: '{{time}}, {{zone}}',
+    withZone: '{{time}} ({{zone}})',
     cities: {
       New_York: 'Nueva York',
       Chicago: 'Chicago',

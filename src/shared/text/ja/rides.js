@@ -331,7 +331,7 @@ export const rides = {
     },
     refunds: { CORRECTION: '訂正（{{date}}）', OPERATOR: '返金（{{date}}）' },
     dueOn: '未払い（{{card}}）',
-    bookedFor: '予約日時',
+    bookedFor: '乗車予定',
     times: { ON_BOARD: '乗車', COMPLETED: '降車', CANCELLED: 'キャンセル', NO_SHOW: 'ご乗車なし' },
     chauffeur: 'ドライバー',
     timesIn: '時刻は{{zone}}です。',
