@@ -154,7 +154,7 @@ describe('a hurried rider', () => {
     const phone = await signInAs(rider);
     await phone.openRide('Upcoming', 'Assigned');
     await stack.drive(ride, ...[0, 1, 2, 3, 4].map((step) => at(40.75 + step / 10_000, -73.98)));
-    await phone.sees('6 min', /^\d+ m$/);
+    await phone.sees('6 min', /^[\d,]+ ft$/);
   });
 
   check('pays a failed charge from Home', async ({ signInAs }) => {

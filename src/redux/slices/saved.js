@@ -51,6 +51,12 @@ const initialState = {
 };
 
 /**
+ * The markets are public, and Help needs them on Sign in.
+ * @param {Saved} state
+ */
+const withoutRider = ({ markets }) => ({ ...initialState, markets });
+
+/**
  * Replies can arrive in any order, so of two copies of a ride the higher version wins. At the same
  * version the API's copy wins over the disk's, which lacks the route's line and any newer fields.
  * @param {Saved} state
@@ -108,10 +114,10 @@ export const saved = createSlice({
   extraReducers(builder) {
     builder
       .addCase(signedIn, (state, { payload: { user } }) => ({
-        ...(state.owner?.id === user.id ? state : initialState),
+        ...(state.owner?.id === user.id ? state : withoutRider(state)),
         owner: user,
       }))
-      .addCase(signedOut, () => initialState)
+      .addCase(signedOut, withoutRider)
       .addCase(confirmSent, (state, { payload }) => {
         state.pendingQuoteId = payload;
       })

@@ -36,7 +36,7 @@ export function useTripPlanner(name) {
   });
   const prices = trip ? currentData : undefined;
   // Being offline has its own banner, and prices are fetched again when it ends.
-  const failure = online && trip && !prices && !isFetching && error ? asProblem(error).code : null;
+  const failure = online && trip && !prices && !isFetching && error ? asProblem(error) : null;
   const quoted = useMemo(() => {
     const quote = prices?.quotes.find(({ classCode }) => classCode === draft.classCode);
     return trip && prices && quote ? { trip, quote, route: prices.route } : null;
@@ -61,7 +61,7 @@ export function useTripPlanner(name) {
     pricing: isFetching && !prices,
     problem: refusal ?? failure,
     retry:
-      failure && PASSING_FAULTS.includes(failure)
+      failure && PASSING_FAULTS.includes(failure.code)
         ? { title: t('common.retry'), onPress: refetch }
         : undefined,
     change,
