@@ -2,6 +2,7 @@ export const rides = {
   problems: {
     CARD_GONE: 'Esa tarjeta se ha eliminado de su cuenta. Elija otra',
     PRICE_CHANGED: 'El precio ha cambiado. Revíselo y confirme de nuevo',
+    CLASS_NOT_OFFERED: 'Esa clase no se ofrece en esta recogida. Elija otra',
     NOT_BOOKED: 'Ese viaje no se reservó y no se le ha cobrado nada',
     AUTHENTICATION_CANCELLED:
       'Se canceló la verificación con su banco. Inténtelo de nuevo o use otra tarjeta',
@@ -119,6 +120,8 @@ export const rides = {
     changeTime: 'Cambiar la hora: {{time}}',
     summary: '{{distance}} · {{minutes}} min',
     routeCredit: '{{summary}} · Google Maps',
+    changeClass: 'Cambiar clase',
+    chooseTime: 'Elegir una hora',
     vehicleClass: 'Clase de vehículo',
     seatCount_one: '{{count}} plaza',
     seatCount_other: '{{count}} plazas',
@@ -213,6 +216,11 @@ export const rides = {
     photo: 'Foto de {{name}}',
     verified: 'Antecedentes verificados',
     vehicle: '{{make}} {{model}} ({{color}})',
+    reference: 'Código de reserva',
+    referenceLabel: 'Código de reserva: {{spelled}}',
+    moved: 'La central cambió la hora de esta recogida (antes: {{time}}). El precio es el mismo.',
+    takenBack: 'Va a cambiar su chófer. Su viaje sigue reservado.',
+    cancelNote: 'La central indica: «{{note}}»',
     progress: 'Progreso',
     trip: 'Trayecto',
     stepsAfter: {
@@ -340,6 +348,12 @@ export const rides = {
       REFUNDED: 'Reembolsado',
     },
     refunds: { CORRECTION: 'Corrección, {{date}}', OPERATOR: 'Reembolso, {{date}}' },
+    refundPending: 'Reembolso en curso',
+    refundPendingNote: 'El reembolso se hará cuando su banco liquide el pago. Le avisaremos por correo.',
+    extrasInReview:
+      'Estamos revisando los peajes u otros extras de este viaje. No están en este total y no se han cobrado.',
+    taxId: 'Identificación fiscal: {{taxId}}',
+    licence: 'Licencia: {{licence}}',
     dueOn: 'Pendiente en {{card}}',
     bookedFor: 'Reservado para',
     times: {

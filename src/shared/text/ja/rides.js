@@ -2,6 +2,7 @@ export const rides = {
   problems: {
     CARD_GONE: 'このカードはアカウントから削除されています。別のカードを選んでください',
     PRICE_CHANGED: '料金が変わりました。ご確認のうえ、もう一度確定してください',
+    CLASS_NOT_OFFERED: 'この乗車地では、その車種はご利用いただけません。別の車種を選んでください',
     NOT_BOOKED: '予約は成立していません。料金も請求されていません',
     AUTHENTICATION_CANCELLED: '本人認証を中止しました。もう一度試すか、別のカードをお使いください',
     AUTHENTICATION_UNAVAILABLE:
@@ -119,6 +120,8 @@ export const rides = {
     changeTime: '日時を変更：{{time}}',
     summary: '{{distance}} · {{minutes}}分',
     routeCredit: '{{summary}} · Google Maps',
+    changeClass: '車種を変更',
+    chooseTime: '日時を選ぶ',
     vehicleClass: '車種',
     seatCount_other: '{{count}}名まで',
     passengerCount_other: '{{count}}名',
@@ -204,6 +207,11 @@ export const rides = {
     photo: '{{name}}の写真',
     verified: '経歴確認済み',
     vehicle: '{{make}} {{model}}（{{color}}）',
+    reference: '予約番号',
+    referenceLabel: '予約番号：{{spelled}}',
+    moved: '配車センターが乗車時刻を{{time}}から変更しました。料金は変わりません。',
+    takenBack: 'ドライバーが交代します。予約はそのまま有効です。',
+    cancelNote: '配車センターより：「{{note}}」',
     progress: '進行状況',
     trip: '乗車内容',
     stepsAfter: {
@@ -330,6 +338,12 @@ export const rides = {
       REFUNDED: '返金済み',
     },
     refunds: { CORRECTION: '訂正（{{date}}）', OPERATOR: '返金（{{date}}）' },
+    refundPending: '返金手続き中',
+    refundPendingNote: 'カード会社での決済が確定しだい返金し、メールでお知らせします。',
+    extrasInReview:
+      'この乗車の通行料などの追加料金を確認しています。合計には含まれておらず、まだ請求していません。',
+    taxId: '税務登録番号：{{taxId}}',
+    licence: '許可番号：{{licence}}',
     dueOn: '未払い（{{card}}）',
     bookedFor: '乗車予定',
     times: { ON_BOARD: '乗車', COMPLETED: '降車', CANCELLED: 'キャンセル', NO_SHOW: 'ご乗車なし' },
