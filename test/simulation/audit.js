@@ -3,7 +3,7 @@ import { isOpen } from '../../src/shared/rules/status.js';
 import { ok } from '../support/clients.js';
 import { runSql } from '../support/database.js';
 import { inParallel } from '../support/processes.js';
-import { persist } from './story.js';
+import { persist } from './requests.js';
 
 const TAKEN = ['submitted_for_settlement', 'settling', 'settled'];
 const MOST_CALLS = 60;
@@ -38,7 +38,54 @@ function chargeFaults(story, ride, transactions, isStuck) {
   };
 }
 
-function faultsOf(story, ride, transactions, atDispatch, isStuck) {
+function authenticationFaults(transactions) {
+  const approved = transactions.filter(
+    ({ type, authorizationExpiresAt }) => type === 'sale' && authorizationExpiresAt !== null,
+  );
+  const hasPassed = ({ threeDSecure }) => threeDSecure === 'authenticate_successful';
+  return {
+    'held though the bank did not confirm': approved.some((sale) => sale.threeDSecure && !hasPassed(sale)),
+    'held in London without 3-D Secure': approved.some(
+      (sale) => currencyOf(sale) === 'GBP' && sale.transactionSource === null && !hasPassed(sale),
+    ),
+  };
+}
+
+function passengerFaults(story, ride, atDispatch) {
+  const isRides = ({ passengerName, passengerPhone }) =>
+    passengerName === ride.passengerName && passengerPhone === ride.passengerPhone;
+  const told = atDispatch?.ride;
+  return {
+    'passenger never chosen': !story.passengers.some(isRides),
+    'dispatch has another passenger':
+      isOpen(ride.status) &&
+      (ride.passengerName === null ? told?.forGuest !== false : !told?.forGuest || !isRides(told)),
+  };
+}
+
+async function threadFaults({ id, rider, written, answers }, atDispatch) {
+  const differ = (messages, texts) => String(messages.map(({ text }) => text)) !== String(texts);
+  const atDispatchFault = {
+    'messages lost, doubled or reordered at dispatch': differ(atDispatch?.messages ?? [], written),
+  };
+  if (written.length + answers.length === 0) return atDispatchFault;
+  const { messages } = (await persist(() => rider.api('GET', `/reservations/${id}/messages`))).body;
+  const from = (sender) => messages.filter((message) => message.from === sender);
+  return {
+    ...atDispatchFault,
+    'thread is not what the rider wrote': differ(from('RIDER'), written),
+    'message not shown as sent': messages.some(({ state }) => state !== 'SENT'),
+    // The chauffeur's events overtake each other, so their order is not judged.
+    'answers lost or doubled':
+      String(
+        from('CHAUFFEUR')
+          .map(({ text }) => text)
+          .sort(),
+      ) !== String(answers.toSorted()),
+  };
+}
+
+async function faultsOf(story, ride, transactions, atDispatch, isStuck) {
   if (!ride) {
     return {
       'acknowledged ride lost': story.booked,
@@ -57,6 +104,9 @@ function faultsOf(story, ride, transactions, atDispatch, isStuck) {
       (atDispatch?.ride?.classCode !== ride.classCode ||
         atDispatch.ride.pickup.address !== ride.pickup.address),
     ...chargeFaults(story, ride, transactions, isStuck),
+    ...authenticationFaults(transactions),
+    ...passengerFaults(story, ride, atDispatch),
+    ...(await threadFaults(story, atDispatch)),
   };
 }
 
@@ -79,7 +129,7 @@ export async function audit(world, stories) {
     const reply = await persist(() => story.rider.api('GET', `/reservations/${story.id}`));
     const ride = reply.status === 200 ? reply.body : null;
     for (const [fault, found] of Object.entries(
-      faultsOf(story, ride, byRide.get(story.id), atDispatch.get(story.id), world.isCursed(story)),
+      await faultsOf(story, ride, byRide.get(story.id), atDispatch.get(story.id), world.isCursed(story)),
     )) {
       if (found) faults.push(`${fault}: ${story.id} ${JSON.stringify(ride?.charge.lines ?? [])}`);
     }

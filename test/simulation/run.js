@@ -7,7 +7,9 @@ import { DAY, HOUR, MINUTE } from '../../src/shared/rules/limits.js';
 import { isOpen } from '../../src/shared/rules/status.js';
 import { inParallel } from '../support/processes.js';
 import { audit } from './audit.js';
-import { createStory, DISTANT, unanswered } from './story.js';
+import { bankVisits } from './bank.js';
+import { unanswered } from './requests.js';
+import { createStory, DISTANT } from './story.js';
 import { startWorld } from './world.js';
 
 const RIDERS = 400;
@@ -39,8 +41,11 @@ async function signUpRiders(world) {
       'fake-valid-mastercard-nonce',
       'fake-valid-amex-nonce',
       ...(index % 5 ? [] : ['fake-declines-on-sale-nonce']),
+      ...(index % 7 ? [] : ['fake-challenge-nonce']),
     ];
-    return Object.assign(rider, { cards: [rider.card, ...(await Promise.all(nonces.map(rider.addCard)))] });
+    return Object.assign(rider, {
+      cards: [rider.card, ...(await Promise.all(nonces.map((nonce) => rider.addCard(nonce))))],
+    });
   });
 }
 
@@ -92,10 +97,19 @@ async function storm(world, riders) {
   return stories;
 }
 
-/** Lets lost holds be given up and declined cards be tried again, then audits. */
+async function answerBanks(world, stories, options) {
+  const ids = await world.awaitingBank();
+  const asked = stories.filter(({ id }) => ids.has(id));
+  await inParallel(asked.length, AT_ONCE, (index) => asked[index].answerBank(options));
+}
+
+/** Lets lost holds be given up, declined cards be tried again and riders answer their banks, then audits. */
 async function settleAndAudit(world, stories) {
   await world.calm();
-  for (const pause of [11 * MINUTE, HOUR + MINUTE, 6 * HOUR + MINUTE]) await world.advance(pause);
+  for (const pause of [11 * MINUTE, HOUR + MINUTE, 6 * HOUR + MINUTE]) {
+    await answerBanks(world, stories, { determined: true });
+    await world.advance(pause);
+  }
   return audit(world, stories);
 }
 
@@ -117,7 +131,9 @@ try {
   await world.misbehave();
   const correcting = inParallel(stories.length, AT_ONCE, (index) => stories[index].correctLate());
   await Promise.all([correcting, world.killAt('after refund', correcting)]);
+  await world.makeBanksWary();
   await world.advance(DISTANT - DAY);
+  await answerBanks(world, stories);
   const renewed = await settleAndAudit(world, stories);
   const waiting = renewed.rides.filter(({ status }) => isOpen(status));
   const unheld = waiting.filter(
@@ -145,6 +161,15 @@ try {
   console.log(
     `Ledger: ${tally(last.ledger.map(({ type, status }) => (type === 'credit' ? 'refunds' : status)))}`,
   );
+  for (const occasion of new Set(bankVisits.map((visit) => visit.occasion))) {
+    const visits = bankVisits.filter((visit) => visit.occasion === occasion);
+    console.log(`3-D Secure, ${occasion}: ${tally(visits.map(({ outcome }) => outcome))}`);
+  }
+  const guests = last.rides.filter(({ passengerName }) => passengerName !== null).length;
+  const [written, answers] = ['written', 'answers'].map(
+    (field) => stories.flatMap((story) => story[field]).length,
+  );
+  console.log(`${guests} rides for guests; ${written} messages from riders, ${answers} from chauffeurs`);
   const cursed = stories.filter((story) => story.booked && story.cursed).length;
   console.log(
     `Most gateway calls for a ride: ${last.mostCalls.usual}, and ${last.mostCalls.cursed} among the ${cursed} that failed for good`,

@@ -5,6 +5,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, HOUR } from '../../src/shared/rules/limits.js';
 import { CLASS_CODES } from '../../src/shared/rules/vehicleClasses.js';
 import { GRAND_CENTRAL, HANEDA, HEATHROW, JFK, PLAZA, SAVOY, TOKYO_STATION } from '../support/places.js';
+import { throughBank } from './bank.js';
+import { converse } from './conversation.js';
+import { attempt, persist } from './requests.js';
 
 export const DISTANT = 30 * DAY;
 const TRIPS = [
@@ -35,27 +38,14 @@ const CURSES = [
   ],
 ].map((faults) => faults.map((fault) => ({ service: 'braintree', ...fault })));
 
-/** When each request that got no answer was sent. */
-export const unanswered = [];
-
-/** The reply, or null if it leaves the outcome unknown. */
-async function attempt(send) {
-  const sentAt = Date.now();
-  const reply = await send().catch(() => null);
-  assert.notEqual(reply?.status, 500, 'the server failed');
-  if (reply && reply.status !== 502 && reply.body.code !== 'UNAVAILABLE') return reply;
-  unanswered.push(sentAt);
-  return null;
-}
-
-export async function persist(send) {
-  for (let tries = 0; tries < 600; tries += 1) {
-    const reply = await attempt(send);
-    if (reply && reply.status !== 429) return reply;
-    await sleep(200);
-  }
-  throw new Error('the server did not come back');
-}
+const ME = { passengerName: null, passengerPhone: null };
+const PASSENGERS = [
+  ME,
+  ME,
+  { passengerName: 'Grace Hopper', passengerPhone: '+12125550177' },
+  { passengerName: '山田 花子', passengerPhone: '+13125550188' },
+];
+const AT_A_CHALLENGE = [...Array(6).fill('approve'), 'reject', 'abandon'];
 
 export function createStory(world, rider, dice) {
   const pick = (options) => options[Math.floor(dice() * options.length)];
@@ -67,12 +57,23 @@ export function createStory(world, rider, dice) {
     booked: false,
     distant: lead === DISTANT,
     prices: [],
+    passengers: [],
+    written: [],
+    answers: [],
     extras: 0,
     agreedFee: 0,
     cancelled: false,
     cursed: dice() < 0.02,
   };
   let sequence = 0;
+  const numbered = (event) => ({ ...event, sequence: (sequence += 1) });
+  const read = async () => (await persist(() => rider.api('GET', `/reservations/${story.id}`))).body;
+
+  /** The reply, or null if it leaves the outcome unknown. */
+  const pay = (occasion, send, decide = () => pick(AT_A_CHALLENGE)) =>
+    throughBank(world, { occasion, decide }, (proof) => attempt(() => send(proof)));
+  const change = (changes) => (proof) =>
+    rider.api('PATCH', `/reservations/${story.id}`, { ...changes, ...proof });
 
   async function newQuote() {
     const [pickup, dropoff] = pick(TRIPS);
@@ -83,8 +84,12 @@ export function createStory(world, rider, dice) {
 
   async function book() {
     const quote = await newQuote();
-    Object.assign(story, { id: quote.id, prices: [quote] });
-    const confirm = () => attempt(() => rider.confirm(quote, { paymentMethodId: pick(rider.cards).id }));
+    const passenger = pick(PASSENGERS);
+    Object.assign(story, { id: quote.id, prices: [quote], passengers: [passenger] });
+    function confirm() {
+      const details = { paymentMethodId: pick(rider.cards).id, ...passenger };
+      return pay('booking', (proof) => rider.confirm(quote, { ...details, ...proof }));
+    }
     const replies = await Promise.all(dice() < 0.2 ? [confirm(), confirm(), confirm()] : [confirm()]);
     if (replies.some((reply) => reply?.status === 200)) return true;
     if (replies.every(Boolean)) return false;
@@ -93,11 +98,14 @@ export function createStory(world, rider, dice) {
 
   async function edit() {
     const quote = dice() < 0.6 ? await newQuote() : undefined;
-    const { version } = (await persist(() => rider.api('GET', `/reservations/${story.id}`))).body;
-    const changes = { version, quoteId: quote?.id, paymentMethodId: pick(rider.cards).id };
-    const reply = await attempt(() => rider.api('PATCH', `/reservations/${story.id}`, changes));
-    if (quote && !reply) story.prices.push(quote);
-    if (quote && reply?.status === 200) story.prices = [quote];
+    const passenger = dice() < 0.3 ? pick(PASSENGERS) : undefined;
+    const { version } = await read();
+    const changes = { version, quoteId: quote?.id, paymentMethodId: pick(rider.cards).id, ...passenger };
+    const reply = await pay('edit', change(changes));
+    for (const [field, chosen] of Object.entries({ prices: quote, passengers: passenger })) {
+      if (chosen && !reply) story[field].push(chosen);
+      if (chosen && reply?.status === 200) story[field] = [chosen];
+    }
   }
 
   async function cancel() {
@@ -111,7 +119,7 @@ export function createStory(world, rider, dice) {
 
   /** Dispatch repeats some events, and lets some overtake the ones before. */
   async function drive(statuses) {
-    const events = statuses.map((status) => ({ status, sequence: (sequence += 1) }));
+    const events = statuses.map((status) => numbered({ status }));
     if (statuses.at(-1) === 'COMPLETED' && (story.cursed || dice() < 0.4)) {
       Object.assign(events.at(-1), tollOf(100 + Math.floor(dice() * 1500)));
       if (dice() < 0.25) events.push(correction());
@@ -124,7 +132,7 @@ export function createStory(world, rider, dice) {
     return { extras: [{ kind: 'TOLL', amount }] };
   }
 
-  const correction = () => ({ ...tollOf(Math.floor(story.extras * dice())), sequence: (sequence += 1) });
+  const correction = () => numbered(tollOf(Math.floor(story.extras * dice())));
 
   async function send(events) {
     const deliveries = [];
@@ -140,6 +148,12 @@ export function createStory(world, rider, dice) {
     await Promise.all(deliveries);
   }
 
+  /** Accepting the ride opens the relay, and the two talk through the rest of it. */
+  async function driveAndTalk([accepted, ...rest]) {
+    await drive([accepted]);
+    await Promise.all([drive(rest), converse(story, dice, (events) => send(events.map(numbered)))]);
+  }
+
   return Object.assign(story, {
     async begin() {
       story.booked = await book();
@@ -149,15 +163,20 @@ export function createStory(world, rider, dice) {
         Boolean,
       );
       const statuses = story.distant ? ['CONFIRMED'] : pick(ENDINGS);
-      await Promise.all([
-        sleep(dice() * 150).then(() => drive(statuses)),
-        (async () => {
-          for (const act of riderActs)
-            await pause()
-              .then(() => sleep(dice() * 150))
-              .then(act);
-        })(),
-      ]);
+      const acted = (async () => {
+        for (const act of riderActs)
+          await pause()
+            .then(() => sleep(dice() * 150))
+            .then(act);
+      })();
+      // A visit to the bank outlasts a quick dispatcher, whose first event would end most edits as stale.
+      const dispatchLooks = dice() < 0.25 ? acted : sleep(dice() * 150);
+      await Promise.all([acted, dispatchLooks.then(() => (dice() < 0.25 ? driveAndTalk : drive)(statuses))]);
+    },
+    /** The bank has refused a hold made without the rider. One who is `determined` sees its challenge through. */
+    async answerBank({ determined = false } = {}) {
+      const { version, paymentMethodId } = await read();
+      await pay('later hold', change({ version, paymentMethodId }), determined ? () => 'approve' : undefined);
     },
     /** By now the toll has settled, so a correction takes a refund. */
     correctLate: () => story.extras > 0 && dice() < 0.3 && send([correction()]),

@@ -11,12 +11,14 @@ const SERVERS = 3;
 /** Long enough for a lease to run out, and for another server to take the call over. */
 const FROZEN_FOR = LEASE_LIFE + 7 * SECOND;
 const GATEWAY_TIMEOUT_MS = 1500;
+const BANK_ASKS = { service: 'braintree', mode: 'decline', operation: 'sale', code: '2099' };
 const MISHAPS = [
   { service: 'braintree', mode: 'refuse', probability: 0.03 },
   { service: 'braintree', mode: 'lose', probability: 0.04 },
   { service: 'braintree', mode: 'stall', ms: 2 * GATEWAY_TIMEOUT_MS, probability: 0.01 },
   { service: 'braintree', mode: 'decline', operation: 'sale', probability: 0.02 },
   { service: 'braintree', mode: 'decline', operation: 'capture', probability: 0.03 },
+  { ...BANK_ASKS, probability: 0.04 },
   { service: 'dispatch', mode: 'refuse', probability: 0.05 },
   { service: 'dispatch', mode: 'lose', probability: 0.05 },
   { service: 'dispatch', mode: 'stall', ms: 1000, probability: 0.02 },
@@ -54,6 +56,11 @@ export async function startWorld({ seed, breakRecovery }) {
 
   const drain = () =>
     eventually(async () => {
+      // Mail that died with its server has waited a minute to be found, and need not sit out its pause as well.
+      await runSql(
+        postgres.url,
+        `update pgboss.job set start_after = now() where name = 'notice' and state = 'retry'`,
+      );
       const now = Date.now() + offsetMs;
       const rows = await runSql(
         postgres.url,
@@ -89,6 +96,18 @@ export async function startWorld({ seed, breakRecovery }) {
     async misbehave() {
       for (const [index, mishap] of MISHAPS.entries())
         await clients.fault({ ...mishap, seed: seed * 100 + index });
+    },
+
+    /** Until the next calm. */
+    makeBanksWary: () => clients.fault({ ...BANK_ASKS, probability: 0.15, seed }),
+
+    /** The rides whose riders are being asked to confirm with their bank. */
+    async awaitingBank() {
+      const rows = await runSql(
+        postgres.url,
+        `select id from rides where not settled and record -> 'payment' ->> 'needsAuthentication' = 'true'`,
+      );
+      return new Set(rows.map(({ id }) => id));
     },
 
     /** Ends the mishaps but not the curses, and waits until the last stalled request has landed. */
