@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
+import { domainToASCII } from 'node:url';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 import { fileUnder } from './store.js';
@@ -18,6 +19,13 @@ import { fileUnder } from './store.js';
 const TRY_AGAIN_LATER = 451;
 
 /**
+ * An international domain has two spellings, and one inbox.
+ * @param {string} address
+ */
+const inboxOf = (address) =>
+  address.toLowerCase().replace(/[^@]+$/, (domain) => domainToASCII(domain) || domain);
+
+/**
  * An SMTP server that keeps what it is sent. Resolves to its port.
  * @param {FastifyInstance} app
  * @param {Context} context
@@ -29,7 +37,7 @@ export async function serveMail(app, { store, faults }, { host, onMail }) {
   /** @type {Map<string, Mail[]>} */
   const inboxes = new Map();
   /** @param {Mail} mail */
-  const deliver = (mail) => fileUnder(inboxes, mail.to.toLowerCase(), mail);
+  const deliver = (mail) => fileUnder(inboxes, inboxOf(mail.to), mail);
   for (const mail of mails.values()) deliver(mail);
 
   /**
@@ -65,7 +73,7 @@ export async function serveMail(app, { store, faults }, { host, onMail }) {
 
   app.get('/mail', async (request) => {
     const { to } = /** @type {{ to?: string }} */ (request.query);
-    return to === undefined ? [...mails.values()] : (inboxes.get(String(to).toLowerCase()) ?? []);
+    return to === undefined ? [...mails.values()] : (inboxes.get(inboxOf(String(to))) ?? []);
   });
 
   return /** @type {AddressInfo} */ (listener.address()).port;

@@ -22,6 +22,13 @@ test('mail is kept for each recipient, oldest first', async (t) => {
   assert.deepEqual(seen, ['First', 'Other', 'Second']);
 });
 
+test('mail to an international domain is found under either spelling', async (t) => {
+  const sandbox = await openSandbox(t);
+  await send(sandbox, 'ada@xn--bcher-kva.example', 'First');
+  for (const to of ['ada@xn--bcher-kva.example', 'ada@Bücher.example'])
+    assert.equal((await sandbox.read(`/mail?to=${encodeURIComponent(to)}`)).length, 1, to);
+});
+
 test('refused mail is not kept, but mail whose reply was lost is', async (t) => {
   const sandbox = await openSandbox(t);
   await sandbox.call('POST', '/faults', { service: 'smtp', mode: 'refuse', times: 1 });
