@@ -15,7 +15,9 @@ import { assignmentFor, relayFor } from './fleet.js';
  * @property {object} [position]
  * @property {object[]} [extras]
  * @property {boolean} [backgroundCheckVerified]
- * @property {object} [assignment] Overrides for the chauffeur and car that the fleet supplies.
+ * @property {object | null} [assignment] Overrides for the chauffeur and car that the fleet supplies. Null takes them back.
+ * @property {string} [cancelNote]
+ * @property {string} [pickupAt]
  * @property {object | false} [relay] In place of the usual one. False sends none, as a system without a relay would.
  * @property {string} [message] From the chauffeur.
  * @property {number} [sequence]
@@ -25,6 +27,7 @@ import { assignmentFor, relayFor } from './fleet.js';
  */
 
 const REPLY_TIMEOUT_MS = 15_000;
+const ENDINGS = ['COMPLETED', 'NO_SHOW', 'CANCELLED'];
 const OPENS_RELAY = ['CONFIRMED', 'ASSIGNED'];
 
 /**
@@ -92,6 +95,7 @@ export function openEvents({ store, now }, rides) {
         reservationId,
         sequence,
       };
+      if (assignment === null) return { ...event, assignment };
       if (order.status !== 'ASSIGNED' && !assignment && backgroundCheckVerified === undefined) return event;
       return {
         ...event,
@@ -123,8 +127,9 @@ export function openEvents({ store, now }, rides) {
           body: payload,
         });
         const body = JSON.parse((await response.body.text()) || '{}');
-        const status = body.status === 'CANCELLED' ? body.status : event.status;
-        if (response.statusCode === 200) rides.move(event.reservationId, status, event.assignment);
+        // The rider or the operator's desk may have ended the ride meanwhile.
+        const status = ENDINGS.includes(body.status) ? body.status : event.status;
+        if (response.statusCode === 200) rides.acknowledge({ ...event, status });
         return { statusCode: response.statusCode, body };
       } catch (error) {
         return {

@@ -34,6 +34,7 @@
  */
 
 const JOURNEY = ['REQUESTED', 'CONFIRMED', 'ASSIGNED', 'EN_ROUTE', 'ARRIVED', 'ON_BOARD', 'COMPLETED'];
+const AWAITING_CAR = ['ASSIGNED', 'EN_ROUTE', 'ARRIVED'];
 
 /** @param {string} status */
 export const isOpen = (status) => JOURNEY.slice(0, -1).includes(status);
@@ -91,15 +92,17 @@ export function openRides({ store }, onChange) {
     },
 
     /**
-     * @param {string} reservationId
-     * @param {string | undefined} status
-     * @param {object} [assignment]
+     * Takes in an event of its own, once the API has it.
+     * @param {import('./events.js').DispatchEvent} event
      */
-    move(reservationId, status, assignment) {
+    acknowledge({ reservationId, status, assignment, pickupAt }) {
       const known = getOrNew(reservationId);
+      const isTakenBack = assignment === null && AWAITING_CAR.includes(known.status);
       const changes = {
+        ...(isTakenBack && { status: 'CONFIRMED', statusAt: Date.now(), chauffeur: null }),
         ...(status && mayFollow(known.status, status) && { status, statusAt: Date.now() }),
         ...(assignment && { chauffeur: describeChauffeur({ ...assignment }) }),
+        ...(pickupAt && known.ride && { ride: { ...known.ride, pickupAt } }),
       };
       if (Object.keys(changes).length > 0)
         onChange(known, rides.set(reservationId, { ...known, ...changes }));

@@ -133,6 +133,27 @@ test('accepting or assigning a ride opens its relay, unless told not to', async 
   assert.deepEqual((await eventFor({ message: 'At door 4' })).message, { text: 'At door 4' });
 });
 
+test('the dispatcher follows its own second thoughts, and a ride that the desk has ended', async (t) => {
+  const sandbox = await openSandbox(t);
+  const api = await playApi(t, sandbox);
+  async function after(order) {
+    await sandbox.call('POST', `/dispatch/${ID}`, order);
+    return sandbox.read(`/dispatch/${ID}`);
+  }
+  await tell(sandbox, {});
+  await after({ status: 'ASSIGNED' });
+  assert.equal((await after({ assignment: null })).status, 'CONFIRMED');
+  assert.equal(api.events.at(-1).assignment, null);
+
+  const pickupAt = '2027-02-12T13:20:00.000Z';
+  assert.equal((await after({ pickupAt })).ride.pickupAt, pickupAt);
+  assert.equal(api.events.at(-1).pickupAt, pickupAt);
+
+  api.reply = [200, { status: 'COMPLETED' }];
+  assert.equal((await after({ position: RIDE.pickup })).status, 'COMPLETED');
+  assert.deepEqual(api.events.at(-1).position, RIDE.pickup);
+});
+
 const write = (sandbox, id, text) =>
   tell(sandbox, { type: 'ride.message', sequence: undefined, ride: undefined, message: { id, text } });
 
