@@ -29,12 +29,15 @@ const FEATURES = [
   'rides',
   'payments',
   'messages',
+  'questions',
   'tracking',
   'notices',
   'dispatch',
   'deadlines',
   'booking',
   'account',
+  'watch',
+  'desk',
 ];
 
 const serverZones = [

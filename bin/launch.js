@@ -13,6 +13,7 @@ import { withStandIns } from './sandboxed.js';
 import { openStandIns } from './standIns.js';
 
 const BUILT_APP = fileURLToPath(new URL('../dist/web', import.meta.url));
+const SANDBOX_STAFF = 'desk@example.com';
 /** Long enough for a proxy that checks /health every second to stop sending requests. */
 const LINGER = 2 * SECOND;
 
@@ -21,7 +22,10 @@ async function surroundings(env) {
   if (env.NODE_ENV === 'production') return { settings: readSettings(env), sandbox: null };
   const sandbox = await openStandIns(env);
   return {
-    settings: readSettings({ ...withStandIns(env, sandbox.settings), DATA_DIR: sandbox.dataDir }),
+    settings: readSettings({
+      ...withStandIns(env, { ...sandbox.settings, desk: { DESK_STAFF: SANDBOX_STAFF } }),
+      DATA_DIR: sandbox.dataDir,
+    }),
     sandbox,
   };
 }
@@ -42,7 +46,9 @@ export async function serve(env, wantsApp) {
     await sandbox.addApiUrl(server.url);
     // A passkey belongs to a domain name, which 127.0.0.1 is not.
     if (webDir) console.log(`App      ${server.url.replace('127.0.0.1', 'localhost')}`);
+    console.log(`Desk     ${server.url}/desk (sign in as ${settings.deskStaff[0]})`);
     console.log(`API      ${server.url}\nSandbox  ${sandbox.url}`);
+    if (server.metricsUrl) console.log(`Metrics  ${server.metricsUrl}/metrics`);
     if (sandbox.dataDir) {
       console.log(
         `Data     ${sandbox.dataDir}\nSign-in codes are printed here. The test card is 4111 1111 1111 1111.`,

@@ -13,6 +13,7 @@ import { bookingRoutes } from './features/booking/routes.js';
 import { cardFormRoutes } from './features/cards/formRoutes.js';
 import { cardRoutes } from './features/cards/routes.js';
 import { verificationReply } from './features/cards/schemas.js';
+import { deskRoutes } from './features/desk/routes.js';
 import { dispatchRoutes } from './features/dispatch/routes.js';
 import { guestRoutes } from './features/guests/routes.js';
 import { marketRoutes } from './features/markets/routes.js';
@@ -22,12 +23,14 @@ import { pageAssetRoutes } from './features/pages/page.js';
 import { associationRoutes } from './features/passkeys/origins.js';
 import { passkeyRoutes } from './features/passkeys/routes.js';
 import { placeRoutes } from './features/places/routes.js';
+import { questionRoutes } from './features/questions/routes.js';
 import { quoteRoutes } from './features/quotes/routes.js';
 import { signInRoutes } from './features/riders/routes.js';
 import { sessionOf } from './features/riders/sessions.js';
 import { rideRoutes } from './features/rides/routes.js';
 import { reservationReply, reservationSchema } from './features/rides/schemas.js';
 import { trackingRoutes } from './features/tracking/routes.js';
+import { measureRequests } from './features/watch/metrics.js';
 import { errorHandler } from './platform/http/errors.js';
 import { countRequests } from './platform/http/requestsUnderWay.js';
 import {
@@ -63,8 +66,10 @@ const FEATURES = [
   rideRoutes,
   bookingRoutes,
   messageRoutes,
+  questionRoutes,
   trackingRoutes,
   dispatchRoutes,
+  deskRoutes,
 ];
 const BODY_LIMIT = 16 * 1024;
 const HEALTH_WAIT = 3 * SECOND;
@@ -124,7 +129,8 @@ function guardRequests(api, context) {
       if (request.protocol !== 'https') throw new Problem('HTTPS_REQUIRED');
       reply.header('strict-transport-security', 'max-age=31536000');
     }
-    if (request.routeOptions.config.public) return;
+    const { config } = request.routeOptions;
+    if (config.public || config.desk) return;
     const session = await sessionOf(context, request);
     if (!session) {
       await limits.pace('strangersPerAddress', networkOf(request.ip));
@@ -190,6 +196,7 @@ export async function buildApp(context, { webDir, stopping } = {}) {
   });
   app.decorateRequest('userId', '').decorateRequest('email', '');
   const requestsDone = countRequests(app);
+  if (settings.metricsPort !== null) measureRequests(app, context);
   await useSchemas(app, { title: 'Premium Car Booking', version });
   app.addSchema(reservationSchema).addSchema(problemSchema);
 
@@ -199,12 +206,17 @@ export async function buildApp(context, { webDir, stopping } = {}) {
     body === '' ? done(null) : parseJson(request, String(body), done),
   );
 
-  /** @type {{ method: string, url: string, isPublic: boolean }[]} */
+  /** @type {{ method: string, url: string, isPublic: boolean, isDesk: boolean }[]} */
   const routeTable = [];
   await app.register(async (/** @type {Api} */ api) => {
     api.addHook('onRoute', (route) => {
       const { method, url, config, schema } = route;
-      routeTable.push({ method: String(method), url, isPublic: config?.public === true });
+      routeTable.push({
+        method: String(method),
+        url,
+        isPublic: config?.public === true,
+        isDesk: config?.desk === true,
+      });
       if (schema?.response)
         route.schema = { ...schema, response: { ...schema.response, default: named(problemSchema) } };
     });

@@ -3,19 +3,15 @@ import { loadMarkets } from './features/markets/load.js';
 import { NEWS_CHANNEL } from './features/rides/store.js';
 import { createWatchers } from './features/tracking/watchers.js';
 import { openDatabase } from './platform/database/open.js';
+import { createHealth } from './platform/health.js';
 import { openJobs } from './platform/jobs.js';
 import { createLeases, RENEW_EVERY } from './platform/leases.js';
 import { createLimits } from './platform/limits.js';
 import { createLog } from './platform/log.js';
 import { repeat } from './platform/repeat.js';
 import { createUptime } from './platform/uptime.js';
-import { createGateway } from './services/braintree/gateway.js';
-import { createDispatch } from './services/dispatch.js';
-import { createFcm } from './services/fcm.js';
-import { createRoads } from './services/googleRoutes.js';
+import { connectServices } from './services/connect.js';
 import { createHttpClient } from './services/httpClient.js';
-import { createMailer } from './services/mailer.js';
-import { createGeocoder } from './services/openCage.js';
 
 /** @typedef {{ now?: () => number, log?: import('pino').Logger }} Surroundings */
 
@@ -30,6 +26,7 @@ export async function assemble(settings, { now = Date.now, log = createLog() } =
   const { db } = database;
   const http = createHttpClient();
   const limits = createLimits(db, now, settings.authSecret);
+  const health = createHealth();
   const watchers = createWatchers();
   await database.listen(NEWS_CHANNEL, watchers.listener);
 
@@ -50,12 +47,8 @@ export async function assemble(settings, { now = Date.now, log = createLog() } =
     watchers,
     jobs: await openJobs(db, leases, log),
     uptime: createUptime(db, now),
-    gateway: createGateway(settings.braintree),
-    dispatch: createDispatch(settings.dispatch, http),
-    fcm: settings.fcm ? createFcm(settings.fcm, http) : null,
-    roads: createRoads(settings.routes, http, limits),
-    geocoder: createGeocoder(settings.opencage, http, limits),
-    mailer: createMailer(settings, log),
+    health,
+    ...connectServices(settings, { http, limits, log, health }),
   };
   return {
     context,

@@ -11,8 +11,10 @@ import { sendPush } from './features/notices/push.js';
 import { queueDuePayments } from './features/payments/due.js';
 import { reconcileIfDue } from './features/payments/reconcile.js';
 import { settleRide } from './features/payments/settle.js';
+import { sendAnswer } from './features/questions/questions.js';
 import { sendLetter } from './features/riders/letters.js';
 import { sweepPositions } from './features/tracking/positions.js';
+import { watchLapses, watchServices } from './features/watch/alerts.js';
 import { repeat } from './platform/repeat.js';
 import { atMost, iso } from './platform/time.js';
 
@@ -21,7 +23,7 @@ const WORKER_PATIENCE = SECOND;
 
 /** @param {Context} context */
 async function sweepExpired({ db, limits, now }) {
-  for (const table of /** @type {const} */ (['codes', 'challenges', 'sessions']))
+  for (const table of /** @type {const} */ (['codes', 'challenges', 'sessions', 'deskSessions']))
     await db.deleteFrom(table).where('expiresAt', '<', iso(now())).execute();
   // Kept a while, so that a late Confirm is told "expired" rather than "not found".
   await db
@@ -39,6 +41,8 @@ export const TIMERS = [
   [SECOND, queueDuePayments],
   [5 * SECOND, purgeRemovedCards],
   [5 * SECOND, queueErasures],
+  [5 * SECOND, watchServices],
+  [5 * SECOND, watchLapses],
   [MINUTE, sweepExpired],
 ];
 
@@ -77,6 +81,8 @@ export async function startBackgroundWork(context, stopping) {
     push: (job) => sendPush(context, job),
     relay: ({ rideId }) => relayMessages(context, rideId),
     letter: ({ id }) => sendLetter(context, id),
+    answer: (job) => sendAnswer(context, job),
+    alert: (message) => context.mailer.sendUnlessRefused(message),
     unvault: ({ token }) => unvault(context, token),
     erase: ({ userId }) => eraseRider(context, userId),
   });

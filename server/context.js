@@ -6,6 +6,7 @@
  * @property {() => number} now
  * @property {import('pino').Logger} log
  * @property {import('./platform/database/tables.js').Database} db
+ * @property {import('./platform/health.js').Health} health
  * @property {import('./platform/jobs.js').Jobs} jobs
  * @property {import('./platform/leases.js').Leases} leases
  * @property {import('./platform/limits.js').Limits} limits

@@ -8,11 +8,15 @@ declare module 'fastify' {
     userId: string;
     /** What limits count by, since it outlasts the deletion of an account. Empty on public routes. */
     email: string;
+    /** The email address of whoever is at the desk. */
+    staff: string;
   }
 
   interface FastifyContextConfig {
     /** Routes need a token unless they say otherwise. */
     public?: boolean;
+    /** It needs a member of staff's cookie instead, and a rider's token counts for nothing. */
+    desk?: boolean;
   }
 
   interface YupTypes extends FastifyTypeProvider {

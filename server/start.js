@@ -5,6 +5,7 @@ import { buildApp } from './app.js';
 import { assemble } from './assemble.js';
 import { startBackgroundWork } from './background.js';
 import { reviewDueRides } from './features/deadlines/review.js';
+import { buildMetricsApp } from './features/watch/metrics.js';
 import { SetupError } from './platform/problem.js';
 import { atMost } from './platform/time.js';
 
@@ -24,6 +25,7 @@ export async function startServer(settings, { webDir, ...surroundings } = {}) {
   const stopping = new AbortController();
   try {
     const { app, routeTable, requestsDone } = await buildApp(context, { webDir, stopping: stopping.signal });
+    const metrics = settings.metricsPort === null ? null : buildMetricsApp(context);
     // Notes the outage that this start may be ending before anyone can be judged by a deadline.
     await reviewDueRides(context);
     const background = await startBackgroundWork(context, stopping.signal);
@@ -33,8 +35,15 @@ export async function startServer(settings, { webDir, ...surroundings } = {}) {
       .catch((error) => {
         throw new SetupError(`HOST and PORT cannot be used: ${error.message}`);
       });
+    const metricsUrl = await metrics
+      ?.listen({ host: settings.host, port: Number(settings.metricsPort) })
+      .catch(async (error) => {
+        await app.close();
+        throw new SetupError(`METRICS_PORT cannot be used: ${error.message}`);
+      });
     return {
       url,
+      metricsUrl,
       context,
       routeTable,
       underWay: background.underWay,
@@ -48,7 +57,7 @@ export async function startServer(settings, { webDir, ...surroundings } = {}) {
         const closed = app.close();
         await requestsDone();
         app.server.closeAllConnections();
-        await closed;
+        await Promise.all([closed, metrics?.close()]);
         await atMost(BRIEFLY, background.underWay());
         await atMost(BRIEFLY, close());
       },

@@ -1,6 +1,7 @@
 # Where rides can start, and what they cost. These rates, taxes and operators are examples: copy this
 # file, put in your own, and point MARKETS_FILE at it. Amounts are in whole currency units (25.50).
 # A pickup belongs to the first market that has it inside one of its circles.
+# Chicago and London show the optional fields. Check a file with: npx premium-car-booking check-markets FILE
 
 - id: new-york
   timezone: America/New_York
@@ -11,6 +12,9 @@
     name: Premium Car New York LLC
     address: '1 Example Plaza, New York, NY 10001'
     phone: +1 212 555 0100
+    email: help@example.com
+    termsUrl: https://example.com/terms
+    privacyUrl: https://example.com/privacy
   areas:
     - { name: The city with JFK and LaGuardia and Newark, lat: 40.7549, lng: -73.984, radiusKm: 50 }
   airports:
@@ -34,6 +38,9 @@
     name: Premium Car California LLC
     address: '1 Example Boulevard, Los Angeles, CA 90012'
     phone: +1 213 555 0100
+    email: help@example.com
+    termsUrl: https://example.com/terms
+    privacyUrl: https://example.com/privacy
   areas:
     - { name: The city with LAX and Burbank and Long Beach, lat: 34.0522, lng: -118.2437, radiusKm: 65 }
   airports:
@@ -57,18 +64,28 @@
     name: Premium Car Illinois LLC
     address: '1 Example Avenue, Chicago, IL 60601'
     phone: +1 312 555 0100
+    email: help@example.com
+    termsUrl: https://example.com/terms
+    privacyUrl: https://example.com/privacy
   areas:
     - { name: The city with O'Hare and Midway, lat: 41.8781, lng: -87.6298, radiusKm: 50 }
   airports:
     - { code: ORD, name: O'Hare International, area: { lat: 41.9786, lng: -87.9048, radiusKm: 2.2 } }
     - { code: MDW, name: Midway International, area: { lat: 41.7868, lng: -87.7482, radiusKm: 1 } }
+  onDemand: false
+  longestTripKm: 300
+  extrasLimit: 150
   taxPercent: 0
-  fees: 7.5
+  fees:
+    - { name: City ground transportation tax, amount: 3.5 }
+    - { name: Booking fee, amount: 4 }
   rates:
-    SEDAN: { base: 30, perKm: 2.5, gratuityPercent: 18 }
-    SUV: { base: 44, perKm: 3.3, gratuityPercent: 18 }
-    VAN: { base: 62, perKm: 4, gratuityPercent: 20 }
-    STRETCH: { base: 95, perKm: 5.2, gratuityPercent: 20 }
+    SEDAN: { models: E-Class or similar, base: 30, perMile: 4, minimum: 65, gratuityPercent: 18 }
+    SUV: { models: Escalade or similar, base: 44, perMile: 5.3, minimum: 85, gratuityPercent: 18 }
+    VAN: { models: Sprinter or similar, base: 62, perMile: 6.4, minimum: 120, gratuityPercent: 20 }
+  flatFares:
+    - between: [ORD, { lat: 41.8857, lng: -87.6278, radiusKm: 3 }] # Downtown
+      prices: { SEDAN: 95, SUV: 125 }
 
 - id: london
   timezone: Europe/London
@@ -80,6 +97,11 @@
     name: Premium Car London Ltd
     address: '1 Example Street, London W1A 1AA'
     phone: +44 20 7946 0100
+    taxId: GB 123 4567 89
+    licence: Private hire operator 000000
+    email: help@example.com
+    termsUrl: https://example.com/terms
+    privacyUrl: https://example.com/privacy
   areas:
     - {
         name: The city with Heathrow and Gatwick and Luton and Stansted,
@@ -93,6 +115,7 @@
     - { code: LCY, name: London City, area: { lat: 51.5048, lng: 0.0495, radiusKm: 0.5 } }
     - { code: STN, name: Stansted, area: { lat: 51.888, lng: 0.251, radiusKm: 1.6 } }
     - { code: LTN, name: Luton, area: { lat: 51.8783, lng: -0.3747, radiusKm: 1 } }
+  taxName: VAT
   taxPercent: 20
   fees: 0
   rates:
@@ -110,6 +133,9 @@
     name: Premium Car Tokyo K.K.
     address: '1-1 Example, Chiyoda, Tokyo 100-0005'
     phone: +81 3 5555 0100
+    email: help@example.com
+    termsUrl: https://example.com/terms
+    privacyUrl: https://example.com/privacy
   areas:
     - { name: The city with Haneda, lat: 35.6812, lng: 139.7671, radiusKm: 45 }
     - { name: Narita, lat: 35.772, lng: 140.3929, radiusKm: 15 }

@@ -16,14 +16,17 @@ import { waitTurn } from './leases.js';
  * @property {{ userId: string }} redispatch
  * @property {{ rideId: string }} settle
  * @property {{ rideId: string }} resettle
- * @property {{ rideId: string, about: 'ending' | 'card' | 'expiry' }} notice
+ * @property {{ rideId: string, about: MailTopic, refundId?: string }} notice
  * @property {{ rideId: string, about: PushTopic, status: Status, at: number, message?: number, device?: string, tries?: number }} push
  * @property {{ rideId: string }} relay
  * @property {{ id: string }} letter
+ * @property {{ rideId: string, id: string }} answer
+ * @property {{ to: string, subject: string, text: string }} alert Names services and booking references, and no rider.
  * @property {{ token: string }} unvault
  * @property {{ userId: string }} erase
  *
- * @typedef {'confirmed' | 'assigned' | 'enRoute' | 'arrived' | 'completed' | 'message' | JobData['notice']['about']} PushTopic
+ * @typedef {'ending' | 'card' | 'expiry' | 'moved' | 'refund' | 'extras' | 'waived'} MailTopic
+ * @typedef {'confirmed' | 'assigned' | 'unassigned' | 'enRoute' | 'arrived' | 'completed' | 'message' | 'ending' | 'card' | 'expiry' | 'moved'} PushTopic
  * @typedef {keyof JobData} JobName
  * @typedef {{ [N in JobName]: { name: N, data: JobData[N], startAfter?: string, id?: string, singletonKey?: string } }[JobName]} Job
  * @typedef {{ [N in JobName]: (data: JobData[N]) => Promise<unknown> }} JobHandlers
@@ -50,10 +53,12 @@ const QUEUES = {
   push: { workers: 4, batchSize: 100, retryDelay: 5, expireInSeconds: 20 },
   relay: { workers: 4, batchSize: 20, retryDelay: 2, expireInSeconds: 30 },
   letter: { workers: 1, batchSize: 8, retryDelay: 20, expireInSeconds: 60 },
+  answer: { workers: 1, batchSize: 8, retryDelay: 20, expireInSeconds: 60 },
+  alert: { workers: 1, batchSize: 1, retryDelay: 20, expireInSeconds: 60 },
   unvault: { workers: 1, batchSize: 8, retryDelay: 30, expireInSeconds: 150 },
   erase: { workers: 1, batchSize: 4, retryDelay: 30, expireInSeconds: 150 },
 };
-const NAMES = /** @type {JobName[]} */ (Object.keys(QUEUES));
+export const JOB_NAMES = /** @type {JobName[]} */ (Object.keys(QUEUES));
 
 /**
  * @param {Database} db
@@ -119,7 +124,7 @@ export async function openJobs(db, leases, log) {
 
   async function install() {
     await boss.start();
-    for (const name of NAMES) {
+    for (const name of JOB_NAMES) {
       const { workers, batchSize, ...rules } = QUEUES[name];
       const queue = {
         name,
@@ -136,7 +141,7 @@ export async function openJobs(db, leases, log) {
   await waitTurn(MINUTE, () => leases.alone('install queues', install));
 
   /** @type {Map<JobName, Set<string>>} Workers that are not on a batch, longest idle first. */
-  const idle = new Map(NAMES.map((name) => [name, new Set()]));
+  const idle = new Map(JOB_NAMES.map((name) => [name, new Set()]));
 
   /** @type {Map<JobName, boolean>} Queues that were woken a moment ago, and whether they are wanted again. */
   const woken = new Map();
@@ -212,7 +217,7 @@ export async function openJobs(db, leases, log) {
     /** @param {JobHandlers} handlers */
     async work(handlers) {
       working = true;
-      for (const name of NAMES) {
+      for (const name of JOB_NAMES) {
         const { workers, batchSize } = QUEUES[name];
         const waiting = /** @type {Set<string>} */ (idle.get(name));
         for (let started = 0; started < workers; started += 1) {
@@ -235,7 +240,7 @@ export async function openJobs(db, leases, log) {
     },
 
     /** Takes no more jobs. */
-    stopWork: () => Promise.all(NAMES.map((name) => boss.offWork(name))),
+    stopWork: () => Promise.all(JOB_NAMES.map((name) => boss.offWork(name))),
 
     /** Hands the jobs under way back to the queue, without waiting for them. */
     close: () => boss.stop({ graceful: false }),

@@ -11,6 +11,7 @@ import { formatWait, iso } from './time.js';
 /**
  * @typedef {ReturnType<typeof createLimits>} Limits
  * @typedef {keyof typeof QUOTAS} Quota
+ * @typedef {string | [owner: string, ...rest: string[]]} Subject The counters of one owner can be lifted together.
  * @typedef {{ key: string, cost: number, per: number }} Use
  */
 
@@ -38,6 +39,7 @@ export const QUOTAS = {
   laterGuessesPerEmail: { most: 125, per: DAY },
   addressChangesPerRider: { most: 20, per: DAY },
   passkeysPerRider: { most: 30, per: DAY },
+  questionsPerRider: { most: 10, per: DAY },
   messagesPerRider: { most: LIMITS.messagesPerMinute, per: MINUTE },
   holdsPerEmail: { most: 60, per: MINUTE },
   cardsPerEmail: { most: 20, per: HOUR },
@@ -113,21 +115,21 @@ export function createLimits(db, now, secret) {
     ]),
   );
 
-  /**
-   * Keys are hashed because counters outlive the erasure of a rider.
-   * @param {Quota} name
-   * @param {string} subject
-   */
-  const keyOf = (name, subject) => hash('sha256', `${name} ${subject} ${secret}`, 'base64url');
+  /** @param {string} text Counters outlive the erasure of a rider, so their keys are hashed. */
+  const hashed = (text) => hash('sha256', `${text} ${secret}`, 'base64url');
 
-  /** @type {(name: Quota, subject: string, cost: number) => ReturnType<typeof count>} */
+  /** @type {(name: Quota, subject: Subject) => string} */
+  const keyOf = (name, subject) =>
+    (typeof subject === 'string' ? '' : hashed(subject[0])) + hashed(`${name} ${subject}`);
+
+  /** @type {(name: Quota, subject: Subject, cost: number) => ReturnType<typeof count>} */
   const use = (name, subject, cost) =>
     count(owner, { key: keyOf(name, subject), cost, per: QUOTAS[name].per });
 
   /**
    * Counts a use, and refuses it if the quota has no room. Gives how much had been used before.
    * @param {Quota} name
-   * @param {string} subject
+   * @param {Subject} subject
    */
   async function spend(name, subject, cost = 1) {
     const { used, resetAt } = await use(name, subject, cost);
@@ -175,14 +177,21 @@ export function createLimits(db, now, secret) {
     spend,
     openTab,
 
-    /** @type {(name: Quota, subject: string) => Promise<unknown>} Refuses if the quota is used up, without counting. */
+    /** @type {(name: Quota, subject: Subject) => Promise<unknown>} Refuses if the quota is used up, without counting. */
     check: (name, subject) => spend(name, subject, 0),
 
-    /** @type {(name: Quota, subject: string) => Promise<unknown>} Counts without refusing. */
+    /** @type {(name: Quota, subject: Subject) => Promise<unknown>} Counts without refusing. */
     note: (name, subject) => use(name, subject, 1),
 
-    /** @type {(name: Quota, subject: string) => Promise<unknown>} */
+    /** @type {(name: Quota, subject: Subject) => Promise<unknown>} */
     forget: (name, subject) => db.deleteFrom('limits').where('key', '=', keyOf(name, subject)).execute(),
+
+    /** @type {(trx: Database, owner: string) => Promise<unknown>} */
+    lift: (trx, owner) =>
+      trx
+        .deleteFrom('limits')
+        .where(sql`starts_with("key", ${hashed(owner)})`.$castTo())
+        .execute(),
 
     /**
      * Counts one call to a paid service, and says whether the day's cap allows it.

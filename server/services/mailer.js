@@ -3,7 +3,7 @@ import { coded, Problem } from '../platform/problem.js';
 
 /**
  * @typedef {ReturnType<typeof createMailer>} Mailer
- * @typedef {{ to: string, subject: string, text: string }} Message
+ * @typedef {{ to: string, subject: string, text: string, replyTo?: string }} Message
  */
 
 const TIMEOUT_MS = 8000;

@@ -1,4 +1,5 @@
 import { v7 as newId } from 'uuid';
+import { keptOf } from '../../server/features/markets/coverage.js';
 import { loadMarkets } from '../../server/features/markets/load.js';
 import { captured, withPayment } from '../../server/features/rides/payment.js';
 import { fareFor } from '../../server/features/quotes/pricing.js';
@@ -28,7 +29,7 @@ export function bookedRide({ userId = newId(), bookedAt, pickupAt = null, variet
     dropoff: STOPS[(variety + 1) % 3],
     pickupTimezone: market.timezone,
     route: { distanceMeters, durationSeconds: 1800, polyline: '' },
-    market: { id: market.id, merchantAccountId: market.merchantAccountId, operator: market.operator },
+    market: keptOf(market),
   };
   const fare = fareFor(market, classCode, distanceMeters);
   const quote = {

@@ -2,74 +2,30 @@
 /** @import { Api, FastifyReply, FastifyRequest } from 'fastify' */
 /** @import { Locale } from '../../../src/shared/text/locale.js' */
 /** @import { Context } from '../../context.js' */
-/** @import { Consequences, View } from './deletionViews.js' */
-import formBody from '@fastify/formbody';
-import { createHmac, timingSafeEqual } from 'node:crypto';
 import { object } from 'yup';
 import { codeField, emailField } from '../../../src/shared/rules/inputs.js';
-import { languageOf } from '../../../src/shared/rules/languages.js';
+import { LANGUAGES, languageOf } from '../../../src/shared/rules/languages.js';
 import { MINUTE } from '../../../src/shared/rules/limits.js';
-import { isOpen } from '../../../src/shared/rules/status.js';
 import { localeFor } from '../../../src/shared/text/locale.js';
 import { parse, UUID } from '../../platform/http/input.js';
 import { spokenBy } from '../../platform/http/language.js';
 import { Problem } from '../../platform/problem.js';
 import { formatWait } from '../../platform/time.js';
-import { isCancellable } from '../booking/cancel.js';
-import { sendPage } from '../pages/page.js';
+import { formOf, usePages } from '../pages/page.js';
 import { redeemCode, sendCode } from '../riders/codes.js';
 import { riderWithEmail, selectRider } from '../riders/riders.js';
-import { feeToCancel } from '../rides/deadlines.js';
-import { unsettledRidesOf } from '../rides/store.js';
-import { reservationOf } from '../rides/view.js';
+import { consequencesFor } from './consequences.js';
 import { requestDeletion } from './deletion.js';
-import { codeView, doneView, emailView, framed, noAccountView, PATH, reviewView } from './deletionViews.js';
+import { holderOf, passFor } from './deletionPass.js';
+
+/**
+ * @typedef {{ locale: Locale, form: Record<string, string | undefined> & { email: string, pass: string }, ip: string }} Visit
+ * @typedef {{ step: 'email' | 'code' | 'noAccount' | 'review' | 'done', email?: string, pass?: string }} View
+ */
 
 const PASS_LIFE = 15 * MINUTE;
 const ASK = object({ email: emailField });
 const PROVE = object({ email: emailField, code: codeField });
-
-/**
- * Says that this account's address was proved, for a while and for its deletion alone.
- * @param {Context} context
- * @param {{ userId: string, email: string, until: number }} proof
- */
-function passFor({ settings }, { userId, email, until }) {
-  const signature = createHmac('sha256', settings.authSecret).update(`deletion ${userId} ${email} ${until}`);
-  return `${userId}.${until}.${signature.digest('base64url')}`;
-}
-
-/**
- * The account that a pass is good for, if any.
- * @param {Context} context
- * @param {{ pass: string, email: string }} form
- */
-function holderOf(context, { pass, email }) {
-  const [userId, until] = pass.split('.');
-  const [given, expected] = [pass, passFor(context, { userId, email, until: Number(until) })].map((each) =>
-    Buffer.from(each),
-  );
-  const isGenuine = given.length === expected.length && timingSafeEqual(given, expected);
-  return isGenuine && Number(until) >= context.now() ? userId : null;
-}
-
-/**
- * @param {Context} context
- * @param {string} userId
- * @returns {Promise<Consequences>}
- */
-async function consequencesFor({ db, now }, userId) {
-  const rides = await unsettledRidesOf(db, userId);
-  return {
-    upcoming: rides
-      .filter(({ status }) => isOpen(status))
-      .map((ride) => ({
-        ride: reservationOf(ride),
-        fee: isCancellable(ride) ? feeToCancel(ride, now()) : null,
-      })),
-    owing: rides.map(reservationOf).filter(({ status, charge }) => !isOpen(status) && charge.due > 0),
-  };
-}
 
 /**
  * @param {Locale} locale
@@ -80,32 +36,30 @@ const wording = ({ t, language }, { code, details }) =>
     ? t('pages.tooMany', { when: formatWait(language, Number(details.retryAfter)) })
     : t(`problems.${code}`);
 
-/** @typedef {{ locale: Locale, form: Record<string, string> & { email: string }, request: FastifyRequest }} Visit */
-
 /**
- * A route that shows what `act` gives or, if it is refused, `instead` with the reason.
+ * A route that shows what `act` gives or, if it is refused, `instead` with the reason. Without a live code, it starts again.
  * @param {(visit: Visit) => Promise<View>} act
- * @param {(visit: Visit, problem: Problem) => View | Promise<View>} instead
+ * @param {(visit: Visit) => Promise<View>} [instead]
  * @returns {(request: FastifyRequest, reply: FastifyReply) => Promise<unknown>}
  */
 const step = (act, instead) => async (request, reply) => {
+  const { language: chosen, ...fields } = formOf(request);
   const { language, phoneLocale } = spokenBy(request);
-  const locale = localeFor(languageOf(String(Object(request.query).language), language), phoneLocale);
-  const texts = Object.entries(Object(request.body)).filter(([, value]) => typeof value === 'string');
-  const visit = { locale, request, form: { email: '', ...Object.fromEntries(texts) } };
-  try {
-    return sendPage(reply, framed(locale, await act(visit)));
-  } catch (error) {
+  const locale = localeFor(languageOf(chosen, language), phoneLocale);
+  const visit = { locale, ip: request.ip, form: { email: '', pass: '', ...fields } };
+  const view = await act(visit).catch(async (error) => {
     if (!(error instanceof Problem)) throw error;
-    return sendPage(
-      reply.code(error.status),
-      framed(locale, await instead(visit, error), wording(locale, error)),
-    );
-  }
+    reply.code(error.status);
+    const shown = instead && error.code !== 'CODE_EXPIRED' ? await instead(visit) : { step: 'email' };
+    return { ...shown, problem: wording(locale, error) };
+  });
+  return reply.view('account/deletionPage', {
+    email: visit.form.email,
+    ...view,
+    locale,
+    languages: LANGUAGES,
+  });
 };
-
-/** @param {Visit} visit */
-const start = ({ locale, form }) => emailView(locale, form.email);
 
 /**
  * @param {Api} api
@@ -113,28 +67,36 @@ const start = ({ locale, form }) => emailView(locale, form.email);
  */
 export function deletionPageRoutes(api, context) {
   const { db, now } = context;
-  const config = { public: true };
 
-  /** @param {Visit} visit */
-  async function ask({ locale, form, request }) {
+  /** @type {(visit: Visit) => Promise<View>} */
+  async function ask({ locale, form, ip }) {
     const { email } = parse(ASK, form);
-    await sendCode(context, { email, purpose: 'deletion' }, request, locale.language);
-    return codeView(locale, email);
+    await sendCode(context, { email, purpose: 'deletion' }, { ip }, locale.language);
+    return { step: 'code', email };
   }
 
-  /** @param {Visit} visit */
-  async function prove({ locale, form, request: { ip } }) {
-    const { email, code } = parse(PROVE, form);
-    const rider = await redeemCode(context, { email, purpose: 'deletion' }, { ip, body: { code } }, (trx) =>
+  /** @type {(visit: Visit) => Promise<View>} */
+  async function review({ locale, form: { email, pass } }) {
+    const userId = holderOf(context, { email, pass });
+    return userId
+      ? { step: 'review', email, pass, ...(await consequencesFor(context, locale, userId)) }
+      : { step: 'email' };
+  }
+
+  /** @type {(visit: Visit) => Promise<View>} */
+  async function prove(visit) {
+    const { email, code } = parse(PROVE, visit.form);
+    const request = { ip: visit.ip, body: { code } };
+    const rider = await redeemCode(context, { email, purpose: 'deletion' }, request, (trx) =>
       riderWithEmail(trx, email),
     );
-    if (!rider) return noAccountView(locale, email);
+    if (!rider) return { step: 'noAccount', email };
     const pass = passFor(context, { userId: rider.id, email, until: now() + PASS_LIFE });
-    return reviewView(locale, { email, pass }, await consequencesFor(context, rider.id));
+    return review({ ...visit, form: { email, pass } });
   }
 
-  /** @param {Visit} visit */
-  async function confirm({ locale, form: { email, pass = '', ...fees } }) {
+  /** @type {(visit: Visit) => Promise<View>} */
+  async function confirm({ form: { email, pass, ...fees } }) {
     const userId = holderOf(context, { email, pass });
     const rider = userId && (await selectRider(db, userId).executeTakeFirst());
     if (!userId || (rider && rider.email !== email)) throw new Problem('CODE_EXPIRED');
@@ -143,37 +105,23 @@ export function deletionPageRoutes(api, context) {
       // The form was sent twice, or the app got there first.
       if (error.code !== 'UNAUTHENTICATED') throw error;
     });
-    return doneView(locale);
-  }
-
-  /** @param {Visit} visit */
-  async function reviewAgain(visit) {
-    const { email, pass = '' } = visit.form;
-    const userId = holderOf(context, { email, pass });
-    return userId
-      ? reviewView(visit.locale, { email, pass }, await consequencesFor(context, userId))
-      : start(visit);
+    return { step: 'done' };
   }
 
   api.register(async (/** @type {Api} */ pages) => {
-    await pages.register(formBody);
+    await usePages(pages);
+    const open = { config: { public: true } };
     pages.get(
-      PATH,
-      { config },
-      step(async (visit) => start(visit), start),
+      '/delete-account',
+      open,
+      step(async () => ({ step: 'email' })),
     );
-    pages.post(`${PATH}/code`, { config }, step(ask, start));
+    pages.post('/delete-account/code', open, step(ask));
     pages.post(
-      `${PATH}/review`,
-      { config },
-      step(prove, (visit, { code }) =>
-        code === 'CODE_EXPIRED' ? start(visit) : codeView(visit.locale, visit.form.email),
-      ),
+      '/delete-account/review',
+      open,
+      step(prove, async () => ({ step: 'code' })),
     );
-    pages.post(
-      `${PATH}/confirm`,
-      { config },
-      step(confirm, (visit, { code }) => (code === 'CODE_EXPIRED' ? start(visit) : reviewAgain(visit))),
-    );
+    pages.post('/delete-account/confirm', open, step(confirm, review));
   });
 }

@@ -98,6 +98,8 @@ export const eraseRider = (context, userId) =>
         .forUpdate()
         .executeTakeFirst();
       if (!stillThere) return false;
+      // Who did what, and for how much, is the operator's own record. A reason may name the rider.
+      await trx.updateTable('audit').set({ reason: '' }).where('userId', '=', userId).execute();
       await replaceRidesWithRecords(trx, userId);
       await trx.deleteFrom('challenges').where('userId', '=', userId).execute();
       await trx.deleteFrom('quotes').where('userId', '=', userId).execute();

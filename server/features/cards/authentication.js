@@ -6,9 +6,9 @@
 /** @import { Market } from '../markets/load.js' */
 /** @import { Card } from './cards.js' */
 import { sql } from 'kysely';
+import { marketAt } from '../../../src/shared/rules/markets.js';
 import { toDecimal } from '../../../src/shared/rules/money.js';
 import { coded, Problem } from '../../platform/problem.js';
-import { marketAt } from '../markets/coverage.js';
 
 /** @param {Verification} verification */
 const required = (verification) => new Problem('AUTHENTICATION_REQUIRED', { verification });

@@ -46,7 +46,7 @@ async function reopenChanges(context, { from, backAt }) {
     .where('pickupAt', '>', iso(from + MIN_LEAD))
     .where('pickupAt', '<=', iso(backAt + MIN_LEAD))
     .where(
-      sql`"record" ->> 'type' = 'PRE_ARRANGED' and "record" ->> 'freeUntil' is distinct from ${freeUntil}`.$castTo(),
+      sql`"record" ->> 'type' = 'PRE_ARRANGED' and coalesce("record" ->> 'freeUntil', '') collate "C" < ${freeUntil}`.$castTo(),
     )
     .execute();
   for (const { id } of missed) await changeRide(context, id, (ride) => ({ ...ride, freeUntil }));

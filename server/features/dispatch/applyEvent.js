@@ -5,27 +5,12 @@
 /** @import { DispatchEvent } from './schema.js' */
 import { noShowFee } from '../../../src/shared/rules/changes.js';
 import { MINUTE } from '../../../src/shared/rules/limits.js';
-import { sumOf } from '../../../src/shared/rules/money.js';
 import { canMove, JOURNEY } from '../../../src/shared/rules/status.js';
-import { Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
-import { EXTRA_KINDS } from '../rides/charge.js';
 import { awaitsEta, termsOf } from '../rides/deadlines.js';
 import { cancelled, movedTo } from '../rides/lifecycle.js';
-
-/**
- * @param {Ride} ride
- * @param {DispatchEvent} event
- * @returns {Ride}
- */
-function withAssignment(ride, { assignment, sequence }) {
-  if (!assignment || sequence <= ride.assignmentSequence) return ride;
-  return {
-    ...ride,
-    assignment: assignment.backgroundCheckVerified ? assignment : null,
-    assignmentSequence: sequence,
-  };
-}
+import { withExtras } from './extras.js';
+import { isStage, withAssignment, withPickupTime, withStage } from './replanning.js';
 
 /**
  * @param {Ride} ride
@@ -38,43 +23,23 @@ function withRelay(ride, { relay, sequence }) {
 }
 
 /**
- * @param {Ride} ride
+ * @param {Ride} before
  * @param {Status | undefined} status
+ * @param {DispatchEvent} event
  * @param {number} at
  * @returns {Ride}
  */
-function withStatus(ride, status, at) {
-  if (!status) return ride;
+function withStatus(before, status, { sequence, cancelNote }, at) {
+  // Word of a chauffeur who has since been taken off the ride.
+  if (!status || (isStage(status) && sequence < (before.takenBack?.sequence ?? 0))) return before;
+  const ride = isStage(status) ? withStage(before, status, { sequence, at: iso(at) }) : before;
   if (canMove(ride.status, status)) {
-    if (status === 'CANCELLED') return cancelled(ride, 'DISPATCH', at);
+    if (status === 'CANCELLED') return { ...cancelled(ride, 'DISPATCH', at), cancelNote: cancelNote || null };
     const moved = movedTo(ride, status, at);
     return status === 'NO_SHOW' ? { ...moved, cancelFee: noShowFee(termsOf(ride), at) } : moved;
   }
   const fillsGap = JOURNEY.includes(status) && !ride.timeline[status];
   return fillsGap ? { ...ride, timeline: { ...ride.timeline, [status]: iso(at) } } : ride;
-}
-
-/**
- * A correction in the rider's favour is never too late.
- * @param {Ride} ride
- * @param {DispatchEvent} event
- * @param {number} extrasOpenSince
- * @returns {Ride}
- */
-function withExtras(ride, { extras = [], sequence }, extrasOpenSince) {
-  const news = EXTRA_KINDS.filter(
-    (kind) => extras.some((extra) => extra.kind === kind) && sequence > (ride.extras[kind]?.sequence ?? 0),
-  );
-  if (news.length === 0) return ride;
-
-  const isLate = Date.parse(ride.timeline.COMPLETED ?? '') < extrasOpenSince;
-  const stated = { ...ride.extras };
-  for (const kind of news) {
-    const amount = sumOf(extras.filter((extra) => extra.kind === kind));
-    if (isLate && amount > (ride.extras[kind]?.amount ?? 0)) throw new Problem('EXTRAS_TOO_LATE');
-    stated[kind] = { amount, sequence };
-  }
-  return { ...ride, extras: stated };
 }
 
 /**
@@ -100,16 +65,18 @@ export const timeOf = (event, now) => Math.min(Date.parse(event.occurredAt), now
 /**
  * @param {Ride} ride
  * @param {DispatchEvent} event
- * @param {{ now: number, extrasOpenSince: number }} times
+ * @param {{ now: number, extrasOpenSince: number, extrasLimit?: number }} terms
  * @returns {Ride}
  */
-export function applyEvent(ride, event, { now, extrasOpenSince }) {
+export function applyEvent(ride, event, terms) {
   if (!JOURNEY.includes(ride.status)) return ride;
+  const { now } = terms;
   const at = Math.max(timeOf(event, now), Date.parse(ride.createdAt));
-  const staffed = withRelay(withAssignment(ride, event), event);
-  const detailed = withWord(withExtras(staffed, event, extrasOpenSince), event, at);
-  const moved = withStatus(withStatus(detailed, event.assignment && 'ASSIGNED', at), event.status, at);
-  const { position, sequence } = event;
-  const isFirstEta = position && sequence >= moved.assignmentSequence && awaitsEta(moved, now);
-  return isFirstEta ? { ...moved, firstEta: iso(at + Math.round(position.etaMinutes * MINUTE)) } : moved;
+  const planned = withPickupTime(withRelay(withAssignment(ride, event, now), event), event, now);
+  const detailed = withWord(withExtras(planned, event, terms), event, at);
+  const assigned = event.assignment ? withStatus(detailed, 'ASSIGNED', event, at) : detailed;
+  const moved = withStatus(assigned, event.status, event, at);
+  const minutes = event.position?.etaMinutes;
+  const isFirstEta = minutes != null && event.sequence >= moved.assignmentSequence && awaitsEta(moved, now);
+  return isFirstEta ? { ...moved, firstEta: iso(at + Math.round(minutes * MINUTE)) } : moved;
 }

@@ -1,7 +1,9 @@
 /** @import { Api } from 'fastify' */
 /** @import { Context } from '../../context.js' */
 /** @import { DispatchEvent } from './schema.js' */
-import { listOf, shape, text } from '../../platform/http/schemas.js';
+import { object } from 'yup';
+import { textField, UUID } from '../../platform/http/input.js';
+import { integer, listOf, orNull, shape, text } from '../../platform/http/schemas.js';
 import { found } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
 import { takeFromChauffeur } from '../messages/thread.js';
@@ -10,11 +12,34 @@ import { statusReply } from '../rides/schemas.js';
 import { changeRide } from '../rides/store.js';
 import { findTrack, notePosition } from '../tracking/positions.js';
 import { applyEvent, timeOf } from './applyEvent.js';
+import { listOpenRides } from './deliver.js';
 import { eventSchema, unknownFields } from './schema.js';
+
+const OF_THE_RIDE = /** @type {const} */ (['status', 'assignment', 'extras', 'relay', 'pickupAt']);
 
 const EVENT = {
   body: eventSchema,
   response: { 200: shape({ status: statusReply }, { ignored: listOf(text) }) },
+};
+const LIST = {
+  // The type keeps anything else that was signed from being replayed as this call.
+  body: object({
+    type: textField.oneOf(['rides.list']).required(),
+    cursor: textField.matches(UUID).nullable(),
+  }),
+  response: {
+    200: shape({
+      rides: listOf(
+        shape({
+          reservationId: text,
+          sequence: integer,
+          status: statusReply,
+          ride: { type: 'object', additionalProperties: true, description: 'As in ride.updated' },
+        }),
+      ),
+      nextCursor: orNull(text),
+    }),
+  },
 };
 
 /**
@@ -23,11 +48,11 @@ const EVENT = {
  */
 async function record(context, event) {
   const now = context.now();
-  const times = {
-    now,
-    extrasOpenSince: event.extras ? extrasOpenSince(await context.uptime.beat(), now) : now,
-  };
-  return changeRide(context, event.reservationId, (ride) => applyEvent(ride, event, times));
+  const openSince = event.extras ? extrasOpenSince(await context.uptime.beat(), now) : now;
+  return changeRide(context, event.reservationId, (ride) => {
+    const extrasLimit = context.markets.find(({ id }) => id === ride.market.id)?.extrasLimit;
+    return applyEvent(ride, event, { now, extrasOpenSince: openSince, extrasLimit });
+  });
 }
 
 /**
@@ -40,10 +65,11 @@ async function receive(context, event) {
   if (message) await takeFromChauffeur(context, reservationId, { sequence, ...message });
   if (!position) return (await record(context, event)).status;
 
-  const isPositionAlone = !event.status && !event.assignment && !event.extras && !event.relay;
+  const isPositionAlone = OF_THE_RIDE.every((part) => event[part] === undefined);
   if (!isPositionAlone) await record(context, event);
   const track = found(await findTrack(context.db, reservationId));
-  if (isPositionAlone && track.progress.awaitsEta) await record(context, event);
+  if (isPositionAlone && position.etaMinutes != null && track.progress.awaitsEta)
+    await record(context, event);
   await notePosition(context.db, track, { ...position, sequence, at: iso(timeOf(event, context.now())) });
   return track.progress.status;
 }
@@ -68,5 +94,9 @@ export function dispatchRoutes(api, context) {
       const ignored = request.getDecorator('ignored');
       return { status: await receive(context, request.body), ...(ignored.length > 0 && { ignored }) };
     });
+
+    signed.post('/dispatch/rides', { schema: LIST, config: { public: true } }, ({ body }) =>
+      listOpenRides(context.db, body.cursor),
+    );
   });
 }

@@ -1,5 +1,5 @@
 import { array, ArraySchema, boolean, number, object, ObjectSchema } from 'yup';
-import { messageField, nameField } from '../../../src/shared/rules/inputs.js';
+import { messageField, nameField, noteField } from '../../../src/shared/rules/inputs.js';
 import { JOURNEY } from '../../../src/shared/rules/status.js';
 import { countField, idField, instantField, pointFields, textField } from '../../platform/http/input.js';
 import { EXTRA_KINDS } from '../rides/charge.js';
@@ -29,11 +29,14 @@ export const eventSchema = object({
     plate: shortText,
   })
     .default(undefined)
+    .nullable()
     .optional(),
+  pickupAt: instantField,
+  cancelNote: noteField.nullable(),
   position: object({
     ...pointFields,
-    heading: number().strict().min(0).max(360).required(),
-    etaMinutes: number().strict().min(0).max(100_000).required(),
+    heading: number().strict().min(0).max(360).nullable(),
+    etaMinutes: number().strict().min(0).max(100_000).nullable(),
   })
     .default(undefined)
     .optional(),

@@ -1,13 +1,7 @@
-/** @import { Place, Point } from '../../../src/shared/rules/types.js' */
+/** @import { Place } from '../../../src/shared/rules/types.js' */
 /** @import { Market } from './load.js' */
-import { distanceKm } from '../../../src/shared/rules/trip.js';
-
-/**
- * @param {Market[]} markets
- * @param {Point} point
- */
-export const marketAt = (markets, point) =>
-  markets.find(({ areas }) => areas.some((area) => distanceKm(area, point) <= area.radiusKm));
+import { marketAt } from '../../../src/shared/rules/markets.js';
+import { CLASS_CODES } from '../../../src/shared/rules/vehicleClasses.js';
 
 /**
  * Inside a market, its zone and country outrank what a request or the geocoder said.
@@ -33,8 +27,11 @@ export function withCoverage(markets, place) {
  * What a ride keeps of its market, so that its receipt and its payments outlast a change to the file.
  * @param {Market} market
  */
-export const keptOf = ({ id, merchantAccountId, operator: { name, address } }) => ({
+export const keptOf = ({ id, merchantAccountId, operator: { name, address, taxId, licence } }) => ({
   id,
   merchantAccountId,
-  operator: { name, address },
+  operator: { name, address, taxId, licence },
 });
+
+/** @param {Market} market */
+export const classesOf = ({ rates }) => CLASS_CODES.filter((code) => rates[code]);

@@ -1,7 +1,7 @@
-import { readFileSync } from 'node:fs';
-import { parse } from 'yaml';
 import { ValidationError } from 'yup';
+import { CLASS_CODES } from '../../../src/shared/rules/vehicleClasses.js';
 import { SetupError } from '../../platform/problem.js';
+import { readYaml } from './readYaml.js';
 import { marketSchema } from './schema.js';
 
 /** @typedef {import('yup').InferType<typeof marketSchema>} Market */
@@ -22,14 +22,21 @@ function readMarket(entry, index, faults) {
   }
 }
 
-/**
- * @param {string} path
- * @returns {unknown}
- */
-function readYaml(path) {
+/** @param {Market} market */
+const flatFareFaults = ({ flatFares, airports, rates }) =>
+  flatFares.flatMap(({ between, prices }, index) => [
+    ...between
+      .filter((end) => typeof end === 'string' && !airports.some(({ code }) => code === end))
+      .map((code) => `flatFares[${index}].between names ${code}, which is not among its airports`),
+    ...CLASS_CODES.filter((code) => prices[code] && !rates[code]).map(
+      (code) => `flatFares[${index}].prices names ${code}, which has no rates`,
+    ),
+  ]);
+
+/** @param {string} path */
+function readEntries(path) {
   try {
-    // Every value is read as the text it was typed as, so that 16.000 is not 16 before it is checked.
-    return parse(readFileSync(path, 'utf8'), { schema: 'failsafe', customTags: ['null'], merge: true });
+    return readYaml(path);
   } catch (error) {
     throw new SetupError(`MARKETS_FILE ${path} cannot be read: ${/** @type {Error} */ (error).message}`);
   }
@@ -40,7 +47,7 @@ function readYaml(path) {
  * @returns {Market[]}
  */
 export function loadMarkets(path) {
-  const entries = readYaml(path);
+  const entries = readEntries(path);
   if (!Array.isArray(entries) || entries.length === 0) {
     throw new SetupError(`MARKETS_FILE ${path} must be a list of markets, saved as UTF-8`);
   }
@@ -50,6 +57,7 @@ export function loadMarkets(path) {
   for (const market of markets) {
     if (markets.find(({ id }) => id === market.id) !== market)
       faults.push(`market ${market.id}: id is used twice`);
+    faults.push(...flatFareFaults(market).map((fault) => `market ${market.id}: ${fault}`));
     // The gateway takes the currency from the account, so a mix-up would charge 18,500 yen as dollars.
     const sharer = markets.find(({ merchantAccountId }) => merchantAccountId === market.merchantAccountId);
     if (sharer && sharer.currency !== market.currency) {

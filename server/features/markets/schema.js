@@ -1,7 +1,8 @@
-import { array, boolean, number, object, string } from 'yup';
-import { toE164 } from '../../../src/shared/rules/inputs.js';
+import { array, boolean, lazy, number, object, string } from 'yup';
+import { emailField, toE164 } from '../../../src/shared/rules/inputs.js';
 import { timezoneNamed } from '../../../src/shared/rules/localTime.js';
 import { minorDigits } from '../../../src/shared/rules/money.js';
+import { CLASS_CODES } from '../../../src/shared/rules/vehicleClasses.js';
 
 const MISSING = 'is missing';
 const UNKNOWN = 'has a field that is not known: ${properties}';
@@ -50,11 +51,38 @@ const wholeAmount = amount.test(
 const group = (shape) =>
   object(shape).typeError('must be a group of fields').default(undefined).required(MISSING).exact(UNKNOWN);
 
+const optionalText = text()
+  .optional()
+  .nullable()
+  .default(null)
+  .transform((given) => given || null);
+const price = wholeAmount.test('positive', 'must be more than 0', (value) => value !== 0);
+
+/**
+ * @template {import('yup').Schema<any, any, any, any>} Field
+ * @param {Field} field One for each class that has any.
+ */
+const byClass = (field) =>
+  group({ SEDAN: field, SUV: field, VAN: field, STRETCH: field }).test(
+    'classes',
+    `needs at least one of ${CLASS_CODES.join(', ')}`,
+    (classes) => !classes || Object.values(classes).some(Boolean),
+  );
+
 const rate = group({
-  base: wholeAmount.moreThan(0, 'must be more than 0'),
-  perKm: amount,
+  models: optionalText,
+  base: price,
+  perKm: amount.optional(),
+  perMile: amount.optional(),
+  minimum: wholeAmount.optional(),
   gratuityPercent: percent,
-});
+})
+  .optional()
+  .test(
+    'distance',
+    'needs either perKm or perMile',
+    (given) => !given || (given.perKm === undefined) !== (given.perMile === undefined),
+  );
 
 const circle = { lat: decimal(-90, 90), lng: decimal(-180, 180), radiusKm: decimal(0.1, 500) };
 
@@ -81,6 +109,29 @@ const airport = group({
   area: group(circle),
 });
 
+/** An airport's code, or a circle. */
+const flatEnd = lazy((given) => (typeof given === 'string' ? text().uppercase() : group(circle)));
+
+const flatFare = group({
+  between: array(flatEnd).typeError('must be a list').required(MISSING).length(2, 'needs two areas'),
+  prices: byClass(price.optional()),
+});
+
+const fees = lazy((given) =>
+  Array.isArray(given) ? array(group({ name: text(), amount: wholeAmount })).required() : wholeAmount,
+);
+
+const email = optionalText.test(
+  'email',
+  'must be an email address',
+  (given) => given == null || emailField.isValidSync(given),
+);
+const link = optionalText.test(
+  'link',
+  'must be an address that starts with https://',
+  (given) => given == null || URL.parse(given)?.protocol === 'https:',
+);
+
 export const marketSchema = group({
   id: text('new-york'),
   timezone: text('Europe/London')
@@ -98,13 +149,27 @@ export const marketSchema = group({
     .oneOf(Intl.supportedValuesOf('currency'), 'must be an ISO 4217 code such as USD'),
   merchantAccountId: text(),
   threeDSecure: yesOrNo.default(false),
-  operator: group({ name: text(), address: text(), phone }),
+  operator: group({
+    name: text(),
+    address: text(),
+    phone,
+    email,
+    termsUrl: link,
+    privacyUrl: link,
+    taxId: optionalText,
+    licence: optionalText,
+  }),
   areas: array(group({ name: text(), ...circle }))
     .typeError('must be a list')
     .required(MISSING)
     .min(1, 'needs at least one circle'),
   airports: array(airport).typeError('must be a list').default([]),
+  onDemand: yesOrNo.default(true),
+  longestTripKm: decimal(1, 20_000).default(500),
+  taxName: optionalText,
   taxPercent: percent,
-  fees: wholeAmount,
-  rates: group({ SEDAN: rate, SUV: rate, VAN: rate, STRETCH: rate }),
+  fees,
+  extrasLimit: wholeAmount.optional(),
+  rates: byClass(rate),
+  flatFares: array(flatFare).typeError('must be a list').default([]),
 });

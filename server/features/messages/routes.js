@@ -2,7 +2,7 @@
 /** @import { Context } from '../../context.js' */
 import { object } from 'yup';
 import { messageField } from '../../../src/shared/rules/inputs.js';
-import { ID_PATTERN, idParams, textField } from '../../platform/http/input.js';
+import { idParams, ownIdField } from '../../platform/http/input.js';
 import { instant, integer, listOf, oneOf, shape, text } from '../../platform/http/schemas.js';
 import { ownedBy } from '../../platform/problem.js';
 import { findRide } from '../rides/store.js';
@@ -21,8 +21,7 @@ export const threadReply = shape({ messages: listOf(messageReply), revision: int
 const READ = { params: idParams, response: { 200: threadReply } };
 const SEND = {
   params: idParams,
-  // An iPhone writes its UUIDs in capitals.
-  body: object({ id: textField.required().matches(new RegExp(`^${ID_PATTERN}$`, 'i')), text: messageField }),
+  body: object({ id: ownIdField, text: messageField }),
   response: { 200: messageReply },
 };
 
@@ -38,6 +37,6 @@ export function messageRoutes(api, context) {
   );
 
   api.post('/reservations/:id/messages', { schema: SEND }, ({ userId, params, body }) =>
-    takeFromRider(context, { rideId: params.id, userId }, { ...body, id: body.id.toLowerCase() }),
+    takeFromRider(context, { rideId: params.id, userId }, body),
   );
 }

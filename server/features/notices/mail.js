@@ -1,6 +1,7 @@
 /** @import { Context } from '../../context.js' */
 import { formatInstant } from '../../../src/shared/text/format.js';
 import { localeOf } from '../riders/riders.js';
+import { referenceOf } from '../rides/reference.js';
 import { findRideAndRider } from '../rides/store.js';
 import { headline, WORDINGS } from './wording.js';
 
@@ -9,17 +10,18 @@ import { headline, WORDINGS } from './wording.js';
  * @param {Context} context
  * @param {import('../../platform/jobs.js').JobData['notice']} notice
  */
-export async function sendNotice({ db, mailer }, { rideId, about }) {
+export async function sendNotice({ db, mailer }, { rideId, about, refundId }) {
   const row = await findRideAndRider(db, rideId);
   if (!row || row.deletionRequestedAt) return;
   const ride = row.record;
   const locale = localeOf(row);
-  const notice = WORDINGS[about](locale, ride);
+  const notice = WORDINGS[about](locale, ride, refundId);
   if (!notice) return;
   const { t } = locale;
   const lines = [
     ...notice.sentences,
     '',
+    t('mail.ride.reference', { reference: referenceOf(rideId) }),
     ...(ride.passengerName === null ? [] : [t('mail.ride.passenger', { name: ride.passengerName })]),
     t('mail.ride.pickup', { address: ride.pickup.address }),
     t('mail.ride.dropoff', { address: ride.dropoff.address }),

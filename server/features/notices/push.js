@@ -20,6 +20,8 @@ const FIRST_PAUSE = 2 * SECOND;
 const KINDS = {
   confirmed: 'confirmed',
   assigned: 'assigned',
+  unassigned: 'assigned',
+  moved: 'confirmed',
   enRoute: 'enRoute',
   arrived: 'arrived',
   completed: 'completed',
@@ -52,7 +54,7 @@ async function pushFor({ db, now }, { rideId, about, status, at, message = 0 }) 
   const row = await findRideAndRider(db, rideId);
   const lifeMs = at + PUSH_LIFE - now();
   const kind = KINDS[about];
-  const isOfStatus = kind !== 'message' && kind !== 'payment';
+  const isOfStatus = kind !== 'message' && kind !== 'payment' && about !== 'moved';
   if (!row || lifeMs <= 0 || (isOfStatus && row.record.status !== status)) return null;
   const ride = row.record;
   const locale = localeOf(row);
@@ -66,7 +68,7 @@ async function pushFor({ db, now }, { rideId, about, status, at, message = 0 }) 
       title: headline(locale, ride, notice.title),
       body: notice.sentences.join('\n'),
       data: { reservationId: rideId, status: ride.status },
-      slot: isOfStatus ? rideId : `${rideId} ${kind} ${message}`,
+      slot: isOfStatus ? rideId : `${rideId} ${about} ${message}`,
       lifeMs,
     }
   );

@@ -1,13 +1,14 @@
 // What a rider is told of a ride, by push or by email. Each gives null once it is no longer so.
 /** @import { Locale } from '../../../src/shared/text/locale.js' */
-/** @import { PushTopic } from '../../platform/jobs.js' */
+/** @import { MailTopic, PushTopic } from '../../platform/jobs.js' */
 /** @import { Ride } from '../rides/record.js' */
+import { sumOf } from '../../../src/shared/rules/money.js';
 import { isOpen } from '../../../src/shared/rules/status.js';
 import { addressLines, formatInstant, formatMoney } from '../../../src/shared/text/format.js';
-import { amountOwed, paymentStatusOf } from '../rides/charge.js';
+import { amountOwed, extraLines, paymentStatusOf } from '../rides/charge.js';
 import { cardExpiresFirst, deadlinesOf } from '../rides/deadlines.js';
 
-/** @typedef {(locale: Locale, ride: Ride) => { title: string, sentences: string[] } | null} Wording */
+/** @typedef {(locale: Locale, ride: Ride, refundId?: string) => { title: string, sentences: string[] } | null} Wording */
 
 /**
  * @param {Locale} locale
@@ -44,14 +45,17 @@ function confirmed(locale, ride) {
 }
 
 /** @type {Wording} */
-function ending(locale, { cancelReason, cancelFee, fare }) {
+function ending(locale, { cancelReason, cancelNote, cancelFee, fare }) {
   const { t } = locale;
   const cost =
     cancelFee > 0
       ? t('notices.noShow.fee', { fee: formatMoney(locale, cancelFee, fare.currency) })
       : t('notices.notCharged');
   return cancelReason
-    ? { title: t('notices.cancelled.title'), sentences: [t(`cancelReasons.${cancelReason}`), cost] }
+    ? {
+        title: t('notices.cancelled.title'),
+        sentences: [t(`cancelReasons.${cancelReason}`), ...(cancelNote ? [cancelNote] : []), cost],
+      }
     : { title: t('notices.noShow.title'), sentences: [t('notices.noShow.text'), cost] };
 }
 
@@ -73,7 +77,15 @@ function card(locale, ride) {
   );
 }
 
-/** @type {Record<Exclude<PushTopic, 'message'>, Wording>} */
+/** @type {Wording} */
+function refund(locale, { payment, fare }, refundId) {
+  const made = payment.refunds.find(({ transactionId }) => transactionId === refundId);
+  const sale = payment.captures.find(({ transactionId }) => transactionId === made?.refundedId);
+  if (!made || !sale) return null;
+  return notice(locale, 'refund', { ...sale.card, amount: formatMoney(locale, made.amount, fare.currency) });
+}
+
+/** @type {Record<Exclude<PushTopic | MailTopic, 'message'>, Wording>} */
 export const WORDINGS = {
   confirmed,
   assigned: (locale, { assignment }) => assignment && notice(locale, 'assigned', carOf(assignment)),
@@ -81,6 +93,18 @@ export const WORDINGS = {
   // A car whose chauffeur is not verified is not one to send a rider to.
   arrived: (locale, { assignment }) => assignment && notice(locale, 'arrived', carOf(assignment)),
   completed: (locale) => notice(locale, 'completed'),
+  unassigned: (locale, { assignment }) => (assignment ? null : notice(locale, 'unassigned')),
+  moved: (locale, { status, pickupAt, pickupTimezone }) =>
+    isOpen(status)
+      ? notice(locale, 'moved', { time: formatInstant(locale, pickupAt, pickupTimezone, 'dayAndClock') })
+      : null,
+  extras: (locale, ride) =>
+    notice(locale, 'extras', {
+      ...ride.card,
+      amount: formatMoney(locale, sumOf(extraLines(ride)), ride.fare.currency),
+    }),
+  waived: (locale) => notice(locale, 'waived'),
+  refund,
   ending,
   card,
   expiry: (locale, ride) => (cardExpiresFirst(ride) ? notice(locale, 'expiry', ride.card) : null),

@@ -73,6 +73,8 @@ label {
 }
 
 input,
+select,
+textarea,
 button {
   width: 100%;
   min-height: 3.5rem;
@@ -132,7 +134,7 @@ nav a,
   padding: 0.625rem 0;
 }
 
-[aria-current] {
+[aria-current='true'] {
   color: var(--text);
   text-decoration: none;
 }

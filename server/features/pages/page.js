@@ -1,47 +1,60 @@
 // What the pages that this server renders have in common. None of them runs a script.
-/** @import { Api, FastifyReply } from 'fastify' */
-/** @import { Markup } from '../../platform/http/html.js' */
+/** @import { Api, FastifyRequest } from 'fastify' */
+import formBody from '@fastify/formbody';
+import helmet from '@fastify/helmet';
+import view from '@fastify/view';
+import { Eta } from 'eta';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { html } from '../../platform/http/html.js';
+import { fileURLToPath } from 'node:url';
 
-const POLICY =
-  "default-src 'none'; style-src 'self'; font-src 'self'; form-action 'self'; frame-ancestors 'none'; base-uri 'none'";
+const SELF = ["'self'"];
+const NONE = ["'none'"];
+const POLICY = {
+  defaultSrc: NONE,
+  styleSrc: SELF,
+  fontSrc: SELF,
+  formAction: SELF,
+  frameAncestors: NONE,
+  baseUri: NONE,
+};
 
 /**
- * @param {FastifyReply} reply
- * @param {{ language: string, title: string, body: Markup }} page
+ * Lets a scope read forms and render templates, which are named from the features' folder and escape every value.
+ * @param {Api} scope
+ * @param {Record<string, unknown>} [helpers] For every template.
  */
-export const sendPage = (reply, { language, title, body }) =>
-  reply
-    .type('text/html; charset=utf-8')
-    .header('content-security-policy', POLICY)
-    .send(
-      html`<!doctype html>
-        <html lang="${language}">
-          <head>
-            <meta charset="utf-8" />
-            <meta name="viewport" content="width=device-width, initial-scale=1" />
-            <meta name="color-scheme" content="dark" />
-            <title>${title}</title>
-            <link rel="stylesheet" href="/pages/page.css" />
-          </head>
-          <body>
-            ${body}
-          </body>
-        </html>`.source,
-    );
+export async function usePages(scope, helpers) {
+  await scope.register(formBody, { bodyLimit: 64 * 1024 });
+  await scope.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: POLICY },
+    strictTransportSecurity: false,
+  });
+  await scope.register(view, {
+    engine: { eta: new Eta() },
+    root: fileURLToPath(new URL('..', import.meta.url)),
+    production: true,
+    defaultContext: helpers,
+  });
+}
 
-/** @param {Record<string, string | number>} values */
-export const hidden = (values) =>
-  Object.entries(values).map(
-    ([name, value]) => html`<input type="hidden" name="${name}" value="${value}" />`,
+/**
+ * A form's fields, or a GET's query, as far as each is one text. The database cannot hold a NUL.
+ * @param {FastifyRequest} request
+ * @returns {Record<string, string | undefined>}
+ */
+export const formOf = ({ query, body }) =>
+  Object.fromEntries(
+    Object.entries({ ...Object(query), ...Object(body) }).flatMap(([name, value]) =>
+      typeof value === 'string' ? [[name, value.replaceAll('\0', '')]] : [],
+    ),
   );
 
 /** @param {Api} api */
 export function pageAssetRoutes(api) {
   const assets = {
     'page.css': ['text/css; charset=utf-8', new URL('page.css', import.meta.url)],
+    'desk.css': ['text/css; charset=utf-8', new URL('desk.css', import.meta.url)],
     'jost.woff2': [
       'font/woff2',
       createRequire(import.meta.url).resolve('@fontsource-variable/jost/files/jost-latin-wght-normal.woff2'),

@@ -13,16 +13,19 @@ const SHORTEST_HOLD = 3 * DAY;
 /**
  * A new one for each attempt keeps it clear of the gateway's duplicate check.
  * @param {string} rideId
- * @param {'hold' | 'refund'} kind
+ * @param {'hold' | 'refund' | 'desk'} kind `refund` is a correction, and `desk` the operator's refund.
  */
 export const newOrderId = (rideId, kind) =>
-  `${rideId}-${kind === 'refund' ? 'refund-' : ''}${randomUUID().slice(0, 8)}`;
+  `${rideId}-${kind === 'hold' ? '' : `${kind}-`}${randomUUID().slice(0, 8)}`;
 
 /** @param {Transaction} transaction */
 export const rideIdOf = ({ orderId }) => ORDER.exec(orderId)?.[1];
 
 /** @param {Transaction} credit One made in Braintree's panel keeps its sale's order id. */
 export const isOwnRefund = ({ orderId }) => orderId.includes('-refund-');
+
+/** @param {{ orderId?: string }} refund */
+export const isDeskRefund = ({ orderId = '' }) => orderId.includes('-desk-');
 
 /** @param {Transaction} transaction */
 export const amountOf = ({ amount, currency }) => fromDecimal(amount, currency);
@@ -64,4 +67,5 @@ export const asRefund = (credit, at) => ({
   amount: amountOf(credit),
   at: iso(at),
   kind: isOwnRefund(credit) ? 'CORRECTION' : 'OPERATOR',
+  ...(isDeskRefund(credit) && { byDesk: true }),
 });

@@ -5,6 +5,7 @@
 import { HOUR, MINUTE, SECOND } from '../../../src/shared/rules/limits.js';
 import { iso } from '../../platform/time.js';
 import { withPayment } from '../rides/payment.js';
+import { isDeskRefund } from './orders.js';
 
 const FIRST_PAUSE = 2 * SECOND;
 // Nothing but trying shows that an outage is over, so it is tried once a minute for as long as it lasts.
@@ -15,16 +16,31 @@ const QUICK_TRIES = 15;
 export const SEARCH_FOR = 10 * MINUTE;
 
 /**
+ * @param {Ride} ride
+ * @param {Call} call
+ * @param {Refusal['reason']} reason
+ */
+function deskRefundSetBack(ride, { createdAt }, reason) {
+  const { promised } = ride.payment;
+  if (!promised) return ride;
+  const pause = Math.min(FIRST_PAUSE * 2 ** promised.tries, reason === 'outage' ? OUTAGE_PAUSE : HOUR);
+  const retryAt = iso(Date.parse(createdAt) + pause);
+  const waitsOn = reason === 'unsettled' ? 'unsettled' : 'failing';
+  return withPayment(ride, { promised: { ...promised, tries: promised.tries + 1, retryAt, waitsOn } });
+}
+
+/**
  * The pause counts from when the call was sent, since a search for it may have taken longer already.
  * @param {Ride} ride
  * @param {Call} call
  * @param {Refusal['reason']} reason
  */
-export function setBack(ride, { createdAt }, reason) {
+export function setBack(ride, call, reason) {
+  if (isDeskRefund(call.request)) return deskRefundSetBack(ride, call, reason);
   const { setbacks } = ride.payment;
   const waitsLong = reason === 'unsettled' || (reason !== 'outage' && setbacks >= QUICK_TRIES);
   const pause = waitsLong ? HOUR : Math.min(FIRST_PAUSE * 2 ** setbacks, OUTAGE_PAUSE);
-  return withPayment(ride, { setbacks: setbacks + 1, pausedUntil: iso(Date.parse(createdAt) + pause) });
+  return withPayment(ride, { setbacks: setbacks + 1, pausedUntil: iso(Date.parse(call.createdAt) + pause) });
 }
 
 /**

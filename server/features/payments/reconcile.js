@@ -9,8 +9,8 @@ import { sumOf } from '../../../src/shared/rules/money.js';
 import { isSealed, seal, sealed } from '../../platform/database/seal.js';
 import { coded, Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
-import { amountPaid, awaitsItsEnding, totalOf } from '../rides/charge.js';
-import { nextPaymentStep } from '../rides/plan.js';
+import { awaitsItsEnding } from '../rides/charge.js';
+import { isRefundRefused } from '../rides/plan.js';
 import { withRides } from '../rides/store.js';
 import { adopt, isInHand } from './adopt.js';
 import { readBooks } from './calls.js';
@@ -32,7 +32,7 @@ export const DIFFERENCES = {
   NO_RIDE: 'the gateway holds or has taken money for a ride that is not in the database',
   RIDE_OPEN: "it was charged but is still open; have dispatch resend the ride's events",
   UNCHECKED: 'its transactions could not be read; run this again',
-  REFUND_REFUSED: 'too much was taken and the gateway refuses the refund; repay the rider another way',
+  REFUND_REFUSED: 'the gateway refuses a refund; repay the rider another way',
 };
 
 /**
@@ -41,7 +41,7 @@ export const DIFFERENCES = {
  */
 function differenceIn(ride) {
   if (awaitsItsEnding(ride)) return 'RIDE_OPEN';
-  return amountPaid(ride) > totalOf(ride) && !nextPaymentStep(ride) ? 'REFUND_REFUSED' : null;
+  return isRefundRefused(ride) ? 'REFUND_REFUSED' : null;
 }
 
 /**
@@ -150,12 +150,10 @@ async function doubtfulRideOf(context, transaction) {
  */
 async function doubtfulRides(context, since) {
   const { db, gateway, now } = context;
-  // A ride that is unsettled with no step to come and no decline has been refused its refund.
   /** @type {import('kysely').RawBuilder<{ rideId: string }>} */
   const known = sql`
     select "rideId" from "differences"
-    union select "id" from "rides"
-    where not "settled" and not "open" and "payAt" is null and "record" -> 'payment' ->> 'declines' = '0'`;
+    union select "id" from "rides" where "concern" = 'REFUND_FAILED' and "concernAt" is not null`;
   const ids = new Set((await known.execute(db)).rows.map(({ rideId }) => rideId));
   /** @type {Transaction[]} */
   const page = [];

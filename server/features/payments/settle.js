@@ -68,7 +68,7 @@ async function takeStep(context, books, ride, step) {
     }
     case 'refund': {
       const { transactionId } = step.capture;
-      const request = { amount: step.amount, orderId: newOrderId(ride.id, 'refund') };
+      const request = { amount: step.amount, orderId: newOrderId(ride.id, step.byDesk ? 'desk' : 'refund') };
       return makeCall(context, { ...owner, kind: 'refund', transactionId, request }, guard, async (call) => {
         const refund = { ...request, amount: toDecimal(step.amount, ride.fare.currency) };
         return conclude(context, call, await gateway.refund(transactionId, refund));

@@ -3,14 +3,14 @@
 /** @import { Trip } from './store.js' */
 import { v7 as newId } from 'uuid';
 import { object } from 'yup';
+import { marketAt } from '../../../src/shared/rules/markets.js';
 import { distanceProblem, pickupTimeProblem, QUOTE_LIFE } from '../../../src/shared/rules/trip.js';
-import { CLASS_CODES } from '../../../src/shared/rules/vehicleClasses.js';
 import { instantField, placeSchema } from '../../platform/http/input.js';
 import { listOf, shape } from '../../platform/http/schemas.js';
 import { Problem, refuseIf } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
-import { inMarket, keptOf, marketAt } from '../markets/coverage.js';
-import { fareFor } from './pricing.js';
+import { classesOf, inMarket, keptOf } from '../markets/coverage.js';
+import { fareFor, flatPriceFor } from './pricing.js';
 import { quoteReply, routeReply } from './schemas.js';
 import { saveQuotes } from './store.js';
 
@@ -34,9 +34,14 @@ export function quoteRoutes(api, { db, limits, markets, roads, now }) {
     if (!market) throw new Problem('NO_MARKET');
     const pickupAt = body.pickupAt ? iso(Date.parse(body.pickupAt)) : null;
     refuseIf(distanceProblem(body.pickup, body.dropoff) ?? pickupTimeProblem(pickupAt, now()));
+    if (pickupAt === null && !market.onDemand) throw new Problem('NO_ON_DEMAND');
     await limits.spend('quotesPerEmailDaily', email);
 
     const route = await roads.between(body.pickup, body.dropoff);
+    if (route.distanceMeters > market.longestTripKm * 1000)
+      throw new Problem('TRIP_TOO_LONG', {
+        message: `A trip from this pickup can be up to ${market.longestTripKm} km`,
+      });
     const pickup = inMarket(body.pickup, market);
     const dropoff = inMarket(body.dropoff, marketAt(markets, body.dropoff));
     /** @type {Trip} */
@@ -49,10 +54,10 @@ export function quoteRoutes(api, { db, limits, markets, roads, now }) {
       market: keptOf(market),
     };
     const expiresAt = iso(now() + QUOTE_LIFE);
-    const prices = CLASS_CODES.map((classCode) => ({
+    const prices = classesOf(market).map((classCode) => ({
       id: newId(),
       classCode,
-      fare: fareFor(market, classCode, route.distanceMeters),
+      fare: fareFor(market, classCode, route.distanceMeters, flatPriceFor(market, classCode, body)),
     }));
     await saveQuotes(db, { userId, trip, expiresAt, prices });
     const quotes = prices.map(({ id, classCode, fare }) => ({

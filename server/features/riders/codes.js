@@ -60,9 +60,9 @@ export async function sendCode(context, claim, { ip }, language) {
   const pair = keyed(context, email, network);
   const tab = limits.openTab();
   await tab.spend('codesPerAddress', network);
-  await tab.spend('codesPerPair', pair);
-  const earlier = await tab.spend('codesPerPairDaily', pair);
-  await tab.spend(earlier === 0 ? 'firstCodesPerEmail' : 'laterCodesPerEmail', email);
+  await tab.spend('codesPerPair', [email, network]);
+  const earlier = await tab.spend('codesPerPairDaily', [email, network]);
+  await tab.spend(earlier === 0 ? 'firstCodesPerEmail' : 'laterCodesPerEmail', [email]);
 
   const id = newId();
   const code = String(randomInt(10 ** LIMITS.codeLength)).padStart(LIMITS.codeLength, '0');
@@ -118,8 +118,8 @@ async function matchingCode(context, claim, { ip }, code) {
     .map(({ id }) => id);
   if (ids.length === 0) throw refusal('CODE_EXPIRED');
 
-  const earlier = await tab.spend('guessesPerPairDaily', pair, ids.length);
-  await tab.spend(earlier === 0 ? 'firstGuessesPerEmail' : 'laterGuessesPerEmail', email, ids.length);
+  const earlier = await tab.spend('guessesPerPairDaily', [email, network], ids.length);
+  await tab.spend(earlier === 0 ? 'firstGuessesPerEmail' : 'laterGuessesPerEmail', [email], ids.length);
   const locked = db.selectFrom('codes').select('id').where('id', '=', anyOf(ids)).orderBy('id').forUpdate();
   const tried = await db
     .updateTable('codes')
@@ -131,7 +131,10 @@ async function matchingCode(context, claim, { ip }, code) {
   const match = tried.find(({ codeHash }) => codeHash === keyed(context, email, code));
   if (match || tried.length === 0) await tab.giveBack();
   if (!match) throw refusal(tried.some(({ used }) => used < TRIES) ? 'CODE_WRONG' : 'CODE_EXPIRED');
-  await Promise.all([limits.forget('guessesPerPairDaily', pair), limits.forget('codesPerPairDaily', pair)]);
+  await Promise.all([
+    limits.forget('guessesPerPairDaily', [email, network]),
+    limits.forget('codesPerPairDaily', [email, network]),
+  ]);
   return match.id;
 }
 

@@ -4,12 +4,13 @@ import { FREE_WAITING, waitedFor } from '../../../src/shared/rules/changes.js';
 import { chargeLine, fareLines } from '../../../src/shared/rules/lines.js';
 import { sumOf } from '../../../src/shared/rules/money.js';
 import { isOpen } from '../../../src/shared/rules/status.js';
+import { receiptNumberOf } from './reference.js';
 
 /** @type {ExtraKind[]} */
 export const EXTRA_KINDS = ['TOLL', 'WAITING', 'STOP'];
 
 /** @param {Ride} ride */
-function extraLines(ride) {
+export function extraLines(ride) {
   const boardedAt = ride.timeline.ON_BOARD;
   const waitedLong = boardedAt !== undefined && waitedFor(ride, Date.parse(boardedAt)) > FREE_WAITING;
   return EXTRA_KINDS.filter((kind) => kind !== 'WAITING' || waitedLong)
@@ -34,9 +35,12 @@ export const knownTotal = (ride) => sumOf(knownLines(ride));
  */
 function linesOf(ride) {
   const lines = knownLines(ride);
-  const { asCharged } = ride.payment;
-  const unexplained = asCharged ? asCharged.total - sumOf(lines) : 0;
-  return unexplained === 0 ? lines : [...lines, chargeLine('ADJUSTMENT', unexplained)];
+  const { asCharged, waived } = ride.payment;
+  const known = sumOf(lines);
+  // What was waived was never paid, so a later correction comes out of it before anything is refunded.
+  const forgiven = Math.min(waived, Math.max(0, known - amountCollected(ride)));
+  const adjustment = asCharged ? asCharged.total - known : -forgiven;
+  return adjustment === 0 ? lines : [...lines, chargeLine('ADJUSTMENT', adjustment)];
 }
 
 /** @param {Ride} ride */
@@ -57,6 +61,26 @@ export const amountPaid = ({ payment }) => sumOf(payment.captures) - sumOf(payme
  * @param {Ride} ride
  */
 export const amountOwed = (ride) => totalOf(ride) - amountCollected(ride);
+
+/**
+ * What the rider has paid, less whatever a correction is about to give back.
+ * @param {Ride} ride
+ */
+export const amountKept = (ride) => Math.max(0, amountPaid(ride) + Math.min(0, amountOwed(ride)));
+
+/**
+ * What is left of the desk's refund. It shrinks if the money has gone back some other way.
+ * @param {Ride} ride
+ */
+export const refundPending = (ride) =>
+  ride.payment.promised ? Math.min(ride.payment.promised.amount, amountKept(ride)) : 0;
+
+/**
+ * Extras count only on a ride that is, or may yet be, completed.
+ * @param {Ride} ride
+ */
+export const hasExtrasInReview = ({ extrasInReview, status }) =>
+  extrasInReview !== null && (isOpen(status) || status === 'COMPLETED');
 
 /**
  * Money moves only once a ride has ended, so this one's ending was lost with a restore.
@@ -81,13 +105,6 @@ export function paymentStatusOf(ride) {
 }
 
 /**
- * The id's last twelve digits are its random ones.
- * @param {string} rideId
- */
-const receiptNumberOf = (rideId) =>
-  `${rideId.slice(-12, -8)}-${rideId.slice(-8, -4)}-${rideId.slice(-4)}`.toUpperCase();
-
-/**
  * @param {Ride} ride
  * @returns {Charge}
  */
@@ -109,5 +126,7 @@ export function chargeOf(ride) {
     due: isOpen(ride.status) && paymentStatus !== 'FAILED' ? 0 : Math.max(0, total - amountCollected(ride)),
     payments: captures.map(({ card, amount }) => ({ brand: card.brand, last4: card.last4, amount })),
     refunds: refunds.map(({ amount, at, kind }) => ({ amount, at, kind })),
+    refundPending: refundPending(ride),
+    extrasInReview: hasExtrasInReview(ride),
   };
 }

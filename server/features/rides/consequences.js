@@ -5,6 +5,7 @@
 import { SECOND } from '../../../src/shared/rules/limits.js';
 import { isBeforeBoarding, isOpen } from '../../../src/shared/rules/status.js';
 import { iso } from '../../platform/time.js';
+import { concernsOf } from './concerns.js';
 import { awaitsEta, nextDeadline } from './deadlines.js';
 import { closedAtOf } from './lifecycle.js';
 import { isSettled, nextPaymentStep } from './plan.js';
@@ -30,7 +31,9 @@ function newsFor(before, after) {
   );
   /** @type {[applies: boolean, PushTopic][]} */
   const all = [
-    [reached('CONFIRMED'), 'confirmed'],
+    [reached('CONFIRMED') && before.status === 'REQUESTED', 'confirmed'],
+    [car === null && oldCar !== null && isBeforeBoarding(after.status), 'unassigned'],
+    [after.pickupAt !== before.pickupAt && after.quoteId === before.quoteId, 'moved'],
     // The news of an arrival names the car itself.
     [car !== null && car !== oldCar && isBeforeBoarding(after.status) && !reached('ARRIVED'), 'assigned'],
     [reached('EN_ROUTE'), 'enRoute'],
@@ -82,8 +85,12 @@ export function jobsAfter(before, after, now) {
   for (const about of newsFor(before, after)) {
     const message = about === 'message' ? after.thread.lastReply : undefined;
     jobs.push({ name: 'push', data: { rideId, about, status: after.status, at: now, message } });
-    if (about === 'ending' || about === 'card' || about === 'expiry')
+    if (about === 'ending' || about === 'card' || about === 'expiry' || about === 'moved')
       jobs.push({ name: 'notice', data: { rideId, about } });
+  }
+  const known = before.payment.refunds.map(({ transactionId }) => transactionId);
+  for (const { transactionId: refundId } of after.payment.refunds) {
+    if (!known.includes(refundId)) jobs.push({ name: 'notice', data: { rideId, about: 'refund', refundId } });
   }
   return jobs;
 }
@@ -109,6 +116,7 @@ const progressOf = (ride, now) => ({
 export function rowFor(ride, now) {
   const deadline = nextDeadline(ride);
   const step = nextPaymentStep(ride);
+  const first = concernsOf(ride).at(0);
   return {
     id: ride.id,
     userId: ride.userId,
@@ -119,6 +127,8 @@ export function rowFor(ride, now) {
     dueAt: deadline ? iso(deadline.at) : null,
     // A step that is due has its job already.
     payAt: step ? iso(step.at > now ? step.at : now + LOOK_AGAIN) : null,
+    concern: first?.concern ?? null,
+    concernAt: first ? iso(first.at) : null,
     guest: ride.passengerName,
     progress: progressOf(ride, now),
     record: ride,

@@ -19,10 +19,13 @@ const REMIND_AHEAD = 7 * DAY;
 const ROUTE_LIFE = 30 * DAY - HOUR;
 
 /** @param {Ride} ride */
-function onDemandLateAt({ status, assignment, timeline, firstEta }) {
+function onDemandLateAt({ status, assignment, timeline, firstEta, pickupAt }) {
   if (!isOpen(status)) return null;
-  if (firstEta) return iso(Date.parse(firstEta) + LATE_AFTER);
-  return assignment && timeline.ASSIGNED ? iso(Date.parse(timeline.ASSIGNED) + LATE_WITHOUT_ETA) : null;
+  const moved = Date.parse(pickupAt) + LATE_AFTER;
+  if (firstEta) return iso(Math.max(moved, Date.parse(firstEta) + LATE_AFTER));
+  return assignment && timeline.ASSIGNED
+    ? iso(Math.max(moved, Date.parse(timeline.ASSIGNED) + LATE_WITHOUT_ETA))
+    : null;
 }
 
 /**
@@ -31,7 +34,11 @@ function onDemandLateAt({ status, assignment, timeline, firstEta }) {
  */
 export function deadlinesOf(ride) {
   const { changeUntil, carLateAt } = deadlinesFor(ride.type, ride.pickupAt);
-  return { changeUntil: ride.freeUntil ?? changeUntil, carLateAt: carLateAt ?? onDemandLateAt(ride) };
+  const { freeUntil, lateSince } = ride;
+  return {
+    changeUntil: changeUntil && freeUntil && freeUntil > changeUntil ? freeUntil : changeUntil,
+    carLateAt: lateSince ?? carLateAt ?? onDemandLateAt(ride),
+  };
 }
 
 /** @param {Ride} ride */
@@ -68,6 +75,13 @@ export const extrasOpenSince = (outage, now) =>
   (isCatchingUp(outage, now) ? outage.from : now) - EXTRAS_WINDOW;
 
 /**
+ * After an assignment is taken back, dispatch has the same time again to find another.
+ * @param {Ride} ride
+ */
+export const chauffeurDueAt = ({ pickupAt, takenBack }) =>
+  Math.max(Date.parse(pickupAt), Date.parse(takenBack?.at ?? pickupAt)) + LATE_AFTER;
+
+/**
  * @typedef {{ at: number } & ({ to: 'cancel', reason: CancelReason } | { to: 'remind' } | { to: 'forgetRoute' })} Deadline
  */
 
@@ -75,14 +89,15 @@ export const extrasOpenSince = (outage, now) =>
  * @param {Ride} ride
  * @returns {Deadline[]}
  */
-function lapses({ status, acceptBy, pickupAt, assignment, payment, heardAt }) {
+function lapses(ride) {
+  const { status, acceptBy, pickupAt, assignment, payment, heardAt } = ride;
   const pickup = Date.parse(pickupAt);
   /** @type {[applies: boolean, CancelReason, at: number][]} */
   const all = [
     [status === 'REQUESTED', 'NOT_ACCEPTED', Date.parse(acceptBy)],
     // Only a decline counts: nobody loses their ride because the gateway is down.
     [payment.declines > 0, 'UNPAID', pickup - MIN_LEAD],
-    [assignment === null, 'NO_CHAUFFEUR', pickup + LATE_AFTER],
+    [assignment === null, 'NO_CHAUFFEUR', chauffeurDueAt(ride)],
     [true, 'NO_WORD', Math.max(pickup, Date.parse(heardAt)) + LONGEST_SILENCE],
   ];
   return all.filter(([applies]) => applies).map(([, reason, at]) => ({ to: 'cancel', reason, at }));

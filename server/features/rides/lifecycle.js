@@ -38,6 +38,8 @@ export function quotedFields({ id, trip, classCode, fare, expiresAt }, now, edit
     fare,
     acceptBy: kept?.acceptBy ?? iso(now + ACCEPT_WITHIN[type]),
     freeUntil: null,
+    movedFrom: null,
+    lateSince: null,
   };
 }
 
@@ -66,7 +68,7 @@ export function newRide({ quote, card, details, hold }, now) {
     version: 1,
     status: 'REQUESTED',
     timeline: { REQUESTED: createdAt },
-    payment: { hold, captures: [], refunds: [], asCharged: null, ...FRESH_START },
+    payment: { hold, captures: [], refunds: [], promised: null, waived: 0, asCharged: null, ...FRESH_START },
     dispatchSequence: 1,
     assignment: null,
     assignmentSequence: 0,
@@ -75,7 +77,13 @@ export function newRide({ quote, card, details, hold }, now) {
     heardAt: createdAt,
     relay: { phone: null, takesMessages: false, sequence: 0 },
     thread: { revision: 0, length: 0, fromRider: 0, lastReply: 0 },
+    movedSequence: 0,
+    stages: {},
+    takenBack: null,
     extras: {},
+    extrasInReview: null,
+    deskActs: 0,
+    cancelNote: null,
     cancelFee: 0,
     cancelReason: null,
     createdAt,

@@ -3,7 +3,7 @@
 import { DAY, HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
 import { isOpen } from '../../../src/shared/rules/status.js';
 import { iso } from '../../platform/time.js';
-import { knownTotal } from './charge.js';
+import { knownTotal, refundPending } from './charge.js';
 
 // Card networks fine merchants who keep retrying a declined card.
 const RETRY_PAUSES = [10 * MINUTE, HOUR, 6 * HOUR, DAY, DAY, DAY, 3 * DAY, 7 * DAY];
@@ -75,6 +75,9 @@ export const notGivenBack = (ride, id, refuses) =>
     ),
   });
 
+/** @param {number} amount */
+export const promiseOf = (amount) => ({ amount, tries: 0, retryAt: null, waitsOn: null });
+
 /**
  * @param {Ride} ride
  * @param {RideRefund} refund
@@ -82,7 +85,11 @@ export const notGivenBack = (ride, id, refuses) =>
 export function refunded(ride, refund) {
   const { refunds } = ride.payment;
   if (refunds.some(({ transactionId }) => transactionId === refund.transactionId)) return ride;
-  return withPayment(ride, { ...NO_SETBACKS, refunds: [...refunds, refund] });
+  const left = refundPending(ride) - refund.amount;
+  return withPayment(ride, {
+    refunds: [...refunds, refund],
+    ...(refund.byDesk ? { promised: left > 0 ? promiseOf(left) : null } : NO_SETBACKS),
+  });
 }
 
 /**

@@ -2,14 +2,22 @@
 import { DAY } from '../../../src/shared/rules/limits.js';
 import { sumOf } from '../../../src/shared/rules/money.js';
 import { isOpen } from '../../../src/shared/rules/status.js';
-import { amountCollected, amountOwed, amountPaid, awaitsItsEnding, totalOf } from './charge.js';
+import {
+  amountCollected,
+  amountOwed,
+  amountPaid,
+  awaitsItsEnding,
+  hasExtrasInReview,
+  refundPending,
+  totalOf,
+} from './charge.js';
 
 /**
  * @typedef {{ action: 'release', at: number }
  *   | { action: 'hold', at: number, amount: number }
  *   | { action: 'capture', at: number, amount: number, hold: Hold }
  *   | { action: 'void', at: number, capture: Capture }
- *   | { action: 'refund', at: number, amount: number, capture: Capture }} PaymentStep
+ *   | { action: 'refund', at: number, amount: number, capture: Capture, byDesk?: boolean }} PaymentStep
  */
 
 const AT_ONCE = 0;
@@ -32,6 +40,33 @@ function holding({ payment: { declines, retryAt } }, amount, notBefore) {
 }
 
 /**
+ * @param {Ride} ride
+ * @param {Capture} capture
+ */
+const leftOf = ({ payment }, { amount, transactionId }) =>
+  amount - sumOf(payment.refunds.filter(({ refundedId }) => refundedId === transactionId));
+
+/**
+ * @param {Ride} ride
+ * @param {Capture[]} captures
+ */
+const lastRefundable = (ride, captures) =>
+  captures.findLast((each) => each.refuses !== 'refund' && leftOf(ride, each) > 0);
+
+/**
+ * @param {Ride} ride
+ * @returns {PaymentStep | null}
+ */
+export function deskRefundStep(ride) {
+  const pending = refundPending(ride);
+  const capture = pending > 0 && lastRefundable(ride, ride.payment.captures);
+  if (!capture) return null;
+  const retryAt = ride.payment.promised?.retryAt;
+  const at = retryAt ? Date.parse(retryAt) : AT_ONCE;
+  return { action: 'refund', byDesk: true, capture, amount: Math.min(pending, leftOf(ride, capture)), at };
+}
+
+/**
  * An unsettled sale cannot be refunded, only voided whole, after which the right amount is sold anew.
  * That is quicker for the rider, but the fare is not put at risk for it.
  * @param {Ride} ride
@@ -39,19 +74,16 @@ function holding({ payment: { declines, retryAt } }, amount, notBefore) {
  * @returns {PaymentStep | null}
  */
 function givingBack(ride, excess) {
-  const { captures, refunds } = ride.payment;
-  /** @param {Capture} capture */
-  const leftOf = ({ amount, transactionId }) =>
-    amount - sumOf(refunds.filter(({ refundedId }) => refundedId === transactionId));
+  const { captures } = ride.payment;
   const fare = Math.min(totalOf(ride), ride.fare.total);
   // The fare's own sale is never touched: if the extras' has nothing left, the operator has refunded it.
   const beyondFare = captures[0].amount > fare ? captures : captures.slice(1);
-  const capture = beyondFare.findLast((each) => each.refuses !== 'refund' && leftOf(each) > 0);
+  const capture = lastRefundable(ride, beyondFare);
   if (!capture) return null;
   const sparesFare = amountCollected(ride) - capture.amount >= fare;
-  return sparesFare && !capture.refuses && leftOf(capture) === capture.amount
+  return sparesFare && !capture.refuses && leftOf(ride, capture) === capture.amount
     ? { action: 'void', capture, at: AT_ONCE }
-    : { action: 'refund', capture, amount: Math.min(excess, leftOf(capture)), at: AT_ONCE };
+    : { action: 'refund', capture, amount: Math.min(excess, leftOf(ride, capture)), at: AT_ONCE };
 }
 
 /**
@@ -86,9 +118,24 @@ function stepNeeded(ride) {
 export function nextPaymentStep(ride) {
   const step = stepNeeded(ride);
   const { pausedUntil } = ride.payment;
-  return step && pausedUntil ? { ...step, at: Math.max(step.at, Date.parse(pausedUntil)) } : step;
+  const paced = step && pausedUntil ? { ...step, at: Math.max(step.at, Date.parse(pausedUntil)) } : step;
+  const refund = deskRefundStep(ride);
+  return refund && refund.at < (paced?.at ?? Infinity) ? refund : paced;
 }
+
+/**
+ * Money should go back to the rider, and the gateway will not have it.
+ * @param {Ride} ride
+ */
+export const isRefundRefused = (ride) =>
+  (refundPending(ride) > 0 && !deskRefundStep(ride)) ||
+  (amountPaid(ride) > totalOf(ride) && !awaitsItsEnding(ride) && !stepNeeded(ride));
 
 /** @param {Ride} ride */
 export const isSettled = (ride) =>
-  !isOpen(ride.status) && amountOwed(ride) <= 0 && amountPaid(ride) <= totalOf(ride) && !stepNeeded(ride);
+  !isOpen(ride.status) &&
+  amountOwed(ride) <= 0 &&
+  amountPaid(ride) <= totalOf(ride) &&
+  !stepNeeded(ride) &&
+  refundPending(ride) === 0 &&
+  !hasExtrasInReview(ride);

@@ -1,9 +1,11 @@
-/** @import { Assignment, CancelReason, CardFace, ClassCode, ExtraKind, Fare, Operator, Place, Refund, RideType, Route, Status, Timeline } from '../../../src/shared/rules/types.js' */
+/** @import { Assignment, CancelReason, CardFace, ClassCode, ExtraKind, Operator, Place, Refund, RideType, Route, Status, Timeline } from '../../../src/shared/rules/types.js' */
 
 /**
  * @typedef {{ id: string, merchantAccountId: string, operator: Operator }} RideMarket
  * @typedef {{ orderId: string, transactionId: string, amount: number, card: CardFace, placedAt: string, expiresAt: string }} Hold
- * @typedef {Refund & { transactionId: string, refundedId: string }} RideRefund
+ * @typedef {Refund & { transactionId: string, refundedId: string, byDesk?: boolean }} RideRefund
+ * @typedef {Partial<Record<ExtraKind, { amount: number, sequence: number }>>} Extras
+ * @typedef {'ASSIGNED' | 'EN_ROUTE' | 'ARRIVED'} Stage A status that belongs to one chauffeur.
  *
  * @typedef {object} Capture
  * @property {string} transactionId
@@ -12,10 +14,18 @@
  * @property {string} at
  * @property {'void' | 'refund'} [refuses] The last way of giving it back that the gateway turned down.
  *
+ * @typedef {object} Promised A refund that the desk has ordered. It has a pace of its own, so that its wait holds up no toll.
+ * @property {number} amount What is left to refund.
+ * @property {number} tries
+ * @property {string | null} retryAt
+ * @property {'unsettled' | 'failing' | null} waitsOn
+ *
  * @typedef {object} Payment
  * @property {Hold | null} hold
  * @property {Capture[]} captures
  * @property {RideRefund[]} refunds
+ * @property {Promised | null} promised
+ * @property {number} waived What the desk has let the rider off.
  * @property {number} declines The card's refusals in a row.
  * @property {string | null} retryAt When a declined card is next tried; null if never.
  * @property {boolean} needsAuthentication The last refusal was for want of the rider.
@@ -46,7 +56,7 @@
  * @property {string} pickupLocal
  * @property {string} pickupTimezone
  * @property {ClassCode} classCode
- * @property {Fare} fare
+ * @property {import('../quotes/pricing.js').TaxedFare} fare
  * @property {string} paymentMethodId
  * @property {CardFace} card
  * @property {{ expMonth: number, expYear: number } | null} cardExpiry
@@ -61,8 +71,16 @@
  * @property {string} heardAt The last word from dispatch.
  * @property {{ phone: string | null, takesMessages: boolean, sequence: number }} relay As the event with this sequence stated it.
  * @property {{ revision: number, length: number, fromRider: number, lastReply: number }} thread Its messages are rows of their own.
- * @property {string | null} freeUntil Replaces a deadline for changes that passed while the API was down.
- * @property {Partial<Record<ExtraKind, { amount: number, sequence: number }>>} extras
+ * @property {string | null} freeUntil Extends the time for free changes, after an outage or an earlier pickup.
+ * @property {string | null} movedFrom The time that the rider booked, if dispatch has moved the pickup since.
+ * @property {number} movedSequence
+ * @property {string | null} lateSince Keeps a car late, and cancelling free, through a move or a change of chauffeur.
+ * @property {Partial<Record<Stage, { sequence: number, at: string }>>} stages The latest event that stated each.
+ * @property {{ sequence: number, at: string } | null} takenBack The event that last took the assignment back.
+ * @property {Extras} extras Those that are charged.
+ * @property {Extras | null} extrasInReview All that dispatch has stated, while that is above the market's limit.
+ * @property {number} deskActs How often the desk has acted on it.
+ * @property {string | null} cancelNote
  * @property {number} cancelFee
  * @property {CancelReason | null} cancelReason
  * @property {string} createdAt

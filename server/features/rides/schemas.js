@@ -15,7 +15,7 @@ import {
 } from '../../platform/http/schemas.js';
 import { cardFaceFields } from '../cards/schemas.js';
 import { placeReply } from '../places/schemas.js';
-import { classCodeReply, fareFields, routeReply } from '../quotes/schemas.js';
+import { classCodeReply, fareReply, routeReply } from '../quotes/schemas.js';
 
 const STATUSES = [...JOURNEY, 'CANCELLED', 'NO_SHOW'];
 export const statusReply = oneOf(STATUSES);
@@ -23,8 +23,10 @@ export const statusReply = oneOf(STATUSES);
 const chargeReply = shape({
   reservationId: text,
   receiptNumber: text,
-  operator: shape({ name: text, address: text }),
-  lines: listOf(shape({ kind: oneOf(Object.keys(LINE_LABELS)), label: text, amount: integer })),
+  operator: shape({ name: text, address: text, taxId: orNull(text), licence: orNull(text) }),
+  lines: listOf(
+    shape({ kind: oneOf(Object.keys(LINE_LABELS)), label: text, amount: integer }, { name: text }),
+  ),
   total: integer,
   currency: text,
   capturedAt: orNull(instant),
@@ -33,6 +35,8 @@ const chargeReply = shape({
   due: integer,
   payments: listOf(shape({ ...cardFaceFields, amount: integer })),
   refunds: listOf(shape({ amount: integer, at: instant, kind: oneOf(['CORRECTION', 'OPERATOR']) })),
+  refundPending: integer,
+  extrasInReview: flag,
 });
 
 const assignmentReply = shape({
@@ -50,6 +54,7 @@ export const reservationSchema = {
   $id: 'Reservation',
   ...shape({
     id: text,
+    reference: text,
     userId: text,
     version: integer,
     type: oneOf(['ON_DEMAND', 'PRE_ARRANGED']),
@@ -62,7 +67,7 @@ export const reservationSchema = {
     pickupTimezone: text,
     classCode: classCodeReply,
     quoteId: text,
-    fare: shape(fareFields),
+    fare: fareReply,
     route: orNull(routeReply),
     ...describedBy(rideDetailFields),
     paymentMethodId: text,
@@ -70,6 +75,8 @@ export const reservationSchema = {
     cardExpiresFirst: flag,
     cancelFee: integer,
     cancelReason: orNull(oneOf(Object.keys(CANCEL_REASONS))),
+    cancelNote: orNull(text),
+    movedFrom: orNull(instant),
     timeline: shape({}, Object.fromEntries(STATUSES.map((status) => [status, instant]))),
     deadlines: shape({ changeUntil: orNull(instant), carLateAt: orNull(instant) }),
     assignment: orNull(assignmentReply),

@@ -8,6 +8,7 @@ import { anyOf, batchedById } from '../../platform/database/batched.js';
 import { found } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
 import { droppedHold, jobsAfter, rowFor } from './consequences.js';
+import { keepEntries } from './entries.js';
 import { unlessExplained } from './payment.js';
 import { reservationOf } from './view.js';
 
@@ -121,6 +122,7 @@ export const withRides = (context, work, options) =>
                 returning pg_notify(${NEWS_CHANNEL}, "id"::text)`
           : sql`insert into "rides" ("id", "userId", ${columns}) values (${id}, ${userId}, ${values})`,
       );
+      if (before) keepEntries(write, before, after);
       const dropped = droppedHold(before, after);
       if (dropped) queueVoid(after, dropped.transactionId);
       jobs.push(...jobsAfter(before, after, now));

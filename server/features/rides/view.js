@@ -6,6 +6,7 @@ import { iso } from '../../platform/time.js';
 import { chargeOf } from './charge.js';
 import { cardExpiresFirst, deadlinesOf } from './deadlines.js';
 import { closedAtOf } from './lifecycle.js';
+import { referenceOf } from './reference.js';
 
 /** @param {Ride} ride */
 function relayOf(ride) {
@@ -25,6 +26,7 @@ function relayOf(ride) {
  */
 export const reservationOf = (ride) => ({
   id: ride.id,
+  reference: referenceOf(ride.id),
   userId: ride.userId,
   version: ride.version,
   type: ride.type,
@@ -45,6 +47,8 @@ export const reservationOf = (ride) => ({
   cardExpiresFirst: cardExpiresFirst(ride),
   cancelFee: ride.cancelFee,
   cancelReason: ride.cancelReason,
+  cancelNote: ride.cancelNote,
+  movedFrom: ride.movedFrom,
   timeline: ride.timeline,
   deadlines: deadlinesOf(ride),
   assignment: ride.assignment && { reservationId: ride.id, ...ride.assignment },

@@ -5,12 +5,13 @@ import { HOUR } from '../../../src/shared/rules/limits.js';
 import { distanceKm } from '../../../src/shared/rules/trip.js';
 
 /**
- * @typedef {Point & { heading: number, etaMinutes: number, at: string, sequence: number }} Fix
+ * @typedef {Point & { heading: number, etaMinutes: number | null, at: string, sequence: number }} Fix
  * @typedef {{ fix: Fix, support: number }} Trail Its latest fix, and how many in a row agree.
  * @typedef {{ believed: Trail, rival: Trail | null }} Fixes
  */
 
 const SLACK_KM = 3;
+const STANDING_KM = 0.005;
 const TOP_SPEED_KMH = 300;
 /** A rival needs one fix more than this to replace a trail that has been going for a while. */
 const MOST_SUPPORT = 2;
@@ -28,6 +29,17 @@ const isReachable = (from, to) =>
  * @param {Point} point
  */
 export const isNoFix = ({ lat, lng }) => lat === 0 && lng === 0;
+
+/**
+ * For a dispatch system that sends no heading: the way that the car has come, if it has moved.
+ * @param {Fix | undefined} from
+ * @param {Point} to
+ */
+export function headingOf(from, to) {
+  if (!from || distanceKm(from, to) < STANDING_KM) return from?.heading ?? 0;
+  const east = (to.lng - from.lng) * Math.cos((to.lat * Math.PI) / 180);
+  return (Math.round((Math.atan2(east, to.lat - from.lat) * 180) / Math.PI) + 360) % 360;
+}
 
 /**
  * @param {Fixes | null} known

@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import { isOpen } from '../../../src/shared/rules/status.js';
 import { batched, batchedById } from '../../platform/database/batched.js';
 import { NEWS_CHANNEL } from '../rides/store.js';
-import { isNoFix, withFix } from './fixes.js';
+import { headingOf, isNoFix, withFix } from './fixes.js';
 
 /** @typedef {{ id: string, userId: string, progress: Progress, fixes: Fixes | null }} Track */
 
@@ -56,13 +56,16 @@ const store = batched(async (db, rows) => {
 /**
  * @param {Database} db
  * @param {Track} track
- * @param {Fix} fix
+ * @param {Omit<Fix, 'heading' | 'etaMinutes'> & { heading?: number | null, etaMinutes?: number | null }} given
  */
-export async function notePosition(db, { id, progress, fixes }, fix) {
-  if (!isOpen(progress.status) || isNoFix(fix)) return;
+export async function notePosition(db, { id, progress, fixes }, given) {
+  if (!isOpen(progress.status) || isNoFix(given)) return;
   // A new assignment is another car, which may be anywhere.
   const isSameCar = fixes && fixes.believed.fix.sequence >= (progress.shownFrom ?? 0);
-  await store(db, { rideId: id, sequence: fix.sequence, fixes: withFix(isSameCar ? fixes : null, fix) });
+  const known = isSameCar ? fixes : null;
+  const heading = given.heading ?? headingOf(known?.believed.fix, given);
+  const fix = { ...given, heading, etaMinutes: given.etaMinutes ?? null };
+  await store(db, { rideId: id, sequence: fix.sequence, fixes: withFix(known, fix) });
 }
 
 /** @param {Database} db */

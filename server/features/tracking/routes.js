@@ -27,7 +27,7 @@ const positionReply = shape({
   lat: decimal,
   lng: decimal,
   heading: decimal,
-  etaMinutes: decimal,
+  etaMinutes: orNull(decimal),
   etaTo: oneOf(['PICKUP', 'DROPOFF']),
   at: instant,
   sequence: integer,

@@ -4,6 +4,7 @@ import { Problem, SetupError } from '../problem.js';
 import * as firstRelease from './migrations/0001-first-release.js';
 import * as severalServers from './migrations/0002-several-servers.js';
 import * as ridersAndGuests from './migrations/0003-riders-and-guests.js';
+import * as theDesk from './migrations/0004-the-desk.js';
 import { connect } from './pool.js';
 
 /**
@@ -23,6 +24,7 @@ const MIGRATIONS = {
   '0001-first-release': firstRelease,
   '0002-several-servers': severalServers,
   '0003-riders-and-guests': ridersAndGuests,
+  '0004-the-desk': theDesk,
 };
 
 /** @param {Engine} engine */

@@ -1,7 +1,7 @@
 /** @import { Generated, Kysely } from 'kysely' */
 /** @import { Language } from '../../../src/shared/rules/languages.js' */
 /** @import { PushKind } from '../../../src/shared/rules/push.js' */
-/** @import { ChargeLine, ClassCode, Fare, Guest, Message, Passkey, Place } from '../../../src/shared/rules/types.js' */
+/** @import { ChargeLine, ClassCode, Fare, Guest, Message, Passkey, Place, Question } from '../../../src/shared/rules/types.js' */
 /** @import { Call } from '../../features/payments/calls.js' */
 /** @import { Trip } from '../../features/quotes/store.js' */
 /** @import { Progress, Ride } from '../../features/rides/record.js' */
@@ -14,7 +14,7 @@
  * @property {{ id: string, email: string, firstName: string | null, lastName: string | null, phoneE164: string | null,
  *   defaultPaymentMethodId: string | null, deletionRequestedAt: string | null, chosenLanguage: Language | null,
  *   phoneLocale: string | null, mutedPushes: Generated<PushKind[]>, createdAt: string }} users
- * @property {{ id: string, email: string, purpose: 'signIn' | 'email' | 'deletion', userId: string | null,
+ * @property {{ id: string, email: string, purpose: 'signIn' | 'email' | 'deletion' | 'desk', userId: string | null,
  *   codeHash: string, askedFrom: string, tries: Generated<Record<string, number>>, expiresAt: string }} codes
  * @property {Passkey & { userId: string, credentialId: string, publicKey: string, counter: number }} passkeys
  * @property {{ id: string, userId: string | null, expiresAt: string }} challenges
@@ -31,7 +31,15 @@
  *   spent: boolean }} quotes
  * @property {{ id: string, userId: string, revision: number, open: boolean, settled: boolean, pickupAt: string,
  *   closedAt: string | null, dueAt: string | null, payAt: string | null, guest: string | null, progress: Progress,
- *   record: Ride }} rides
+ *   concern: import('../../features/rides/concerns.js').Concern | null, concernAt: string | null, record: Ride }} rides
+ * @property {Question & { rideId: string }} questions
+ * @property {import('../../features/rides/entries.js').Entry} entries
+ * @property {{ tokenHash: string, email: string, expiresAt: string }} deskSessions
+ * @property {{ id: string, at: string, staff: string, act: string, amount: number | null, currency: string | null,
+ *   reason: string, userId: string | null, rideId: string | null }} audit
+ * @property {{ name: string, failures: number, failingSince: string | null, failedAt: string | null,
+ *   isDown: Generated<boolean> }} services
+ * @property {{ rideId: string }} warnings
  * @property {Call & { leaseUntil: string | null }} gatewayCalls
  * @property {{ id: string, lease: string, leaseUntil: string }} leases
  * @property {{ rideId: string, kind: 'NO_RIDE' | 'RIDE_OPEN' | 'REFUND_REFUSED' | 'UNCHECKED', foundAt: string }} differences

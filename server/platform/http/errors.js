@@ -3,7 +3,7 @@
 import { Problem } from '../problem.js';
 
 /** @param {Error & { statusCode?: number }} error */
-function asProblem(error) {
+export function asProblem(error) {
   if (error instanceof Problem) return error;
   if (error.statusCode === 413) return new Problem('TOO_LARGE');
   return new Problem(error.statusCode && error.statusCode < 500 ? 'BAD_REQUEST' : 'INTERNAL');

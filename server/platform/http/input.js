@@ -39,6 +39,8 @@ export const textField = string().strict();
 /** An id that could not exist is as missing as one that does not. */
 export const idField = textField.test('id', 'NOT_FOUND', (id) => id === undefined || UUID.test(id));
 export const idParams = object({ id: idField.required() });
+/** One that the caller makes, so that a repeat is known. An iPhone writes it in capitals. */
+export const ownIdField = string().lowercase().required().matches(UUID);
 export const countField = number().strict().integer().min(0).max(Number.MAX_SAFE_INTEGER);
 export const instantField = textField
   .meta({ format: 'date-time' })

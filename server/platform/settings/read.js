@@ -1,6 +1,7 @@
 import ipaddr from 'ipaddr.js';
 import { createPrivateKey } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
+import { emailField } from '../../../src/shared/rules/inputs.js';
 import { SetupError } from '../problem.js';
 import { isLoopback, productionFaults } from './production.js';
 
@@ -68,7 +69,7 @@ function reader(env) {
 }
 
 /** @param {string} list */
-const splitList = (list) => list.split(/[\s,]+/).filter(Boolean);
+const splitList = (list) => list.split(/[\s,;]+/).filter(Boolean);
 
 /** @param {string} url */
 const withoutLastSlash = (url) => url.replace(/\/$/, '');
@@ -105,6 +106,15 @@ export function readSettings(env) {
     production,
     host: text('HOST', production ? '0.0.0.0' : '127.0.0.1'),
     port: whole('PORT', 65535, 3000),
+    metricsPort: optional('METRICS_PORT') ? whole('METRICS_PORT', 65535, 0) : null,
+    deskStaff: splitList(
+      checked(
+        'DESK_STAFF',
+        'a list of email addresses',
+        (value) => splitList(value).every((email) => emailField.isValidSync(email)),
+        '',
+      ),
+    ).map((email) => emailField.cast(email, { assert: false })),
     dataDir: optional('DATA_DIR'),
     databaseUrl: url('DATABASE_URL', ['postgres', 'postgresql'], outsideProduction('')),
     marketsFile: text('MARKETS_FILE', outsideProduction(EXAMPLE_MARKETS)),

@@ -1,9 +1,9 @@
 /** @import { Airport, Point } from './types.js' */
-import { distanceKm } from './trip.js';
+import { isWithin } from './markets.js';
 
 /**
  * @param {{ airports: Airport[] }[]} markets
  * @param {Point} point
  */
 export const airportAt = (markets, point) =>
-  markets.flatMap(({ airports }) => airports).find(({ area }) => distanceKm(area, point) <= area.radiusKm);
+  markets.flatMap(({ airports }) => airports).find(({ area }) => isWithin(area, point));

@@ -8,6 +8,7 @@ import { MIN_LEAD } from './trip.js';
  * @property {RideType} type
  * @property {Status} status
  * @property {string} pickupAt
+ * @property {string | null} movedFrom
  * @property {Deadlines} deadlines
  * @property {Timeline} timeline
  * @property {Fare} fare
@@ -56,7 +57,7 @@ export const canCancel = ({ status }) => isBeforeBoarding(status);
  * @param {RideTerms} ride
  * @param {number} now
  */
-function isCarLate({ deadlines, timeline, status }, now) {
+export function isCarLate({ deadlines, timeline, status }, now) {
   if (deadlines.carLateAt === null) return false;
   const arrivedAt = status === 'ARRIVED' && timeline.ARRIVED ? Date.parse(timeline.ARRIVED) : now;
   return arrivedAt >= Date.parse(deadlines.carLateAt);
@@ -77,13 +78,17 @@ export function cancellationFee(ride, now) {
 }
 
 /**
- * How long the chauffeur had waited by `until`. An early car's wait starts at the booked time.
- * @param {Pick<RideTerms, 'pickupAt' | 'timeline'>} ride
+ * How long the chauffeur had waited by `until`. An early car's wait starts at the booked time, even
+ * if dispatch has brought the pickup forward.
+ * @param {Pick<RideTerms, 'pickupAt' | 'movedFrom' | 'timeline'>} ride
  * @param {number} until
  */
-export function waitedFor({ pickupAt, timeline }, until) {
+export function waitedFor({ pickupAt, movedFrom, timeline }, until) {
   if (!timeline.ARRIVED) return 0;
-  return Math.max(0, until - Math.max(Date.parse(timeline.ARRIVED), Date.parse(pickupAt)));
+  return Math.max(
+    0,
+    until - Math.max(...[timeline.ARRIVED, pickupAt, movedFrom ?? pickupAt].map(Date.parse)),
+  );
 }
 
 /**

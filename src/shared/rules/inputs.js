@@ -45,7 +45,7 @@ function plainDigit(digit) {
  * Also turns East Asian keyboards' full-width letters, and any script's digits, into plain ones.
  * @param {string} text
  */
-const tidyAscii = (text) =>
+export const tidyAscii = (text) =>
   tidyText(text.normalize('NFKC').replace(IGNORABLE, '')).replace(/(?![0-9])\p{Nd}/gu, plainDigit);
 
 /**
@@ -166,6 +166,10 @@ export const noteField = bounded(tidyText, LIMITS.noteLength, 'NOTE_TOO_LONG');
 export const messageField = bounded(tidyText, LIMITS.messageLength, 'MESSAGE_TOO_LONG')
   .required('MESSAGE_REQUIRED')
   .test('visible', 'MESSAGE_REQUIRED', isEmptyOrVisible);
+
+export const questionField = bounded(tidyText, LIMITS.questionLength, 'QUESTION_TOO_LONG')
+  .required('QUESTION_REQUIRED')
+  .test('visible', 'QUESTION_REQUIRED', isEmptyOrVisible);
 
 /** An airline's two-character or three-letter code, a number, and now and then a letter. */
 const FLIGHT = /^([A-Z]{2,3}|[A-Z]\d|\d[A-Z])0*([1-9]\d{0,3}[A-Z]?)$/;

@@ -15,6 +15,7 @@ export const LIMITS = Object.freeze({
   nameLength: 60,
   noteLength: 250,
   passkeys: 20,
+  questionLength: 1000,
   recentGuests: 20,
   savedPlaces: 50,
   searchLength: 200,

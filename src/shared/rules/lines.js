@@ -4,14 +4,23 @@ import { LINE_LABELS } from './messages.js';
 /**
  * @param {LineKind} kind
  * @param {number} amount
+ * @param {string | null} [name] The operator's own words for it.
  * @returns {ChargeLine}
  */
-export const chargeLine = (kind, amount) => ({ kind, label: LINE_LABELS[kind], amount });
+export const chargeLine = (kind, amount, name) =>
+  name ? { kind, label: name, name, amount } : { kind, label: LINE_LABELS[kind], amount };
+
+/** @param {Fare} fare */
+function journeyLines({ basis, baseFare, distanceFare }) {
+  if (basis) return [chargeLine(basis, baseFare + distanceFare)];
+  return [chargeLine('BASE_FARE', baseFare), chargeLine('DISTANCE', distanceFare)];
+}
 
 /** @param {Fare} fare */
 export const fareLines = (fare) => [
-  chargeLine('BASE_FARE', fare.baseFare),
-  chargeLine('DISTANCE', fare.distanceFare),
+  ...journeyLines(fare),
   chargeLine('GRATUITY', fare.gratuity),
-  chargeLine('TAXES_FEES', fare.taxesFees),
+  ...(fare.taxLines ?? [{ name: null, amount: fare.taxesFees }]).map(({ name, amount }) =>
+    chargeLine('TAXES_FEES', amount, name),
+  ),
 ];

@@ -45,6 +45,8 @@ export const PROBLEM_MESSAGES = Object.freeze({
   NO_ROUTE: 'There is no driving route between these places',
   ROUTES_UNAVAILABLE: 'Prices are unavailable right now. Try again shortly',
   TOO_CLOSE: 'Pickup and drop-off must be at least 0.3 km apart',
+  TRIP_TOO_LONG: 'This trip is longer than we drive from this pickup',
+  NO_ON_DEMAND: 'Rides from this pickup must be scheduled, at least 60 minutes ahead',
   TIME_INVALID: 'Give a real time with its offset, such as 2027-02-11T23:00:00Z',
   PICKUP_TIME_UNCLEAR: 'The clocks change at that time at this pickup. Choose the time again',
   PICKUP_TOO_SOON: 'Choose a time at least 60 minutes ahead',
@@ -82,6 +84,8 @@ export const PROBLEM_MESSAGES = Object.freeze({
   TOO_MANY_MESSAGES: `You can send up to ${LIMITS.messagesPerRide} messages on a ride. Call instead`,
   MESSAGES_UNAVAILABLE: 'Messages are not available for this ride. Call instead',
   THREAD_CLOSED: 'Messages close 24 hours after the ride. Call instead',
+  QUESTION_REQUIRED: 'Tell us what happened',
+  QUESTION_TOO_LONG: `A question can have up to ${LIMITS.questionLength} characters`,
 
   DISPATCH_UNAVAILABLE: 'Dispatch did not acknowledge the message',
   EXTRAS_TOO_LATE: 'Extras must arrive within 24 hours of completion',
@@ -99,6 +103,8 @@ export const isProblemCode = (code) => typeof code === 'string' && Object.hasOwn
 export const LINE_LABELS = {
   BASE_FARE: 'Base fare',
   DISTANCE: 'Distance',
+  MINIMUM_FARE: 'Minimum fare',
+  FLAT_FARE: 'Flat fare',
   GRATUITY: 'Gratuity',
   TAXES_FEES: 'Taxes and fees',
   CANCEL_FEE: 'Cancellation fee',
@@ -118,4 +124,5 @@ export const CANCEL_REASONS = {
   NO_CHAUFFEUR: 'We are sorry: we could not assign a verified chauffeur in time.',
   NO_WORD: 'We are sorry: we heard nothing more from your car, so we have closed this ride.',
   UNPAID: 'This ride was cancelled because we could not place a hold on your card.',
+  OPERATOR: 'Our support team cancelled this ride.',
 };

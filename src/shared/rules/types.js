@@ -5,9 +5,9 @@
  * @typedef {'SEDAN' | 'SUV' | 'VAN' | 'STRETCH'} ClassCode
  * @typedef {'ON_DEMAND' | 'PRE_ARRANGED'} RideType
  * @typedef {'REQUESTED' | 'CONFIRMED' | 'ASSIGNED' | 'EN_ROUTE' | 'ARRIVED' | 'ON_BOARD' | 'COMPLETED' | 'CANCELLED' | 'NO_SHOW'} Status
- * @typedef {'RIDER' | 'ACCOUNT_DELETED' | 'DISPATCH' | 'NOT_ACCEPTED' | 'NO_CHAUFFEUR' | 'NO_WORD' | 'UNPAID'} CancelReason
+ * @typedef {'RIDER' | 'ACCOUNT_DELETED' | 'DISPATCH' | 'NOT_ACCEPTED' | 'NO_CHAUFFEUR' | 'NO_WORD' | 'UNPAID' | 'OPERATOR'} CancelReason
  * @typedef {'TOLL' | 'WAITING' | 'STOP'} ExtraKind
- * @typedef {'BASE_FARE' | 'DISTANCE' | 'GRATUITY' | 'TAXES_FEES' | 'CANCEL_FEE' | 'NO_SHOW_FEE' | 'ADJUSTMENT' | ExtraKind} LineKind
+ * @typedef {'BASE_FARE' | 'DISTANCE' | 'MINIMUM_FARE' | 'FLAT_FARE' | 'GRATUITY' | 'TAXES_FEES' | 'CANCEL_FEE' | 'NO_SHOW_FEE' | 'ADJUSTMENT' | ExtraKind} LineKind
  * @typedef {Partial<Record<Status, string>>} Timeline When each status was reached. Skipped ones are absent.
  * @typedef {{ lat: number, lng: number }} Point
  * @typedef {Point & { address: string, timezone: string | null, countryCode: string | null }} Place
@@ -16,15 +16,32 @@
  * @typedef {{ distanceMeters: number, durationSeconds: number, polyline: string }} Route `polyline` is in Google's encoding.
  * @typedef {{ brand: string, last4: string }} CardFace
  * @typedef {CardFace & { id: string, userId: string, expMonth: number, expYear: number, isDefault: boolean }} PaymentMethod
- * @typedef {{ name: string, address: string }} Operator
+ * @typedef {{ name: string, address: string, taxId: string | null, licence: string | null }} Operator
  * @typedef {{ amount: number, at: string, kind: 'CORRECTION' | 'OPERATOR' }} Refund A correction has already lowered the total.
- * @typedef {{ kind: LineKind, label: string, amount: number }} ChargeLine
- * @typedef {{ code: string, name: string, area: Point & { radiusKm: number } }} Airport
- * @typedef {{ id: string, phone: string | null, airports: Airport[] }} MarketFacts
+ * @typedef {{ kind: LineKind, label: string, name?: string, amount: number }} ChargeLine `name` is the operator's own.
+ * @typedef {Point & { radiusKm: number }} Area
+ * @typedef {{ code: string, name: string, area: Area }} Airport
+ * @typedef {{ id: string, kind: 'LOST_ITEM' | 'CHARGE', text: string, at: string, answer: string | null, answeredAt: string | null }} Question
  * @typedef {{ id: string, name: string, phone: string }} Guest
  * @typedef {{ id: string, name: string | null, createdAt: string, lastUsedAt: string | null }} Passkey
  * @typedef {{ id: string, number: number, from: 'RIDER' | 'CHAUFFEUR', text: string, at: string, state: 'SENDING' | 'SENT' | 'FAILED' }} Message
  * @typedef {{ messages: Message[], revision: number }} Thread
+ */
+
+/**
+ * What anyone may know of a market.
+ *
+ * @typedef {object} MarketFacts
+ * @property {string} id
+ * @property {string} name The operator's, as are the four below.
+ * @property {string | null} phone
+ * @property {string | null} email
+ * @property {string | null} termsUrl
+ * @property {string | null} privacyUrl
+ * @property {Area[]} areas
+ * @property {Airport[]} airports
+ * @property {boolean} onDemand
+ * @property {{ code: ClassCode, models: string | null }[]} classes
  */
 
 /**
@@ -72,6 +89,8 @@
  * @property {number} taxesFees
  * @property {number} total
  * @property {string} currency
+ * @property {'MINIMUM_FARE' | 'FLAT_FARE'} [basis] What base and distance add up to, when the rates did not decide it.
+ * @property {{ name: string | null, amount: number }[]} [taxLines] The parts of `taxesFees`, where the market names any.
  */
 
 /**
@@ -101,7 +120,7 @@
  * @typedef {Point & {
  *   reservationId: string,
  *   heading: number,
- *   etaMinutes: number,
+ *   etaMinutes: number | null,
  *   etaTo: 'PICKUP' | 'DROPOFF',
  *   at: string,
  *   sequence: number,
@@ -132,6 +151,8 @@
  * @property {number} due Still to be collected or, on an open ride whose hold failed, to be held.
  * @property {(CardFace & { amount: number })[]} payments What was taken from which card.
  * @property {Refund[]} refunds
+ * @property {number} refundPending Promised by the desk, and not yet made.
+ * @property {boolean} extrasInReview
  */
 
 /**
@@ -145,6 +166,7 @@
 /**
  * @typedef {object} Reservation
  * @property {string} id
+ * @property {string} reference For reading aloud.
  * @property {string} userId
  * @property {number} version
  * @property {RideType} type
@@ -171,6 +193,8 @@
  * @property {boolean} cardExpiresFirst The card expires before the pickup.
  * @property {number} cancelFee The cancellation or no-show fee incurred, else 0.
  * @property {CancelReason | null} cancelReason
+ * @property {string | null} cancelNote Dispatch's own words.
+ * @property {string | null} movedFrom The time that the rider booked, if dispatch has moved the pickup.
  * @property {Timeline} timeline
  * @property {Deadlines} deadlines
  * @property {Assignment | null} assignment Null until a verified chauffeur is assigned.

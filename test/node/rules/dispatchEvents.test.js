@@ -34,7 +34,8 @@ const EVENTS = [
   occurredAt: new Date(BOOKED_AT + minute * MINUTE).toISOString(),
 }));
 
-const apply = (ride, event) => applyEvent(ride, event, { now: BOOKED_AT + HOUR, extrasOpenSince: BOOKED_AT });
+const apply = (ride, event) =>
+  applyEvent(ride, event, { now: BOOKED_AT + HOUR, extrasOpenSince: BOOKED_AT, extrasLimit: 200 });
 const deliveries = fc
   .array(fc.constantFrom(...EVENTS), { maxLength: 8 })
   .chain((repeats) =>

@@ -26,6 +26,7 @@ test('a fare worked by hand', () => {
     baseFare: 3500,
     distanceFare: 6883,
     gratuity: 1869,
+    tax: 921,
     taxesFees: 1196,
     total: 13448,
     currency: 'USD',

@@ -56,7 +56,7 @@ test('however a toll rises and falls, the rider ends up paying the receipt, and 
 });
 
 test('pauses never shrink, and in an outage never pass a minute', () => {
-  const call = { createdAt: new Date(BOOKED_AT).toISOString() };
+  const call = { createdAt: new Date(BOOKED_AT).toISOString(), request: {} };
   forAll(fc.constantFrom('outage', 'operator'), fc.integer({ min: 1, max: 2000 }), (reason, setbacks) => {
     const ride = bookedRide({ bookedAt: BOOKED_AT });
     const pauseAfter = (count) =>

@@ -1,14 +1,19 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after } from 'node:test';
+import { fileURLToPath } from 'node:url';
 import { parse } from 'yaml';
 import { loadMarkets } from '../../../server/features/markets/load.js';
 
+const COMMAND = fileURLToPath(new URL('../../../bin/premium-car-booking.js', import.meta.url));
+
 describe('the markets file', () => {
   const example = readFileSync(new URL('../../../server/markets/markets.yaml', import.meta.url), 'utf8');
+  const fixture = readFileSync(new URL('../../fixtures/0.1.0/markets.yaml', import.meta.url), 'utf8');
   const folder = mkdtempSync(join(tmpdir(), 'markets-'));
   after(() => rmSync(folder, { recursive: true }));
   function load(text) {
@@ -38,12 +43,48 @@ describe('the markets file', () => {
     test(`reads the same ${form}`, () => assert.deepEqual(load(text), load(example)));
   }
 
-  test('needs none of the fields that 0.1.0 lacked', () => {
-    const old = parse(example).map(
-      ({ airports, threeDSecure, operator: { phone, ...operator }, ...rest }) => ({ ...rest, operator }),
+  test("as 0.1.0 shipped it, still loads, with the spec's rules as defaults", () => {
+    const { airports, threeDSecure, operator, onDemand, longestTripKm, extrasLimit } = load(fixture)[3];
+    assert.deepEqual(
+      [airports, threeDSecure, operator.phone, onDemand, longestTripKm, extrasLimit],
+      [[], false, null, true, 500, undefined],
     );
-    const { airports, threeDSecure, operator } = load(JSON.stringify(old))[3];
-    assert.deepEqual([airports, threeDSecure, operator.phone], [[], false, null]);
+  });
+
+  test('names the line that is not UTF-8', () => {
+    const text = fixture.replace('Premium Car Illinois LLC', 'Société Générale');
+    assert.throws(
+      () => load(Buffer.from(text, 'latin1')),
+      /line 42 is in another encoding.*save the file as UTF-8/,
+    );
+    assert.equal(load(text)[2].operator.name, 'Société Générale');
+  });
+
+  test('keeps a # in quotes, and a comment that is one', () => {
+    const text = example
+      .replace("'1 Example Plaza, New York, NY 10001'", "'1 Example Plaza #400'")
+      .replace('York LLC', 'York LLC # as registered');
+    const { name, address } = load(text)[0].operator;
+    assert.deepEqual([name, address], ['Premium Car New York LLC', '1 Example Plaza #400']);
+  });
+
+  test('takes 120 markets that share an anchor', () => {
+    const first = example.slice(0, example.indexOf('- id: los-angeles')).replace('- id:', '- &usual\n  id:');
+    const others = Array.from({ length: 119 }, (_, index) => `- { <<: *usual, id: town-${index} }\n`);
+    assert.equal(load(first + others.join('')).length, 120);
+  });
+
+  test('is checked by the command, which prints sample fares or the faults', () => {
+    const check = (text) => {
+      writeFileSync(join(folder, 'checked.yaml'), text);
+      return spawnSync(process.execPath, [COMMAND, 'check-markets', join(folder, 'checked.yaml')], {
+        encoding: 'utf8',
+      });
+    };
+    const [good, bad] = [check(example), check(example.replace('fees: 2.75', 'fees: 2,75'))];
+    assert.deepEqual([good.status, bad.status], [0, 1]);
+    assert.match(good.stdout, /ORD – \S+ +\$119\.60 +\$155\.00/);
+    assert.match(bad.stderr, /^market new-york: fees must be a plain number/);
   });
 
   for (const [from, to, message] of [
@@ -58,10 +99,19 @@ describe('the markets file', () => {
     ['Europe/London', 'Europe/Londres', /market london: timezone must be an IANA zone/],
     ['currency: JPY', 'currency: YEN', /market tokyo: currency must be an ISO 4217 code/],
     ['lat: 35.772,', 'lat: 140.39,', /market tokyo: areas\[1\]\.lat must be at most 90/],
+    ['perKm: 3.6, ', '', /market london: rates\.VAN needs either perKm or perMile/],
+    ['perMile: 4,', 'perMile: 4, perKm: 2,', /market chicago: rates\.SEDAN needs either perKm or perMile/],
+    ['between: [ORD', 'between: [JFK', /market chicago: flatFares\[0\]\.between names JFK/],
+    ['SUV: 125', 'STRETCH: 125', /market chicago: flatFares\[0\]\.prices names STRETCH, which has no rates/],
     [
-      '    VAN: { base: 55, perKm: 3.6, gratuityPercent: 12.5 }\n',
-      '',
-      /market london: rates\.VAN is missing/,
+      "'1 Example Plaza, New York, NY 10001'",
+      '1 Example Plaza #400',
+      /on line \d+, # starts a comment.*put the whole address in quotes/,
+    ],
+    [
+      'https://example.com/terms',
+      'javascript:alert(1)',
+      /market new-york: operator\.termsUrl must be an address that starts with https/,
     ],
     ['name: Premium Car London Ltd', 'name: null', /market london: operator\.name is missing/],
     [

@@ -3,6 +3,7 @@ import { describe, test } from 'node:test';
 import fc from 'fast-check';
 import { PACES } from '../../../server/platform/limits.js';
 import { ok, refused } from '../../support/clients.js';
+import { signInAtDesk, STAFF } from '../../support/desk.js';
 import { JFK, PLAZA } from '../../support/places.js';
 import { useStack } from '../../support/useStack.js';
 
@@ -17,9 +18,11 @@ const PUBLIC = [
   'GET /card-form/verify',
   'GET /card-form/verify.js',
   'GET /delete-account',
+  'GET /desk/sign-in',
   'GET /health',
   'GET /markets',
   'GET /openapi.json',
+  'GET /pages/desk.css',
   'GET /pages/jost.woff2',
   'GET /pages/page.css',
   'POST /auth/code',
@@ -29,13 +32,15 @@ const PUBLIC = [
   'POST /delete-account/code',
   'POST /delete-account/confirm',
   'POST /delete-account/review',
+  'POST /desk/sign-in',
   'POST /dispatch/events',
+  'POST /dispatch/rides',
 ];
 const nameOf = ({ method, url }) => `${method} ${url}`;
 
 describe('every route', () => {
-  const stack = useStack();
-  const routes = () => stack.server.routeTable.filter(({ method }) => method !== 'HEAD');
+  const stack = useStack({ env: { DESK_STAFF: STAFF[0] } });
+  const routes = () => stack.server.routeTable.filter(({ method, isDesk }) => method !== 'HEAD' && !isDesk);
 
   /** A rider with one of everything, and a body that every route would accept from them. */
   async function furnished() {
@@ -69,6 +74,7 @@ describe('every route', () => {
       flightNumber: null,
       id: crypto.randomUUID(),
       text: 'Hello',
+      kind: 'CHARGE',
       token: 'a-token',
       platform: 'ios',
       language: 'en',
@@ -91,13 +97,92 @@ describe('every route', () => {
       PUBLIC,
     );
     const { ride } = await furnished();
-    for (const { method, url } of stack.server.routeTable.filter(({ isPublic }) => !isPublic)) {
+    for (const { method, url } of stack.server.routeTable.filter(
+      ({ isPublic, isDesk }) => !isPublic && !isDesk,
+    )) {
       for (const token of [undefined, 'made-up']) {
         assert.equal(
           (await stack.api(method, url.replace(':id', ride.id), { token })).status,
           401,
           `${method} ${url}`,
         );
+      }
+    }
+  });
+
+  const deskRoutes = () => stack.server.routeTable.filter(({ isDesk }) => isDesk);
+
+  test("of the desk opens to nobody but staff: not to a rider's token, even one with a staff address", async () => {
+    const { ride } = await furnished();
+    const { token } = await stack.signIn(STAFF[0]);
+    assert.ok(deskRoutes().length >= 15);
+    assert.deepEqual(
+      stack.server.routeTable.filter(
+        ({ url, isDesk, isPublic }) => url.startsWith('/desk') && !isDesk && !isPublic,
+      ),
+      [],
+    );
+    for (const { method, url } of deskRoutes()) {
+      for (const headers of [{}, { authorization: `Bearer ${token}`, cookie: `desk=${token}` }]) {
+        const reply = await fetch(stack.apiUrl + url.replace(':id', ride.id).replace(':act', 'cancel'), {
+          method,
+          headers,
+          redirect: 'manual',
+        });
+        assert.deepEqual(
+          [reply.status, reply.headers.get('location')],
+          [303, '/desk/sign-in'],
+          `${method} ${url}`,
+        );
+      }
+    }
+  });
+
+  test("of the desk refuses a form without its CSRF token, survives malformed input, and is no rider's token", async () => {
+    const [desk, { ride }] = [await signInAtDesk(stack), await furnished()];
+    await refused(stack.api('GET', '/me', { token: desk.cookies.get('desk') }), 401, 'UNAUTHENTICATED');
+    const { _csrf } = (await desk.open('/desk/sign-in-limit')).fields;
+    const names = [
+      'q',
+      'day',
+      'from',
+      'to',
+      'zone',
+      'currency',
+      'market',
+      'only',
+      'before',
+      'done',
+      'seen',
+      'question',
+      'email',
+      'reason',
+      'amount',
+      'agreed',
+      'confirmation',
+    ];
+    for (const { method, url } of deskRoutes().filter(
+      ({ method, url }) => method !== 'HEAD' && !url.endsWith('sign-out'),
+    )) {
+      for (const odd of [
+        '',
+        "\0'\\:*&|!(",
+        '2027-02-30',
+        'constructor',
+        '9'.repeat(3000),
+        crypto.randomUUID(),
+      ]) {
+        const form = Object.fromEntries(
+          names.map((name) => [name, odd.slice(0, method === 'GET' ? 300 : 3000)]),
+        );
+        const path = url
+          .replace(':id', odd === '' ? 'x' : ride.id)
+          .replace(':act', odd === 'constructor' ? odd : 'cancel');
+        const page = await (method === 'GET'
+          ? desk.open(`${path}?${new URLSearchParams(form)}`)
+          : desk.open(path, { ...form, _csrf }));
+        assert.ok(page.status < 500, `${method} ${url} ${odd.slice(0, 40)} ${stack.logLines.at(-1)}`);
+        if (method === 'POST') assert.equal((await desk.open(path, form)).status, 403);
       }
     }
   });

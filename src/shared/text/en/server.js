@@ -6,7 +6,9 @@ export const server = {
   lines: LINE_LABELS,
   cancelReasons: CANCEL_REASONS,
   mail: {
+    answer: { subject: 'Your question about ride {{reference}}', asked: 'You wrote:' },
     codes: {
+      desk: { subject: 'Your Premium Car desk sign-in code', lead: 'Your code for the desk is {{code}}.' },
       signIn: {
         subject: 'Your Premium Car sign-in code',
         lead: 'Your sign-in code is {{code}}.',
@@ -36,6 +38,7 @@ export const server = {
       },
     },
     ride: {
+      reference: 'Booking reference: {{reference}}',
       pickup: 'Pickup: {{address}}',
       dropoff: 'Drop-off: {{address}}',
       time: 'Time: {{time}} local time',
@@ -88,6 +91,26 @@ export const server = {
       open: 'Your bank will hold {{amount}} on your {{brand}} ending {{last4}} only once you confirm it. Please open the ride in the app and confirm by {{time}} local time, or the ride will be cancelled free of charge.',
       closed:
         'Your bank will pay {{amount}} from your {{brand}} ending {{last4}} only once you confirm it. Please open the ride in the app and confirm.',
+    },
+    unassigned: {
+      title: 'Your chauffeur is changing',
+      text: 'Your ride is still booked. We will tell you who is coming.',
+    },
+    moved: {
+      title: 'Your pickup time has changed',
+      text: 'Pickup is now on {{time}} local time. The price is the same.',
+    },
+    refund: {
+      title: 'We have refunded you',
+      text: '{{amount}} is on its way back to your {{brand}} ending {{last4}}. Your bank may take some days to show it.',
+    },
+    extras: {
+      title: 'Extras were added to your ride',
+      text: 'Tolls, waiting and extra stops came to {{amount}}, which is charged to your {{brand}} ending {{last4}}. Your receipt has the details.',
+    },
+    waived: {
+      title: 'You have nothing more to pay',
+      text: 'We have waived what was still owed for this ride.',
     },
     expiry: {
       title: 'Your card expires before your ride',

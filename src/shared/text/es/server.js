@@ -41,6 +41,8 @@ export const server = {
     NO_ROUTE: 'No hay ruta por carretera entre estos lugares',
     ROUTES_UNAVAILABLE: 'Los precios no están disponibles ahora. Inténtelo en breve',
     TOO_CLOSE: 'La recogida y el destino deben estar al menos a 0,3 km',
+    TRIP_TOO_LONG: 'Este viaje es más largo de lo que recorremos desde este punto de recogida',
+    NO_ON_DEMAND: 'Los viajes desde este punto deben programarse con al menos 60 minutos de antelación',
     TIME_INVALID: 'Indique una hora real con su desfase, como 2027-02-11T23:00:00Z',
     PICKUP_TIME_UNCLEAR: 'A esa hora hay cambio de horario en este punto de recogida. Elija la hora de nuevo',
     PICKUP_TOO_SOON: 'Elija una hora con al menos 60 minutos de antelación',
@@ -75,12 +77,16 @@ export const server = {
     TOO_MANY_MESSAGES: `Puede enviar hasta ${LIMITS.messagesPerRide} mensajes por viaje. Llame por teléfono`,
     MESSAGES_UNAVAILABLE: 'Los mensajes no están disponibles en este viaje. Llame por teléfono',
     THREAD_CLOSED: 'Los mensajes se cierran 24 horas después del viaje. Llame por teléfono',
+    QUESTION_REQUIRED: 'Cuéntenos qué ha ocurrido',
+    QUESTION_TOO_LONG: `Una consulta puede tener hasta ${LIMITS.questionLength} caracteres`,
     DISPATCH_UNAVAILABLE: 'La central no ha confirmado el mensaje',
     EXTRAS_TOO_LATE: 'Los extras deben llegar en las 24 horas siguientes al viaje',
   },
   lines: {
     BASE_FARE: 'Tarifa base',
     DISTANCE: 'Distancia',
+    MINIMUM_FARE: 'Tarifa mínima',
+    FLAT_FARE: 'Tarifa plana',
     GRATUITY: 'Propina',
     TAXES_FEES: 'Impuestos y tasas',
     CANCEL_FEE: 'Cargo por cancelación',
@@ -97,10 +103,16 @@ export const server = {
     NOT_ACCEPTED: 'Lo sentimos: nuestra central no pudo confirmar este viaje a tiempo.',
     NO_CHAUFFEUR: 'Lo sentimos: no pudimos asignar a tiempo un chófer verificado.',
     NO_WORD: 'Lo sentimos: no tuvimos más noticias de su vehículo y hemos cerrado este viaje.',
+    OPERATOR: 'Nuestro equipo de atención canceló este viaje.',
     UNPAID: 'Este viaje se canceló porque no pudimos hacer una retención en su tarjeta.',
   },
   mail: {
+    answer: { subject: 'Su consulta sobre el viaje {{reference}}', asked: 'Usted escribió:' },
     codes: {
+      desk: {
+        subject: 'Su código para el panel de Premium Car',
+        lead: 'Su código para el panel es {{code}}.',
+      },
       signIn: {
         subject: 'Su código para iniciar sesión en Premium Car',
         lead: 'Su código para iniciar sesión es {{code}}.',
@@ -130,6 +142,7 @@ export const server = {
       },
     },
     ride: {
+      reference: 'Referencia de la reserva: {{reference}}',
       pickup: 'Recogida: {{address}}',
       dropoff: 'Destino: {{address}}',
       time: 'Hora: {{time}}, hora local',
@@ -182,6 +195,26 @@ export const server = {
       open: 'Su banco solo retendrá {{amount}} en su {{brand}} terminada en {{last4}} cuando usted lo confirme. Abra el viaje en la aplicación y confírmelo antes del {{time}}, hora local, o el viaje se cancelará sin cargo.',
       closed:
         'Su banco solo pagará {{amount}} con su {{brand}} terminada en {{last4}} cuando usted lo confirme. Abra el viaje en la aplicación y confírmelo.',
+    },
+    unassigned: {
+      title: 'Su chófer va a cambiar',
+      text: 'Su viaje sigue reservado. Le avisaremos de quién irá.',
+    },
+    moved: {
+      title: 'Su hora de recogida ha cambiado',
+      text: 'La recogida es ahora el {{time}}, hora local. El precio no cambia.',
+    },
+    refund: {
+      title: 'Le hemos hecho un reembolso',
+      text: 'Hemos devuelto {{amount}} a su {{brand}} terminada en {{last4}}. Su banco puede tardar unos días en reflejarlo.',
+    },
+    extras: {
+      title: 'Se han añadido extras a su viaje',
+      text: 'Los peajes, la espera y las paradas suman {{amount}}, que se cobran a su {{brand}} terminada en {{last4}}. El recibo tiene el detalle.',
+    },
+    waived: {
+      title: 'No tiene nada más que pagar',
+      text: 'Hemos condonado lo que quedaba por pagar de este viaje.',
     },
     expiry: {
       title: 'Su tarjeta caduca antes de su viaje',

@@ -43,6 +43,8 @@ export const server = {
     NO_ROUTE: 'この区間を車で走れるルートがありません',
     ROUTES_UNAVAILABLE: '現在、料金を取得できません。しばらくしてからお試しください',
     TOO_CLOSE: '乗車地と降車地は0.3 km以上離れている必要があります',
+    TRIP_TOO_LONG: 'この乗車地からお受けできる距離を超えています',
+    NO_ON_DEMAND: 'この乗車地では60分以上前のご予約が必要です',
     TIME_INVALID: '2027-02-11T23:00:00Z のように、時差を含む正しい日時を指定してください',
     PICKUP_TIME_UNCLEAR: 'この乗車地ではその時刻に時計が切り替わります。時刻を選び直してください',
     PICKUP_TOO_SOON: '60分以上先の時刻を選んでください',
@@ -77,12 +79,16 @@ export const server = {
     TOO_MANY_MESSAGES: `メッセージは1回の乗車につき${LIMITS.messagesPerRide}件までです。お電話をご利用ください`,
     MESSAGES_UNAVAILABLE: 'この乗車ではメッセージをご利用いただけません。お電話をご利用ください',
     THREAD_CLOSED: 'メッセージは乗車終了の24時間後に終了します。お電話をご利用ください',
+    QUESTION_REQUIRED: '内容を入力してください',
+    QUESTION_TOO_LONG: `お問い合わせは${LIMITS.questionLength}文字以内で入力してください`,
     DISPATCH_UNAVAILABLE: '配車センターから応答がありませんでした',
     EXTRAS_TOO_LATE: '追加料金は乗車完了から24時間以内に届く必要があります',
   },
   lines: {
     BASE_FARE: '基本料金',
     DISTANCE: '距離料金',
+    MINIMUM_FARE: '最低料金',
+    FLAT_FARE: '定額料金',
     GRATUITY: 'サービス料',
     TAXES_FEES: '税金・諸費用',
     CANCEL_FEE: 'キャンセル料',
@@ -99,10 +105,16 @@ export const server = {
     NOT_ACCEPTED: '申し訳ございません。この予約を期限内に確定できませんでした。',
     NO_CHAUFFEUR: '申し訳ございません。身元確認済みのドライバーを時間内に手配できませんでした。',
     NO_WORD: '申し訳ございません。車両からの連絡が途絶えたため、この予約を終了しました。',
+    OPERATOR: 'この予約はサポート担当がキャンセルしました。',
     UNPAID: 'カードの仮押さえができなかったため、この予約はキャンセルされました。',
   },
   mail: {
+    answer: { subject: '予約 {{reference}} に関するお問い合わせ', asked: 'お問い合わせ内容：' },
     codes: {
+      desk: {
+        subject: 'Premium Car デスクのログインコード',
+        lead: 'デスクのログインコードは {{code}} です。',
+      },
       signIn: {
         subject: 'Premium Car ログインコード',
         lead: 'ログインコードは {{code}} です。',
@@ -133,6 +145,7 @@ export const server = {
       },
     },
     ride: {
+      reference: '予約番号：{{reference}}',
       pickup: '乗車地：{{address}}',
       dropoff: '降車地：{{address}}',
       time: '日時：{{time}}（現地時間）',
@@ -185,6 +198,26 @@ export const server = {
       open: '{{brand}}（末尾{{last4}}）で{{amount}}を仮押さえするには本人認証が必要です。{{time}}（現地時間）までにアプリで予約を開き、認証してください。お手続きがない場合、予約は無料でキャンセルされます。',
       closed:
         '{{brand}}（末尾{{last4}}）で{{amount}}をお支払いいただくには本人認証が必要です。アプリで予約を開き、認証してください。',
+    },
+    unassigned: {
+      title: 'ドライバーが変更になります',
+      text: 'ご予約はそのままです。新しいドライバーが決まり次第お知らせします。',
+    },
+    moved: {
+      title: 'お迎えの時刻が変わりました',
+      text: 'お迎えは{{time}}（現地時間）に変更されました。料金は変わりません。',
+    },
+    refund: {
+      title: '返金しました',
+      text: '{{brand}}（末尾{{last4}}）に{{amount}}を返金しました。明細への反映には数日かかることがあります。',
+    },
+    extras: {
+      title: '追加料金が発生しました',
+      text: '通行料、待機料金、立ち寄り料金の合計{{amount}}を{{brand}}（末尾{{last4}}）に請求します。詳細は領収書をご覧ください。',
+    },
+    waived: {
+      title: 'これ以上のお支払いはありません',
+      text: 'この乗車の未払い分は免除されました。',
     },
     expiry: {
       title: '乗車日より前にカードの有効期限が切れます',

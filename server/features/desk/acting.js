@@ -1,0 +1,229 @@
+// Every act takes the same three steps: a form with a reason, a confirmation, and one commit with its audit record.
+/** @import { Api, FastifyReply, FastifyRequest } from 'fastify' */
+/** @import { Context } from '../../context.js' */
+/** @import { Database, Tables } from '../../platform/database/tables.js' */
+/** @import { Ride } from '../rides/record.js' */
+/** @import { Act, Field } from './acts.js' */
+import { v7 as newId } from 'uuid';
+import { object } from 'yup';
+import { emailField } from '../../../src/shared/rules/inputs.js';
+import { idField, parse, UUID } from '../../platform/http/input.js';
+import { found, Problem } from '../../platform/problem.js';
+import { iso } from '../../platform/time.js';
+import { formOf } from '../pages/page.js';
+import { questionsOf } from '../questions/questions.js';
+import { riderWithEmail } from '../riders/riders.js';
+import { findRideAndRider, withRides } from '../rides/store.js';
+import { ACTS } from './acts.js';
+import { answerIn, messageOf, reasonIn, refusal } from './typed.js';
+import { summaryOf } from './words.js';
+
+/**
+ * @typedef {Record<string, string | undefined>} Form
+ * @typedef {Pick<Tables['audit'], 'reason'> & Partial<Pick<Tables['audit'], 'amount' | 'currency' | 'userId' | 'rideId'>>} Particulars
+ * @typedef {(trx: Database, particulars: Particulars) => Promise<boolean>} Recorder Gives false if this form has been acted on already.
+ *
+ * @typedef {object} Task
+ * @property {string} title
+ * @property {string} back Where it leads once it is done.
+ * @property {(Field & { isLong?: boolean })[]} fields
+ * @property {object} [ride]
+ * @property {string} [quote]
+ * @property {() => { button: string, effect: string, amount?: number }} preview Refuses a form that will not do.
+ * @property {(record: Recorder) => Promise<unknown>} commit
+ */
+
+const REASON = {
+  name: 'reason',
+  label: 'Reason',
+  value: '',
+  hint: 'For the audit record. The rider does not see it.',
+};
+const ON_RIDE = object({ id: idField.required() });
+
+const overtaken = () =>
+  new Problem('VERSION_STALE', {
+    message:
+      'Nothing was done: this ride changed after you opened it, perhaps by a colleague. Look at it again first',
+  });
+
+/**
+ * @param {Context} context
+ * @param {FastifyRequest} request
+ * @param {Form} form
+ * @returns {Promise<Task>}
+ */
+async function rideTask(context, request, form) {
+  const { id } = parse(ON_RIDE, request.params);
+  const name = Object(request.params).act;
+  const act = found(Object.hasOwn(ACTS, name) ? ACTS[name] : null);
+  const row = found(await findRideAndRider(context.db, id));
+
+  /**
+   * `seen` counts the desk's acts as of the page that this one began on, so two people cannot both act on what they saw.
+   * @param {Ride} ride
+   */
+  function planFor(ride) {
+    if (form.seen !== String(ride.deskActs) || !act.isOffered(ride, context.now())) throw overtaken();
+    return { ...act.plan(ride, form, context.now()), reason: reasonIn(form) };
+  }
+
+  return {
+    title: act.title,
+    back: `/desk/rides/${id}`,
+    ride: summaryOf(row),
+    fields: [...(act.fields?.(row.record) ?? []), REASON],
+    preview: () => planFor(row.record),
+    commit: (record) =>
+      withRides(context, async ({ trx, jobs, lockRide, save }) => {
+        const ride = found(await lockRide(id));
+        const { userId, fare } = ride;
+        const amount = Number(form.agreed) || 0;
+        if (
+          !(await record(trx, {
+            reason: reasonIn(form),
+            amount,
+            currency: fare.currency,
+            userId,
+            rideId: id,
+          }))
+        )
+          return;
+        const plan = planFor(ride);
+        if (plan.amount !== amount) throw overtaken();
+        await save(ride, { ...plan.after, deskActs: ride.deskActs + 1 });
+        if (plan.mail) jobs.push({ name: 'notice', data: { rideId: id, about: plan.mail } });
+      }),
+  };
+}
+
+/**
+ * @param {Context} context
+ * @param {FastifyRequest} request
+ * @param {Form} form
+ * @returns {Promise<Task>}
+ */
+async function answerTask({ db, jobs, now }, request, form) {
+  const { id: rideId } = parse(ON_RIDE, request.params);
+  const { id } = parse(ON_RIDE, { id: form.question });
+  const row = found(await findRideAndRider(db, rideId));
+  const question = found(await questionsOf(db, rideId).where('id', '=', id).executeTakeFirst());
+  const answered = () =>
+    new Problem('VERSION_STALE', { message: 'Nothing was sent: a colleague has answered this already' });
+  return {
+    title: 'Answer by email',
+    back: `/desk/rides/${rideId}`,
+    ride: summaryOf(row),
+    quote: question.text,
+    fields: [
+      {
+        name: 'answer',
+        label: 'Answer',
+        value: '',
+        isLong: true,
+        hint: 'Sent as you write it, and shown in the app.',
+      },
+    ],
+    preview() {
+      if (question.answer !== null) throw answered();
+      answerIn(form);
+      return { button: 'Send the answer', effect: `This goes to ${row.email}. No money moves.` };
+    },
+    commit: (record) =>
+      jobs.commitWith(async (trx, queued) => {
+        const answer = answerIn(form);
+        if (!(await record(trx, { reason: answer, userId: row.record.userId, rideId }))) return;
+        const open = trx
+          .updateTable('questions')
+          .set({ answer, answeredAt: iso(now()) })
+          .where('rideId', '=', rideId)
+          .where('id', '=', id);
+        if (!(await open.where('answer', 'is', null).returning('id').executeTakeFirst())) throw answered();
+        queued.push({ name: 'answer', data: { rideId, id } });
+      }),
+  };
+}
+
+/**
+ * @param {Context} context
+ * @param {FastifyRequest} _request
+ * @param {Form} form
+ * @returns {Promise<Task>}
+ */
+async function liftTask({ db, limits }, _request, form) {
+  function read() {
+    if (!emailField.isValidSync(form.email ?? ''))
+      throw refusal('Enter an email address such as name@example.com', 'email');
+    return { email: emailField.cast(form.email), reason: reasonIn(form) };
+  }
+  return {
+    title: 'Lift a sign-in limit',
+    back: '/desk/audit',
+    fields: [{ name: 'email', label: "The rider's email", value: '' }, REASON],
+    preview: () => ({
+      button: 'Lift the limit',
+      effect: `${read().email} can ask for codes and try them again at once. So can anyone who is guessing at that account, so be sure of who is asking. No money moves.`,
+    }),
+    commit: (record) =>
+      db.transaction().execute(async (trx) => {
+        const { email, reason } = read();
+        if (await record(trx, { reason, userId: (await riderWithEmail(trx, email))?.id }))
+          await limits.lift(trx, email);
+      }),
+  };
+}
+
+/**
+ * @param {Context} context
+ * @param {(context: Context, request: FastifyRequest, form: Form) => Promise<Task>} taskFor
+ * @returns {(request: FastifyRequest, reply: FastifyReply) => Promise<unknown>}
+ */
+const inThreeSteps = (context, taskFor) => async (request, reply) => {
+  const form = formOf(request);
+  const task = await taskFor(context, request, form);
+  const fields = task.fields.map((field) => ({ ...field, value: form[field.name] ?? field.value }));
+  const carried = Object.fromEntries(
+    ['seen', 'question'].flatMap((name) => (name in form ? [[name, form[name]]] : [])),
+  );
+  /** @param {object} [more] */
+  const show = (more) =>
+    reply.view('desk/views/act', { ...task, fields, carried, path: request.url.split('?')[0], ...more });
+  if (request.method !== 'POST' || 'change' in form) return show();
+
+  const { confirmation: id = '' } = form;
+  try {
+    if (!UUID.test(id)) {
+      const { button, effect, amount = 0 } = task.preview();
+      return show({ confirm: { button, effect, fields: { confirmation: newId(), agreed: amount } } });
+    }
+    await task.commit(async (trx, particulars) => {
+      const entry = { id, at: iso(context.now()), staff: request.staff, act: task.title, ...particulars };
+      const added = trx
+        .insertInto('audit')
+        .values(entry)
+        .onConflict((conflict) => conflict.doNothing());
+      return (await added.returning('id').executeTakeFirst()) !== undefined;
+    });
+    return reply.redirect(`${task.back}?done=${id}`, 303);
+  } catch (error) {
+    if (!(error instanceof Problem) || error.status >= 500) throw error;
+    reply.code(error.status);
+    return show({
+      problem: messageOf(error),
+      faulty: error.details.field,
+      isOvertaken: error.status === 409,
+    });
+  }
+};
+
+/**
+ * @param {Api} desk
+ * @param {Context} context
+ */
+export function actRoutes(desk, context) {
+  const tasks = { '/rides/:id/answer': answerTask, '/rides/:id/:act': rideTask, '/sign-in-limit': liftTask };
+  for (const [url, taskFor] of Object.entries(tasks)) {
+    for (const method of ['GET', 'POST'])
+      desk.route({ method, url, config: { desk: true }, handler: inThreeSteps(context, taskFor) });
+  }
+}

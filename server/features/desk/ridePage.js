@@ -1,0 +1,70 @@
+/** @import { Api } from 'fastify' */
+/** @import { Context } from '../../context.js' */
+/** @import { Ride } from '../rides/record.js' */
+import { idParams, parse } from '../../platform/http/input.js';
+import { found } from '../../platform/problem.js';
+import { messagesOf } from '../messages/thread.js';
+import { formOf } from '../pages/page.js';
+import { questionsOf } from '../questions/questions.js';
+import { amountPaid, refundPending } from '../rides/charge.js';
+import { concernsOf } from '../rides/concerns.js';
+import { isRefundRefused } from '../rides/plan.js';
+import { findRideAndRider } from '../rides/store.js';
+import { reservationOf } from '../rides/view.js';
+import { ACTS } from './acts.js';
+import { EXPLANATIONS } from './attention.js';
+import { auditRecords } from './audit.js';
+import { money } from './words.js';
+
+/** A ride that has failed for days has a call a minute. */
+const MOST_CALLS = 1000;
+
+/** @param {Ride} ride */
+function refundNews(ride) {
+  if (refundPending(ride) === 0) return null;
+  const lead = `A refund of ${money(refundPending(ride), ride.fare.currency)}`;
+  if (isRefundRefused(ride)) return `${lead} was refused by the gateway. Repay the rider another way.`;
+  return ride.payment.promised?.waitsOn === 'unsettled'
+    ? `${lead} is waiting for settlement of the charge, usually overnight. It then goes by itself.`
+    : `${lead} is on its way. If the charge has not settled, it waits for settlement.`;
+}
+
+/**
+ * @param {Api} desk
+ * @param {Context} context
+ */
+export function ridePageRoutes(desk, { db, now }) {
+  desk.get('/rides/:id', { config: { desk: true } }, async (request, reply) => {
+    const { id } = parse(idParams, request.params);
+    const { record, ...rider } = found(await findRideAndRider(db, id));
+    const [messages, questions, calls, audit] = await Promise.all([
+      messagesOf(db, id).execute(),
+      questionsOf(db, id).execute(),
+      db
+        .selectFrom('gatewayCalls')
+        .select(['kind', 'state', 'request', 'transactionId', 'code', 'createdAt'])
+        .where('rideId', '=', id)
+        .orderBy('id', 'desc')
+        .limit(MOST_CALLS)
+        .execute(),
+      auditRecords(db).where('rideId', '=', id).execute(),
+    ]);
+    return reply.view('desk/views/ride', {
+      ride: reservationOf(record),
+      rider,
+      paid: amountPaid(record),
+      extrasInReview: Object.entries(record.extrasInReview ?? {}),
+      done: audit.find((entry) => entry.id === formOf(request).done),
+      concerns: concernsOf(record)
+        .filter(({ at }) => at <= now())
+        .map(({ concern }) => EXPLANATIONS[concern](record)),
+      refundNews: refundNews(record),
+      acts: Object.entries(ACTS).filter(([, act]) => act?.isOffered(record, now())),
+      seen: record.deskActs,
+      messages,
+      questions,
+      calls: calls.reverse(),
+      audit,
+    });
+  });
+}

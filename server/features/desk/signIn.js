@@ -1,0 +1,89 @@
+/** @import { Api, FastifyRequest } from 'fastify' */
+/** @import { Context } from '../../context.js' */
+import { hash, randomBytes } from 'node:crypto';
+import { object } from 'yup';
+import { codeField, emailField } from '../../../src/shared/rules/inputs.js';
+import { HOUR, SECOND } from '../../../src/shared/rules/limits.js';
+import { parse } from '../../platform/http/input.js';
+import { Problem } from '../../platform/problem.js';
+import { iso } from '../../platform/time.js';
+import { formOf } from '../pages/page.js';
+import { redeemCode, sendCode } from '../riders/codes.js';
+import { messageOf } from './typed.js';
+
+const COOKIE = 'desk';
+const WORKING_DAY = 12 * HOUR;
+const ASK = object({ email: emailField });
+const PROVE = object({ email: emailField, code: codeField });
+
+/** @param {string} token */
+const hashed = (token) => hash('sha256', token, 'base64url');
+
+/** @param {FastifyRequest} request */
+const tokenHashOf = ({ cookies }) => hashed(cookies[COOKIE] ?? '');
+
+/**
+ * Someone who is taken off the list is out with the next request.
+ * @param {Context} context
+ * @param {FastifyRequest} request
+ */
+export async function staffOf({ db, now, settings }, request) {
+  const session = await db
+    .selectFrom('deskSessions')
+    .select('email')
+    .where('tokenHash', '=', tokenHashOf(request))
+    .where('expiresAt', '>', iso(now()))
+    .executeTakeFirst();
+  return settings.deskStaff.find((email) => email === session?.email) ?? '';
+}
+
+/**
+ * @param {Api} desk
+ * @param {Context} context
+ */
+export function signInRoutes(desk, context) {
+  const { db, now, settings } = context;
+  const open = { config: { public: true } };
+
+  /**
+   * @param {FastifyRequest} request
+   * @param {Record<string, string | undefined>} form
+   */
+  async function openSession({ ip }, form) {
+    const { email, code } = parse(PROVE, form);
+    const token = randomBytes(32).toString('base64url');
+    const session = { tokenHash: hashed(token), email, expiresAt: iso(now() + WORKING_DAY) };
+    await redeemCode(context, { email, purpose: 'desk' }, { ip, body: { code } }, (trx) =>
+      trx.insertInto('deskSessions').values(session).execute(),
+    );
+    return token;
+  }
+
+  desk.get('/sign-in', open, (_request, reply) => reply.view('desk/views/signIn', { email: '' }));
+
+  desk.post('/sign-in', open, async (request, reply) => {
+    const form = formOf(request);
+    const hasCode = form.code !== undefined;
+    try {
+      if (hasCode) {
+        reply.setCookie(COOKIE, await openSession(request, form), { maxAge: WORKING_DAY / SECOND });
+        return reply.redirect('/desk', 303);
+      }
+      const { email } = parse(ASK, form);
+      if (settings.deskStaff.includes(email))
+        await sendCode(context, { email, purpose: 'desk' }, request, 'en');
+      return reply.view('desk/views/signIn', { email, asksCode: true });
+    } catch (error) {
+      if (!(error instanceof Problem)) throw error;
+      const asksCode = hasCode && error.code !== 'CODE_EXPIRED';
+      return reply
+        .code(error.status)
+        .view('desk/views/signIn', { email: form.email ?? '', asksCode, problem: messageOf(error) });
+    }
+  });
+
+  desk.post('/sign-out', { config: { desk: true } }, async (request, reply) => {
+    await db.deleteFrom('deskSessions').where('tokenHash', '=', tokenHashOf(request)).execute();
+    return reply.clearCookie(COOKIE).redirect('/desk/sign-in', 303);
+  });
+}

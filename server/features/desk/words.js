@@ -1,0 +1,66 @@
+// How the desk writes things. It is in English, with each ride's times in its pickup's zone.
+/** @import { Ride } from '../rides/record.js' */
+import { wallClockAt } from '../../../src/shared/rules/localTime.js';
+import { formatMoney, zoneName } from '../../../src/shared/text/format.js';
+import { localeFor } from '../../../src/shared/text/locale.js';
+import { chargeOf } from '../rides/charge.js';
+import { referenceOf } from '../rides/reference.js';
+
+/** @typedef {{ record: Ride, firstName: string | null, lastName: string | null, email: string }} RideRow */
+
+const ENGLISH = localeFor('en', 'en-US');
+const DATES = localeFor('en', 'en-GB');
+
+/**
+ * @param {number} amount
+ * @param {string} currency
+ */
+export const money = (amount, currency) => formatMoney(ENGLISH, amount, currency);
+
+/**
+ * "Tue 5 Jan 2027, 09:30"
+ * @param {string | number} instant
+ * @param {string} timezone
+ */
+export const time = (instant, timezone) =>
+  DATES.dates({
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+    minute: '2-digit',
+  }).format(new Date(`${wallClockAt(instant, timezone)}Z`));
+
+/** @param {{ firstName: string | null, lastName: string | null, email: string }} rider */
+export const nameOf = ({ firstName, lastName, email }) =>
+  [firstName, lastName].filter(Boolean).join(' ') || email;
+
+/**
+ * A ride as a line of a list.
+ * @param {RideRow} row
+ * @param {string} [note]
+ */
+export function summaryOf(row, note) {
+  const ride = row.record;
+  const { total, currency } = chargeOf(ride);
+  return {
+    id: ride.id,
+    reference: referenceOf(ride.id),
+    when: `${time(ride.pickupAt, ride.pickupTimezone)}, ${zoneName(ENGLISH, ride.pickupTimezone)}`,
+    who: ride.passengerName ? `${ride.passengerName}, booked by ${nameOf(row)}` : nameOf(row),
+    from: ride.pickup.address,
+    to: ride.dropoff.address,
+    status: ENGLISH.t(`statuses.${ride.status}`),
+    total: money(total, currency),
+    note,
+  };
+}
+
+export const HELPERS = {
+  t: ENGLISH.t,
+  money,
+  time,
+  nameOf,
+  referenceOf,
+  zoneName: zoneName.bind(null, ENGLISH),
+};

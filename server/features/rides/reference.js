@@ -1,0 +1,36 @@
+// What people call a ride by. Both come from the end of its id, which is random.
+import { tidyAscii } from '../../../src/shared/rules/inputs.js';
+
+/** Crockford's base 32, which has no I, L, O or U to mistake. */
+const LETTERS = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+export const TAIL_LENGTH = 10;
+
+/**
+ * "K7QM-2XRD"
+ * @param {string} rideId
+ */
+export function referenceOf(rideId) {
+  const digits = parseInt(rideId.slice(-TAIL_LENGTH), 16).toString(32).padStart(8, '0');
+  const letters = digits.replace(/[a-v]/g, (digit) => LETTERS[parseInt(digit, 32)]);
+  return `${letters.slice(0, 4)}-${letters.slice(4)}`;
+}
+
+/** @param {string} rideId */
+export const receiptNumberOf = (rideId) =>
+  `${rideId.slice(-12, -8)}-${rideId.slice(-8, -4)}-${rideId.slice(-4)}`.toUpperCase();
+
+/**
+ * The end of the id that a typed reference, receipt number or id stands for.
+ * @param {string} typed
+ */
+export function tailOf(typed) {
+  const plain = tidyAscii(typed)
+    .toUpperCase()
+    .replace(/[\s\p{Pd}#ー]/gu, '')
+    .replace(/O/g, '0')
+    .replace(/[IL]/g, '1');
+  if (/^([\dA-F]{12}|[\dA-F]{32})$/.test(plain)) return plain.slice(-TAIL_LENGTH).toLowerCase();
+  if (plain.length !== 8 || [...plain].some((letter) => !LETTERS.includes(letter))) return null;
+  const value = [...plain].reduce((sum, letter) => sum * 32 + LETTERS.indexOf(letter), 0);
+  return value.toString(16).padStart(TAIL_LENGTH, '0');
+}
