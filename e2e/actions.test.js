@@ -14,6 +14,7 @@ import { describe, test } from 'node:test';
 import { en } from '../src/shared/text/en.js';
 import { ACCOUNT_ACTIONS } from './actions/account.js';
 import { CARD_ACTIONS } from './actions/cards.js';
+import { HELP_ACTIONS } from './actions/help.js';
 import { PASSKEY_ACTIONS } from './actions/passkeys.js';
 import { PLACE_ACTIONS } from './actions/places.js';
 import { RIDE_ACTIONS } from './actions/rides.js';
@@ -25,7 +26,7 @@ import { useApp } from './support/useApp.js';
 // Each part has its own server, since one allows only so many sign-ins from an address.
 const TABLE = {
   account: ACCOUNT_ACTIONS,
-  settings: { ...SETTINGS_ACTIONS, ...PASSKEY_ACTIONS },
+  settings: { ...SETTINGS_ACTIONS, ...PASSKEY_ACTIONS, ...HELP_ACTIONS },
   cards: CARD_ACTIONS,
   places: PLACE_ACTIONS,
   rides: RIDE_ACTIONS,

@@ -9,6 +9,10 @@ async function asNewRider({ install, inspect }) {
   await phone.tap(t('signIn.send'));
   await phone.sees(t('problems.EMAIL_INVALID'));
   await look('sign-in');
+  await phone.tap(t('help.title'));
+  await phone.sees(t('help.terms'));
+  await look('help-signed-out');
+  await phone.tap(t('common.back'));
   await phone.type(t('signIn.email'), email);
   await phone.tap(t('signIn.send'));
   await phone.isOn(t('signIn.codeTitle'));
@@ -77,6 +81,7 @@ async function asNewRider({ install, inspect }) {
 
 async function inSettings({ stack, signInAs, inspect }) {
   const rider = await returningRider(stack);
+  await stack.drive(await rider.book(), 'ASSIGNED', 'ON_BOARD', 'COMPLETED');
   const phone = await signInAs(rider, { passkeys: true });
   const { t, like, starting } = phone;
   const look = (name) => inspect(phone, name);
@@ -97,6 +102,20 @@ async function inSettings({ stack, signInAs, inspect }) {
   await phone.tap(starting(t('language.title')));
   await phone.isOn(t('language.title'));
   await look('language');
+  await back();
+
+  await phone.tap(t('help.title'));
+  await phone.sees(t('help.recent'), t('help.terms'));
+  await look('help');
+  await phone.tap(/John F/);
+  await phone.tap(t('help.kinds.LOST_ITEM'));
+  await phone.type(t('help.fields.LOST_ITEM'), 'A blue cashmere scarf, on the back seat');
+  await look('question-dialog');
+  await phone.tap(t('help.send'));
+  await phone.sees(t('help.waiting'));
+  await look('help-ride');
+  await back();
+  await phone.isOn(t('help.recent'));
   await back();
 
   const email = `a.rather.long.new.${rider.email}`;

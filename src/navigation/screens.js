@@ -7,6 +7,7 @@ import { ConfirmEmailScreen } from '../screens/changeEmail/ConfirmEmailScreen.js
 import { ConfirmScreen } from '../screens/confirm/ConfirmScreen.js';
 import { DataDeletionScreen } from '../screens/DataDeletionScreen.js';
 import { EditRideScreen } from '../screens/editRide/EditRideScreen.js';
+import { HelpScreen } from '../screens/help/HelpScreen.js';
 import { HomeScreen } from '../screens/home/HomeScreen.js';
 import { LanguageScreen } from '../screens/LanguageScreen.js';
 import { MessagesScreen } from '../screens/messages/MessagesScreen.js';
@@ -51,6 +52,8 @@ export const SCREENS = {
     above: 'SignIn',
     opensWith: hasEmail,
   },
+  // Under a name of its own, so that signing in or out leaves it as it does any other screen.
+  SignInHelp: { stage: 'signedOut', path: 'app/sign-in/help', load: () => HelpScreen, above: 'SignIn' },
   ProfileSetup: { stage: 'setup', path: 'app/welcome', load: () => ProfileSetupScreen },
   Home: { stage: 'ready', path: '', load: () => HomeScreen },
   AddressSearch: {
@@ -117,6 +120,7 @@ export const SCREENS = {
     opensWith: hasEmail,
   },
   Passkeys: { stage: 'ready', path: 'app/passkeys', load: () => PasskeysScreen, above: 'Profile' },
+  Help: { stage: 'ready', path: 'app/help/:id?', load: () => HelpScreen, above: 'Home' },
   DataDeletion: { stage: 'ready', path: 'app/deletion', load: () => DataDeletionScreen, above: 'Profile' },
 };
 

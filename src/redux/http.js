@@ -18,7 +18,9 @@ export const TIMEOUTS = {
   gateway: 75 * SECOND,
 };
 
-const PUBLIC_PATHS = ['/health', '/auth/code', '/auth/token', '/auth/passkey', '/auth/passkey/options'];
+/** Their replies are the same for everyone, and so outlast a sign-in. */
+const COMMON_PATHS = ['/health', '/markets'];
+const PUBLIC_PATHS = [...COMMON_PATHS, '/auth/code', '/auth/token', '/auth/passkey', '/auth/passkey/options'];
 
 export const http = axios.create({ baseURL: API_ADDRESS, timeout: TIMEOUTS.ordinary, validateStatus: null });
 
@@ -73,7 +75,8 @@ export async function callApi(request, { signal, dispatch, getState }) {
     .request({ ...request, signal, headers: { ...acceptLanguage(), ...authorization(token) } })
     .catch(() => null);
 
-  if (signal.aborted || token !== currentToken()) return { error: { code: 'ABORTED' } };
+  const isForAnotherRider = token !== currentToken() && !COMMON_PATHS.includes(request.url ?? '');
+  if (signal.aborted || isForAnotherRider) return { error: { code: 'ABORTED' } };
   if (!response || !isFromWorkingApi(response)) {
     dispatch(apiUnreachable());
     return { error: { code: 'OFFLINE' } };

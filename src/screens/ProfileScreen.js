@@ -52,6 +52,7 @@ export function ProfileScreen({ navigation }) {
           detail={t('language.name')}
           onPress={() => navigation.navigate('Language')}
         />
+        <Row icon="help-circle-outline" title={t('help.title')} onPress={() => navigation.navigate('Help')} />
       </View>
       <Section title={t('profile.account')}>
         <Row

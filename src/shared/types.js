@@ -62,6 +62,7 @@
  * @typedef {{
  *   SignIn: undefined,
  *   SignInCode: { email: string },
+ *   SignInHelp: undefined,
  *   ProfileSetup: undefined,
  *   Home: undefined,
  *   AddressSearch: { draft: DraftName, end: TripEnd } | undefined,
@@ -81,6 +82,7 @@
  *   ChangeEmail: undefined,
  *   ConfirmEmail: { email: string },
  *   Passkeys: undefined,
+ *   Help: { id: string } | undefined,
  *   DataDeletion: undefined,
  * }} Routes
  */

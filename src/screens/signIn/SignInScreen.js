@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '../../components/actions/ActionButton.js';
 import { ActionStatus } from '../../components/actions/ActionStatus.js';
+import { Button } from '../../components/Button.js';
 import { Notice } from '../../components/Notice.js';
 import { EmailField } from '../../components/profile/EmailField.js';
 import { Screen } from '../../components/Screen.js';
@@ -11,6 +12,7 @@ import { Text } from '../../components/Text.js';
 import { Title } from '../../components/Title.js';
 import { Vehicle } from '../../components/vehicles/Vehicle.js';
 import { sendCode } from '../../redux/actions/account.js';
+import { ridesApi } from '../../redux/api/ridesApi.js';
 import { usePasskeysWork } from '../../redux/hooks/usePasskeysWork.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks/useStore.js';
 import { restoreSession } from '../../redux/session.js';
@@ -50,6 +52,8 @@ export function SignInScreen({ navigation }) {
   const { action, control, submit } = useEmailForm(sendCode, (email) =>
     navigation.navigate('SignInCode', { email }),
   );
+  // Help is most wanted when the API cannot be reached, so the operator's number is stored now.
+  ridesApi.useMarketsQuery(undefined, { selectFromResult: () => ({}) });
   const headroom = Math.max(0, height - ROOM_FOR_CAR) * 0.45;
 
   return (
@@ -68,9 +72,12 @@ export function SignInScreen({ navigation }) {
         </>
       }
     >
-      <Text variant="label" tone="accent" style={styles.brand}>
-        {t('app.name')}
-      </Text>
+      <View style={[layout.row, styles.top]}>
+        <Text variant="label" tone="accent" style={layout.fill}>
+          {t('app.name')}
+        </Text>
+        <Button kind="link" title={t('help.title')} onPress={() => navigation.navigate('SignInHelp')} />
+      </View>
       {height / fontScale >= ROOM_FOR_CAR && (
         <View style={{ paddingTop: headroom, paddingBottom: headroom / 3 }}>
           <Vehicle classCode="SEDAN" width={Math.min(width, size.column) - 2 * space.gutter} />
@@ -85,4 +92,4 @@ export function SignInScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ brand: { marginTop: space.xl } });
+const styles = StyleSheet.create({ top: { marginTop: space.lg } });

@@ -46,6 +46,12 @@ export const accountRoutes = (api) => ({
   'POST /me/devices': () => reply(204),
   'GET /me/notifications': () => api.notifications,
   'PATCH /me/notifications': ({ body }) => (api.notifications = { ...api.notifications, ...body }),
+  'GET /reservations/:id/questions': () => ({ questions: api.questions }),
+  'POST /reservations/:id/questions': ({ body }) => {
+    const others = api.questions.filter(({ id }) => id !== body.id);
+    api.questions = [...others, { ...body, at: NOW, answer: null, answeredAt: null }];
+    return api.questions.at(-1);
+  },
   'POST /me/deletion': () => reply(202),
   'GET /places/reverse': ({ params }) => ({ place: placeAt(params) }),
   'GET /places/search': ({ params }) => ({

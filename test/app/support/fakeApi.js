@@ -19,6 +19,7 @@ export function startFakeApi(state) {
     standIns: { mail: false, search: false, routes: false },
     passkeyDomain: null,
     passkeys: [],
+    questions: [],
     notifications: Object.fromEntries(PUSH_KINDS.map((kind) => [kind, true])),
     clockOffset: 0,
     reachable: true,

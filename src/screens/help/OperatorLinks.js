@@ -1,0 +1,97 @@
+/** @import { State } from '../../redux/store.js' */
+/** @import { Reservation } from '../../shared/rules/types.js' */
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { Notice } from '../../components/Notice.js';
+import { Pending } from '../../components/Pending.js';
+import { Row } from '../../components/Row.js';
+import { Section } from '../../components/Section.js';
+import { Text } from '../../components/Text.js';
+import { ridesApi } from '../../redux/api/ridesApi.js';
+import { useAppSelector } from '../../redux/hooks/useStore.js';
+import { selectMarkets } from '../../redux/selectors.js';
+import { dial } from '../../shared/device/dialler.js';
+import { marketAt } from '../../shared/rules/markets.js';
+import { formatPhone } from '../../shared/text/formatPhone.js';
+
+/**
+ * The ride's market; else where the rider is, or was last picked up; else the first.
+ * @param {State} state
+ * @param {Reservation | undefined} ride
+ */
+function selectLikeliestMarket(state, ride) {
+  const markets = selectMarkets(state);
+  const places = [state.whereabouts.here, state.saved.lastPickup];
+  return (
+    markets.find(({ id }) => id === ride?.marketId) ??
+    places.map((place) => place && marketAt(markets, place)).find(Boolean) ??
+    markets.at(0)
+  );
+}
+
+/**
+ * How to reach the operator, and what it has published. It needs no connection once the markets are stored.
+ * @param {{ ride: Reservation | undefined }} props
+ */
+export function OperatorLinks({ ride }) {
+  const { t } = useTranslation();
+  const market = useAppSelector((state) => selectLikeliestMarket(state, ride));
+  const { error, refetch } = ridesApi.useMarketsQuery();
+  const [unopened, setUnopened] = useState(/** @type {string | null} */ (null));
+  if (!market) return <Pending error={error} onRetry={refetch} />;
+
+  const { name, phone, email, termsUrl, privacyUrl } = market;
+  const subject = ride?.reference
+    ? `?subject=${encodeURIComponent(t('help.subject', { reference: ride.reference }))}`
+    : '';
+
+  /**
+   * @param {Promise<unknown>} opening
+   * @param {string} address What the rider can take to another device.
+   */
+  const watch = (opening, address) =>
+    opening.then(
+      () => setUnopened(null),
+      () => setUnopened(address),
+    );
+
+  return (
+    <>
+      <Section title={name}>
+        {phone && (
+          <Row
+            icon="call-outline"
+            title={t('help.call')}
+            detail={formatPhone(phone)}
+            onPress={() => watch(dial(phone), formatPhone(phone))}
+          />
+        )}
+        {email && (
+          <Row
+            icon="mail-outline"
+            title={t('help.email')}
+            detail={email}
+            onPress={() => watch(Linking.openURL(`mailto:${email}${subject}`), email)}
+          />
+        )}
+        {!phone && !email && <Text tone="muted">{t('help.noContact')}</Text>}
+        {termsUrl && (
+          <Row
+            icon="document-text-outline"
+            title={t('help.terms')}
+            onPress={() => watch(Linking.openURL(termsUrl), termsUrl)}
+          />
+        )}
+        {privacyUrl && (
+          <Row
+            icon="shield-checkmark-outline"
+            title={t('help.privacy')}
+            onPress={() => watch(Linking.openURL(privacyUrl), privacyUrl)}
+          />
+        )}
+      </Section>
+      <Notice message={unopened && t('help.unopened', { address: unopened })} />
+    </>
+  );
+}
