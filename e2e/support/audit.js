@@ -50,7 +50,7 @@ function enlargeText() {
   return () => texts.forEach(({ style, own }) => Object.assign(style, own));
 }
 
-async function violations(page) {
+export async function violations(page) {
   for (const frame of page.frames()) {
     if (!(await frame.evaluate(() => 'axe' in window))) await frame.evaluate(axe.source);
   }

@@ -11,8 +11,8 @@ const FAILURES = fileURLToPath(new URL('../../dist/e2e', import.meta.url));
  * One server and one browser for the checks of a `describe`. A check fails on any error that the app
  * leaves uncaught, and a failure leaves a picture of the screen in dist/e2e.
  */
-export function useApp() {
-  const stack = useStack({ web: true });
+export function useApp(options) {
+  const stack = useStack({ web: true, ...options });
   let browser;
   before(async () => {
     browser = await launchBrowser();

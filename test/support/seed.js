@@ -4,6 +4,7 @@ import { loadMarkets } from '../../server/features/markets/load.js';
 import { captured, withPayment } from '../../server/features/rides/payment.js';
 import { fareFor } from '../../server/features/quotes/pricing.js';
 import { rowFor } from '../../server/features/rides/consequences.js';
+import { entriesOf } from '../../server/features/rides/entries.js';
 import { movedTo, newRide } from '../../server/features/rides/lifecycle.js';
 import { HOUR, MINUTE } from '../../src/shared/rules/limits.js';
 import { USUAL_DETAILS } from '../../src/shared/rules/rideDetails.js';
@@ -43,7 +44,7 @@ export function bookedRide({ userId = newId(), bookedAt, pickupAt = null, variet
   const card = { id: newId(), brand: 'Visa', last4: '1111', expMonth: 12, expYear: 2099 };
   const hold = {
     orderId: `${id}-seeded`,
-    transactionId: id.slice(-8),
+    transactionId: id.slice(-12),
     amount: fare.total,
     card: { brand: 'Visa', last4: '1111' },
     placedAt: new Date(bookedAt).toISOString(),
@@ -86,5 +87,12 @@ export async function seedPastRides(db, userId, count) {
       Date.now(),
     ),
   );
-  while (rows.length > 0) await db.insertInto('rides').values(rows.splice(0, 1000)).execute();
+  while (rows.length > 0) {
+    const batch = rows.splice(0, 1000);
+    await db.insertInto('rides').values(batch).execute();
+    await db
+      .insertInto('entries')
+      .values(batch.flatMap(({ record }) => entriesOf(record)))
+      .execute();
+  }
 }

@@ -50,7 +50,7 @@ function takenBack(ride, sequence, now) {
   if (!isBeforeBoarding(ride.status) || sequence <= (ride.takenBack?.sequence ?? 0)) return ride;
   const timeline = { ...ride.timeline };
   /** @type {Status} */
-  let status = isStage(ride.status) ? 'CONFIRMED' : ride.status;
+  let status = 'CONFIRMED';
   for (const stage of STAGES) {
     const stated = ride.stages[stage];
     delete timeline[stage];

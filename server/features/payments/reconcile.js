@@ -100,7 +100,7 @@ const fingerprintOf = ({ revision, calls }) => [revision, ...calls.map(({ id, st
  * @param {Context} context
  * @param {string} rideId
  */
-async function reconcileRide(context, rideId) {
+export async function reconcileRide(context, rideId) {
   for (let tries = 1; tries <= TRIES; tries += 1) {
     const books = await readBooks(context.db, rideId);
     const ledger = await ledgerOf(context, rideId).catch((error) => {

@@ -12,6 +12,7 @@ import { isUnfinished, makeCall, readBooks, takeOver, unchanged } from './calls.
 import { carryOn, conclude, readBackCapture } from './conclude.js';
 import { sendHold } from './holds.js';
 import { newOrderId } from './orders.js';
+import { reconcileRide } from './reconcile.js';
 
 /**
  * Takes a step that needs no call of its own, unless the ride has changed since it was read.
@@ -71,7 +72,10 @@ async function takeStep(context, books, ride, step) {
       const request = { amount: step.amount, orderId: newOrderId(ride.id, step.byDesk ? 'desk' : 'refund') };
       return makeCall(context, { ...owner, kind: 'refund', transactionId, request }, guard, async (call) => {
         const refund = { ...request, amount: toDecimal(step.amount, ride.fare.currency) };
-        return conclude(context, call, await gateway.refund(transactionId, refund));
+        const outcome = await gateway.refund(transactionId, refund);
+        await conclude(context, call, outcome);
+        // It may be too large only because Braintree's panel has refunded some, which the daily run has yet to see.
+        if (outcome.is === 'refused' && outcome.reason === 'hard') await reconcileRide(context, ride.id);
       });
     }
   }

@@ -86,7 +86,9 @@ export function refunded(ride, refund) {
   const { refunds } = ride.payment;
   if (refunds.some(({ transactionId }) => transactionId === refund.transactionId)) return ride;
   const left = refundPending(ride) - refund.amount;
-  return withPayment(ride, {
+  // With less of the sale left, a refund that was refused as too large is worth another try.
+  const reopened = notGivenBack(ride, refund.refundedId, 'void');
+  return withPayment(reopened, {
     refunds: [...refunds, refund],
     ...(refund.byDesk ? { promised: left > 0 ? promiseOf(left) : null } : NO_SETBACKS),
   });

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { applyEvent } from '../../../server/features/dispatch/applyEvent.js';
 import { amountOwed } from '../../../server/features/rides/charge.js';
+import { feeToCancel } from '../../../server/features/rides/deadlines.js';
 import { HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
 import { forAll } from '../../support/property.js';
 import { bookedRide } from '../../support/seed.js';
@@ -71,5 +72,87 @@ test('of the amounts stated for a toll the highest sequence wins, whenever the c
   });
   forAll(stories, ([toll, events]) =>
     assert.equal(amountOwed(events.reduce(apply, RIDE)), RIDE.fare.total + toll),
+  );
+});
+
+const numbered = (events) =>
+  events.map((event, index) => ({
+    ...event,
+    sequence: index + 1,
+    occurredAt: new Date(BOOKED_AT + index * MINUTE).toISOString(),
+  }));
+const shuffled = (events) => fc.shuffledSubarray([...events, ...events], { minLength: 2 * events.length });
+
+test('around an assignment that is taken back, any order ends with the right chauffeur and status', () => {
+  const story = numbered([
+    { assignment: chauffeur('Marcus') },
+    { status: 'EN_ROUTE' },
+    { status: 'ARRIVED' },
+    { assignment: null },
+    { assignment: chauffeur('Elena') },
+    { status: 'EN_ROUTE' },
+  ]);
+  for (const [length, status, name] of [
+    [4, 'CONFIRMED'],
+    [5, 'ASSIGNED', 'Elena'],
+    [6, 'EN_ROUTE', 'Elena'],
+  ]) {
+    forAll(shuffled(story.slice(0, length)), (events) => {
+      const ride = events.reduce(apply, RIDE);
+      assert.deepEqual(
+        [ride.status, ride.assignment?.chauffeurFirstName, ride.timeline.ARRIVED],
+        [status, name, undefined],
+      );
+    });
+  }
+});
+
+test('in any order, extras above the limit are never owed, and the last word under it is', () => {
+  const stories = fc
+    .array(fc.nat(60_000), { minLength: 1, maxLength: 5 })
+    .chain((tolls) =>
+      fc.tuple(
+        fc.constant(tolls.at(-1)),
+        shuffled(
+          numbered(tolls.map((amount) => ({ status: 'COMPLETED', extras: [{ kind: 'TOLL', amount }] }))),
+        ),
+      ),
+    );
+  forAll(stories, ([last, events]) => {
+    const ride = events.reduce((before, event) => {
+      const after = apply(before, event);
+      assert.ok(amountOwed(after) <= RIDE.fare.total + 20_000);
+      return after;
+    }, RIDE);
+    assert.equal(ride.extrasInReview?.TOLL.amount ?? amountOwed(ride) - RIDE.fare.total, last);
+    assert.equal(ride.extrasInReview !== null, last > 20_000);
+  });
+});
+
+test('no move of the pickup makes a cancellation that is free at that moment cost money', () => {
+  const minutes = fc.integer({ min: 0, max: 400 });
+  const status = fc.constantFrom('CONFIRMED', 'EN_ROUTE', 'ARRIVED');
+  forAll(
+    fc.option(minutes),
+    status,
+    fc.array(fc.tuple(fc.nat(90), minutes), { maxLength: 4 }),
+    (lead, reached, moves) => {
+      const pickupAt = lead === null ? null : new Date(BOOKED_AT + (60 + lead) * MINUTE).toISOString();
+      const [first] = numbered([
+        { status: reached, ...(reached !== 'CONFIRMED' && { assignment: chauffeur('Elena') }) },
+      ]);
+      let [ride, now] = [apply(bookedRide({ bookedAt: BOOKED_AT, pickupAt }), first), BOOKED_AT];
+      moves.forEach(([wait, ahead], index) => {
+        now += wait * MINUTE;
+        const event = {
+          sequence: index + 2,
+          occurredAt: new Date(now).toISOString(),
+          pickupAt: new Date(now + ahead * MINUTE).toISOString(),
+        };
+        const moved = applyEvent(ride, event, { now, extrasOpenSince: BOOKED_AT });
+        assert.ok(feeToCancel(moved, now) <= feeToCancel(ride, now));
+        ride = moved;
+      });
+    },
   );
 });

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { fareFor } from '../../../server/features/quotes/pricing.js';
+import { fareLines } from '../../../src/shared/rules/lines.js';
 import { fromDecimal, toDecimal } from '../../../src/shared/rules/money.js';
 import { forAll } from '../../support/property.js';
 
@@ -58,6 +59,43 @@ test('lines are whole, sum to the total, and never fall with distance', () => {
         Math.abs(distanceFare - (meters / 1000) * rate.perKm * (currency === 'USD' ? 100 : 1)) <= 0.500001,
       );
       assert.ok(fareFor(priced, 'SEDAN', meters + more).total >= total);
+    },
+  );
+});
+
+test('under any rate card the lines are whole, sum to the total, and a minimum or flat fare is met exactly', () => {
+  const cents = (most) => fc.integer({ min: 1, max: most }).map((amount) => amount / 100);
+  const cards = fc.record({
+    rate: fc.record({
+      base: cents(9000),
+      perMile: cents(900),
+      minimum: cents(20_000),
+      gratuityPercent: cents(2500),
+    }),
+    taxName: fc.constantFrom(null, 'VAT'),
+    taxPercent: cents(2500),
+    fees: fc.oneof(
+      cents(900),
+      fc.array(fc.record({ name: fc.constant('Fee'), amount: cents(900) }), { maxLength: 3 }),
+    ),
+  });
+  forAll(
+    cards,
+    fc.nat(500_000),
+    fc.option(cents(20_000), { nil: undefined }),
+    ({ rate, ...card }, meters, flat) => {
+      const fare = fareFor({ ...card, currency: 'USD', rates: { SEDAN: rate } }, 'SEDAN', meters, flat);
+      const amounts = fareLines(fare).map(({ amount }) => amount);
+      assert.ok(amounts.every((amount) => Number.isInteger(amount) && amount >= 0));
+      assert.equal(
+        amounts.reduce((sum, amount) => sum + amount),
+        fare.total,
+      );
+      const byRates = rate.base * 100 + (meters / 1609.344) * rate.perMile * 100;
+      assert.ok(
+        Math.abs(fare.baseFare + fare.distanceFare - (flat * 100 || Math.max(byRates, rate.minimum * 100))) <=
+          0.501,
+      );
     },
   );
 });

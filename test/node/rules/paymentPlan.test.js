@@ -2,13 +2,15 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setBack } from '../../../server/features/payments/pace.js';
-import { amountPaid } from '../../../server/features/rides/charge.js';
+import { amountKept, amountPaid, totalOf } from '../../../server/features/rides/charge.js';
 import {
   captured,
   held,
   notGivenBack,
+  promiseOf,
   refunded,
   uncaptured,
+  withPayment,
 } from '../../../server/features/rides/payment.js';
 import { isSettled, nextPaymentStep } from '../../../server/features/rides/plan.js';
 import { MINUTE } from '../../../src/shared/rules/limits.js';
@@ -22,12 +24,18 @@ function follow(start, settledIds) {
   let ride = start;
   for (let steps = 0, step; (step = nextPaymentStep(ride)); steps += 1) {
     assert.ok(steps < 30, 'the plan goes round in circles');
-    const { action, amount, hold, capture } = step;
+    const { action, amount, hold, capture, byDesk } = step;
     const transactionId = crypto.randomUUID();
     if (action === 'hold') ride = held(ride, { transactionId, amount });
     else if (action === 'capture') ride = captured(ride, { transactionId: hold.transactionId, amount });
     else if (action === 'refund')
-      ride = refunded(ride, { transactionId, refundedId: capture.transactionId, amount, kind: 'CORRECTION' });
+      ride = refunded(ride, {
+        transactionId,
+        refundedId: capture.transactionId,
+        amount,
+        kind: byDesk ? 'OPERATOR' : 'CORRECTION',
+        byDesk,
+      });
     else if (settledIds.includes(capture.transactionId))
       ride = notGivenBack(ride, capture.transactionId, 'void');
     else ride = uncaptured(ride, capture.transactionId);
@@ -64,5 +72,23 @@ test('pauses never shrink, and in an outage never pass a minute', () => {
       BOOKED_AT;
     assert.ok(pauseAfter(setbacks) >= pauseAfter(setbacks - 1));
     assert.ok(reason !== 'outage' || pauseAfter(setbacks) <= MINUTE);
+  });
+});
+
+test("among tolls that rise and fall, the desk's refunds are made in full, are never charged again, and never pass what was paid", () => {
+  const paid = completedRide({ bookedAt: BOOKED_AT });
+  forAll(fc.array(fc.tuple(fc.boolean(), fc.nat(20_000)), { maxLength: 8 }), (changes) => {
+    let ride = paid;
+    for (const [isRefund, amount] of changes) {
+      const before = amountPaid(ride);
+      const promised = promiseOf(Math.min(amount, amountKept(ride)));
+      const changed = isRefund ? withPayment(ride, { promised }) : { ...ride, extras: { TOLL: { amount } } };
+      ride = follow(
+        changed,
+        ride.payment.captures.map(({ transactionId }) => transactionId),
+      );
+      if (isRefund) assert.equal(amountPaid(ride), before - promised.amount);
+      assert.ok(amountPaid(ride) >= 0 && amountPaid(ride) <= totalOf(ride) && isSettled(ride));
+    }
   });
 });

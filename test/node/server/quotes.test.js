@@ -138,6 +138,53 @@ describe('places and quotes', () => {
     );
   });
 
+  test("a market's rate card decides its classes, flat fares, minimum, named lines, hours and reach", async () => {
+    const rider = await stack.signUp();
+    const hotel = { address: 'The Langham', lat: 41.8886, lng: -87.6275 };
+    const ohare = { address: "O'Hare", lat: 41.9786, lng: -87.9048 };
+    const ask = (pickup, dropoff, pickupAt = stack.ahead(5 * HOUR)) =>
+      rider.api('POST', '/quotes', { pickup, dropoff, pickupAt });
+    const bases = async (...trip) =>
+      (await ok(ask(...trip))).quotes.map(({ classCode, basis }) => `${classCode} ${basis}`);
+    for (const trip of [
+      [hotel, ohare],
+      [ohare, hotel],
+    ])
+      assert.deepEqual(await bases(...trip), ['SEDAN FLAT_FARE', 'SUV FLAT_FARE', 'VAN undefined']);
+    assert.deepEqual(await bases(hotel, { ...hotel, lat: 41.9 }), [
+      'SEDAN MINIMUM_FARE',
+      'SUV MINIMUM_FARE',
+      'VAN MINIMUM_FARE',
+    ]);
+
+    const ride = await rider.book({ pickup: ohare, dropoff: hotel, pickupAt: stack.ahead(5 * HOUR) });
+    assert.deepEqual(
+      ride.charge.lines.map(({ label, amount }) => [label, amount]),
+      [
+        ['Flat fare', 9500],
+        ['Gratuity', 1710],
+        ['City ground transportation tax', 350],
+        ['Booking fee', 400],
+      ],
+    );
+    await stack.drive(ride, { status: 'COMPLETED', extras: [{ kind: 'STOP', amount: 15000 }] });
+    assert.deepEqual(await stack.money(ride), ['captured 119.60', 'captured 150.00']);
+
+    await refused(ask(hotel, ohare, null), 422, 'NO_ON_DEMAND');
+    assert.match(
+      (
+        await refused(
+          ask(PLAZA, { address: 'Pittsburgh', lat: 40.4406, lng: -79.9959 }),
+          422,
+          'TRIP_TOO_LONG',
+        )
+      ).message,
+      /500 km/,
+    );
+    const { markets } = await ok(stack.api('GET', '/markets'));
+    assert.deepEqual(markets[2].classes[0], { code: 'SEDAN', models: 'E-Class or similar' });
+  });
+
   test('each broken rule is named', async () => {
     const rider = await stack.signIn();
     for (const [trip, code] of [

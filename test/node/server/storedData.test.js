@@ -5,9 +5,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { startSandbox } from '../../../sandbox/start.js';
+import { entriesOf } from '../../../server/features/rides/entries.js';
 import { ok } from '../../support/clients.js';
 import { connect, sell } from '../sandbox/support.js';
 import { runSql, scratchDatabase } from '../../support/database.js';
+import { bookedRide } from '../../support/seed.js';
 import { startStack } from '../../support/stack.js';
 
 const fixture = (name) => readFileSync(new URL(`../../fixtures/0.1.0/${name}`, import.meta.url), 'utf8');
@@ -52,6 +54,15 @@ test('a database written by 0.1.0 opens whole, and its waiting job runs', async 
     assert.deepEqual(asFarAs(reply, await ok(stack.api('GET', path, { token }))), reply, path);
   }
   assert.equal((await stack.db.selectFrom('chargeRecords').selectAll().execute()).length, 1);
+  const stored = await stack.db.selectFrom('rides').select('record').execute();
+  const entries = await stack.db.selectFrom('entries').selectAll().orderBy('transactionId').execute();
+  const [erased, kept] = [true, false].map((isErased) =>
+    entries.filter(({ rideId }) => (rideId === null) === isErased),
+  );
+  const expected = stored.flatMap(({ record }) => entriesOf(record));
+  assert.deepEqual([erased.length, kept.length > 0, new Set(kept)], [1, true, new Set(expected)]);
+  const fields = (ride) => [ride, ride.payment].map((part) => Object.keys(part).sort());
+  for (const { record } of stored) assert.deepEqual(fields(record), fields(bookedRide({ bookedAt: 0 })));
   await stack.drain();
   assert.equal(
     (await ok(stack.sandbox('GET', `/dispatch/${undeliveredRideId}`))).ride.passengerName,
