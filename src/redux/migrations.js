@@ -22,6 +22,9 @@ const withAddedFields = (ride) => ({
   passengerName: null,
   passengerPhone: null,
   flightNumber: null,
+  reference: '',
+  cancelNote: null,
+  movedFrom: null,
   marketId: '',
   relay: {
     phone: null,
@@ -29,7 +32,15 @@ const withAddedFields = (ride) => ({
     until: isOpen(ride.status) ? null : ride.updatedAt,
     lastReply: 0,
   },
-  charge: { ...ride.charge, due: dueOf(ride), refunds: [], needsAuthentication: false },
+  charge: {
+    ...ride.charge,
+    due: dueOf(ride),
+    refunds: [],
+    needsAuthentication: false,
+    refundPending: 0,
+    extrasInReview: false,
+    operator: { ...ride.charge.operator, taxId: null, licence: null },
+  },
 });
 
 /**

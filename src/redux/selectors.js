@@ -1,9 +1,11 @@
-/** @import { Reservation } from '../shared/rules/types.js' */
+/** @import { Point, Reservation } from '../shared/rules/types.js' */
 /** @import { DraftName, Routes } from '../shared/types.js' */
 /** @import { State } from './store.js' */
 import { createSelector } from '@reduxjs/toolkit';
+import { classesOf } from '../shared/rateCard.js';
 import { needsAnotherCard, wasCancelledForRider } from '../shared/rides.js';
 import { LIMITS } from '../shared/rules/limits.js';
+import { marketAt } from '../shared/rules/markets.js';
 import { isRelayOpen } from '../shared/rules/relay.js';
 import { BLANK_DRAFT, draftOf, withFlightInPlace, withLocalTime } from '../shared/trips.js';
 import { pastOf, upcomingOf } from './rideOrder.js';
@@ -32,6 +34,13 @@ export const selectPlaces = (state) => state.saved.places;
 
 /** @param {State} state */
 export const selectMarkets = (state) => state.saved.markets;
+
+/**
+ * @param {State} state
+ * @param {Point | null} pickup
+ */
+export const selectMarketAt = (state, pickup) =>
+  pickup ? marketAt(selectMarkets(state), pickup) : undefined;
 
 /** @param {State} state */
 const selectRides = (state) => state.saved.rides;
@@ -92,11 +101,12 @@ export function selectPickupDoubt(state) {
 
 const selectBookingDraft = createSelector(
   [(/** @type {State} */ state) => state.drafts.booking, selectUsualPickup, selectMarkets],
-  (chosen, usualPickup, markets) =>
-    withFlightInPlace(
-      markets,
-      withLocalTime({ ...BLANK_DRAFT, ...chosen, pickup: chosen.pickup ?? usualPickup }),
-    ),
+  (chosen, usualPickup, markets) => {
+    const pickup = chosen.pickup ?? usualPickup;
+    // Only a class that the rider did not choose gives way to the market's first.
+    const [{ code: classCode }] = classesOf(pickup ? marketAt(markets, pickup) : undefined, undefined);
+    return withFlightInPlace(markets, withLocalTime({ ...BLANK_DRAFT, classCode, ...chosen, pickup }));
+  },
 );
 
 /** The rider's changes lie over the ride as it is now, so that they undo nobody else's. */

@@ -12,6 +12,7 @@ import { Section } from '../components/Section.js';
 import { Text } from '../components/Text.js';
 import { Title } from '../components/Title.js';
 import { MissingRide } from '../components/trip/MissingRide.js';
+import { Reference } from '../components/trip/Reference.js';
 import { Stops } from '../components/trip/Stops.js';
 import { useAppSelector } from '../redux/hooks/useStore.js';
 import { selectOnline } from '../redux/selectors.js';
@@ -22,11 +23,12 @@ import { receiptOf } from '../shared/receipt/receiptOf.js';
 import { needsAnotherCard } from '../shared/rides.js';
 import { isOpen } from '../shared/rules/status.js';
 import { AfterRideContact } from './common/AfterRideContact.js';
+import { BackAndHelp } from './common/BackAndHelp.js';
 import { RideCardDialog } from './common/RideCardDialog.js';
 import { useLiveRide } from './common/useLiveRide.js';
 
-/** @param {{ ride: Reservation, onBack: () => void }} props */
-function Receipt({ ride, onBack }) {
+/** @param {{ ride: Reservation }} props */
+function Receipt({ ride }) {
   const { t } = useTranslation();
   const locale = useLocale();
   const online = useAppSelector(selectOnline);
@@ -50,7 +52,7 @@ function Receipt({ ride, onBack }) {
 
   return (
     <Screen
-      onBack={onBack}
+      header={<BackAndHelp rideId={ride.id} />}
       footer={
         <>
           <Notice message={sharing === 'failed' && t('receipt.shareFailed')} />
@@ -71,21 +73,27 @@ function Receipt({ ride, onBack }) {
       </View>
       <PaymentAlert ride={ride} disabled={!online} onPress={() => setPaying(true)} />
       {ride.cancelReason && <Text>{t(`cancelReasons.${ride.cancelReason}`)}</Text>}
+      <Notice tone="accent" message={ride.cancelNote && t('ride.cancelNote', { note: ride.cancelNote })} />
       <Section title={t('receipt.charges')}>
         <Facts facts={receipt.lines} total={receipt.total} />
       </Section>
+      <Notice tone="accent" message={receipt.chargeNote} />
       <Section title={t('receipt.payment')}>
         <Facts facts={receipt.payments} />
       </Section>
+      <Notice tone="accent" message={receipt.paymentNote} />
       <AfterRideContact ride={ride} />
       <Section title={t('ride.trip')}>
         <Stops pickup={ride.pickup} dropoff={ride.dropoff} />
       </Section>
+      <Reference reference={ride.reference} />
       <Facts facts={receipt.trip} />
       <Text variant="small" tone="muted">
         {receipt.zoneNote}
       </Text>
-      <Text variant="small" tone="muted">{`${receipt.operator.name}\n${receipt.operator.address}`}</Text>
+      <Text variant="small" tone="muted">
+        {[receipt.operator.name, ...receipt.operator.details].join('\n')}
+      </Text>
       {paying && <RideCardDialog ride={ride} onClose={() => setPaying(false)} />}
     </Screen>
   );
@@ -100,7 +108,7 @@ export function ReceiptScreen({ navigation, route }) {
     if (early) navigation.replace('RideStatus', route.params);
   }, [early, navigation, route.params]);
   return ride && !early ? (
-    <Receipt ride={ride} onBack={navigation.goBack} />
+    <Receipt ride={ride} />
   ) : (
     <MissingRide loading={loading || early} onBack={navigation.goBack} />
   );

@@ -17,11 +17,12 @@ export const isApplied = (ride, changes) =>
   !(changes.paymentMethodId && needsAnotherCard(ride));
 
 /**
- * Whether changes made to `opened` would undo a later change, or put an unseen amount on a card.
+ * Whether changes made to `opened` would undo a later change, such as dispatch's to the time, or put an unseen amount on a card.
  * @param {Reservation} opened
  * @param {Reservation} current
  * @param {RideChanges} changes
  */
 export const conflicts = (opened, current, changes) =>
   fieldsOf(changes).some((field) => current[field] !== opened[field] && current[field] !== changes[field]) ||
+  (changes.quoteId !== undefined && current.pickupAt !== opened.pickupAt) ||
   (changes.paymentMethodId !== undefined && current.charge.total !== opened.charge.total);

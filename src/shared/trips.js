@@ -86,10 +86,12 @@ export const draftOf = ({ pickup, dropoff, classCode, type, pickupAt, pickupTime
 /**
  * What the app can refuse without asking the API.
  * @param {Draft} draft
+ * @param {MarketFacts | undefined} market
  * @param {number} now
  */
-export function draftProblem({ pickup, dropoff, when }, now) {
+export function draftProblem({ pickup, dropoff, when }, market, now) {
   if (pickup?.served === false) return 'NO_MARKET';
+  if (!when && market?.onDemand === false) return 'NO_ON_DEMAND';
   if (when?.unclear) return 'PICKUP_TIME_UNCLEAR';
   return (
     (pickup && dropoff && distanceProblem(pickup, dropoff)) ?? pickupTimeProblem(when?.instant ?? null, now)

@@ -1,9 +1,10 @@
+/** @import { Classes } from '../../shared/rateCard.js' */
 /** @import { ClassCode, Fare } from '../../shared/rules/types.js' */
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { formatMoney } from '../../shared/text/format.js';
-import { CAPACITY, CLASS_CODES } from '../../shared/rules/vehicleClasses.js';
+import { CAPACITY } from '../../shared/rules/vehicleClasses.js';
 import { colors, layout, space } from '../../shared/theme.js';
 import { Placeholder } from '../Pending.js';
 import { Tappable } from '../Tappable.js';
@@ -11,19 +12,20 @@ import { Text } from '../Text.js';
 import { Vehicle } from '../vehicles/Vehicle.js';
 
 /**
- * The four classes with their fixed prices. It runs edge to edge, so give it a parent with gutters.
+ * A market's classes with their fixed prices. It runs edge to edge, so give it a parent with gutters.
  * @param {object} props
+ * @param {Classes} props.classes
  * @param {ClassCode} props.selected
  * @param {(Fare & { classCode: ClassCode })[] | undefined} props.fares
  * @param {boolean} props.pricing
  * @param {(classCode: ClassCode) => void} props.onSelect
  */
-export function ClassList({ selected, fares, pricing, onSelect }) {
+export function ClassList({ classes, selected, fares, pricing, onSelect }) {
   const { t } = useTranslation();
   const locale = useLocale();
   return (
     <View role="radiogroup" aria-label={t('trip.vehicleClass')} style={styles.list}>
-      {CLASS_CODES.map((code) => {
+      {classes.map(({ code, models }) => {
         const fare = fares?.find(({ classCode }) => classCode === code);
         const name = t(`classes.${code}`);
         const capacity = [
@@ -37,7 +39,7 @@ export function ClassList({ selected, fares, pricing, onSelect }) {
             key={code}
             role="radio"
             aria-checked={checked}
-            label={[name, capacity, price].filter(Boolean).join(', ')}
+            label={[name, models, capacity, price].filter(Boolean).join(', ')}
             onPress={() => onSelect(code)}
             style={[layout.row, styles.option, checked && styles.checked]}
           >
@@ -53,6 +55,7 @@ export function ClassList({ selected, fares, pricing, onSelect }) {
                   pricing && <Placeholder width={56} />
                 )}
               </View>
+              {models !== null && <Text variant="small">{models}</Text>}
               <Text variant="small" tone="muted">
                 {capacity}
               </Text>

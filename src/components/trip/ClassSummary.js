@@ -5,13 +5,14 @@ import { layout } from '../../shared/theme.js';
 import { Text } from '../Text.js';
 import { Vehicle } from '../vehicles/Vehicle.js';
 
-/** @param {{ classCode: ClassCode, detail: string }} props */
-export function ClassSummary({ classCode, detail }) {
+/** @param {{ classCode: ClassCode, models: string | null, detail: string }} props */
+export function ClassSummary({ classCode, models, detail }) {
   const { t } = useTranslation();
   return (
     <View style={layout.row}>
       <View style={layout.fill}>
         <Text variant="action">{t(`classes.${classCode}`)}</Text>
+        {models !== null && <Text variant="small">{models}</Text>}
         <Text variant="small" tone="muted" figures>
           {detail}
         </Text>

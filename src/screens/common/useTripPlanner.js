@@ -7,9 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { ridesApi } from '../../redux/api/ridesApi.js';
 import { useNow } from '../../redux/hooks/useNow.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks/useStore.js';
-import { selectDraft, selectOnline } from '../../redux/selectors.js';
+import { selectDraft, selectMarketAt, selectOnline } from '../../redux/selectors.js';
 import { draftChanged } from '../../redux/slices/drafts.js';
 import { asProblem } from '../../shared/problem.js';
+import { classesOf } from '../../shared/rateCard.js';
 import { MINUTE, SECOND } from '../../shared/rules/limits.js';
 import { QUOTE_LIFE } from '../../shared/rules/trip.js';
 import { showMessage } from '../../shared/toast.js';
@@ -27,7 +28,8 @@ export function useTripPlanner(name) {
   const dispatch = useAppDispatch();
   const online = useAppSelector(selectOnline);
   const draft = useAppSelector((state) => selectDraft(state, name));
-  const refusal = draftProblem(draft, useNow(15 * SECOND));
+  const market = useAppSelector((state) => selectMarketAt(state, draft.pickup));
+  const refusal = draftProblem(draft, market, useNow(15 * SECOND));
   const trip = useMemo(() => (refusal ? null : tripOf(draft)), [refusal, draft]);
   const { currentData, error, isFetching, refetch } = ridesApi.useQuotesQuery(trip ?? skipToken, {
     pollingInterval: QUOTE_LIFE - MINUTE,
@@ -41,6 +43,10 @@ export function useTripPlanner(name) {
     const quote = prices?.quotes.find(({ classCode }) => classCode === draft.classCode);
     return trip && prices && quote ? { trip, quote, route: prices.route } : null;
   }, [trip, prices, draft.classCode]);
+
+  const classes = classesOf(market, prices?.quotes);
+  const isOffered = classes.some(({ code }) => code === draft.classCode);
+  const problem = refusal ?? failure?.code ?? (isOffered ? null : 'CLASS_NOT_OFFERED');
 
   /** @param {Partial<Draft>} changes */
   const change = (changes) => dispatch(draftChanged({ draft: name, ...changes }));
@@ -59,7 +65,9 @@ export function useTripPlanner(name) {
     quotes: prices?.quotes,
     quoted,
     pricing: isFetching && !prices,
-    problem: refusal ?? failure,
+    market,
+    classes,
+    problem: problem && { ...failure, code: problem },
     retry:
       failure && PASSING_FAULTS.includes(failure.code)
         ? { title: t('common.retry'), onPress: refetch }

@@ -1,4 +1,5 @@
 /** @import { ScreenProps } from '../../shared/types.js' */
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Submit } from '../../components/actions/Submit.js';
@@ -30,6 +31,12 @@ function ConfirmFooter({ booking }) {
   const idle = action.phase === 'idle';
   const changeCard = { title: t('ride.changeCard'), onPress: picker.open };
   const expires = card && draft.when && expiresBefore(card, draft.when.instant);
+  // The pickup can be changed from here, to one with other classes or no rides now.
+  const navigation = useNavigation();
+  const unmet = planner.problem?.code;
+  const meetMarket =
+    (unmet === 'NO_ON_DEMAND' && { title: t('trip.chooseTime'), onPress: planner.chooseTime }) ||
+    (unmet === 'CLASS_NOT_OFFERED' && { title: t('trip.changeClass'), onPress: navigation.goBack });
   const refusalIsPrice = action.problem?.code === 'PRICE_CHANGED';
   return (
     <>
@@ -55,7 +62,9 @@ function ConfirmFooter({ booking }) {
           booking.clash,
         ]}
         notice={booking.notice ?? ((!action.problem || refusalIsPrice) && repriced)}
-        remedy={planner.retry ?? ((picker.isGone || isCardRefusal(action.problem)) && changeCard)}
+        remedy={
+          planner.retry ?? (meetMarket || ((picker.isGone || isCardRefusal(action.problem)) && changeCard))
+        }
         disabled={!booking.canConfirm}
         onPress={booking.confirm}
       >

@@ -11,8 +11,9 @@ import { CancellationTerms, PaymentTerms } from '../../components/trip/Terms.js'
 import { FlightLine, GuestLine, PickupTime } from '../../components/trip/TripLine.js';
 import { useNow } from '../../redux/hooks/useNow.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
-import { selectRouteIsStandIn } from '../../redux/selectors.js';
+import { selectMarketAt, selectRouteIsStandIn } from '../../redux/selectors.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
+import { modelsOf } from '../../shared/rateCard.js';
 import { MINUTE } from '../../shared/rules/limits.js';
 import { localTime, routeSummary } from '../../shared/text/format.js';
 import { layout } from '../../shared/theme.js';
@@ -35,6 +36,7 @@ export const TripSummary = memo(function TripSummary(
   const { pickup, dropoff, when, classCode } = draft;
   const now = useNow(MINUTE);
   const routeIsStandIn = useAppSelector(selectRouteIsStandIn);
+  const market = useAppSelector((state) => selectMarketAt(state, pickup));
   const summary = quoted ? routeSummary(locale, quoted.route) : '';
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
   const paymentTerms = <PaymentTerms when={when} card={card} now={now} />;
@@ -51,6 +53,7 @@ export const TripSummary = memo(function TripSummary(
       </View>
       <ClassSummary
         classCode={classCode}
+        models={modelsOf(market, classCode)}
         detail={quoted && !routeIsStandIn ? t('trip.routeCredit', { summary }) : summary}
       />
     </>

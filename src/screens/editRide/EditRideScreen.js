@@ -95,6 +95,7 @@ function EditRide({ ride, navigation }) {
       {edit.flightField && <TextField {...edit.flightField} />}
       <CancellationTerms scheduled={draft.when !== null} fare={edit.fare ?? edit.ride.fare} />
       <ClassList
+        classes={edit.classes}
         selected={draft.classCode}
         fares={edit.fares}
         pricing={pricing}

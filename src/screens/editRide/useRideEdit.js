@@ -10,6 +10,7 @@ import { useNow } from '../../redux/hooks/useNow.js';
 import { useHeld } from '../../shared/hooks/useHeld.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { problemText } from '../../shared/problem.js';
+import { classesOf } from '../../shared/rateCard.js';
 import { editProblem } from '../../shared/rules/changes.js';
 import { SECOND } from '../../shared/rules/limits.js';
 import { detailsOf, rideDetailsSchema } from '../../shared/rules/rideDetails.js';
@@ -120,7 +121,9 @@ export function useRideEdit(liveRide, onSaved) {
     });
   });
 
-  const { quotes = [] } = planner;
+  // The booked class keeps its booked price, whatever it would be quoted at today.
+  const { quotes, market } = planner;
+  const booked = sameTrip ? [{ ...ride.fare, classCode: ride.classCode }] : [];
   return {
     action,
     bank,
@@ -136,8 +139,8 @@ export function useRideEdit(liveRide, onSaved) {
     pickupWarning,
     clash: (requoting || isNewPassenger) && clash,
     card: picker.isGone ? undefined : (newCard ?? ride.card),
-    // The booked class keeps its booked price, whatever it would be quoted at today.
-    fares: sameTrip ? [{ ...ride.fare, classCode: ride.classCode }, ...quotes] : quotes,
+    fares: [...booked, ...(quotes ?? [])],
+    classes: classesOf(market, [...booked, ...planner.classes.map(({ code }) => ({ classCode: code }))]),
     notice:
       obstacle ??
       conflictText(locale, action.problem, touched.includes('note') ? note : ride.note) ??

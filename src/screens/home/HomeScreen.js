@@ -28,7 +28,7 @@ import { TopBar } from './TopBar.js';
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const { draft, quotes, quoted, pricing, problem, retry, change, chooseEnd, chooseTime } =
+  const { draft, classes, quotes, quoted, pricing, problem, retry, change, chooseEnd, chooseTime } =
     useTripPlanner('booking');
   const gate = useBookingGate();
   const hasCard = useAppSelector((state) => Boolean(selectCards(state)?.length));
@@ -36,6 +36,8 @@ export function HomeScreen({ navigation }) {
   const doubt = useAppSelector(selectPickupDoubt);
   const routeIsStandIn = useAppSelector(selectRouteIsStandIn);
   const { when } = draft;
+
+  const needsTime = problem?.code === 'NO_ON_DEMAND';
 
   function book() {
     if (hasCard) navigation.navigate('Confirm');
@@ -70,6 +72,7 @@ export function HomeScreen({ navigation }) {
       />
       <PlaceChips dropoff={draft.dropoff} onPick={(dropoff) => change({ dropoff })} />
       <ClassList
+        classes={classes}
         selected={draft.classCode}
         fares={quotes}
         pricing={pricing}
@@ -84,16 +87,26 @@ export function HomeScreen({ navigation }) {
       <Footer style={styles.footer}>
         <RideAlerts />
         <DraftNotices />
-        <Notice message={gate.reason ?? problemText(problem)} action={gate.reason ? undefined : retry} />
-        <Button
-          title={
-            when
-              ? t('home.bookFor', { time: formatInstant(locale, when.instant, when.timezone, 'dayAndClock') })
-              : t('home.bookNow')
-          }
-          disabled={!quoted || !gate.open}
-          onPress={book}
+        <Notice
+          tone={needsTime && !gate.reason ? 'accent' : 'danger'}
+          message={gate.reason ?? problemText(problem)}
+          action={gate.reason ? undefined : retry}
         />
+        {needsTime ? (
+          <Button title={t('trip.chooseTime')} onPress={chooseTime} />
+        ) : (
+          <Button
+            title={
+              when
+                ? t('home.bookFor', {
+                    time: formatInstant(locale, when.instant, when.timezone, 'dayAndClock'),
+                  })
+                : t('home.bookNow')
+            }
+            disabled={!quoted || !gate.open}
+            onPress={book}
+          />
+        )}
       </Footer>
       <BookingChecks dropoff={draft.dropoff} />
     </View>

@@ -27,8 +27,13 @@ function Ride({ ride, day }) {
   const trouble = ride.charge.needsAuthentication
     ? 'reservations.bankAsks'
     : 'receipt.paymentStatuses.FAILED';
+  const refunded = ride.charge.paymentStatus === 'REFUNDED' && t('receipt.paymentStatuses.REFUNDED');
   const status = unpaid ? t(trouble) : statusName(locale, ride);
-  const summary = [t(`classes.${ride.classCode}`), total > 0 && formatMoney(locale, total, currency)]
+  const summary = [
+    t(`classes.${ride.classCode}`),
+    total > 0 && formatMoney(locale, total, currency),
+    refunded,
+  ]
     .filter(Boolean)
     .join(' · ');
 

@@ -14,9 +14,11 @@ import { Section } from '../../components/Section.js';
 import { Text } from '../../components/Text.js';
 import { ClassSummary } from '../../components/trip/ClassSummary.js';
 import { MissingRide } from '../../components/trip/MissingRide.js';
+import { Reference } from '../../components/trip/Reference.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
-import { selectOnline } from '../../redux/selectors.js';
+import { selectMarketAt, selectOnline } from '../../redux/selectors.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
+import { modelsOf } from '../../shared/rateCard.js';
 import { hasReceipt, hasThread } from '../../shared/rides.js';
 import { formatMoney } from '../../shared/text/format.js';
 import { hasReached, isOpen } from '../../shared/rules/status.js';
@@ -29,6 +31,7 @@ import { useCall } from '../common/useCall.js';
 import { useLiveRide } from '../common/useLiveRide.js';
 import { CancelDialog } from './CancelDialog.js';
 import { Chauffeur } from './Chauffeur.js';
+import { DispatchNews } from './DispatchNews.js';
 import { Itinerary } from './Itinerary.js';
 import { RideActions } from './RideActions.js';
 import { StatusHeadline } from './StatusHeadline.js';
@@ -38,13 +41,18 @@ import { TrackingMap } from './TrackingMap.js';
 /** @param {{ ride: Reservation }} props */
 function TripDetails({ ride }) {
   const { t } = useTranslation();
+  const market = useAppSelector((state) => selectMarketAt(state, ride.pickup));
   const party = [
     t('trip.passengerCount', { count: ride.passengers }),
     t('trip.bagCount', { count: ride.bags }),
   ].join(' · ');
   return (
     <>
-      <ClassSummary classCode={ride.classCode} detail={party} />
+      <ClassSummary
+        classCode={ride.classCode}
+        models={ride.assignment ? null : modelsOf(market, ride.classCode)}
+        detail={party}
+      />
       {ride.note !== '' && (
         <Section title={t('trip.note')}>
           <Text>{ride.note}</Text>
@@ -80,15 +88,14 @@ function RideStatus({ ride, navigation }) {
   const contactLeads = open && reachable && hasReached(ride.status, 'ASSIGNED');
   const whileOpen = contactLeads ? <Contact leads ride={ride} /> : actions;
   return (
-    <Screen
-      header={<TrackingMap ride={ride} onBack={navigation.goBack} />}
-      footer={open ? whileOpen : receipt}
-    >
+    <Screen header={<TrackingMap ride={ride} />} footer={open ? whileOpen : receipt}>
       <StatusHeadline ride={ride} />
+      <DispatchNews ride={ride} />
       <PaymentAlert ride={ride} {...changeCard} />
       {open && ride.assignment && <Chauffeur assignment={ride.assignment} />}
       <Itinerary ride={ride} />
       <BelowFold>
+        <Reference reference={ride.reference} />
         {open && <PasskeyOffer />}
         {open ? !contactLeads && <Contact ride={ride} /> : <AfterRideContact ride={ride} />}
         <Section title={t('ride.progress')}>

@@ -20,6 +20,7 @@ export function StatusHeadline({ ride }) {
   const nextStop = ride.status === 'ON_BOARD' ? 'DROPOFF' : 'PICKUP';
   const eta =
     vehicle?.etaTo === nextStop &&
+    vehicle.etaMinutes !== null &&
     ride.status !== 'ARRIVED' &&
     t('ride.eta', { minutes: Math.max(1, Math.round(vehicle.etaMinutes)) });
   return (

@@ -1,7 +1,6 @@
 /** @import { Reservation } from '../../shared/rules/types.js' */
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { BackButton } from '../../components/BackButton.js';
 import { RideMap } from '../../components/map/RideMap';
 import { Text } from '../../components/Text.js';
 import { useNow } from '../../redux/hooks/useNow.js';
@@ -12,6 +11,7 @@ import { SECOND } from '../../shared/rules/limits.js';
 import { isBeforeBoarding } from '../../shared/rules/status.js';
 import { formatInstant } from '../../shared/text/format.js';
 import { colors, layout, size, space } from '../../shared/theme.js';
+import { BackAndHelp } from '../common/BackAndHelp.js';
 import { useVehicle } from './useVehicle.js';
 
 const STALE_AFTER = 30 * SECOND;
@@ -29,8 +29,8 @@ function LastUpdated({ at, timezone }) {
   );
 }
 
-/** @param {{ ride: Reservation, onBack: () => void }} props */
-export function TrackingMap({ ride, onBack }) {
+/** @param {{ ride: Reservation }} props */
+export function TrackingMap({ ride }) {
   const vehicle = useVehicle(ride);
   const routeIsStandIn = useAppSelector(selectRouteIsStandIn);
   const room = useWindowDimensions().height - 300;
@@ -47,7 +47,7 @@ export function TrackingMap({ ride, onBack }) {
         approaching={isBeforeBoarding(ride.status)}
         cover={COVER}
       />
-      <BackButton onPress={onBack} />
+      <BackAndHelp rideId={ride.id} />
       {vehicle && <LastUpdated at={vehicle.at} timezone={ride.pickupTimezone} />}
     </View>
   );

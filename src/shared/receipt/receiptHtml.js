@@ -14,8 +14,9 @@ const STYLE = `
   strong { font-size: 17px; font-weight: 600; color: #171718; }
   table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
   tr { page-break-inside: avoid; }
-  th, td { padding: 6px 0; border-bottom: 1px solid #e4e0d8; vertical-align: top; }
-  th { padding-right: 24px; font-weight: 400; text-align: left; white-space: nowrap; color: #5c5850; }
+  th, td { padding: 4px 0; border-bottom: 1px solid #e4e0d8; vertical-align: top; }
+  th { width: 42%; padding-right: 24px; font-weight: 400; text-align: left; color: #5c5850; }
+  table + p { margin-top: 6px; }
   td { text-align: right; overflow-wrap: anywhere; }
   .total th, .total td { padding-top: 14px; border: 0; font-size: 21px; color: #171718; }
   footer { margin-top: 14px; font-size: 12px; }`;
@@ -32,6 +33,9 @@ const rows = (facts) =>
     .map(({ label, value }) => `<tr><th>${escaped(label)}</th><td><bdi>${escaped(value)}</bdi></td></tr>`)
     .join('\n');
 
+/** @param {(string | null)[]} texts */
+const paragraphs = (texts) => texts.map((text) => (text ? `<p>${escaped(text)}</p>` : '')).join('\n');
+
 /**
  * The page that becomes the PDF. It loads nothing, so it can be made offline.
  * @param {Locale} locale
@@ -39,6 +43,7 @@ const rows = (facts) =>
  */
 export function receiptHtml(locale, ride) {
   const receipt = receiptOf(locale, ride);
+  const reference = ride.reference ? [{ label: locale.t('ride.reference'), value: ride.reference }] : [];
   return `<!doctype html>
 <html lang="${locale.language}">
 <head>
@@ -49,17 +54,19 @@ export function receiptHtml(locale, ride) {
 <body>
 <header>
 <p><strong>${escaped(receipt.operator.name)}</strong></p>
-<p>${escaped(receipt.operator.address)}</p>
+${paragraphs(receipt.operator.details)}
 <h1>${escaped(locale.t('receipt.title'))}</h1>
 <p>${escaped(receipt.summary)}</p>
 </header>
 <h2>${escaped(locale.t('receipt.charges'))}</h2>
 <table>${rows(receipt.lines)}</table>
 <table class="total">${rows([receipt.total])}</table>
+${paragraphs([receipt.chargeNote])}
 <h2>${escaped(locale.t('receipt.payment'))}</h2>
 <table>${rows(receipt.payments)}</table>
+${paragraphs([receipt.paymentNote])}
 <h2>${escaped(locale.t('ride.trip'))}</h2>
-<table>${rows([...receipt.stops, ...receipt.trip])}</table>
+<table>${rows([...reference, ...receipt.stops, ...receipt.trip])}</table>
 <footer><p>${escaped(receipt.zoneNote)}</p></footer>
 </body>
 </html>`;

@@ -12,8 +12,8 @@ import { amountDue } from '../text/rideText.js';
  * @returns {Fact[]}
  */
 export const chargeFacts = (locale, lines, currency) =>
-  lines.map(({ kind, amount }) => ({
-    label: locale.t(`lines.${kind}`),
+  lines.map(({ kind, name, amount }) => ({
+    label: name ?? locale.t(`lines.${kind}`),
     value: formatMoney(locale, amount, currency),
   }));
 
@@ -65,6 +65,16 @@ export function receiptOf(locale, ride) {
     }),
     value: formatMoney(locale, -amount, charge.currency),
   }));
+  const promised =
+    charge.refundPending > 0
+      ? [
+          {
+            label: locale.t('receipt.refundPending'),
+            value: formatMoney(locale, -charge.refundPending, charge.currency),
+          },
+        ]
+      : [];
+  const { name, address, taxId, licence } = charge.operator;
   const outstanding =
     charge.due > 0
       ? [
@@ -76,14 +86,23 @@ export function receiptOf(locale, ride) {
       : [];
   return {
     number: charge.receiptNumber,
-    operator: charge.operator,
+    operator: {
+      name,
+      details: [
+        address,
+        ...(taxId ? [locale.t('receipt.taxId', { taxId })] : []),
+        ...(licence ? [locale.t('receipt.licence', { licence })] : []),
+      ],
+    },
     summary: [charge.receiptNumber, formatWallClock(locale, ride.pickupLocal, 'date'), status].join(' · '),
     lines: chargeFacts(locale, charge.lines, charge.currency),
     total: {
       label: locale.t('receipt.totalIn', { currency: charge.currency }),
       value: formatMoney(locale, charge.total, charge.currency),
     },
-    payments: [...payments, ...refunds, ...outstanding],
+    payments: [...payments, ...refunds, ...promised, ...outstanding],
+    chargeNote: charge.extrasInReview ? locale.t('receipt.extrasInReview') : null,
+    paymentNote: charge.refundPending > 0 ? locale.t('receipt.refundPendingNote') : null,
     stops: [
       { label: locale.t('trip.pickup'), value: ride.pickup.address },
       { label: locale.t('trip.dropoff'), value: ride.dropoff.address },

@@ -11,15 +11,16 @@ import { formatInstant, formatMoney, twoSentences } from './format.js';
  * @param {Reservation} ride
  */
 export function statusExplanation(locale, ride) {
-  const { status, cancelReason, cancelFee, fare } = ride;
+  const { status, cancelReason, charge } = ride;
   if (isAssignmentPending(ride)) return locale.t('ride.pendingHint');
   const hint = locale.t(cancelReason ? `cancelReasons.${cancelReason}` : `ride.hints.${status}`);
   if (status !== 'CANCELLED' && status !== 'NO_SHOW') return hint;
-  const fee = formatMoney(locale, cancelFee, fare.currency);
+  // The total is what is left of the fee, should the operator have waived it.
+  const fee = formatMoney(locale, charge.total, charge.currency);
   return twoSentences(
     locale,
     hint,
-    cancelFee > 0 ? locale.t('ride.endedForFee', { fee }) : locale.t('ride.endedFree'),
+    charge.total > 0 ? locale.t('ride.endedForFee', { fee }) : locale.t('ride.endedFree'),
   );
 }
 

@@ -1,6 +1,7 @@
 import { deadlinesFor } from '../../../src/shared/rules/changes.js';
-import { fareLines } from '../../../src/shared/rules/lines.js';
+import { chargeLine, fareLines } from '../../../src/shared/rules/lines.js';
 import { wallClockAt } from '../../../src/shared/rules/localTime.js';
+import { CLASS_CODES } from '../../../src/shared/rules/vehicleClasses.js';
 
 /** 10:00 on 5 January in New York. */
 export const NOW = '2027-01-05T15:00:00.000Z';
@@ -23,6 +24,7 @@ export const PLAZA = place('The Plaza, 768 5th Avenue, New York', 40.7644, -73.9
 export const JFK = place('JFK Airport, Queens, New York', 40.6413, -73.7781);
 export const LAGUARDIA = place('LaGuardia Airport, Queens, New York', 40.7769, -73.874);
 export const WALL_STREET = place('11 Wall Street, New York', 40.7069, -74.0113);
+export const CHICAGO = place('Willis Tower, Chicago', 41.8789, -87.6359, 'America/Chicago');
 export const TOKYO = place('東京駅, Chiyoda, Tokyo', 35.6812, 139.7671, 'Asia/Tokyo');
 export const LONDON = place('The Savoy, Strand, London', 51.5104, -0.1204, 'Europe/London');
 export const DUBAI = place('برج خليفة, Dubai', 25.1972, 55.2744, 'Asia/Dubai', false);
@@ -78,11 +80,34 @@ export const CHAUFFEUR = {
 
 const airport = (code, name, { lat, lng }) => ({ code, name, area: { lat, lng, radiusKm: 2 } });
 
+const OPERATOR = {
+  name: 'Example Cars',
+  email: 'help@example.com',
+  termsUrl: 'https://example.com/terms',
+  privacyUrl: 'https://example.com/privacy',
+};
+
 export const MARKETS = [
   {
+    ...OPERATOR,
     id: 'new-york',
     phone: '+12125550100',
+    areas: [{ lat: PLAZA.lat, lng: PLAZA.lng, radiusKm: 50 }],
     airports: [airport('JFK', 'Kennedy', JFK), airport('LGA', 'LaGuardia', LAGUARDIA)],
+    onDemand: true,
+    classes: CLASS_CODES.map((code) => ({ code, models: null })),
+  },
+  {
+    ...OPERATOR,
+    id: 'chicago',
+    phone: '+13125550100',
+    areas: [{ lat: CHICAGO.lat, lng: CHICAGO.lng, radiusKm: 50 }],
+    airports: [],
+    onDemand: false,
+    classes: [
+      { code: 'SUV', models: 'Escalade or similar' },
+      { code: 'VAN', models: null },
+    ],
   },
 ];
 
@@ -98,6 +123,7 @@ export function aRide({ charge, ...changes } = {}) {
   const { id = 'ride', type = 'ON_DEMAND', pickupAt = NOW, pickup = PLAZA, fare = FARE } = changes;
   return {
     id,
+    reference: 'K7QM-2XRD',
     userId: RIDER.id,
     version: 1,
     type,
@@ -121,6 +147,8 @@ export function aRide({ charge, ...changes } = {}) {
     card: { brand: VISA.brand, last4: VISA.last4 },
     cancelFee: 0,
     cancelReason: null,
+    cancelNote: null,
+    movedFrom: null,
     timeline: { REQUESTED: NOW },
     deadlines: deadlinesFor(type, pickupAt),
     assignment: null,
@@ -128,7 +156,7 @@ export function aRide({ charge, ...changes } = {}) {
     charge: {
       reservationId: id,
       receiptNumber: 'R-1001',
-      operator: { name: 'Example Cars', address: '1 Example Street' },
+      operator: { name: 'Example Cars', address: '1 Example Street', taxId: null, licence: null },
       lines: fareLines(fare),
       total: fare.total,
       currency: fare.currency,
@@ -138,6 +166,8 @@ export function aRide({ charge, ...changes } = {}) {
       needsAuthentication: false,
       due: 0,
       refunds: [],
+      refundPending: 0,
+      extrasInReview: false,
       ...charge,
     },
     createdAt: NOW,
@@ -172,5 +202,12 @@ export const cancelledFree = (cancelReason) => ({
   charge: { ...aRide().charge, lines: [], total: 0, paymentStatus: 'VOIDED' },
 });
 
-export const PLACES = [PLAZA, JFK, TOKYO, LONDON, DUBAI, WALL_STREET, LAGUARDIA];
+export const PLACES = [PLAZA, JFK, TOKYO, LONDON, DUBAI, WALL_STREET, LAGUARDIA, CHICAGO];
 export const placeAt = ({ lat }) => PLACES.find((place) => place.lat === lat) ?? PLAZA;
+
+export const cancelledForFee = (fee) => ({
+  status: 'CANCELLED',
+  cancelReason: 'RIDER',
+  cancelFee: fee,
+  charge: { ...aRide().charge, lines: [chargeLine('CANCEL_FEE', fee)], total: fee },
+});

@@ -1,7 +1,17 @@
+import { marketAt } from '../../../src/shared/rules/markets.js';
 import { isOpen } from '../../../src/shared/rules/status.js';
 import { QUOTE_LIFE } from '../../../src/shared/rules/trip.js';
-import { CLASS_CODES } from '../../../src/shared/rules/vehicleClasses.js';
-import { AMEX, aRide, asStop, cancelledFree, MARKETS, placeAt, ROUTE, VISA } from './examples.js';
+import {
+  AMEX,
+  aRide,
+  asStop,
+  cancelledForFee,
+  cancelledFree,
+  MARKETS,
+  placeAt,
+  ROUTE,
+  VISA,
+} from './examples.js';
 import { refusal, reply } from './replies.js';
 
 const PAGE = 30;
@@ -52,7 +62,8 @@ export function rideRoutes(api) {
       api.thread.messages.find((message) => message.id === body.id) ??
       addMessage(api, id, { ...body, from: 'RIDER' }),
     'POST /quotes': ({ body }) => {
-      const quotes = CLASS_CODES.map((classCode, index) => ({
+      const { classes } = marketAt(MARKETS, body.pickup) ?? MARKETS[0];
+      const quotes = classes.map(({ code: classCode }, index) => ({
         ...api.fare,
         id: `quote-${api.quotes.length + index}`,
         classCode,
@@ -98,7 +109,7 @@ export function rideRoutes(api) {
       });
     },
     'POST /reservations/:id/cancel': ({ id, body }) =>
-      api.change(id, { ...cancelledFree('RIDER'), cancelFee: body.expectedFee }),
+      api.change(id, body.expectedFee ? cancelledForFee(body.expectedFee) : cancelledFree('RIDER')),
     'GET /reservations/:id/live': async ({ id, params }) => {
       if (!rideOf(id)) return refusal(404, 'NOT_FOUND');
       const isNewer = () => rideOf(id).version > params.version;
