@@ -128,7 +128,7 @@ export const RIDE_ACTIONS = {
     },
     async showsDone({ phone }) {
       await phone.seesNo('Grace Hopper');
-      await phone.seesEnabled('New guest');
+      await phone.seesEnabled('Close');
     },
     async isDoneOnce({ rider, ride }) {
       assert.deepEqual(

@@ -1,5 +1,5 @@
 import { HOUR } from '../../src/shared/rules/limits.js';
-import { JFK, PLAZA } from '../../test/support/places.js';
+import { HEATHROW, JFK, PLAZA, SAVOY } from '../../test/support/places.js';
 import { VISA } from '../support/expected.js';
 import { returningRider } from '../support/phone.js';
 import { bankButton, GRACE, writeMessage } from '../support/riding.js';
@@ -198,9 +198,42 @@ async function inTrouble(tour) {
   await look('bank-sheet');
 }
 
+async function withRateCard(tour) {
+  const { stack } = tour;
+  const rider = await returningRider(stack);
+  const moved = await rider.book({ pickupAt: stack.ahead(2 * HOUR) });
+  await stack.drive(moved, 'CONFIRMED', { pickupAt: stack.ahead(3 * HOUR) });
+  const ended = await rider.book({ pickup: SAVOY, dropoff: HEATHROW });
+  await stack.drive(ended, 'ON_BOARD', { status: 'COMPLETED', extras: [{ kind: 'TOLL', amount: 69400 }] });
+  const { phone, t, like, look, back } = await start(tour, rider);
+
+  await phone.choose(t('trip.dropoff'), "O'Hare");
+  await phone.choose(t('trip.pickup'), 'The Langham');
+  await phone.seesEnabled(t('trip.chooseTime'));
+  await look('home-scheduled-only');
+  await phone.tap(t('trip.chooseTime'));
+  await phone.tap(t('schedule.confirm'));
+  await phone.seesEnabled(like('home.bookFor'));
+  await look('home-models');
+  await phone.tap(like('home.bookFor'));
+  await phone.sees('Booking fee');
+  await look('confirm-flat-fare');
+  await back();
+
+  await phone.openRide(t('reservations.upcoming'), t('statuses.CONFIRMED'));
+  await phone.sees(like('ride.moved'));
+  await look('ride-moved');
+  await back();
+  await phone.tap(t('reservations.past'), 'tab');
+  await phone.rows(t('statuses.COMPLETED')).tap();
+  await phone.sees(t('receipt.extrasInReview'));
+  await look('receipt-in-review');
+}
+
 export const RIDE_TOURS = {
   'while booking': whileBooking,
   'for guests': forGuests,
   'with rides': withRides,
   'in trouble': inTrouble,
+  'with a rate card': withRateCard,
 };

@@ -81,6 +81,7 @@ describe('on Confirm', () => {
     api.routes = api.usual;
     await tap('Forget Alan Turing');
     expect(api.guests).toEqual([]);
+    await tap('Done');
     expect(button(/^Alan Turing/, 'radio')).toBeChecked();
   });
 

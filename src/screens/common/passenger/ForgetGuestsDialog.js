@@ -5,6 +5,7 @@ import { ActionStatus } from '../../../components/actions/ActionStatus.js';
 import { Button } from '../../../components/Button.js';
 import { Dialog } from '../../../components/Dialog.js';
 import { Row } from '../../../components/Row.js';
+import { Text } from '../../../components/Text.js';
 import { forgetGuest } from '../../../redux/actions/guests.js';
 import { useAction } from '../../../redux/hooks/useAction.js';
 import { useAppSelector } from '../../../redux/hooks/useStore.js';
@@ -32,14 +33,13 @@ export function ForgetGuestsDialog({ onClose }) {
                 title={t('passenger.forget')}
                 label={t('passenger.forgetLabel', { name })}
                 terms={guests.map((guest) => guest.id)}
-                onPress={() =>
-                  action.run(forgetGuest(id), { onDone: guests.length === 1 ? onClose : undefined })
-                }
+                onPress={() => action.run(forgetGuest(id))}
               />
             }
           />
         ))}
       </View>
+      {guests.length === 0 && <Text tone="muted">{t('passenger.noneRecent')}</Text>}
       <ActionStatus />
       <Button leaves kind="quiet" title={t('passenger.done')} onPress={onClose} />
     </Dialog>

@@ -148,6 +148,7 @@ export const rides = {
     phone: 'Guest’s mobile number',
     texts: 'Your guest gets texts about the car and chauffeur, never the price.',
     use: 'Use this guest',
+    noneRecent: 'No recent guests.',
     forgetSome: 'Forget a guest',
     done: 'Done',
     forget: 'Forget',

@@ -148,6 +148,7 @@ export const rides = {
     phone: 'Móvil del invitado',
     texts: 'Su invitado recibe mensajes de texto sobre el vehículo y el chófer, nunca el precio.',
     use: 'Elegir este invitado',
+    noneRecent: 'No hay invitados recientes.',
     forgetSome: 'Olvidar a un invitado',
     done: 'Listo',
     forget: 'Olvidar',

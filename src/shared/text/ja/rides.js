@@ -145,6 +145,7 @@ export const rides = {
     phone: 'ゲストの携帯電話番号',
     texts: 'ゲストには車両とドライバーの情報をSMSでお知らせします。料金はお知らせしません。',
     use: 'このゲストにする',
+    noneRecent: '最近のゲストはいません。',
     forgetSome: '履歴からゲストを削除',
     done: '完了',
     forget: '削除',
