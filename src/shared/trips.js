@@ -3,7 +3,7 @@
 import { airportAt } from './rules/airports.js';
 import { flightField } from './rules/inputs.js';
 import { instantsAt, timezoneNamed, wallClockAt } from './rules/localTime.js';
-import { distanceProblem, pickupTimeProblem } from './rules/trip.js';
+import { distanceKm, distanceProblem, pickupTimeProblem } from './rules/trip.js';
 
 /**
  * A trip as far as the rider has chosen it.
@@ -40,7 +40,8 @@ export function withLocalTime(draft) {
 }
 
 /**
- * A flight lands at one airport, so it goes when the pickup leaves that airport.
+ * A flight lands at one airport, so it goes when the pickup leaves that airport. Where the phone knows
+ * of no airport, any move counts as leaving.
  * @param {MarketFacts[]} markets
  * @param {Draft} draft
  * @returns {Draft}
@@ -48,7 +49,9 @@ export function withLocalTime(draft) {
 export function withFlightInPlace(markets, draft) {
   const { flight, pickup } = draft;
   if (!flight) return draft;
-  const stays = pickup && airportAt(markets, pickup) === airportAt(markets, flight.pickup);
+  const airport = airportAt(markets, flight.pickup);
+  const stays =
+    pickup && (airport ? airportAt(markets, pickup) === airport : distanceKm(pickup, flight.pickup) === 0);
   return stays ? draft : { ...draft, flight: null };
 }
 
