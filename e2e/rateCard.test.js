@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe } from 'node:test';
 import { fileURLToPath } from 'node:url';
-import { HOUR, MINUTE } from '../src/shared/rules/limits.js';
+import { DAY, HOUR, MINUTE } from '../src/shared/rules/limits.js';
 import { eventually } from '../test/support/clients.js';
+import { signInAtDesk, STAFF } from '../test/support/desk.js';
 import { HEATHROW, SAVOY } from '../test/support/places.js';
 import { upcoming } from './support/expected.js';
 import { catchPrint, printAndRead } from './support/pdf.js';
@@ -12,7 +13,7 @@ import { useApp } from './support/useApp.js';
 const LONDON_PDF = fileURLToPath(new URL('../dist/e2e/receipt-london.pdf', import.meta.url));
 
 describe("the operator's rates and dispatch's changes", () => {
-  const { stack, check } = useApp();
+  const { stack, check } = useApp({ env: { DESK_STAFF: STAFF[0] } });
 
   check('Chicago has no Stretch, no rides now, and a flat fare with named fees', async ({ signInAs }) => {
     const rider = await returningRider(stack);
@@ -85,6 +86,23 @@ describe("the operator's rates and dispatch's changes", () => {
       await phone.sees(/^Dispatch has moved this pickup from /);
       await stack.drive(ride, { status: 'CANCELLED', cancelNote: 'The bridge is closed' });
       await phone.sees('Dispatch says: “The bridge is closed”');
+    },
+  );
+
+  check(
+    "the desk's refund shows on an open receipt, first as on its way and then as made",
+    async ({ signInAs }) => {
+      const rider = await returningRider(stack);
+      const ride = await rider.book();
+      await stack.drive(ride, 'ON_BOARD', 'COMPLETED');
+      const phone = await signInAs(rider);
+      await phone.openRide('Past', 'Completed');
+      await (await signInAtDesk(stack)).act(ride, 'refund', { amount: '20.00' });
+      await phone.seesLine('Refund on its way', '-$20.00');
+
+      await stack.advance(2 * DAY);
+      await phone.sees(/^Refund, /);
+      await phone.seesNo('Refund on its way');
     },
   );
 });

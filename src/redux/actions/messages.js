@@ -1,23 +1,18 @@
 /** @import { Message } from '../../shared/rules/types.js' */
 /** @import { Unsent } from '../slices/messages.js' */
 /** @import { Action } from './perform.js' */
-import { v4 as uuid } from 'uuid';
+import { newId } from '../../shared/newId.js';
 import { ridesApi } from '../api/ridesApi.js';
 import { messageQueued } from '../slices/saved.js';
 
 /**
- * Puts a message in the outbox, from which `useOutbox` sends it. Hermes has no `crypto`, and the id is no secret.
+ * Puts a message in the outbox, from which `useOutbox` sends it.
  * @param {string} rideId
  * @param {string} text
  * @param {number} now
  */
 export const writeMessage = (rideId, text, now) =>
-  messageQueued({
-    rideId,
-    id: uuid({ random: Uint8Array.from({ length: 16 }, () => Math.random() * 256) }),
-    text,
-    at: new Date(now).toISOString(),
-  });
+  messageQueued({ rideId, id: newId(), text, at: new Date(now).toISOString() });
 
 /**
  * The API answers an id that it has seen with the message that it made.
