@@ -25,6 +25,7 @@ export const HELP_ACTIONS = {
       ok(scene.rider.api('POST', pathOf(scene), { id: randomUUID(), kind: 'LOST_ITEM', text: 'A scarf' })),
     showsDone: ({ phone }) => phone.sees('Waiting for an answer', TEXT),
     async isDoneOnce(scene) {
+      assert.equal(scene.phone.context.pages().length, 1, 'no link was opened');
       const { questions } = await ok(scene.rider.api('GET', pathOf(scene)));
       assert.equal(questions.filter(({ text }) => text === TEXT).length, 1);
     },

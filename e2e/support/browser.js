@@ -3,11 +3,13 @@ import { delimiter, join } from 'node:path';
 import { chromium } from 'playwright-core';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-const NO_BACKGROUND_TRAFFIC = [
+const NO_OUTSIDE_TRAFFIC = [
   '--disable-background-networking',
   '--disable-component-update',
   '--disable-sync',
   '--disable-quic',
+  // Help links to the example operator's pages, which no stray tap should reach.
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
 ];
 
 export function launchBrowser() {
@@ -20,7 +22,7 @@ export function launchBrowser() {
   // A page that asks for no locale gets this one, whatever the machine's own is.
   return chromium.launch({
     executablePath,
-    args: [...NO_BACKGROUND_TRAFFIC, '--lang=en-US'],
+    args: [...NO_OUTSIDE_TRAFFIC, '--lang=en-US'],
     env: { ...process.env, LANGUAGE: 'en_US', LC_ALL: 'C.UTF-8' },
   });
 }

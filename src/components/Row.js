@@ -18,6 +18,7 @@ import { Text } from './Text.js';
  * @param {Tone} [props.tone]
  * @param {boolean} [props.checked]
  * @param {boolean} [props.disabled]
+ * @param {boolean} [props.guarded] Disabled for a moment only, so it keeps its colours.
  * @param {() => unknown} [props.onPress]
  * @param {ReactNode} [props.accessory] A control of its own, in place of the chevron.
  * @param {ReactNode} [props.below] A lesser action, under the text.
@@ -31,6 +32,7 @@ export function Row({
   tone,
   checked,
   disabled,
+  guarded,
   onPress,
   accessory,
   below,
@@ -65,7 +67,7 @@ export function Row({
             aria-checked={checked}
             label={label}
             {...(language && { accessibilityLanguage: language })}
-            disabled={disabled}
+            disabled={disabled || guarded}
             onPress={onPress}
             style={style}
           >

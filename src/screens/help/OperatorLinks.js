@@ -3,6 +3,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { useGuard } from '../../components/actions/useGuard.js';
 import { Notice } from '../../components/Notice.js';
 import { Pending } from '../../components/Pending.js';
 import { Row } from '../../components/Row.js';
@@ -39,6 +40,8 @@ export function OperatorLinks({ ride }) {
   const market = useAppSelector((state) => selectLikeliestMarket(state, ride));
   const { error, refetch } = ridesApi.useMarketsQuery();
   const [unopened, setUnopened] = useState(/** @type {string | null} */ (null));
+  // These leave the app, and lie under the button that sends a question.
+  const guarded = useGuard([]);
   if (!market) return <Pending error={error} onRetry={refetch} />;
 
   const { name, phone, email, termsUrl, privacyUrl } = market;
@@ -61,6 +64,7 @@ export function OperatorLinks({ ride }) {
       <Section title={name}>
         {phone && (
           <Row
+            guarded={guarded}
             icon="call-outline"
             title={t('help.call')}
             detail={formatPhone(phone)}
@@ -69,6 +73,7 @@ export function OperatorLinks({ ride }) {
         )}
         {email && (
           <Row
+            guarded={guarded}
             icon="mail-outline"
             title={t('help.email')}
             detail={email}
@@ -78,6 +83,7 @@ export function OperatorLinks({ ride }) {
         {!phone && !email && <Text tone="muted">{t('help.noContact')}</Text>}
         {termsUrl && (
           <Row
+            guarded={guarded}
             icon="document-text-outline"
             title={t('help.terms')}
             onPress={() => watch(Linking.openURL(termsUrl), termsUrl)}
@@ -85,6 +91,7 @@ export function OperatorLinks({ ride }) {
         )}
         {privacyUrl && (
           <Row
+            guarded={guarded}
             icon="shield-checkmark-outline"
             title={t('help.privacy')}
             onPress={() => watch(Linking.openURL(privacyUrl), privacyUrl)}
