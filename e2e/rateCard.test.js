@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { DAY, HOUR, MINUTE } from '../src/shared/rules/limits.js';
-import { eventually } from '../test/support/clients.js';
+import { eventually, ok } from '../test/support/clients.js';
 import { signInAtDesk, STAFF } from '../test/support/desk.js';
 import { HEATHROW, SAVOY } from '../test/support/places.js';
 import { upcoming } from './support/expected.js';
@@ -17,9 +17,12 @@ describe("the operator's rates and dispatch's changes", () => {
 
   check('Chicago has no Stretch, no rides now, and a flat fare with named fees', async ({ signInAs }) => {
     const rider = await returningRider(stack);
+    await ok(
+      rider.api('POST', '/me/places', { label: 'Detroit', address: 'Detroit', lat: 42.3314, lng: -83.0458 }),
+    );
     const phone = await signInAs(rider);
     await phone.tap(/^Stretch/, 'radio');
-    await phone.tap('Airport');
+    await phone.tap('Detroit');
     await phone.choose('Pickup', 'The Langham');
     await phone.sees(/must be scheduled/, 'E-Class or similar');
     await phone.tap('Choose a time');

@@ -205,9 +205,11 @@ async function withRateCard(tour) {
   await stack.drive(moved, 'CONFIRMED', { pickupAt: stack.ahead(3 * HOUR) });
   const ended = await rider.book({ pickup: SAVOY, dropoff: HEATHROW });
   await stack.drive(ended, 'ON_BOARD', { status: 'COMPLETED', extras: [{ kind: 'TOLL', amount: 69400 }] });
-  const { phone, t, like, look, back } = await start(tour, rider);
+  const { phone, t, like, place, look, back } = await start(tour, rider);
 
-  await phone.choose(t('trip.dropoff'), "O'Hare");
+  await phone.tap(like('trip.labels.dropoff'));
+  await phone.search('ORD');
+  await phone.tap(place("O'Hare International Airport"));
   await phone.choose(t('trip.pickup'), 'The Langham');
   await phone.seesEnabled(t('trip.chooseTime'));
   await look('home-scheduled-only');
