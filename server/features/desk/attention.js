@@ -34,9 +34,9 @@ const HEADINGS = {
 /** @type {Record<Concern, (ride: Ride) => string>} */
 export const EXPLANATIONS = {
   UNACCEPTED: ({ acceptBy, pickupTimezone }) =>
-    `Cancelled at ${time(acceptBy, pickupTimezone)} unless dispatch accepts it.`,
+    `It will be cancelled at ${time(acceptBy, pickupTimezone)} unless dispatch accepts it.`,
   UNASSIGNED: (ride) =>
-    `Cancelled at ${time(chauffeurDueAt(ride), ride.pickupTimezone)} unless it has a verified chauffeur.`,
+    `It will be cancelled at ${time(chauffeurDueAt(ride), ride.pickupTimezone)} unless it has a verified chauffeur.`,
   STUCK: ({ heardAt, pickupTimezone }) =>
     `It should have ended. Dispatch's last event was at ${time(heardAt, pickupTimezone)}.`,
   PAYMENT_FAILED(ride) {

@@ -59,7 +59,14 @@ const lastRefundable = (ride, captures) =>
  */
 export function deskRefundStep(ride) {
   const pending = refundPending(ride);
-  const capture = pending > 0 && lastRefundable(ride, ride.payment.captures);
+  if (pending === 0) return null;
+  const { captures } = ride.payment;
+  // One line on the rider's statement, where one sale can bear it.
+  const capture =
+    lastRefundable(
+      ride,
+      captures.filter((each) => leftOf(ride, each) >= pending),
+    ) ?? lastRefundable(ride, captures);
   if (!capture) return null;
   const retryAt = ride.payment.promised?.retryAt;
   const at = retryAt ? Date.parse(retryAt) : AT_ONCE;
