@@ -61,8 +61,7 @@ async function record(context, event) {
  * @param {DispatchEvent} event
  */
 async function receive(context, event) {
-  const { reservationId, sequence, position, message } = event;
-  if (message) await takeFromChauffeur(context, reservationId, { sequence, ...message });
+  const { reservationId, sequence, position } = event;
   if (!position) return (await record(context, event)).status;
 
   const isPositionAlone = OF_THE_RIDE.every((part) => event[part] === undefined);
@@ -92,7 +91,10 @@ export function dispatchRoutes(api, context) {
     signed.post('/dispatch/events', { schema: EVENT, config: { public: true } }, async (request) => {
       /** @type {string[]} */
       const ignored = request.getDecorator('ignored');
-      return { status: await receive(context, request.body), ...(ignored.length > 0 && { ignored }) };
+      const { reservationId, sequence, message } = request.body;
+      const status = await receive(context, request.body);
+      if (message) await takeFromChauffeur(context, reservationId, { sequence, ...message });
+      return { status, ...(ignored.length > 0 && { ignored }) };
     });
 
     signed.post('/dispatch/rides', { schema: LIST, config: { public: true } }, ({ body }) =>
