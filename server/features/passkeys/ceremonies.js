@@ -11,6 +11,7 @@ import {
 import { decodeClientDataJSON, isoBase64URL } from '@simplewebauthn/server/helpers';
 import { v7 as newId } from 'uuid';
 import { LIMITS, MINUTE } from '../../../src/shared/rules/limits.js';
+import { LEASE_LIFE, waitTurn } from '../../platform/leases.js';
 import { found, outage, Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
 import { queueLetter } from '../riders/letters.js';
@@ -99,12 +100,11 @@ export async function optionsToAdd(context, userId) {
 }
 
 /**
- * A credential that is sent again gives the passkey that it made.
  * @param {Context} context
  * @param {FastifyRequest} request
  * @param {{ credential: RegistrationResponseJSON, name: string | null }} wanted
  */
-export async function addPasskey(context, request, { credential, name }) {
+async function register(context, request, { credential, name }) {
   const { db, jobs, limits, now } = context;
   const { userId } = request;
   const repeated = await passkeysOf(db, userId).where('credentialId', '=', credential.id).executeTakeFirst();
@@ -133,6 +133,15 @@ export async function addPasskey(context, request, { credential, name }) {
     return added;
   });
 }
+
+/**
+ * A credential that is sent again waits for the first to end, and gives the passkey that it made.
+ * @type {typeof register}
+ */
+export const addPasskey = (context, request, wanted) =>
+  waitTurn(LEASE_LIFE, () =>
+    context.leases.alone(`passkeys ${request.userId}`, () => register(context, request, wanted)),
+  );
 
 /** @param {Context} context */
 export const optionsToSignIn = async (context) =>

@@ -76,10 +76,10 @@ describe('an account', () => {
       });
       await refused(other.api('POST', '/me/passkeys', await made()), 422, 'PASSKEY_REFUSED');
       const body = await made();
-      assert.deepEqual(
-        await ok(rider.api('POST', '/me/passkeys', body)),
-        await ok(rider.api('POST', '/me/passkeys', body)),
+      const [first, repeat] = await Promise.all(
+        [1, 2].map(() => ok(rider.api('POST', '/me/passkeys', body))),
       );
+      assert.deepEqual(repeat, first);
       await refused(addPasskey(stack, other, key), 422, 'PASSKEY_REFUSED');
     });
 
