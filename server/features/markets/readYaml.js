@@ -42,7 +42,7 @@ function refuseCutText(source, document) {
  * @returns {unknown}
  */
 export function readYaml(path) {
-  const source = decoded(readFileSync(path));
+  const source = decoded(readFileSync(path)).replace(/\r\n?/g, '\n');
   const document = parseDocument(source, { schema: 'failsafe', customTags: ['null'], merge: true });
   refuseCutText(source, document);
   if (document.errors.length > 0) throw document.errors[0];

@@ -38,6 +38,7 @@ describe('the markets file', () => {
         .replace('+44 20 7946 0100', '0044 (0)20-7946-0100')
         .replace('LHR', 'lhr'),
     ],
+    ['with the line ends of an old Mac', example.replaceAll('\n', '\r')],
     ['with a zone in another case', example.replace('Asia/Tokyo', 'asia/tokyo')],
   ]) {
     test(`reads the same ${form}`, () => assert.deepEqual(load(text), load(example)));
