@@ -1,9 +1,11 @@
+import { DAY } from '../../src/shared/rules/limits.js';
 import { fromDecimal, sumOf } from '../../src/shared/rules/money.js';
 import { isOpen } from '../../src/shared/rules/status.js';
 import { ok } from '../support/clients.js';
 import { runSql } from '../support/database.js';
 import { inParallel } from '../support/processes.js';
 import { persist } from './requests.js';
+import { DISTANT } from './story.js';
 
 const TAKEN = ['submitted_for_settlement', 'settling', 'settled'];
 const MOST_CALLS = 60;
@@ -26,13 +28,18 @@ function chargeFaults(story, ride, transactions, isStuck) {
       ({ total, currency }) => total === fare.total && currency === fare.currency,
     ),
     'receipt is not what was agreed': !isOpen(status) && !agreed,
+    'extras are not where the desk left them':
+      charge.extrasInReview !== (status === 'COMPLETED' && story.extrasInReview),
     'charged in another currency': taken.some((transaction) => currencyOf(transaction) !== charge.currency),
   };
+  const owed = isOpen(status) || story.isFeeWaived ? 0 : charge.total - story.refunded;
   if (isStuck) return { ...always, 'holds piled up': holds.length > 4 };
   return {
     ...always,
     'holds do not match the ride': String(holds.map(amountOf)) !== String(heldForRide),
-    'charged other than the receipt': paid !== (isOpen(status) ? 0 : charge.total),
+    'charged other than the receipt': paid !== owed,
+    'refund still pending': charge.refundPending > 0,
+    'refunded but not shown so': paid === 0 && story.refunded > 0 && charge.paymentStatus !== 'REFUNDED',
     'payments shown are not the ledger': paid !== sumOf(charge.payments) - sumOf(charge.refunds),
     'paid but not shown so': paid > 0 && charge.paymentStatus !== 'CAPTURED',
   };
@@ -110,6 +117,50 @@ async function faultsOf(story, ride, transactions, atDispatch, isStuck) {
   };
 }
 
+function particulars({ extras, refunded, cursed }, ride, transactions) {
+  const { total, payments, refunds, paymentStatus } = ride?.charge ?? {};
+  const ledger = transactions.map(({ type, status, amount }) => `${type} ${status} ${amount}`);
+  return JSON.stringify({
+    extras,
+    refunded,
+    cursed,
+    status: ride?.status,
+    paymentStatus,
+    total,
+    payments,
+    refunds,
+    ledger,
+  });
+}
+
+/** The desk's export must have a row for each sale and refund that moved money, and no other. */
+export async function auditExport(world, ledger) {
+  const [from, to] = [-DAY, 2 * DISTANT].map((ms) =>
+    new Date(world.startedAt + ms).toISOString().slice(0, 10),
+  );
+  const { html: csv } = await world.staff()[0].open(`/desk/export.csv?from=${from}&to=${to}&zone=UTC`);
+  // Nobody here has a comma in their name.
+  const [columns, ...lines] = csv
+    .trim()
+    .split('\r\n')
+    .map((line) => line.split(','));
+  const exported = lines
+    .map((cells) => Object.fromEntries(columns.map((name, index) => [name, cells[index]])))
+    .map(
+      ({ transaction, currency, sale, refund }) =>
+        `${transaction} ${currency} ${fromDecimal(sale, currency) - fromDecimal(refund, currency)}`,
+    );
+  const moved = ledger
+    .filter(({ status }) => TAKEN.includes(status))
+    .map((transaction) => `${transaction.id} ${currencyOf(transaction)} ${amountOf(transaction)}`);
+  const [inExport, inLedger] = [new Set(exported), new Set(moved)];
+  return [
+    ...moved.filter((row) => !inExport.has(row)).map((row) => `missing from the export: ${row}`),
+    ...exported.filter((row) => !inLedger.has(row)).map((row) => `exported but not in the ledger: ${row}`),
+    ...(inExport.size < exported.length ? ['exported twice'] : []),
+  ];
+}
+
 /** Compares what riders were told with the API, the gateway's ledger and dispatch's own records. */
 export async function audit(world, stories) {
   const ledger = await ok(world.sandbox('GET', '/transactions'));
@@ -131,7 +182,7 @@ export async function audit(world, stories) {
     for (const [fault, found] of Object.entries(
       await faultsOf(story, ride, byRide.get(story.id), atDispatch.get(story.id), world.isCursed(story)),
     )) {
-      if (found) faults.push(`${fault}: ${story.id} ${JSON.stringify(ride?.charge.lines ?? [])}`);
+      if (found) faults.push(`${fault}: ${story.id} ${particulars(story, ride, byRide.get(story.id))}`);
     }
     return ride;
   }).then((all) => all.filter(Boolean));

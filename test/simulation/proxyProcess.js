@@ -5,6 +5,7 @@ import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { Agent, request } from 'undici';
 
+const PASSED_BACK = ['content-type', 'location', 'set-cookie'];
 const dispatcher = new Agent();
 const servers = process.env.SERVERS.split(',').map((url) => ({ url, isUp: true }));
 let turn = 0;
@@ -29,7 +30,8 @@ async function forward({ method, url, headers: { host, connection, ...headers } 
         headers,
         body: body.length > 0 ? body : null,
       });
-      return { status: reply.statusCode, type: reply.headers['content-type'], text: await reply.body.text() };
+      const passed = Object.entries(reply.headers).filter(([name]) => PASSED_BACK.includes(name));
+      return { status: reply.statusCode, headers: Object.fromEntries(passed), text: await reply.body.text() };
     } catch (error) {
       if (error.code !== 'ECONNREFUSED') break;
     }
@@ -38,8 +40,8 @@ async function forward({ method, url, headers: { host, connection, ...headers } 
 }
 
 const proxy = createServer({ keepAliveTimeout: 60_000 }, async (incoming, response) => {
-  const { status, type = 'text/plain', text } = await forward(incoming, await buffer(incoming));
-  response.writeHead(status, { 'content-type': type }).end(text);
+  const { status, headers, text } = await forward(incoming, await buffer(incoming));
+  response.writeHead(status, headers).end(text);
 });
 await once(proxy.listen(0, '127.0.0.1'), 'listening');
 process.on('disconnect', () => process.exit());

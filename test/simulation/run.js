@@ -6,10 +6,11 @@ import { seededRandom } from '../../sandbox/random.js';
 import { DAY, HOUR, MINUTE } from '../../src/shared/rules/limits.js';
 import { isOpen } from '../../src/shared/rules/status.js';
 import { inParallel } from '../support/processes.js';
-import { audit } from './audit.js';
+import { audit, auditExport } from './audit.js';
 import { bankVisits } from './bank.js';
 import { unanswered } from './requests.js';
 import { createStory, DISTANT } from './story.js';
+import { deskActs } from './staff.js';
 import { startWorld } from './world.js';
 
 const RIDERS = 400;
@@ -124,6 +125,7 @@ function tally(items) {
 const world = await startWorld({ seed, breakRecovery: values['break-recovery'] });
 try {
   const riders = await signUpRiders(world);
+  await world.startShift();
   await world.misbehave();
   const stories = await storm(world, riders);
   const first = await settleAndAudit(world, stories);
@@ -131,6 +133,9 @@ try {
   await world.misbehave();
   const correcting = inParallel(stories.length, AT_ONCE, (index) => stories[index].correctLate());
   await Promise.all([correcting, world.killAt('after refund', correcting)]);
+  // A refund that is stalled for seconds while the clock jumps would land a month late, which no gateway does.
+  await world.calm();
+  await world.misbehave();
   await world.makeBanksWary();
   await world.advance(DISTANT - DAY);
   await answerBanks(world, stories);
@@ -149,8 +154,10 @@ try {
   world.liftCurses();
   const last = await settleAndAudit(world, stories);
 
+  await world.startShift();
   const faults = [
     ...new Set([...first.faults, ...renewed.faults, ...ended.faults, ...last.faults]),
+    ...(await auditExport(world, last.ledger)),
     ...rolloutFaults,
     ...unheld.map(({ id }) => `hold not renewed: ${id}`),
   ];
@@ -170,6 +177,7 @@ try {
     (field) => stories.flatMap((story) => story[field]).length,
   );
   console.log(`${guests} rides for guests; ${written} messages from riders, ${answers} from chauffeurs`);
+  console.log(`Desk: ${tally(deskActs)}`);
   const cursed = stories.filter((story) => story.booked && story.cursed).length;
   console.log(
     `Most gateway calls for a ride: ${last.mostCalls.usual}, and ${last.mostCalls.cursed} among the ${cursed} that failed for good`,

@@ -8,6 +8,7 @@ import { GRAND_CENTRAL, HANEDA, HEATHROW, JFK, PLAZA, SAVOY, TOKYO_STATION } fro
 import { throughBank } from './bank.js';
 import { converse } from './conversation.js';
 import { attempt, persist } from './requests.js';
+import { staffFor } from './staff.js';
 
 export const DISTANT = 30 * DAY;
 const TRIPS = [
@@ -45,6 +46,9 @@ const PASSENGERS = [
   { passengerName: 'Grace Hopper', passengerPhone: '+12125550177' },
   { passengerName: '山田 花子', passengerPhone: '+13125550188' },
 ];
+const MOST_TOLL = 1600;
+/** More than any ride's total, in any currency. */
+const MISTYPED_TOLL = 694_000;
 const AT_A_CHALLENGE = [...Array(6).fill('approve'), 'reject', 'abandon'];
 
 export function createStory(world, rider, dice) {
@@ -61,10 +65,14 @@ export function createStory(world, rider, dice) {
     written: [],
     answers: [],
     extras: 0,
+    extrasInReview: false,
+    refunded: 0,
     agreedFee: 0,
+    isFeeWaived: false,
     cancelled: false,
     cursed: dice() < 0.02,
   };
+  const staff = staffFor(world, story, dice);
   let sequence = 0;
   const numbered = (event) => ({ ...event, sequence: (sequence += 1) });
   const read = async () => (await persist(() => rider.api('GET', `/reservations/${story.id}`))).body;
@@ -121,18 +129,31 @@ export function createStory(world, rider, dice) {
   async function drive(statuses) {
     const events = statuses.map((status) => numbered({ status }));
     if (statuses.at(-1) === 'COMPLETED' && (story.cursed || dice() < 0.4)) {
-      Object.assign(events.at(-1), tollOf(100 + Math.floor(dice() * 1500)));
+      Object.assign(events.at(-1), tollOf(dice() < 0.2 ? MISTYPED_TOLL : usualToll()));
       if (dice() < 0.25) events.push(correction());
     }
     await send(events);
   }
 
+  const usualToll = () => 100 + Math.floor(dice() * (MOST_TOLL - 100));
+
   function tollOf(amount) {
-    story.extras = amount;
+    story.extrasInReview = amount === MISTYPED_TOLL;
+    story.extras = story.extrasInReview ? 0 : amount;
     return { extras: [{ kind: 'TOLL', amount }] };
   }
 
-  const correction = () => numbered(tollOf(Math.floor(story.extras * dice())));
+  const correction = () =>
+    numbered(tollOf(Math.floor(Math.min(story.extras || Infinity, MOST_TOLL) * dice())));
+
+  /** Some extras are left waiting for good. */
+  async function callDesk() {
+    const { status, fare } = await read();
+    story.currency = fare.currency;
+    if (status !== 'COMPLETED') return story.agreedFee > 0 && staff.waiveFee();
+    if (story.extrasInReview && dice() < 0.8) await staff.reviewExtras(usualToll());
+    else await staff.refund();
+  }
 
   async function send(events) {
     const deliveries = [];
@@ -172,14 +193,19 @@ export function createStory(world, rider, dice) {
       // A visit to the bank outlasts a quick dispatcher, whose first event would end most edits as stale.
       const dispatchLooks = dice() < 0.25 ? acted : sleep(dice() * 150);
       await Promise.all([acted, dispatchLooks.then(() => (dice() < 0.25 ? driveAndTalk : drive)(statuses))]);
+      if (!story.distant && (story.extrasInReview || dice() < (story.agreedFee > 0 ? 0.6 : 0.1)))
+        await callDesk();
     },
     /** The bank has refused a hold made without the rider. One who is `determined` sees its challenge through. */
     async answerBank({ determined = false } = {}) {
       const { version, paymentMethodId } = await read();
       await pay('later hold', change({ version, paymentMethodId }), determined ? () => 'approve' : undefined);
     },
-    /** By now the toll has settled, so a correction takes a refund. */
-    correctLate: () => story.extras > 0 && dice() < 0.3 && send([correction()]),
+    /** By now the ride's sales have settled, so a corrected toll takes a refund, and the desk's need not wait. */
+    async correctLate() {
+      if (story.extras > 0 && story.refunded === 0 && dice() < 0.3) await send([correction()]);
+      if (story.booked && !story.distant && !story.isFeeWaived && dice() < 0.08) await callDesk();
+    },
     finish: () => drive(TO_THE_END.slice(1)),
   });
 }

@@ -4,6 +4,7 @@ import { LEASE_LIFE } from '../../server/platform/leases.js';
 import { MINUTE, SECOND } from '../../src/shared/rules/limits.js';
 import { clientsFor, eventually, ok } from '../support/clients.js';
 import { runSql, workDue } from '../support/database.js';
+import { signInAtDesk, STAFF } from '../support/desk.js';
 import { freePort, startPostgres } from '../support/postgres.js';
 import { forkReady, forkSandbox, forkServer } from '../support/processes.js';
 
@@ -35,6 +36,7 @@ export async function startWorld({ seed, breakRecovery }) {
   const startedAt = Date.now();
   let [offsetMs, jumps, turn] = [0, 0, 0];
   const curses = new Set();
+  let staff = [];
 
   const startServer = (port) =>
     forkServer(sandbox, {
@@ -42,6 +44,7 @@ export async function startWorld({ seed, breakRecovery }) {
       DATABASE_URL: postgres.url,
       BRAINTREE_TIMEOUT_MS: String(GATEWAY_TIMEOUT_MS),
       CLOCK_OFFSET_MS: String(offsetMs),
+      DESK_STAFF: STAFF.join(),
       MORTAL: '1',
       BREAK_RECOVERY: breakRecovery ? '1' : '',
     });
@@ -56,11 +59,6 @@ export async function startWorld({ seed, breakRecovery }) {
 
   const drain = () =>
     eventually(async () => {
-      // Mail that died with its server has waited a minute to be found, and need not sit out its pause as well.
-      await runSql(
-        postgres.url,
-        `update pgboss.job set start_after = now() where name = 'notice' and state = 'retry'`,
-      );
       const now = Date.now() + offsetMs;
       const rows = await runSql(
         postgres.url,
@@ -68,7 +66,8 @@ export async function startWorld({ seed, breakRecovery }) {
          and exists (select from upkeep where "backAt" + interval '5 minutes' < "aliveAt")`,
       );
       // Among hundreds of rides that fail for good, one always has its next try due.
-      const due = rows.filter(({ ride }) => !curses.has(ride));
+      // The audit reads no mail, and a letter that died with its server is not found again for over a minute.
+      const due = rows.filter(({ name, ride }) => !curses.has(ride) && name !== 'notice');
       if (due.length > 0) await sleep(250);
       assert.deepEqual(due.slice(0, 5), [], 'work did not drain');
     }, 300_000);
@@ -87,6 +86,13 @@ export async function startWorld({ seed, breakRecovery }) {
     rounds: () => (Date.now() - startedAt) / MINUTE + jumps,
     isCursed: ({ id }) => curses.has(id),
     liftCurses: () => curses.clear(),
+
+    staff: () => staff,
+
+    /** The staff's sign-ins last a working day. */
+    async startShift() {
+      staff = await Promise.all(STAFF.map((email) => signInAtDesk(clients, email)));
+    },
 
     async curse({ id }, faults) {
       curses.add(id);
