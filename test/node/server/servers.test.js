@@ -59,7 +59,7 @@ describe('several servers on one PostgreSQL', { skip: !process.env.DATABASE_URL 
         api('POST', '/auth/code', { body: { email: 'eager@example.com' } }),
       ),
     );
-    assert.equal(asks.filter(({ status }) => status === 204).length, QUOTAS.codesPerEmail.most);
+    assert.equal(asks.filter(({ status }) => status === 204).length, QUOTAS.codesPerPair.most);
   });
 
   test('one that joins with SANDBOX_URL can be killed at the gateway, and another finishes its work', async (t) => {
