@@ -39,12 +39,9 @@ export function createHealth() {
     seconds.observe({ service }, (performance.now() - startedAt) / 1000);
     if (isFailure) failed.inc({ service });
     const tally = tallies.get(service) ?? { hasWorked: false, hasFailed: false, failures: 0 };
-    tallies.set(
-      service,
-      isFailure
-        ? { ...tally, hasFailed: true, failures: tally.failures + 1 }
-        : { ...tally, hasWorked: true, failures: 0 },
-    );
+    tally[isFailure ? 'hasFailed' : 'hasWorked'] = true;
+    tally.failures = isFailure ? tally.failures + 1 : 0;
+    tallies.set(service, tally);
   }
 
   return {

@@ -86,19 +86,21 @@ function taxLinesOf({ currency, taxName, taxPercent, fees }, tax) {
  */
 export function fareFor(market, classCode, distanceMeters, flatPrice) {
   const rate = /** @type {NonNullable<Market['rates'][ClassCode]>} */ (market.rates[classCode]);
-  const journey = journeyFare(market, rate, distanceMeters, flatPrice);
-  const net = journey.baseFare + journey.distanceFare;
+  const { baseFare, distanceFare, basis } = journeyFare(market, rate, distanceMeters, flatPrice);
+  const net = baseFare + distanceFare;
   const gratuity = share(net, rate.gratuityPercent, 100);
   const tax = share(net, market.taxPercent, 100);
   const taxLines = taxLinesOf(market, tax);
   const taxesFees = sumOf(taxLines);
   return {
-    ...journey,
+    baseFare,
+    distanceFare,
     gratuity,
     taxesFees,
     total: net + gratuity + taxesFees,
     currency: market.currency,
     tax,
+    ...(basis && { basis }),
     ...(taxLines.some(({ name }) => name) && { taxLines }),
   };
 }

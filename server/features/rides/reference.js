@@ -3,17 +3,19 @@ import { tidyAscii } from '../../../src/shared/rules/inputs.js';
 
 /** Crockford's base 32, which has no I, L, O or U to mistake. */
 const LETTERS = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
-export const TAIL_LENGTH = 10;
+const TAIL_LENGTH = 10;
+
+/** @param {string} hex Five digits, which are four letters. */
+function lettersOf(hex) {
+  const bits = parseInt(hex, 16);
+  return [15, 10, 5, 0].map((shift) => LETTERS[(bits >> shift) & 31]).join('');
+}
 
 /**
  * "K7QM-2XRD"
  * @param {string} rideId
  */
-export function referenceOf(rideId) {
-  const digits = parseInt(rideId.slice(-TAIL_LENGTH), 16).toString(32).padStart(8, '0');
-  const letters = digits.replace(/[a-v]/g, (digit) => LETTERS[parseInt(digit, 32)]);
-  return `${letters.slice(0, 4)}-${letters.slice(4)}`;
-}
+export const referenceOf = (rideId) => `${lettersOf(rideId.slice(-10, -5))}-${lettersOf(rideId.slice(-5))}`;
 
 /** @param {string} rideId */
 export const receiptNumberOf = (rideId) =>

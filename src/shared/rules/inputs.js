@@ -153,8 +153,9 @@ const personalNameField = nameField.test('visible', 'NAME_INVISIBLE', isEmptyOrV
 
 /** Reads national numbers too when validated with `{context: {country}}`. */
 export const phoneField = typed(tidyAscii)
-  .when('$country', ([country], field) =>
-    field.transform((text) => (typeof text === 'string' && toE164(text, country)) || text),
+  .transform(
+    (text, _given, _field, { context }) =>
+      (typeof text === 'string' && toE164(text, context?.country)) || text,
   )
   .test('phone', (phone, { createError, options }) => {
     const problem = phone == null ? null : phoneProblem(phone, options.context?.country);

@@ -38,18 +38,14 @@ export const rideDetailsSchema = /** @type {import('yup').ObjectSchema<RideDetai
  * Takes each detail from the last source that has it.
  * @param {Partial<RideDetails>[]} sources
  */
-export const detailsOf = (...sources) =>
-  /** @type {RideDetails} */ (
-    Object.fromEntries(
-      NAMES.map((name) => [
-        name,
-        [USUAL_DETAILS, ...sources]
-          .map((source) => source[name])
-          .filter((value) => value !== undefined)
-          .pop(),
-      ]),
-    )
-  );
+export function detailsOf(...sources) {
+  /** @type {Record<string, unknown>} */
+  const details = { ...USUAL_DETAILS };
+  for (const source of sources) {
+    for (const name of NAMES) if (source[name] !== undefined) details[name] = source[name];
+  }
+  return /** @type {RideDetails} */ (details);
+}
 
 /**
  * @param {RideDetails} one
