@@ -37,6 +37,9 @@ process.on('SIGTERM', () => server.close(2000).then(() => process.exit()));
 process.on('message', (message) => {
   if (message.doom) return ({ doom } = message);
   offsetMs = message.offsetMs ?? offsetMs;
-  process.send({ peakMemoryMb: process.resourceUsage().maxRSS / 1024 });
+  process.send({
+    memoryMb: process.memoryUsage.rss() / 2 ** 20,
+    peakMemoryMb: process.resourceUsage().maxRSS / 1024,
+  });
 });
 process.send({ url: server.url, routeTable: server.routeTable });
