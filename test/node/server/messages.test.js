@@ -71,7 +71,9 @@ describe('calls and messages', () => {
     await ok(say('Taken'));
     assert.deepEqual(await delivered(), ['Taken']);
     await stack.fault({ service: 'dispatch', mode: 'refuse' });
+    const logged = stack.logLines.length;
     await ok(say('Too late'));
+    await eventually(() => assert.match(stack.logLines.slice(logged).join(''), /"job":"relay"/));
     stack.setClock(stack.now() + DAY + MINUTE);
     await stack.heal();
     await stack.drain();
