@@ -1,3 +1,4 @@
+import { DAY } from '../../../src/shared/rules/limits.js';
 import { instantsAt } from '../../../src/shared/rules/localTime.js';
 import { iso } from '../../platform/time.js';
 
@@ -19,3 +20,10 @@ export const dayIn = (typed = '') =>
  */
 export const startOf = (day, timezone) =>
   [...instantsAt(`${day}T00:00`, timezone), ...instantsAt(`${day}T01:00`, timezone)][0];
+
+/**
+ * The first instant after the day.
+ * @param {string} day
+ * @param {string} timezone
+ */
+export const endOf = (day, timezone) => startOf(iso(Date.parse(day) + DAY).slice(0, 10), timezone);

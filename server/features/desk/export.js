@@ -4,13 +4,13 @@
 import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
 import { Readable } from 'node:stream';
-import { DAY } from '../../../src/shared/rules/limits.js';
 import { wallClockAt } from '../../../src/shared/rules/localTime.js';
 import { toDecimal } from '../../../src/shared/rules/money.js';
 import { iso } from '../../platform/time.js';
 import { formOf } from '../pages/page.js';
+import { fullNameOf } from '../riders/riders.js';
 import { referenceOf } from '../rides/reference.js';
-import { dayIn, startOf } from './days.js';
+import { dayIn, endOf, startOf } from './days.js';
 import { refusal } from './typed.js';
 
 /** @typedef {{ from: string, to: string, zone: string, currency?: string }} Period Both days count. */
@@ -40,7 +40,7 @@ const entriesIn = (db, { from, to, zone, currency }) =>
   db
     .selectFrom('entries')
     .where('at', '>=', startOf(from, zone))
-    .where('at', '<', startOf(iso(Date.parse(to) + DAY).slice(0, 10), zone))
+    .where('at', '<', endOf(to, zone))
     .$if(currency !== undefined, (query) => query.where('currency', '=', String(currency)));
 
 /**
@@ -82,7 +82,7 @@ async function* csvOf(db, period) {
       row.rideId && referenceOf(row.rideId),
       row.receiptNumber,
       row.transactionId,
-      [row.firstName, row.lastName].filter(Boolean).join(' '),
+      fullNameOf(row),
       row.guest,
       ...[row.sale, row.gratuity, row.taxesFees, row.tax, row.refund].map((amount) =>
         amount === null ? '' : toDecimal(amount, row.currency),

@@ -4,15 +4,13 @@
 import { sql } from 'kysely';
 import { object } from 'yup';
 import { emailField, searchField, tidyAscii } from '../../../src/shared/rules/inputs.js';
-import { DAY } from '../../../src/shared/rules/limits.js';
 import { wallClockAt } from '../../../src/shared/rules/localTime.js';
 import { idField, parse } from '../../platform/http/input.js';
 import { found } from '../../platform/problem.js';
-import { iso } from '../../platform/time.js';
 import { formOf } from '../pages/page.js';
 import { selectRider } from '../riders/riders.js';
 import { tailOf } from '../rides/reference.js';
-import { dayIn, startOf } from './days.js';
+import { dayIn, endOf, startOf } from './days.js';
 import { summaryOf } from './words.js';
 
 export const RIDE_ROW = /** @type {const} */ (['record', 'firstName', 'lastName', 'email']);
@@ -142,7 +140,7 @@ export function findRoutes(desk, { db, markets, now }) {
     const market = markets.find(({ id }) => id === form.market) ?? markets[0];
     const { timezone } = market;
     const day = dayIn(form.day) ?? wallClockAt(now(), timezone).slice(0, 10);
-    const [from, to] = [day, iso(Date.parse(day) + DAY).slice(0, 10)].map((each) => startOf(each, timezone));
+    const [from, to] = [startOf(day, timezone), endOf(day, timezone)];
     const rows = await rideRows(db)
       // Open and closed rides each have an index of their own.
       .where(

@@ -1,6 +1,5 @@
 /** @import { Api, FastifyRequest } from 'fastify' */
 /** @import { Context } from '../../context.js' */
-import { hash, randomBytes } from 'node:crypto';
 import { object } from 'yup';
 import { codeField, emailField } from '../../../src/shared/rules/inputs.js';
 import { HOUR, SECOND } from '../../../src/shared/rules/limits.js';
@@ -9,6 +8,7 @@ import { Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
 import { formOf } from '../pages/page.js';
 import { redeemCode, sendCode } from '../riders/codes.js';
+import { hashToken, newToken } from '../riders/sessions.js';
 import { messageOf } from './typed.js';
 
 const COOKIE = 'desk';
@@ -16,11 +16,8 @@ const WORKING_DAY = 12 * HOUR;
 const ASK = object({ email: emailField });
 const PROVE = object({ email: emailField, code: codeField });
 
-/** @param {string} token */
-const hashed = (token) => hash('sha256', token, 'base64url');
-
 /** @param {FastifyRequest} request */
-const tokenHashOf = ({ cookies }) => hashed(cookies[COOKIE] ?? '');
+const tokenHashOf = ({ cookies }) => hashToken(cookies[COOKIE] ?? '');
 
 /**
  * Someone who is taken off the list is out with the next request.
@@ -51,8 +48,8 @@ export function signInRoutes(desk, context) {
    */
   async function openSession({ ip }, form) {
     const { email, code } = parse(PROVE, form);
-    const token = randomBytes(32).toString('base64url');
-    const session = { tokenHash: hashed(token), email, expiresAt: iso(now() + WORKING_DAY) };
+    const token = newToken();
+    const session = { tokenHash: hashToken(token), email, expiresAt: iso(now() + WORKING_DAY) };
     await redeemCode(context, { email, purpose: 'desk' }, { ip, body: { code } }, (trx) =>
       trx.insertInto('deskSessions').values(session).execute(),
     );

@@ -3,6 +3,7 @@
 import { wallClockAt } from '../../../src/shared/rules/localTime.js';
 import { formatMoney, zoneName } from '../../../src/shared/text/format.js';
 import { localeFor } from '../../../src/shared/text/locale.js';
+import { fullNameOf } from '../riders/riders.js';
 import { chargeOf } from '../rides/charge.js';
 import { referenceOf } from '../rides/reference.js';
 
@@ -32,8 +33,7 @@ export const time = (instant, timezone) =>
   }).format(new Date(`${wallClockAt(instant, timezone)}Z`));
 
 /** @param {{ firstName: string | null, lastName: string | null, email: string }} rider */
-export const nameOf = ({ firstName, lastName, email }) =>
-  [firstName, lastName].filter(Boolean).join(' ') || email;
+export const nameOf = (rider) => fullNameOf(rider) || rider.email;
 
 /**
  * A ride as a line of a list.

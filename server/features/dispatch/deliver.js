@@ -6,15 +6,15 @@ import { NIL } from 'uuid';
 import { fareLines } from '../../../src/shared/rules/lines.js';
 import { detailsOf } from '../../../src/shared/rules/rideDetails.js';
 import { isOpen } from '../../../src/shared/rules/status.js';
-import { selectRider } from '../riders/riders.js';
+import { fullNameOf, selectRider } from '../riders/riders.js';
 import { referenceOf } from '../rides/reference.js';
 import { changeRide, findRideAndRider, openRidesOf } from '../rides/store.js';
 
 const PAGE_SIZE = 200;
 
 /** @param {{ record: Ride, firstName: string | null, lastName: string | null, phoneE164: string | null }} row */
-function rideForDispatch({ record: ride, firstName, lastName, phoneE164 }) {
-  const booker = { name: [firstName, lastName].filter(Boolean).join(' ') || null, phone: phoneE164 };
+function rideForDispatch({ record: ride, ...rider }) {
+  const booker = { name: fullNameOf(rider) || null, phone: rider.phoneE164 };
   return {
     reference: referenceOf(ride.id),
     type: ride.type,

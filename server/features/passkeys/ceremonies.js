@@ -15,7 +15,7 @@ import { LEASE_LIFE, waitTurn } from '../../platform/leases.js';
 import { found, outage, Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
 import { queueLetter } from '../riders/letters.js';
-import { localeOf, lockRider, selectRider } from '../riders/riders.js';
+import { fullNameOf, localeOf, lockRider, selectRider } from '../riders/riders.js';
 import { openSession } from '../riders/sessions.js';
 import { originsFor } from './origins.js';
 
@@ -91,7 +91,7 @@ export async function optionsToAdd(context, userId) {
     rpName: localeOf(rider).t('app.name'),
     userID: new TextEncoder().encode(userId),
     userName: rider.email,
-    userDisplayName: [rider.firstName, rider.lastName].filter(Boolean).join(' '),
+    userDisplayName: fullNameOf(rider),
     excludeCredentials: own.map(({ credentialId }) => ({ id: credentialId })),
     authenticatorSelection: { residentKey: 'required', userVerification: 'required' },
     timeout: CHALLENGE_LIFE,

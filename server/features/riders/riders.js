@@ -45,6 +45,12 @@ export const userOf = ({ chosenLanguage, ...rider }) => ({
 });
 
 /**
+ * Empty until the profile is filled in.
+ * @param {Pick<Rider, 'firstName' | 'lastName'>} rider
+ */
+export const fullNameOf = ({ firstName, lastName }) => [firstName, lastName].filter(Boolean).join(' ');
+
+/**
  * How to write to a rider.
  * @param {Pick<Rider, 'chosenLanguage' | 'phoneLocale'>} rider
  */

@@ -10,8 +10,10 @@ import { userOf, userReply } from './riders.js';
 
 const SESSION_LIFE = 180 * DAY;
 
+export const newToken = () => randomBytes(32).toString('base64url');
+
 /** @param {string} token */
-const hashToken = (token) => hash('sha256', token, 'base64url');
+export const hashToken = (token) => hash('sha256', token, 'base64url');
 
 /** @param {FastifyRequest} request */
 const bearerToken = (request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
@@ -27,7 +29,7 @@ export const sessionReply = shape({ token: text, user: userReply });
  * @param {number} now
  */
 export async function openSession(trx, rider, now) {
-  const token = randomBytes(32).toString('base64url');
+  const token = newToken();
   await trx
     .insertInto('sessions')
     .values({ tokenHash: hashToken(token), userId: rider.id, expiresAt: iso(now + SESSION_LIFE) })
