@@ -1,4 +1,4 @@
-/** @import { Fact } from '../shared/receipt/receiptOf.js' */
+/** @import { Fact } from '../shared/text/receiptOf.js' */
 import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../shared/theme.js';
 import { Text } from './Text.js';

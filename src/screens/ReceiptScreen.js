@@ -19,7 +19,7 @@ import { selectOnline } from '../redux/selectors.js';
 import { sharePdf } from '../shared/device/sharePdf';
 import { useLocale } from '../shared/hooks/useLocale.js';
 import { receiptHtml } from '../shared/receipt/receiptHtml.js';
-import { receiptOf } from '../shared/receipt/receiptOf.js';
+import { receiptOf } from '../shared/text/receiptOf.js';
 import { needsAnotherCard } from '../shared/rides.js';
 import { isOpen } from '../shared/rules/status.js';
 import { AfterRideContact } from './common/AfterRideContact.js';

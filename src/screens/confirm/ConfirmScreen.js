@@ -14,7 +14,7 @@ import { RideDetailsFields } from '../../components/trip/RideDetailsFields.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { isCardRefusal } from '../../shared/problem.js';
-import { chargeFacts } from '../../shared/receipt/receiptOf.js';
+import { chargeFacts } from '../../shared/text/receiptOf.js';
 import { showBookedRide } from '../../shared/rides.js';
 import { expiresBefore } from '../../shared/rules/cards.js';
 import { fareLines } from '../../shared/rules/lines.js';

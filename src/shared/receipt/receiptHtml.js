@@ -1,7 +1,7 @@
 /** @import { Reservation } from '../rules/types.js' */
 /** @import { Locale } from '../text/locale.js' */
-/** @import { Fact } from './receiptOf.js' */
-import { receiptOf } from './receiptOf.js';
+/** @import { Fact } from '../text/receiptOf.js' */
+import { receiptOf } from '../text/receiptOf.js';
 
 const STYLE = `
   @page { margin: 14mm; }

@@ -1,7 +1,7 @@
-/** @import { Locale } from '../text/locale.js' */
+/** @import { Locale } from './locale.js' */
 /** @import { ChargeLine, Reservation } from '../rules/types.js' */
-import { cardName, formatInstant, formatMoney, formatWallClock, zoneName } from '../text/format.js';
-import { amountDue } from '../text/rideText.js';
+import { cardName, formatInstant, formatMoney, formatWallClock, zoneName } from './format.js';
+import { amountDue } from './rideText.js';
 
 /** @typedef {{ label: string, value: string }} Fact */
 
