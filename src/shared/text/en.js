@@ -2,8 +2,17 @@ import { account } from './en/account.js';
 import { cardPage } from './en/cardPage.js';
 import { common } from './en/common.js';
 import { COUNTRY_NAMES } from './en/countries.js';
+import { paperwork } from './en/paperwork.js';
 import { rides } from './en/rides.js';
 import { server } from './en/server.js';
 import { sentencesOf } from './sentences.js';
 
-export const en = sentencesOf({ common, account, rides, cardPage, server, countries: COUNTRY_NAMES });
+export const en = sentencesOf({
+  common,
+  account,
+  rides,
+  paperwork,
+  cardPage,
+  server,
+  countries: COUNTRY_NAMES,
+});

@@ -2,8 +2,17 @@ import { account } from './ja/account.js';
 import { cardPage } from './ja/cardPage.js';
 import { common } from './ja/common.js';
 import { COUNTRY_NAMES } from './ja/countries.js';
+import { paperwork } from './ja/paperwork.js';
 import { rides } from './ja/rides.js';
 import { server } from './ja/server.js';
 import { sentencesOf } from './sentences.js';
 
-export const ja = sentencesOf({ common, account, rides, cardPage, server, countries: COUNTRY_NAMES });
+export const ja = sentencesOf({
+  common,
+  account,
+  rides,
+  paperwork,
+  cardPage,
+  server,
+  countries: COUNTRY_NAMES,
+});

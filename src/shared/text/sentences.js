@@ -2,14 +2,15 @@
  * Joins one language's parts. Several parts name problems, and actions: what a screen says while one is under way.
  * @template {Record<'common' | 'account' | 'rides' | 'server', { problems: object }>
  *   & Record<'account' | 'rides', { actions: object }>
- *   & Record<'cardPage' | 'countries', object>} Parts
+ *   & Record<'paperwork' | 'cardPage' | 'countries', object>} Parts
  * @param {Parts} parts
- * @returns {Parts['common'] & Parts['account'] & Parts['rides'] & Parts['cardPage'] & Parts['server'] & Pick<Parts, 'countries'>}
+ * @returns {Parts['common'] & Parts['account'] & Parts['rides'] & Parts['paperwork'] & Parts['cardPage'] & Parts['server'] & Pick<Parts, 'countries'>}
  */
-export const sentencesOf = ({ common, account, rides, cardPage, server, countries }) => ({
+export const sentencesOf = ({ common, account, rides, paperwork, cardPage, server, countries }) => ({
   ...common,
   ...account,
   ...rides,
+  ...paperwork,
   ...cardPage,
   ...server,
   problems: { ...server.problems, ...common.problems, ...account.problems, ...rides.problems },

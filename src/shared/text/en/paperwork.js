@@ -1,0 +1,31 @@
+export const paperwork = {
+  receipt: {
+    title: 'Receipt',
+    fileName: 'Receipt-{{number}}',
+    charges: 'Charges',
+    totalIn: 'Total ({{currency}})',
+    payment: 'Payment',
+    extrasOn: '{{card}}, extras',
+    paymentStatuses: {
+      AUTHORIZED: 'Payment in progress',
+      CAPTURED: 'Paid',
+      VOIDED: 'Nothing to pay',
+      FAILED: 'Payment failed',
+      REFUNDED: 'Refunded',
+    },
+    refunds: { CORRECTION: 'Correction, {{date}}', OPERATOR: 'Refund, {{date}}' },
+    refundPending: 'Refund on its way',
+    refundPendingNote: 'The refund is made once your bank has settled the payment. We will email you then.',
+    extrasInReview:
+      'Tolls or other extras for this ride are being checked. They are not in this total, and have not been charged.',
+    taxId: 'Tax ID: {{taxId}}',
+    licence: 'Licence: {{licence}}',
+    dueOn: 'Due on {{card}}',
+    bookedFor: 'Booked for',
+    times: { ON_BOARD: 'Picked up', COMPLETED: 'Dropped off', CANCELLED: 'Cancelled', NO_SHOW: 'No-show' },
+    chauffeur: 'Chauffeur',
+    timesIn: 'Times are in {{zone}}.',
+    share: 'Share PDF',
+    shareFailed: 'The PDF could not be shared. Try again',
+  },
+};

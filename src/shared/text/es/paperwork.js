@@ -1,0 +1,36 @@
+export const paperwork = {
+  receipt: {
+    title: 'Recibo',
+    fileName: 'Recibo-{{number}}',
+    charges: 'Cargos',
+    totalIn: 'Total ({{currency}})',
+    payment: 'Pago',
+    extrasOn: '{{card}}, extras',
+    paymentStatuses: {
+      AUTHORIZED: 'Pago en curso',
+      CAPTURED: 'Pagado',
+      VOIDED: 'Nada que pagar',
+      FAILED: 'Pago fallido',
+      REFUNDED: 'Reembolsado',
+    },
+    refunds: { CORRECTION: 'Corrección, {{date}}', OPERATOR: 'Reembolso, {{date}}' },
+    refundPending: 'Reembolso en curso',
+    refundPendingNote: 'El reembolso se hará cuando su banco liquide el pago. Le avisaremos por correo.',
+    extrasInReview:
+      'Estamos revisando los peajes u otros extras de este viaje. No están en este total y no se han cobrado.',
+    taxId: 'Identificación fiscal: {{taxId}}',
+    licence: 'Licencia: {{licence}}',
+    dueOn: 'Pendiente en {{card}}',
+    bookedFor: 'Reservado para',
+    times: {
+      ON_BOARD: 'Inicio del viaje',
+      COMPLETED: 'Fin del viaje',
+      CANCELLED: 'Cancelado',
+      NO_SHOW: 'No presentado',
+    },
+    chauffeur: 'Chófer',
+    timesIn: 'Las horas se indican en {{zone}}.',
+    share: 'Compartir PDF',
+    shareFailed: 'No se pudo compartir el PDF. Inténtelo de nuevo',
+  },
+};

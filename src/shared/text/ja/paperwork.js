@@ -1,0 +1,31 @@
+export const paperwork = {
+  receipt: {
+    title: '領収書',
+    fileName: '領収書-{{number}}',
+    charges: '料金明細',
+    totalIn: '合計（{{currency}}）',
+    payment: 'お支払い',
+    extrasOn: '{{card}}（追加料金）',
+    paymentStatuses: {
+      AUTHORIZED: '決済処理中',
+      CAPTURED: '支払い済み',
+      VOIDED: '請求なし',
+      FAILED: '決済失敗',
+      REFUNDED: '返金済み',
+    },
+    refunds: { CORRECTION: '訂正（{{date}}）', OPERATOR: '返金（{{date}}）' },
+    refundPending: '返金手続き中',
+    refundPendingNote: 'カード会社での決済が確定しだい返金し、メールでお知らせします。',
+    extrasInReview:
+      'この乗車の通行料などの追加料金を確認しています。合計には含まれておらず、まだ請求していません。',
+    taxId: '税務登録番号：{{taxId}}',
+    licence: '許可番号：{{licence}}',
+    dueOn: '未払い（{{card}}）',
+    bookedFor: '乗車予定',
+    times: { ON_BOARD: '乗車', COMPLETED: '降車', CANCELLED: 'キャンセル', NO_SHOW: 'ご乗車なし' },
+    chauffeur: 'ドライバー',
+    timesIn: '時刻は{{zone}}です。',
+    share: 'PDFを共有',
+    shareFailed: 'PDFを共有できませんでした。もう一度お試しください',
+  },
+};
