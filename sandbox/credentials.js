@@ -6,6 +6,7 @@ export const CREDENTIALS = {
   authorizationFingerprint: 'sandbox_fingerprint',
   openCageKey: 'sandbox_opencage_key',
   routesKey: 'sandbox_routes_key',
+  aeroApiKey: 'sandbox_aeroapi_key',
   fcmProjectId: 'sandbox-project',
   fcmClientEmail: 'push@sandbox-project.example',
   dispatchSecret: `whsec_${Buffer.from('sandbox dispatch secret, not for real use').toString('base64')}`,

@@ -5,7 +5,15 @@ import { seededRandom } from './random.js';
 
 /** @import { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify' */
 
-const SERVICES = /** @type {const} */ (['braintree', 'opencage', 'routes', 'smtp', 'dispatch', 'fcm']);
+const SERVICES = /** @type {const} */ ([
+  'braintree',
+  'opencage',
+  'routes',
+  'smtp',
+  'dispatch',
+  'fcm',
+  'aeroapi',
+]);
 const MODES = /** @type {const} */ (['refuse', 'stall', 'lose', 'decline']);
 const OPERATIONS = /** @type {const} */ ([
   'clientToken',
@@ -20,6 +28,10 @@ const OPERATIONS = /** @type {const} */ ([
   'refund',
   'find',
   'search',
+  'flights',
+  'schedules',
+  'alerts',
+  'callback',
 ]);
 
 /**

@@ -9,12 +9,21 @@ import { fileUnder } from './store.js';
 /**
  * @import { AddressInfo } from 'node:net'
  * @import { FastifyInstance } from 'fastify'
+ * @import { Attachment } from 'postal-mime'
  * @import { SMTPServerDataStream, SMTPServerSession } from 'smtp-server'
  * @import { Table } from './store.js'
  * @import { Context } from './types.js'
  */
 
-/** @typedef {{ to: string, subject: string, text: string }} Mail */
+/**
+ * @typedef {object} Mail
+ * @property {string} to
+ * @property {string} subject
+ * @property {string} text
+ * @property {string | null} html
+ * @property {string | null} messageId
+ * @property {ReturnType<typeof toAttachment>[]} attachments
+ */
 
 const TRY_AGAIN_LATER = 451;
 
@@ -24,6 +33,18 @@ const TRY_AGAIN_LATER = 451;
  */
 const inboxOf = (address) =>
   address.toLowerCase().replace(/[^@]+$/, (domain) => domainToASCII(domain) || domain);
+
+/**
+ * Text is kept as it is, and anything else in base64.
+ * @param {Attachment} attachment
+ */
+const toAttachment = ({ filename, mimeType, content }) => ({
+  filename,
+  contentType: mimeType,
+  content: Buffer.from(/** @type {ArrayBuffer} */ (content)).toString(
+    /^text\/|\/ics$/.test(mimeType) ? 'utf8' : 'base64',
+  ),
+});
 
 /**
  * An SMTP server that keeps what it is sent. Resolves to its port.
@@ -46,13 +67,15 @@ export async function serveMail(app, { store, faults }, { host, onMail }) {
    */
   async function receive(stream, session) {
     const recipients = session.envelope.rcptTo;
-    const { subject = '', text = '' } = await PostalMime.parse(await buffer(stream));
+    const parsed = await PostalMime.parse(await buffer(stream));
+    const { subject = '', text = '', html = null, messageId = null } = parsed;
+    const attachments = parsed.attachments.map(toAttachment);
     const fault = await faults.strike('smtp');
     if (fault?.mode === 'refuse') {
       throw Object.assign(new Error('Refused'), { responseCode: fault.status ?? TRY_AGAIN_LATER });
     }
     for (const { address } of recipients) {
-      const mail = mails.set(randomUUID(), { to: address, subject, text });
+      const mail = mails.set(randomUUID(), { to: address, subject, text, html, messageId, attachments });
       deliver(mail);
       onMail?.(mail);
     }

@@ -1,10 +1,12 @@
 import Fastify from 'fastify';
+import { serveAeroApi } from './aeroapi/serve.js';
 import { serveBraintree } from './braintree/serve.js';
 import { serveClock } from './clock.js';
 import { CREDENTIALS } from './credentials.js';
 import { serveDispatch } from './dispatch/serve.js';
 import { serveFaults } from './faults.js';
 import { serveFcm } from './fcm/serve.js';
+import { LOOPBACK_ORIGIN } from './loopback.js';
 import { serveMail } from './mail.js';
 import { serveOpenCage } from './opencage/serve.js';
 import { serveRoutes } from './roads/serve.js';
@@ -20,7 +22,7 @@ const LOOPBACK = '127.0.0.1';
 const SERVER_SCHEMA = {
   type: 'object',
   required: ['url'],
-  properties: { url: { type: 'string', pattern: '^https?://(localhost|127(\\.\\d+){3}|\\[::1\\]):\\d+$' } },
+  properties: { url: { type: 'string', pattern: LOOPBACK_ORIGIN.source } },
 };
 
 /**
@@ -38,6 +40,7 @@ const settingsFor = (url, smtpPort, fcmKey) => ({
   },
   opencage: { OPENCAGE_URL: url, OPENCAGE_KEY: CREDENTIALS.openCageKey },
   routes: { GOOGLE_ROUTES_URL: url, GOOGLE_ROUTES_KEY: CREDENTIALS.routesKey },
+  aeroapi: { AEROAPI_URL: `${url}/aeroapi`, AEROAPI_KEY: CREDENTIALS.aeroApiKey },
   mail: { SMTP_URL: `smtp://${LOOPBACK}:${smtpPort}` },
   dispatch: { DISPATCH_URL: `${url}/dispatch-messages`, DISPATCH_SECRET: CREDENTIALS.dispatchSecret },
   fcm: {
@@ -82,6 +85,7 @@ export async function startSandbox({
   serveBraintree(app, context);
   serveOpenCage(app, context);
   serveRoutes(app, context);
+  serveAeroApi(app, context);
   const dispatcher = serveDispatch(app, context, { mode: dispatch, onText });
   const fcmKey = serveFcm(app, context, onPush);
   const smtpPort = await serveMail(app, context, { host: LOOPBACK, onMail });

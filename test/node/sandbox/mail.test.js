@@ -40,3 +40,27 @@ test('refused mail is not kept, but mail whose reply was lost is', async (t) => 
     ['Lost'],
   );
 });
+
+test('mail keeps its HTML, its id and its attachments', async (t) => {
+  const sandbox = await openSandbox(t);
+  await nodemailer.createTransport(sandbox.settings.mail.SMTP_URL).sendMail({
+    from: 'cars@example.com',
+    to: 'ada@example.com',
+    messageId: '<one@example.com>',
+    text: 'Booked',
+    html: '<p>Booked</p>',
+    attachments: [
+      { filename: 'ride.ics', contentType: 'text/calendar', content: 'SUMMARY:東京駅\r\n' },
+      { filename: 'logo.png', content: Buffer.from([137, 80]) },
+    ],
+  });
+  const [{ html, messageId, attachments }] = await sandbox.read('/mail');
+  assert.deepEqual([html.trim(), messageId], ['<p>Booked</p>', '<one@example.com>']);
+  assert.deepEqual(
+    attachments.map(({ filename, contentType, content }) => [filename, contentType, content.trim()]),
+    [
+      ['ride.ics', 'text/calendar', 'SUMMARY:東京駅'],
+      ['logo.png', 'image/png', 'iVA='],
+    ],
+  );
+});

@@ -24,7 +24,8 @@ export function connect(sandbox) {
       headers: { 'content-type': 'application/json', ...headers },
       body: typeof body === 'string' ? body : JSON.stringify(body),
     });
-    return { status: response.status, body: await response.json() };
+    const text = await response.text();
+    return { status: response.status, body: text ? JSON.parse(text) : null };
   }
   const read = async (path) => (await call('GET', path)).body;
   return { ...sandbox, call, read, gatewayWith, gateway: gatewayWith({}) };
