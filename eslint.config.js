@@ -20,6 +20,7 @@ const screenName = (entry) => entry.split('.')[0];
 const FEATURES = [
   'markets',
   'pages',
+  'mail',
   'riders',
   'passkeys',
   'guests',
@@ -27,6 +28,7 @@ const FEATURES = [
   'cards',
   'quotes',
   'rides',
+  'flights',
   'payments',
   'messages',
   'questions',

@@ -15,6 +15,7 @@ import { cardRoutes } from './features/cards/routes.js';
 import { verificationReply } from './features/cards/schemas.js';
 import { deskRoutes } from './features/desk/routes.js';
 import { dispatchRoutes } from './features/dispatch/routes.js';
+import { flightRoutes } from './features/flights/routes.js';
 import { guestRoutes } from './features/guests/routes.js';
 import { marketRoutes } from './features/markets/routes.js';
 import { messageRoutes } from './features/messages/routes.js';
@@ -64,6 +65,7 @@ const FEATURES = [
   cardFormRoutes,
   quoteRoutes,
   rideRoutes,
+  flightRoutes,
   bookingRoutes,
   messageRoutes,
   questionRoutes,
@@ -82,6 +84,7 @@ const problemSchema = {
     {
       field: text,
       retryAfter: integer,
+      airport: text,
       fee: integer,
       moved: integer,
       verification: verificationReply,

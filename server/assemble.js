@@ -39,6 +39,7 @@ export async function assemble(settings, { now = Date.now, log = createLog() } =
   const context = {
     settings,
     now,
+    publicUrl: () => settings.publicUrl || null,
     log,
     db,
     leases,

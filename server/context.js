@@ -4,6 +4,7 @@
  * @typedef {object} Context
  * @property {import('./platform/settings/read.js').Settings} settings
  * @property {() => number} now
+ * @property {() => string | null} publicUrl Where others reach the API, if that is known.
  * @property {import('pino').Logger} log
  * @property {import('./platform/database/tables.js').Database} db
  * @property {import('./platform/health.js').Health} health

@@ -12,15 +12,33 @@
     name: Premium Car New York LLC
     address: '1 Example Plaza, New York, NY 10001'
     phone: +1 212 555 0100
+    taxId: 00-0000001
     email: help@example.com
     termsUrl: https://example.com/terms
     privacyUrl: https://example.com/privacy
   areas:
     - { name: The city with JFK and LaGuardia and Newark, lat: 40.7549, lng: -73.984, radiusKm: 50 }
   airports:
-    - { code: JFK, name: John F. Kennedy International, area: { lat: 40.6446, lng: -73.7858, radiusKm: 2 } }
+    - code: JFK
+      name: John F. Kennedy International
+      area: { lat: 40.6446, lng: -73.7858, radiusKm: 2 }
+      meetingInstructions: Your chauffeur waits with a name sign in the arrivals hall.
+      terminals:
+        - { code: 1, name: Terminal 1, lat: 40.6428, lng: -73.7913 }
+        - code: 4
+          name: Terminal 4
+          lat: 40.6441
+          lng: -73.7823
+          meetingInstructions: Your chauffeur waits in the arrivals hall, beside the Welcome Center.
+        - { code: 5, name: Terminal 5, lat: 40.6458, lng: -73.7762 }
+        - code: 8
+          name: Terminal 8
+          lat: 40.6472
+          lng: -73.7903
+          meetingInstructions: Your chauffeur waits at the foot of the escalator to baggage claim.
     - { code: LGA, name: LaGuardia, area: { lat: 40.7745, lng: -73.872, radiusKm: 1 } }
     - { code: EWR, name: Newark Liberty International, area: { lat: 40.6905, lng: -74.1775, radiusKm: 1.6 } }
+  taxName: Sales tax
   taxPercent: 8.875
   fees: 2.75
   rates:
@@ -110,11 +128,55 @@
         radiusKm: 60,
       }
   airports:
-    - { code: LHR, name: Heathrow, area: { lat: 51.47, lng: -0.4619, radiusKm: 2.3 } }
-    - { code: LGW, name: Gatwick, area: { lat: 51.1565, lng: -0.172, radiusKm: 1.4 } }
-    - { code: LCY, name: London City, area: { lat: 51.5048, lng: 0.0495, radiusKm: 0.5 } }
-    - { code: STN, name: Stansted, area: { lat: 51.888, lng: 0.251, radiusKm: 1.6 } }
-    - { code: LTN, name: Luton, area: { lat: 51.8783, lng: -0.3747, radiusKm: 1 } }
+    - code: LHR
+      name: Heathrow
+      area: { lat: 51.47, lng: -0.4619, radiusKm: 2.3 }
+      freeWaitingMinutes: 60
+      meetingInstructions: Your chauffeur waits with a name sign in the arrivals hall.
+      terminals:
+        - code: 2
+          name: Terminal 2
+          lat: 51.4697
+          lng: -0.4517
+          meetingInstructions: Leave customs and keep left. Your chauffeur waits beside the information desk.
+        - code: 3
+          name: Terminal 3
+          lat: 51.4712
+          lng: -0.4573
+          meetingInstructions: Your chauffeur waits in the arrivals hall, under the Meeting Point sign.
+        - code: 4
+          name: Terminal 4
+          lat: 51.4589
+          lng: -0.4465
+          meetingInstructions: Your chauffeur waits at the barrier opposite the customs exit.
+        - code: 5
+          name: Terminal 5
+          lat: 51.4723
+          lng: -0.4877
+          meetingInstructions: Leave customs and turn right. Your chauffeur waits at Meeting Point South.
+    - code: LGW
+      name: Gatwick
+      area: { lat: 51.1565, lng: -0.172, radiusKm: 1.4 }
+      freeWaitingMinutes: 60
+      meetingInstructions: Your chauffeur waits with a name sign in the arrivals hall.
+      terminals:
+        - { code: N, name: North Terminal, lat: 51.1611, lng: -0.1773 }
+        - { code: S, name: South Terminal, lat: 51.1564, lng: -0.1614 }
+    - code: LCY
+      name: London City
+      area: { lat: 51.5048, lng: 0.0495, radiusKm: 0.5 }
+      freeWaitingMinutes: 60
+      meetingInstructions: Your chauffeur waits with a name sign in the arrivals hall.
+    - code: STN
+      name: Stansted
+      area: { lat: 51.888, lng: 0.251, radiusKm: 1.6 }
+      freeWaitingMinutes: 60
+      meetingInstructions: Your chauffeur waits with a name sign in the arrivals hall.
+    - code: LTN
+      name: Luton
+      area: { lat: 51.8783, lng: -0.3747, radiusKm: 1 }
+      freeWaitingMinutes: 60
+      meetingInstructions: Your chauffeur waits with a name sign in the arrivals hall.
   taxName: VAT
   taxPercent: 20
   fees: 0
@@ -133,6 +195,7 @@
     name: Premium Car Tokyo K.K.
     address: '1-1 Example, Chiyoda, Tokyo 100-0005'
     phone: +81 3 5555 0100
+    taxId: T0000000000001
     email: help@example.com
     termsUrl: https://example.com/terms
     privacyUrl: https://example.com/privacy
@@ -140,8 +203,16 @@
     - { name: The city with Haneda, lat: 35.6812, lng: 139.7671, radiusKm: 45 }
     - { name: Narita, lat: 35.772, lng: 140.3929, radiusKm: 15 }
   airports:
-    - { code: HND, name: Haneda, area: { lat: 35.5494, lng: 139.7798, radiusKm: 1.6 } }
+    - code: HND
+      name: Haneda
+      area: { lat: 35.5494, lng: 139.7798, radiusKm: 1.6 }
+      meetingInstructions: 到着ロビーでお名前を掲げてお待ちします。 Your chauffeur waits in the arrivals lobby.
+      terminals:
+        - { code: 1, name: Terminal 1, lat: 35.5489, lng: 139.7842 }
+        - { code: 2, name: Terminal 2, lat: 35.5508, lng: 139.7883 }
+        - { code: 3, name: Terminal 3, lat: 35.5444, lng: 139.7686 }
     - { code: NRT, name: Narita International, area: { lat: 35.769, lng: 140.388, radiusKm: 2 } }
+  taxName: 消費税 Consumption tax
   taxPercent: 10
   fees: 0
   rates:

@@ -1,7 +1,7 @@
 /** @import { Api } from 'fastify' */
 /** @import { Context } from '../../context.js' */
 import { mixed, object } from 'yup';
-import { codeField, emailField, profileFields } from '../../../src/shared/rules/inputs.js';
+import { billingField, codeField, emailField, profileFields } from '../../../src/shared/rules/inputs.js';
 import { LANGUAGES, PHONE_LOCALE } from '../../../src/shared/rules/languages.js';
 import { LIMITS } from '../../../src/shared/rules/limits.js';
 import { textField } from '../../platform/http/input.js';
@@ -20,6 +20,7 @@ const isFeeList = (value) => value instanceof Object && Object.values(value).eve
 const SAVE = {
   body: object({
     ...profileFields,
+    billingDetails: billingField,
     language: textField.oneOf(LANGUAGES),
     phoneLocale: textField.matches(PHONE_LOCALE),
   }),
@@ -53,7 +54,7 @@ export function accountRoutes(api, context) {
         (field) => Reflect.get(rider, field) !== Reflect.get(wanted, field),
       );
       if (changed.length > 0) await trx.updateTable('users').set(wanted).where('id', '=', userId).execute();
-      if (changed.some((field) => field in profileFields))
+      if (changed.some((field) => field in profileFields || field === 'billingDetails'))
         jobs.push({ name: 'redispatch', data: { userId }, singletonKey: userId });
       return userOf({ ...rider, ...wanted });
     }),

@@ -5,19 +5,23 @@ import { sql } from 'kysely';
 import { LIMITS } from '../../../src/shared/rules/limits.js';
 import { partyProblem } from '../../../src/shared/rules/vehicleClasses.js';
 import { batchedById } from '../../platform/database/batched.js';
-import { ownedBy, Problem, refuseIf } from '../../platform/problem.js';
+import { found, ownedBy, Problem, refuseIf } from '../../platform/problem.js';
 import { keepCard, riderCard } from '../cards/cards.js';
 import { rememberGuest } from '../guests/guests.js';
 import { holdForRider, inTurn, isRiderAtGateway } from '../payments/holds.js';
 import { checkQuote, findQuote, spending, spendQuote, unspent } from '../quotes/store.js';
+import { customerOf } from '../riders/riders.js';
+import { kerbFields } from '../rides/kerb.js';
 import { newRide } from '../rides/lifecycle.js';
 import { findRide } from '../rides/store.js';
 import { checkedDetails } from './details.js';
 
-const countUpcoming = batchedById(async (db, ids) => {
-  /** @type {import('kysely').RawBuilder<{ id: string, count: number }>} */
+const findBooker = batchedById(async (db, ids) => {
+  /** @type {import('kysely').RawBuilder<{ id: string, upcoming: number } & Parameters<typeof customerOf>[0]>} */
   const query = sql`
-    select "userId" as "id", count(*)::integer from "rides" where "userId" = any(${ids}) and "open" group by "userId"`;
+    select "id", "firstName", "lastName", "billingDetails",
+           (select count(*)::integer from "rides" where "userId" = "users"."id" and "open") as "upcoming"
+    from "users" where "id" = any(${ids})`;
   return (await query.execute(db)).rows;
 });
 
@@ -37,11 +41,12 @@ export const bookRide = (context, payer, { quoteId, paymentMethodId, details: gi
     const quote = checkQuote(ownedBy(stored, userId), now());
     const details = checkedDetails(context.markets, given, quote.trip.pickup);
     refuseIf(partyProblem(quote.classCode, details));
-    const [card, upcoming] = await Promise.all([
+    const [card, booker] = await Promise.all([
       riderCard(db, userId, paymentMethodId, 'paymentMethodId'),
-      countUpcoming(db, userId),
+      findBooker(db, userId).then(found),
     ]);
-    if (Number(upcoming?.count) >= LIMITS.upcomingRides) throw new Problem('TOO_MANY_RIDES');
+    if (booker.upcoming >= LIMITS.upcomingRides) throw new Problem('TOO_MANY_RIDES');
+    const kerb = { flightId: null, followed: null, ...kerbFields(context.markets, quote.trip.pickup, null) };
 
     const ride = { id: quoteId, userId, market: quote.trip.market, fare: quote.fare };
     const request = {
@@ -56,7 +61,7 @@ export const bookRide = (context, payer, { quoteId, paymentMethodId, details: gi
       keepCard(write, card);
       spendQuote(write, quote);
       rememberGuest(write, { userId, ...details }, now());
-      return save(null, newRide({ quote, card, details, hold }, now()));
+      return save(null, newRide({ quote, card, details, hold, kerb, customer: customerOf(booker) }, now()));
     });
   });
 

@@ -20,6 +20,7 @@ import { termsOf } from '../rides/deadlines.js';
 import { cardFields, quotedFields } from '../rides/lifecycle.js';
 import { FRESH_START, withPayment } from '../rides/payment.js';
 import { holdCovers } from '../rides/plan.js';
+import { tokenFor } from '../rides/share.js';
 import { findRideRow, withRides } from '../rides/store.js';
 import { reservationOf } from '../rides/view.js';
 import { checkedDetails } from './details.js';
@@ -59,6 +60,7 @@ function edited(ride, { quote, card, details }, now) {
     ...paid,
     ...(quote && quotedFields(quote, now, ride)),
     ...details,
+    shareToken: tokenFor(details, ride),
     dispatchSequence: ride.dispatchSequence + 1,
   };
 }

@@ -1,6 +1,7 @@
 /** @import { Api } from 'fastify' */
 /** @import { Context } from '../../context.js' */
 import { object } from 'yup';
+import { LIMITS } from '../../../src/shared/rules/limits.js';
 import { detailsOf, rideDetailFields } from '../../../src/shared/rules/rideDetails.js';
 import { countField, idField, idParams } from '../../platform/http/input.js';
 import { shape } from '../../platform/http/schemas.js';
@@ -15,6 +16,7 @@ import { editRide } from './edit.js';
 import { removeCard } from './removeCard.js';
 
 const QUOTED_FIELDS = ['pickup', 'dropoff', 'pickupAt', 'classCode'];
+const minutesAfterLanding = countField.max(LIMITS.minutesAfterLanding).nullable();
 const response = { 200: reservationReply };
 
 const BOOK = {
@@ -22,6 +24,7 @@ const BOOK = {
     quoteId: idField.required(),
     paymentMethodId: idField.required(),
     ...rideDetailFields,
+    minutesAfterLanding,
     ...proofFields,
   }),
   response,
@@ -34,6 +37,7 @@ const EDIT = {
     quoteId: idField,
     paymentMethodId: idField,
     ...rideDetailFields,
+    minutesAfterLanding,
     ...proofFields,
   })
     // Ignoring these would leave the rider believing in a pickup that was never changed.

@@ -7,7 +7,7 @@ import { MIN_LEAD } from '../../../src/shared/rules/trip.js';
 import { sealed } from '../../platform/database/seal.js';
 import { iso } from '../../platform/time.js';
 import { CATCH_UP, isCatchingUp } from '../../platform/uptime.js';
-import { nextDeadline } from '../rides/deadlines.js';
+import { deadlinesOf, nextDeadline } from '../rides/deadlines.js';
 import { cancelled } from '../rides/lifecycle.js';
 import { changeRide, withRides } from '../rides/store.js';
 import { findTrack } from '../tracking/positions.js';
@@ -24,6 +24,8 @@ async function reviewed(trx, ride, now) {
   const deadline = nextDeadline(ride);
   if (!deadline || deadline.at > now) return ride;
   if (deadline.to === 'remind') return { ...ride, remindedOfCard: true };
+  if (deadline.to === 'warnOfWaiting')
+    return { ...ride, warnedOfWaiting: deadlinesOf(ride).freeWaitingUntil };
   if (deadline.to === 'forgetRoute') return { ...ride, route: ride.route && { ...ride.route, polyline: '' } };
   // A position is word too, though it is not kept on the ride.
   const seenAt = deadline.reason === 'NO_WORD' && (await findTrack(trx, ride.id))?.fixes?.believed.fix.at;

@@ -3,11 +3,10 @@
 /** @import { Status } from '../../../src/shared/rules/types.js' */
 /** @import { Ride } from '../rides/record.js' */
 /** @import { DispatchEvent } from './schema.js' */
-import { noShowFee } from '../../../src/shared/rules/changes.js';
 import { MINUTE } from '../../../src/shared/rules/limits.js';
 import { canMove, JOURNEY } from '../../../src/shared/rules/status.js';
 import { iso } from '../../platform/time.js';
-import { awaitsEta, termsOf } from '../rides/deadlines.js';
+import { awaitsEta, noShowFee } from '../rides/deadlines.js';
 import { cancelled, movedTo } from '../rides/lifecycle.js';
 import { withExtras } from './extras.js';
 import { isStage, withAssignment, withPickupTime, withStage } from './replanning.js';
@@ -36,7 +35,7 @@ function withStatus(before, status, { sequence, cancelNote }, at) {
   if (canMove(ride.status, status)) {
     if (status === 'CANCELLED') return { ...cancelled(ride, 'DISPATCH', at), cancelNote: cancelNote || null };
     const moved = movedTo(ride, status, at);
-    return status === 'NO_SHOW' ? { ...moved, cancelFee: noShowFee(termsOf(ride), at) } : moved;
+    return status === 'NO_SHOW' ? { ...moved, cancelFee: noShowFee(ride, at) } : moved;
   }
   const fillsGap = JOURNEY.includes(status) && !ride.timeline[status];
   return fillsGap ? { ...ride, timeline: { ...ride.timeline, [status]: iso(at) } } : ride;

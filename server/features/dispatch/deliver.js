@@ -6,14 +6,21 @@ import { NIL } from 'uuid';
 import { fareLines } from '../../../src/shared/rules/lines.js';
 import { detailsOf } from '../../../src/shared/rules/rideDetails.js';
 import { isOpen } from '../../../src/shared/rules/status.js';
-import { fullNameOf, selectRider } from '../riders/riders.js';
+import { customerOf, fullNameOf, selectRider } from '../riders/riders.js';
+import { deadlinesOf } from '../rides/deadlines.js';
 import { referenceOf } from '../rides/reference.js';
+import { shareUrlOf } from '../rides/share.js';
 import { changeRide, findRideAndRider, openRidesOf } from '../rides/store.js';
+import { meetingOf } from '../rides/view.js';
 
 const PAGE_SIZE = 200;
 
-/** @param {{ record: Ride, firstName: string | null, lastName: string | null, phoneE164: string | null }} row */
-function rideForDispatch({ record: ride, ...rider }) {
+/**
+ * @param {{ record: Ride, firstName: string | null, lastName: string | null, phoneE164: string | null }} row
+ * @param {string | null} publicUrl
+ */
+function rideForDispatch({ record: ride, ...rider }, publicUrl) {
+  const forGuest = ride.passengerName !== null;
   const booker = { name: fullNameOf(rider) || null, phone: rider.phoneE164 };
   return {
     reference: referenceOf(ride.id),
@@ -22,14 +29,19 @@ function rideForDispatch({ record: ride, ...rider }) {
     classCode: ride.classCode,
     pickup: { address: ride.pickup.address, lat: ride.pickup.lat, lng: ride.pickup.lng },
     dropoff: { address: ride.dropoff.address, lat: ride.dropoff.lat, lng: ride.dropoff.lng },
-    pickupAt: ride.pickupAt,
+    pickupAt: ride.toldPickupAt,
     pickupTimezone: ride.pickupTimezone,
     acceptBy: ride.acceptBy,
     ...detailsOf(ride),
     passengerName: ride.passengerName ?? booker.name,
     passengerPhone: ride.passengerPhone ?? booker.phone,
-    forGuest: ride.passengerName !== null,
+    forGuest,
     booker,
+    shareUrl: forGuest && publicUrl && ride.shareToken ? shareUrlOf(publicUrl, ride.shareToken) : null,
+    flight: ride.followed?.flight ?? null,
+    meeting: meetingOf(ride),
+    freeWaitingMinutes: ride.freeWaitingMinutes,
+    freeWaitingUntil: deadlinesOf(ride).freeWaitingUntil,
     distanceMeters: ride.route?.distanceMeters ?? null,
     currency: ride.fare.currency,
     fare: { lines: fareLines(ride.fare), total: ride.fare.total },
@@ -40,7 +52,7 @@ function rideForDispatch({ record: ride, ...rider }) {
  * @param {Context} context
  * @param {JobData['dispatch']} job
  */
-async function messageFor({ db }, { rideId, sequence, reason }) {
+async function messageFor({ db, publicUrl }, { rideId, sequence, reason }) {
   // The desk cancels on the rider's behalf, which is a reason that every dispatch system knows.
   const why = reason === 'OPERATOR' ? { reason: 'RIDER', byDesk: true } : { reason };
   // Needs no ride, so that it still goes out after the rider has been erased.
@@ -49,15 +61,15 @@ async function messageFor({ db }, { rideId, sequence, reason }) {
   const row = await findRideAndRider(db, rideId);
   if (!row || row.record.dispatchSequence > sequence || !isOpen(row.record.status)) return null;
   const type = sequence === 1 ? 'ride.requested' : 'ride.updated';
-  return { type, reservationId: rideId, sequence, ride: rideForDispatch(row) };
+  return { type, reservationId: rideId, sequence, ride: rideForDispatch(row, publicUrl()) };
 }
 
 /**
  * In the order of their ids, which no edit changes between one page and the next.
- * @param {Context['db']} db
+ * @param {Context} context
  * @param {string | null} [cursor]
  */
-export async function listOpenRides(db, cursor) {
+export async function listOpenRides({ db, publicUrl }, cursor) {
   // Ordered by the primary key at once, the search would wade through every closed ride.
   const rows = await db
     .with(
@@ -80,7 +92,12 @@ export async function listOpenRides(db, cursor) {
   return {
     rides: rows.map((row) => {
       const { id, dispatchSequence, status } = row.record;
-      return { reservationId: id, sequence: dispatchSequence, status, ride: rideForDispatch(row) };
+      return {
+        reservationId: id,
+        sequence: dispatchSequence,
+        status,
+        ride: rideForDispatch(row, publicUrl()),
+      };
     }),
     nextCursor: rows.length === PAGE_SIZE ? rows[PAGE_SIZE - 1].record.id : null,
   };
@@ -98,16 +115,18 @@ export async function deliver(context, job) {
 
 /**
  * Sends a rider's open rides again, one short transaction each, because the chauffeur needs the name
- * and number that are right now.
+ * and number that are right now. Their receipts follow too.
  * @param {Context} context
  * @param {string} userId
  */
 export async function deliverAgain(context, userId) {
   // Waits out a save that found this job already queued, and so queued none of its own.
-  await selectRider(context.db, userId).forShare().execute();
+  const rider = await selectRider(context.db, userId).forShare().executeTakeFirst();
+  if (!rider) return;
+  const customer = customerOf(rider);
   for (const { record } of await openRidesOf(context.db, userId).execute()) {
     await changeRide(context, record.id, (ride) =>
-      isOpen(ride.status) ? { ...ride, dispatchSequence: ride.dispatchSequence + 1 } : ride,
+      isOpen(ride.status) ? { ...ride, customer, dispatchSequence: ride.dispatchSequence + 1 } : ride,
     );
   }
 }

@@ -2,13 +2,11 @@
 /** @import { Status } from '../../../src/shared/rules/types.js' */
 /** @import { Ride, Stage } from '../rides/record.js' */
 /** @import { DispatchEvent } from './schema.js' */
-import { isCarLate } from '../../../src/shared/rules/changes.js';
-import { wallClockAt } from '../../../src/shared/rules/localTime.js';
 import { isBeforeBoarding } from '../../../src/shared/rules/status.js';
 import { MAX_LEAD } from '../../../src/shared/rules/trip.js';
 import { Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
-import { termsOf } from '../rides/deadlines.js';
+import { lateSinceOf, withMoveTold, withPickupAt } from '../rides/moves.js';
 
 /** @type {Stage[]} */
 const STAGES = ['ASSIGNED', 'EN_ROUTE', 'ARRIVED'];
@@ -29,15 +27,6 @@ export const withStage = (ride, stage, stated) =>
   stated.sequence > (ride.stages[stage]?.sequence ?? 0)
     ? { ...ride, stages: { ...ride.stages, [stage]: stated } }
     : ride;
-
-/**
- * @param {Ride} ride
- * @param {number} now
- */
-function lateSinceOf(ride, now) {
-  const terms = termsOf(ride);
-  return isCarLate(terms, now) ? terms.deadlines.carLateAt : null;
-}
 
 /**
  * The ride goes back to CONFIRMED, or to where later events, which overtook this one, have brought it.
@@ -87,32 +76,29 @@ export function withAssignment(ride, { assignment, sequence }, now) {
 }
 
 /**
- * Dispatch is sent the ride again, so that both sides hold the same time.
+ * A pickup that follows a flight keeps its new distance from the landing.
  * @param {Ride} ride
  * @param {DispatchEvent} event
  * @param {number} now
  * @returns {Ride}
  */
 export function withPickupTime(ride, { pickupAt: given, sequence, occurredAt }, now) {
-  const isOvertaken = ride.quoteId !== ride.id && Date.parse(occurredAt) < Date.parse(ride.quotedAt);
+  const { followed } = ride;
+  const isOvertaken = [ride.quoteId !== ride.id && ride.quotedAt, followed?.movedAt].some(
+    (changedAt) => changedAt && Date.parse(occurredAt) < Date.parse(changedAt),
+  );
   if (!given || sequence <= ride.movedSequence || isOvertaken || !isBeforeBoarding(ride.status)) return ride;
   const pickupAt = iso(Date.parse(given));
-  if (pickupAt === ride.pickupAt) return { ...ride, movedSequence: sequence };
+  if (pickupAt === ride.toldPickupAt) return { ...ride, movedSequence: sequence };
   if (pickupAt < ride.createdAt || Date.parse(pickupAt) > now + MAX_LEAD) {
     throw new Problem('INVALID', {
       field: 'pickupAt',
       message: 'pickupAt must lie between the booking and 365 days from now',
     });
   }
-  const booked = ride.movedFrom ?? ride.pickupAt;
   return {
-    ...ride,
-    pickupAt,
-    pickupLocal: wallClockAt(pickupAt, ride.pickupTimezone),
-    movedFrom: booked === pickupAt ? null : booked,
+    ...withMoveTold(withPickupAt(ride, pickupAt, now)),
     movedSequence: sequence,
-    freeUntil: termsOf(ride).deadlines.changeUntil,
-    lateSince: lateSinceOf(ride, now),
-    dispatchSequence: ride.dispatchSequence + 1,
+    followed: followed && { ...followed, gap: Date.parse(pickupAt) - Date.parse(followed.flight.arrivalAt) },
   };
 }

@@ -98,7 +98,7 @@ export function dispatchRoutes(api, context) {
     });
 
     signed.post('/dispatch/rides', { schema: LIST, config: { public: true } }, ({ body }) =>
-      listOpenRides(context.db, body.cursor),
+      listOpenRides(context, body.cursor),
     );
   });
 }

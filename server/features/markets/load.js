@@ -1,4 +1,5 @@
 import { ValidationError } from 'yup';
+import { isWithin } from '../../../src/shared/rules/markets.js';
 import { CLASS_CODES } from '../../../src/shared/rules/vehicleClasses.js';
 import { SetupError } from '../../platform/problem.js';
 import { readYaml } from './readYaml.js';
@@ -33,6 +34,17 @@ const flatFareFaults = ({ flatFares, airports, rates }) =>
     ),
   ]);
 
+/** @param {Market} market */
+const terminalFaults = ({ airports }) =>
+  airports.flatMap(({ code, area, terminals }) =>
+    terminals.flatMap((terminal) => [
+      ...(isWithin(area, terminal) ? [] : [`${terminal.name} lies outside the area of ${code}`]),
+      ...(terminals.find((other) => other.code === terminal.code) === terminal
+        ? []
+        : [`${code} has two terminals with the code ${terminal.code}`]),
+    ]),
+  );
+
 /** @param {string} path */
 function readEntries(path) {
   try {
@@ -57,7 +69,8 @@ export function loadMarkets(path) {
   for (const market of markets) {
     if (markets.find(({ id }) => id === market.id) !== market)
       faults.push(`market ${market.id}: id is used twice`);
-    faults.push(...flatFareFaults(market).map((fault) => `market ${market.id}: ${fault}`));
+    for (const fault of [...flatFareFaults(market), ...terminalFaults(market)])
+      faults.push(`market ${market.id}: ${fault}`);
     // The gateway takes the currency from the account, so a mix-up would charge 18,500 yen as dollars.
     const sharer = markets.find(({ merchantAccountId }) => merchantAccountId === market.merchantAccountId);
     if (sharer && sharer.currency !== market.currency) {

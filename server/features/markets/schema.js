@@ -1,4 +1,6 @@
 import { array, boolean, lazy, number, object, string } from 'yup';
+import { plainTerminalCode } from '../../../src/shared/rules/airports.js';
+import { FREE_WAITING_MINUTES } from '../../../src/shared/rules/changes.js';
 import { emailField, toE164 } from '../../../src/shared/rules/inputs.js';
 import { timezoneNamed } from '../../../src/shared/rules/localTime.js';
 import { minorDigits } from '../../../src/shared/rules/money.js';
@@ -101,12 +103,27 @@ const phone = string()
   .nullable()
   .default(null);
 
+const instructions = optionalText.max(500, 'can have up to ${max} characters');
+
+const terminal = group({
+  code: text('5').transform((code) => (typeof code === 'string' ? plainTerminalCode(code) : code)),
+  name: text('Terminal 5'),
+  lat: circle.lat,
+  lng: circle.lng,
+  meetingInstructions: instructions,
+});
+
 const airport = group({
   code: text('LHR')
     .uppercase()
     .matches(/^[A-Z]{3}$/, 'must be three letters, such as LHR'),
   name: text(),
   area: group(circle),
+  freeWaitingMinutes: decimal(FREE_WAITING_MINUTES, 240)
+    .integer('must be a whole number')
+    .default(FREE_WAITING_MINUTES),
+  meetingInstructions: instructions,
+  terminals: array(terminal).typeError('must be a list').default([]),
 });
 
 /** An airport's code, or a circle. */

@@ -32,9 +32,9 @@ const KINDS = {
 };
 
 const findAudience = batchedById(async (db, ids) => {
-  /** @type {import('kysely').RawBuilder<{ id: string, mutedPushes: PushKind[], devices: Device[] }>} */
+  /** @type {import('kysely').RawBuilder<{ id: string, switchedOff: PushKind[], devices: Device[] }>} */
   const query = sql`
-    select "rides"."id", "mutedPushes", (
+    select "rides"."id", "switchedOff", (
       select coalesce(json_agg(own), '[]') from (
         select "token", "tokenHash", "expiresAt" from "sessions" join "devices" using ("tokenHash")
         where "sessions"."userId" = "users"."id"
@@ -83,7 +83,7 @@ async function pushFor({ db, now }, { rideId, about, status, at, message = 0 }) 
 export async function sendPush(context, job) {
   const { db, fcm, jobs, log, now } = context;
   const audience = fcm && (await findAudience(db, job.rideId));
-  if (!audience || audience.mutedPushes.includes(KINDS[job.about])) return;
+  if (!audience || audience.switchedOff.includes(KINDS[job.about])) return;
   const devices = audience.devices.filter(
     ({ tokenHash, expiresAt }) => Date.parse(expiresAt) > now() && tokenHash === (job.device ?? tokenHash),
   );

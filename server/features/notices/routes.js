@@ -1,9 +1,9 @@
 /** @import { Api } from 'fastify' */
-/** @import { PushKind } from '../../../src/shared/rules/push.js' */
+/** @import { Switch } from '../../../src/shared/rules/push.js' */
 /** @import { Context } from '../../context.js' */
 import { sql } from 'kysely';
 import { boolean, object } from 'yup';
-import { PUSH_KINDS } from '../../../src/shared/rules/push.js';
+import { SWITCHES } from '../../../src/shared/rules/push.js';
 import { textField } from '../../platform/http/input.js';
 import { flag, nothing, shape } from '../../platform/http/schemas.js';
 import { found, Problem } from '../../platform/problem.js';
@@ -11,9 +11,9 @@ import { tokenHashOf } from '../riders/sessions.js';
 
 /**
  * @template T
- * @param {(kind: PushKind) => T} valueOf
+ * @param {(kind: Switch) => T} valueOf
  */
-const byKind = (valueOf) => Object.fromEntries(PUSH_KINDS.map((kind) => [kind, valueOf(kind)]));
+const byKind = (valueOf) => Object.fromEntries(SWITCHES.map((kind) => [kind, valueOf(kind)]));
 
 const REGISTER = {
   body: object({
@@ -25,8 +25,8 @@ const REGISTER = {
 const READ = { response: { 200: shape(byKind(() => flag)) } };
 const SWITCH = { body: object(byKind(() => boolean().strict())), ...READ };
 
-/** @param {{ mutedPushes: PushKind[] } | undefined} rider */
-const switchesOf = (rider) => byKind((kind) => !found(rider).mutedPushes.includes(kind));
+/** @param {{ switchedOff: Switch[] } | undefined} rider */
+const switchesOf = (rider) => byKind((kind) => !found(rider).switchedOff.includes(kind));
 
 /**
  * @param {Api} api
@@ -52,19 +52,19 @@ export function noticeRoutes(api, { db }) {
 
   api.get('/me/notifications', { schema: READ }, async ({ userId }) =>
     switchesOf(
-      await db.selectFrom('users').select('mutedPushes').where('id', '=', userId).executeTakeFirst(),
+      await db.selectFrom('users').select('switchedOff').where('id', '=', userId).executeTakeFirst(),
     ),
   );
 
   api.patch('/me/notifications', { schema: SWITCH }, async ({ userId, body }) => {
-    const [on, off] = [true, false].map((value) => PUSH_KINDS.filter((kind) => body[kind] === value));
-    const mutedPushes = sql`array(select unnest("mutedPushes" || ${off}::text[]) except select unnest(${on}::text[]))`;
+    const [on, off] = [true, false].map((value) => SWITCHES.filter((kind) => body[kind] === value));
+    const switchedOff = sql`array(select unnest("switchedOff" || ${off}::text[]) except select unnest(${on}::text[]))`;
     return switchesOf(
       await db
         .updateTable('users')
-        .set({ mutedPushes: mutedPushes.$castTo() })
+        .set({ switchedOff: switchedOff.$castTo() })
         .where('id', '=', userId)
-        .returning('mutedPushes')
+        .returning('switchedOff')
         .executeTakeFirst(),
     );
   });

@@ -16,6 +16,7 @@ export const userReply = shape({
   language: oneOf(LANGUAGES),
   hasChosenLanguage: flag,
   phoneLocale: orNull(text),
+  billingDetails: orNull(text),
   defaultPaymentMethodId: orNull(text),
   deletionRequestedAt: orNull(instant),
   createdAt: instant,
@@ -29,6 +30,7 @@ export const USER_COLUMNS = /** @type {const} */ ([
   'phoneE164',
   'chosenLanguage',
   'phoneLocale',
+  'billingDetails',
   'defaultPaymentMethodId',
   'deletionRequestedAt',
   'createdAt',
@@ -49,6 +51,15 @@ export const userOf = ({ chosenLanguage, ...rider }) => ({
  * @param {Pick<Rider, 'firstName' | 'lastName'>} rider
  */
 export const fullNameOf = ({ firstName, lastName }) => [firstName, lastName].filter(Boolean).join(' ');
+
+/**
+ * Whom a receipt is made out to.
+ * @param {Pick<Rider, 'firstName' | 'lastName' | 'billingDetails'>} rider
+ */
+export const customerOf = (rider) => ({
+  name: fullNameOf(rider) || null,
+  billingDetails: rider.billingDetails,
+});
 
 /**
  * How to write to a rider.

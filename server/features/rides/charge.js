@@ -1,19 +1,17 @@
 /** @import { Charge, ExtraKind } from '../../../src/shared/rules/types.js' */
 /** @import { Ride } from './record.js' */
-import { FREE_WAITING, waitedFor } from '../../../src/shared/rules/changes.js';
 import { chargeLine, fareLines } from '../../../src/shared/rules/lines.js';
 import { sumOf } from '../../../src/shared/rules/money.js';
 import { isOpen } from '../../../src/shared/rules/status.js';
 import { receiptNumberOf } from './reference.js';
+import { minutesOverFree } from './waiting.js';
 
 /** @type {ExtraKind[]} */
 export const EXTRA_KINDS = ['TOLL', 'WAITING', 'STOP'];
 
 /** @param {Ride} ride */
 export function extraLines(ride) {
-  const boardedAt = ride.timeline.ON_BOARD;
-  const waitedLong = boardedAt !== undefined && waitedFor(ride, Date.parse(boardedAt)) > FREE_WAITING;
-  return EXTRA_KINDS.filter((kind) => kind !== 'WAITING' || waitedLong)
+  return EXTRA_KINDS.filter((kind) => kind !== 'WAITING' || minutesOverFree(ride) > 0)
     .map((kind) => chargeLine(kind, ride.extras[kind]?.amount ?? 0))
     .filter((line) => line.amount > 0);
 }
@@ -117,7 +115,10 @@ export function chargeOf(ride) {
     reservationId: ride.id,
     receiptNumber: receiptNumberOf(ride.id),
     operator: ride.market.operator,
+    customer: ride.customer,
+    expenseReference: ride.expenseReference,
     lines,
+    waitingMinutes: lines.some(({ kind }) => kind === 'WAITING') ? minutesOverFree(ride) : null,
     total,
     currency: ride.fare.currency,
     capturedAt: captures.at(-1)?.at ?? null,

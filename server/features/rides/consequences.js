@@ -33,7 +33,7 @@ function newsFor(before, after) {
   const all = [
     [reached('CONFIRMED') && before.status === 'REQUESTED', 'confirmed'],
     [car === null && oldCar !== null && isBeforeBoarding(after.status), 'unassigned'],
-    [after.pickupAt !== before.pickupAt && after.quoteId === before.quoteId, 'moved'],
+    [after.toldPickupAt !== before.toldPickupAt && after.quoteId === before.quoteId, 'moved'],
     // The news of an arrival names the car itself.
     [car !== null && car !== oldCar && isBeforeBoarding(after.status) && !reached('ARRIVED'), 'assigned'],
     [reached('EN_ROUTE'), 'enRoute'],
@@ -130,6 +130,8 @@ export function rowFor(ride, now) {
     concern: first?.concern ?? null,
     concernAt: first ? iso(first.at) : null,
     guest: ride.passengerName,
+    flightId: isBeforeBoarding(ride.status) ? ride.flightId : null,
+    shareToken: ride.shareToken,
     progress: progressOf(ride, now),
     record: ride,
   };

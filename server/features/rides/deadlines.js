@@ -10,10 +10,12 @@ import { MIN_LEAD } from '../../../src/shared/rules/trip.js';
 import { iso } from '../../platform/time.js';
 import { isCatchingUp } from '../../platform/uptime.js';
 import { awaitsItsEnding } from './charge.js';
+import { freeWaitingEnd, waitingCostsFrom } from './waiting.js';
 
 const LATE_WITHOUT_ETA = 30 * MINUTE;
 const LONGEST_SILENCE = 6 * HOUR;
 const EXTRAS_WINDOW = DAY;
+const WARN_OF_WAITING = 5 * MINUTE;
 const REMIND_AHEAD = 7 * DAY;
 // Google's terms let a route's coordinates be kept for 30 days.
 const ROUTE_LIFE = 30 * DAY - HOUR;
@@ -35,20 +37,31 @@ function onDemandLateAt({ status, assignment, timeline, firstEta, pickupAt }) {
 export function deadlinesOf(ride) {
   const { changeUntil, carLateAt } = deadlinesFor(ride.type, ride.pickupAt);
   const { freeUntil, lateSince } = ride;
+  const waitingEnd = freeWaitingEnd(ride);
   return {
     changeUntil: changeUntil && freeUntil && freeUntil > changeUntil ? freeUntil : changeUntil,
     carLateAt: lateSince ?? carLateAt ?? onDemandLateAt(ride),
+    freeWaitingUntil: waitingEnd === null ? null : iso(waitingEnd),
   };
 }
 
 /** @param {Ride} ride */
-export const termsOf = (ride) => ({ ...ride, deadlines: deadlinesOf(ride) });
+export const termsOf = (ride) => ({ ...ride, flight: ride.followed, deadlines: deadlinesOf(ride) });
 
 /**
  * @param {Ride} ride
  * @param {number} now
  */
 export const feeToCancel = (ride, now) => cancellationFee(termsOf(ride), now);
+
+/**
+ * A no-show costs what cancelling would have, once the rider had their free waiting time and a
+ * car they could identify.
+ * @param {Ride} ride
+ * @param {number} reportedAt
+ */
+export const noShowFee = (ride, reportedAt) =>
+  ride.assignment !== null && reportedAt >= waitingCostsFrom(ride) ? feeToCancel(ride, reportedAt) : 0;
 
 /**
  * Once cancelling is free for want of an ETA, a late one must not bring the fee back.
@@ -75,14 +88,20 @@ export const extrasOpenSince = (outage, now) =>
   (isCatchingUp(outage, now) ? outage.from : now) - EXTRAS_WINDOW;
 
 /**
+ * An early flight brings no lapse forward.
+ * @param {Ride} ride
+ */
+const lapsesCountFrom = (ride) => Date.parse(ride.followed ? ride.waitsFrom : ride.pickupAt);
+
+/**
  * After an assignment is taken back, dispatch has the same time again to find another.
  * @param {Ride} ride
  */
-export const chauffeurDueAt = ({ pickupAt, takenBack }) =>
-  Math.max(Date.parse(pickupAt), Date.parse(takenBack?.at ?? pickupAt)) + LATE_AFTER;
+export const chauffeurDueAt = (ride) =>
+  Math.max(lapsesCountFrom(ride), Date.parse(ride.takenBack?.at ?? ride.pickupAt)) + LATE_AFTER;
 
 /**
- * @typedef {{ at: number } & ({ to: 'cancel', reason: CancelReason } | { to: 'remind' } | { to: 'forgetRoute' })} Deadline
+ * @typedef {{ at: number } & ({ to: 'cancel', reason: CancelReason } | { to: 'remind' } | { to: 'warnOfWaiting' } | { to: 'forgetRoute' })} Deadline
  */
 
 /**
@@ -90,8 +109,8 @@ export const chauffeurDueAt = ({ pickupAt, takenBack }) =>
  * @returns {Deadline[]}
  */
 function lapses(ride) {
-  const { status, acceptBy, pickupAt, assignment, payment, heardAt } = ride;
-  const pickup = Date.parse(pickupAt);
+  const { status, acceptBy, assignment, payment, heardAt } = ride;
+  const pickup = lapsesCountFrom(ride);
   /** @type {[applies: boolean, CancelReason, at: number][]} */
   const all = [
     [status === 'REQUESTED', 'NOT_ACCEPTED', Date.parse(acceptBy)],
@@ -113,6 +132,9 @@ export function nextDeadline(ride) {
   if (cardExpiresFirst(ride) && !ride.remindedOfCard) {
     deadlines.push({ to: 'remind', at: Date.parse(ride.pickupAt) - REMIND_AHEAD });
   }
+  const waitingEnd = ride.status === 'ARRIVED' && ride.assignment ? waitingCostsFrom(ride) : Infinity;
+  if (waitingEnd < Infinity && iso(waitingEnd) !== ride.warnedOfWaiting)
+    deadlines.push({ to: 'warnOfWaiting', at: waitingEnd - WARN_OF_WAITING });
   if (ride.route?.polyline) deadlines.push({ to: 'forgetRoute', at: Date.parse(ride.quotedAt) + ROUTE_LIFE });
   return deadlines.sort((a, b) => a.at - b.at)[0];
 }

@@ -3,14 +3,33 @@
 /** @import { Card } from '../cards/cards.js' */
 /** @import { StoredQuote } from '../quotes/store.js' */
 /** @import { Hold, Ride } from './record.js' */
+import { FREE_WAITING_MINUTES } from '../../../src/shared/rules/changes.js';
 import { MINUTE } from '../../../src/shared/rules/limits.js';
 import { wallClockAt } from '../../../src/shared/rules/localTime.js';
 import { isOpen } from '../../../src/shared/rules/status.js';
 import { QUOTE_LIFE } from '../../../src/shared/rules/trip.js';
 import { iso } from '../../platform/time.js';
 import { FRESH_START, withPayment } from './payment.js';
+import { tokenFor } from './share.js';
 
+/** @typedef {Pick<Ride, 'meeting' | 'freeWaitingMinutes' | 'flightId' | 'followed'>} Kerb */
+
+/** @type {Kerb} */
+const STREET = { meeting: null, freeWaitingMinutes: FREE_WAITING_MINUTES, flightId: null, followed: null };
+/** @type {Ride['customer']} */
+const NO_CUSTOMER = { name: null, billingDetails: null };
 const ACCEPT_WITHIN = { ON_DEMAND: 5 * MINUTE, PRE_ARRANGED: 30 * MINUTE };
+
+/**
+ * What earlier moves have promised lasts until the rider chooses another time.
+ * @param {string} pickupAt
+ * @param {Ride} [edited]
+ */
+function timesFor(pickupAt, edited) {
+  const fresh = { freeUntil: null, movedFrom: null, lateSince: null, waitsFrom: pickupAt };
+  const { freeUntil, movedFrom, lateSince, waitsFrom } = edited?.pickupAt === pickupAt ? edited : fresh;
+  return { freeUntil, movedFrom, lateSince, waitsFrom, toldPickupAt: pickupAt };
+}
 
 /**
  * The part of a ride that its quote decides.
@@ -37,9 +56,7 @@ export function quotedFields({ id, trip, classCode, fare, expiresAt }, now, edit
     classCode,
     fare,
     acceptBy: kept?.acceptBy ?? iso(now + ACCEPT_WITHIN[type]),
-    freeUntil: null,
-    movedFrom: null,
-    lateSince: null,
+    ...timesFor(pickupAt, kept),
   };
 }
 
@@ -56,11 +73,11 @@ export const cardFields = ({ id, brand, last4, expMonth, expYear }, edited) => (
 });
 
 /**
- * @param {{ quote: StoredQuote, card: Card, details: RideDetails, hold: Hold }} booking
+ * @param {{ quote: StoredQuote, card: Card, details: RideDetails, hold: Hold, customer?: Ride['customer'], kerb?: Kerb }} booking
  * @param {number} now
  * @returns {Ride}
  */
-export function newRide({ quote, card, details, hold }, now) {
+export function newRide({ quote, card, details, hold, customer = NO_CUSTOMER, kerb = STREET }, now) {
   const createdAt = iso(now);
   return {
     id: quote.id,
@@ -86,6 +103,11 @@ export function newRide({ quote, card, details, hold }, now) {
     cancelNote: null,
     cancelFee: 0,
     cancelReason: null,
+    warnedOfWaiting: null,
+    shareToken: tokenFor(details),
+    customer,
+    expenseReference: null,
+    ...kerb,
     createdAt,
     updatedAt: createdAt,
     ...details,

@@ -1,4 +1,4 @@
-/** @import { Assignment, CancelReason, CardFace, ClassCode, ExtraKind, Operator, Place, Refund, RideType, Route, Status, Timeline } from '../../../src/shared/rules/types.js' */
+/** @import { Assignment, CancelReason, CardFace, ClassCode, Customer, ExtraKind, Flight, Meeting, Operator, Place, Refund, RideType, Route, Status, Timeline } from '../../../src/shared/rules/types.js' */
 
 /**
  * @typedef {{ id: string, merchantAccountId: string, operator: Operator }} RideMarket
@@ -6,6 +6,12 @@
  * @typedef {Refund & { transactionId: string, refundedId: string, byDesk?: boolean }} RideRefund
  * @typedef {Partial<Record<ExtraKind, { amount: number, sequence: number }>>} Extras
  * @typedef {'ASSIGNED' | 'EN_ROUTE' | 'ARRIVED'} Stage A status that belongs to one chauffeur.
+ *
+ * @typedef {object} Followed The flight that the pickup follows.
+ * @property {Flight} flight
+ * @property {number} gap From the gate arrival to the pickup.
+ * @property {boolean} freeToCancel Stays so once the flight has been cancelled or diverted.
+ * @property {string | null} movedAt When dispatch was last told of a move that the flight made.
  *
  * @typedef {object} Capture
  * @property {string} transactionId
@@ -72,7 +78,17 @@
  * @property {{ phone: string | null, takesMessages: boolean, sequence: number }} relay As the event with this sequence stated it.
  * @property {{ revision: number, length: number, fromRider: number, lastReply: number }} thread Its messages are rows of their own.
  * @property {string | null} freeUntil Extends the time for free changes, after an outage or an earlier pickup.
- * @property {string | null} movedFrom The time that the rider booked, if dispatch has moved the pickup since.
+ * @property {string | null} movedFrom The time that the rider booked, if a move has been told since.
+ * @property {string} toldPickupAt The time that dispatch has. A flight's small moves are not told.
+ * @property {string} waitsFrom The latest that the pickup has been. Waiting counts from no earlier.
+ * @property {number} freeWaitingMinutes
+ * @property {string | null} warnedOfWaiting The end of free waiting that the rider was last warned of.
+ * @property {Omit<Meeting, 'signName'> | null} meeting
+ * @property {string | null} flightId The row in `flights` that the ride listens to, known as yet or not.
+ * @property {Followed | null} followed
+ * @property {string | null} shareToken
+ * @property {Customer} customer
+ * @property {string | null} expenseReference
  * @property {number} movedSequence
  * @property {string | null} lateSince Keeps a car late, and cancelling free, through a move or a change of chauffeur.
  * @property {Partial<Record<Stage, { sequence: number, at: string }>>} stages The latest event that stated each.

@@ -20,10 +20,25 @@ import { classCodeReply, fareReply, routeReply } from '../quotes/schemas.js';
 const STATUSES = [...JOURNEY, 'CANCELLED', 'NO_SHOW'];
 export const statusReply = oneOf(STATUSES);
 
+export const flightFields = {
+  number: text,
+  airline: orNull(text),
+  origin: shape({ code: orNull(text), name: orNull(text) }),
+  airport: text,
+  terminal: orNull(text),
+  departsAt: orNull(instant),
+  scheduledAt: instant,
+  arrivalAt: instant,
+  state: oneOf(['EXPECTED', 'LANDED', 'CANCELLED', 'DIVERTED']),
+};
+
 const chargeReply = shape({
   reservationId: text,
   receiptNumber: text,
   operator: shape({ name: text, address: text, taxId: orNull(text), licence: orNull(text) }),
+  customer: shape({ name: orNull(text), billingDetails: orNull(text) }),
+  expenseReference: orNull(text),
+  waitingMinutes: orNull(integer),
   lines: listOf(
     shape({ kind: oneOf(Object.keys(LINE_LABELS)), label: text, amount: integer }, { name: text }),
   ),
@@ -70,6 +85,12 @@ export const reservationSchema = {
     fare: fareReply,
     route: orNull(routeReply),
     ...describedBy(rideDetailFields),
+    flight: orNull(shape({ ...flightFields, minutesAfterLanding: integer, freeToCancel: flag })),
+    meeting: orNull(
+      shape({ airport: text, terminal: orNull(text), instructions: orNull(text), signName: orNull(text) }),
+    ),
+    freeWaitingMinutes: integer,
+    isShared: flag,
     paymentMethodId: text,
     card: shape(cardFaceFields),
     cardExpiresFirst: flag,
@@ -78,7 +99,11 @@ export const reservationSchema = {
     cancelNote: orNull(text),
     movedFrom: orNull(instant),
     timeline: shape({}, Object.fromEntries(STATUSES.map((status) => [status, instant]))),
-    deadlines: shape({ changeUntil: orNull(instant), carLateAt: orNull(instant) }),
+    deadlines: shape({
+      changeUntil: orNull(instant),
+      carLateAt: orNull(instant),
+      freeWaitingUntil: orNull(instant),
+    }),
     assignment: orNull(assignmentReply),
     relay: shape({ phone: orNull(text), takesMessages: flag, until: orNull(instant), lastReply: integer }),
     charge: chargeReply,

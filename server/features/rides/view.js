@@ -1,5 +1,6 @@
 /** @import { Reservation } from '../../../src/shared/rules/types.js' */
 /** @import { Ride } from './record.js' */
+import { MINUTE } from '../../../src/shared/rules/limits.js';
 import { RELAY_OUTLASTS } from '../../../src/shared/rules/relay.js';
 import { detailsOf } from '../../../src/shared/rules/rideDetails.js';
 import { iso } from '../../platform/time.js';
@@ -18,6 +19,18 @@ function relayOf(ride) {
     lastReply: ride.thread.lastReply,
   };
 }
+
+/** @param {Ride} ride */
+export const meetingOf = ({ meeting, passengerName, customer }) =>
+  meeting && { ...meeting, signName: passengerName ?? customer.name };
+
+/** @param {Ride} ride */
+const flightOf = ({ followed }) =>
+  followed && {
+    ...followed.flight,
+    minutesAfterLanding: Math.round(followed.gap / MINUTE),
+    freeToCancel: followed.freeToCancel,
+  };
 
 /**
  * What a rider may see of a ride.
@@ -42,6 +55,10 @@ export const reservationOf = (ride) => ({
   fare: ride.fare,
   route: ride.route,
   ...detailsOf(ride),
+  flight: flightOf(ride),
+  meeting: meetingOf(ride),
+  freeWaitingMinutes: ride.freeWaitingMinutes,
+  isShared: ride.shareToken !== null,
   paymentMethodId: ride.paymentMethodId,
   card: ride.card,
   cardExpiresFirst: cardExpiresFirst(ride),

@@ -5,6 +5,7 @@ import * as firstRelease from './migrations/0001-first-release.js';
 import * as severalServers from './migrations/0002-several-servers.js';
 import * as ridersAndGuests from './migrations/0003-riders-and-guests.js';
 import * as theDesk from './migrations/0004-the-desk.js';
+import * as airportPickups from './migrations/0005-airport-pickups.js';
 import { connect } from './pool.js';
 
 /**
@@ -25,6 +26,7 @@ const MIGRATIONS = {
   '0002-several-servers': severalServers,
   '0003-riders-and-guests': ridersAndGuests,
   '0004-the-desk': theDesk,
+  '0005-airport-pickups': airportPickups,
 };
 
 /** @param {Engine} engine */

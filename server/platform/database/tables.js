@@ -1,6 +1,6 @@
 /** @import { Generated, Kysely } from 'kysely' */
 /** @import { Language } from '../../../src/shared/rules/languages.js' */
-/** @import { PushKind } from '../../../src/shared/rules/push.js' */
+/** @import { Switch } from '../../../src/shared/rules/push.js' */
 /** @import { ChargeLine, ClassCode, Fare, Guest, Message, Passkey, Place, Question } from '../../../src/shared/rules/types.js' */
 /** @import { Call } from '../../features/payments/calls.js' */
 /** @import { Trip } from '../../features/quotes/store.js' */
@@ -13,7 +13,8 @@
  * @typedef {object} Tables
  * @property {{ id: string, email: string, firstName: string | null, lastName: string | null, phoneE164: string | null,
  *   defaultPaymentMethodId: string | null, deletionRequestedAt: string | null, chosenLanguage: Language | null,
- *   phoneLocale: string | null, mutedPushes: Generated<PushKind[]>, createdAt: string }} users
+ *   phoneLocale: string | null, switchedOff: Generated<Switch[]>, billingDetails: string | null,
+ *   createdAt: string }} users
  * @property {{ id: string, email: string, purpose: 'signIn' | 'email' | 'deletion' | 'desk', userId: string | null,
  *   codeHash: string, askedFrom: string, tries: Generated<Record<string, number>>, expiresAt: string }} codes
  * @property {Passkey & { userId: string, credentialId: string, publicKey: string, counter: number }} passkeys
@@ -31,7 +32,9 @@
  *   spent: boolean }} quotes
  * @property {{ id: string, userId: string, revision: number, open: boolean, settled: boolean, pickupAt: string,
  *   closedAt: string | null, dueAt: string | null, payAt: string | null, guest: string | null, progress: Progress,
- *   concern: import('../../features/rides/concerns.js').Concern | null, concernAt: string | null, record: Ride }} rides
+ *   concern: import('../../features/rides/concerns.js').Concern | null, concernAt: string | null,
+ *   flightId: string | null, shareToken: string | null, record: Ride }} rides
+ * @property {{ rideId: string, id: string }} mailed
  * @property {Question & { rideId: string }} questions
  * @property {import('../../features/rides/entries.js').Entry} entries
  * @property {{ tokenHash: string, email: string, expiresAt: string }} deskSessions

@@ -1,4 +1,12 @@
-const WEB_SERVICES = ['OPENCAGE_URL', 'GOOGLE_ROUTES_URL', 'BRAINTREE_SCRIPT_URL', 'DISPATCH_URL', 'FCM_URL'];
+const WEB_SERVICES = [
+  'OPENCAGE_URL',
+  'GOOGLE_ROUTES_URL',
+  'BRAINTREE_SCRIPT_URL',
+  'DISPATCH_URL',
+  'FCM_URL',
+  'AEROAPI_URL',
+  'PUBLIC_URL',
+];
 
 /** @param {string} url */
 export const isLoopback = (url) => /^(localhost|127(\.\d+){3}|\[::1\])$/.test(URL.parse(url)?.hostname ?? '');

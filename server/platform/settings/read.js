@@ -106,6 +106,14 @@ export function readSettings(env) {
     production,
     host: text('HOST', production ? '0.0.0.0' : '127.0.0.1'),
     port: whole('PORT', 65535, 3000),
+    publicUrl: withoutLastSlash(
+      checked(
+        'PUBLIC_URL',
+        'an address with no path, such as https://rides.example.com',
+        (value) => /^https?:\/\/[^/?#@\s]+\/?$/.test(value) && URL.canParse(value),
+        '',
+      ),
+    ),
     metricsPort: optional('METRICS_PORT') ? whole('METRICS_PORT', 65535, 0) : null,
     deskStaff: splitList(
       checked(
@@ -151,6 +159,11 @@ export function readSettings(env) {
       url: withoutLastSlash(url('GOOGLE_ROUTES_URL', WEB, 'https://routes.googleapis.com')),
       key: text('GOOGLE_ROUTES_KEY'),
       dailyCap: dailyCap('GOOGLE_ROUTES_DAILY_CAP'),
+    },
+    aeroApi: anyOf('AEROAPI_KEY') && {
+      url: withoutLastSlash(url('AEROAPI_URL', WEB, 'https://aeroapi.flightaware.com/aeroapi')),
+      key: text('AEROAPI_KEY'),
+      dailyCap: whole('AEROAPI_DAILY_CAP', 1_000_000_000, production ? 2500 : 5_000_000),
     },
     braintree: {
       standInUrl: gatewayStandIn,

@@ -1,21 +1,23 @@
-/** @import { Charge, Deadlines, Fare, RideType, Status, Timeline } from './types.js' */
+/** @import { Charge, Fare, RideType, Status, Timeline } from './types.js' */
 import { MINUTE } from './limits.js';
 import { hasReached, isBeforeBoarding, isOpen } from './status.js';
 import { MIN_LEAD } from './trip.js';
 
 /**
+ * @typedef {Omit<import('./types.js').Deadlines, 'freeWaitingUntil'>} Deadlines
+ *
  * @typedef {object} RideTerms What the rules need of a ride; a Reservation will do.
  * @property {RideType} type
  * @property {Status} status
- * @property {string} pickupAt
- * @property {string | null} movedFrom
  * @property {Deadlines} deadlines
  * @property {Timeline} timeline
  * @property {Fare} fare
  * @property {object | null} assignment The verified assignment.
+ * @property {{ freeToCancel: boolean } | null} flight
  */
 
-export const FREE_WAITING = 15 * MINUTE;
+/** Where no airport says otherwise. */
+export const FREE_WAITING_MINUTES = 15;
 export const LATE_AFTER = 15 * MINUTE;
 
 /**
@@ -69,35 +71,10 @@ export function isCarLate({ deadlines, timeline, status }, now) {
  * @param {number} now
  */
 export function cancellationFee(ride, now) {
-  if (!canCancel(ride) || ride.status === 'REQUESTED') return 0;
+  if (!canCancel(ride) || ride.status === 'REQUESTED' || ride.flight?.freeToCancel) return 0;
   const isCommitted =
     ride.type === 'ON_DEMAND'
       ? hasReached(ride.status, 'ASSIGNED') && ride.assignment !== null
       : isPastChanges(ride.deadlines, now);
   return isCommitted && !isCarLate(ride, now) ? ride.fare.baseFare : 0;
 }
-
-/**
- * How long the chauffeur had waited by `until`. An early car's wait starts at the booked time, even
- * if dispatch has brought the pickup forward.
- * @param {Pick<RideTerms, 'pickupAt' | 'movedFrom' | 'timeline'>} ride
- * @param {number} until
- */
-export function waitedFor({ pickupAt, movedFrom, timeline }, until) {
-  if (!timeline.ARRIVED) return 0;
-  return Math.max(
-    0,
-    until - Math.max(...[timeline.ARRIVED, pickupAt, movedFrom ?? pickupAt].map(Date.parse)),
-  );
-}
-
-/**
- * A no-show costs what cancelling would have, once the rider had their free waiting time and a
- * car they could identify.
- * @param {RideTerms} ride
- * @param {number} reportedAt
- */
-export const noShowFee = (ride, reportedAt) =>
-  ride.assignment !== null && waitedFor(ride, reportedAt) >= FREE_WAITING
-    ? cancellationFee(ride, reportedAt)
-    : 0;

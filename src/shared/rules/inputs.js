@@ -194,6 +194,22 @@ export const flightField = typed(tidyFlight)
 export const guestNameField = personalNameField.transform(emptyAsNull).nullable();
 export const guestPhoneField = phoneField.transform(emptyAsNull).nullable();
 
+/** @param {string} text */
+const tidyLines = (text) =>
+  text
+    .split(/[\r\n\u2028\u2029]+/)
+    .map(tidyLine)
+    .filter(Boolean)
+    .join('\n');
+
+export const billingField = bounded(tidyLines, LIMITS.billingLength, 'BILLING_TOO_LONG')
+  .transform(emptyAsNull)
+  .nullable();
+
+export const expenseReferenceField = bounded(tidyLine, LIMITS.referenceLength, 'REFERENCE_TOO_LONG')
+  .transform(emptyAsNull)
+  .nullable();
+
 export const labelField = bounded(tidyLine, LIMITS.labelLength, 'LABEL_TOO_LONG')
   .required('LABEL_REQUIRED')
   .test('visible', 'NAME_INVISIBLE', isEmptyOrVisible);

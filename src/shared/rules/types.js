@@ -20,7 +20,10 @@
  * @typedef {{ amount: number, at: string, kind: 'CORRECTION' | 'OPERATOR' }} Refund A correction has already lowered the total.
  * @typedef {{ kind: LineKind, label: string, name?: string, amount: number }} ChargeLine `name` is the operator's own.
  * @typedef {Point & { radiusKm: number }} Area
- * @typedef {{ code: string, name: string, area: Area }} Airport
+ * @typedef {Point & { code: string, name: string, meetingInstructions: string | null }} Terminal
+ * @typedef {{ code: string, name: string, area: Area, freeWaitingMinutes: number, meetingInstructions: string | null, terminals: Terminal[] }} Airport
+ * @typedef {{ airport: string, terminal: string | null, instructions: string | null, signName: string | null }} Meeting `airport` is a code, and `terminal` a name.
+ * @typedef {{ name: string | null, billingDetails: string | null }} Customer
  * @typedef {{ id: string, kind: 'LOST_ITEM' | 'CHARGE', text: string, at: string, answer: string | null, answeredAt: string | null }} Question
  * @typedef {{ id: string, name: string, phone: string }} Guest
  * @typedef {{ id: string, name: string | null, createdAt: string, lastUsedAt: string | null }} Passkey
@@ -38,10 +41,28 @@
  * @property {string | null} email
  * @property {string | null} termsUrl
  * @property {string | null} privacyUrl
+ * @property {string} timezone
+ * @property {string} countryCode
+ * @property {boolean} followsFlights
  * @property {Area[]} areas
  * @property {Airport[]} airports
  * @property {boolean} onDemand
  * @property {{ code: ClassCode, models: string | null }[]} classes
+ */
+
+/**
+ * @typedef {object} Flight
+ * @property {string} number The operating flight's.
+ * @property {string | null} airline
+ * @property {{ code: string | null, name: string | null }} origin
+ * @property {string} airport
+ * @property {string | null} terminal
+ * @property {string | null} departsAt
+ * @property {string} scheduledAt
+ * @property {string} arrivalAt At the gate, as now expected.
+ * @property {'EXPECTED' | 'LANDED' | 'CANCELLED' | 'DIVERTED'} state
+ *
+ * @typedef {Flight & { minutesAfterLanding: number, freeToCancel: boolean }} FollowedFlight
  */
 
 /**
@@ -76,6 +97,7 @@
  * @property {import('./languages.js').Language} language The rider's choice, or else the phone's.
  * @property {boolean} hasChosenLanguage
  * @property {string | null} phoneLocale
+ * @property {string | null} billingDetails
  * @property {string | null} defaultPaymentMethodId
  * @property {string | null} deletionRequestedAt
  * @property {string} createdAt
@@ -142,7 +164,10 @@
  * @property {string} reservationId
  * @property {string} receiptNumber
  * @property {Operator} operator
+ * @property {Customer} customer
+ * @property {string | null} expenseReference
  * @property {ChargeLine[]} lines
+ * @property {number | null} waitingMinutes Those beyond the free ones, if waiting is charged.
  * @property {number} total
  * @property {string} currency
  * @property {string | null} capturedAt
@@ -161,6 +186,7 @@
  * @typedef {object} Deadlines
  * @property {string | null} changeUntil The last instant to edit or cancel free.
  * @property {string | null} carLateAt From here a car that has not arrived can be cancelled free.
+ * @property {string | null} freeWaitingUntil
  */
 
 /**
@@ -186,6 +212,10 @@
  * @property {string | null} passengerName A guest's; null when the rider travels.
  * @property {string | null} passengerPhone
  * @property {string | null} flightNumber
+ * @property {FollowedFlight | null} flight Null while no flight is followed.
+ * @property {Meeting | null} meeting Null unless the pickup is in an airport.
+ * @property {number} freeWaitingMinutes
+ * @property {boolean} isShared
  * @property {string} marketId
  * @property {Relay} relay
  * @property {string} paymentMethodId
@@ -194,7 +224,7 @@
  * @property {number} cancelFee The cancellation or no-show fee incurred, else 0.
  * @property {CancelReason | null} cancelReason
  * @property {string | null} cancelNote Dispatch's own words.
- * @property {string | null} movedFrom The time that the rider booked, if dispatch has moved the pickup.
+ * @property {string | null} movedFrom The time that the rider booked, if dispatch or the flight has moved the pickup.
  * @property {Timeline} timeline
  * @property {Deadlines} deadlines
  * @property {Assignment | null} assignment Null until a verified chauffeur is assigned.

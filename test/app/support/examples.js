@@ -38,6 +38,7 @@ export const RIDER = {
   language: 'en',
   hasChosenLanguage: false,
   phoneLocale: 'en-US',
+  billingDetails: null,
   defaultPaymentMethodId: 'visa',
   deletionRequestedAt: null,
   createdAt: NOW,
@@ -78,7 +79,14 @@ export const CHAUFFEUR = {
   plate: 'T167994C',
 };
 
-const airport = (code, name, { lat, lng }) => ({ code, name, area: { lat, lng, radiusKm: 2 } });
+const airport = (code, name, { lat, lng }) => ({
+  code,
+  name,
+  area: { lat, lng, radiusKm: 2 },
+  freeWaitingMinutes: 15,
+  meetingInstructions: null,
+  terminals: [],
+});
 
 const OPERATOR = {
   name: 'Example Cars',
@@ -91,6 +99,9 @@ export const MARKETS = [
   {
     ...OPERATOR,
     id: 'new-york',
+    timezone: 'America/New_York',
+    countryCode: 'us',
+    followsFlights: false,
     phone: '+12125550100',
     areas: [{ lat: PLAZA.lat, lng: PLAZA.lng, radiusKm: 50 }],
     airports: [airport('JFK', 'Kennedy', JFK), airport('LGA', 'LaGuardia', LAGUARDIA)],
@@ -100,6 +111,9 @@ export const MARKETS = [
   {
     ...OPERATOR,
     id: 'chicago',
+    timezone: 'America/Chicago',
+    countryCode: 'us',
+    followsFlights: false,
     phone: '+13125550100',
     areas: [{ lat: CHICAGO.lat, lng: CHICAGO.lng, radiusKm: 50 }],
     airports: [],
@@ -141,6 +155,10 @@ export function aRide({ charge, ...changes } = {}) {
     passengerName: null,
     passengerPhone: null,
     flightNumber: null,
+    flight: null,
+    meeting: null,
+    freeWaitingMinutes: 15,
+    isShared: false,
     marketId: 'new-york',
     relay: NO_RELAY,
     paymentMethodId: VISA.id,
@@ -150,13 +168,15 @@ export function aRide({ charge, ...changes } = {}) {
     cancelNote: null,
     movedFrom: null,
     timeline: { REQUESTED: NOW },
-    deadlines: deadlinesFor(type, pickupAt),
     assignment: null,
     cardExpiresFirst: false,
     charge: {
       reservationId: id,
       receiptNumber: 'R-1001',
       operator: { name: 'Example Cars', address: '1 Example Street', taxId: null, licence: null },
+      customer: { name: 'Eleanor Vance', billingDetails: null },
+      expenseReference: null,
+      waitingMinutes: null,
       lines: fareLines(fare),
       total: fare.total,
       currency: fare.currency,
@@ -173,6 +193,7 @@ export function aRide({ charge, ...changes } = {}) {
     createdAt: NOW,
     updatedAt: NOW,
     ...changes,
+    deadlines: { ...deadlinesFor(type, pickupAt), freeWaitingUntil: null, ...changes.deadlines },
     pickup: asStop(pickup),
     dropoff: asStop(changes.dropoff ?? JFK),
   };

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { cancellationFee, deadlinesFor, editProblem, noShowFee } from '../../../src/shared/rules/changes.js';
+import { noShowFee } from '../../../server/features/rides/deadlines.js';
+import { cancellationFee, deadlinesFor, editProblem } from '../../../src/shared/rules/changes.js';
 import { MINUTE } from '../../../src/shared/rules/limits.js';
 import { canMove, isOpen, JOURNEY } from '../../../src/shared/rules/status.js';
 import { forAll } from '../../support/property.js';
@@ -14,6 +15,8 @@ const ride = (type, status, { arrived, assignment = {} } = {}) => ({
   status,
   assignment,
   pickupAt: PICKUP,
+  waitsFrom: PICKUP,
+  freeWaitingMinutes: 15,
   deadlines: deadlinesFor(type, PICKUP),
   timeline: arrived === undefined ? {} : { ARRIVED: new Date(at(arrived)).toISOString() },
   fare: { baseFare: BASE },

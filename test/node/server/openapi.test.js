@@ -53,6 +53,6 @@ describe('the OpenAPI document', () => {
       await ok(rider.api('PATCH', '/me', {})),
       await rider.ride(ride),
     ];
-    assert.doesNotMatch(JSON.stringify(replies), /hidden|mutedPushes/);
+    assert.doesNotMatch(JSON.stringify(replies), /hidden|switchedOff/);
   });
 });
