@@ -1,7 +1,7 @@
 // Answers the app's HTTP calls as docs/openapi.json describes, and is checked against it. A test replaces a route to make it refuse,
 // stall or lose its reply. The browser checks are what hold the app to the real API.
 import { http } from '../../../src/redux/http.js';
-import { PUSH_KINDS } from '../../../src/shared/rules/push.js';
+import { SWITCHES } from '../../../src/shared/rules/push.js';
 import { contractFaults, replyFaults, requestFaults } from './contract.js';
 import { AIRPORT, FARE, RIDER, VISA } from './examples.js';
 import { accountRoutes } from './fakeAccount.js';
@@ -20,7 +20,7 @@ export function startFakeApi(state) {
     passkeyDomain: null,
     passkeys: [],
     questions: [],
-    notifications: Object.fromEntries(PUSH_KINDS.map((kind) => [kind, true])),
+    notifications: Object.fromEntries(SWITCHES.map((kind) => [kind, true])),
     clockOffset: 0,
     reachable: true,
     ...state,

@@ -24,7 +24,7 @@ describe('the OpenAPI document', () => {
         method !== 'HEAD' && !/^\/(card-form|pages|delete-account|desk|\.well-known|openapi)/.test(url),
     );
     for (const { method, url, isPublic } of routes) {
-      const { responses, security } = paths[url.replace(':id', '{id}')][method.toLowerCase()];
+      const { responses, security } = paths[url.replace(/:(\w+)/g, '{$1}')][method.toLowerCase()];
       assert.ok(responses.default && Object.keys(responses).length > 1, url);
       assert.equal(security.length === 0, isPublic, url);
     }

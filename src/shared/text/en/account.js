@@ -104,6 +104,7 @@ export const account = {
     when: 'Tell me when',
     kinds: {
       confirmed: 'A ride is confirmed',
+      flight: 'My flight changes',
       assigned: 'A chauffeur is assigned',
       enRoute: 'The car is on the way',
       arrived: 'The car has arrived',

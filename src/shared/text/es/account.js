@@ -110,6 +110,7 @@ export const account = {
     when: 'Avisarme cuando',
     kinds: {
       confirmed: 'Se confirme un viaje',
+      flight: 'Mi vuelo cambia',
       assigned: 'Se asigne un chófer',
       enRoute: 'El vehículo esté en camino',
       arrived: 'Llegue el vehículo',
