@@ -19,6 +19,22 @@ function journey({ type, pickupAt, pickupTimezone, pickup, dropoff }) {
 /** @param {RideDetails} ride */
 const bookerOf = ({ booker }) => booker?.name ?? 'Your host';
 
+/** @param {RideDetails} ride */
+const meetingOf = ({ meeting }) =>
+  [
+    meeting?.terminal && `Meet at ${meeting.terminal}.`,
+    meeting?.instructions,
+    meeting?.signName && `The sign says ${meeting.signName}.`,
+  ]
+    .map((sentence) => (sentence ? ` ${sentence}` : ''))
+    .join('');
+
+/** @param {RideDetails} ride */
+const linkOf = ({ shareUrl }) => (shareUrl ? ` Follow the car at ${shareUrl}` : '');
+
+/** @param {RideDetails} ride */
+const planOf = (ride) => `${journey(ride)}.${meetingOf(ride)}`;
+
 /**
  * @param {Ride} state
  * @param {RideDetails} ride
@@ -28,8 +44,8 @@ function newsOf({ status, chauffeur }, ride) {
   /** @type {Record<string, string | undefined>} */
   const news = {
     ASSIGNED: `You have a chauffeur.${car}`,
-    EN_ROUTE: 'Your car is on its way.',
-    ARRIVED: `Your car is waiting at ${ride.pickup.address}.${car}`,
+    EN_ROUTE: `Your car is on its way.${linkOf(ride)}`,
+    ARRIVED: `Your car is waiting at ${ride.pickup.address}.${meetingOf(ride)}${car}`,
     CANCELLED: `The car that ${bookerOf(ride)} booked for you is cancelled.`,
   };
   return news[status];
@@ -54,9 +70,12 @@ function* textsFor(before, after) {
     yield { to: former, text: `The car that ${bookerOf(ride)} booked is no longer for you.` };
   if (!to || (former !== to && after.status === 'CANCELLED')) return;
 
-  if (former !== to) yield { to, text: `${bookerOf(ride)} has booked you a car ${journey(ride)}.` };
-  else if (before.ride && journey(before.ride) !== journey(ride))
-    yield { to, text: `Your ride has changed. The car comes ${journey(ride)}.` };
+  if (former !== to)
+    yield { to, text: `${bookerOf(ride)} has booked you a car ${planOf(ride)}${linkOf(ride)}` };
+  else if (before.ride && planOf(before.ride) !== planOf(ride))
+    yield { to, text: `Your ride has changed. The car comes ${planOf(ride)}${linkOf(ride)}` };
+  else if (ride.shareUrl && ride.shareUrl !== before.ride?.shareUrl)
+    yield { to, text: `Your ride has a new link.${linkOf(ride)}` };
   const news = (before.status !== after.status || former !== to) && newsOf(after, ride);
   if (news) yield { to, text: news };
 }

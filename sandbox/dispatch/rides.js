@@ -15,6 +15,9 @@
  * @property {boolean} [forGuest]
  * @property {string | null} passengerPhone
  * @property {{ name: string | null }} [booker]
+ * @property {{ number: string, state: 'EXPECTED' | 'LANDED' | 'CANCELLED' | 'DIVERTED' } | null} [flight]
+ * @property {{ terminal: string | null, instructions: string | null, signName: string | null } | null} [meeting]
+ * @property {string | null} [shareUrl]
  *
  * @typedef {object} Message
  * @property {'ride.requested' | 'ride.updated' | 'ride.cancelled'} type

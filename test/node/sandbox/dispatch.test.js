@@ -19,6 +19,13 @@ const RIDE = {
   pickupAt: '2027-02-12T13:00:00.000Z',
 };
 
+const AIRPORT_RIDE = {
+  ...RIDE,
+  type: 'PRE_ARRANGED',
+  flight: { number: 'BA117', state: 'EXPECTED' },
+  meeting: { terminal: 'Terminal 8', instructions: 'By the café.', signName: 'Grace Hopper' },
+};
+
 /** Plays the API: keeps each correctly signed event, and answers as `api.reply` says. */
 async function playApi(t, sandbox) {
   const webhook = new Webhook(sandbox.settings.dispatch.DISPATCH_SECRET);
@@ -223,6 +230,37 @@ test('a guest is texted at each step, and a rider who travels is not', async (t)
   assert.deepEqual((await sandbox.read(`/dispatch/${ID}`)).texts, printed);
 });
 
+test("a guest's texts carry their link and where to meet, and follow the flight", async (t) => {
+  const sandbox = await openSandbox(t);
+  await playApi(t, sandbox);
+  const ride = {
+    ...AIRPORT_RIDE,
+    pickup: { ...RIDE.pickup, address: 'JFK' },
+    dropoff: { ...RIDE.dropoff, address: 'The Plaza' },
+    pickupTimezone: 'America/New_York',
+    booker: { name: 'Ada' },
+    forGuest: true,
+    passengerPhone: '+12125550177',
+    shareUrl: 'https://cars.example/r/one',
+  };
+  const late = { ...ride, pickupAt: '2027-02-12T14:00:00.000Z', shareUrl: null };
+  await tell(sandbox, { ride });
+  await sandbox.call('POST', `/dispatch/${ID}`, { status: 'CONFIRMED' });
+  await tell(sandbox, { sequence: 2, ride: { ...ride, flight: { number: 'BA117', state: 'LANDED' } } });
+  await tell(sandbox, { sequence: 3, ride: late });
+  await tell(sandbox, { sequence: 4, ride: { ...late, shareUrl: 'https://cars.example/r/two' } });
+
+  const where = 'from JFK to The Plaza. Meet at Terminal 8. By the café. The sign says Grace Hopper.';
+  assert.deepEqual(
+    (await sandbox.read(`/dispatch/${ID}`)).texts.map(({ text }) => text),
+    [
+      `Ada has booked you a car on Fri 12 Feb at 08:00, ${where} Follow the car at https://cars.example/r/one`,
+      `Your ride has changed. The car comes on Fri 12 Feb at 09:00, ${where}`,
+      'Your ride has a new link. Follow the car at https://cars.example/r/two',
+    ],
+  );
+});
+
 /** Every order of a ride, stepped through in two-second ticks. */
 function itineraryOf(ride, start) {
   const orders = [];
@@ -255,4 +293,16 @@ test('a pre-arranged ride is confirmed at once, and its car arrives on time', ()
   const timeOf = (wanted) => orders.find(({ status }) => status === wanted).now;
   assert.equal(timeOf('CONFIRMED'), start + 2000);
   assert.equal(timeOf('ARRIVED'), pickupAt);
+});
+
+test('at an airport the chauffeur says where to meet, and goes by the flight', () => {
+  const pickupAt = Date.parse(RIDE.pickupAt);
+  const after = (status, state, now = pickupAt) =>
+    nextOrder({ reservationId: ID, status, ride: { ...AIRPORT_RIDE, flight: { state } } }, 60_000, now);
+  assert.equal(after('ASSIGNED', 'EXPECTED').status, 'EN_ROUTE');
+  assert.equal(after('ASSIGNED', 'CANCELLED').status, undefined);
+  assert.match(after('EN_ROUTE', 'LANDED').message, /Terminal 8, with a sign for Grace Hopper/);
+  assert.equal(after('ARRIVED', 'EXPECTED').status, undefined);
+  assert.equal(after('ARRIVED', 'LANDED', pickupAt - 60_000).status, undefined);
+  assert.equal(after('ARRIVED', 'LANDED').status, 'ON_BOARD');
 });
