@@ -30,6 +30,7 @@ const OPERATIONS = /** @type {const} */ ([
   'search',
   'flights',
   'schedules',
+  'operators',
   'alerts',
   'callback',
 ]);

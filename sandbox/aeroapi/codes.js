@@ -1,18 +1,18 @@
 // Airlines and airports each have an IATA and an ICAO code. The stand-in keeps IATA's, and takes either.
 
-/** @type {Record<string, string | undefined>} */
+/** @type {Record<string, [icao: string, name: string] | undefined>} */
 const AIRLINES = {
-  AA: 'AAL',
-  AF: 'AFR',
-  BA: 'BAW',
-  DL: 'DAL',
-  EK: 'UAE',
-  IB: 'IBE',
-  JL: 'JAL',
-  LH: 'DLH',
-  NH: 'ANA',
-  UA: 'UAL',
-  VS: 'VIR',
+  AA: ['AAL', 'American Airlines'],
+  AF: ['AFR', 'Air France'],
+  BA: ['BAW', 'British Airways'],
+  DL: ['DAL', 'Delta'],
+  EK: ['UAE', 'Emirates'],
+  IB: ['IBE', 'Iberia'],
+  JL: ['JAL', 'Japan Airlines'],
+  LH: ['DLH', 'Lufthansa'],
+  NH: ['ANA', 'All Nippon Airways'],
+  UA: ['UAL', 'United'],
+  VS: ['VIR', 'Virgin Atlantic'],
 };
 
 /** @type {Record<string, [icao: string, name: string, city: string, timezone: string] | undefined>} */
@@ -44,7 +44,8 @@ const AIRPORTS = {
 export const DESIGNATOR = /^([A-Z]{3}|[A-Z\d]{2})0*(\d{1,4}[A-Z]?)$/;
 
 /** @param {string} code */
-export const iataAirline = (code) => Object.keys(AIRLINES).find((iata) => AIRLINES[iata] === code) ?? code;
+export const iataAirline = (code) =>
+  Object.keys(AIRLINES).find((iata) => AIRLINES[iata]?.[0] === code) ?? code;
 
 /** @param {string} code */
 export const iataAirport = (code) =>
@@ -57,9 +58,16 @@ export const iataAirport = (code) =>
 export function spellingsOf(designator) {
   const [, code = designator, number = ''] = DESIGNATOR.exec(designator.toUpperCase()) ?? [];
   const airline = iataAirline(code);
-  const airlineIcao = AIRLINES[airline] ?? null;
+  const airlineIcao = AIRLINES[airline]?.[0] ?? null;
   const [iata, icao] = [airline + number, airlineIcao && airlineIcao + number];
   return { ident: icao ?? iata, iata, icao, airline, airlineIcao, number };
+}
+
+/** @param {string} code */
+export function operatorOf(code) {
+  const iata = iataAirline(code.toUpperCase());
+  const [icao, name] = AIRLINES[iata] ?? [];
+  return icao ? { icao, iata, name, shortname: name } : null;
 }
 
 /** @param {string} iata */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { CREDENTIALS } from '../credentials.js';
 import { openAlerts } from './alerts.js';
-import { DESIGNATOR, spellingsOf } from './codes.js';
+import { DESIGNATOR, operatorOf, spellingsOf } from './codes.js';
 import { openFlights } from './flights.js';
 import { FLIGHTS_QUERY, lookupsOf, SCHEDULES_QUERY } from './lookups.js';
 import { refusal, toEntry } from './replies.js';
@@ -107,6 +107,14 @@ export function serveAeroApi(app, context) {
       '/schedules/:start/:end',
       { schema: { querystring: SCHEDULES_QUERY } },
       guard('schedules', lookups.schedules),
+    );
+    api.get(
+      '/operators/:code',
+      guard(
+        'operators',
+        ({ params }, reply) =>
+          operatorOf(Object(params).code) ?? refusal(reply, 404, 'No such operator exists'),
+      ),
     );
     api.put(
       '/alerts/endpoint',

@@ -41,6 +41,7 @@ test('an overnight flight is found by any of its numbers and by its id, and land
   );
   assert.deepEqual([flight.scheduled_out, flight.scheduled_in], ['2031-03-11T00:30:00Z', BA178.scheduledIn]);
   for (const ident of ['BAW178', 'AA6140', 'AAL6140']) assert.deepEqual(await tonight(ident), [flight]);
+  assert.equal((await ask('GET', `/operators/${flight.operator}`)).body.shortname, 'British Airways');
   assert.deepEqual(await tonight('BA9999'), []);
   assert.deepEqual((await ask('GET', '/flights/BA178')).body.flights, [], 'read as a tail number');
 
@@ -91,6 +92,7 @@ test('what the service refuses is refused in its words', async (t) => {
     [400, 'GET', '/schedules/2031-04-01/2031-04-02?flight_number=178A'],
     [400, 'POST', '/alerts', { ident: 'BA178', events: EVENTS }],
     [400, 'PUT', '/alerts/endpoint', { url: 'nowhere' }],
+    [404, 'GET', '/operators/ZZ'],
     [404, 'DELETE', '/alerts/1'],
   ]) {
     const reply = await ask(method, path, body);
