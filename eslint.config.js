@@ -32,6 +32,7 @@ const FEATURES = [
   'payments',
   'messages',
   'questions',
+  'statements',
   'tracking',
   'notices',
   'dispatch',

@@ -15,6 +15,7 @@ import { en } from '../src/shared/text/en.js';
 import { ACCOUNT_ACTIONS } from './actions/account.js';
 import { CARD_ACTIONS } from './actions/cards.js';
 import { HELP_ACTIONS } from './actions/help.js';
+import { PAPERWORK_ACTIONS } from './actions/paperwork.js';
 import { PASSKEY_ACTIONS } from './actions/passkeys.js';
 import { PLACE_ACTIONS } from './actions/places.js';
 import { RIDE_ACTIONS } from './actions/rides.js';
@@ -27,6 +28,7 @@ import { useApp } from './support/useApp.js';
 const TABLE = {
   account: ACCOUNT_ACTIONS,
   settings: { ...SETTINGS_ACTIONS, ...PASSKEY_ACTIONS, ...HELP_ACTIONS },
+  paperwork: PAPERWORK_ACTIONS,
   cards: CARD_ACTIONS,
   places: PLACE_ACTIONS,
   rides: RIDE_ACTIONS,

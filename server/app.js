@@ -30,6 +30,7 @@ import { signInRoutes } from './features/riders/routes.js';
 import { sessionOf } from './features/riders/sessions.js';
 import { rideRoutes } from './features/rides/routes.js';
 import { reservationReply, reservationSchema } from './features/rides/schemas.js';
+import { statementRoutes } from './features/statements/routes.js';
 import { trackingRoutes } from './features/tracking/routes.js';
 import { measureRequests } from './features/watch/metrics.js';
 import { errorHandler } from './platform/http/errors.js';
@@ -69,6 +70,7 @@ const FEATURES = [
   bookingRoutes,
   messageRoutes,
   questionRoutes,
+  statementRoutes,
   trackingRoutes,
   dispatchRoutes,
   deskRoutes,

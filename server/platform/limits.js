@@ -21,6 +21,7 @@ export const PACES = {
   passkeyCallsPerAddress: { most: 1200, per: MINUTE },
   requestsPerRider: { most: 1200, per: MINUTE },
   searchesPerRider: { most: 60, per: MINUTE },
+  statementsPerRider: { most: 60, per: MINUTE },
   quotesPerRider: { most: 120, per: MINUTE },
 };
 

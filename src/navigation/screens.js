@@ -2,6 +2,8 @@
 /** @import { Routes } from '../shared/types.js' */
 import { AddCardScreen } from '../screens/AddCardScreen.js';
 import { AddressSearchScreen } from '../screens/addressSearch/AddressSearchScreen.js';
+import { BillingScreen } from '../screens/billing/BillingScreen.js';
+import { ReceiptDetailsScreen } from '../screens/billing/ReceiptDetailsScreen.js';
 import { ChangeEmailScreen } from '../screens/changeEmail/ChangeEmailScreen.js';
 import { ConfirmEmailScreen } from '../screens/changeEmail/ConfirmEmailScreen.js';
 import { ConfirmScreen } from '../screens/confirm/ConfirmScreen.js';
@@ -22,6 +24,7 @@ import { SavedPlacesScreen } from '../screens/savedPlaces/SavedPlacesScreen.js';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen.js';
 import { CodeScreen } from '../screens/signIn/CodeScreen.js';
 import { SignInScreen } from '../screens/signIn/SignInScreen.js';
+import { StatementsScreen } from '../screens/statements/StatementsScreen.js';
 import { ReservationsTabs } from './ReservationsTabs.js';
 
 /**
@@ -94,6 +97,13 @@ export const SCREENS = {
     above: 'RideStatus',
   },
   Receipt: { stage: 'ready', path: 'app/rides/:id/receipt', load: () => ReceiptScreen, above: 'Home' },
+  ReceiptDetails: {
+    stage: 'ready',
+    path: 'app/rides/:id/receipt/details',
+    load: () => ReceiptDetailsScreen,
+    above: 'Receipt',
+  },
+  Statements: { stage: 'ready', path: 'app/statements', load: () => StatementsScreen, above: 'Reservations' },
   Profile: { stage: 'ready', path: 'app/profile', load: () => ProfileScreen, above: 'Home' },
   PaymentMethods: { stage: 'ready', path: 'app/cards', load: () => PaymentMethodsScreen, above: 'Profile' },
   AddCard: {
@@ -103,6 +113,7 @@ export const SCREENS = {
     above: 'PaymentMethods',
     opensWith: (params) => Object.keys(params).length === 0,
   },
+  Billing: { stage: 'ready', path: 'app/billing', load: () => BillingScreen, above: 'Profile' },
   SavedPlaces: { stage: 'ready', path: 'app/places', load: () => SavedPlacesScreen, above: 'Profile' },
   Notifications: {
     stage: 'ready',

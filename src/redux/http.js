@@ -14,6 +14,8 @@ export const TIMEOUTS = {
   ordinary: 10 * SECOND,
   /** The API holds a long poll for 25 s. */
   longPoll: 35 * SECOND,
+  /** A month's statement can hold thousands of rides. */
+  download: 60 * SECOND,
   /** The card gateway may take 60 s. */
   gateway: 75 * SECOND,
 };

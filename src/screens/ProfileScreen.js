@@ -37,6 +37,11 @@ export function ProfileScreen({ navigation }) {
           onPress={() => navigation.navigate('PaymentMethods')}
         />
         <Row
+          icon="receipt-outline"
+          title={t('billing.details')}
+          onPress={() => navigation.navigate('Billing')}
+        />
+        <Row
           icon="bookmark-outline"
           title={t('places.title')}
           onPress={() => navigation.navigate('SavedPlaces')}

@@ -1,5 +1,6 @@
 /** @import { Reservation } from '../shared/rules/types.js' */
 /** @import { ScreenProps } from '../shared/types.js' */
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +8,7 @@ import { Button } from '../components/Button.js';
 import { PaymentAlert } from '../components/cards/PaymentAlert.js';
 import { Facts } from '../components/Facts.js';
 import { Notice } from '../components/Notice.js';
+import { Row } from '../components/Row.js';
 import { Screen } from '../components/Screen.js';
 import { Section } from '../components/Section.js';
 import { Text } from '../components/Text.js';
@@ -25,7 +27,27 @@ import { isOpen } from '../shared/rules/status.js';
 import { AfterRideContact } from './common/AfterRideContact.js';
 import { BackAndHelp } from './common/BackAndHelp.js';
 import { RideCardDialog } from './common/RideCardDialog.js';
+import { useFileSharing } from './common/useFileSharing.js';
 import { useLiveRide } from './common/useLiveRide.js';
+
+/** @param {{ ride: Reservation }} props */
+function BilledTo({ ride: { id, charge } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { name, billingDetails } = charge.customer;
+  const reference =
+    charge.expenseReference && t('billing.referenceIs', { reference: charge.expenseReference });
+  const details = [billingDetails, reference].filter(Boolean).join('\n');
+  return (
+    <Section title={t('billing.billedTo')}>
+      <Row
+        title={name ?? t('billing.receiptTitle')}
+        detail={details || t('billing.add')}
+        onPress={() => navigation.navigate('ReceiptDetails', { id })}
+      />
+    </Section>
+  );
+}
 
 /** @param {{ ride: Reservation }} props */
 function Receipt({ ride }) {
@@ -33,34 +55,27 @@ function Receipt({ ride }) {
   const locale = useLocale();
   const online = useAppSelector(selectOnline);
   const [paying, setPaying] = useState(false);
-  const [sharing, setSharing] = useState(/** @type {'idle' | 'busy' | 'failed'} */ ('idle'));
+  const { making, failure, share } = useFileSharing();
   const receipt = receiptOf(locale, ride);
 
-  async function share() {
-    setSharing('busy');
-    try {
-      await sharePdf({
-        html: receiptHtml(locale, ride),
-        title: t('receipt.title'),
-        fileName: t('receipt.fileName', { number: receipt.number }),
-      });
-      setSharing('idle');
-    } catch {
-      setSharing('failed');
-    }
-  }
+  const asPdf = () =>
+    sharePdf({
+      html: receiptHtml(locale, ride),
+      title: t('receipt.title'),
+      fileName: t('receipt.fileName', { number: receipt.number }),
+    });
 
   return (
     <Screen
       header={<BackAndHelp rideId={ride.id} />}
       footer={
         <>
-          <Notice message={sharing === 'failed' && t('receipt.shareFailed')} />
+          <Notice message={failure} />
           <Button
             kind={needsAnotherCard(ride) ? 'quiet' : 'primary'}
             title={t('receipt.share')}
-            busy={sharing === 'busy'}
-            onPress={share}
+            busy={making !== null}
+            onPress={() => share('pdf', asPdf)}
           />
         </>
       }
@@ -82,6 +97,7 @@ function Receipt({ ride }) {
         <Facts facts={receipt.payments} />
       </Section>
       <Notice tone="accent" message={receipt.paymentNote} />
+      <BilledTo ride={ride} />
       <AfterRideContact ride={ride} />
       <Section title={t('ride.trip')}>
         <Stops pickup={ride.pickup} dropoff={ride.dropoff} />

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import { Readable } from 'node:stream';
 import { wallClockAt } from '../../../src/shared/rules/localTime.js';
 import { toDecimal } from '../../../src/shared/rules/money.js';
+import { SPREADSHEET } from '../../platform/csv.js';
 import { iso } from '../../platform/time.js';
 import { formOf } from '../pages/page.js';
 import { fullNameOf } from '../riders/riders.js';
@@ -50,7 +51,7 @@ const entriesIn = (db, { from, to, zone, currency }) =>
  */
 async function* csvOf(db, period) {
   // The mark tells a spreadsheet that the file is UTF-8.
-  yield stringify([HEADER], { bom: true, record_delimiter: 'windows' });
+  yield stringify([HEADER], { ...SPREADSHEET, bom: true });
   for (let [at, id] = [iso(0), '']; ;) {
     const page = entriesIn(db, period)
       .select([
@@ -88,8 +89,7 @@ async function* csvOf(db, period) {
         amount === null ? '' : toDecimal(amount, row.currency),
       ),
     ]);
-    // Where the list separator is a semicolon, an unquoted one would begin a cell of its own.
-    yield stringify(records, { escape_formulas: true, quoted_match: /[;\t]/, record_delimiter: 'windows' });
+    yield stringify(records, SPREADSHEET);
     if (rows.length < BATCH) return;
     ({ at, transactionId: id } = rows[BATCH - 1]);
   }

@@ -1,9 +1,9 @@
-/** @import { PushKind } from '../../shared/rules/push.js' */
+/** @import { Switch } from '../../shared/rules/push.js' */
 /** @import { Action } from './perform.js' */
 import { pushApi } from '../api/pushApi.js';
 
 /**
- * @param {PushKind} kind
+ * @param {Switch} kind
  * @param {boolean} wanted
  * @returns {Action<unknown>}
  */

@@ -1,4 +1,3 @@
-/** @import { Language } from '../../shared/rules/languages.js' */
 /** @import { User } from '../../shared/rules/types.js' */
 /** @import { ProfileChanges } from '../../shared/types.js' */
 /** @import { Mutation, Query } from './baseApi.js' */
@@ -14,7 +13,7 @@ export const accountApi = baseApi.injectEndpoints({
     redeemCode: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/token', data }) }),
     /** @type {Query<void, User>} */
     profile: build.query({ query: () => ({ url: '/me' }) }),
-    /** @type {Mutation<ProfileChanges | { language: Language }, User>} */
+    /** @type {Mutation<ProfileChanges | Partial<Pick<User, 'language' | 'billingDetails'>>, User>} */
     saveProfile: build.mutation({ query: (data) => ({ method: 'PATCH', url: '/me', data }) }),
     /**
      * Its reply is left unused: it goes beside the rider's own changes, and could overtake one.

@@ -1,8 +1,8 @@
-/** @import { PushKind } from '../../shared/rules/push.js' */
+/** @import { Switch } from '../../shared/rules/push.js' */
 /** @import { Mutation, Query } from './baseApi.js' */
 import { baseApi } from './baseApi.js';
 
-/** @typedef {Record<PushKind, boolean>} Switches */
+/** @typedef {Record<Switch, boolean>} Switches */
 
 const NOTIFICATIONS = '/me/notifications';
 

@@ -7,6 +7,7 @@ import { accountApi } from '../api/accountApi.js';
 import { isRefusal } from '../api/baseApi.js';
 import { cardsApi } from '../api/cardsApi.js';
 import { guestsApi } from '../api/guestsApi.js';
+import { paperworkApi } from '../api/paperworkApi.js';
 import { placesApi } from '../api/placesApi.js';
 import { ridesApi } from '../api/ridesApi.js';
 import { confirmFailed, confirmSent, deletionRefused, deletionSent, signedIn, signedOut } from '../events.js';
@@ -179,7 +180,11 @@ export const saved = createSlice({
         settleConfirm(state, payload.reservation),
       )
       .addMatcher(
-        isAnyOf(rides.editRide.matchFulfilled, rides.cancelRide.matchFulfilled),
+        isAnyOf(
+          rides.editRide.matchFulfilled,
+          rides.cancelRide.matchFulfilled,
+          paperworkApi.endpoints.changeReceipt.matchFulfilled,
+        ),
         (state, { payload }) => mergeRides(state, [payload]),
       )
       .addMatcher(rides.awaitRideNews.matchFulfilled, (state, { payload }) =>

@@ -14,6 +14,7 @@ import { useBottomPadding } from '../../shared/hooks/useBottomPadding.js';
 import { layout } from '../../shared/theme.js';
 import { usePassengerChoice } from './PassengerChoice.js';
 import { RideRow } from './RideRow.js';
+import { StatementsRow } from './StatementsRow.js';
 
 /**
  * @typedef {object} Props
@@ -85,6 +86,7 @@ export function RideList({ scope, rides, query, onEndReached, end }) {
           onEndReachedThreshold={1}
           // A ride that has just ended belongs in view at the top, not scrolled out above it.
           maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={scope === 'past' ? StatementsRow : null}
           ListFooterComponent={<View style={[layout.gutters, { paddingBottom }]}>{end}</View>}
         />
       )}

@@ -6,6 +6,23 @@ import { amountDue } from './rideText.js';
 /** @typedef {{ label: string, value: string }} Fact */
 
 /**
+ * The fact, or none if it has no value.
+ * @param {string} label
+ * @param {string | null | undefined | false} value
+ * @returns {Fact[]}
+ */
+export const given = (label, value) => (value ? [{ label, value }] : []);
+
+/**
+ * @param {Locale} locale
+ * @param {Reservation['charge']['customer']} customer
+ */
+export const customerFacts = (locale, { name, billingDetails }) => [
+  ...given(locale.t('billing.name'), name),
+  ...given(locale.t('billing.details'), billingDetails),
+];
+
+/**
  * @param {Locale} locale
  * @param {ChargeLine[]} lines
  * @param {string} currency
@@ -23,7 +40,7 @@ export const chargeFacts = (locale, lines, currency) =>
  */
 function tripFacts(
   locale,
-  { pickupLocal, pickupTimezone, timeline, classCode, assignment, passengerName, flightNumber },
+  { pickupLocal, pickupTimezone, timeline, classCode, assignment, passengerName, flightNumber, charge },
 ) {
   const times = /** @type {const} */ (['ON_BOARD', 'COMPLETED', 'CANCELLED', 'NO_SHOW']).flatMap((status) => {
     const at = timeline[status];
@@ -34,17 +51,21 @@ function tripFacts(
     };
   });
   return [
-    ...(passengerName ? [{ label: locale.t('passenger.title'), value: passengerName }] : []),
-    ...(flightNumber ? [{ label: locale.t('flight.title'), value: flightNumber }] : []),
+    ...given(locale.t('passenger.title'), passengerName),
+    ...given(locale.t('flight.title'), flightNumber),
     { label: locale.t('receipt.bookedFor'), value: formatWallClock(locale, pickupLocal, 'dateAndClock') },
     ...times,
+    ...given(
+      locale.t('receipt.waitingCharged'),
+      charge.waitingMinutes !== null && locale.t('receipt.minutes', { minutes: charge.waitingMinutes }),
+    ),
     { label: locale.t('trip.vehicleClass'), value: locale.t(`classes.${classCode}`) },
-    ...(assignment ? [{ label: locale.t('receipt.chauffeur'), value: assignment.chauffeurFirstName }] : []),
+    ...given(locale.t('receipt.chauffeur'), assignment?.chauffeurFirstName),
   ];
 }
 
 /**
- * A receipt's words and figures, for the screen and the PDF alike.
+ * A receipt's words and figures, for the screen, the PDF and the email alike.
  * @param {Locale} locale
  * @param {Reservation} ride
  */
@@ -59,6 +80,7 @@ export function receiptOf(locale, ride) {
     value: formatMoney(locale, payment.amount, charge.currency),
   }));
   const status = locale.t(`receipt.paymentStatuses.${charge.paymentStatus}`);
+  const headline = [charge.receiptNumber, formatWallClock(locale, ride.pickupLocal, 'date'), status];
   const refunds = charge.refunds.map(({ amount, at, kind }) => ({
     label: locale.t(`receipt.refunds.${kind}`, {
       date: formatInstant(locale, at, ride.pickupTimezone, 'day'),
@@ -94,7 +116,12 @@ export function receiptOf(locale, ride) {
         ...(licence ? [locale.t('receipt.licence', { licence })] : []),
       ],
     },
-    summary: [charge.receiptNumber, formatWallClock(locale, ride.pickupLocal, 'date'), status].join(' · '),
+    headline,
+    summary: headline.join(' · '),
+    customer: [
+      ...customerFacts(locale, charge.customer),
+      ...given(locale.t('billing.reference'), charge.expenseReference),
+    ],
     lines: chargeFacts(locale, charge.lines, charge.currency),
     total: {
       label: locale.t('receipt.totalIn', { currency: charge.currency }),

@@ -17,10 +17,10 @@ function faultsOf(part, name, schema, value) {
 
 function operationOf(route) {
   const [method, path] = route.split(' ');
-  return document.paths[path.replace(':id', '{id}')]?.[method.toLowerCase()];
+  return document.paths[path.replace(/:(\w+)/, '{$1}')]?.[method.toLowerCase()];
 }
 
-const schemaOf = (message) => message?.content?.['application/json'].schema;
+const schemaOf = (message) => Object.values(message?.content ?? {})[0]?.schema;
 
 /** The API ignores a field that it does not know, so one that the app sends is a mistake. */
 const closed = (schema) => ({ additionalProperties: false, ...schema });

@@ -5,6 +5,7 @@ import { SWITCHES } from '../../../src/shared/rules/push.js';
 import { contractFaults, replyFaults, requestFaults } from './contract.js';
 import { AIRPORT, FARE, RIDER, VISA } from './examples.js';
 import { accountRoutes } from './fakeAccount.js';
+import { paperworkRoutes } from './fakePaperwork.js';
 import { rideRoutes } from './fakeRides.js';
 import { noReply, Reply, reply } from './replies.js';
 
@@ -20,6 +21,7 @@ export function startFakeApi(state) {
     passkeyDomain: null,
     passkeys: [],
     questions: [],
+    statements: [],
     notifications: Object.fromEntries(SWITCHES.map((kind) => [kind, true])),
     clockOffset: 0,
     reachable: true,
@@ -39,12 +41,12 @@ export function startFakeApi(state) {
       return api.rides.find((ride) => ride.id === id);
     },
   };
-  api.usual = { ...accountRoutes(api), ...rideRoutes(api) };
+  api.usual = { ...accountRoutes(api), ...rideRoutes(api), ...paperworkRoutes(api) };
   api.routes = { ...api.usual, ...state?.routes };
 
   http.defaults.adapter = async ({ method, url, params, data, headers, signal, timeout }) => {
     const request = `${method.toUpperCase()} ${url}`;
-    const patternOf = (route) => new RegExp(`^${route.replace(':id', '([^/]+)')}$`);
+    const patternOf = (route) => new RegExp(`^${route.replace(/:\w+/, '([^/]+)')}$`);
     const route = Object.keys(api.routes).find((each) => patternOf(each).test(request));
     const call = {
       route,
@@ -62,10 +64,10 @@ export function startFakeApi(state) {
       signal?.addEventListener('abort', reject);
       Promise.resolve(api.reachable ? api.routes[route](call) : noReply()).then(resolve, reject);
     });
-    const { status, data: sent, isForeign } = answer instanceof Reply ? answer : reply(200, answer);
+    const { status, data: sent, isForeign, type } = answer instanceof Reply ? answer : reply(200, answer);
     const received = { status, data: JSON.parse(JSON.stringify(sent)) };
     if (!isForeign) contractFaults.push(...replyFaults(route, received));
-    return { ...received, headers: { date: new Date(api.now()).toUTCString() } };
+    return { ...received, headers: { date: new Date(api.now()).toUTCString(), 'content-type': type } };
   };
   return api;
 }

@@ -13,6 +13,8 @@ export const account = {
     signIn: 'Signing you in…',
     signOut: 'Signing you out…',
     saveProfile: 'Saving your profile…',
+    saveBilling: 'Saving your billing details…',
+    changeReceipt: 'Updating the receipt…',
     requestDeletion: 'Sending your request…',
     chooseLanguage: 'Changing the language…',
     sendEmailCode: 'Sending a code to the new address…',
@@ -101,6 +103,10 @@ export const account = {
     unavailable: 'This version of the app cannot show notifications. Rides refresh whenever you open it.',
     inBrowser:
       'To get notifications, sign in to the phone app and allow them. Here, rides refresh whenever you open this page.',
+    email: 'Email',
+    bookingEmails: 'Confirmations and changes',
+    alwaysMailed:
+      'These carry the ride’s calendar entry. Emails about money, such as receipts and refunds, always come, as does word of a ride that we cancel.',
     when: 'Tell me when',
     kinds: {
       confirmed: 'A ride is confirmed',

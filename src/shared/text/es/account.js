@@ -15,6 +15,8 @@ export const account = {
     signIn: 'Iniciando sesión…',
     signOut: 'Cerrando sesión…',
     saveProfile: 'Guardando su perfil…',
+    saveBilling: 'Guardando sus datos de facturación…',
+    changeReceipt: 'Actualizando el recibo…',
     requestDeletion: 'Enviando su solicitud…',
     chooseLanguage: 'Cambiando el idioma…',
     sendEmailCode: 'Enviando un código a la nueva dirección…',
@@ -107,6 +109,10 @@ export const account = {
       'Esta versión de la aplicación no puede mostrar notificaciones. Los viajes se actualizan al abrirla.',
     inBrowser:
       'Para recibir notificaciones, inicie sesión en la aplicación del teléfono y permítalas. Aquí, los viajes se actualizan al abrir esta página.',
+    email: 'Por correo',
+    bookingEmails: 'Confirmaciones y cambios',
+    alwaysMailed:
+      'Incluyen el evento de calendario del viaje. Los correos sobre dinero, como recibos y reembolsos, llegan siempre, igual que el aviso si cancelamos un viaje.',
     when: 'Avisarme cuando',
     kinds: {
       confirmed: 'Se confirme un viaje',

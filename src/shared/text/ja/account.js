@@ -14,6 +14,8 @@ export const account = {
     signIn: 'ログインしています…',
     signOut: 'ログアウトしています…',
     saveProfile: 'プロフィールを保存しています…',
+    saveBilling: '請求先情報を保存しています…',
+    changeReceipt: '領収書を更新しています…',
     requestDeletion: 'リクエストを送信しています…',
     chooseLanguage: '言語を変更しています…',
     sendEmailCode: '新しいアドレスにコードを送信しています…',
@@ -102,6 +104,10 @@ export const account = {
     unavailable: 'このバージョンのアプリでは通知を表示できません。アプリを開くと最新の状況に更新されます。',
     inBrowser:
       '通知を受け取るには、スマートフォンのアプリにログインして通知を許可してください。ブラウザでは、このページを開くと最新の状況に更新されます。',
+    email: 'メール',
+    bookingEmails: '予約の確認と変更',
+    alwaysMailed:
+      'カレンダーの予定が添付されます。領収書や返金などお支払いに関するメールと、当社によるキャンセルのお知らせは常にお送りします。',
     when: '通知するタイミング',
     kinds: {
       confirmed: '予約の確定',

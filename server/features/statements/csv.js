@@ -1,0 +1,74 @@
+/** @import { Amounts, Statement, StatementRide } from '../../../src/shared/rules/statement.js' */
+/** @import { Locale } from '../../../src/shared/text/locale.js' */
+import { stringify } from 'csv-stringify/sync';
+import { toDecimal } from '../../../src/shared/rules/money.js';
+import { AMOUNTS } from '../../../src/shared/rules/statement.js';
+import { cardName } from '../../../src/shared/text/format.js';
+import { SPREADSHEET } from '../../platform/csv.js';
+
+/**
+ * Each column of words: its heading, and what a ride has in it.
+ * @param {Locale} locale
+ * @returns {[string, (ride: StatementRide) => string | null][]}
+ */
+function wordColumns(locale) {
+  const { t } = locale;
+  return [
+    [t('statements.columns.date'), (ride) => ride.pickupLocal.slice(0, 10)],
+    [t('statements.columns.time'), (ride) => ride.pickupLocal.slice(11)],
+    [t('statements.columns.timezone'), (ride) => ride.pickupTimezone],
+    [t('receipt.title'), (ride) => ride.receiptNumber],
+    [t('ride.reference'), (ride) => ride.reference],
+    [t('billing.reference'), (ride) => ride.expenseReference],
+    [t('statements.columns.status'), (ride) => t(`statuses.${ride.status}`)],
+    [t('statements.columns.guest'), (ride) => ride.passengerName],
+    [t('trip.pickup'), (ride) => ride.pickup],
+    [t('trip.dropoff'), (ride) => ride.dropoff],
+    [t('trip.vehicleClass'), (ride) => t(`classes.${ride.classCode}`)],
+    [t('statements.columns.operator'), (ride) => ride.operator.name],
+    [t('statements.columns.taxId'), (ride) => ride.operator.taxId],
+    [t('statements.columns.card'), (ride) => ride.cards.map((card) => cardName(locale, card)).join(' / ')],
+  ];
+}
+
+/**
+ * A row for each ride, and then one for each currency's total.
+ * @param {Locale} locale
+ * @param {Statement} statement
+ */
+export function statementCsv(locale, { rides, totals }) {
+  const { t } = locale;
+  const columns = wordColumns(locale);
+  // Where the comma is the decimal mark, spreadsheets part cells with semicolons.
+  const mark = locale.numbers({}).format(0.5).includes(',') ? ',' : '.';
+  const options = {
+    ...SPREADSHEET,
+    delimiter: mark === ',' ? ';' : ',',
+    bom: true,
+    // An amount's minus sign begins no formula, and escaping it would turn the number into text.
+    cast: {
+      object: (/** @type {Record<string, unknown>} */ { negative }) => ({
+        value: String(negative),
+        escape_formulas: false,
+      }),
+    },
+  };
+  /** @param {Amounts} amounts */
+  const figures = (amounts) => [
+    amounts.currency,
+    ...AMOUNTS.map((name) => {
+      const decimal = toDecimal(amounts[name], amounts.currency).replace('.', mark);
+      return amounts[name] < 0 ? { negative: decimal } : decimal;
+    }),
+  ];
+
+  const headings = [
+    ...columns.map(([heading]) => heading),
+    t('statements.columns.currency'),
+    ...AMOUNTS.map((name) => t(`statements.amounts.${name}`)),
+  ];
+  const rows = rides.map((ride) => [...columns.map(([, cell]) => cell(ride)), ...figures(ride)]);
+  const blanks = columns.slice(1).map(() => null);
+  const sums = totals.map((total) => [t('common.total'), ...blanks, ...figures(total)]);
+  return stringify([headings, ...rows, ...sums], options);
+}

@@ -1,0 +1,7 @@
+/** csv-stringify's options for a file that a spreadsheet opens as it is, with no text run as a formula. */
+export const SPREADSHEET = /** @type {const} */ ({
+  escape_formulas: true,
+  // Which of these parts cells depends on the reader's region, and an unquoted one would begin a cell of its own.
+  quoted_match: /[,;\t]/,
+  record_delimiter: 'windows',
+});
