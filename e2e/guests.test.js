@@ -103,7 +103,9 @@ describe('guests and flights', () => {
       assert.equal((await sentToDispatch(ride)).flightNumber, 'BA117');
 
       await phone.tap('Edit');
+      await phone.tap('Flight BA117');
       await phone.type('Flight number', 'u2 8001');
+      await phone.tap('Confirm time');
       await phone.tap('Save');
       await phone.sees('Flight U28001');
       await phone.tap('Edit');

@@ -1,4 +1,6 @@
 // Steps that several journeys and tours take on the ride screens, in any language.
+import { DAY } from '../../src/shared/rules/limits.js';
+import { dayAt, formatWallClock } from '../../src/shared/text/format.js';
 import { ok } from '../../test/support/clients.js';
 
 export const GRACE = { passengerName: 'Grace Hopper', passengerPhone: '+12125550147' };
@@ -15,6 +17,16 @@ export const bankButton = ({ page, t }, name) =>
     .getByTitle('Bank verification')
     .contentFrame()
     .getByRole('button', { name });
+
+export const tomorrowInLondon = (stack) => dayAt(stack.now() + DAY, 'Europe/London');
+
+/** On Schedule. `date` is `YYYY-MM-DD`, and not before the month shown. */
+export async function pickDay(phone, date) {
+  await phone.isOn(phone.t('schedule.title'));
+  const day = phone.find('button', formatWallClock(phone.locale, `${date}T00:00`, 'date'));
+  while ((await day.count()) === 0) await phone.tap(phone.t('schedule.nextMonth'));
+  await day.tap();
+}
 
 export async function writeMessage(phone, text) {
   await phone.type(phone.t('messages.field'), text);

@@ -1,8 +1,8 @@
 import { HOUR } from '../../src/shared/rules/limits.js';
 import { HEATHROW, JFK, PLAZA, SAVOY } from '../../test/support/places.js';
-import { VISA } from '../support/expected.js';
+import { upcoming, VISA } from '../support/expected.js';
 import { returningRider } from '../support/phone.js';
-import { bankButton, GRACE, writeMessage } from '../support/riding.js';
+import { bankButton, GRACE, pickDay, tomorrowInLondon, writeMessage } from '../support/riding.js';
 
 const LONG_NAMED = {
   passengerName: 'Maximiliana-Alexandra Wolfeschlegelsteinhausen',
@@ -232,9 +232,47 @@ async function withRateCard(tour) {
   await look('receipt-in-review');
 }
 
+async function fromTheAirport(tour) {
+  const { stack } = tour;
+  const rider = await returningRider(stack);
+  const { phone, t, like, starting, place, look } = await start(tour, rider);
+  await phone.tap(like('trip.labels.pickup'));
+  await phone.type(t('search.field'), 'hea');
+  await phone.sees('Heathrow Terminal 5 (LHR)');
+  await look('search-airports');
+  await phone.tap('Heathrow (LHR)');
+  await phone.isOn(t('trip.dropoff'));
+  await phone.search('The Savoy');
+  await phone.tap(place('The Savoy'));
+  await pickDay(phone, tomorrowInLondon(stack));
+  await look('schedule-arrival');
+  await phone.type(t('flight.field'), 'EK15');
+  await phone.sees(like('flight.unfollowed.ELSEWHERE'));
+  await look('schedule-elsewhere');
+  await phone.type(t('flight.field'), 'AA6140');
+  await phone.sees(like('flight.pickupMoves'));
+  await look('schedule-landing');
+  await phone.tap(t('schedule.continue'));
+  await phone.seesEnabled(t('confirm.submit'));
+  await look('confirm-landing');
+  await phone.tap(t('confirm.submit'));
+  await phone.sees(like('meeting.freeUntil'));
+  await look('ride-landing');
+  await phone.tap(t('ride.edit'));
+  await phone.seesEnabled(starting(t('flight.named', { number: 'AA6140' })));
+  await look('edit-landing');
+  await phone.tap(t('common.back'));
+
+  const [ride] = await upcoming(rider);
+  await stack.drive(ride, 'ASSIGNED', 'ARRIVED');
+  await phone.isOn(t('statuses.ARRIVED'));
+  await look('ride-kerb');
+}
+
 export const RIDE_TOURS = {
   'while booking': whileBooking,
   'for guests': forGuests,
+  'from the airport': fromTheAirport,
   'with rides': withRides,
   'in trouble': inTrouble,
   'with a rate card': withRateCard,

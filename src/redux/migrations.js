@@ -1,6 +1,7 @@
 /** @import { MigrationManifest, PersistedState } from 'redux-persist' */
 /** @import { Reservation } from '../shared/rules/types.js' */
 /** @import { Saved } from './slices/saved.js' */
+import { FREE_WAITING_MINUTES } from '../shared/rules/changes.js';
 import { sumOf } from '../shared/rules/money.js';
 import { isOpen } from '../shared/rules/status.js';
 
@@ -22,6 +23,11 @@ const withAddedFields = (ride) => ({
   passengerName: null,
   passengerPhone: null,
   flightNumber: null,
+  flight: null,
+  meeting: null,
+  freeWaitingMinutes: FREE_WAITING_MINUTES,
+  deadlines: { ...ride.deadlines, freeWaitingUntil: null },
+  isShared: false,
   reference: '',
   cancelNote: null,
   movedFrom: null,
@@ -36,6 +42,9 @@ const withAddedFields = (ride) => ({
     ...ride.charge,
     due: dueOf(ride),
     refunds: [],
+    customer: { name: null, billingDetails: null },
+    expenseReference: null,
+    waitingMinutes: null,
     needsAuthentication: false,
     refundPending: 0,
     extrasInReview: false,
@@ -53,7 +62,9 @@ export const MIGRATIONS = {
     const upgraded = Object.values(rides).map((ride) => [ride.id, withAddedFields(ride)]);
     return /** @type {PersistedState} */ ({
       ...stored,
-      owner: owner ? { ...owner, language: 'en', hasChosenLanguage: false, phoneLocale: null } : null,
+      owner: owner
+        ? { ...owner, language: 'en', hasChosenLanguage: false, phoneLocale: null, billingDetails: null }
+        : null,
       rides: Object.fromEntries(upgraded),
     });
   },

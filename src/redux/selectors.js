@@ -4,6 +4,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { classesOf } from '../shared/rateCard.js';
 import { needsAnotherCard, wasCancelledForRider } from '../shared/rides.js';
+import { airportAt } from '../shared/rules/airports.js';
 import { LIMITS } from '../shared/rules/limits.js';
 import { marketAt } from '../shared/rules/markets.js';
 import { isRelayOpen } from '../shared/rules/relay.js';
@@ -41,6 +42,12 @@ export const selectMarkets = (state) => state.saved.markets;
  */
 export const selectMarketAt = (state, pickup) =>
   pickup ? marketAt(selectMarkets(state), pickup) : undefined;
+
+/**
+ * @param {State} state
+ * @param {Point | null} point
+ */
+export const selectAirportAt = (state, point) => (point ? airportAt(selectMarkets(state), point) : undefined);
 
 /** @param {State} state */
 const selectRides = (state) => state.saved.rides;

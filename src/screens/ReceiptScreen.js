@@ -26,6 +26,7 @@ import { needsAnotherCard } from '../shared/rides.js';
 import { isOpen } from '../shared/rules/status.js';
 import { AfterRideContact } from './common/AfterRideContact.js';
 import { BackAndHelp } from './common/BackAndHelp.js';
+import { BookAgain } from './common/BookAgain.js';
 import { RideCardDialog } from './common/RideCardDialog.js';
 import { useFileSharing } from './common/useFileSharing.js';
 import { useLiveRide } from './common/useLiveRide.js';
@@ -98,6 +99,7 @@ function Receipt({ ride }) {
       </Section>
       <Notice tone="accent" message={receipt.paymentNote} />
       <BilledTo ride={ride} />
+      <BookAgain ride={ride} />
       <AfterRideContact ride={ride} />
       <Section title={t('ride.trip')}>
         <Stops pickup={ride.pickup} dropoff={ride.dropoff} />

@@ -2,10 +2,15 @@
 /** @import { RideDetails } from './types.js' */
 import { needsAnotherCard } from './rides.js';
 
-/** @typedef {Partial<RideDetails & Pick<Reservation, 'quoteId' | 'paymentMethodId'>>} RideChanges */
+/** @typedef {Partial<RideDetails & Pick<Reservation, 'quoteId' | 'paymentMethodId'> & { minutesAfterLanding: number }>} RideChanges */
 
-/** @param {RideChanges} changes */
-const fieldsOf = (changes) => /** @type {(keyof RideChanges)[]} */ (Object.keys(changes));
+/**
+ * The minutes after landing are left out. A ride lacks them while its flight cannot be found, and
+ * they change only with the time, which is compared.
+ * @param {RideChanges} changes
+ */
+const fieldsOf = ({ minutesAfterLanding, ...changes }) =>
+  /** @type {(keyof typeof changes)[]} */ (Object.keys(changes));
 
 /**
  * Choosing a declined card again asks for another try, which is not done while the payment still fails.

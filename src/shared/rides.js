@@ -26,14 +26,17 @@ export const endedAt = ({ timeline, status, updatedAt }) => timeline[status] ?? 
 export const screenFor = (ride) => (hasReceipt(ride) ? 'Receipt' : 'RideStatus');
 
 /**
+ * Leaves Home as it is, with only these screens above it.
+ * @param {{ name: string, params: object }[]} screens
+ */
+export const showAboveHome = (screens) => (/** @type {NavigationState} */ state) =>
+  CommonActions.reset({
+    index: screens.length,
+    routes: [{ name: 'Home', key: state.routes[0].key }, ...screens],
+  });
+
+/**
  * Shows a ride that has just been booked, directly above Home, so that going back never leads to Confirm.
  * @param {Reservation} ride
  */
-export const showBookedRide = (ride) => (/** @type {NavigationState} */ state) =>
-  CommonActions.reset({
-    index: 1,
-    routes: [
-      { name: 'Home', key: state.routes[0].key },
-      { name: screenFor(ride), params: { id: ride.id } },
-    ],
-  });
+export const showBookedRide = (ride) => showAboveHome([{ name: screenFor(ride), params: { id: ride.id } }]);

@@ -1,8 +1,9 @@
-/** @import { ClassCode, MarketFacts, Point, Reservation } from './rules/types.js' */
-/** @import { ChosenPlace, Stop, Trip } from './types.js' */
+/** @import { ClassCode, MarketFacts, Place, Point, Reservation } from './rules/types.js' */
+/** @import { ChosenPlace, Landing, Stop, Trip } from './types.js' */
 import { airportAt } from './rules/airports.js';
 import { flightField } from './rules/inputs.js';
 import { instantsAt, timezoneNamed, wallClockAt } from './rules/localTime.js';
+import { marketAt } from './rules/markets.js';
 import { distanceKm, distanceProblem, pickupTimeProblem } from './rules/trip.js';
 
 /**
@@ -11,8 +12,9 @@ import { distanceKm, distanceProblem, pickupTimeProblem } from './rules/trip.js'
  * @typedef {object} Draft
  * @property {ChosenPlace | null} pickup
  * @property {ChosenPlace | null} dropoff
- * @property {{ instant: string, timezone: string, unclear?: boolean } | null} when Null for a ride now.
+ * @property {{ instant: string, timezone: string, unclear?: boolean, landing?: Landing | null } | null} when Null for a ride now.
  *   `unclear` marks a time that the pickup's clocks skip or repeat, which the rider must choose again.
+ *   `landing` is the flight that set the time; read it with `landingOf`.
  * @property {ClassCode} classCode
  * @property {{ typed: string, pickup: Point } | null} flight Its number, and the pickup that it was given for.
  */
@@ -64,6 +66,23 @@ export function flightNumberOf(typed) {
   return flightField.isValidSync(typed) ? flightField.cast(typed) : undefined;
 }
 
+/**
+ * The flight that the pickup is to follow. Its time outlasts a flight that went with the pickup.
+ * @param {Draft} draft
+ */
+export const landingOf = ({ flight, when }) => (flight && when?.landing) ?? null;
+
+/**
+ * The way back. A drop-off need not have a zone, as a pickup must, so it may take its market's.
+ * @param {MarketFacts[]} markets
+ * @param {{ pickup: Place | null, dropoff: Place }} trip
+ * @returns {Pick<Draft, 'dropoff'> & { pickup: Place }}
+ */
+export const reversed = (markets, { pickup, dropoff }) => ({
+  pickup: { ...dropoff, timezone: dropoff.timezone ?? marketAt(markets, dropoff)?.timezone ?? null },
+  dropoff: pickup,
+});
+
 /** @param {Stop} place */
 const stopAt = ({ address, lat, lng }) => ({ address, lat, lng });
 
@@ -78,12 +97,21 @@ export const tripOf = ({ pickup, dropoff, when }) =>
  * @param {Reservation} ride
  * @returns {Draft}
  */
-export const draftOf = ({ pickup, dropoff, classCode, type, pickupAt, pickupTimezone, flightNumber }) => ({
+export const draftOf = ({
+  pickup,
+  dropoff,
+  classCode,
+  type,
+  pickupAt,
+  pickupTimezone,
+  flightNumber,
+  flight,
+}) => ({
   pickup,
   dropoff,
   classCode,
   flight: flightNumber ? { typed: flightNumber, pickup } : null,
-  when: type === 'ON_DEMAND' ? null : { instant: pickupAt, timezone: pickupTimezone },
+  when: type === 'ON_DEMAND' ? null : { instant: pickupAt, timezone: pickupTimezone, landing: flight },
 });
 
 /**

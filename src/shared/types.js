@@ -1,6 +1,6 @@
 /**
  * @import { StackScreenProps } from '@react-navigation/stack'
- * @import { Place, Point, Quote, Reservation, Route, SavedPlace, Verification } from './rules/types.js'
+ * @import { Flight, Place, Point, Quote, Reservation, Route, SavedPlace, Verification } from './rules/types.js'
  * @import { en } from './text/en.js'
  */
 
@@ -8,6 +8,7 @@
  * @typedef {Point & { address: string }} Stop
  * @typedef {{ pickup: Stop, dropoff: Stop, pickupAt: string | null }} Trip What a price is asked for.
  * @typedef {Place & Partial<SavedPlace>} ChosenPlace
+ * @typedef {Flight & { minutesAfterLanding: number }} Landing A flight, and how long after it the pickup is.
  * @typedef {{ trip: Trip, quote: Quote, route: Route }} QuotedTrip
  * @typedef {import('./rules/rideDetails.js').RideDetails} RideDetails
  * @typedef {{ firstName: string, lastName: string, phoneE164: string, country: import('libphonenumber-js/max').CountryCode }} ProfileValues
@@ -24,6 +25,7 @@
  * @typedef {object} Problem
  * @property {keyof typeof en.problems} code
  * @property {string} [field]
+ * @property {string} [airport] Where a flight lands instead.
  * @property {number} [fee]
  * @property {number} [moved] How many rides left a card before its removal stopped.
  * @property {number} [retryAfter] In seconds.
@@ -57,7 +59,7 @@
  */
 
 /**
- * Every screen's name and what it is opened with.
+ * Every screen's name and what it is opened with. One opened `onward` leads to a booking's next step, not back to Home.
  *
  * @typedef {{
  *   SignIn: undefined,
@@ -65,13 +67,13 @@
  *   SignInHelp: undefined,
  *   ProfileSetup: undefined,
  *   Home: undefined,
- *   AddressSearch: { draft: DraftName, end: TripEnd } | undefined,
- *   Schedule: { draft: DraftName, timezone: string },
+ *   AddressSearch: { draft: DraftName, end: TripEnd, onward?: boolean } | undefined,
+ *   Schedule: { draft: DraftName, timezone: string, onward?: boolean, opensAt?: string },
  *   Confirm: undefined,
  *   RideStatus: { id: string },
  *   EditRide: { id: string },
  *   Messages: { id: string },
- *   Reservations: undefined,
+ *   Reservations: { screen: 'Past' } | undefined,
  *   Receipt: { id: string },
  *   ReceiptDetails: { id: string },
  *   Statements: undefined,

@@ -36,7 +36,10 @@ test('what 0.1.0 stored opens whole, without the API', async () => {
       cardExpiresFirst: false,
       passengerName: null,
       relay: { takesMessages: false },
-      charge: { due: 0, refunds: [] },
+      flight: null,
+      meeting: null,
+      deadlines: { freeWaitingUntil: null },
+      charge: { due: 0, refunds: [], customer: { name: null } },
     });
   await openRide('Past', 'John F. Kennedy International Airport');
   expectText('$192.24');

@@ -8,14 +8,14 @@ import { Text } from '../Text.js';
 
 /**
  * When the card is held and charged, and what can be added.
- * @param {{ when: Draft['when'], card: CardFace | undefined, now: number }} props
+ * @param {{ when: Draft['when'], card: CardFace | undefined, freeMinutes: number, now: number }} props
  */
-export function PaymentTerms({ when, card, now }) {
+export function PaymentTerms({ when, card, freeMinutes, now }) {
   const { t } = useTranslation();
   const locale = useLocale();
   return (
     <Text variant="small" tone="muted">
-      {twoSentences(locale, holdText(locale, when, card, now), t('terms.extras'))}
+      {twoSentences(locale, holdText(locale, when, card, now), t('terms.extras', { minutes: freeMinutes }))}
     </Text>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { addressLines, localTime } from '../../shared/text/format.js';
 import { layout, space } from '../../shared/theme.js';
+import { IconButton } from '../IconButton.js';
 import { Tappable } from '../Tappable.js';
 import { Text } from '../Text.js';
 import { StopMark } from './StopMark.js';
@@ -17,9 +18,10 @@ import { PickupTime } from './TripLine.js';
  * @param {boolean} [props.locating]
  * @param {string} [props.pickupNote]
  * @param {(end: TripEnd) => void} props.onChooseEnd
+ * @param {() => void} [props.onSwap] Given once there are two ends to swap.
  * @param {() => void} props.onChooseTime
  */
-export function TripFields({ draft, locating, pickupNote, onChooseEnd, onChooseTime }) {
+export function TripFields({ draft, locating, pickupNote, onChooseEnd, onSwap, onChooseTime }) {
   const { t } = useTranslation();
   const locale = useLocale();
   const time = draft.when && localTime(locale, draft.when.instant, draft.when.timezone);
@@ -30,31 +32,36 @@ export function TripFields({ draft, locating, pickupNote, onChooseEnd, onChooseT
   const field = [layout.row, layout.ruleBelow, styles.field];
   return (
     <View>
-      {
-        /** @type {const} */ (['pickup', 'dropoff']).map((end) => {
-          const address = draft[end]?.address;
-          return (
-            <Tappable
-              key={end}
-              label={t(`trip.labels.${end}`, { address: address ?? prompts[end] })}
-              onPress={() => onChooseEnd(end)}
-              style={field}
-            >
-              <StopMark end={end} />
-              <View style={[layout.fill, layout.spread]}>
-                <Text tone={address ? 'text' : 'muted'} numberOfLines={2}>
-                  {address ? addressLines(address).name : prompts[end]}
-                </Text>
-                {end === 'pickup' && pickupNote && (
-                  <Text variant="small" tone="muted">
-                    {pickupNote}
-                  </Text>
-                )}
-              </View>
-            </Tappable>
-          );
-        })
-      }
+      <View style={[layout.row, layout.ruleBelow, styles.ends]}>
+        <View style={layout.fill}>
+          {
+            /** @type {const} */ (['pickup', 'dropoff']).map((end) => {
+              const address = draft[end]?.address;
+              return (
+                <Tappable
+                  key={end}
+                  label={t(`trip.labels.${end}`, { address: address ?? prompts[end] })}
+                  onPress={() => onChooseEnd(end)}
+                  style={[layout.row, end === 'pickup' && layout.ruleBelow, styles.field]}
+                >
+                  <StopMark end={end} />
+                  <View style={[layout.fill, layout.spread]}>
+                    <Text tone={address ? 'text' : 'muted'} numberOfLines={2}>
+                      {address ? addressLines(address).name : prompts[end]}
+                    </Text>
+                    {end === 'pickup' && pickupNote && (
+                      <Text variant="small" tone="muted">
+                        {pickupNote}
+                      </Text>
+                    )}
+                  </View>
+                </Tappable>
+              );
+            })
+          }
+        </View>
+        {onSwap && <IconButton icon="swap-vertical-outline" label={t('trip.swap')} onPress={onSwap} />}
+      </View>
       {time && (
         <Tappable label={t('trip.changeTime', { time })} onPress={onChooseTime} style={field}>
           <PickupTime time={time} />
@@ -65,5 +72,6 @@ export function TripFields({ draft, locating, pickupNote, onChooseEnd, onChooseT
 }
 
 const styles = StyleSheet.create({
+  ends: { gap: space.xs },
   field: { minHeight: 48, gap: space.lg, paddingVertical: space.sm },
 });

@@ -1,3 +1,4 @@
+/** @import { ReactNode } from 'react' */
 /** @import { IconName } from '../Icon.js' */
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,17 +12,18 @@ const ICON_SIZE = 18;
 
 /**
  * One fact of a trip, set to line up with its stops.
- * @param {{ icon: IconName, text: string }} props
+ * @param {{ icon: IconName, text: string, children?: ReactNode }} props
  */
-function TripLine({ icon, text }) {
+export function TripLine({ icon, text, children }) {
   return (
     <View style={[layout.row, layout.shrink, styles.line]}>
       <View style={styles.icon}>
         <Icon name={icon} size={ICON_SIZE} />
       </View>
-      <Text figures style={layout.shrink}>
-        {text}
-      </Text>
+      <View style={layout.shrink}>
+        <Text figures>{text}</Text>
+        {children}
+      </View>
     </View>
   );
 }
@@ -35,13 +37,7 @@ export function GuestLine({ name }) {
   return name ? <TripLine icon="person-outline" text={t('passenger.for', { name })} /> : null;
 }
 
-/** @param {{ number: string | null | undefined }} props */
-export function FlightLine({ number }) {
-  const { t } = useTranslation();
-  return number ? <TripLine icon="airplane-outline" text={t('flight.named', { number })} /> : null;
-}
-
 const styles = StyleSheet.create({
-  line: { gap: space.lg },
-  icon: { marginHorizontal: (STOP_MARK_SIZE - ICON_SIZE) / 2 },
+  line: { alignItems: 'flex-start', gap: space.lg },
+  icon: { marginTop: 3, marginHorizontal: (STOP_MARK_SIZE - ICON_SIZE) / 2 },
 });

@@ -1,6 +1,6 @@
 /** @import { AskBank } from '../../shared/bank.js' */
 /** @import { Reservation } from '../../shared/rules/types.js' */
-/** @import { QuotedTrip, RideDetails } from '../../shared/types.js' */
+/** @import { QuotedTrip } from '../../shared/types.js' */
 /** @import { Booking } from '../api/ridesApi.js' */
 /** @import { Action, Outcome, Tools } from './perform.js' */
 import { isCardMissing, isOutcomeUnknown } from '../../shared/problem.js';
@@ -58,7 +58,7 @@ async function confirm(tools, booking) {
 /**
  * A quote that lapses while the rider answers their bank is renewed without asking the bank again.
  * @param {QuotedTrip} quoted
- * @param {RideDetails & { paymentMethodId: string }} details
+ * @param {Omit<Booking, 'quoteId'>} details
  * @param {AskBank} askBank
  * @returns {Action<Reservation>}
  */

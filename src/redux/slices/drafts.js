@@ -62,6 +62,17 @@ export const drafts = createSlice({
     cardChosen(state, /** @type {PayloadAction<{ purpose: CardPurpose, id?: string }>} */ { payload }) {
       state.cards[payload.purpose] = payload.id;
     },
+    bookingRepeated(
+      state,
+      /** @type {PayloadAction<{ trip: Partial<Draft>, details: RideDetails, cardId: string }>} */ {
+        payload,
+      },
+    ) {
+      clearBooking(state);
+      state.booking = payload.trip;
+      state.details = payload.details;
+      state.cards.booking = payload.cardId;
+    },
     editStarted(state, /** @type {PayloadAction<string>} */ { payload }) {
       state.editedId = payload;
       state.edit = {};
@@ -98,4 +109,5 @@ export const drafts = createSlice({
       }),
 });
 
-export const { cardChosen, confirmGivenUp, detailsChanged, draftChanged, editStarted } = drafts.actions;
+export const { bookingRepeated, cardChosen, confirmGivenUp, detailsChanged, draftChanged, editStarted } =
+  drafts.actions;

@@ -25,6 +25,7 @@ import { PlaceNameDialog } from '../common/PlaceNameDialog.js';
 import { CurrentLocation } from './CurrentLocation.js';
 import { KnownPlaces } from './KnownPlaces.js';
 import { SearchResults } from './SearchResults.js';
+import { useWayOn } from './useWayOn.js';
 
 const schema = object({ q: searchField });
 
@@ -49,6 +50,7 @@ export function AddressSearchScreen({ navigation, route: { params } }) {
     resolver: yupResolver(schema),
     defaultValues: { q: '' },
   });
+  const leave = useWayOn(params);
   const forBooking = params?.draft === 'booking';
   const typed = useWatch({ control, name: 'q' });
   const submit = handleSubmit(({ q }) =>
@@ -62,11 +64,14 @@ export function AddressSearchScreen({ navigation, route: { params } }) {
     setAsked(null);
   }
 
-  /** @param {ChosenPlace | null} place Null leaves a new ride's pickup to follow the rider. */
-  function pick(place) {
+  /**
+   * @param {ChosenPlace | null} place Null leaves a new ride's pickup to follow the rider.
+   * @param {boolean} [isAirport] It was suggested as one.
+   */
+  function pick(place, isAirport = false) {
     if (!params) return setSaving(place);
     dispatch(draftChanged({ draft: params.draft, [params.end]: place }));
-    navigation.goBack();
+    leave(isAirport ? place : null);
   }
 
   return (
@@ -106,7 +111,7 @@ export function AddressSearchScreen({ navigation, route: { params } }) {
       {typed === '' && params?.end !== 'dropoff' && (
         <CurrentLocation exactOnly={!forBooking} onPick={(here) => pick(forBooking ? null : here)} />
       )}
-      {(!asked || failure) && <KnownPlaces typed={typed} end={params?.end} onPick={pick} />}
+      {(!asked || failure) && <KnownPlaces typed={typed} end={params?.end} near={near} onPick={pick} />}
       {saving && (
         <PlaceNameDialog
           title={t('places.saveAs')}

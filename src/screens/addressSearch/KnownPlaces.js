@@ -1,19 +1,23 @@
+/** @import { Point } from '../../shared/rules/types.js' */
 /** @import { ChosenPlace, TripEnd } from '../../shared/types.js' */
-import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/Row.js';
 import { Section } from '../../components/Section.js';
 import { Text } from '../../components/Text.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
-import { selectPlaces } from '../../redux/selectors.js';
+import { selectMarkets, selectPlaces } from '../../redux/selectors.js';
+import { suggestAirports } from '../../shared/airportSuggestions.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { addressLines } from '../../shared/text/format.js';
 import { matches } from '../../shared/text/matches.js';
 
 /**
  * Places that need no search, narrowed as the rider types.
- * @param {{ typed: string, end: TripEnd | undefined, onPick: (place: ChosenPlace) => void }} props
+ * @param {{ typed: string, end: TripEnd | undefined, near: Point | null, onPick: (place: ChosenPlace, isAirport?: boolean) => void }} props
  */
-export function KnownPlaces({ typed, end, onPick }) {
-  const { t } = useTranslation();
+export function KnownPlaces({ typed, end, near, onPick }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const airports = suggestAirports(locale, useAppSelector(selectMarkets), typed, near);
   const allSaved = useAppSelector(selectPlaces) ?? [];
   const saved = end ? allSaved.filter(({ label, address }) => matches(`${label} ${address}`, typed)) : [];
   const recent = useAppSelector((state) => state.saved.recentPlaces).filter(
@@ -48,6 +52,18 @@ export function KnownPlaces({ typed, end, onPick }) {
               />
             );
           })}
+        </Section>
+      )}
+      {airports.length > 0 && (
+        <Section title={t('airports.title')}>
+          {airports.map((place) => (
+            <Row
+              key={place.address}
+              icon="airplane-outline"
+              title={place.address}
+              onPress={() => onPick(place, true)}
+            />
+          ))}
         </Section>
       )}
       {saved.length + recent.length === 0 && <Text tone="muted">{t('search.hint')}</Text>}

@@ -4,9 +4,8 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
-import { selectMarkets } from '../../redux/selectors.js';
+import { selectAirportAt } from '../../redux/selectors.js';
 import { problemText } from '../../shared/problem.js';
-import { airportAt } from '../../shared/rules/airports.js';
 import { flightNumberOf } from '../../shared/trips.js';
 
 /**
@@ -17,7 +16,7 @@ import { flightNumberOf } from '../../shared/trips.js';
  */
 export function useFlightField(pickup, typed, onChange) {
   const { t } = useTranslation();
-  const atAirport = useAppSelector((state) => Boolean(pickup && airportAt(selectMarkets(state), pickup)));
+  const airport = useAppSelector((state) => selectAirportAt(state, pickup));
   const ref = useRef(/** @type {TextInput | null} */ (null));
   const [refused, setRefused] = useState(false);
   const number = flightNumberOf(typed);
@@ -40,7 +39,7 @@ export function useFlightField(pickup, typed, onChange) {
   };
 
   return {
-    props: atAirport ? props : null,
+    props: airport ? props : null,
     number,
     /** Whether the form may go on. If not, the field says why. */
     check() {

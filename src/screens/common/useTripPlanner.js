@@ -7,14 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { ridesApi } from '../../redux/api/ridesApi.js';
 import { useNow } from '../../redux/hooks/useNow.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks/useStore.js';
-import { selectDraft, selectMarketAt, selectOnline } from '../../redux/selectors.js';
+import { selectDraft, selectMarketAt, selectMarkets, selectOnline } from '../../redux/selectors.js';
 import { draftChanged } from '../../redux/slices/drafts.js';
 import { asProblem } from '../../shared/problem.js';
 import { classesOf } from '../../shared/rateCard.js';
 import { MINUTE, SECOND } from '../../shared/rules/limits.js';
 import { QUOTE_LIFE } from '../../shared/rules/trip.js';
 import { showMessage } from '../../shared/toast.js';
-import { draftProblem, timezoneOf, tripOf } from '../../shared/trips.js';
+import { draftProblem, reversed, timezoneOf, tripOf } from '../../shared/trips.js';
 
 const PASSING_FAULTS = ['OFFLINE', 'ROUTES_UNAVAILABLE', 'RATE_LIMITED', 'INTERNAL'];
 
@@ -29,6 +29,7 @@ export function useTripPlanner(name) {
   const online = useAppSelector(selectOnline);
   const draft = useAppSelector((state) => selectDraft(state, name));
   const market = useAppSelector((state) => selectMarketAt(state, draft.pickup));
+  const markets = useAppSelector(selectMarkets);
   const refusal = draftProblem(draft, market, useNow(15 * SECOND));
   const trip = useMemo(() => (refusal ? null : tripOf(draft)), [refusal, draft]);
   const { currentData, error, isFetching, refetch } = ridesApi.useQuotesQuery(trip ?? skipToken, {
@@ -51,8 +52,15 @@ export function useTripPlanner(name) {
   /** @param {Partial<Draft>} changes */
   const change = (changes) => dispatch(draftChanged({ draft: name, ...changes }));
 
-  /** @param {TripEnd} end */
-  const chooseEnd = (end) => navigation.navigate('AddressSearch', { draft: name, end });
+  /**
+   * @param {TripEnd} end
+   * @param {boolean} [onward]
+   */
+  const chooseEnd = (end, onward) =>
+    navigation.navigate('AddressSearch', { draft: name, end, ...(onward && { onward }) });
+
+  const { pickup, dropoff } = draft;
+  const swap = pickup && dropoff ? () => change(reversed(markets, { pickup, dropoff })) : undefined;
 
   function chooseTime() {
     const timezone = timezoneOf(draft.pickup);
@@ -73,6 +81,7 @@ export function useTripPlanner(name) {
         ? { title: t('common.retry'), onPress: refetch }
         : undefined,
     change,
+    swap,
     chooseEnd,
     chooseTime,
   };

@@ -35,7 +35,10 @@ function ConfirmFooter({ booking }) {
   const navigation = useNavigation();
   const unmet = planner.problem?.code;
   const meetMarket =
-    (unmet === 'NO_ON_DEMAND' && { title: t('trip.chooseTime'), onPress: planner.chooseTime }) ||
+    ((unmet === 'NO_ON_DEMAND' || unmet === 'PICKUP_TOO_SOON') && {
+      title: t('trip.chooseTime'),
+      onPress: planner.chooseTime,
+    }) ||
     (unmet === 'CLASS_NOT_OFFERED' && { title: t('trip.changeClass'), onPress: navigation.goBack });
   const refusalIsPrice = action.problem?.code === 'PRICE_CHANGED';
   return (
@@ -84,6 +87,7 @@ export function ConfirmScreen({ navigation }) {
   const booking = useBooking((ride) => navigation.dispatch(showBookedRide(ride)));
   const { draft, quoted, card, picker } = booking;
   const { pickup, dropoff, classCode } = draft;
+  const footerAsksForClass = booking.planner.problem?.code === 'CLASS_NOT_OFFERED';
 
   // Home says why a trip has lost an end, and asks for it.
   const findingPickup = useAppSelector((state) => state.whereabouts.location === 'finding');
@@ -105,6 +109,7 @@ export function ConfirmScreen({ navigation }) {
         card={card}
         guest={booking.guest}
         flightNumber={booking.flightNumber}
+        onChangeClass={footerAsksForClass ? undefined : navigation.goBack}
       />
       <BelowFold>
         <RideDetailsFields

@@ -6,29 +6,33 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Pending } from '../../components/Pending.js';
 import { ClassSummary } from '../../components/trip/ClassSummary.js';
+import { FlightLine } from '../../components/trip/FlightLine.js';
 import { Stops } from '../../components/trip/Stops.js';
 import { CancellationTerms, PaymentTerms } from '../../components/trip/Terms.js';
-import { FlightLine, GuestLine, PickupTime } from '../../components/trip/TripLine.js';
+import { GuestLine, PickupTime } from '../../components/trip/TripLine.js';
 import { useNow } from '../../redux/hooks/useNow.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
-import { selectMarketAt, selectRouteIsStandIn } from '../../redux/selectors.js';
+import { selectAirportAt, selectMarketAt, selectRouteIsStandIn } from '../../redux/selectors.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { modelsOf } from '../../shared/rateCard.js';
+import { FREE_WAITING_MINUTES } from '../../shared/rules/changes.js';
 import { MINUTE } from '../../shared/rules/limits.js';
 import { localTime, routeSummary } from '../../shared/text/format.js';
 import { layout } from '../../shared/theme.js';
+import { landingOf } from '../../shared/trips.js';
 
 /** Below this height, terms that followed the addresses would be out of sight. */
 const SHORT_SCREEN = 700;
 
 /** What the rider is about to agree to. Google's distance and time carry its name, as there is no map here. */
 export const TripSummary = memo(function TripSummary(
-  /** @type {{ draft: Draft, quoted: QuotedTrip | null, card: CardFace | undefined, guest: string | null, flightNumber: string | null }} */ {
+  /** @type {{ draft: Draft, quoted: QuotedTrip | null, card: CardFace | undefined, guest: string | null, flightNumber: string | null, onChangeClass?: () => void }} */ {
     draft,
     quoted,
     card,
     guest,
     flightNumber,
+    onChangeClass,
   },
 ) {
   const { t } = useTranslation();
@@ -39,13 +43,15 @@ export const TripSummary = memo(function TripSummary(
   const market = useAppSelector((state) => selectMarketAt(state, pickup));
   const summary = quoted ? routeSummary(locale, quoted.route) : '';
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
-  const paymentTerms = <PaymentTerms when={when} card={card} now={now} />;
+  const airport = useAppSelector((state) => selectAirportAt(state, pickup));
+  const freeMinutes = airport?.freeWaitingMinutes ?? FREE_WAITING_MINUTES;
+  const paymentTerms = <PaymentTerms when={when} card={card} freeMinutes={freeMinutes} now={now} />;
   return (
     <>
       <View style={layout.stack}>
         <PickupTime time={when ? localTime(locale, when.instant, when.timezone) : t('trip.soonest')} />
         <GuestLine name={guest} />
-        <FlightLine number={flightNumber} />
+        <FlightLine number={flightNumber} landing={landingOf(draft)} when={when} />
         {isShort && paymentTerms}
         {pickup && dropoff ? <Stops pickup={pickup} dropoff={dropoff} /> : <Pending />}
         {!isShort && paymentTerms}
@@ -55,6 +61,7 @@ export const TripSummary = memo(function TripSummary(
         classCode={classCode}
         models={modelsOf(market, classCode)}
         detail={quoted && !routeIsStandIn ? t('trip.routeCredit', { summary }) : summary}
+        onChange={onChangeClass}
       />
     </>
   );

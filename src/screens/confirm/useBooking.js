@@ -13,7 +13,7 @@ import { useHeld } from '../../shared/hooks/useHeld.js';
 import { problemText } from '../../shared/problem.js';
 import { rideDetailsSchema } from '../../shared/rules/rideDetails.js';
 import { partyProblem } from '../../shared/rules/vehicleClasses.js';
-import { flightNumberOf } from '../../shared/trips.js';
+import { flightNumberOf, landingOf } from '../../shared/trips.js';
 import { useClashWarning } from '../common/passenger/useClashWarning.js';
 import { useBankSheet } from '../common/useBankSheet.js';
 import { useCardPicker } from '../common/useCardPicker.js';
@@ -66,7 +66,8 @@ export function useBooking(onBooked) {
 
   const confirm = handleSubmit((values) => {
     if (!card) return picker.open();
-    const booking = { ...values, flightNumber, paymentMethodId: card.id };
+    const minutesAfterLanding = landingOf(draft)?.minutesAfterLanding;
+    const booking = { ...values, flightNumber, minutesAfterLanding, paymentMethodId: card.id };
     if (quoted) action.run(book(quoted, booking, bank.ask), { onDone: onBooked });
   });
 

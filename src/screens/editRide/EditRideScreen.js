@@ -2,28 +2,32 @@
 /** @import { ScreenProps } from '../../shared/types.js' */
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DiscardGuard } from '../../components/actions/DiscardGuard.js';
 import { Submit } from '../../components/actions/Submit.js';
 import { BankSheet } from '../../components/cards/BankSheet.js';
 import { CardPicker } from '../../components/cards/CardPicker.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
+import { Tappable } from '../../components/Tappable.js';
 import { Text } from '../../components/Text.js';
 import { TextField } from '../../components/TextField.js';
 import { ClassList } from '../../components/trip/ClassList.js';
+import { FlightLine } from '../../components/trip/FlightLine.js';
 import { MissingRide } from '../../components/trip/MissingRide.js';
 import { RideDetailsFields } from '../../components/trip/RideDetailsFields.js';
 import { CancellationTerms } from '../../components/trip/Terms.js';
 import { TripFields } from '../../components/trip/TripFields.js';
+import { TripLine } from '../../components/trip/TripLine.js';
 import { WhenToggle } from '../../components/trip/WhenToggle.js';
 import { useAppDispatch } from '../../redux/hooks/useStore.js';
 import { editStarted } from '../../redux/slices/drafts.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { isCardRefusal } from '../../shared/problem.js';
 import { formatMoney } from '../../shared/text/format.js';
-import { layout } from '../../shared/theme.js';
+import { layout, space } from '../../shared/theme.js';
 import { showMessage } from '../../shared/toast.js';
+import { landingOf } from '../../shared/trips.js';
 import { PassengerField } from '../common/passenger/PassengerField.js';
 import { useLiveRide } from '../common/useLiveRide.js';
 import { useRideEdit } from './useRideEdit.js';
@@ -37,7 +41,9 @@ function EditRide({ ride, navigation }) {
     navigation.popTo('RideStatus', { id: ride.id });
   });
   const { action, draft, picker } = edit;
-  const { pricing, retry, change, chooseEnd, chooseTime } = edit.planner;
+  const { market, pricing, retry, change, swap, chooseEnd, chooseTime } = edit.planner;
+  // A flight that is followed sets the time, so the two are chosen together.
+  const flightSetsTime = Boolean(market?.followsFlights && draft.when);
   const idle = action.phase === 'idle';
   const previous = formatMoney(locale, edit.ride.fare.total, edit.ride.fare.currency);
   const total = edit.fare && formatMoney(locale, edit.fare.total, edit.fare.currency);
@@ -90,9 +96,18 @@ function EditRide({ ride, navigation }) {
             onSchedule={chooseTime}
           />
         </View>
-        <TripFields draft={draft} onChooseEnd={chooseEnd} onChooseTime={chooseTime} />
+        <TripFields draft={draft} onChooseEnd={chooseEnd} onSwap={swap} onChooseTime={chooseTime} />
+        {edit.flightField && flightSetsTime && (
+          <Tappable onPress={chooseTime} style={[layout.ruleBelow, styles.flight]}>
+            {edit.flightNumber ? (
+              <FlightLine number={edit.flightNumber} landing={landingOf(draft)} when={draft.when} />
+            ) : (
+              <TripLine icon="airplane-outline" text={t('flight.add')} />
+            )}
+          </Tappable>
+        )}
       </View>
-      {edit.flightField && <TextField {...edit.flightField} />}
+      {edit.flightField && !flightSetsTime && <TextField {...edit.flightField} />}
       <CancellationTerms scheduled={draft.when !== null} fare={edit.fare ?? edit.ride.fare} />
       <ClassList
         classes={edit.classes}
@@ -129,3 +144,5 @@ export function EditRideScreen({ navigation, route }) {
   if (!ride) return <MissingRide loading={loading} onBack={navigation.goBack} />;
   return started && <EditRide ride={ride} navigation={navigation} />;
 }
+
+const styles = StyleSheet.create({ flight: { paddingVertical: space.md } });

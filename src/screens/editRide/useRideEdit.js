@@ -17,7 +17,7 @@ import { detailsOf, rideDetailsSchema } from '../../shared/rules/rideDetails.js'
 import { partyProblem } from '../../shared/rules/vehicleClasses.js';
 import { twoSentences } from '../../shared/text/format.js';
 import { statusExplanation } from '../../shared/text/rideText.js';
-import { draftOf, tripOf } from '../../shared/trips.js';
+import { draftOf, landingOf, tripOf } from '../../shared/trips.js';
 import { useClashWarning } from '../common/passenger/useClashWarning.js';
 import { useBankSheet } from '../common/useBankSheet.js';
 import { useCardPicker } from '../common/useCardPicker.js';
@@ -84,8 +84,12 @@ export function useRideEdit(liveRide, onSaved) {
   const sameTrip = JSON.stringify(tripOf(draft)) === JSON.stringify(tripOf(draftOf(ride)));
   const requoting = !sameTrip || draft.classCode !== ride.classCode;
   const newCard = picker.card?.id === ride.paymentMethodId ? undefined : picker.card;
+  const landing = landingOf(draft);
   // The API drops a flight that is not sent with a pickup at another airport.
   const sendsFlight =
+    (landing !== null &&
+      (landing.minutesAfterLanding !== ride.flight?.minutesAfterLanding ||
+        draft.when?.instant !== ride.pickupAt)) ||
     flight.number !== ride.flightNumber ||
     (flight.number !== null && draft.pickup?.address !== ride.pickup.address);
   const changed = requoting || sendsFlight || newCard !== undefined || picker.isGone || touched.length > 0;
@@ -113,6 +117,7 @@ export function useRideEdit(liveRide, onSaved) {
       ...Object.fromEntries(touched.map((name) => [name, details[name]])),
       ...(isNewPassenger && { passengerName, passengerPhone }),
       ...(sendsFlight && { flightNumber: flight.number }),
+      ...(sendsFlight && landing && { minutesAfterLanding: landing.minutesAfterLanding }),
       ...(newCard && { paymentMethodId: newCard.id }),
     };
     action.run(editRide(opened, changes, requoting ? quoted : null, bank.ask), {
@@ -136,6 +141,7 @@ export function useRideEdit(liveRide, onSaved) {
     fare,
     save,
     flightField: flight.props,
+    flightNumber: flight.number ?? null,
     pickupWarning,
     clash: (requoting || isNewPassenger) && clash,
     card: picker.isGone ? undefined : (newCard ?? ride.card),

@@ -1,4 +1,5 @@
 /** @import { ScreenProps } from '../../shared/types.js' */
+import { CommonActions } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,12 +12,13 @@ import { TripFields } from '../../components/trip/TripFields.js';
 import { WhenToggle } from '../../components/trip/WhenToggle.js';
 import { useBookingGate } from '../../redux/hooks/useBookingGate.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
-import { selectCards, selectPickupDoubt, selectRouteIsStandIn } from '../../redux/selectors.js';
+import { selectPickupDoubt, selectRouteIsStandIn } from '../../redux/selectors.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { problemText } from '../../shared/problem.js';
 import { formatInstant } from '../../shared/text/format.js';
 import { colors, layout } from '../../shared/theme.js';
 import { useTripPlanner } from '../common/useTripPlanner.js';
+import { useWayToConfirm } from '../common/useWayToConfirm.js';
 import { BookingChecks } from './BookingChecks.js';
 import { DraftNotices } from './DraftNotices.js';
 import { MapWithPanel } from './MapWithPanel.js';
@@ -28,21 +30,16 @@ import { TopBar } from './TopBar.js';
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const { draft, classes, quotes, quoted, pricing, problem, retry, change, chooseEnd, chooseTime } =
+  const { draft, classes, quotes, quoted, pricing, problem, retry, change, swap, chooseEnd, chooseTime } =
     useTripPlanner('booking');
   const gate = useBookingGate();
-  const hasCard = useAppSelector((state) => Boolean(selectCards(state)?.length));
+  const toConfirm = useWayToConfirm();
   const locating = useAppSelector((state) => state.whereabouts.location === 'finding');
   const doubt = useAppSelector(selectPickupDoubt);
   const routeIsStandIn = useAppSelector(selectRouteIsStandIn);
   const { when } = draft;
 
   const needsTime = problem?.code === 'NO_ON_DEMAND';
-
-  function book() {
-    if (hasCard) navigation.navigate('Confirm');
-    else navigation.navigate('AddCard', { purpose: 'booking', first: true });
-  }
 
   // The map and the panel are slow to draw. Deferred, they hold up neither a request nor the next screen.
   const panel = useDeferredValue(
@@ -67,7 +64,8 @@ export function HomeScreen({ navigation }) {
         draft={draft}
         locating={locating}
         pickupNote={doubt ? t(`pickup.notes.${doubt}`) : undefined}
-        onChooseEnd={chooseEnd}
+        onChooseEnd={(end) => chooseEnd(end, end === 'pickup')}
+        onSwap={swap}
         onChooseTime={chooseTime}
       />
       <PlaceChips dropoff={draft.dropoff} onPick={(dropoff) => change({ dropoff })} />
@@ -104,7 +102,7 @@ export function HomeScreen({ navigation }) {
                 : t('home.bookNow')
             }
             disabled={!quoted || !gate.open}
-            onPress={book}
+            onPress={() => navigation.dispatch(CommonActions.navigate(...toConfirm))}
           />
         )}
       </Footer>

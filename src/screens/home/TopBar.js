@@ -25,18 +25,18 @@ function useNextRideText() {
       summary: [next.passengerName, capitalised(pickupTime(locale, next))].filter(Boolean).join(' · '),
     };
   const summary = hasPast ? t('home.noUpcoming') : t(loaded ? 'reservations.empty' : 'home.yourRides');
-  return { label: t('reservations.title'), summary };
+  return { label: t('reservations.title'), summary, onlyPast: hasPast };
 }
 
 /** The next-ride strip, which opens Reservations, and the way to Profile. */
 export const TopBar = memo(function TopBar() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { label, summary } = useNextRideText();
+  const { label, summary, onlyPast } = useNextRideText();
   return (
     <View style={styles.bar}>
       <Tappable
-        onPress={() => navigation.navigate('Reservations')}
+        onPress={() => navigation.navigate('Reservations', onlyPast ? { screen: 'Past' } : undefined)}
         style={[layout.row, styles.plate, styles.strip]}
       >
         <View style={layout.fill}>

@@ -1,9 +1,11 @@
 /** @import { Reservation } from '../../shared/rules/types.js' */
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text.js';
+import { FlightLine } from '../../components/trip/FlightLine.js';
 import { Stops } from '../../components/trip/Stops.js';
-import { FlightLine, GuestLine } from '../../components/trip/TripLine.js';
+import { GuestLine } from '../../components/trip/TripLine.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
+import { isBeforeBoarding } from '../../shared/rules/status.js';
 import { capitalised, pickupTime } from '../../shared/text/format.js';
 import { layout } from '../../shared/theme.js';
 
@@ -20,7 +22,11 @@ export function Itinerary({ ride }) {
       </Text>
       <View style={layout.stack}>
         <GuestLine name={ride.passengerName} />
-        <FlightLine number={ride.flightNumber} />
+        <FlightLine
+          number={ride.flightNumber}
+          landing={isBeforeBoarding(ride.status) ? ride.flight : null}
+          when={{ instant: ride.pickupAt, timezone: ride.pickupTimezone }}
+        />
         <Stops pickup={ride.pickup} dropoff={ride.dropoff} />
       </View>
     </View>

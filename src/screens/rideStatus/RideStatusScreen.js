@@ -24,6 +24,7 @@ import { formatMoney } from '../../shared/text/format.js';
 import { hasReached, isOpen } from '../../shared/rules/status.js';
 import { layout } from '../../shared/theme.js';
 import { AfterRideContact } from '../common/AfterRideContact.js';
+import { BookAgain } from '../common/BookAgain.js';
 import { Contact } from '../common/Contact.js';
 import { PasskeyOffer } from '../common/PasskeyOffer.js';
 import { RideCardDialog } from '../common/RideCardDialog.js';
@@ -31,9 +32,10 @@ import { useCall } from '../common/useCall.js';
 import { useLiveRide } from '../common/useLiveRide.js';
 import { CancelDialog } from './CancelDialog.js';
 import { Chauffeur } from './Chauffeur.js';
-import { DispatchNews } from './DispatchNews.js';
 import { Itinerary } from './Itinerary.js';
+import { Meeting } from './Meeting.js';
 import { RideActions } from './RideActions.js';
+import { RideNews } from './RideNews.js';
 import { StatusHeadline } from './StatusHeadline.js';
 import { Timeline } from './Timeline.js';
 import { TrackingMap } from './TrackingMap.js';
@@ -90,11 +92,14 @@ function RideStatus({ ride, navigation }) {
   return (
     <Screen header={<TrackingMap ride={ride} />} footer={open ? whileOpen : receipt}>
       <StatusHeadline ride={ride} />
-      <DispatchNews ride={ride} />
+      <RideNews ride={ride} />
       <PaymentAlert ride={ride} {...changeCard} />
       {open && ride.assignment && <Chauffeur assignment={ride.assignment} />}
+      {ride.assignment && <Meeting ride={ride} />}
       <Itinerary ride={ride} />
+      {!ride.assignment && <Meeting ride={ride} />}
       <BelowFold>
+        <BookAgain ride={ride} />
         <Reference reference={ride.reference} />
         {open && <PasskeyOffer />}
         {open ? !contactLeads && <Contact ride={ride} /> : <AfterRideContact ride={ride} />}

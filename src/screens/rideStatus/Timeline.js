@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { isOpen, JOURNEY } from '../../shared/rules/status.js';
-import { formatInstant } from '../../shared/text/format.js';
+import { timeBeside } from '../../shared/text/format.js';
 import { colors, layout, space } from '../../shared/theme.js';
 
 /** @param {{ ride: Reservation }} props */
@@ -13,7 +13,6 @@ export function Timeline({ ride: { status, timeline, pickupTimezone, pickupAt } 
   const locale = useLocale();
   const steps = [...JOURNEY.filter((step) => timeline[step] && step !== status), status];
   const current = steps.length - 1;
-  const dateOf = (/** @type {string} */ at) => formatInstant(locale, at, pickupTimezone, 'date');
   return (
     <>
       <View role="list">
@@ -30,12 +29,7 @@ export function Timeline({ ride: { status, timeline, pickupTimezone, pickupAt } 
                 <Text tone={index === current ? 'accent' : 'text'}>{t(`statuses.${step}`)}</Text>
                 {at && (
                   <Text variant="small" tone="muted" figures>
-                    {formatInstant(
-                      locale,
-                      at,
-                      pickupTimezone,
-                      dateOf(at) === dateOf(pickupAt) ? 'clock' : 'dayAndClock',
-                    )}
+                    {timeBeside(locale, at, pickupTimezone, pickupAt)}
                   </Text>
                 )}
               </View>

@@ -34,8 +34,9 @@ export function TrackingMap({ ride }) {
   const vehicle = useVehicle(ride);
   const routeIsStandIn = useAppSelector(selectRouteIsStandIn);
   const room = useWindowDimensions().height - 300;
-  // Until there is a car to watch, the day and the addresses matter more than the map.
-  const height = ride.assignment ? Math.max(144, room * 0.54) : Math.max(96, room * 0.34);
+  // Until there is a car to watch, the day and the addresses matter more than the map. So does where to meet in an airport.
+  const isFindingCar = ride.meeting && isBeforeBoarding(ride.status);
+  const height = ride.assignment && !isFindingCar ? Math.max(144, room * 0.54) : Math.max(96, room * 0.34);
   return (
     <View style={[layout.ruleBelow, { height }]}>
       <RideMap

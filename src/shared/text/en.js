@@ -1,4 +1,5 @@
 import { account } from './en/account.js';
+import { airports } from './en/airports.js';
 import { cardPage } from './en/cardPage.js';
 import { common } from './en/common.js';
 import { COUNTRY_NAMES } from './en/countries.js';
@@ -11,6 +12,7 @@ export const en = sentencesOf({
   common,
   account,
   rides,
+  airports,
   paperwork,
   cardPage,
   server,

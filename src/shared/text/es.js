@@ -1,4 +1,5 @@
 import { account } from './es/account.js';
+import { airports } from './es/airports.js';
 import { cardPage } from './es/cardPage.js';
 import { common } from './es/common.js';
 import { COUNTRY_NAMES } from './es/countries.js';
@@ -11,6 +12,7 @@ export const es = sentencesOf({
   common,
   account,
   rides,
+  airports,
   paperwork,
   cardPage,
   server,

@@ -46,6 +46,13 @@ export function zoneName(locale, timezone) {
 }
 
 /**
+ * The date in a zone, as `YYYY-MM-DD`.
+ * @param {string | number} instant
+ * @param {string} timezone
+ */
+export const dayAt = (instant, timezone) => wallClockAt(instant, timezone).split('T')[0];
+
+/**
  * For a date that begins a line. Spanish writes days and months in lower case.
  * @param {string} text
  */
@@ -94,6 +101,21 @@ export function formatWallClock(locale, wallClock, style) {
  */
 export const formatInstant = (locale, instant, timezone, style) =>
   formatWallClock(locale, wallClockAt(instant, timezone), style);
+
+/**
+ * The time alone if it is on the same day as `beside`, which is shown with it; else the day too.
+ * @param {Locale} locale
+ * @param {string} instant
+ * @param {string} timezone
+ * @param {string} beside
+ */
+export const timeBeside = (locale, instant, timezone, beside) =>
+  formatInstant(
+    locale,
+    instant,
+    timezone,
+    dayAt(instant, timezone) === dayAt(beside, timezone) ? 'clock' : 'dayAndClock',
+  );
 
 /**
  * @param {Locale} locale

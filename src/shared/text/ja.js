@@ -1,4 +1,5 @@
 import { account } from './ja/account.js';
+import { airports } from './ja/airports.js';
 import { cardPage } from './ja/cardPage.js';
 import { common } from './ja/common.js';
 import { COUNTRY_NAMES } from './ja/countries.js';
@@ -11,6 +12,7 @@ export const ja = sentencesOf({
   common,
   account,
   rides,
+  airports,
   paperwork,
   cardPage,
   server,

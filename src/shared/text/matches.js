@@ -18,3 +18,20 @@ export const matches = (text, typed) =>
   plain(typed)
     .split(/\s+/)
     .every((word) => plain(text).includes(word));
+
+/** @param {string} text */
+const wordsOf = (text) =>
+  plain(text)
+    .replace(/['’]/g, '')
+    .split(/[\s.,()/・-]+/)
+    .filter(Boolean);
+
+/**
+ * Whether every word typed begins a word of `text`. Stricter than `matches`, for a list that one letter should narrow.
+ * @param {string} text
+ * @param {string} typed
+ */
+export function matchesStarts(text, typed) {
+  const words = wordsOf(text);
+  return wordsOf(typed).every((start) => words.some((word) => word.startsWith(start)));
+}

@@ -2,14 +2,24 @@
  * Joins one language's parts. Several parts name problems, and actions: what a screen says while one is under way.
  * @template {Record<'common' | 'account' | 'rides' | 'server', { problems: object }>
  *   & Record<'account' | 'rides', { actions: object }>
- *   & Record<'paperwork' | 'cardPage' | 'countries', object>} Parts
+ *   & Record<'airports' | 'paperwork' | 'cardPage' | 'countries', object>} Parts
  * @param {Parts} parts
- * @returns {Parts['common'] & Parts['account'] & Parts['rides'] & Parts['paperwork'] & Parts['cardPage'] & Parts['server'] & Pick<Parts, 'countries'>}
+ * @returns {Parts['common'] & Parts['account'] & Parts['rides'] & Parts['airports'] & Parts['paperwork'] & Parts['cardPage'] & Parts['server'] & Pick<Parts, 'countries'>}
  */
-export const sentencesOf = ({ common, account, rides, paperwork, cardPage, server, countries }) => ({
+export const sentencesOf = ({
+  common,
+  account,
+  rides,
+  airports,
+  paperwork,
+  cardPage,
+  server,
+  countries,
+}) => ({
   ...common,
   ...account,
   ...rides,
+  ...airports,
   ...paperwork,
   ...cardPage,
   ...server,

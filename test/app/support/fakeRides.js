@@ -52,7 +52,7 @@ export function rideRoutes(api) {
       return api.cards.at(-1);
     },
     'GET /payments/status': () => reply(204),
-    'GET /markets': () => ({ markets: MARKETS }),
+    'GET /markets': () => ({ markets: api.markets ?? MARKETS }),
     'GET /me/guests': () => ({ guests: api.guests }),
     'DELETE /me/guests/:id': ({ id }) => {
       api.guests = api.guests.filter((guest) => guest.id !== id);
@@ -76,7 +76,7 @@ export function rideRoutes(api) {
       api.quotes.push(...quotes);
       return { quotes, route: ROUTE };
     },
-    'POST /reservations': ({ body: { verifiedNonce, deviceData, ...body } }) => {
+    'POST /reservations': ({ body: { verifiedNonce, deviceData, minutesAfterLanding, ...body } }) => {
       api.rides.push(
         aRide({ id: `ride-${api.rides.length}`, status: 'REQUESTED', ...body, ...termsOf(body.quoteId) }),
       );
@@ -96,7 +96,10 @@ export function rideRoutes(api) {
       };
     },
     'GET /reservations/:id': ({ id }) => rideOf(id) ?? refusal(404, 'NOT_FOUND'),
-    'PATCH /reservations/:id': ({ id, body: { version, verifiedNonce, deviceData, ...changes } }) => {
+    'PATCH /reservations/:id': ({
+      id,
+      body: { version, verifiedNonce, deviceData, minutesAfterLanding, ...changes },
+    }) => {
       const ride = rideOf(id);
       if (version !== ride.version) return refusal(409, 'VERSION_STALE', { reservation: ride });
       const paymentStatus = isOpen(ride.status) ? 'AUTHORIZED' : 'CAPTURED';

@@ -120,6 +120,7 @@ export const rides = {
     changeTime: 'Change time: {{time}}',
     summary: '{{distance}} · {{minutes}} min',
     routeCredit: '{{summary}} · Google Maps',
+    swap: 'Swap pickup and drop-off',
     changeClass: 'Change class',
     chooseTime: 'Choose a time',
     vehicleClass: 'Vehicle class',
@@ -156,12 +157,6 @@ export const rides = {
     ownClash: 'You already have a ride at {{time}}.',
     guestClash: '{{name}} already has a ride at {{time}}.',
   },
-  flight: {
-    field: 'Flight number',
-    optional: 'Optional, such as BA117',
-    title: 'Flight',
-    named: 'Flight {{number}}',
-  },
   map: { label: 'Map', vehicle: 'Your car' },
   schedule: {
     title: 'Pickup time',
@@ -178,6 +173,8 @@ export const rides = {
     second: 'The second {{time}}',
     secondDetail: 'After the clocks go back',
     confirm: 'Confirm time',
+    continue: 'Continue',
+    now: 'Ride now instead',
   },
   confirm: {
     title: 'Your ride',
@@ -193,7 +190,7 @@ export const rides = {
     heldNow: 'The total is held on your card now and charged after the ride.',
     heldLater:
       'Your card is checked now. The total is held on {{day}}, a day before pickup, and charged after the ride.',
-    extras: 'Only tolls, extra stops and waiting beyond 15 minutes can be added.',
+    extras: 'Only tolls, extra stops and waiting beyond {{minutes}} minutes can be added.',
   },
   ride: {
     assignmentPending: 'Assignment pending',
@@ -235,6 +232,8 @@ export const rides = {
     endedForFee: 'The fee is {{fee}}.',
     edit: 'Edit',
     cancel: 'Cancel',
+    again: 'Book again',
+    return: 'Book the return',
     viewReceipt: 'View receipt',
     missing: 'This ride is no longer available',
     unpaid: {

@@ -120,6 +120,7 @@ export const rides = {
     changeTime: 'Cambiar la hora: {{time}}',
     summary: '{{distance}} · {{minutes}} min',
     routeCredit: '{{summary}} · Google Maps',
+    swap: 'Intercambiar recogida y destino',
     changeClass: 'Cambiar clase',
     chooseTime: 'Elegir una hora',
     vehicleClass: 'Clase de vehículo',
@@ -156,12 +157,6 @@ export const rides = {
     ownClash: 'Ya tiene otro viaje hacia esa hora ({{time}}).',
     guestClash: '{{name}} ya tiene otro viaje hacia esa hora ({{time}}).',
   },
-  flight: {
-    field: 'Número de vuelo',
-    optional: 'Opcional, como BA117',
-    title: 'Vuelo',
-    named: 'Vuelo {{number}}',
-  },
   map: { label: 'Mapa', vehicle: 'Su vehículo' },
   schedule: {
     title: 'Hora de recogida',
@@ -178,6 +173,8 @@ export const rides = {
     second: '{{time}}, la segunda vez',
     secondDetail: 'Después de atrasar los relojes',
     confirm: 'Confirmar hora',
+    continue: 'Continuar',
+    now: 'Prefiero viajar ahora',
   },
   confirm: {
     title: 'Su viaje',
@@ -194,7 +191,7 @@ export const rides = {
     heldNow: 'El total se retiene ahora en su tarjeta y se cobra después del viaje.',
     heldLater:
       'Su tarjeta se verifica ahora. El total se retiene el {{day}}, un día antes de la recogida, y se cobra después del viaje.',
-    extras: 'Solo pueden añadirse peajes, paradas adicionales y esperas de más de 15 minutos.',
+    extras: 'Solo pueden añadirse peajes, paradas adicionales y esperas de más de {{minutes}} minutos.',
   },
   ride: {
     assignmentPending: 'Asignación pendiente',
@@ -236,6 +233,8 @@ export const rides = {
     endedForFee: 'El cargo es de {{fee}}.',
     edit: 'Editar',
     cancel: 'Cancelar',
+    again: 'Repetir viaje',
+    return: 'Reservar la vuelta',
     viewReceipt: 'Ver recibo',
     missing: 'Este viaje ya no está disponible',
     unpaid: {

@@ -120,6 +120,7 @@ export const rides = {
     changeTime: '日時を変更：{{time}}',
     summary: '{{distance}} · {{minutes}}分',
     routeCredit: '{{summary}} · Google Maps',
+    swap: '乗車地と降車地を入れ替える',
     changeClass: '車種を変更',
     chooseTime: '日時を選ぶ',
     vehicleClass: '車種',
@@ -153,7 +154,6 @@ export const rides = {
     ownClash: '{{time}}の予約がすでにあります。',
     guestClash: '{{name}}様には{{time}}の予約がすでにあります。',
   },
-  flight: { field: '便名', optional: '任意（例：BA117）', title: '便名', named: '{{number}}便' },
   map: { label: '地図', vehicle: 'お迎えの車' },
   schedule: {
     title: '乗車日時',
@@ -170,6 +170,8 @@ export const rides = {
     second: '2回目の{{time}}',
     secondDetail: '時計が戻った後',
     confirm: '日時を決定',
+    continue: '次へ',
+    now: '今すぐ乗車する',
   },
   confirm: {
     title: '予約内容',
@@ -185,7 +187,7 @@ export const rides = {
       '乗車の60分前までキャンセルは無料です。それ以降、またはご乗車がない場合は{{fee}}がかかります。',
     heldNow: '合計額をカードで仮押さえし、降車後に請求します。',
     heldLater: '今はカードの確認のみ行います。乗車前日の{{day}}に合計額を仮押さえし、降車後に請求します。',
-    extras: '追加されるのは、通行料、立ち寄り、15分を超える待機の料金のみです。',
+    extras: '追加されるのは、通行料、立ち寄り、{{minutes}}分を超える待機の料金のみです。',
   },
   ride: {
     assignmentPending: '配車手続き中',
@@ -227,6 +229,8 @@ export const rides = {
     endedForFee: '料金は{{fee}}です。',
     edit: '変更',
     cancel: 'キャンセル',
+    again: 'もう一度予約',
+    return: '帰りを予約',
     viewReceipt: '領収書を見る',
     missing: 'この予約は表示できません',
     unpaid: {

@@ -1,0 +1,74 @@
+/** @import { Reservation } from '../../shared/rules/types.js' */
+import { StyleSheet, View } from 'react-native';
+import { Section } from '../../components/Section.js';
+import { Text } from '../../components/Text.js';
+import { TripLine } from '../../components/trip/TripLine.js';
+import { useNow } from '../../redux/hooks/useNow.js';
+import { disruptionOf } from '../../shared/flights.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
+import { SECOND } from '../../shared/rules/limits.js';
+import { isBeforeBoarding } from '../../shared/rules/status.js';
+import { timeBeside } from '../../shared/text/format.js';
+import { colors, layout, size, space } from '../../shared/theme.js';
+
+/** @param {{ ride: Reservation }} props */
+function FreeWaiting({ ride: { deadlines, flight, status, pickupAt, pickupTimezone } }) {
+  const locale = useLocale();
+  const now = useNow(5 * SECOND);
+  const until = deadlines.freeWaitingUntil;
+  if (!until || (flight && disruptionOf(flight))) return null;
+  const isPast = now > Date.parse(until);
+  // It cannot run out before both the car and the flight are there.
+  if (isPast && (status !== 'ARRIVED' || flight?.state === 'EXPECTED')) return null;
+  const time = timeBeside(locale, until, pickupTimezone, pickupAt);
+  return (
+    <TripLine
+      icon="hourglass-outline"
+      text={locale.t(isPast ? 'meeting.freeEnded' : 'meeting.freeUntil', { time })}
+    />
+  );
+}
+
+/**
+ * How to find the chauffeur in an airport, and how long they wait for nothing. In the street that is
+ * said once the car is there.
+ * @param {{ ride: Reservation }} props
+ */
+export function Meeting({ ride }) {
+  const { t } = useLocale();
+  const { meeting, status } = ride;
+  if (!isBeforeBoarding(status)) return null;
+  if (!meeting) return status === 'ARRIVED' && <FreeWaiting ride={ride} />;
+  return (
+    <Section title={t('meeting.title')}>
+      <View style={layout.stack}>
+        <View>
+          <Text variant="action">{[meeting.airport, meeting.terminal].filter(Boolean).join(' · ')}</Text>
+          {meeting.instructions !== null && <Text>{meeting.instructions}</Text>}
+        </View>
+        {meeting.signName !== null && (
+          <View accessible style={layout.spread}>
+            <Text variant="small" tone="muted">
+              {t('meeting.sign')}
+            </Text>
+            <Text variant="action" style={styles.sign}>
+              {meeting.signName}
+            </Text>
+          </View>
+        )}
+        <FreeWaiting ride={ride} />
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  sign: {
+    flexShrink: 1,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderWidth: 1,
+    borderColor: colors.accent,
+    borderRadius: size.radius,
+  },
+});

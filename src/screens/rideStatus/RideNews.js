@@ -1,0 +1,41 @@
+/** @import { Reservation } from '../../shared/rules/types.js' */
+import { useState } from 'react';
+import { Notice } from '../../components/Notice.js';
+import { disruptionOf } from '../../shared/flights.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
+import { isBeforeBoarding } from '../../shared/rules/status.js';
+import { timeBeside } from '../../shared/text/format.js';
+
+/**
+ * What dispatch or the flight has changed, which the rest of the screen would leave unexplained.
+ * @param {{ ride: Reservation }} props
+ */
+export function RideNews({ ride }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const { status, assignment, cancelNote, movedFrom, pickupAt, flight } = ride;
+  const [hadChauffeur, setHadChauffeur] = useState(false);
+  if (assignment && !hadChauffeur) setHadChauffeur(true);
+
+  const awaited = isBeforeBoarding(status);
+  const disruption = awaited && flight && disruptionOf(flight);
+  const time =
+    awaited &&
+    movedFrom &&
+    movedFrom !== pickupAt &&
+    timeBeside(locale, movedFrom, ride.pickupTimezone, pickupAt);
+  return (
+    <>
+      <Notice
+        tone="accent"
+        message={hadChauffeur && status === 'CONFIRMED' && !assignment && t('ride.takenBack')}
+      />
+      <Notice message={disruption && t(`flight.disrupted.${disruption}`, { number: ride.flightNumber })} />
+      <Notice
+        tone="accent"
+        message={time && !disruption && t(flight ? 'flight.moved' : 'ride.moved', { time })}
+      />
+      <Notice tone="accent" message={cancelNote && t('ride.cancelNote', { note: cancelNote })} />
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+/** @import { useArrival } from './useArrival.js' */
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { Chip, Chips } from '../../components/Chips.js';
+import { LiveRegion } from '../../components/LiveRegion.js';
+import { Notice } from '../../components/Notice.js';
+import { Section } from '../../components/Section.js';
+import { Text } from '../../components/Text.js';
+import { TextField } from '../../components/TextField.js';
+import { MINUTES_AFTER_LANDING } from '../../shared/flights.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
+import { arrivalText, flightFacts, overnightText } from '../../shared/flightText.js';
+import { colors, layout } from '../../shared/theme.js';
+
+/** @type {Record<string, 'UNKNOWN' | 'ELSEWHERE' | undefined>} */
+const REFUSALS = { FLIGHT_UNKNOWN: 'UNKNOWN', FLIGHT_INVALID: 'UNKNOWN', FLIGHT_ELSEWHERE: 'ELSEWHERE' };
+
+/** @param {{ chosen: number, least: number, onChoose: (minutes: number) => void }} props */
+function MinutesChoice({ chosen, least, onChoose }) {
+  const { t } = useTranslation();
+  const choices = [...new Set([...MINUTES_AFTER_LANDING, chosen])]
+    .filter((minutes) => minutes >= least)
+    .sort((a, b) => a - b);
+  return (
+    <Section title={t('flight.afterLanding')}>
+      <Chips role="radiogroup" aria-label={t('flight.afterLanding')}>
+        {choices.map((minutes) => (
+          <Chip
+            key={minutes}
+            role="radio"
+            title={t('flight.minutes', { minutes })}
+            chosen={minutes === chosen}
+            aria-checked={minutes === chosen}
+            onPress={() => onChoose(minutes)}
+          />
+        ))}
+      </Chips>
+    </Section>
+  );
+}
+
+/**
+ * The flight's field, and under it what was found or why the rider must set the time.
+ * @param {{ arrival: ReturnType<typeof useArrival>, timezone: string }} props
+ */
+export function Arrival({ arrival, timezone }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const { field, lookup, landing, movedPickup } = arrival;
+  const { flight, problem } = lookup;
+  if (!field.props) return null;
+  const number = field.number ?? '';
+  const reason = problem ? (REFUSALS[problem.code] ?? 'UNAVAILABLE') : arrival.unfollowed;
+  const lands = flight && arrivalText(locale, flight, timezone);
+  const leaves = flight && overnightText(locale, flight, timezone);
+  return (
+    <View style={layout.stack}>
+      <TextField {...field.props} onSubmitEditing={lookup.submit} />
+      {lookup.looking && (
+        <View style={layout.row}>
+          <ActivityIndicator aria-hidden color={colors.muted} />
+          <Text tone="muted" style={layout.shrink}>
+            {t('flight.looking', { number })}
+          </Text>
+        </View>
+      )}
+      {flight && lands && (
+        <LiveRegion message={lands}>
+          <Text variant="action" figures>
+            {lands}
+          </Text>
+          <Text variant="small" tone="muted">
+            {flightFacts(locale, flight, number)}
+          </Text>
+          {leaves && (
+            <Text variant="small" tone="muted" figures>
+              {leaves}
+            </Text>
+          )}
+        </LiveRegion>
+      )}
+      <Notice
+        tone="accent"
+        message={
+          reason &&
+          t(`flight.unfollowed.${reason}`, {
+            number,
+            airport: arrival.airport?.code,
+            elsewhere: problem?.airport,
+          })
+        }
+        action={reason === 'UNAVAILABLE' && { title: t('common.retry'), onPress: lookup.retry }}
+      />
+      {landing && (
+        <MinutesChoice
+          chosen={landing.minutesAfterLanding}
+          least={arrival.leastMinutes}
+          onChoose={arrival.setMinutes}
+        />
+      )}
+      <Notice
+        tone="accent"
+        message={arrival.isPutBack && t('flight.soon', { minutes: landing?.minutesAfterLanding })}
+      />
+      <Notice
+        tone="accent"
+        message={movedPickup && t('flight.pickupMoves', { place: movedPickup.address })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useAppSelector } from '../../redux/hooks/useStore.js';
+import { MINUTE } from '../../shared/rules/limits.js';
+import { instantsAt, wallClockAt } from '../../shared/rules/localTime.js';
+import { MIN_LEAD } from '../../shared/rules/trip.js';
+import { dayAt } from '../../shared/text/format.js';
+
+const QUARTER_HOUR = 15 * MINUTE;
+
+/** @param {number} time */
+const roundedUp = (time) => Math.ceil(time / QUARTER_HOUR) * QUARTER_HOUR;
+
+/**
+ * A round time far enough ahead that it is still allowed when the rider comes to confirm, on the day
+ * that they last chose if that is later.
+ * @param {{ timezone: string, opensAt?: string }} opening
+ * @param {string | null} lastDay
+ * @param {number} now
+ */
+function suggestedWallClock({ timezone, opensAt }, lastDay, now) {
+  const earliest = Math.max(now + MIN_LEAD + QUARTER_HOUR, opensAt ? Date.parse(opensAt) : 0);
+  const [date, time] = wallClockAt(roundedUp(earliest), timezone).split('T');
+  return `${lastDay && lastDay > date ? lastDay : date}T${time}`;
+}
+
+/**
+ * The day and time as the rider sets them, and the instants that they could mean.
+ * @param {string | undefined} current
+ * @param {string | undefined} onDayOf Opens the calendar on this instant's day in place of `current`'s.
+ * @param {{ timezone: string, opensAt?: string }} opening
+ * @param {number} now
+ */
+export function useClockChoice(current, onDayOf, opening, now) {
+  const { timezone } = opening;
+  const lastDay = useAppSelector((state) => state.saved.lastDay);
+  const [wallClock, setWallClock] = useState(() =>
+    current
+      ? `${dayAt(onDayOf ?? current, timezone)}T${wallClockAt(current, timezone).split('T')[1]}`
+      : suggestedWallClock(opening, lastDay, now),
+  );
+  const [chosen, setChosen] = useState(current);
+  const [date, time] = wallClock.split('T');
+  const instants = time ? instantsAt(wallClock, timezone) : [];
+  return {
+    date,
+    time,
+    instants,
+    instant: instants.length === 1 ? instants[0] : instants.find((each) => each === chosen),
+    setDate: (/** @type {string} */ picked) => setWallClock(`${picked}T${time}`),
+    setTime: (/** @type {string} */ picked) => setWallClock(`${date}T${picked}`),
+    setInstant: setChosen,
+  };
+}

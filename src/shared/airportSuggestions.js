@@ -1,0 +1,49 @@
+/** @import { MarketFacts, Place, Point } from './rules/types.js' */
+/** @import { Locale } from './text/locale.js' */
+import { placeAtAirport } from './rules/airports.js';
+import { marketAt } from './rules/markets.js';
+import { distanceKm } from './rules/trip.js';
+import { matchesStarts } from './text/matches.js';
+
+const MOST_SUGGESTIONS = 8;
+
+/**
+ * The airports and terminals that begin as the rider has typed, nearest first, from the phone's own copy
+ * of the markets. Before the first letter, they are the airports of the market that the rider is in.
+ * @param {Locale} locale
+ * @param {MarketFacts[]} markets
+ * @param {string} typed
+ * @param {Point | null} near
+ * @returns {Place[]}
+ */
+export function suggestAirports({ t }, markets, typed, near) {
+  const isBlank = typed.trim() === '';
+  const local = near && marketAt(markets, near);
+  const candidates = markets
+    .filter((market) => !isBlank || market === local)
+    .flatMap((market) =>
+      market.airports.map((airport) => ({
+        market,
+        airport,
+        words: `${airport.name} ${airport.code} ${market.id} ${t('airports.words')}`,
+        distance: near ? distanceKm(near, airport.area) : 0,
+      })),
+    )
+    .sort((one, other) => one.distance - other.distance);
+
+  /** @param {(typeof candidates)[number]} candidate */
+  const terminalsOf = ({ market, airport, words }) =>
+    airport.terminals
+      .filter(({ code, name }) =>
+        matchesStarts(`${words} ${name} ${t('airports.terminalWords', { code })}`, typed),
+      )
+      .map((terminal) => placeAtAirport(market, airport, terminal));
+
+  const named = candidates.filter(({ words }) => matchesStarts(words, typed));
+  // Terminals would crowd out the other airports that still match.
+  const terminals = named.length > 1 ? [] : (named.length === 1 ? named : candidates).flatMap(terminalsOf);
+  return [...named.map(({ market, airport }) => placeAtAirport(market, airport)), ...terminals].slice(
+    0,
+    MOST_SUGGESTIONS,
+  );
+}

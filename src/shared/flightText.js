@@ -1,0 +1,63 @@
+/** @import { Locale } from './text/locale.js' */
+/** @import { Flight } from './rules/types.js' */
+import { disruptionOf } from './flights.js';
+import { MINUTE } from './rules/limits.js';
+import { dayAt, formatInstant, localTime, timeBeside } from './text/format.js';
+
+/** A flight this close to its timetable is on time. */
+const ON_TIME_MINUTES = 5;
+
+/** @param {(string | null | false)[]} facts */
+const inOneLine = (facts) => facts.filter(Boolean).join(' · ');
+
+/**
+ * "British Airways · From New York · Terminal 5"
+ * @param {Locale} locale
+ * @param {Flight} flight
+ * @param {string} number As the rider knows it, which for a codeshare is not the flight's own.
+ */
+export function flightFacts({ t }, flight, number) {
+  const { airline, terminal } = flight;
+  const origin = flight.origin.name ?? flight.origin.code;
+  return inOneLine([
+    airline,
+    flight.number !== number && t('flight.operatedAs', { number: flight.number }),
+    origin && t('flight.from', { origin }),
+    terminal && t('flight.terminal', { terminal }),
+  ]);
+}
+
+/**
+ * "Lands 07:45 · 40 min late"
+ * @param {Locale} locale
+ * @param {Flight} flight
+ * @param {string} timezone The airport's.
+ * @param {string} [pickupAt] Where it is shown too, and so gives the day.
+ */
+export function arrivalText(locale, flight, timezone, pickupAt) {
+  const { t } = locale;
+  const { arrivalAt, scheduledAt, state } = flight;
+  const disruption = disruptionOf(flight);
+  if (disruption) return t(`flight.states.${disruption}`);
+  const time = pickupAt
+    ? timeBeside(locale, arrivalAt, timezone, pickupAt)
+    : formatInstant(locale, arrivalAt, timezone, 'dayAndClock');
+  const delay = Math.round((Date.parse(arrivalAt) - Date.parse(scheduledAt)) / MINUTE);
+  const minutes = Math.abs(delay);
+  return inOneLine([
+    t(state === 'LANDED' ? 'flight.landed' : 'flight.lands', { time }),
+    minutes >= ON_TIME_MINUTES && t(delay > 0 ? 'flight.late' : 'flight.early', { minutes }),
+  ]);
+}
+
+/**
+ * When a flight leaves, if that is not the day on which it lands: a ticket leads with that other date.
+ * @param {Locale} locale
+ * @param {Flight & { origin: { timezone?: string | null } }} flight
+ * @param {string} timezone The airport's.
+ */
+export function overnightText(locale, { departsAt, arrivalAt, origin }, timezone) {
+  const originZone = origin.timezone ?? timezone;
+  if (!departsAt || dayAt(departsAt, originZone) === dayAt(arrivalAt, timezone)) return null;
+  return locale.t('flight.leaves', { time: localTime(locale, departsAt, originZone) });
+}

@@ -1,0 +1,39 @@
+/** @import { Flight } from './rules/types.js' */
+/** @import { Landing } from './types.js' */
+import { LIMITS, MINUTE } from './rules/limits.js';
+import { MIN_LEAD } from './rules/trip.js';
+
+export const MINUTES_AFTER_LANDING = [15, 30, 45, 60, 90, 120];
+
+/** Enough for passport control and bags at most airports. */
+export const USUAL_MINUTES_AFTER_LANDING = 45;
+
+/** Left for the rider to confirm in, before the time becomes too soon. */
+const TIME_TO_CONFIRM = 5 * MINUTE;
+const STEP_MINUTES = 5;
+
+/** @param {Flight} flight */
+export const disruptionOf = ({ state }) => (state === 'CANCELLED' || state === 'DIVERTED' ? state : null);
+
+/** @param {Landing} landing */
+export const pickupAfter = ({ arrivalAt, minutesAfterLanding }) =>
+  new Date(Date.parse(arrivalAt) + minutesAfterLanding * MINUTE).toISOString();
+
+/**
+ * The fewest minutes after this flight for which a pickup can still be booked.
+ * @param {Flight} flight
+ * @param {number} now
+ */
+export function leastMinutesAfter({ arrivalAt }, now) {
+  const minutes = (now + MIN_LEAD + TIME_TO_CONFIRM - Date.parse(arrivalAt)) / MINUTE;
+  return Math.max(0, Math.ceil(minutes / STEP_MINUTES) * STEP_MINUTES);
+}
+
+/**
+ * Why a pickup cannot be set by this flight, if so.
+ * @param {Flight} flight
+ * @param {number} now
+ * @returns {'CANCELLED' | 'DIVERTED' | 'LANDED' | null}
+ */
+export const whyUnfollowed = (flight, now) =>
+  disruptionOf(flight) ?? (leastMinutesAfter(flight, now) > LIMITS.minutesAfterLanding ? 'LANDED' : null);

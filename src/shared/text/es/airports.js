@@ -1,0 +1,51 @@
+export const airports = {
+  airports: {
+    title: 'Aeropuertos',
+    words: 'aeropuerto de airport',
+    terminalWords: 'terminal {{code}} T{{code}}',
+  },
+  flight: {
+    field: 'Número de vuelo',
+    optional: 'Opcional, como BA117',
+    title: 'Vuelo',
+    named: 'Vuelo {{number}}',
+    add: 'Añadir su vuelo',
+    invitation: 'Elija el día en que aterriza y escriba su vuelo. La recogida se ajustará a él.',
+    looking: 'Buscando el vuelo {{number}}…',
+    operatedAs: 'Operado como {{number}}',
+    from: 'Desde {{origin}}',
+    terminal: 'Terminal {{terminal}}',
+    leaves: 'Salida: {{time}}',
+    lands: 'Llegada: {{time}}',
+    landed: 'Aterrizó: {{time}}',
+    late: '{{minutes}} min de retraso',
+    early: '{{minutes}} min de adelanto',
+    states: { CANCELLED: 'Cancelado', DIVERTED: 'Desviado' },
+    afterLanding: 'Recogida tras el aterrizaje',
+    minutes: '{{minutes}} min',
+    follows: 'La recogida se ajusta a su vuelo: {{minutes}} min después del aterrizaje.',
+    pickupMoves: 'La recogida pasa a {{place}}, adonde llega este vuelo.',
+    soon: 'Este vuelo aterriza pronto. Una recogida programada requiere 60 minutos de antelación, así que la suya será {{minutes}} min después del aterrizaje.',
+    unfollowed: {
+      UNKNOWN:
+        'No encontramos el vuelo {{number}} ese día. Revise el número y el día, o indique usted la hora.',
+      ELSEWHERE:
+        'El vuelo {{number}} aterriza en {{elsewhere}}, no en {{airport}}. Cambie la recogida o indique usted la hora.',
+      UNAVAILABLE: 'Ahora no podemos consultar vuelos. Indique usted la hora; la central recibirá el número.',
+      CANCELLED: 'Este vuelo está cancelado. Escriba otro o indique usted la hora.',
+      DIVERTED: 'Este vuelo se ha desviado. Escriba otro o indique usted la hora.',
+      LANDED: 'Este vuelo aterrizó hace horas. Revise el día o indique usted la hora.',
+    },
+    disrupted: {
+      CANCELLED: 'El vuelo {{number}} está cancelado. Su viaje sigue reservado y puede cancelarlo gratis.',
+      DIVERTED: 'El vuelo {{number}} se ha desviado. Su viaje sigue reservado y puede cancelarlo gratis.',
+    },
+    moved: 'Esta recogida se ajusta a su vuelo y cambió de hora (antes: {{time}}). El precio es el mismo.',
+  },
+  meeting: {
+    title: 'Punto de encuentro',
+    sign: 'Nombre en el cartel',
+    freeUntil: 'Espera gratuita hasta: {{time}}',
+    freeEnded: 'La espera gratuita terminó: {{time}}',
+  },
+};
