@@ -13,12 +13,12 @@ import { changeRide } from '../rides/store.js';
 import { findTrack, notePosition } from '../tracking/positions.js';
 import { applyEvent, timeOf } from './applyEvent.js';
 import { listOpenRides } from './deliver.js';
-import { eventSchema, unknownFields } from './schema.js';
+import { eventBody, eventSchema, unknownFields } from './schema.js';
 
 const OF_THE_RIDE = /** @type {const} */ (['status', 'assignment', 'extras', 'relay', 'pickupAt']);
 
 const EVENT = {
-  body: eventSchema,
+  body: eventBody,
   response: { 200: shape({ status: statusReply }, { ignored: listOf(text) }) },
 };
 const LIST = {

@@ -1,4 +1,4 @@
-import { array, ArraySchema, boolean, number, object, ObjectSchema } from 'yup';
+import { array, ArraySchema, boolean, lazy, number, object, ObjectSchema } from 'yup';
 import { messageField, nameField, noteField } from '../../../src/shared/rules/inputs.js';
 import { JOURNEY } from '../../../src/shared/rules/status.js';
 import { countField, idField, instantField, pointFields, textField } from '../../platform/http/input.js';
@@ -56,6 +56,21 @@ export const eventSchema = object({
 });
 
 /** @typedef {import('yup').InferType<typeof eventSchema>} DispatchEvent */
+
+const PARTS = Object.keys(eventSchema.fields).filter(
+  (name) => Object(eventSchema.fields)[name].spec.optional,
+);
+/** @type {Map<string, typeof eventSchema>} */
+const narrowed = new Map();
+
+/** An event has few of its parts, and yup takes as long over one that is absent as over one that is there. */
+export const eventBody = lazy((event) => {
+  if (!event) return eventSchema;
+  const absent = PARTS.filter((name) => event[name] === undefined);
+  const schema = narrowed.get(String(absent)) ?? eventSchema.omit(/** @type {[]} */ (absent));
+  narrowed.set(String(absent), schema);
+  return schema;
+});
 
 /**
  * The paths of the fields that a schema does not know.

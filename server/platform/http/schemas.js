@@ -108,7 +108,7 @@ export async function useSchemas(app, info) {
     refResolver: { buildLocalReference: ({ $id }) => String($id) },
     transform({ schema, url, route }) {
       const inputs = /** @type {const} */ (['params', 'querystring', 'body']).flatMap((part) =>
-        schema?.[part] ? [[part, fromYup(/** @type {Schema} */ (schema[part]).describe())]] : [],
+        schema?.[part] ? [[part, fromYup(/** @type {Schema} */ (schema[part]).describe({}))]] : [],
       );
       const security = route.config?.public ? [] : [{ token: [] }];
       return { url, schema: { ...schema, ...Object.fromEntries(inputs), security, hide: !schema?.response } };
