@@ -5,6 +5,8 @@ import { purgeRemovedCards } from './features/booking/removeCard.js';
 import { unvault } from './features/cards/add.js';
 import { reviewDueRides } from './features/deadlines/review.js';
 import { deliver, deliverAgain } from './features/dispatch/deliver.js';
+import { followFlight } from './features/flights/follow.js';
+import { attendFlight, queueDueFlights, sweepFlights } from './features/flights/watch.js';
 import { relayMessages } from './features/messages/relay.js';
 import { sendNotice } from './features/notices/mail.js';
 import { sendPush } from './features/notices/push.js';
@@ -39,11 +41,13 @@ export const TIMERS = [
   [5 * SECOND, reconcileIfDue],
   [SECOND, reviewDueRides],
   [SECOND, queueDuePayments],
+  [SECOND, queueDueFlights],
   [5 * SECOND, purgeRemovedCards],
   [5 * SECOND, queueErasures],
   [5 * SECOND, watchServices],
   [5 * SECOND, watchLapses],
   [MINUTE, sweepExpired],
+  [MINUTE, sweepFlights],
 ];
 
 /**
@@ -80,6 +84,8 @@ export async function startBackgroundWork(context, stopping) {
     notice: (job) => sendNotice(context, job),
     push: (job) => sendPush(context, job),
     relay: ({ rideId }) => relayMessages(context, rideId),
+    flight: ({ id }) => attendFlight(context, id),
+    follow: ({ rideId }) => followFlight(context, rideId),
     letter: ({ id }) => sendLetter(context, id),
     answer: (job) => sendAnswer(context, job),
     alert: (message) => context.mailer.sendUnlessRefused(message),

@@ -15,6 +15,7 @@
  * @property {import('./services/braintree/gateway.js').Gateway} gateway
  * @property {import('./services/dispatch.js').Dispatch} dispatch
  * @property {import('./services/fcm.js').Fcm | null} fcm Null until the operator sets push up.
+ * @property {import('./services/aeroApi/client.js').AeroApi | null} aeroApi Null without a key.
  * @property {import('./services/googleRoutes.js').Roads} roads
  * @property {import('./services/mailer.js').Mailer} mailer
  * @property {import('./services/openCage.js').Geocoder} geocoder

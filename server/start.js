@@ -26,7 +26,7 @@ export async function startServer(settings, { webDir, ...surroundings } = {}) {
   try {
     const { app, routeTable, requestsDone } = await buildApp(context, { webDir, stopping: stopping.signal });
     if (!settings.production && !settings.publicUrl)
-      context.publicUrl = () => `http://127.0.0.1:${app.addresses()[0]?.port ?? settings.port}`;
+      context.publicUrl = () => `http://127.0.0.1:${Object(app.server.address()).port ?? settings.port}`;
     const metrics = settings.metricsPort === null ? null : buildMetricsApp(context);
     // Notes the outage that this start may be ending before anyone can be judged by a deadline.
     await reviewDueRides(context);

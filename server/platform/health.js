@@ -13,6 +13,7 @@ export const SERVICES = /** @type {const} */ ({
   opencage: 'OpenCage (address search)',
   routes: 'Google Routes (prices)',
   fcm: 'Firebase (push)',
+  aeroapi: 'FlightAware (flights)',
 });
 
 /** @typedef {keyof typeof SERVICES} Service */

@@ -16,17 +16,21 @@ import { waitTurn } from './leases.js';
  * @property {{ userId: string }} redispatch
  * @property {{ rideId: string }} settle
  * @property {{ rideId: string }} resettle
- * @property {{ rideId: string, about: MailTopic, refundId?: string }} notice
+ * @property {{ rideId: string, about: MailTopic, id?: string, money?: Movement, hasCalendar?: boolean }} notice Those that 0.1.0 queued have no id.
  * @property {{ rideId: string, about: PushTopic, status: Status, at: number, message?: number, device?: string, tries?: number }} push
  * @property {{ rideId: string }} relay
+ * @property {{ id: string }} flight
+ * @property {{ rideId: string }} follow
  * @property {{ id: string }} letter
  * @property {{ rideId: string, id: string }} answer
  * @property {{ to: string, subject: string, text: string }} alert Names services and booking references, and no rider.
  * @property {{ token: string }} unvault
  * @property {{ userId: string }} erase
  *
- * @typedef {'ending' | 'card' | 'expiry' | 'moved' | 'refund' | 'extras' | 'waived'} MailTopic
- * @typedef {'confirmed' | 'assigned' | 'unassigned' | 'enRoute' | 'arrived' | 'completed' | 'message' | 'ending' | 'card' | 'expiry' | 'moved'} PushTopic
+ * @typedef {'ending' | 'card' | 'expiry' | 'moved' | 'flightMoved' | 'flightLost' | 'terminal'} CommonTopic
+ * @typedef {CommonTopic | 'booked' | 'edited' | 'cancelled' | 'receipt' | 'refund' | 'voided' | 'waived'} MailTopic
+ * @typedef {CommonTopic | 'confirmed' | 'assigned' | 'unassigned' | 'enRoute' | 'arrived' | 'waiting' | 'completed' | 'message'} PushTopic
+ * @typedef {{ transactionId: string, amount: number }} Movement
  * @typedef {keyof JobData} JobName
  * @typedef {{ [N in JobName]: { name: N, data: JobData[N], startAfter?: string, id?: string, singletonKey?: string } }[JobName]} Job
  * @typedef {{ [N in JobName]: (data: JobData[N]) => Promise<unknown> }} JobHandlers
@@ -49,9 +53,11 @@ const QUEUES = {
   // Rides that are in trouble wait in a queue of their own, so that they hold up no others.
   settle: { workers: 8, batchSize: 8, retryLimit: 0, expireInSeconds: 10 },
   resettle: { workers: 2, batchSize: 8, retryLimit: 0, expireInSeconds: 10, policy: 'short' },
-  notice: { workers: 2, batchSize: 8, retryDelay: 20, expireInSeconds: 60 },
+  notice: { workers: 2, batchSize: 16, retryDelay: 20, expireInSeconds: 60 },
   push: { workers: 4, batchSize: 100, retryDelay: 5, expireInSeconds: 20 },
   relay: { workers: 4, batchSize: 20, retryDelay: 2, expireInSeconds: 30 },
+  flight: { workers: 3, batchSize: 2, retryLimit: 0, expireInSeconds: 90, policy: 'short' },
+  follow: { workers: 2, batchSize: 8, retryDelay: 2, expireInSeconds: 30 },
   letter: { workers: 1, batchSize: 8, retryDelay: 20, expireInSeconds: 60 },
   answer: { workers: 1, batchSize: 8, retryDelay: 20, expireInSeconds: 60 },
   alert: { workers: 1, batchSize: 1, retryDelay: 20, expireInSeconds: 60 },

@@ -19,6 +19,7 @@ import { formatWait, iso } from './time.js';
 export const PACES = {
   strangersPerAddress: { most: 600, per: MINUTE },
   passkeyCallsPerAddress: { most: 1200, per: MINUTE },
+  alertsPerAddress: { most: 6000, per: MINUTE },
   requestsPerRider: { most: 1200, per: MINUTE },
   searchesPerRider: { most: 60, per: MINUTE },
   statementsPerRider: { most: 60, per: MINUTE },
@@ -48,6 +49,8 @@ export const QUOTAS = {
   declinesPerEmail: { most: 10, per: HOUR },
   declinesPerAddress: { most: 30, per: HOUR },
   searchesPerEmailDaily: { most: 1000, per: DAY },
+  flightLookupsPerEmailDaily: { most: 300, per: DAY },
+  flightsPerRiderDaily: { most: 600, per: DAY },
   quotesPerEmailDaily: { most: 2000, per: DAY },
 };
 

@@ -1,3 +1,4 @@
+import { createAeroApi } from './aeroApi/client.js';
 import { createGateway } from './braintree/gateway.js';
 import { createDispatch } from './dispatch.js';
 import { createFcm } from './fcm.js';
@@ -42,6 +43,9 @@ export const connectServices = (settings, { http, limits, log, health: { watched
   dispatch: watched('dispatch', createDispatch(settings.dispatch, http), ['send']),
   fcm: settings.fcm
     ? watched('fcm', createFcm(settings.fcm, http), ['send'], ({ is }) => is === 'later')
+    : null,
+  aeroApi: settings.aeroApi
+    ? watched('aeroapi', createAeroApi(settings.aeroApi, http), ['withId', 'departing', 'timetabled'])
     : null,
   roads: watched('routes', createRoads(settings.routes, http, limits), ['between']),
   geocoder: watched('opencage', createGeocoder(settings.opencage, http, limits), ['search', 'placeAt']),

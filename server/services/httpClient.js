@@ -11,25 +11,35 @@ export function createHttpClient() {
     headersTimeout: TIMEOUT_MS,
     bodyTimeout: TIMEOUT_MS,
   });
+
+  /**
+   * Rejects unless the status is 2xx, with that status as `code`, and the `reply`.
+   * @param {'GET' | 'POST' | 'PUT' | 'DELETE'} method
+   * @param {URL} url
+   * @param {{ headers?: Record<string, string>, body?: string }} [request] The body is JSON.
+   */
+  async function call(method, url, request = {}) {
+    const { statusCode, headers, body } = await agent.request({
+      origin: url.origin,
+      path: url.pathname + url.search,
+      method,
+      headers: { ...(request.body && { 'content-type': 'application/json' }), ...request.headers },
+      body: request.body,
+    });
+    const reply = { headers, text: await body.text() };
+    if (statusCode >= 300) throw Object.assign(new Error(`HTTP ${statusCode}`), { code: statusCode, reply });
+    return reply;
+  }
+
   return {
+    call,
+
     /**
-     * Resolves to the reply's text. Rejects unless the status is 2xx, with that status as `code`, and the `reply`.
+     * Resolves to the reply's text.
      * @param {URL} url
      * @param {{ headers: Record<string, string>, body: string }} [post] Without it, a GET.
      */
-    async send(url, post) {
-      const { statusCode, headers, body } = await agent.request({
-        origin: url.origin,
-        path: url.pathname + url.search,
-        method: post ? 'POST' : 'GET',
-        headers: post && { 'content-type': 'application/json', ...post.headers },
-        body: post?.body,
-      });
-      const text = await body.text();
-      if (statusCode >= 300)
-        throw Object.assign(new Error(`HTTP ${statusCode}`), { code: statusCode, reply: { headers, text } });
-      return text;
-    },
+    send: async (url, post) => (await call(post ? 'POST' : 'GET', url, post)).text,
     close: () => agent.destroy(),
   };
 }

@@ -1,3 +1,4 @@
+export const HEATHROW_5 = { address: 'Heathrow Terminal 5 (LHR)', lat: 51.4723, lng: -0.4877 };
 export const PLAZA = { address: 'The Plaza, 768 5th Avenue, New York', lat: 40.7646, lng: -73.9743 };
 export const JFK = { address: 'John F. Kennedy International Airport', lat: 40.6413, lng: -73.7781 };
 export const GRAND_CENTRAL = { address: 'Grand Central Terminal, New York', lat: 40.7527, lng: -73.9772 };

@@ -11,10 +11,10 @@ import { rememberGuest } from '../guests/guests.js';
 import { holdForRider, inTurn, isRiderAtGateway } from '../payments/holds.js';
 import { checkQuote, findQuote, spending, spendQuote, unspent } from '../quotes/store.js';
 import { customerOf } from '../riders/riders.js';
-import { kerbFields } from '../rides/kerb.js';
 import { newRide } from '../rides/lifecycle.js';
 import { findRide } from '../rides/store.js';
 import { checkedDetails } from './details.js';
+import { kerbFor } from './kerb.js';
 
 const findBooker = batchedById(async (db, ids) => {
   /** @type {import('kysely').RawBuilder<{ id: string, upcoming: number } & Parameters<typeof customerOf>[0]>} */
@@ -28,9 +28,9 @@ const findBooker = batchedById(async (db, ids) => {
 /**
  * @param {Context} context
  * @param {Payer} payer
- * @param {{ quoteId: string, paymentMethodId: string, details: RideDetails }} booking
+ * @param {{ quoteId: string, paymentMethodId: string, details: RideDetails, minutesAfterLanding?: number | null }} booking
  */
-export const bookRide = (context, payer, { quoteId, paymentMethodId, details: given }) =>
+export const bookRide = (context, payer, { quoteId, paymentMethodId, details: given, minutesAfterLanding }) =>
   inTurn(context, async () => {
     const { db, now } = context;
     const { userId } = payer;
@@ -46,7 +46,7 @@ export const bookRide = (context, payer, { quoteId, paymentMethodId, details: gi
       findBooker(db, userId).then(found),
     ]);
     if (booker.upcoming >= LIMITS.upcomingRides) throw new Problem('TOO_MANY_RIDES');
-    const kerb = { flightId: null, followed: null, ...kerbFields(context.markets, quote.trip.pickup, null) };
+    const kerb = await kerbFor(context, { ...quote.trip, ...details, userId, minutesAfterLanding });
 
     const ride = { id: quoteId, userId, market: quote.trip.market, fare: quote.fare };
     const request = {

@@ -24,10 +24,11 @@ import { tokenFor } from '../rides/share.js';
 import { findRideRow, withRides } from '../rides/store.js';
 import { reservationOf } from '../rides/view.js';
 import { checkedDetails } from './details.js';
+import { editedKerb } from './kerb.js';
 
 /**
- * @typedef {{ quoteId?: string, paymentMethodId?: string } & Partial<RideDetails>} Changes
- * @typedef {{ quote?: StoredQuote, card: Card, details: RideDetails }} Edit
+ * @typedef {{ quoteId?: string, paymentMethodId?: string, minutesAfterLanding?: number | null } & Partial<RideDetails>} Changes
+ * @typedef {{ quote?: StoredQuote, card: Card, details: RideDetails, kerb: Partial<import('../rides/lifecycle.js').Kerb> }} Edit
  */
 
 /** @param {Ride} ride */
@@ -39,6 +40,8 @@ const stale = (ride) => new Problem('VERSION_STALE', { reservation: reservationO
  */
 const haveSameChoices = (one, other) =>
   one.quoteId === other.quoteId &&
+  one.toldPickupAt === other.toldPickupAt &&
+  one.meeting?.terminal === other.meeting?.terminal &&
   one.paymentMethodId === other.paymentMethodId &&
   haveSameDetails(one, other);
 
@@ -48,7 +51,7 @@ const haveSameChoices = (one, other) =>
  * @param {number} now
  * @returns {Ride}
  */
-function edited(ride, { quote, card, details }, now) {
+function edited(ride, { quote, card, details, kerb }, now) {
   if (awaitsItsEnding(ride)) throw new Problem('CARD_LOCKED');
   const paid = { ...ride, ...cardFields(card, ride) };
   if (!quote && haveSameDetails(ride, details)) {
@@ -60,6 +63,7 @@ function edited(ride, { quote, card, details }, now) {
     ...paid,
     ...(quote && quotedFields(quote, now, ride)),
     ...details,
+    ...kerb,
     shareToken: tokenFor(details, ride),
     dispatchSequence: ride.dispatchSequence + 1,
   };
@@ -88,15 +92,24 @@ function needsNewHold(before, after, changes) {
  * @param {Changes} changes
  * @returns {Promise<Edit>}
  */
-async function readEdit({ db, markets, now }, ride, changes) {
+async function readEdit(context, ride, changes) {
+  const { db, markets, now } = context;
   const { quoteId = ride.quoteId, paymentMethodId = ride.paymentMethodId } = changes;
   const card = await riderCard(db, ride.userId, paymentMethodId, 'paymentMethodId');
   const quote =
     quoteId === ride.quoteId
       ? undefined
       : checkQuote(ownedBy(await findQuote(db, quoteId), ride.userId), now());
-  const details = checkedDetails(markets, detailsOf(ride, changes), (quote?.trip ?? ride).pickup, ride);
-  return { card, quote, details };
+  const trip = quote?.trip ?? { ...ride, pickupAt: ride.type === 'ON_DEMAND' ? null : ride.pickupAt };
+  const details = checkedDetails(markets, detailsOf(ride, changes), trip.pickup, ride);
+  const { userId } = ride;
+  const { minutesAfterLanding } = changes;
+  return {
+    card,
+    quote,
+    details,
+    kerb: await editedKerb(context, ride, { ...trip, ...details, userId, minutesAfterLanding }),
+  };
 }
 
 /**

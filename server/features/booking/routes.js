@@ -16,7 +16,7 @@ import { editRide } from './edit.js';
 import { removeCard } from './removeCard.js';
 
 const QUOTED_FIELDS = ['pickup', 'dropoff', 'pickupAt', 'classCode'];
-const minutesAfterLanding = countField.max(LIMITS.minutesAfterLanding).nullable();
+const flightFields = { minutesAfterLanding: countField.max(LIMITS.minutesAfterLanding).nullable() };
 const response = { 200: reservationReply };
 
 const BOOK = {
@@ -24,7 +24,7 @@ const BOOK = {
     quoteId: idField.required(),
     paymentMethodId: idField.required(),
     ...rideDetailFields,
-    minutesAfterLanding,
+    ...flightFields,
     ...proofFields,
   }),
   response,
@@ -37,12 +37,13 @@ const EDIT = {
     quoteId: idField,
     paymentMethodId: idField,
     ...rideDetailFields,
-    minutesAfterLanding,
+    ...flightFields,
     ...proofFields,
   })
     // Ignoring these would leave the rider believing in a pickup that was never changed.
-    .test('quoted', ({ quoteId }, { originalValue, createError }) => {
-      const path = QUOTED_FIELDS.find((name) => name in originalValue);
+    .test('quoted', ({ quoteId, flightNumber, minutesAfterLanding }, { originalValue, createError }) => {
+      const movesPickup = minutesAfterLanding != null && flightNumber === undefined;
+      const path = movesPickup ? 'minutesAfterLanding' : QUOTED_FIELDS.find((name) => name in originalValue);
       return !path || quoteId !== undefined || createError({ path, message: 'QUOTE_NEEDED' });
     }),
   response,
@@ -60,8 +61,8 @@ const REMOVE_CARD = {
  */
 export function bookingRoutes(api, context) {
   api.post('/reservations', { schema: BOOK }, async (request) => {
-    const { quoteId, paymentMethodId } = request.body;
-    const booking = { quoteId, paymentMethodId, details: detailsOf(request.body) };
+    const { quoteId, paymentMethodId, minutesAfterLanding } = request.body;
+    const booking = { quoteId, paymentMethodId, minutesAfterLanding, details: detailsOf(request.body) };
     return reservationOf(await bookRide(context, payerOf(context, request, request.body), booking));
   });
 

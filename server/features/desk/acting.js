@@ -13,6 +13,7 @@ import { iso } from '../../platform/time.js';
 import { formOf } from '../pages/page.js';
 import { questionsOf } from '../questions/questions.js';
 import { riderWithEmail } from '../riders/riders.js';
+import { mailJob } from '../rides/news.js';
 import { findRideAndRider, withRides } from '../rides/store.js';
 import { ACTS } from './acts.js';
 import { answerIn, messageOf, reasonIn, refusal } from './typed.js';
@@ -92,7 +93,7 @@ async function rideTask(context, request, form) {
         const plan = planFor(ride);
         if (plan.amount !== amount) throw overtaken();
         await save(ride, { ...plan.after, deskActs: ride.deskActs + 1 });
-        if (plan.mail) jobs.push({ name: 'notice', data: { rideId: id, about: plan.mail } });
+        if (plan.mail) jobs.push(mailJob(id, plan.mail));
       }),
   };
 }

@@ -171,7 +171,6 @@ function settingExtras(ride, extras, verb) {
     amount,
     button: `${verb} ${sum(ride, amount)}`,
     effect,
-    ...(change > 0 && { mail: 'extras' }),
   };
 }
 

@@ -22,7 +22,11 @@ const KINDS = {
   assigned: 'assigned',
   unassigned: 'assigned',
   moved: 'confirmed',
+  flightMoved: 'flight',
+  flightLost: 'flight',
+  terminal: 'flight',
   enRoute: 'enRoute',
+  waiting: 'arrived',
   arrived: 'arrived',
   completed: 'completed',
   ending: 'cancelled',
@@ -54,7 +58,7 @@ async function pushFor({ db, now }, { rideId, about, status, at, message = 0 }) 
   const row = await findRideAndRider(db, rideId);
   const lifeMs = at + PUSH_LIFE - now();
   const kind = KINDS[about];
-  const isOfStatus = kind !== 'message' && kind !== 'payment' && about !== 'moved';
+  const isOfStatus = kind !== 'message' && kind !== 'payment' && kind !== 'flight' && about !== 'moved';
   if (!row || lifeMs <= 0 || (isOfStatus && row.record.status !== status)) return null;
   const ride = row.record;
   const locale = localeOf(row);

@@ -1,5 +1,6 @@
 /** @import { Context } from '../../context.js' */
 /** @import { Database } from '../../platform/database/tables.js' */
+import { compose } from '../mail/compose.js';
 import { localeOf } from '../riders/riders.js';
 import { referenceOf } from '../rides/reference.js';
 import { findRideAndRider } from '../rides/store.js';
@@ -27,13 +28,16 @@ export async function sendAnswer({ db, mailer, markets }, { rideId, id }) {
   const row = await findRideAndRider(db, rideId);
   const question = await questionsOf(db, rideId).where('id', '=', id).executeTakeFirst();
   if (!row || !question?.answer) return;
-  const { t } = localeOf(row);
+  const { t, language } = localeOf(row);
   const { market } = row.record;
   const quoted = question.text.replace(/^/gm, '> ');
   await mailer.sendUnlessRefused({
     to: row.email,
     replyTo: markets.find((each) => each.id === market.id)?.operator.email ?? undefined,
-    subject: t('mail.answer.subject', { reference: referenceOf(rideId) }),
-    text: `${question.answer}\n\n${market.operator.name}\n\n${t('mail.answer.asked')}\n${quoted}\n`,
+    ...compose({
+      language,
+      subject: t('mail.answer.subject', { reference: referenceOf(rideId) }),
+      paragraphs: [question.answer, market.operator.name, `${t('mail.answer.asked')}\n${quoted}`],
+    }),
   });
 }

@@ -11,6 +11,7 @@ import { anyOf } from '../../platform/database/batched.js';
 import { networkOf } from '../../platform/limits.js';
 import { Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
+import { compose } from '../mail/compose.js';
 
 /**
  * @typedef {object} Claim
@@ -75,8 +76,14 @@ export async function sendCode(context, claim, { ip }, language) {
   try {
     await mailer.send({
       to: email,
-      subject: t(`mail.codes.${purpose}.subject`),
-      text: `${t(`mail.codes.${purpose}.lead`, { code })}\n\n${t('mail.codes.terms', { minutes: CODE_MINUTES })}\n`,
+      ...compose({
+        language,
+        subject: t(`mail.codes.${purpose}.subject`),
+        paragraphs: [
+          t(`mail.codes.${purpose}.lead`, { code }),
+          t('mail.codes.terms', { minutes: CODE_MINUTES }),
+        ],
+      }),
     });
   } catch (error) {
     await db.deleteFrom('codes').where('id', '=', id).execute();

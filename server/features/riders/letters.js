@@ -3,6 +3,7 @@
 /** @import { Database, Tables } from '../../platform/database/tables.js' */
 /** @import { Job } from '../../platform/jobs.js' */
 import { v7 as newId } from 'uuid';
+import { compose } from '../mail/compose.js';
 import { localeOf } from './riders.js';
 
 /**
@@ -30,11 +31,14 @@ export async function sendLetter({ db, mailer }, id) {
     .executeTakeFirst();
   if (!letter) return;
   const { about, to, email } = letter;
-  const { t } = localeOf(letter);
+  const { t, language } = localeOf(letter);
   await mailer.sendUnlessRefused({
     to,
-    subject: t(`mail.letters.${about}.subject`),
-    text: `${t(`mail.letters.${about}.text`, { email })}\n`,
+    ...compose({
+      language,
+      subject: t(`mail.letters.${about}.subject`),
+      paragraphs: t(`mail.letters.${about}.text`, { email }).split('\n\n'),
+    }),
   });
   await db.deleteFrom('letters').where('id', '=', id).execute();
 }

@@ -20,10 +20,10 @@ import { classCodeReply, fareReply, routeReply } from '../quotes/schemas.js';
 const STATUSES = [...JOURNEY, 'CANCELLED', 'NO_SHOW'];
 export const statusReply = oneOf(STATUSES);
 
-export const flightFields = {
+export const flightReply = {
   number: text,
   airline: orNull(text),
-  origin: shape({ code: orNull(text), name: orNull(text) }),
+  origin: shape({ code: orNull(text), name: orNull(text), timezone: orNull(text) }),
   airport: text,
   terminal: orNull(text),
   departsAt: orNull(instant),
@@ -85,7 +85,7 @@ export const reservationSchema = {
     fare: fareReply,
     route: orNull(routeReply),
     ...describedBy(rideDetailFields),
-    flight: orNull(shape({ ...flightFields, minutesAfterLanding: integer, freeToCancel: flag })),
+    flight: orNull(shape({ ...flightReply, minutesAfterLanding: integer, freeToCancel: flag })),
     meeting: orNull(
       shape({ airport: text, terminal: orNull(text), instructions: orNull(text), signName: orNull(text) }),
     ),

@@ -13,7 +13,7 @@ import { unlessExplained } from './payment.js';
 import { reservationOf } from './view.js';
 
 /**
- * @typedef {object} RideTransaction Locks are taken in one order: rider, card, ride, quote, gateway call.
+ * @typedef {object} RideTransaction Locks are taken in one order: rider, card, flight, ride, quote, gateway call.
  * @property {Database} trx
  * @property {Job[]} jobs
  * @property {import('../../platform/database/writes.js').Write} write
@@ -68,7 +68,7 @@ export const findRideAndRider = batchedById((db, ids) =>
   rideRecords(db)
     .innerJoin('users', 'users.id', 'rides.userId')
     .select(['rides.id', 'email', 'firstName', 'lastName', 'phoneE164', 'deletionRequestedAt'])
-    .select(['chosenLanguage', 'phoneLocale'])
+    .select(['chosenLanguage', 'phoneLocale', 'switchedOff'])
     .where('rides.id', '=', anyOf(ids))
     .execute(),
 );

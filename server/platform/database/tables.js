@@ -35,6 +35,7 @@
  *   concern: import('../../features/rides/concerns.js').Concern | null, concernAt: string | null,
  *   flightId: string | null, shareToken: string | null, record: Ride }} rides
  * @property {{ rideId: string, id: string }} mailed
+ * @property {import('../../features/flights/store.js').FlightTable} flights
  * @property {Question & { rideId: string }} questions
  * @property {import('../../features/rides/entries.js').Entry} entries
  * @property {{ tokenHash: string, email: string, expiresAt: string }} deskSessions

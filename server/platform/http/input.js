@@ -45,6 +45,9 @@ export const countField = number().strict().integer().min(0).max(Number.MAX_SAFE
 export const instantField = textField
   .meta({ format: 'date-time' })
   .test('instant', 'TIME_INVALID', (text) => text == null || isInstant(text));
+export const dayField = textField
+  .meta({ format: 'date' })
+  .test('day', 'INVALID', (text) => text == null || isInstant(`${text}T00:00Z`));
 export const latField = number().min(-90).max(90);
 export const lngField = number().min(-180).max(180);
 export const pointFields = { lat: latField.strict().required(), lng: lngField.strict().required() };

@@ -34,6 +34,13 @@ export function wallClockAt(instant, timezone) {
 }
 
 /**
+ * The date in the zone at that instant, as `YYYY-MM-DD`.
+ * @param {string | number} instant
+ * @param {string} timezone
+ */
+export const dayAt = (instant, timezone) => wallClockAt(instant, timezone).split('T')[0];
+
+/**
  * Every instant at which clocks in the zone read `wallClock`, earliest first: none when a clock
  * change skips that time, two when it repeats it.
  * @param {string} wallClock `YYYY-MM-DDTHH:mm`

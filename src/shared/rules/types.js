@@ -54,7 +54,7 @@
  * @typedef {object} Flight
  * @property {string} number The operating flight's.
  * @property {string | null} airline
- * @property {{ code: string | null, name: string | null }} origin
+ * @property {{ code: string | null, name: string | null, timezone: string | null }} origin
  * @property {string} airport
  * @property {string | null} terminal
  * @property {string | null} departsAt

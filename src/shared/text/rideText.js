@@ -1,6 +1,5 @@
 /** @import { Locale } from './locale.js' */
 /** @import { CardFace, Reservation } from '../rules/types.js' */
-/** @import { Draft } from '../trips.js' */
 import { DAY } from '../rules/limits.js';
 import { isAssignmentPending } from '../rules/status.js';
 import { formatInstant, formatMoney, twoSentences } from './format.js';
@@ -36,7 +35,7 @@ const holdLife = (card) => (card?.brand === 'Visa' ? 8 : 7) * DAY;
 /**
  * A hold is kept only if it outlasts the pickup by a day. Otherwise it is placed a day before.
  * @param {Locale} locale
- * @param {Draft['when']} when
+ * @param {{ instant: string } | null} when
  * @param {CardFace | undefined} card
  * @param {number} now
  */

@@ -44,6 +44,7 @@ const FLIGHTS = `
     "trackingId" text,
     "hintedId" text,
     "alertId" text,
+    "alertTries" integer not null default 0,
     "isAtGate" boolean not null default false,
     "isStirred" boolean not null default false,
     "calls" integer not null default 0,

@@ -37,16 +37,59 @@ export const server = {
         text: 'We have your request to delete your account. You are signed out everywhere, and your upcoming rides are cancelled.\n\nAnything that you still owe, including tolls on a ride of the last 24 hours, is charged to your card first. Your details are erased within 30 days, except for the amounts that the law requires us to keep.',
       },
     },
+    calendar: 'Car to {{place}}',
+    localTime: '{{time}} local time',
+    minutes: '{{minutes}} minutes',
+    meeting: 'Where to meet',
     ride: {
-      reference: 'Booking reference: {{reference}}',
-      pickup: 'Pickup: {{address}}',
-      dropoff: 'Drop-off: {{address}}',
-      time: 'Time: {{time}} local time',
-      passenger: 'Passenger: {{name}}',
+      reference: 'Booking reference',
+      receipt: 'Receipt number',
+      pickup: 'Pickup',
+      dropoff: 'Drop-off',
+      time: 'Time',
+      passenger: 'Passenger',
+      flight: 'Flight',
+      vehicle: 'Class',
+      card: 'Card',
+      terminal: 'Terminal',
+      sign: 'Name on the sign',
+      freeWaiting: 'Free waiting',
     },
   },
   notices: {
     forGuest: '{{name}}: {{title}}',
+    booked: {
+      title: 'Your ride is booked',
+      price: 'The fixed price is {{total}}, charged after the ride.',
+      free: 'You can cancel free until {{time}} local time.',
+      follows: 'We follow flight {{flight}}, and the pickup moves with it at no cost.',
+    },
+    edited: { title: 'Your ride has been changed' },
+    receipt: {
+      title: 'Your receipt',
+      text: 'We have charged {{amount}} to your {{brand}} ending {{last4}}.',
+    },
+    waiting: {
+      title: 'Free waiting ends in 5 minutes',
+      text: 'Your chauffeur waits free until {{time}}. Call or send a message if you need longer.',
+    },
+    flightMoved: {
+      title: 'Your pickup has moved with your flight',
+      text: 'Flight {{flight}} has a new arrival time, so pickup is now on {{time}} local time. The price is the same.',
+    },
+    flightCancelled: {
+      title: 'Your flight is reported cancelled',
+      text: 'Flight {{flight}} is reported cancelled. Your ride is still booked, and you can cancel it free of charge.',
+    },
+    flightDiverted: {
+      title: 'Your flight has been diverted',
+      text: 'Flight {{flight}} has been diverted. Your ride is still booked, and you can cancel it free of charge.',
+    },
+    terminal: {
+      title: 'Your meeting point has changed',
+      text: 'Flight {{flight}} arrives at {{place}}, and your chauffeur will meet you there.',
+      named: 'Terminal {{code}}',
+    },
     confirmed: {
       title: 'Your ride is confirmed',
       text: 'Pickup is on {{time}}, at {{place}}.',
@@ -70,6 +113,7 @@ export const server = {
     },
     cancelled: {
       title: 'Your ride was cancelled',
+      fee: 'The cancellation fee is {{fee}}.',
     },
     noShow: {
       title: 'Your chauffeur could not find you',
@@ -106,7 +150,11 @@ export const server = {
     },
     extras: {
       title: 'Extras were added to your ride',
-      text: 'Tolls, waiting and extra stops came to {{amount}}, which is charged to your {{brand}} ending {{last4}}. Your receipt has the details.',
+      text: 'We have charged {{amount}} for tolls, waiting or extra stops to your {{brand}} ending {{last4}}.',
+    },
+    voided: {
+      title: 'Your receipt has been corrected',
+      text: 'We have withdrawn a charge of {{amount}} before it was taken. Your bank may show it for some days.',
     },
     waived: {
       title: 'You have nothing more to pay',

@@ -147,16 +147,56 @@ export const server = {
         text: 'Hemos recibido su solicitud de eliminar su cuenta. Se ha cerrado su sesión en todas partes y sus próximos viajes se han cancelado.\n\nLo que aún deba, incluidos los peajes de un viaje de las últimas 24 horas, se cobrará antes a su tarjeta. Sus datos se borrarán en un plazo de 30 días, salvo los importes que la ley nos obliga a conservar.',
       },
     },
+    calendar: 'Coche a {{place}}',
+    localTime: '{{time}}, hora local',
+    minutes: '{{minutes}} minutos',
+    meeting: 'Punto de encuentro',
     ride: {
-      reference: 'Referencia de la reserva: {{reference}}',
-      pickup: 'Recogida: {{address}}',
-      dropoff: 'Destino: {{address}}',
-      time: 'Hora: {{time}}, hora local',
-      passenger: 'Pasajero: {{name}}',
+      reference: 'Referencia de la reserva',
+      receipt: 'Número de recibo',
+      pickup: 'Recogida',
+      dropoff: 'Destino',
+      time: 'Hora',
+      passenger: 'Pasajero',
+      flight: 'Vuelo',
+      vehicle: 'Clase',
+      card: 'Tarjeta',
+      terminal: 'Terminal',
+      sign: 'Nombre en el cartel',
+      freeWaiting: 'Espera gratuita',
     },
   },
   notices: {
     forGuest: '{{name}}: {{title}}',
+    booked: {
+      title: 'Su viaje está reservado',
+      price: 'El precio fijo es de {{total}} y se cobra después del viaje.',
+      free: 'Puede cancelar gratis hasta el {{time}}, hora local.',
+      follows: 'Seguimos el vuelo {{flight}} y la recogida se ajusta a él sin cargo.',
+    },
+    edited: { title: 'Su viaje se ha modificado' },
+    receipt: { title: 'Su recibo', text: 'Hemos cobrado {{amount}} a su {{brand}} terminada en {{last4}}.' },
+    waiting: {
+      title: 'La espera gratuita termina en 5 minutos',
+      text: 'Fin de la espera gratuita: {{time}}. Llame o escriba a su chófer si necesita más tiempo.',
+    },
+    flightMoved: {
+      title: 'Su recogida se ha ajustado a su vuelo',
+      text: 'El vuelo {{flight}} tiene una nueva hora de llegada, así que la recogida es ahora el {{time}}, hora local. El precio no cambia.',
+    },
+    flightCancelled: {
+      title: 'Su vuelo figura como cancelado',
+      text: 'El vuelo {{flight}} figura como cancelado. Su viaje sigue reservado y puede cancelarlo sin cargo.',
+    },
+    flightDiverted: {
+      title: 'Su vuelo ha sido desviado',
+      text: 'El vuelo {{flight}} ha sido desviado. Su viaje sigue reservado y puede cancelarlo sin cargo.',
+    },
+    terminal: {
+      title: 'Su punto de encuentro ha cambiado',
+      text: 'El vuelo {{flight}} llega a {{place}} y su chófer le esperará allí.',
+      named: 'Terminal {{code}}',
+    },
     confirmed: {
       title: 'Su viaje está confirmado',
       text: 'La recogida es el {{time}}, en {{place}}.',
@@ -180,6 +220,7 @@ export const server = {
     },
     cancelled: {
       title: 'Su viaje se ha cancelado',
+      fee: 'El cargo por cancelación es de {{fee}}.',
     },
     noShow: {
       title: 'Su chófer no pudo encontrarle',
@@ -216,7 +257,11 @@ export const server = {
     },
     extras: {
       title: 'Se han añadido extras a su viaje',
-      text: 'Los peajes, la espera y las paradas suman {{amount}}, que se cobran a su {{brand}} terminada en {{last4}}. El recibo tiene el detalle.',
+      text: 'Hemos cobrado {{amount}} por peajes, espera o paradas adicionales a su {{brand}} terminada en {{last4}}.',
+    },
+    voided: {
+      title: 'Hemos corregido su recibo',
+      text: 'Hemos anulado un cargo de {{amount}} antes de cobrarlo. Su banco puede seguir mostrándolo unos días.',
     },
     waived: {
       title: 'No tiene nada más que pagar',

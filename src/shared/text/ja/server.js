@@ -150,16 +150,56 @@ export const server = {
         text: 'アカウント削除のご依頼を受け付けました。すべての端末でログアウトされ、今後の予約はキャンセルされました。\n\n過去24時間の乗車の通行料など、未払いの料金は先にカードへ請求されます。法令で保存が必要な金額の記録を除き、お客様の情報は30日以内に消去されます。',
       },
     },
+    calendar: '{{place}}への送迎',
+    localTime: '{{time}}（現地時間）',
+    minutes: '{{minutes}}分',
+    meeting: '待ち合わせ',
     ride: {
-      reference: '予約番号：{{reference}}',
-      pickup: '乗車地：{{address}}',
-      dropoff: '降車地：{{address}}',
-      time: '日時：{{time}}（現地時間）',
-      passenger: 'ご乗車の方：{{name}}',
+      reference: '予約番号',
+      receipt: '領収書番号',
+      pickup: '乗車地',
+      dropoff: '降車地',
+      time: '日時',
+      passenger: '乗車される方',
+      flight: '便名',
+      vehicle: 'クラス',
+      card: 'カード',
+      terminal: 'ターミナル',
+      sign: 'ボードのお名前',
+      freeWaiting: '無料待機時間',
     },
   },
   notices: {
     forGuest: '{{name}} 様：{{title}}',
+    booked: {
+      title: 'ご予約を承りました',
+      price: '料金は定額の{{total}}で、乗車後に請求します。',
+      free: '{{time}}（現地時間）まで無料でキャンセルできます。',
+      follows: '{{flight}}便の運航状況に合わせて、追加料金なしでお迎え時刻を調整します。',
+    },
+    edited: { title: 'ご予約を変更しました' },
+    receipt: { title: '領収書', text: '{{amount}}を{{brand}}（末尾{{last4}}）に請求しました。' },
+    waiting: {
+      title: '無料待機はあと5分で終了します',
+      text: '{{time}}まで無料でお待ちします。お時間がかかる場合は、電話またはメッセージでお知らせください。',
+    },
+    flightMoved: {
+      title: 'フライトに合わせてお迎え時刻を変更しました',
+      text: '{{flight}}便の到着時刻が変わったため、お迎えは{{time}}（現地時間）になります。料金は変わりません。',
+    },
+    flightCancelled: {
+      title: 'ご搭乗便が欠航と報告されています',
+      text: '{{flight}}便は欠航と報告されています。ご予約はそのまま残っており、無料でキャンセルできます。',
+    },
+    flightDiverted: {
+      title: 'ご搭乗便の目的地が変更されました',
+      text: '{{flight}}便の目的地が変更されました。ご予約はそのまま残っており、無料でキャンセルできます。',
+    },
+    terminal: {
+      title: '待ち合わせ場所が変わりました',
+      text: '{{flight}}便は{{place}}に到着します。ドライバーもそちらでお待ちします。',
+      named: 'ターミナル{{code}}',
+    },
     confirmed: {
       title: '予約が確定しました',
       text: '{{time}}に{{place}}へお迎えにあがります。',
@@ -183,6 +223,7 @@ export const server = {
     },
     cancelled: {
       title: '予約がキャンセルされました',
+      fee: 'キャンセル料は{{fee}}です。',
     },
     noShow: {
       title: 'ドライバーがお客様にお会いできませんでした',
@@ -219,7 +260,11 @@ export const server = {
     },
     extras: {
       title: '追加料金が発生しました',
-      text: '通行料、待機料金、立ち寄り料金の合計{{amount}}を{{brand}}（末尾{{last4}}）に請求します。詳細は領収書をご覧ください。',
+      text: '通行料、待機料金、立ち寄り料金として{{amount}}を{{brand}}（末尾{{last4}}）に請求しました。',
+    },
+    voided: {
+      title: '領収書を訂正しました',
+      text: '{{amount}}の請求を確定前に取り消しました。明細には数日間表示されることがあります。',
     },
     waived: {
       title: 'これ以上のお支払いはありません',

@@ -1,0 +1,65 @@
+// What an email shows of a ride, below its news.
+/** @import { Locale } from '../../../src/shared/text/locale.js' */
+/** @import { Content, Fact } from '../mail/compose.js' */
+/** @import { Ride } from '../rides/record.js' */
+import { isOpen } from '../../../src/shared/rules/status.js';
+import { cardName, formatInstant } from '../../../src/shared/text/format.js';
+import { receiptOf } from '../../../src/shared/text/receiptOf.js';
+import { referenceOf } from '../rides/reference.js';
+import { meetingOf, reservationOf } from '../rides/view.js';
+
+/** @typedef {(locale: Locale, ride: Ride) => Required<Pick<Content, 'sections' | 'footer'>>} Details */
+
+/**
+ * @param {Locale} locale
+ * @param {Record<string, string | null | undefined>} values By the name of their label. Empty ones are left out.
+ * @returns {Fact[]}
+ */
+const factsOf = ({ t }, values) =>
+  Object.entries(values).flatMap(([name, value]) => (value ? { label: t(`mail.ride.${name}`), value } : []));
+
+/** @type {Details} */
+export function rideDetails(locale, ride) {
+  const { t } = locale;
+  const meeting = isOpen(ride.status) ? meetingOf(ride) : null;
+  const trip = factsOf(locale, {
+    time: t('mail.localTime', {
+      time: formatInstant(locale, ride.pickupAt, ride.pickupTimezone, 'dateAndClock'),
+    }),
+    pickup: ride.pickup.address,
+    dropoff: ride.dropoff.address,
+    passenger: ride.passengerName,
+    flight: ride.flightNumber,
+    vehicle: t(`classes.${ride.classCode}`),
+    card: isOpen(ride.status) ? cardName(locale, ride.card) : null,
+    reference: referenceOf(ride.id),
+  });
+  const kerb = factsOf(locale, {
+    terminal: meeting?.terminal,
+    sign: meeting?.signName,
+    freeWaiting: meeting && t('mail.minutes', { minutes: ride.freeWaitingMinutes }),
+  });
+  return {
+    sections: [{ facts: trip }, { title: t('mail.meeting'), facts: kerb, note: meeting?.instructions }],
+    footer: [ride.market.operator.name],
+  };
+}
+
+/** @type {Details} */
+export function receiptDetails(locale, ride) {
+  const { t } = locale;
+  const receipt = receiptOf(locale, reservationOf(ride));
+  return {
+    sections: [
+      { facts: [...factsOf(locale, { receipt: receipt.number }), ...receipt.customer] },
+      { title: t('receipt.charges'), facts: receipt.lines, total: receipt.total, note: receipt.chargeNote },
+      { title: t('receipt.payment'), facts: receipt.payments, note: receipt.paymentNote },
+      {
+        title: t('ride.trip'),
+        facts: [...factsOf(locale, { reference: referenceOf(ride.id) }), ...receipt.stops, ...receipt.trip],
+        note: receipt.zoneNote,
+      },
+    ],
+    footer: [receipt.operator.name, ...receipt.operator.details],
+  };
+}

@@ -1,0 +1,149 @@
+import ICAL from 'ical.js';
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { sendNotice } from '../../../server/features/notices/mail.js';
+import { DAY, HOUR } from '../../../src/shared/rules/limits.js';
+import { ok, refused } from '../../support/clients.js';
+import { PLAZA } from '../../support/places.js';
+import { dollars, useStack } from '../../support/useStack.js';
+
+function entryIn({ attachments }) {
+  const part = attachments.find(({ contentType }) => contentType === 'text/calendar');
+  const calendar = new ICAL.Component(ICAL.parse(part.content));
+  const event = new ICAL.Event(calendar.getFirstSubcomponent('vevent'));
+  const { uid, sequence, location, summary, startDate } = event;
+  return {
+    method: calendar.getFirstPropertyValue('method'),
+    uid,
+    sequence,
+    location,
+    summary,
+    at: startDate.toJSDate().toISOString(),
+  };
+}
+
+describe('emails', () => {
+  const stack = useStack();
+  /** All but the sign-in code. */
+  const inbox = async ({ email }) => (await stack.drain().then(() => stack.mail(email))).slice(1);
+  const subjects = async (rider) => (await inbox(rider)).map(({ subject }) => subject);
+  const onTheHour = (ahead) => new Date(Math.ceil((stack.now() + ahead) / HOUR) * HOUR).toISOString();
+
+  test('keep one calendar entry through a booking, an edit, a move and a cancellation', async () => {
+    const rider = await stack.signUp();
+    const times = [DAY, 2 * DAY, 3 * DAY].map(onTheHour);
+    const ride = await rider.book({ pickupAt: times[0] });
+    await stack.drive(ride, 'CONFIRMED');
+    await ok(rider.edit(ride, { quoteId: (await rider.quote({ pickupAt: times[1] })).id }));
+    await stack.drain();
+    await stack.drive(ride, { pickupAt: times[2] });
+    await ok(rider.cancel(ride));
+
+    const mails = await inbox(rider);
+    const entries = mails.map(entryIn);
+    assert.deepEqual(
+      entries.map(({ method, uid, at }, index) => [mails[index].subject, method, uid, at]),
+      [
+        ['Your ride is booked', 'REQUEST', ride.id, times[0]],
+        ['Your ride has been changed', 'REQUEST', ride.id, times[1]],
+        ['Your pickup time has changed', 'REQUEST', ride.id, times[2]],
+        ['Your ride was cancelled', 'CANCEL', ride.id, times[2]],
+      ],
+    );
+    assert.ok(entries.slice(1).every(({ sequence }, index) => sequence > entries[index].sequence));
+    for (const body of [mails[0].text, mails[0].html])
+      assert.ok(body.includes(ride.reference) && body.includes(`$${dollars(ride.fare.total)}`), body);
+  });
+
+  test("are in the rider's language, and keep what people typed as text", async () => {
+    const address = '<img src=x> Gate; 1, "A" \\n END:VEVENT';
+    for (const [language, subject] of [
+      ['es', /Su viaje está reservado/],
+      ['ja', /ご予約を承りました/],
+    ]) {
+      const rider = await stack.signUp({ profile: { language } });
+      const guest = { passengerName: '<b>Ana</b>', passengerPhone: '+12125550147' };
+      await rider.book({ pickup: { ...PLAZA, address }, pickupAt: stack.ahead(DAY) }, guest);
+      const [mail] = await inbox(rider);
+      assert.match(mail.subject, subject);
+      assert.match(mail.html, RegExp(`lang="${language}"[^]*&lt;img src=x&gt;`));
+      assert.doesNotMatch(mail.html + mail.text, /mail\.|notices\.|\{\{|undefined/);
+      assert.doesNotMatch(mail.html, /<img|<b>/);
+      assert.equal(entryIn(mail).location, address);
+    }
+  });
+
+  test('bring a receipt for every charge and refund, even with the others switched off', async () => {
+    const rider = await stack.signUp({
+      profile: { billingDetails: ' Analytical Engines Ltd\r\n\r\n1 Example Row ' },
+    });
+    assert.equal(
+      (await ok(rider.api('PATCH', '/me/notifications', { bookingEmails: false }))).bookingEmails,
+      false,
+    );
+    const ride = await rider.book({ pickupAt: stack.ahead(2 * HOUR) });
+    await ok(rider.api('PATCH', `/reservations/${ride.id}/receipt`, { expenseReference: 'PO 4711' }));
+    await stack.drive(ride, { pickupAt: stack.ahead(3 * HOUR) }, 'ASSIGNED', 'COMPLETED');
+    await stack.drive(ride, { extras: [{ kind: 'TOLL', amount: 650 }] });
+    await stack.drive(ride, { extras: [{ kind: 'TOLL', amount: 500 }] });
+    await stack.advance(2 * HOUR);
+    await stack.drive(ride, { extras: [{ kind: 'TOLL', amount: 100 }] });
+
+    const mails = await inbox(rider);
+    assert.deepEqual(
+      mails.map(({ subject, text }) => [subject, text.match(/\$([\d.]+\d)/)[1]]),
+      [
+        ['Your receipt', dollars(ride.fare.total)],
+        ['Extras were added to your ride', '6.50'],
+        ['Your receipt has been corrected', '6.50'],
+        ['Extras were added to your ride', '5.00'],
+        ['We have refunded you', '4.00'],
+      ],
+    );
+    for (const words of [
+      'Ada Lovelace',
+      'Analytical Engines Ltd\n1 Example Row',
+      'PO 4711',
+      'Sales tax 8.875%',
+      '00-0000001',
+    ])
+      assert.ok(mails[0].text.includes(words), words);
+  });
+
+  test('bring a receipt for a cancellation fee', async () => {
+    const { rider, ride, base } = await stack.booked();
+    await ok(rider.cancel(ride, base));
+    const [receipt, ...others] = await inbox(rider);
+    assert.deepEqual([receipt.text.includes(`Cancellation fee: $${dollars(base)}`), others], [true, []]);
+  });
+
+  test('go once, through an outage of the mail server and a job that runs again', async () => {
+    const rider = await stack.signUp();
+    await stack.fault({ service: 'smtp', mode: 'refuse', times: 2 });
+    const ride = await rider.book({ pickupAt: stack.ahead(DAY) });
+    const [{ messageId }] = await inbox(rider);
+    await sendNotice(stack.context, { rideId: ride.id, about: 'booked', id: messageId.match(/<(.*)@/)[1] });
+    assert.deepEqual(await subjects(rider), ['Your ride is booked']);
+  });
+
+  test('a receipt keeps the customer of its day, and only its rider can change it', async () => {
+    const { rider, ride } = await stack.booked({ events: ['ASSIGNED', 'COMPLETED'] });
+    const open = await rider.book();
+    await ok(rider.api('PATCH', '/me', { lastName: 'King', billingDetails: 'Ockham Park' }));
+    await stack.drain();
+    const customers = await Promise.all(
+      [ride, open].map(async (each) => (await rider.ride(each)).charge.customer),
+    );
+    assert.deepEqual(customers, [
+      { name: 'Ada Lovelace', billingDetails: null },
+      { name: 'Ada King', billingDetails: 'Ockham Park' },
+    ]);
+    const path = `/reservations/${ride.id}/receipt`;
+    await refused(rider.api('PATCH', path, { billingDetails: 'x'.repeat(301) }), 422, 'BILLING_TOO_LONG');
+    await refused((await stack.signIn()).api('PATCH', path, { billingDetails: 'Mine' }), 404, 'NOT_FOUND');
+    assert.equal(
+      (await ok(rider.api('PATCH', path, { billingDetails: 'Acme' }))).charge.customer.billingDetails,
+      'Acme',
+    );
+  });
+});
