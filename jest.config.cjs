@@ -17,9 +17,14 @@ const PUBLISHED_UNCOMPILED = [
 process.env.TZ = 'America/New_York';
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first test waits for the app to be compiled.
+  testTimeout: 240_000,
+  maxWorkers: '100%',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
+    // Under one id the two share a cache of compiled files.
+    id: 'phones',
+    transform: { '\\.[jt]sx?$': ['<rootDir>/test/app/support/transform.cjs', { platform }] },
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/app', '<rootDir>/src'],
     testMatch: ['<rootDir>/test/app/**/*.test.js'],

@@ -9,19 +9,25 @@ import { readSettings } from '../../server/platform/settings/read.js';
 import { startServer } from '../../server/start.js';
 import { clientsFor, eventually, ok } from './clients.js';
 import { scratchDatabase, workDue } from './database.js';
+import { scratchDataDir } from './embedded.js';
 
 const BUILT_APP = fileURLToPath(new URL('../../dist/web', import.meta.url));
 
+async function newDatabase() {
+  const { DATABASE_URL } = process.env;
+  const { url, path, drop } = await (DATABASE_URL ? scratchDatabase(DATABASE_URL) : scratchDataDir());
+  return { settings: { DATABASE_URL: url, DATA_DIR: path }, drop };
+}
+
 /**
  * The real server and the sandbox, in this process and on free ports, with the calls of `clientsFor`.
- * The database is a new one on DATABASE_URL's server, or else embedded and in memory.
+ * The database is a new one on DATABASE_URL's server, or else an embedded one.
  *
  * `web` serves the built app too. `env` holds further settings, and
  * `startAt` sets the server's clock. `sandbox` is one to share, in place of a new one.
  */
 export async function startStack({ web = false, dispatch = 'manual', env = {}, startAt, sandbox } = {}) {
-  const scratch =
-    process.env.DATABASE_URL && !('DATABASE_URL' in env) && (await scratchDatabase(process.env.DATABASE_URL));
+  const scratch = 'DATABASE_URL' in env || 'DATA_DIR' in env ? null : await newDatabase();
   const standIns = sandbox ?? (await startSandbox({ dispatch }));
   const logLines = [];
   const clock = { offset: startAt ? Date.parse(startAt) - Date.now() : 0, frozenAt: null };
@@ -30,7 +36,7 @@ export async function startStack({ web = false, dispatch = 'manual', env = {}, s
     ...withStandIns({}, standIns.settings),
     PORT: '0',
     TRUSTED_PROXY: '127.0.0.1',
-    DATABASE_URL: scratch?.url,
+    ...scratch?.settings,
     ...env,
   });
   const server = await startServer(settings, {
@@ -94,7 +100,7 @@ export async function startStack({ web = false, dispatch = 'manual', env = {}, s
     async close() {
       await server.close();
       if (!sandbox) await standIns.close();
-      if (scratch) await scratch.drop();
+      await scratch?.drop();
     },
   };
 }

@@ -8,17 +8,7 @@ import { startSession } from '../../../src/redux/session.js';
 import { createStore } from '../../../src/redux/store.js';
 import { isOpen } from '../../../src/shared/rules/status.js';
 import { startFakeApi } from './fakeApi.js';
-
-const measured = new WeakSet();
-
-/** Nothing lays views out under Jest, so each is told once that it fills a phone. */
-function layOut() {
-  const nativeEvent = { layout: { x: 0, y: 0, width: 390, height: 700 } };
-  for (const view of screen.UNSAFE_root.findAll((node) => node.type === 'View' && node.props.onLayout)) {
-    if (!measured.has(view)) view.props.onLayout({ nativeEvent });
-    measured.add(view);
-  }
-}
+import { layOut } from './layout.js';
 
 /** Lets that much time pass, and whatever it started come to rest. */
 export async function wait(milliseconds = 0) {

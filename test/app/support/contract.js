@@ -2,7 +2,13 @@
 import Ajv from 'ajv/dist/2020';
 import document from '../../../docs/openapi.json';
 
-const ajv = new Ajv({ strict: false, formats: { 'date-time': /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?Z$/ } });
+const ajv = new Ajv({
+  strict: false,
+  inlineRefs: false,
+  validateSchema: false,
+  code: { optimize: false },
+  formats: { 'date-time': /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?Z$/ },
+});
 const validators = new Map();
 
 function faultsOf(part, name, schema, value) {

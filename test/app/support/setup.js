@@ -1,6 +1,10 @@
 // Stand-ins for everything that needs a phone.
+import './overheads.js';
 import 'react-native-gesture-handler/jestSetup';
+// It adds hooks as it loads, so it cannot wait to be first used.
+import '@testing-library/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import './layout.js';
 import { contractFaults } from './contract.js';
 import { NOW } from './examples.js';
 import { resetPush } from './firebase.js';
@@ -28,7 +32,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en', regionCode: 'US' }] }));
 jest.mock('expo-image', () => ({ Image: 'Image' }));
 jest.mock('@react-native-vector-icons/ionicons', () => ({ Ionicons: () => null }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { eventually, ok } from '../../support/clients.js';
+import { scratchDataDir } from '../../support/embedded.js';
 import { launch } from '../../support/launch.js';
 
 test('the data folder is locked, and rides, tokens and holds outlive a kill', async (t) => {
@@ -38,9 +39,9 @@ test('production will not start on the embedded database or without its secrets'
   ));
 
 test('SIGTERM waits for a rider at the gateway, but not for a stalled capture', async (t) => {
-  const env = { DATA_DIR: mkdtempSync(join(tmpdir(), 'launch-')), SANDBOX_DISPATCH: 'manual' };
-  const running = await launch(env);
-  t.after(() => rmSync(env.DATA_DIR, { recursive: true }));
+  const { path, drop } = await scratchDataDir();
+  const running = await launch({ DATA_DIR: path, SANDBOX_DISPATCH: 'manual' });
+  t.after(drop);
   const rider = await running.signUp();
   const [ride, quote] = [await rider.book(), await rider.quote()];
   // A server that waited for this would log the call's timeout.

@@ -1,7 +1,6 @@
 import { PGlite } from '@electric-sql/pglite';
 import assert from 'node:assert/strict';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { startSandbox } from '../../../sandbox/start.js';
@@ -9,6 +8,7 @@ import { entriesOf } from '../../../server/features/rides/entries.js';
 import { ok } from '../../support/clients.js';
 import { connect, sell } from '../sandbox/support.js';
 import { runSql, scratchDatabase } from '../../support/database.js';
+import { scratchDataDir } from '../../support/embedded.js';
 import { bookedRide } from '../../support/seed.js';
 import { startStack } from '../../support/stack.js';
 
@@ -20,11 +20,12 @@ async function restore(dump) {
     await runSql(database.url, dump);
     return { env: { DATABASE_URL: database.url }, remove: database.drop };
   }
-  const dataDir = mkdtempSync(join(tmpdir(), 'stored-'));
-  const pglite = await PGlite.create(join(dataDir, 'database'));
+  const { path, drop } = await scratchDataDir();
+  const pglite = await PGlite.create(join(path, 'database'));
+  await pglite.exec('drop schema public, pgboss cascade; create schema public');
   await pglite.exec(dump);
   await pglite.close();
-  return { env: { DATA_DIR: dataDir }, remove: () => rmSync(dataDir, { recursive: true }) };
+  return { env: { DATA_DIR: path }, remove: drop };
 }
 
 /** Later releases add fields; what 0.1.0 gave must all still be there. */
