@@ -26,11 +26,10 @@ function textOf(items) {
   return pieces.join('').normalize('NFKC');
 }
 
-/** Prints `html` to a PDF at `path`, and reads each page's text back. */
-export async function printAndRead(browser, html, path) {
-  const page = await (await browser.newContext()).newPage();
+/** Prints `html` in `page` with Playwright's PDF `options`, and reads each sheet's text back. */
+export async function printIn(page, html, options) {
   await page.setContent(html);
-  const pdf = await getDocument({ data: new Uint8Array(await page.pdf({ path })) }).promise;
+  const pdf = await getDocument({ data: new Uint8Array(await page.pdf(options)) }).promise;
   const pages = [];
   for (let number = 1; number <= pdf.numPages; number++) {
     const { items } = await (await pdf.getPage(number)).getTextContent();
@@ -39,3 +38,7 @@ export async function printAndRead(browser, html, path) {
   await pdf.destroy();
   return pages;
 }
+
+/** The same, in a page of its own and to a file at `path`. */
+export const printAndRead = async (browser, html, path) =>
+  printIn(await (await browser.newContext()).newPage(), html, { path });

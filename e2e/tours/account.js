@@ -1,3 +1,5 @@
+import { ok } from '../../test/support/clients.js';
+import { HEATHROW, SAVOY } from '../../test/support/places.js';
 import { signOut } from '../support/passkeys.js';
 import { returningRider } from '../support/phone.js';
 
@@ -141,4 +143,45 @@ async function inSettings({ stack, signInAs, inspect }) {
   await look('sign-in-passkey');
 }
 
-export const ACCOUNT_TOURS = { 'as a new rider': asNewRider, 'in settings': inSettings };
+async function doingPaperwork({ stack, signInAs, inspect }) {
+  const rider = await returningRider(stack);
+  await stack.drive(await rider.book({ pickup: SAVOY, dropoff: HEATHROW }), 'ON_BOARD', 'COMPLETED');
+  const missed = await rider.book();
+  await stack.drive(missed, 'ASSIGNED');
+  await ok(rider.cancel(missed, missed.fare.baseFare));
+  const phone = await signInAs(rider);
+  const { t } = phone;
+  const look = (name) => inspect(phone, name);
+  const back = () => phone.tap(t('common.back'));
+  await phone.tap(t('profile.title'));
+  await phone.tap(t('billing.details'));
+  await phone.type(
+    t('billing.details'),
+    'Analytical Engines International Ltd\n12 St James’s Square, London\nVAT GB 987 6543 21',
+  );
+  await look('billing');
+  await phone.tap(t('common.save'));
+  await phone.isOn(t('profile.title'));
+  await back();
+
+  await phone.openList(t('reservations.past'));
+  await phone.tap(t('statements.title'));
+  await phone.sees(t('statements.scope'));
+  await look('statements');
+  await back();
+  await look('past');
+  await phone.rows(t('statuses.COMPLETED')).tap();
+  await phone.text(t('billing.add')).tap();
+  await phone.type(t('billing.reference'), 'Board meeting, cost centre 4410');
+  await look('receipt-details');
+  await phone.tap(t('billing.fromProfile'));
+  await phone.tap(t('common.save'));
+  await phone.find('button', /Analytical Engines/).tap({ trial: true });
+  await look('receipt-billed');
+}
+
+export const ACCOUNT_TOURS = {
+  'as a new rider': asNewRider,
+  'in settings': inSettings,
+  'doing paperwork': doingPaperwork,
+};

@@ -19,6 +19,7 @@ import { Text } from './Text.js';
  * @param {boolean} [props.checked]
  * @param {boolean} [props.disabled]
  * @param {boolean} [props.guarded] Disabled for a moment only, so it keeps its colours.
+ * @param {boolean} [props.actsAtOnce] It leads to no other screen, so it has no chevron.
  * @param {() => unknown} [props.onPress]
  * @param {ReactNode} [props.accessory] A control of its own, in place of the chevron.
  * @param {ReactNode} [props.below] A lesser action, under the text.
@@ -33,6 +34,7 @@ export function Row({
   checked,
   disabled,
   guarded,
+  actsAtOnce,
   onPress,
   accessory,
   below,
@@ -55,7 +57,7 @@ export function Row({
       {isChoice && (
         <Icon name={checked ? 'radio-button-on' : 'radio-button-off'} tone={checked ? 'accent' : 'muted'} />
       )}
-      {onPress && !isChoice && !accessory && <Icon name="chevron-forward-outline" size={16} />}
+      {onPress && !isChoice && !accessory && !actsAtOnce && <Icon name="chevron-forward-outline" size={16} />}
     </>
   );
   return (

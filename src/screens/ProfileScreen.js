@@ -73,7 +73,12 @@ export function ProfileScreen({ navigation }) {
             onPress={() => navigation.navigate('Passkeys')}
           />
         )}
-        <Row icon="log-out-outline" title={t('profile.signOut')} onPress={() => action.run(leave())} />
+        <Row
+          icon="log-out-outline"
+          title={t('profile.signOut')}
+          actsAtOnce
+          onPress={() => action.run(leave())}
+        />
       </Section>
       <Tappable onPress={() => navigation.navigate('DataDeletion')} style={styles.deletion}>
         <Text variant="small" tone="muted" style={styles.link}>

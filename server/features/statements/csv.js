@@ -1,10 +1,13 @@
 /** @import { Amounts, Statement, StatementRide } from '../../../src/shared/rules/statement.js' */
 /** @import { Locale } from '../../../src/shared/text/locale.js' */
 import { stringify } from 'csv-stringify/sync';
+import { setImmediate as otherRequests } from 'node:timers/promises';
 import { toDecimal } from '../../../src/shared/rules/money.js';
 import { AMOUNTS } from '../../../src/shared/rules/statement.js';
 import { cardName } from '../../../src/shared/text/format.js';
 import { SPREADSHEET } from '../../platform/csv.js';
+
+const BATCH = 200;
 
 /**
  * Each column of words: its heading, and what a ride has in it.
@@ -36,7 +39,7 @@ function wordColumns(locale) {
  * @param {Locale} locale
  * @param {Statement} statement
  */
-export function statementCsv(locale, { rides, totals }) {
+export async function* statementCsv(locale, { rides, totals }) {
   const { t } = locale;
   const columns = wordColumns(locale);
   // Where the comma is the decimal mark, spreadsheets part cells with semicolons.
@@ -44,7 +47,6 @@ export function statementCsv(locale, { rides, totals }) {
   const options = {
     ...SPREADSHEET,
     delimiter: mark === ',' ? ';' : ',',
-    bom: true,
     // An amount's minus sign begins no formula, and escaping it would turn the number into text.
     cast: {
       object: (/** @type {Record<string, unknown>} */ { negative }) => ({
@@ -67,8 +69,18 @@ export function statementCsv(locale, { rides, totals }) {
     t('statements.columns.currency'),
     ...AMOUNTS.map((name) => t(`statements.amounts.${name}`)),
   ];
-  const rows = rides.map((ride) => [...columns.map(([, cell]) => cell(ride)), ...figures(ride)]);
+  yield stringify([headings], { ...options, bom: true });
+  for (let from = 0; from < rides.length; from += BATCH) {
+    const batch = rides.slice(from, from + BATCH);
+    yield stringify(
+      batch.map((ride) => [...columns.map(([, cell]) => cell(ride)), ...figures(ride)]),
+      options,
+    );
+    await otherRequests();
+  }
   const blanks = columns.slice(1).map(() => null);
-  const sums = totals.map((total) => [t('common.total'), ...blanks, ...figures(total)]);
-  return stringify([headings, ...rows, ...sums], options);
+  yield stringify(
+    totals.map((total) => [t('common.total'), ...blanks, ...figures(total)]),
+    options,
+  );
 }

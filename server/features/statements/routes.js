@@ -1,5 +1,6 @@
 /** @import { Api } from 'fastify' */
 /** @import { Context } from '../../context.js' */
+import { Readable } from 'node:stream';
 import { object } from 'yup';
 import { AMOUNTS } from '../../../src/shared/rules/statement.js';
 import { textField } from '../../platform/http/input.js';
@@ -76,6 +77,6 @@ export function statementRoutes(api, { db, limits }) {
     const { rider, statement } = await read(userId, month);
     reply.type('text/csv; charset=utf-8');
     reply.header('content-disposition', `attachment; filename="rides-${month}.csv"`);
-    return statementCsv(localeOf(rider), statement);
+    return Readable.from(statementCsv(localeOf(rider), statement), { objectMode: false });
   });
 }

@@ -17,7 +17,7 @@ export function BillingField({ control }) {
       placeholder={t('billing.detailsExample')}
       counter={t('trip.noteCount', { used, most: LIMITS.billingLength })}
       multiline
-      numberOfLines={5}
+      numberOfLines={4}
     />
   );
 }

@@ -11,28 +11,28 @@ const KEPT_WITH_FOOTER = 3;
 const STYLE = `
   @page { margin: 14mm; }
   body { max-width: 620px; margin: 0 auto; padding: 0 24px; background: #fff; color: #171718;
-    font: 13px/1.45 'Avenir Next', 'Helvetica Neue', Roboto, Arial, 'Hiragino Sans', 'Noto Sans CJK JP', sans-serif;
+    font: 12px/1.45 'Avenir Next', 'Helvetica Neue', Roboto, Arial, 'Hiragino Sans', 'Noto Sans CJK JP', sans-serif;
     font-variant-numeric: tabular-nums; overflow-wrap: anywhere; }
   header { padding-bottom: 14px; border-bottom: 2px solid #cdb07a; }
   header .sides > * { flex: 1; }
   h1 { margin: 0; font-size: 34px; line-height: 1.2; font-weight: 300; }
-  h2 { margin: 0; padding: 18px 0 4px; font-size: 11px; font-weight: 600; text-transform: uppercase; color: #7a6234; }
+  h2 { margin: 0; padding: 16px 0 3px; font-size: 10px; font-weight: 600; text-transform: uppercase; color: #7a6234; }
   p { margin: 0; color: #5c5850; }
   strong { font-size: 15px; font-weight: 600; color: #171718; }
   bdi { white-space: pre-line; }
   .whole { page-break-inside: avoid; break-inside: avoid; }
   .sides { display: flex; gap: 24px; }
   .sides > :last-child { flex: 1; text-align: right; }
-  .row { padding: 4px 0; border-bottom: 1px solid #e4e0d8; }
+  .row { padding: 3px 0; border-bottom: 1px solid #e4e0d8; }
   .label { max-width: 46%; color: #5c5850; }
-  .total { padding-top: 10px; font-size: 21px; }
+  .total { padding-top: 8px; font-size: 19px; }
   .total .label { max-width: none; color: #171718; }
   .entry { padding: 6px 0; }
   .entry .when { flex: 0 0 62px; }
   .entry .what { flex: 1; }
   .entry .sides { gap: 14px; }
   .entry .sides > :last-child { flex: 0 0 auto; max-width: 34%; }
-  .entry p, footer { font-size: 11px; }
+  .entry p, footer { font-size: 10.5px; }
   .note { padding-top: 6px; }
   footer { padding-top: 14px; }`;
 

@@ -1,5 +1,6 @@
 /** @import { Reservation } from '../rules/types.js' */
 /** @import { Locale } from '../text/locale.js' */
+import { capitalised } from '../text/format.js';
 import { given, receiptOf } from '../text/receiptOf.js';
 import { note, printedPage, rows, section, sum } from './printedPage.js';
 
@@ -14,7 +15,7 @@ export function receiptHtml(locale, ride) {
   return printedPage(locale, {
     fileName: t('receipt.fileName', { number: receipt.number }),
     title: t('receipt.title'),
-    subtitles: receipt.headline,
+    subtitles: receipt.headline.map(capitalised),
     issuers: [receipt.operator],
     blocks: [
       ...section(t('billing.billedTo'), rows(receipt.customer)),

@@ -34,15 +34,17 @@ const amountFacts = (locale, amounts, names) =>
 export const settlementFacts = (locale, amounts) => amountFacts(locale, amounts, SETTLEMENT_PARTS);
 
 /**
- * One currency's lines, which add up to what was paid in it.
+ * One currency's way from its charges to what was paid. The total charged is a line only where the two could differ.
  * @param {Locale} locale
  * @param {Statement['totals'][number]} totals
  */
 export function currencySummary(locale, totals) {
   const { currency, rides, paid } = totals;
+  const settlement = settlementFacts(locale, totals);
+  const subtotal = settlement.length > 0 ? amountFacts(locale, totals, ['total']) : [];
   return {
     title: locale.t('statements.rides', { count: rides, currency }),
-    lines: [...amountFacts(locale, totals, CHARGE_PARTS), ...settlementFacts(locale, totals)],
+    lines: [...amountFacts(locale, totals, CHARGE_PARTS), ...subtotal, ...settlement],
     paid: { label: locale.t('statements.paidIn', { currency }), value: formatMoney(locale, paid, currency) },
   };
 }

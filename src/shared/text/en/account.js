@@ -29,8 +29,8 @@ export const account = {
     removePlace: 'Removing the place…',
   },
   signIn: {
-    title: 'Your chauffeur, at one fixed price.',
-    promise: 'Background-checked chauffeurs. No surge pricing, ever.',
+    title: 'Your chauffeur,\nat one fixed price.',
+    promise: 'Background-checked chauffeurs.\nNo surge pricing, ever.',
     email: 'Email',
     emailExample: 'name@example.com',
     send: 'Send code',
@@ -106,7 +106,7 @@ export const account = {
     email: 'Email',
     bookingEmails: 'Confirmations and changes',
     alwaysMailed:
-      'These carry the ride’s calendar entry. Emails about money, such as receipts and refunds, always come, as does word of a ride that we cancel.',
+      'These put the ride in your calendar. We always email about money, such as receipts and refunds, and if we cancel a ride.',
     when: 'Tell me when',
     kinds: {
       confirmed: 'A ride is confirmed',

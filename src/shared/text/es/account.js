@@ -116,7 +116,7 @@ export const account = {
     when: 'Avisarme cuando',
     kinds: {
       confirmed: 'Se confirme un viaje',
-      flight: 'Mi vuelo cambia',
+      flight: 'Cambie mi vuelo',
       assigned: 'Se asigne un chófer',
       enRoute: 'El vehículo esté en camino',
       arrived: 'Llegue el vehículo',

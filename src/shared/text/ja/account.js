@@ -111,7 +111,7 @@ export const account = {
     when: '通知するタイミング',
     kinds: {
       confirmed: '予約の確定',
-      flight: 'フライトに変更があったとき',
+      flight: 'フライトの変更',
       assigned: 'ドライバーの決定',
       enRoute: 'お迎えへの出発',
       arrived: '車両の到着',
