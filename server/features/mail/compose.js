@@ -1,6 +1,7 @@
 // One description of an email gives both its text and its HTML.
 import { Eta } from 'eta';
 import { readFileSync } from 'node:fs';
+import { i18n } from '../../../src/shared/text/i18n.js';
 
 /**
  * @typedef {{ label: string, value: string }} Fact
@@ -20,17 +21,15 @@ const template = eta.compile(readFileSync(new URL('mail.eta', import.meta.url), 
 /** @param {Section} section */
 const isFilled = ({ facts }) => facts.length > 0;
 
-/** @param {Section} section */
-const sectionText = ({ title, facts, total, note }) =>
-  [title, ...[...facts, ...(total ? [total] : [])].map(({ label, value }) => `${label}: ${value}`), note]
-    .filter(Boolean)
-    .join('\n');
-
-/** @param {Partial<Content>} content */
-export const textOf = ({ paragraphs = [], sections = [], footer = [] }) =>
-  [...paragraphs, ...sections.filter(isFilled).map(sectionText), footer.join('\n')]
-    .filter(Boolean)
-    .join('\n\n');
+/** @param {Pick<Content, 'language'> & Partial<Content>} content */
+export function textOf({ language, paragraphs = [], sections = [], footer = [] }) {
+  /** @param {Fact} [fact] */
+  const lineOf = (fact) => fact && i18n.getFixedT(language)('mail.fact', { replace: fact });
+  const tables = sections
+    .filter(isFilled)
+    .map(({ title, facts, total, note }) => [title, ...facts.map(lineOf), lineOf(total), note].filter(Boolean).join('\n'));
+  return [...paragraphs, ...tables, footer.join('\n')].filter(Boolean).join('\n\n');
+}
 
 /** @param {Content} content */
 export const compose = ({ sections = [], footer = [], ...content }) => ({

@@ -51,7 +51,7 @@ export async function sendNotice({ db, mailer, markets }, { rideId, about, id, m
       ? calendarOf(locale, ride, {
           organizer: mailer.sender,
           attendee: row.email,
-          description: textOf(details),
+          description: textOf({ language: locale.language, ...details }),
         })
       : undefined,
   });

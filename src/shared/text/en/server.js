@@ -37,6 +37,7 @@ export const server = {
         text: 'We have your request to delete your account. You are signed out everywhere, and your upcoming rides are cancelled.\n\nAnything that you still owe, including tolls on a ride of the last 24 hours, is charged to your card first. Your details are erased within 30 days, except for the amounts that the law requires us to keep.',
       },
     },
+    fact: '{{label}}: {{value}}',
     calendar: 'Car to {{place}}',
     localTime: '{{time}} local time',
     minutes: '{{minutes}} minutes',

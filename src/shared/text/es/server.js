@@ -147,6 +147,7 @@ export const server = {
         text: 'Hemos recibido su solicitud de eliminar su cuenta. Se ha cerrado su sesión en todas partes y sus próximos viajes se han cancelado.\n\nLo que aún deba, incluidos los peajes de un viaje de las últimas 24 horas, se cobrará antes a su tarjeta. Sus datos se borrarán en un plazo de 30 días, salvo los importes que la ley nos obliga a conservar.',
       },
     },
+    fact: '{{label}}: {{value}}',
     calendar: 'Coche a {{place}}',
     localTime: '{{time}}, hora local',
     minutes: '{{minutes}} minutos',
