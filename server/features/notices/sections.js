@@ -3,7 +3,7 @@
 /** @import { Content, Fact } from '../mail/compose.js' */
 /** @import { Ride } from '../rides/record.js' */
 import { isOpen } from '../../../src/shared/rules/status.js';
-import { cardName, formatInstant } from '../../../src/shared/text/format.js';
+import { formatInstant } from '../../../src/shared/text/format.js';
 import { receiptOf } from '../../../src/shared/text/receiptOf.js';
 import { referenceOf } from '../rides/reference.js';
 import { meetingOf, reservationOf } from '../rides/view.js';
@@ -31,7 +31,6 @@ export function rideDetails(locale, ride) {
     passenger: ride.passengerName,
     flight: ride.flightNumber,
     vehicle: t(`classes.${ride.classCode}`),
-    card: isOpen(ride.status) ? cardName(locale, ride.card) : null,
     reference: referenceOf(ride.id),
   });
   const kerb = factsOf(locale, {

@@ -144,9 +144,9 @@ describe('cards', () => {
     const subjects = async () => (await stack.mail(rider.email)).slice(1).map(({ subject }) => subject);
     assert.equal(ride.cardExpiresFirst, true);
     await stack.advance(38 * DAY - HOUR);
-    assert.deepEqual(await subjects(), []);
+    assert.deepEqual(await subjects(), ['Your ride is booked']);
     for (const pause of [HOUR, DAY]) await stack.advance(pause);
-    assert.deepEqual(await subjects(), ['Your card expires before your ride']);
+    assert.deepEqual(await subjects(), ['Your ride is booked', 'Your card expires before your ride']);
     const edited = await ok(
       rider.edit(ride, { paymentMethodId: (await rider.addCard('fake-valid-amex-nonce')).id }),
     );

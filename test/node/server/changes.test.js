@@ -115,7 +115,7 @@ describe('editing and cancelling', () => {
     await refused(rider.edit(ride, { quoteId: quote.id }), 422, 'PICKUP_TOO_SOON');
   });
 
-  test('a free cancellation voids the hold, can be repeated, and sends no mail', async () => {
+  test('a free cancellation voids the hold, can be repeated, and is mailed once', async () => {
     const { rider, ride, total } = await booked({ lead: 2 * HOUR });
     const cancelled = await ok(rider.cancel(ride, 9999));
     assert.deepEqual(
@@ -124,7 +124,10 @@ describe('editing and cancelling', () => {
     );
     assert.equal((await ok(rider.cancel(ride))).status, 'CANCELLED');
     assert.deepEqual(await stack.money(ride), [`voided ${total}`]);
-    assert.equal((await stack.mail(rider.email)).length, 1);
+    assert.deepEqual(
+      (await stack.mail(rider.email)).slice(1).map(({ subject }) => subject),
+      ['Your ride is booked', 'Your ride was cancelled'],
+    );
   });
 
   test('a chauffeur assigned while "free" is shown means being asked again', async () => {

@@ -48,7 +48,7 @@ describe('acts of the desk', () => {
       ['REFUNDED', null],
     );
     assert.deepEqual(
-      (await mailTo(rider)).map(({ text }) => text.split(' ')[0]),
+      (await mailTo(rider)).slice(1).map(({ text }) => text.split(' ')[0]),
       ['$20.50', `$${rest}`],
     );
     assert.deepEqual(
@@ -224,7 +224,7 @@ describe('acts of the desk', () => {
       [(await stack.money(approved.ride)).at(-1), (await stack.money(corrected.ride)).at(-1)],
       ['captured 200.00', 'captured 6.94'],
     );
-    assert.match((await mailTo(approved.rider)).at(-1).text, /came to \$200\.00/);
+    assert.match((await mailTo(approved.rider)).at(-1).text, /charged \$200\.00 for tolls/);
   });
 
   test('a question is one however often it is sent, and is answered once, by email and in the app', async () => {
@@ -240,7 +240,7 @@ describe('acts of the desk', () => {
       await desk.review(ride, 'answer', { answer: 'Again' }),
     ];
     assert.deepEqual([(await desk.submit(first)).status, (await desk.submit(second)).status], [200, 409]);
-    const [mail, ...others] = await mailTo(rider);
+    const [, mail, ...others] = await mailTo(rider);
     assert.deepEqual([mail.subject, others], [`Your question about ride ${ride.reference}`, []]);
     assert.match(mail.text, /^The tunnel\.\nSorry![^]*> Why <i>this<\/i> toll\?/);
     assert.deepEqual(

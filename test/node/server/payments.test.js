@@ -25,7 +25,7 @@ describe('payments', () => {
     );
     const { charge } = await rider.ride(ride);
     assert.deepEqual(
-      charge.lines.slice(4).map(({ label, amount }) => [label, amount]),
+      charge.lines.slice(5).map(({ label, amount }) => [label, amount]),
       [
         ['Tolls', 650],
         ['Extra stops', 1000],
@@ -73,7 +73,10 @@ describe('payments', () => {
     await stack.drive(patient.ride, 'NO_SHOW');
     assert.deepEqual(await stack.money(hasty.ride), [`voided ${hasty.total}`]);
     assert.deepEqual(await stack.money(patient.ride), ['captured 35.00']);
-    assert.match((await stack.mail(patient.rider.email)).at(-1).text, /no-show fee is \$35\.00/);
+    assert.match(
+      (await stack.mail(patient.rider.email)).find(({ subject }) => /not find/.test(subject)).text,
+      /no-show fee is \$35\.00/,
+    );
   });
 
   test('a ride booked 60 days ahead has a live hold at pickup, and one capture', async () => {
@@ -102,7 +105,7 @@ describe('payments', () => {
     assert.equal(await statusOf(rider, ride), 'FAILED');
     assert.deepEqual(
       (await stack.mail(rider.email)).slice(1).map(({ subject }) => subject),
-      ['Your ride needs another card'],
+      ['Your ride is booked', 'Your ride needs another card'],
     );
     await stack.heal();
     await ok(rider.edit(ride, { paymentMethodId: (await rider.addCard('fake-valid-amex-nonce')).id }));

@@ -50,10 +50,16 @@ describe('reconciliation', () => {
 
     await stack.drive(ride, { status: 'COMPLETED', ...toll(694, 2) });
     assert.deepEqual(await stack.money(ride), ledger);
-    assert.deepEqual((await rider.ride(ride)).charge.lines.slice(4), [
+    assert.deepEqual((await rider.ride(ride)).charge.lines.slice(5), [
       { kind: 'TOLL', label: 'Tolls', amount: 694 },
     ]);
-    assert.equal((await stack.mail(rider.email)).length, 1);
+    assert.deepEqual(
+      (await stack.mail(rider.email))
+        .slice(1)
+        .map(({ subject }) => subject)
+        .sort(),
+      ['Extras were added to your ride', 'Your receipt'],
+    );
   });
 
   test('a cancellation fee that was taken stays a cancellation fee', async () => {

@@ -161,7 +161,6 @@ export const server = {
       passenger: 'Pasajero',
       flight: 'Vuelo',
       vehicle: 'Clase',
-      card: 'Tarjeta',
       terminal: 'Terminal',
       sign: 'Nombre en el cartel',
       freeWaiting: 'Espera gratuita',
