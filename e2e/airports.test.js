@@ -4,13 +4,12 @@ import { MINUTE } from '../src/shared/rules/limits.js';
 import { ok } from '../test/support/clients.js';
 import { HEATHROW, SAVOY } from '../test/support/places.js';
 import { upcoming } from './support/expected.js';
-import { returningRider } from './support/phone.js';
-import { atDispatch, GRACE, pickDay, tomorrowInLondon } from './support/riding.js';
+import { atDispatch, GRACE, londonRider, pickDay, tomorrowInLondon } from './support/riding.js';
 import { useApp } from './support/useApp.js';
 
 /**
  * Counts what the page itself receives from here on: each tap, and each field that is typed in. The
- * tap that focuses a field is part of typing in it.
+ * tap that focuses a field is part of typing in it. On a month's last day, tomorrow is one page further.
  */
 async function countActions({ page }) {
   const counted = await page.evaluateHandle(() => {
@@ -23,16 +22,13 @@ async function countActions({ page }) {
 }
 
 describe('airport pickups', () => {
-  // At a month's end, turning the calendar's page would be one more action.
-  const today = new Date();
-  const midMonth = new Date(Date.UTC(today.getUTCFullYear(), today.getUTCMonth() + 1, 10, 12));
-  const { stack, check } = useApp({ startAt: midMonth.toISOString() });
+  const { stack, check } = useApp();
   const inLondon = { location: SAVOY, locale: 'en-GB' };
 
   check(
     'a first airport pickup, with its flight and a searched address, takes ten actions',
     async ({ signInAs }) => {
-      const rider = await stack.signUp();
+      const rider = await londonRider(stack);
       const day = tomorrowInLondon(stack);
       const phone = await signInAs(rider, { locale: 'en-GB' });
       const searches = [];
@@ -45,14 +41,14 @@ describe('airport pickups', () => {
       await phone.isOn('Drop-off');
       await phone.search('The Savoy');
       await phone.tap(/^The Savoy/);
-      await pickDay(phone, day);
+      const pagesTurned = await pickDay(phone, day);
       await phone.type('Flight number', 'aa6140');
-      await phone.sees(/^Lands .* 0?7:30$/, /^British Airways · Operated as BA178 · .* Terminal 5$/);
+      await phone.sees(/^Lands .* 0?7:30$/, 'British Airways · Operated as BA178 From New York · Terminal 5');
       await phone.tap('Continue');
       await phone.sees('Heathrow Terminal 5 (LHR)', /waiting beyond 60 minutes/);
       await phone.tap('Confirm');
       await phone.isOn('Requested');
-      assert.equal(await actions(), 10);
+      assert.equal(await actions(), 10 + pagesTurned);
       assert.equal(searches.length, 1);
 
       await phone.sees(
@@ -68,7 +64,7 @@ describe('airport pickups', () => {
   );
 
   check('a return leg takes seven actions, by its flight or by the clock', async ({ signInAs }) => {
-    const rider = await returningRider(stack);
+    const rider = await londonRider(stack);
     const day = tomorrowInLondon(stack);
     const details = { ...GRACE, passengers: 4, bags: 3 };
     const out = await rider.book({ pickup: SAVOY, dropoff: HEATHROW, classCode: 'SUV' }, details);
@@ -81,12 +77,12 @@ describe('airport pickups', () => {
       await phone.tap(/^Reservations/i);
       await phone.rows(status).tap();
       await phone.tap('Book the return');
-      await pickDay(phone, day);
+      const pagesTurned = await pickDay(phone, day);
       await phone.type(label, value);
       await phone.tap('Continue');
       await phone.tap('Confirm');
       await phone.isOn('Requested');
-      assert.equal(await actions(), 7);
+      assert.equal(await actions(), 7 + pagesTurned);
       await phone.tap('Back');
     }
     await bookReturn('Completed', 'Flight number', 'JL43');
@@ -123,7 +119,7 @@ describe('airport pickups', () => {
   check(
     'the open ride follows a delay and an edit, and is free to cancel with its flight',
     async ({ signInAs }) => {
-      const rider = await returningRider(stack);
+      const rider = await londonRider(stack);
       const scheduledIn = `${tomorrowInLondon(stack)}T12:00:00Z`;
       const after = (minutes) => new Date(Date.parse(scheduledIn) + minutes * MINUTE).toISOString();
       async function fly(changes) {
@@ -170,7 +166,7 @@ describe('airport pickups', () => {
   check(
     'an outage and another airport are said plainly, and the ride is still booked',
     async ({ signInAs }) => {
-      const rider = await returningRider(stack);
+      const rider = await londonRider(stack);
       const day = tomorrowInLondon(stack);
       const phone = await signInAs(rider, inLondon);
       await phone.tap(/^Drop-off:/);

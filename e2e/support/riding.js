@@ -2,6 +2,7 @@
 import { DAY } from '../../src/shared/rules/limits.js';
 import { dayAt, formatWallClock } from '../../src/shared/text/format.js';
 import { ok } from '../../test/support/clients.js';
+import { SAVOY } from '../../test/support/places.js';
 
 export const GRACE = { passengerName: 'Grace Hopper', passengerPhone: '+12125550147' };
 export const CHALLENGED_CARD = '4000000000001091';
@@ -18,14 +19,23 @@ export const bankButton = ({ page, t }, name) =>
     .contentFrame()
     .getByRole('button', { name });
 
+/** A rider whose card was verified for London, so that the bank does not challenge their first ride there. */
+export async function londonRider(stack) {
+  const rider = await stack.signUp({ nonce: null });
+  rider.card = await rider.addCard(undefined, { lat: SAVOY.lat, lng: SAVOY.lng });
+  return rider;
+}
+
 export const tomorrowInLondon = (stack) => dayAt(stack.now() + DAY, 'Europe/London');
 
-/** On Schedule. `date` is `YYYY-MM-DD`, and not before the month shown. */
+/** On Schedule. `date` is `YYYY-MM-DD`, and not before the month shown. Returns how many pages it turned. */
 export async function pickDay(phone, date) {
   await phone.isOn(phone.t('schedule.title'));
   const day = phone.find('button', formatWallClock(phone.locale, `${date}T00:00`, 'date'));
-  while ((await day.count()) === 0) await phone.tap(phone.t('schedule.nextMonth'));
+  let pages = 0;
+  for (; (await day.count()) === 0; pages++) await phone.tap(phone.t('schedule.nextMonth'));
   await day.tap();
+  return pages;
 }
 
 export async function writeMessage(phone, text) {

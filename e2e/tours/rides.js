@@ -2,7 +2,14 @@ import { HOUR } from '../../src/shared/rules/limits.js';
 import { HEATHROW, JFK, PLAZA, SAVOY } from '../../test/support/places.js';
 import { upcoming, VISA } from '../support/expected.js';
 import { returningRider } from '../support/phone.js';
-import { bankButton, GRACE, pickDay, tomorrowInLondon, writeMessage } from '../support/riding.js';
+import {
+  bankButton,
+  GRACE,
+  londonRider,
+  pickDay,
+  tomorrowInLondon,
+  writeMessage,
+} from '../support/riding.js';
 
 const LONG_NAMED = {
   passengerName: 'Maximiliana-Alexandra Wolfeschlegelsteinhausen',
@@ -234,7 +241,7 @@ async function withRateCard(tour) {
 
 async function fromTheAirport(tour) {
   const { stack } = tour;
-  const rider = await returningRider(stack);
+  const rider = await londonRider(stack);
   const { phone, t, like, starting, place, look } = await start(tour, rider);
   await phone.tap(like('trip.labels.pickup'));
   await phone.type(t('search.field'), 'hea');

@@ -24,12 +24,15 @@ export function Chips({ style, ...rest }) {
   );
 }
 
-/** @param {ComponentProps<typeof Tappable> & { title: string, icon?: IconName, chosen?: boolean }} props */
-export function Chip({ title, icon, chosen, ...rest }) {
-  const plain = icon ? 'muted' : 'text';
+/**
+ * @param {ComponentProps<typeof Tappable> & { title: string, icon?: IconName, chosen?: boolean, leads?: boolean }} props
+ *   One with an icon is a lesser choice beside the others, unless it `leads`.
+ */
+export function Chip({ title, icon, chosen, leads, ...rest }) {
+  const plain = icon && !leads ? 'muted' : 'text';
   return (
     <Tappable label={title} style={[layout.target, styles.chip, chosen && styles.chosen]} {...rest}>
-      {icon && <Icon name={icon} size={16} />}
+      {icon && <Icon name={icon} tone={leads ? 'accent' : 'muted'} size={16} />}
       <Text variant="small" tone={chosen ? 'accent' : plain}>
         {title}
       </Text>
@@ -42,7 +45,7 @@ const styles = StyleSheet.create({
   chips: { flexDirection: 'row', gap: space.sm },
   chip: {
     flexDirection: 'row',
-    gap: space.xs,
+    gap: 6,
     paddingHorizontal: space.lg,
     borderWidth: 1,
     borderColor: colors.line,

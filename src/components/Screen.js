@@ -1,4 +1,5 @@
-/** @import { ReactNode } from 'react' */
+/** @import { ReactNode, Ref } from 'react' */
+/** @import { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller' */
 /** @import { ActionState } from '../shared/types.js' */
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,9 +19,10 @@ import { Title } from './Title.js';
  * @param {() => void} [props.onBack]
  * @param {ReactNode} [props.header] Stays above the scrolling part.
  * @param {ReactNode} [props.footer]
+ * @param {Ref<KeyboardAwareScrollViewRef>} [props.scroller]
  * @param {ReactNode} [props.children]
  */
-export function Screen({ title, action, onBack, header, footer, children }) {
+export function Screen({ title, action, onBack, header, footer, scroller, children }) {
   const bottomPadding = useBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
@@ -29,6 +31,7 @@ export function Screen({ title, action, onBack, header, footer, children }) {
         {onBack && <BackButton onPress={onBack} />}
         {header}
         <KeyboardAwareScrollView
+          ref={scroller}
           tabIndex={0}
           style={layout.fill}
           bottomOffset={(footer ? footerHeight : 0) + space.xxl}

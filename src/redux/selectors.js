@@ -2,6 +2,7 @@
 /** @import { DraftName, Routes } from '../shared/types.js' */
 /** @import { State } from './store.js' */
 import { createSelector } from '@reduxjs/toolkit';
+import { rideDisruption } from '../shared/flights.js';
 import { classesOf } from '../shared/rateCard.js';
 import { needsAnotherCard, wasCancelledForRider } from '../shared/rides.js';
 import { airportAt } from '../shared/rules/airports.js';
@@ -58,6 +59,10 @@ export const selectPastRides = createSelector([selectRides], pastOf);
 
 export const selectUnpaidRide = createSelector([selectRides], (rides) =>
   Object.values(rides).find(needsAnotherCard),
+);
+
+export const selectRideWithoutFlight = createSelector([selectUpcomingRides], (rides) =>
+  rides.find(rideDisruption),
 );
 
 /** The rides that were cancelled for the rider, and that they have not opened since. */

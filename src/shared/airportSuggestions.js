@@ -3,6 +3,7 @@
 import { placeAtAirport } from './rules/airports.js';
 import { marketAt } from './rules/markets.js';
 import { distanceKm } from './rules/trip.js';
+import { AIRPORT_ALIASES } from './text/airportAliases.js';
 import { matchesStarts } from './text/matches.js';
 
 const MOST_SUGGESTIONS = 8;
@@ -25,7 +26,13 @@ export function suggestAirports({ t }, markets, typed, near) {
       market.airports.map((airport) => ({
         market,
         airport,
-        words: `${airport.name} ${airport.code} ${market.id} ${t('airports.words')}`,
+        words: [
+          airport.name,
+          airport.code,
+          AIRPORT_ALIASES[airport.code],
+          market.id,
+          t('airports.words'),
+        ].join(' '),
         distance: near ? distanceKm(near, airport.area) : 0,
       })),
     )

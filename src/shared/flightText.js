@@ -1,6 +1,6 @@
 /** @import { Locale } from './text/locale.js' */
-/** @import { Flight } from './rules/types.js' */
-import { disruptionOf } from './flights.js';
+/** @import { Flight, Reservation } from './rules/types.js' */
+import { disruptionOf, rideDisruption } from './flights.js';
 import { MINUTE } from './rules/limits.js';
 import { dayAt, formatInstant, localTime, timeBeside } from './text/format.js';
 
@@ -11,7 +11,7 @@ const ON_TIME_MINUTES = 5;
 const inOneLine = (facts) => facts.filter(Boolean).join(' · ');
 
 /**
- * "British Airways · From New York · Terminal 5"
+ * "British Airways · From New York · Terminal 5". A codeshare takes two lines.
  * @param {Locale} locale
  * @param {Flight} flight
  * @param {string} number As the rider knows it, which for a codeshare is not the flight's own.
@@ -19,12 +19,12 @@ const inOneLine = (facts) => facts.filter(Boolean).join(' · ');
 export function flightFacts({ t }, flight, number) {
   const { airline, terminal } = flight;
   const origin = flight.origin.name ?? flight.origin.code;
-  return inOneLine([
-    airline,
-    flight.number !== number && t('flight.operatedAs', { number: flight.number }),
+  const route = inOneLine([
     origin && t('flight.from', { origin }),
     terminal && t('flight.terminal', { terminal }),
   ]);
+  if (flight.number === number) return inOneLine([airline, route]);
+  return `${inOneLine([airline, t('flight.operatedAs', { number: flight.number })])}\n${route}`.trim();
 }
 
 /**
@@ -53,11 +53,21 @@ export function arrivalText(locale, flight, timezone, pickupAt) {
 /**
  * When a flight leaves, if that is not the day on which it lands: a ticket leads with that other date.
  * @param {Locale} locale
- * @param {Flight & { origin: { timezone?: string | null } }} flight
+ * @param {Flight} flight
  * @param {string} timezone The airport's.
  */
 export function overnightText(locale, { departsAt, arrivalAt, origin }, timezone) {
   const originZone = origin.timezone ?? timezone;
   if (!departsAt || dayAt(departsAt, originZone) === dayAt(arrivalAt, timezone)) return null;
   return locale.t('flight.leaves', { time: localTime(locale, departsAt, originZone) });
+}
+
+/**
+ * That a ride still awaited has lost its flight, if so.
+ * @param {Locale} locale
+ * @param {Reservation} ride
+ */
+export function disruptionText({ t }, ride) {
+  const disruption = rideDisruption(ride);
+  return disruption && t(`flight.disrupted.${disruption}`, { number: ride.flightNumber });
 }

@@ -1,6 +1,7 @@
-/** @import { Flight } from './rules/types.js' */
+/** @import { Flight, Reservation } from './rules/types.js' */
 /** @import { Landing } from './types.js' */
 import { LIMITS, MINUTE } from './rules/limits.js';
+import { isBeforeBoarding } from './rules/status.js';
 import { MIN_LEAD } from './rules/trip.js';
 
 export const MINUTES_AFTER_LANDING = [15, 30, 45, 60, 90, 120];
@@ -14,6 +15,10 @@ const STEP_MINUTES = 5;
 
 /** @param {Flight} flight */
 export const disruptionOf = ({ state }) => (state === 'CANCELLED' || state === 'DIVERTED' ? state : null);
+
+/** @param {Reservation} ride */
+export const rideDisruption = ({ flight, status }) =>
+  flight && isBeforeBoarding(status) ? disruptionOf(flight) : null;
 
 /** @param {Landing} landing */
 export const pickupAfter = ({ arrivalAt, minutesAfterLanding }) =>

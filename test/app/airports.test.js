@@ -61,7 +61,7 @@ const markets = [
 const aFlight = (minutes, changes) => ({
   number: 'BA117',
   airline: 'British Airways',
-  origin: { code: 'LHR', name: 'London' },
+  origin: { code: 'LHR', name: 'London', timezone: 'Europe/London' },
   airport: 'JFK',
   terminal: '8',
   departsAt: minutesFromNow(minutes - 480),
@@ -105,6 +105,7 @@ test.each([
   ['第５ターミナル', 'ja', ['Kennedy Terminal 5 (JFK)']],
   ['aeropuerto de la', 'es', ['LaGuardia (LGA)']],
   ["o'hare aero", 'en', ['O’Hare Aéroport (ORD)']],
+  ['おへあ', 'ja', ['O’Hare Aéroport (ORD)']],
   ['chicago', 'en', ['O’Hare Aéroport (ORD)']],
   ['ennedy', 'en', []],
 ])('"%s" in %s suggests %j', (typed, language, addresses) => {
@@ -122,8 +123,8 @@ describe('a flight on Schedule', () => {
       { id: 'AA6131', params: { airport: 'JFK', date: '2027-01-06' } },
     ]);
     expectText('Lands Wednesday, January 6 at 7:00 AM');
-    expectText('British Airways · Operated as BA117 · From London · Terminal 8');
-    expectText('Leaves Tuesday, January 5 at 6:00 PM, New York time');
+    expectText('British Airways · Operated as BA117 From London · Terminal 8');
+    expectText('Leaves Tuesday, January 5 at 11:00 PM, London time');
     expectText(/^The pickup moves to Kennedy Terminal 8/);
     await tap('30 min', 'radio');
     await tap('Continue');
@@ -234,6 +235,11 @@ describe('a booked arrival', () => {
     expectNoText(/^Free waiting/);
     await tap('Cancel');
     expectText('Cancelling now is free.');
+    await tap('Keep ride');
+    await tap('Back');
+    await tap('Back');
+    expect(button('Open ride')).toBeEnabled();
+    expectText(/^Flight BA117 is cancelled/);
   });
 
   test('takes other minutes on Edit, with no lookup', async () => {

@@ -7,6 +7,7 @@ import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectMarkets, selectPlaces } from '../../redux/selectors.js';
 import { suggestAirports } from '../../shared/airportSuggestions.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
+import { airportAt } from '../../shared/rules/airports.js';
 import { addressLines } from '../../shared/text/format.js';
 import { matches } from '../../shared/text/matches.js';
 
@@ -17,7 +18,10 @@ import { matches } from '../../shared/text/matches.js';
 export function KnownPlaces({ typed, end, near, onPick }) {
   const locale = useLocale();
   const { t } = locale;
-  const airports = suggestAirports(locale, useAppSelector(selectMarkets), typed, near);
+  const markets = useAppSelector(selectMarkets);
+  // Few ride from one airport to another.
+  const unasked = typed === '' && end === 'dropoff' && near && airportAt(markets, near);
+  const airports = unasked ? [] : suggestAirports(locale, markets, typed, near);
   const allSaved = useAppSelector(selectPlaces) ?? [];
   const saved = end ? allSaved.filter(({ label, address }) => matches(`${label} ${address}`, typed)) : [];
   const recent = useAppSelector((state) => state.saved.recentPlaces).filter(

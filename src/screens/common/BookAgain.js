@@ -2,9 +2,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button.js';
+import { Chip } from '../../components/Chips.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks/useStore.js';
-import { selectMarkets, selectOnline } from '../../redux/selectors.js';
+import { selectMarkets } from '../../redux/selectors.js';
 import { bookingRepeated } from '../../redux/slices/drafts.js';
 import { showAboveHome } from '../../shared/rides.js';
 import { HOUR } from '../../shared/rules/limits.js';
@@ -25,7 +25,6 @@ export function BookAgain({ ride }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const online = useAppSelector(selectOnline);
   const markets = useAppSelector(selectMarkets);
 
   /**
@@ -49,25 +48,22 @@ export function BookAgain({ ride }) {
   const afterRide = new Date(Date.parse(ride.pickupAt) + LEAST_STAY).toISOString();
   return (
     <View style={styles.buttons}>
-      <Button
-        kind="quiet"
+      <Chip
+        icon="return-down-back-outline"
         title={t('ride.return')}
-        disabled={!online}
+        leads
         onPress={() => start(reversed(markets, ride), afterRide)}
-        style={styles.half}
       />
-      <Button
-        kind="quiet"
+      <Chip
+        icon="repeat-outline"
         title={t('ride.again')}
-        disabled={!online}
+        leads
         onPress={() => start({ pickup: ride.pickup, dropoff: ride.dropoff })}
-        style={styles.half}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  half: { flexGrow: 1, flexBasis: 160 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

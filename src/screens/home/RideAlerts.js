@@ -4,14 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice.js';
 import { useNow } from '../../redux/hooks/useNow.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
-import { selectRideWithUnread, selectUnpaidRide, selectUnseenCancellations } from '../../redux/selectors.js';
+import {
+  selectRideWithoutFlight,
+  selectRideWithUnread,
+  selectUnpaidRide,
+  selectUnseenCancellations,
+} from '../../redux/selectors.js';
+import { disruptionText } from '../../shared/flightText.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { screenFor } from '../../shared/rides.js';
 import { DAY, HOUR } from '../../shared/rules/limits.js';
 import { pickupTime } from '../../shared/text/format.js';
 import { amountDue } from '../../shared/text/rideText.js';
 
-/** @param {{ ride: Reservation, message: string }} props */
+/** @param {{ ride: Reservation, message: string | null }} props */
 function RideAlert({ ride, message }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -20,7 +26,7 @@ function RideAlert({ ride, message }) {
 }
 
 /**
- * A chauffeur's message, until it is read; a failed payment, until it is paid; a ride that was cancelled
+ * A chauffeur's message, until it is read; a lost flight, while its ride stands; a failed payment, until it is paid; a ride that was cancelled
  * for the rider, until it is opened or long past.
  */
 export function RideAlerts() {
@@ -30,6 +36,7 @@ export function RideAlerts() {
   const unpaid = useAppSelector(selectUnpaidRide);
   const navigation = useNavigation();
   const replied = useAppSelector(selectRideWithUnread);
+  const stranded = useAppSelector(selectRideWithoutFlight);
   const cancelled = useAppSelector(selectUnseenCancellations).find(
     ({ pickupAt }) => Date.parse(pickupAt) + DAY > now,
   );
@@ -45,6 +52,7 @@ export function RideAlerts() {
           }}
         />
       )}
+      {stranded && <RideAlert ride={stranded} message={disruptionText(locale, stranded)} />}
       {cancelled && (
         <RideAlert ride={cancelled} message={t('home.cancelled', { time: pickupTime(locale, cancelled) })} />
       )}

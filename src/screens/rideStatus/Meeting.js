@@ -47,7 +47,7 @@ export function Meeting({ ride }) {
           {meeting.instructions !== null && <Text>{meeting.instructions}</Text>}
         </View>
         {meeting.signName !== null && (
-          <View accessible style={layout.spread}>
+          <View accessible style={[layout.spread, styles.signLine]}>
             <Text variant="small" tone="muted">
               {t('meeting.sign')}
             </Text>
@@ -63,6 +63,7 @@ export function Meeting({ ride }) {
 }
 
 const styles = StyleSheet.create({
+  signLine: { rowGap: space.xs },
   sign: {
     flexShrink: 1,
     paddingHorizontal: space.md,

@@ -1,7 +1,7 @@
 /** @import { Reservation } from '../../shared/rules/types.js' */
 import { useState } from 'react';
 import { Notice } from '../../components/Notice.js';
-import { disruptionOf } from '../../shared/flights.js';
+import { disruptionText } from '../../shared/flightText.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { isBeforeBoarding } from '../../shared/rules/status.js';
 import { timeBeside } from '../../shared/text/format.js';
@@ -17,10 +17,9 @@ export function RideNews({ ride }) {
   const [hadChauffeur, setHadChauffeur] = useState(false);
   if (assignment && !hadChauffeur) setHadChauffeur(true);
 
-  const awaited = isBeforeBoarding(status);
-  const disruption = awaited && flight && disruptionOf(flight);
+  const disruption = disruptionText(locale, ride);
   const time =
-    awaited &&
+    isBeforeBoarding(status) &&
     movedFrom &&
     movedFrom !== pickupAt &&
     timeBeside(locale, movedFrom, ride.pickupTimezone, pickupAt);
@@ -30,7 +29,7 @@ export function RideNews({ ride }) {
         tone="accent"
         message={hadChauffeur && status === 'CONFIRMED' && !assignment && t('ride.takenBack')}
       />
-      <Notice message={disruption && t(`flight.disrupted.${disruption}`, { number: ride.flightNumber })} />
+      <Notice message={disruption} />
       <Notice
         tone="accent"
         message={time && !disruption && t(flight ? 'flight.moved' : 'ride.moved', { time })}

@@ -40,10 +40,11 @@ function MinutesChoice({ chosen, least, onChoose }) {
 }
 
 /**
- * The flight's field, and under it what was found or why the rider must set the time.
- * @param {{ arrival: ReturnType<typeof useArrival>, timezone: string }} props
+ * The flight's field, and under it what was found or why the rider must set the time. That would
+ * be under the keyboard or the footer, so `onAnswer` is told once it has been laid out.
+ * @param {{ arrival: ReturnType<typeof useArrival>, timezone: string, onAnswer: () => void }} props
  */
-export function Arrival({ arrival, timezone }) {
+export function Arrival({ arrival, timezone, onAnswer }) {
   const locale = useLocale();
   const { t } = locale;
   const { field, lookup, landing, movedPickup } = arrival;
@@ -54,7 +55,7 @@ export function Arrival({ arrival, timezone }) {
   const lands = flight && arrivalText(locale, flight, timezone);
   const leaves = flight && overnightText(locale, flight, timezone);
   return (
-    <View style={layout.stack}>
+    <View style={layout.stack} onLayout={() => (flight || problem) && onAnswer()}>
       <TextField {...field.props} onSubmitEditing={lookup.submit} />
       {lookup.looking && (
         <View style={layout.row}>

@@ -1,5 +1,7 @@
+/** @import { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller' */
 /** @import { ScreenProps } from '../../shared/types.js' */
 import { StackActions } from '@react-navigation/native';
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Notice } from '../../components/Notice.js';
@@ -8,7 +10,7 @@ import { Text } from '../../components/Text.js';
 import { DatePicker } from '../../components/time/DatePicker.js';
 import { Title } from '../../components/Title.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
-import { capitalised, localTime, zoneName } from '../../shared/text/format.js';
+import { addressLines, capitalised, localTime, zoneName } from '../../shared/text/format.js';
 import { layout } from '../../shared/theme.js';
 import { useWayToConfirm } from '../common/useWayToConfirm.js';
 import { Arrival } from './Arrival.js';
@@ -25,11 +27,14 @@ export function ScheduleScreen({ navigation, route: { params } }) {
     onward ? navigation.dispatch(StackActions.replace(...toConfirm)) : navigation.goBack(),
   );
   const { clock, arrival, instant, refusal } = schedule;
+  const { pickup, dropoff } = schedule.draft;
+  const scroller = useRef(/** @type {KeyboardAwareScrollViewRef | null} */ (null));
   const clockFields = schedule.byClock && <ClockFields clock={clock} />;
 
   return (
     <Screen
       onBack={navigation.goBack}
+      scroller={scroller}
       footer={
         <>
           <Notice message={refusal} />
@@ -52,7 +57,15 @@ export function ScheduleScreen({ navigation, route: { params } }) {
           <Title>{t('schedule.title')}</Title>
           {schedule.offersNow && <Button kind="link" title={t('schedule.now')} onPress={schedule.rideNow} />}
         </View>
-        <Text tone="muted">
+        {onward && pickup && dropoff && (
+          <Text>
+            {t('schedule.trip', {
+              from: addressLines(pickup.address).name,
+              to: addressLines(dropoff.address).name,
+            })}
+          </Text>
+        )}
+        <Text variant="small" tone="muted">
           {arrival.canFollow
             ? t('flight.invitation')
             : t('schedule.zoneNote', { zone: zoneName(locale, timezone) })}
@@ -60,7 +73,7 @@ export function ScheduleScreen({ navigation, route: { params } }) {
       </View>
       {!arrival.canFollow && clockFields}
       <DatePicker value={clock.date} {...schedule.days} onChange={clock.setDate} />
-      <Arrival arrival={arrival} timezone={timezone} />
+      <Arrival arrival={arrival} timezone={timezone} onAnswer={() => scroller.current?.scrollToEnd()} />
       {arrival.canFollow && clockFields}
     </Screen>
   );

@@ -67,6 +67,7 @@ export function useSchedule(params, onChosen) {
   }
 
   return {
+    draft,
     clock,
     arrival,
     byClock,

@@ -35,7 +35,7 @@ const holdLife = (card) => (card?.brand === 'Visa' ? 8 : 7) * DAY;
 /**
  * A hold is kept only if it outlasts the pickup by a day. Otherwise it is placed a day before.
  * @param {Locale} locale
- * @param {{ instant: string } | null} when
+ * @param {{ instant: string, timezone: string } | null} when
  * @param {CardFace | undefined} card
  * @param {number} now
  */

@@ -7,7 +7,7 @@ const ajv = new Ajv({
   inlineRefs: false,
   validateSchema: false,
   code: { optimize: false },
-  formats: { 'date-time': /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?Z$/ },
+  formats: { date: /^\d{4}-\d\d-\d\d$/, 'date-time': /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?Z$/ },
 });
 const validators = new Map();
 

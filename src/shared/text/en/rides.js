@@ -173,6 +173,7 @@ export const rides = {
     second: 'The second {{time}}',
     secondDetail: 'After the clocks go back',
     confirm: 'Confirm time',
+    trip: '{{from}} to {{to}}',
     continue: 'Continue',
     now: 'Ride now instead',
   },

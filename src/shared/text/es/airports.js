@@ -45,7 +45,7 @@ export const airports = {
   meeting: {
     title: 'Punto de encuentro',
     sign: 'Nombre en el cartel',
-    freeUntil: 'Espera gratuita hasta: {{time}}',
-    freeEnded: 'La espera gratuita terminó: {{time}}',
+    freeUntil: 'Fin de la espera gratuita: {{time}}',
+    freeEnded: 'La espera gratuita ya terminó ({{time}})',
   },
 };

@@ -173,6 +173,7 @@ export const rides = {
     second: '{{time}}, la segunda vez',
     secondDetail: 'Después de atrasar los relojes',
     confirm: 'Confirmar hora',
+    trip: 'De {{from}} a {{to}}',
     continue: 'Continuar',
     now: 'Prefiero viajar ahora',
   },

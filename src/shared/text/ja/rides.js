@@ -170,6 +170,7 @@ export const rides = {
     second: '2回目の{{time}}',
     secondDetail: '時計が戻った後',
     confirm: '日時を決定',
+    trip: '{{from}}から{{to}}まで',
     continue: '次へ',
     now: '今すぐ乗車する',
   },
