@@ -39,7 +39,10 @@ function withSale(ride, sale, calls, now) {
     (call) => call.kind === 'void' && isUnfinished(call) && isAbout(call, sale),
   );
   if (isBeingVoided || sale.state === 'held' || sale.state === 'pending') return ride;
-  if (sale.state === 'captured') return captured(ride, asCapture(sale, at));
+  if (sale.state === 'captured') {
+    const isRestored = !calls.some((call) => call.kind === 'capture' && isAbout(call, sale));
+    return captured(ride, { ...asCapture(sale, at), ...(isRestored && { isRestored }) });
+  }
   if (hold?.transactionId === sale.id) return withPayment(ride, { hold: null });
   if (!captures.some(({ transactionId }) => transactionId === sale.id)) return ride;
   // Someone who voids a capture in the panel means the rider to keep the money.

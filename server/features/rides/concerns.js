@@ -1,5 +1,6 @@
 // Why a ride needs the desk, and from when. It is worked out with every save and kept in an indexed column.
 /** @import { Ride } from './record.js' */
+import { FREE_WAITING_MINUTES } from '../../../src/shared/rules/changes.js';
 import { HOUR, MINUTE, SECOND } from '../../../src/shared/rules/limits.js';
 import { isBeforeBoarding, isOpen } from '../../../src/shared/rules/status.js';
 import { awaitsItsEnding, hasExtrasInReview, paymentStatusOf, refundPending } from './charge.js';
@@ -23,9 +24,11 @@ const STUCK_AFTER = HOUR;
 const MANY_TRIES = 5;
 
 /** @param {Ride} ride */
-function stuckAt({ timeline, pickupAt, route }) {
-  const drive = timeline.ON_BOARD ? 2 * (route?.durationSeconds ?? 0) * SECOND : 0;
-  return Date.parse(timeline.ON_BOARD ?? pickupAt) + drive + STUCK_AFTER;
+function stuckAt({ timeline, waitsFrom, freeWaitingMinutes, route }) {
+  const expectedAt = timeline.ON_BOARD
+    ? Date.parse(timeline.ON_BOARD) + 2 * (route?.durationSeconds ?? 0) * SECOND
+    : Date.parse(waitsFrom) + (freeWaitingMinutes - FREE_WAITING_MINUTES) * MINUTE;
+  return expectedAt + STUCK_AFTER;
 }
 
 /**

@@ -95,9 +95,14 @@ function receiptJobs({ payment: old }, { id, payment }) {
       .filter(({ transactionId }) => others.every((other) => other.transactionId !== transactionId))
       .map(({ transactionId, amount }) => mailJob(id, about, { money: { transactionId, amount } }));
   return [
-    ...jobs('receipt', payment.captures, old.captures),
+    ...jobs(
+      'receipt',
+      payment.captures.filter(({ isRestored }) => !isRestored),
+      old.captures,
+    ),
     ...jobs('refund', payment.refunds, old.refunds),
-    ...jobs('voided', old.captures, payment.captures),
+    // One that failed at settlement is still owed, which the news of the card says.
+    ...(payment.declines > old.declines ? [] : jobs('voided', old.captures, payment.captures)),
   ];
 }
 

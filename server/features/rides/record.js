@@ -18,6 +18,7 @@
  * @property {number} amount
  * @property {CardFace} card
  * @property {string} at
+ * @property {true} [isRestored] Made, and mailed about, after the backup that the database was restored from.
  * @property {'void' | 'refund'} [refuses] The last way of giving it back that the gateway turned down.
  *
  * @typedef {object} Promised A refund that the desk has ordered. It has a pace of its own, so that its wait holds up no toll.

@@ -72,7 +72,7 @@ describe('what dispatch can do beyond 0.1.0', () => {
     assert.equal((await rider.ride(ride)).cancelNote, 'The bridge is closed.');
     assert.match(
       (await stack.mail(rider.email)).at(-1).text,
-      /could not provide this ride\.\nThe bridge is closed\./,
+      /could not provide this ride\.\n\nThe bridge is closed\./,
     );
   });
 
