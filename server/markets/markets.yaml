@@ -40,7 +40,7 @@
     - { code: EWR, name: Newark Liberty International, area: { lat: 40.6905, lng: -74.1775, radiusKm: 1.6 } }
   taxName: Sales tax
   taxPercent: 8.875
-  fees: 2.75
+  fees: [{ name: Congestion surcharge, amount: 2.75 }]
   rates:
     SEDAN: { base: 35, perKm: 2.9, gratuityPercent: 18 }
     SUV: { base: 50, perKm: 3.8, gratuityPercent: 18 }
@@ -66,7 +66,7 @@
     - { code: BUR, name: Hollywood Burbank, area: { lat: 34.1987, lng: -118.3567, radiusKm: 0.9 } }
     - { code: LGB, name: Long Beach, area: { lat: 33.8177, lng: -118.1496, radiusKm: 1 } }
   taxPercent: 0
-  fees: 4
+  fees: [{ name: Booking fee, amount: 4 }]
   rates:
     SEDAN: { base: 32, perKm: 2.6, gratuityPercent: 18 }
     SUV: { base: 46, perKm: 3.4, gratuityPercent: 18 }

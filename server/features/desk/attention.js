@@ -47,7 +47,7 @@ export const EXPLANATIONS = {
   },
   REFUND_FAILED: () => 'The gateway does not take a refund. Its calls say why.',
   EXTRAS: ({ extrasInReview, fare }) =>
-    `Extras of ${money(sumOf(Object.values(extrasInReview ?? {})), fare.currency)} on a fare of ${money(fare.total, fare.currency)} are waiting to be charged.`,
+    `Extras of ${money(sumOf(Object.values(extrasInReview ?? {})), fare.currency)} on a fare of ${money(fare.total, fare.currency)} need your approval before they are charged.`,
 };
 
 /**

@@ -36,6 +36,13 @@ export const time = (instant, timezone) =>
 export const nameOf = (rider) => fullNameOf(rider) || rider.email;
 
 /**
+ * "BA178, landed"
+ * @param {Ride} ride
+ */
+const flightOf = ({ flightNumber, followed }) =>
+  [flightNumber, followed?.flight.state.toLowerCase()].filter(Boolean).join(', ');
+
+/**
  * A ride as a line of a list.
  * @param {RideRow} row
  * @param {string} [note]
@@ -48,6 +55,7 @@ export function summaryOf(row, note) {
     reference: referenceOf(ride.id),
     when: `${time(ride.pickupAt, ride.pickupTimezone)}, ${zoneName(ENGLISH, ride.pickupTimezone)}`,
     who: ride.passengerName ? `${ride.passengerName}, booked by ${nameOf(row)}` : nameOf(row),
+    flight: flightOf(ride),
     from: ride.pickup.address,
     to: ride.dropoff.address,
     status: ENGLISH.t(`statuses.${ride.status}`),

@@ -46,11 +46,17 @@ export const userOf = ({ chosenLanguage, ...rider }) => ({
   hasChosenLanguage: chosenLanguage !== null,
 });
 
+/** Kanji, hiragana and hangul. A name in katakana is a foreign one, and keeps its order. */
+const FAMILY_NAME_FIRST = /[\u3041-\u3096\u4e00-\u9fff\uac00-\ud7a3]/;
+
 /**
  * Empty until the profile is filled in.
  * @param {Pick<Rider, 'firstName' | 'lastName'>} rider
  */
-export const fullNameOf = ({ firstName, lastName }) => [firstName, lastName].filter(Boolean).join(' ');
+export const fullNameOf = ({ firstName, lastName }) =>
+  (FAMILY_NAME_FIRST.test(lastName ?? '') ? [lastName, firstName] : [firstName, lastName])
+    .filter(Boolean)
+    .join(' ');
 
 /**
  * Whom a receipt is made out to.

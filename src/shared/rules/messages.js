@@ -28,7 +28,7 @@ export const PROBLEM_MESSAGES = Object.freeze({
   NAME_REQUIRED: 'Enter your name',
   NAME_TOO_LONG: `A name can have up to ${LIMITS.nameLength} characters`,
   NAME_INVISIBLE: 'That name has no visible letters. Type it again',
-  PHONE_INVALID: 'Enter a valid mobile number with its country code',
+  PHONE_INVALID: 'Enter a valid mobile number, and check its country code',
   PHONE_TOO_SHORT: 'That number is too short for its country. Check the digits',
   PHONE_NOT_MOBILE: 'That is not a mobile number. Enter one that can receive texts',
 

@@ -36,6 +36,11 @@ describe('at the kerb', () => {
     assert.deepEqual([ride.meeting, ride.freeWaitingMinutes, ride.freeWaitingUntil], [meeting, 60, at(60)]);
   });
 
+  test('a Japanese name is on the sign with the family name first', async () => {
+    const rider = await stack.signUp({ profile: { firstName: '太郎', lastName: '山田' } });
+    assert.equal((await rider.book({ pickup: HEATHROW_5, dropoff: SAVOY })).meeting.signName, '山田 太郎');
+  });
+
   test('a pickup that is edited out of the airport has the usual 15 minutes', async () => {
     const rider = await stack.signUp();
     const pickupAt = stack.ahead(5 * HOUR);

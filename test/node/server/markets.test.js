@@ -82,15 +82,18 @@ describe('the markets file', () => {
         encoding: 'utf8',
       });
     };
-    const [good, bad] = [check(example), check(example.replace('fees: 2.75', 'fees: 2,75'))];
+    const [good, bad] = [check(example), check(example.replace('fees: 0', 'fees: 2,75'))];
     assert.deepEqual([good.status, bad.status], [0, 1]);
     assert.match(good.stdout, /ORD – \S+ +\$119\.60 +\$155\.00/);
-    assert.match(bad.stderr, /^market new-york: fees must be a plain number/);
+    assert.match(bad.stderr, /^market london: fees must be a plain number/);
   });
 
   for (const [from, to, message] of [
     ['perKm: 2.4,', 'perKm: 2,40,', /market london: rates\.SEDAN has a field that is not known: 40/],
-    ['fees: 2.75', 'fees: 2,75', /market new-york: fees must be a plain number/],
+    ['lat: 51.4723', 'lat: 52.4723', /market london: Terminal 5 lies outside the area of LHR/],
+    ['code: S,', 'code: N,', /LGW has two terminals with the code N/],
+    ['freeWaitingMinutes: 60', 'freeWaitingMinutes: 1h', /freeWaitingMinutes must be a plain number/],
+    ['fees: 0', 'fees: 2,75', /market london: fees must be a plain number/],
     ['base: 6000,', 'base: ¥6000,', /market tokyo: rates\.SEDAN\.base must be a plain number/],
     ['base: 6000,', 'base: 6000.5,', /market tokyo: rates\.SEDAN\.base has more decimals/],
     ['base: 16000,', 'base: 16.000,', /market tokyo: rates\.STRETCH\.base 16\.000 could be/],
@@ -124,7 +127,7 @@ describe('the markets file', () => {
     ['code: LHR', 'code: EGLL', /market london: airports\[0\]\.code must be three letters/],
     ['id: chicago', 'id: london', /market london: id is used twice/],
     ['premium_jpy', 'premium_usd', /market tokyo: merchantAccountId is also used for USD/],
-    ['  fees: 4\n', '  fees: 4\n  fees: 5\n', /unique at line \d+/],
+    ['  fees: 0\n', '  fees: 4\n  fees: 5\n', /unique at line \d+/],
     [example, '', /must be a list of markets/],
   ]) {
     test(`names the fault in ${JSON.stringify(to)}`, () =>

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-const RIDES = `
+const RIDES = String.raw`
   alter table "users" add "billingDetails" text;
   alter table "users" rename "mutedPushes" to "switchedOff";
 
@@ -8,7 +8,9 @@ const RIDES = `
   update "rides" set "record" = (
     "record"::jsonb || jsonb_build_object(
       'customer', jsonb_build_object(
-        'name', nullif(concat_ws(' ', "firstName", "lastName"), ''), 'billingDetails', null
+        'name', case when "lastName" ~ '[\u3041-\u3096\u4e00-\u9fff\uac00-\ud7a3]' then concat_ws(' ', "lastName", "firstName")
+                     else nullif(concat_ws(' ', "firstName", "lastName"), '') end,
+        'billingDetails', null
       ),
       'toldPickupAt', "record" ->> 'pickupAt',
       'waitsFrom', greatest("record" ->> 'pickupAt', "record" ->> 'movedFrom')

@@ -26,7 +26,7 @@ export const server = {
     NAME_REQUIRED: 'Escriba su nombre',
     NAME_TOO_LONG: `Un nombre puede tener hasta ${LIMITS.nameLength} caracteres`,
     NAME_INVISIBLE: 'Ese nombre no tiene letras visibles. Escríbalo de nuevo',
-    PHONE_INVALID: 'Escriba un número de móvil válido con su prefijo de país',
+    PHONE_INVALID: 'Escriba un número de móvil válido y compruebe el prefijo de país',
     PHONE_TOO_SHORT: 'Ese número es demasiado corto para su país. Revise los dígitos',
     PHONE_NOT_MOBILE: 'Ese número no es de un móvil. Escriba uno que reciba SMS',
     SEARCH_TOO_SHORT: 'Escriba al menos 2 caracteres',

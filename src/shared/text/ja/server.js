@@ -28,7 +28,7 @@ export const server = {
     NAME_REQUIRED: 'お名前を入力してください',
     NAME_TOO_LONG: `名前は${LIMITS.nameLength}文字以内で入力してください`,
     NAME_INVISIBLE: '表示できる文字がありません。もう一度入力してください',
-    PHONE_INVALID: '国番号を含む正しい携帯電話番号を入力してください',
+    PHONE_INVALID: '国番号を確認し、正しい携帯電話番号を入力してください',
     PHONE_TOO_SHORT: 'この国の番号としては桁数が足りません。番号をご確認ください',
     PHONE_NOT_MOBILE: '携帯電話の番号ではありません。SMSを受信できる番号を入力してください',
     SEARCH_TOO_SHORT: '2文字以上入力してください',
