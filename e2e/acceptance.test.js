@@ -239,7 +239,8 @@ describe('acceptance', () => {
       'Base fare': fare.baseFare,
       Distance: fare.distanceFare,
       Gratuity: fare.gratuity,
-      'Taxes and fees': fare.taxesFees,
+      'Sales tax 8.875%': fare.taxesFees - 275,
+      'Congestion surcharge': 275,
       Tolls: toll,
       'Total (USD)': fare.total + toll,
     });
