@@ -69,6 +69,17 @@ test("a receipt takes a reference and the profile's details after the ride, and 
     expect(lastPdf()).toContain(text);
 });
 
+test('booking emails can be switched off, beside a word that those about money cannot', async () => {
+  const api = await launchSignedIn();
+  await tap('Profile');
+  await tap('Notifications');
+  expectText(/We always email about money/);
+  await tap('Confirmations and changes', 'switch');
+  expect(api.callsTo('PATCH /me/notifications').map(({ body }) => body)).toEqual([{ bookingEmails: false }]);
+  expect(button('Confirmations and changes', 'switch')).not.toBeChecked();
+  expect(button('My flight changes', 'switch')).toBeChecked();
+});
+
 describe('monthly statements', () => {
   function aStatement(month, currency, given) {
     const amounts = { ...Object.fromEntries(AMOUNTS.map((name) => [name, 0])), currency, ...given };
