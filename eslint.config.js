@@ -34,6 +34,7 @@ const FEATURES = [
   'questions',
   'statements',
   'tracking',
+  'sharing',
   'notices',
   'dispatch',
   'deadlines',
@@ -141,7 +142,7 @@ export default [
     files: [
       '**/*.web.js',
       'server/features/cards/form/**',
-      'sandbox/**/browser/**',
+      '{sandbox,server}/**/browser/**',
       'e2e/**',
       'bench/app/**',
     ],

@@ -20,6 +20,7 @@ import { PASSKEY_ACTIONS } from './actions/passkeys.js';
 import { PLACE_ACTIONS } from './actions/places.js';
 import { RIDE_ACTIONS } from './actions/rides.js';
 import { SETTINGS_ACTIONS } from './actions/settings.js';
+import { SHARING_ACTIONS } from './actions/sharing.js';
 import { TROUBLES } from './actions/troubles.js';
 import { returningRider } from './support/phone.js';
 import { useApp } from './support/useApp.js';
@@ -32,6 +33,7 @@ const TABLE = {
   cards: CARD_ACTIONS,
   places: PLACE_ACTIONS,
   rides: RIDE_ACTIONS,
+  sharing: SHARING_ACTIONS,
 };
 
 // An action does not pass the type check without its sentence in `en.actions`.

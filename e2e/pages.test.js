@@ -1,4 +1,4 @@
-// The pages that the server renders: the desk, and deletion on the web.
+// The pages that the server renders: the desk, deletion on the web and a shared ride.
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { describe } from 'node:test';
@@ -14,7 +14,7 @@ import { useApp } from './support/useApp.js';
 
 /** A browser window, whose `look` checks the page with axe and for sideways overflow. */
 async function openWindow(browser, name, options) {
-  // The pages allow no script, which would keep axe out too.
+  // The pages allow no script but their own, which would keep axe out too.
   const context = await browser.newContext({
     bypassCSP: true,
     extraHTTPHeaders: fromNewNetwork(),
@@ -220,3 +220,81 @@ for (const width of [1280, 320]) {
     });
   });
 }
+
+describe('a shared ride', () => {
+  const { stack, check } = useApp();
+  const TERMINAL_4 = {
+    address: 'John F. Kennedy International Terminal 4 (JFK)',
+    lat: 40.6441,
+    lng: -73.7823,
+  };
+  const CAR = { chauffeurFirstName: 'Rafael', plate: 'T167994C' };
+  const position = (lat, etaMinutes) => ({ lat, lng: -73.81, heading: 140, etaMinutes });
+
+  async function sharedRide() {
+    const rider = await stack.signUp();
+    const ride = await rider.book({ pickup: TERMINAL_4, dropoff: PLAZA });
+    const path = `/reservations/${ride.id}/share`;
+    return { ride, url: (await ok(rider.api('POST', path))).url, stop: () => ok(rider.api('DELETE', path)) };
+  }
+
+  for (const language of LANGUAGES) {
+    check(`is followed from its request until sharing stops, in ${language}`, async ({ browser }) => {
+      const t = i18n.getFixedT(language);
+      const { ride, url, stop } = await sharedRide();
+      const { page, sees, look } = await openWindow(browser, `shared-${language}`, {
+        locale: `${language}-US`,
+        viewport: { width: 320, height: 568 },
+      });
+      await page.goto(url);
+      await sees(t('sharedRide.hints.REQUESTED'));
+      await look('requested');
+      await stack.drive(ride, { status: 'EN_ROUTE', assignment: CAR, position: position(40.67, 12) });
+      await sees(t('ride.eta', { minutes: 12 }));
+      await sees(CAR.plate);
+      await look('en-route');
+      await stack.advance(MINUTE);
+      await stack.drive(ride, 'ON_BOARD');
+      await sees(t('ride.lastUpdated', { time: '' }).trim());
+      await sees(t('sharedRide.hints.ON_BOARD'));
+      await look('on-board');
+      await stop();
+      await sees(t('sharedRide.ended.title'));
+      assert.equal(await page.getByText(CAR.plate).count(), 0);
+      await look('ended');
+    });
+  }
+
+  check('under its own policy, asks only its server, and says when it is behind', async ({ browser }) => {
+    const { ride, url } = await sharedRide();
+    const { page, sees, follow } = await openWindow(browser, 'shared', { bypassCSP: false });
+    const [origins, faults] = [new Set(), []];
+    page.on('request', (request) => origins.add(new URL(request.url()).origin));
+    page.on('pageerror', ({ message }) => faults.push(message));
+    page.on('console', (message) => /Security Policy/.test(message.text()) && faults.push(message.text()));
+    await page.goto(url);
+    await stack.drive(ride, { status: 'EN_ROUTE', assignment: CAR, position: position(40.67, 12) });
+    await sees('12 min');
+
+    await page.route('**/live?*', (route) => route.abort());
+    await stack.drive(ride, { position: position(40.669, 11) });
+    await sees('This page is not up to date');
+    await stack.drive(ride, { position: position(40.668, 10) });
+    await page.unroute('**/live?*');
+    await sees('10 min');
+    await page.getByText('This page is not up to date').waitFor({ state: 'hidden' });
+
+    await follow('Español');
+    await stack.drive(ride, 'ARRIVED');
+    await sees('El chófer espera en el punto de recogida.');
+    assert.deepEqual([[...origins], faults], [[stack.apiUrl], []]);
+  });
+
+  check('has its facts without script', async ({ browser }) => {
+    const { ride, url } = await sharedRide();
+    await stack.drive(ride, { status: 'EN_ROUTE', assignment: CAR, position: position(40.67, 12) });
+    const { page, sees } = await openWindow(browser, 'shared', { javaScriptEnabled: false });
+    await page.goto(url);
+    for (const text of ['12 min', 'Rafael', CAR.plate, 'beside the Welcome Center']) await sees(text);
+  });
+});

@@ -5,6 +5,7 @@ import { audit, SMALLEST } from './support/audit.js';
 import { useApp } from './support/useApp.js';
 import { ACCOUNT_TOURS } from './tours/account.js';
 import { RIDE_TOURS } from './tours/rides.js';
+import { SHARING_TOURS } from './tours/sharing.js';
 
 const PHONES = { en: 'en-US', es: 'es-ES', ja: 'ja-JP' };
 
@@ -14,7 +15,7 @@ describe('every screen passes axe and fits its width', () => {
 
   for (const language of LANGUAGES) {
     const device = { ...SMALLEST, locale: PHONES[language] };
-    for (const [title, tour] of Object.entries({ ...ACCOUNT_TOURS, ...RIDE_TOURS })) {
+    for (const [title, tour] of Object.entries({ ...ACCOUNT_TOURS, ...RIDE_TOURS, ...SHARING_TOURS })) {
       check(`${title}, in ${language}`, async ({ install, signInAs }) => {
         const problems = [];
         async function inspect({ page }, name) {

@@ -31,6 +31,7 @@ import { sessionOf } from './features/riders/sessions.js';
 import { rideRoutes } from './features/rides/routes.js';
 import { reservationReply, reservationSchema } from './features/rides/schemas.js';
 import { statementRoutes } from './features/statements/routes.js';
+import { sharingRoutes } from './features/sharing/routes.js';
 import { trackingRoutes } from './features/tracking/routes.js';
 import { measureRequests } from './features/watch/metrics.js';
 import { errorHandler } from './platform/http/errors.js';
@@ -72,6 +73,7 @@ const FEATURES = [
   questionRoutes,
   statementRoutes,
   trackingRoutes,
+  sharingRoutes,
   dispatchRoutes,
   deskRoutes,
 ];

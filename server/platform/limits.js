@@ -20,6 +20,7 @@ export const PACES = {
   strangersPerAddress: { most: 600, per: MINUTE },
   passkeyCallsPerAddress: { most: 1200, per: MINUTE },
   alertsPerAddress: { most: 6000, per: MINUTE },
+  viewsPerAddress: { most: 1200, per: MINUTE },
   requestsPerRider: { most: 1200, per: MINUTE },
   searchesPerRider: { most: 60, per: MINUTE },
   statementsPerRider: { most: 60, per: MINUTE },

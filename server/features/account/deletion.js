@@ -9,6 +9,7 @@ import { feeToCancel } from '../rides/deadlines.js';
 import { cancelled } from '../rides/lifecycle.js';
 import { openRidesOf, withRides } from '../rides/store.js';
 import { reservationOf } from '../rides/view.js';
+import { wakeViewersOf } from '../sharing/links.js';
 
 /**
  * @param {Context} context
@@ -38,5 +39,6 @@ export const requestDeletion = (context, userId, expectedFees) =>
       .execute();
     await trx.deleteFrom('passkeys').where('userId', '=', userId).execute();
     await endSessions(trx, 'userId', userId).execute();
+    await wakeViewersOf(trx, userId);
     await queueLetter(trx, jobs, rider, 'farewell');
   });

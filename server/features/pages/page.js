@@ -1,4 +1,4 @@
-// What the pages that this server renders have in common. None of them runs a script.
+// What the pages that this server renders have in common. Each works without a script.
 /** @import { Api, FastifyRequest } from 'fastify' */
 import formBody from '@fastify/formbody';
 import helmet from '@fastify/helmet';
@@ -7,6 +7,9 @@ import { Eta } from 'eta';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
+import { languageOf } from '../../../src/shared/rules/languages.js';
+import { localeFor } from '../../../src/shared/text/locale.js';
+import { spokenBy } from '../../platform/http/language.js';
 
 const SELF = ["'self'"];
 const NONE = ["'none'"];
@@ -18,16 +21,18 @@ const POLICY = {
   frameAncestors: NONE,
   baseUri: NONE,
 };
+const WITH_SCRIPT = { ...POLICY, scriptSrc: SELF, connectSrc: SELF };
 
 /**
  * Lets a scope read forms and render templates, which are named from the features' folder and escape every value.
  * @param {Api} scope
  * @param {Record<string, unknown>} [helpers] For every template.
+ * @param {{ runsScript?: boolean }} [options]
  */
-export async function usePages(scope, helpers) {
+export async function usePages(scope, helpers, { runsScript = false } = {}) {
   await scope.register(formBody, { bodyLimit: 64 * 1024 });
   await scope.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: POLICY },
+    contentSecurityPolicy: { useDefaults: false, directives: runsScript ? WITH_SCRIPT : POLICY },
     strictTransportSecurity: false,
   });
   await scope.register(view, {
@@ -50,11 +55,21 @@ export const formOf = ({ query, body }) =>
     ),
   );
 
+/**
+ * In the language that the visitor chose on the page, or else their browser's.
+ * @param {FastifyRequest} request
+ */
+export function localeOf(request) {
+  const { language, phoneLocale } = spokenBy(request);
+  return localeFor(languageOf(formOf(request).language, language), phoneLocale);
+}
+
 /** @param {Api} api */
 export function pageAssetRoutes(api) {
   const assets = {
     'page.css': ['text/css; charset=utf-8', new URL('page.css', import.meta.url)],
     'desk.css': ['text/css; charset=utf-8', new URL('desk.css', import.meta.url)],
+    'shared.css': ['text/css; charset=utf-8', new URL('shared.css', import.meta.url)],
     'jost.woff2': [
       'font/woff2',
       createRequire(import.meta.url).resolve('@fontsource-variable/jost/files/jost-latin-wght-normal.woff2'),

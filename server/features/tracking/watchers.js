@@ -4,33 +4,39 @@ import { Problem } from '../../platform/problem.js';
 /** @typedef {ReturnType<typeof createWatchers>} Watchers */
 
 export const POLL_LIMITS = { perRider: 8, inAll: 20_000 };
+/** For each shared ride. They are counted apart, so that viewers cannot crowd a rider out. */
+export const VIEWER_LIMITS = { each: 20, inAll: 5000 };
 const LONGEST_WAIT = 25 * SECOND;
+
+/**
+ * Counts waiting polls by their owner, and refuses one too many.
+ * @param {{ each: number, inAll: number }} most
+ * @returns {(owner: string, change: 1 | -1) => void}
+ */
+function createCount(most) {
+  /** @type {Map<string, number>} */
+  const byOwner = new Map();
+  let polls = 0;
+  return (owner, change) => {
+    const own = (byOwner.get(owner) ?? 0) + change;
+    if (own > most.each || polls + change > most.inAll) throw new Problem('RATE_LIMITED', { retryAfter: 5 });
+    polls += change;
+    if (own > 0) byOwner.set(owner, own);
+    else byOwner.delete(owner);
+  };
+}
 
 /** This server's long polls. They hold nothing of a ride: word of news only makes them read it again. */
 export function createWatchers() {
   /** @type {Map<string, Set<() => void>>} */
   const byRide = new Map();
-  /** @type {Map<string, number>} */
-  const pollsByRider = new Map();
-  let polls = 0;
+  const countForRider = createCount({ each: POLL_LIMITS.perRider, inAll: POLL_LIMITS.inAll });
+  const countForViewer = createCount(VIEWER_LIMITS);
   let closed = false;
 
   /** @param {Iterable<string>} rideIds */
   function wake(rideIds) {
     for (const id of rideIds) for (const watcher of byRide.get(id) ?? []) watcher();
-  }
-
-  /**
-   * @param {string} userId
-   * @param {1 | -1} change
-   */
-  function count(userId, change) {
-    const own = (pollsByRider.get(userId) ?? 0) + change;
-    if (own > POLL_LIMITS.perRider || polls + change > POLL_LIMITS.inAll)
-      throw new Problem('RATE_LIMITED', { retryAfter: 5 });
-    polls += change;
-    if (own > 0) pollsByRider.set(userId, own);
-    else pollsByRider.delete(userId);
   }
 
   return {
@@ -43,11 +49,13 @@ export function createWatchers() {
     /**
      * Reads until there is news, the wait runs out or the caller hangs up, and gives the last reading.
      * @template T
-     * @param {{ rideId: string, userId: string, response: import('node:http').ServerResponse }} poll
+     * @param {{ rideId: string, userId: string | null, response: import('node:http').ServerResponse, longest?: number }} poll
+     *   A shared ride's viewer has no `userId`.
      * @param {() => Promise<T>} read
      * @param {(reading: T) => boolean} isNews
      */
-    async watch({ rideId, userId, response }, read, isNews) {
+    async watch({ rideId, userId, response, longest = Infinity }, read, isNews) {
+      const [count, owner] = userId === null ? [countForViewer, rideId] : [countForRider, userId];
       let [isStirred, isOver, isCounted] = [false, false, false];
       let resume = () => {};
       function stir() {
@@ -58,7 +66,7 @@ export function createWatchers() {
         isOver = true;
         stir();
       }
-      const timer = setTimeout(end, LONGEST_WAIT);
+      const timer = setTimeout(end, Math.min(longest, LONGEST_WAIT));
       response.on('close', end);
       // Listed before the first read, so that a change that commits meanwhile is not missed.
       const watchers = byRide.get(rideId) ?? new Set();
@@ -68,7 +76,7 @@ export function createWatchers() {
           isStirred = false;
           const reading = await read();
           if (isOver || closed || response.destroyed || isNews(reading)) return reading;
-          if (!isCounted) count(userId, 1);
+          if (!isCounted) count(owner, 1);
           isCounted = true;
           if (!isStirred) await new Promise((resolve) => (resume = () => resolve(undefined)));
         }
@@ -77,7 +85,7 @@ export function createWatchers() {
         response.off('close', end);
         watchers.delete(stir);
         if (watchers.size === 0) byRide.delete(rideId);
-        if (isCounted) count(userId, -1);
+        if (isCounted) count(owner, -1);
       }
     },
 

@@ -60,6 +60,12 @@ export const ridesApi = baseApi.injectEndpoints({
     cancelRide: build.mutation({
       query: ({ id, ...data }) => ({ method: 'POST', url: `/reservations/${id}/cancel`, data }),
     }),
+    /** @type {Mutation<string, { url: string }>} */
+    shareRide: build.mutation({
+      query: (id) => ({ method: 'POST', url: `/reservations/${id}/share`, data: {} }),
+    }),
+    /** @type {Mutation<string, unknown>} */
+    stopSharing: build.mutation({ query: (id) => ({ method: 'DELETE', url: `/reservations/${id}/share` }) }),
     /** @type {Mutation<{ id: string, version: number, after: number, thread?: number }, RideNews>} */
     awaitRideNews: build.mutation({
       query: ({ id, ...params }) => ({ url: `/reservations/${id}/live`, params, timeout: TIMEOUTS.longPoll }),

@@ -36,6 +36,7 @@ import { Itinerary } from './Itinerary.js';
 import { Meeting } from './Meeting.js';
 import { RideActions } from './RideActions.js';
 import { RideNews } from './RideNews.js';
+import { ShareRow } from './ShareRow.js';
 import { StatusHeadline } from './StatusHeadline.js';
 import { Timeline } from './Timeline.js';
 import { TrackingMap } from './TrackingMap.js';
@@ -103,6 +104,7 @@ function RideStatus({ ride, navigation }) {
         <Reference reference={ride.reference} />
         {open && <PasskeyOffer />}
         {open ? !contactLeads && <Contact ride={ride} /> : <AfterRideContact ride={ride} />}
+        <ShareRow ride={ride} />
         <Section title={t('ride.progress')}>
           <Timeline ride={ride} />
         </Section>

@@ -6,6 +6,7 @@ import { COUNTRY_NAMES } from './en/countries.js';
 import { paperwork } from './en/paperwork.js';
 import { rides } from './en/rides.js';
 import { server } from './en/server.js';
+import { sharing } from './en/sharing.js';
 import { sentencesOf } from './sentences.js';
 
 export const en = sentencesOf({
@@ -14,6 +15,7 @@ export const en = sentencesOf({
   rides,
   airports,
   paperwork,
+  sharing,
   cardPage,
   server,
   countries: COUNTRY_NAMES,

@@ -6,6 +6,7 @@ import { COUNTRY_NAMES } from './es/countries.js';
 import { paperwork } from './es/paperwork.js';
 import { rides } from './es/rides.js';
 import { server } from './es/server.js';
+import { sharing } from './es/sharing.js';
 import { sentencesOf } from './sentences.js';
 
 export const es = sentencesOf({
@@ -14,6 +15,7 @@ export const es = sentencesOf({
   rides,
   airports,
   paperwork,
+  sharing,
   cardPage,
   server,
   countries: COUNTRY_NAMES,

@@ -6,6 +6,7 @@ import { COUNTRY_NAMES } from './ja/countries.js';
 import { paperwork } from './ja/paperwork.js';
 import { rides } from './ja/rides.js';
 import { server } from './ja/server.js';
+import { sharing } from './ja/sharing.js';
 import { sentencesOf } from './sentences.js';
 
 export const ja = sentencesOf({
@@ -14,6 +15,7 @@ export const ja = sentencesOf({
   rides,
   airports,
   paperwork,
+  sharing,
   cardPage,
   server,
   countries: COUNTRY_NAMES,

@@ -232,3 +232,5 @@ export const cancelledForFee = (fee) => ({
   cancelFee: fee,
   charge: { ...aRide().charge, lines: [chargeLine('CANCEL_FEE', fee)], total: fee },
 });
+
+export const SHARE_URL = 'https://rides.example.com/r/token';

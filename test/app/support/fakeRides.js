@@ -10,6 +10,7 @@ import {
   MARKETS,
   placeAt,
   ROUTE,
+  SHARE_URL,
   VISA,
 } from './examples.js';
 import { refusal, reply } from './replies.js';
@@ -113,6 +114,14 @@ export function rideRoutes(api) {
     },
     'POST /reservations/:id/cancel': ({ id, body }) =>
       api.change(id, body.expectedFee ? cancelledForFee(body.expectedFee) : cancelledFree('RIDER')),
+    'POST /reservations/:id/share': ({ id }) => {
+      api.change(id, { isShared: true });
+      return { url: SHARE_URL };
+    },
+    'DELETE /reservations/:id/share': ({ id }) => {
+      api.change(id, { isShared: false });
+      return reply(204);
+    },
     'GET /reservations/:id/live': async ({ id, params }) => {
       if (!rideOf(id)) return refusal(404, 'NOT_FOUND');
       const isNewer = () => rideOf(id).version > params.version;

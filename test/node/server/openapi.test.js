@@ -21,7 +21,7 @@ describe('the OpenAPI document', () => {
     const { paths } = await document();
     const routes = stack.server.routeTable.filter(
       ({ method, url }) =>
-        method !== 'HEAD' && !/^\/(card-form|pages|delete-account|desk|\.well-known|openapi)/.test(url),
+        method !== 'HEAD' && !/^\/(card-form|pages|r\/|delete-account|desk|\.well-known|openapi)/.test(url),
     );
     for (const { method, url, isPublic } of routes) {
       const { responses, security } = paths[url.replace(/:(\w+)/g, '{$1}')][method.toLowerCase()];

@@ -1,0 +1,73 @@
+// All that a link's holder may know of a ride. The page is drawn from this, and never from the ride.
+/** @import { Point, VehiclePosition } from '../../../src/shared/rules/types.js' */
+/** @import { Ride } from '../rides/record.js' */
+import { hash } from 'node:crypto';
+import { minutesToGo, nextStopOf, STALE_AFTER } from '../../../src/shared/rules/approach.js';
+import { isAssignmentPending, isBeforeBoarding, isOpen } from '../../../src/shared/rules/status.js';
+
+/**
+ * @typedef {ReturnType<typeof sightOf>['sight']} Sight
+ * @typedef {NonNullable<Sight['car']>} Car
+ */
+
+/** @param {Point} point */
+const pointOf = ({ lat, lng }) => ({ lat, lng });
+
+/**
+ * @param {Ride} ride
+ * @param {VehiclePosition} position
+ * @param {boolean} isStale
+ */
+const carOf = ({ status, pickup, dropoff }, position, isStale) => ({
+  at: pointOf(position),
+  heading: position.heading,
+  seenAt: position.at,
+  isStale,
+  minutes: minutesToGo(status, position),
+  nextStop: nextStopOf(status),
+  pickup: pointOf(pickup),
+  dropoff: status === 'ON_BOARD' ? pointOf(dropoff) : null,
+});
+
+/**
+ * A ride that has ended shows only that it has. `staleAt` is when the sight changes with no news.
+ * @param {Ride} ride
+ * @param {VehiclePosition | null} position
+ * @param {number} now
+ */
+export function sightOf(ride, position, now) {
+  const { status } = ride;
+  const meeting = isBeforeBoarding(status) ? ride.meeting : null;
+  const open = isOpen(status);
+  const assignment = open ? ride.assignment : null;
+  const shown = assignment && position;
+  const staleAt = shown ? Date.parse(shown.at) + STALE_AFTER : Infinity;
+  const sight = {
+    status,
+    isPending: isAssignmentPending(ride),
+    pickupAt: ride.pickupAt,
+    timezone: ride.pickupTimezone,
+    pickup: open
+      ? {
+          address: ride.pickup.address,
+          terminal: meeting?.terminal ?? null,
+          instructions: meeting?.instructions ?? null,
+        }
+      : null,
+    chauffeur: assignment && {
+      name: assignment.chauffeurFirstName,
+      color: assignment.vehicleColor,
+      make: assignment.vehicleMake,
+      model: assignment.vehicleModel,
+      plate: assignment.plate,
+    },
+    car: shown && carOf(ride, shown, now >= staleAt),
+  };
+  return { sight, staleAt: staleAt > now ? staleAt : Infinity };
+}
+
+/**
+ * What a page sends back to say what it shows. Unlike the ride's version, it tells of no private change.
+ * @param {Sight} sight
+ */
+export const markOf = (sight) => hash('sha256', JSON.stringify(sight), 'base64url').slice(0, 16);
