@@ -76,8 +76,8 @@
   /** @type {Record<string, string>} */
   const HINTS = {
     en: 'Sandbox: use test card 4111 1111 1111 1111 with any future date and any CVV.',
-    es: 'Sandbox: use la tarjeta de prueba 4111 1111 1111 1111 con cualquier fecha futura y cualquier CVV.',
-    ja: 'サンドボックス：テストカード 4111 1111 1111 1111 をお使いください。有効期限とCVVは任意です。',
+    es: 'Entorno de pruebas: use la tarjeta 4111 1111 1111 1111 con cualquier fecha futura y cualquier CVV.',
+    ja: 'テスト環境：カード番号 4111 1111 1111 1111 と、将来の有効期限、お好きな3桁のCVVを入力してください。',
   };
 
   function showHint() {
