@@ -4,10 +4,12 @@ import { isOpen } from '../../src/shared/rules/status.js';
 import { ok } from '../support/clients.js';
 import { runSql } from '../support/database.js';
 import { inParallel } from '../support/processes.js';
+import { flightFaults } from './auditFlights.js';
+import { namesOf } from './faults.js';
 import { persist } from './requests.js';
 import { DISTANT } from './story.js';
 
-const TAKEN = ['submitted_for_settlement', 'settling', 'settled'];
+export const TAKEN = ['submitted_for_settlement', 'settling', 'settled'];
 const MOST_CALLS = 60;
 /** A ride that fails for good gets a try and its searches each minute, and each time that the clock jumps. */
 const CALLS_A_ROUND = 8;
@@ -113,17 +115,19 @@ async function faultsOf(story, ride, transactions, atDispatch, isStuck) {
     ...chargeFaults(story, ride, transactions, isStuck),
     ...authenticationFaults(transactions),
     ...passengerFaults(story, ride, atDispatch),
+    ...flightFaults(story, ride, atDispatch),
     ...(await threadFaults(story, atDispatch)),
   };
 }
 
-function particulars({ extras, refunded, cursed }, ride, transactions) {
+function particulars({ extras, refunded, cursed, flight }, ride, transactions) {
   const { total, payments, refunds, paymentStatus } = ride?.charge ?? {};
   const ledger = transactions.map(({ type, status, amount }) => `${type} ${status} ${amount}`);
   return JSON.stringify({
     extras,
     refunded,
     cursed,
+    flight: flight?.fate,
     status: ride?.status,
     paymentStatus,
     total,
@@ -179,11 +183,10 @@ export async function audit(world, stories) {
     const story = stories[index];
     const reply = await persist(() => story.rider.api('GET', `/reservations/${story.id}`));
     const ride = reply.status === 200 ? reply.body : null;
-    for (const [fault, found] of Object.entries(
-      await faultsOf(story, ride, byRide.get(story.id), atDispatch.get(story.id), world.isCursed(story)),
-    )) {
-      if (found) faults.push(`${fault}: ${story.id} ${particulars(story, ride, byRide.get(story.id))}`);
-    }
+    const transactions = byRide.get(story.id);
+    const found = await faultsOf(story, ride, transactions, atDispatch.get(story.id), world.isCursed(story));
+    for (const fault of namesOf(found))
+      faults.push(`${fault}: ${story.id} ${particulars(story, ride, transactions)}`);
     return ride;
   }).then((all) => all.filter(Boolean));
 

@@ -7,7 +7,11 @@ import { DAY, HOUR, MINUTE } from '../../src/shared/rules/limits.js';
 import { isOpen } from '../../src/shared/rules/status.js';
 import { inParallel } from '../support/processes.js';
 import { audit, auditExport } from './audit.js';
+import { auditFlightCalls } from './auditFlights.js';
+import { auditMail } from './auditMail.js';
 import { bankVisits } from './bank.js';
+import { openTimetable } from './flights.js';
+import { landFlights } from './landing.js';
 import { unanswered } from './requests.js';
 import { createStory, DISTANT } from './story.js';
 import { deskActs } from './staff.js';
@@ -51,7 +55,7 @@ async function signUpRiders(world) {
 }
 
 /** Books until there are enough rides and every disaster has struck, spread evenly over them. */
-async function storm(world, riders) {
+async function storm(world, timetable, riders) {
   const stories = [];
   let booked = 0;
   let disastersOver = false;
@@ -60,6 +64,7 @@ async function storm(world, riders) {
     while (booked < rides || !disastersOver) {
       const story = createStory(
         world,
+        timetable,
         riders[stories.length % RIDERS],
         seededRandom(seed * 1e6 + stories.length),
       );
@@ -127,7 +132,8 @@ try {
   const riders = await signUpRiders(world);
   await world.startShift();
   await world.misbehave();
-  const stories = await storm(world, riders);
+  const timetable = openTimetable(world);
+  const stories = await storm(world, timetable, riders);
   const first = await settleAndAudit(world, stories);
 
   await world.misbehave();
@@ -145,6 +151,7 @@ try {
     (ride) => !world.isCursed(ride) && ride.charge.paymentStatus !== 'AUTHORIZED',
   );
 
+  const landingFaults = await landFlights(world, stories);
   await world.misbehave();
   const distant = stories.filter((story) => story.booked && story.distant);
   await inParallel(distant.length, AT_ONCE, (index) => distant[index].finish());
@@ -154,10 +161,15 @@ try {
   world.liftCurses();
   const last = await settleAndAudit(world, stories);
 
+  const mail = await auditMail(world, riders, last);
+  const flightCalls = await auditFlightCalls(world, timetable.all);
   await world.startShift();
   const faults = [
     ...new Set([...first.faults, ...renewed.faults, ...ended.faults, ...last.faults]),
     ...(await auditExport(world, last.ledger)),
+    ...landingFaults,
+    ...flightCalls.faults,
+    ...mail.faults,
     ...rolloutFaults,
     ...unheld.map(({ id }) => `hold not renewed: ${id}`),
   ];
@@ -177,6 +189,14 @@ try {
     (field) => stories.flatMap((story) => story[field]).length,
   );
   console.log(`${guests} rides for guests; ${written} messages from riders, ${answers} from chauffeurs`);
+  const onFlights = stories.filter((story) => story.booked && story.flight);
+  console.log(
+    `${onFlights.length} rides on ${timetable.all.length} flights, with at most ${flightCalls.most} calls for one`,
+  );
+  console.log(
+    `Rides by their flight's landing: ${tally(onFlights.filter(({ distant }) => distant).map(({ flight }) => flight.fate))}`,
+  );
+  console.log(`Mail: ${mail.sent} sent, and ${mail.repeated} of them again`);
   console.log(`Desk: ${tally(deskActs)}`);
   const cursed = stories.filter((story) => story.booked && story.cursed).length;
   console.log(

@@ -2,7 +2,8 @@
 // agreed to, so that the audit does not take the server's word for anything.
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DAY, HOUR } from '../../src/shared/rules/limits.js';
+import { DAY, HOUR, MINUTE } from '../../src/shared/rules/limits.js';
+import { dayAt } from '../../src/shared/rules/localTime.js';
 import { CLASS_CODES } from '../../src/shared/rules/vehicleClasses.js';
 import { GRAND_CENTRAL, HANEDA, HEATHROW, JFK, PLAZA, SAVOY, TOKYO_STATION } from '../support/places.js';
 import { throughBank } from './bank.js';
@@ -51,12 +52,16 @@ const MOST_TOLL = 1600;
 const MISTYPED_TOLL = 694_000;
 const AT_A_CHALLENGE = [...Array(6).fill('approve'), 'reject', 'abandon'];
 
-export function createStory(world, rider, dice) {
+export function createStory(world, timetable, rider, dice) {
   const pick = (options) => options[Math.floor(dice() * options.length)];
   const pause = () => sleep(dice() * 40);
-  const lead = pick([null, null, null, 3 * HOUR, DISTANT]);
+  const lead = pick([null, null, null, 4 * HOUR, DISTANT]);
+  const flight = lead && dice() < 0.4 ? timetable.next(lead) : null;
   const story = {
     rider,
+    flight,
+    gaps: [],
+    wasAskedFee: false,
     id: null,
     booked: false,
     distant: lead === DISTANT,
@@ -73,7 +78,7 @@ export function createStory(world, rider, dice) {
     cursed: dice() < 0.02,
   };
   const staff = staffFor(world, story, dice);
-  let sequence = 0;
+  let [sequence, isFinished] = [0, false];
   const numbered = (event) => ({ ...event, sequence: (sequence += 1) });
   const read = async () => (await persist(() => rider.api('GET', `/reservations/${story.id}`))).body;
 
@@ -83,19 +88,39 @@ export function createStory(world, rider, dice) {
   const change = (changes) => (proof) =>
     rider.api('PATCH', `/reservations/${story.id}`, { ...changes, ...proof });
 
+  /** When the lookup fails, the rider goes by their ticket and gives the number alone. */
+  async function planByFlight() {
+    await flight.listed;
+    const [flightNumber, minutes] = [pick(flight.numbers), pick([30, 45])];
+    const query = `airport=${flight.destination}&date=${dayAt(flight.landing, flight.timezone)}`;
+    const { status, body } = await persist(() => rider.api('GET', `/flights/${flightNumber}?${query}`));
+    assert.ok(status === 200 || body.code === 'FLIGHTS_UNAVAILABLE', `${flightNumber} gave ${body.code}`);
+    const [arrival, gap] = status === 200 ? [Date.parse(body.arrivalAt), minutes] : [flight.landing, null];
+    story.gaps.push(gap);
+    return {
+      trip: flight.trip,
+      time: arrival + minutes * MINUTE,
+      details: { flightNumber, minutesAfterLanding: gap },
+    };
+  }
+
+  /** Gives a quote, and the details that go with it. */
   async function newQuote() {
-    const [pickup, dropoff] = pick(TRIPS);
-    const pickupAt = lead && new Date(world.startedAt + lead).toISOString();
+    const { trip, time, details } = flight
+      ? await planByFlight()
+      : { trip: pick(TRIPS), time: lead && world.startedAt + lead };
+    const [pickup, dropoff] = trip;
+    const pickupAt = time && new Date(time).toISOString();
     const { body } = await persist(() => rider.api('POST', '/quotes', { pickup, dropoff, pickupAt }));
-    return body.quotes[CLASS_CODES.indexOf(pick(CLASS_CODES))];
+    return [body.quotes[CLASS_CODES.indexOf(pick(CLASS_CODES))], details];
   }
 
   async function book() {
-    const quote = await newQuote();
+    const [quote, quoted] = await newQuote();
     const passenger = pick(PASSENGERS);
     Object.assign(story, { id: quote.id, prices: [quote], passengers: [passenger] });
     function confirm() {
-      const details = { paymentMethodId: pick(rider.cards).id, ...passenger };
+      const details = { paymentMethodId: pick(rider.cards).id, ...passenger, ...quoted };
       return pay('booking', (proof) => rider.confirm(quote, { ...details, ...proof }));
     }
     const replies = await Promise.all(dice() < 0.2 ? [confirm(), confirm(), confirm()] : [confirm()]);
@@ -105,10 +130,16 @@ export function createStory(world, rider, dice) {
   }
 
   async function edit() {
-    const quote = dice() < 0.6 ? await newQuote() : undefined;
+    const [quote, quoted] = dice() < 0.6 ? await newQuote() : [];
     const passenger = dice() < 0.3 ? pick(PASSENGERS) : undefined;
     const { version } = await read();
-    const changes = { version, quoteId: quote?.id, paymentMethodId: pick(rider.cards).id, ...passenger };
+    const changes = {
+      version,
+      quoteId: quote?.id,
+      paymentMethodId: pick(rider.cards).id,
+      ...passenger,
+      ...quoted,
+    };
     const reply = await pay('edit', change(changes));
     for (const [field, chosen] of Object.entries({ prices: quote, passengers: passenger })) {
       if (chosen && !reply) story[field].push(chosen);
@@ -124,6 +155,10 @@ export function createStory(world, rider, dice) {
     }
     story.cancelled = reply.status === 200;
   }
+
+  /** A distant flight only slips for now, and meets its fate on the day. */
+  const changeFlight = () =>
+    story.distant || dice() < 0.5 ? flight.slip(Math.floor(dice() * 25)) : flight.meetFate();
 
   /** Dispatch repeats some events, and lets some overtake the ones before. */
   async function drive(statuses) {
@@ -175,14 +210,26 @@ export function createStory(world, rider, dice) {
     await Promise.all([drive(rest), converse(story, dice, (events) => send(events.map(numbered)))]);
   }
 
+  async function finish(ending = () => drive(TO_THE_END.slice(1))) {
+    if (isFinished) return;
+    isFinished = true;
+    await ending();
+  }
+
   return Object.assign(story, {
+    read,
+    drive,
+    finish,
     async begin() {
       story.booked = await book();
       if (!story.booked) return;
       if (story.cursed) await world.curse(story, pick(CURSES));
-      const riderActs = [dice() < 0.45 && edit, dice() < 0.15 && edit, dice() < 0.3 && cancel].filter(
-        Boolean,
-      );
+      const riderActs = [
+        flight && dice() < 0.4 && changeFlight,
+        dice() < 0.45 && edit,
+        dice() < 0.15 && edit,
+        dice() < 0.3 && cancel,
+      ].filter(Boolean);
       const statuses = story.distant ? ['CONFIRMED'] : pick(ENDINGS);
       const acted = (async () => {
         for (const act of riderActs)
@@ -206,6 +253,18 @@ export function createStory(world, rider, dice) {
       if (story.extras > 0 && story.refunded === 0 && dice() < 0.3) await send([correction()]);
       if (story.booked && !story.distant && !story.isFeeWaived && dice() < 0.08) await callDesk();
     },
-    finish: () => drive(TO_THE_END.slice(1)),
+    async cancelForFree() {
+      const { status, body } = await persist(() => rider.cancel(story, 0));
+      Object.assign(story, { cancelled: status === 200, wasAskedFee: body.code === 'FEE_CHANGED' });
+    },
+    /** Dispatch charges for the time since its car came. */
+    finishAfterWaiting: () =>
+      finish(() =>
+        send(
+          [{ status: 'ON_BOARD' }, { status: 'COMPLETED', extras: [{ kind: 'WAITING', amount: 1500 }] }].map(
+            numbered,
+          ),
+        ),
+      ),
   });
 }

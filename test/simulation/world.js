@@ -12,8 +12,8 @@ const SERVERS = 3;
 /** Long enough for a lease to run out, and for another server to take the call over. */
 const FROZEN_FOR = LEASE_LIFE + 7 * SECOND;
 const GATEWAY_TIMEOUT_MS = 1500;
-/** The audit reads neither mail nor the vault, and one of these that died with its server is not missed for minutes. */
-const UNAUDITED_JOBS = ['notice', 'unvault'];
+/** Mail is waited for once, before its audit. The vault is not audited. A killed server's lease on a flight stays until it is next read. */
+const UNHURRIED_WORK = /^(notice|unvault|flight .+)$/;
 const BANK_ASKS = { service: 'braintree', mode: 'decline', operation: 'sale', code: '2099' };
 const MISHAPS = [
   { service: 'braintree', mode: 'refuse', probability: 0.03 },
@@ -25,6 +25,12 @@ const MISHAPS = [
   { service: 'dispatch', mode: 'refuse', probability: 0.05 },
   { service: 'dispatch', mode: 'lose', probability: 0.05 },
   { service: 'dispatch', mode: 'stall', ms: 1000, probability: 0.02 },
+  { service: 'aeroapi', mode: 'lose', operation: 'callback', probability: 0.3 },
+  { service: 'aeroapi', mode: 'refuse', probability: 0.05 },
+  { service: 'aeroapi', mode: 'refuse', status: 429, probability: 0.03 },
+  { service: 'aeroapi', mode: 'lose', probability: 0.04 },
+  { service: 'aeroapi', mode: 'stall', ms: 2500, probability: 0.01 },
+  { service: 'smtp', mode: 'refuse', probability: 0.02 },
 ];
 
 const NEXT_RELEASE = ['users', 'sessions', 'cards', 'quotes', 'rides', 'gatewayCalls', 'positions', 'limits']
@@ -37,6 +43,8 @@ export async function startWorld({ seed, breakRecovery }) {
   const sandbox = await forkSandbox();
   const startedAt = Date.now();
   let [offsetMs, jumps, turn] = [0, 0, 0];
+  let killedAt = startedAt;
+  const now = () => Date.now() + offsetMs;
   const curses = new Set();
   let staff = [];
 
@@ -59,16 +67,25 @@ export async function startWorld({ seed, breakRecovery }) {
   sandbox.tell({ apiUrl: proxy.url });
   const clients = clientsFor(proxy.url, sandbox.url);
 
+  /** A job that died with its server would not be missed for up to minutes, so its time is made to have run out. */
+  const expireDeadJobs = () =>
+    runSql(
+      postgres.url,
+      `update pgboss.job set expire_in = interval '0' where state = 'active'
+       and started_on < least('${new Date(killedAt).toISOString()}', now() - interval '5 seconds')`,
+    );
+
   const drain = () =>
     eventually(async () => {
-      const now = Date.now() + offsetMs;
+      await expireDeadJobs();
       const rows = await runSql(
         postgres.url,
-        `${workDue(now)} union all select 'deadline', id::text from rides where "dueAt" <= '${new Date(now).toISOString()}'
+        `${workDue(now())} union all select 'flight', null from flights where "dueAt" <= '${new Date(now()).toISOString()}'
+         union all select 'deadline', id::text from rides where "dueAt" <= '${new Date(now()).toISOString()}'
          and exists (select from upkeep where "backAt" + interval '5 minutes' < "aliveAt")`,
       );
       // Among hundreds of rides that fail for good, one always has its next try due.
-      const due = rows.filter(({ name, ride }) => !curses.has(ride) && !UNAUDITED_JOBS.includes(name));
+      const due = rows.filter(({ name, ride }) => !curses.has(ride) && !UNHURRIED_WORK.test(name));
       if (due.length > 0) await sleep(250);
       assert.deepEqual(due.slice(0, 5), [], 'work did not drain');
     }, 300_000);
@@ -80,8 +97,23 @@ export async function startWorld({ seed, breakRecovery }) {
     return index;
   }
 
+  const heal = () => ok(clients.sandbox('DELETE', `/faults${curses.size > 0 ? '?keep=rides' : ''}`));
+
+  async function advance(ms) {
+    offsetMs += ms;
+    jumps += 1;
+    await ok(clients.sandbox('POST', '/clock', { offsetMs }));
+    await Promise.all(servers.map((server) => server.ask({ offsetMs })));
+    await drain();
+  }
+
   return {
     ...clients,
+    now,
+    advance,
+    advanceTo: (time) => advance(time - now()),
+    /** Ends the mishaps but not the curses. */
+    heal,
     startedAt,
     databaseUrl: postgres.url,
     rounds: () => (Date.now() - startedAt) / MINUTE + jumps,
@@ -100,9 +132,11 @@ export async function startWorld({ seed, breakRecovery }) {
       for (const fault of faults) await clients.fault({ ...fault, ride: id });
     },
 
-    async misbehave() {
+    /** Every service does, unless some are named. */
+    async misbehave(services) {
       for (const [index, mishap] of MISHAPS.entries())
-        await clients.fault({ ...mishap, seed: seed * 100 + index });
+        if (services?.includes(mishap.service) ?? true)
+          await clients.fault({ ...mishap, seed: seed * 100 + index });
     },
 
     /** Until the next calm. */
@@ -117,9 +151,9 @@ export async function startWorld({ seed, breakRecovery }) {
       return new Set(rows.map(({ id }) => id));
     },
 
-    /** Ends the mishaps but not the curses, and waits until the last stalled request has landed. */
+    /** Heals, and waits until the last stalled request has landed. */
     async calm() {
-      await ok(clients.sandbox('DELETE', `/faults${curses.size > 0 ? '?keep=rides' : ''}`));
+      await heal();
       await sleep(2 * GATEWAY_TIMEOUT_MS);
       await drain();
     },
@@ -134,6 +168,7 @@ export async function startWorld({ seed, breakRecovery }) {
       ]);
       if (isLate) server.signal('SIGKILL');
       assert.equal((await server.exited)[1], 'SIGKILL', 'the server stopped by itself');
+      killedAt = Date.now();
       await replace(index);
     },
 
@@ -156,18 +191,28 @@ export async function startWorld({ seed, breakRecovery }) {
 
     async restartDatabase() {
       postgres.crash();
+      killedAt = Date.now();
       await sleep(1000);
       postgres.start();
       await eventually(() => ok(clients.api('GET', '/health')));
     },
 
-    async advance(ms) {
-      offsetMs += ms;
-      jumps += 1;
-      await ok(clients.sandbox('POST', '/clock', { offsetMs }));
-      await Promise.all(servers.map((server) => server.ask({ offsetMs })));
-      await drain();
-    },
+    /** Waits until all mail has gone, without the pause after a refusal. */
+    deliverMail: () =>
+      eventually(async () => {
+        await expireDeadJobs();
+        await runSql(
+          postgres.url,
+          `update pgboss.job set start_after = now() where name = 'notice' and state = 'retry'`,
+        );
+        assert.deepEqual(
+          await runSql(
+            postgres.url,
+            `select state from pgboss.job where name = 'notice' and state < 'completed' limit 1`,
+          ),
+          [],
+        );
+      }, 300_000),
 
     async close() {
       for (const server of servers) server.signal('SIGCONT');
