@@ -12,6 +12,7 @@ import { IconButton } from '../../components/IconButton.js';
 import { Notice } from '../../components/Notice.js';
 import { Pending } from '../../components/Pending.js';
 import { Screen } from '../../components/Screen.js';
+import { Text } from '../../components/Text.js';
 import { savePlace } from '../../redux/actions/places.js';
 import { placesApi } from '../../redux/api/placesApi.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks/useStore.js';
@@ -76,6 +77,9 @@ export function AddressSearchScreen({ navigation, route: { params } }) {
 
   return (
     <Screen title={t(params ? `trip.${params.end}` : 'places.add')} onBack={navigation.goBack}>
+      {params?.onward && params.end === 'dropoff' && near && (
+        <Text tone="muted">{t('trip.labels.pickup', { address: near.address })}</Text>
+      )}
       <FormField
         control={control}
         name="q"

@@ -87,7 +87,6 @@ export function ConfirmScreen({ navigation }) {
   const booking = useBooking((ride) => navigation.dispatch(showBookedRide(ride)));
   const { draft, quoted, card, picker } = booking;
   const { pickup, dropoff, classCode } = draft;
-  const footerAsksForClass = booking.planner.problem?.code === 'CLASS_NOT_OFFERED';
 
   // Home says why a trip has lost an end, and asks for it.
   const findingPickup = useAppSelector((state) => state.whereabouts.location === 'finding');
@@ -109,7 +108,7 @@ export function ConfirmScreen({ navigation }) {
         card={card}
         guest={booking.guest}
         flightNumber={booking.flightNumber}
-        onChangeClass={footerAsksForClass ? undefined : navigation.goBack}
+        onChangeClass={navigation.goBack}
       />
       <BelowFold>
         <RideDetailsFields

@@ -26,7 +26,7 @@ const SHORT_SCREEN = 700;
 
 /** What the rider is about to agree to. Google's distance and time carry its name, as there is no map here. */
 export const TripSummary = memo(function TripSummary(
-  /** @type {{ draft: Draft, quoted: QuotedTrip | null, card: CardFace | undefined, guest: string | null, flightNumber: string | null, onChangeClass?: () => void }} */ {
+  /** @type {{ draft: Draft, quoted: QuotedTrip | null, card: CardFace | undefined, guest: string | null, flightNumber: string | null, onChangeClass: () => void }} */ {
     draft,
     quoted,
     card,

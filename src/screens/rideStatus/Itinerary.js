@@ -6,8 +6,11 @@ import { Stops } from '../../components/trip/Stops.js';
 import { GuestLine } from '../../components/trip/TripLine.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { isBeforeBoarding } from '../../shared/rules/status.js';
-import { capitalised, pickupTime } from '../../shared/text/format.js';
+import { capitalised, pickupTime, zoneName } from '../../shared/text/format.js';
 import { layout } from '../../shared/theme.js';
+
+/** @param {string} words */
+const unbroken = (words) => words.replaceAll(' ', '\u00a0');
 
 /**
  * When, for whom and where. Once there is a car, where to meet it comes first.
@@ -15,10 +18,11 @@ import { layout } from '../../shared/theme.js';
  */
 export function Itinerary({ ride }) {
   const locale = useLocale();
+  const zone = zoneName(locale, ride.pickupTimezone);
   return (
     <View style={[layout.stack, ride.assignment && styles.whereFirst]}>
       <Text variant="action" tone="accent" figures>
-        {capitalised(pickupTime(locale, ride))}
+        {capitalised(pickupTime(locale, ride)).replace(zone, unbroken)}
       </Text>
       <View style={layout.stack}>
         <GuestLine name={ride.passengerName} />

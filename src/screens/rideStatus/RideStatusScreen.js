@@ -17,6 +17,7 @@ import { MissingRide } from '../../components/trip/MissingRide.js';
 import { Reference } from '../../components/trip/Reference.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectMarketAt, selectOnline } from '../../redux/selectors.js';
+import { rideDisruption } from '../../shared/flights.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { modelsOf } from '../../shared/rateCard.js';
 import { hasReceipt, hasThread } from '../../shared/rides.js';
@@ -86,9 +87,9 @@ function RideStatus({ ride, navigation }) {
     <Button title={t('ride.viewReceipt')} onPress={() => navigation.navigate('Receipt', { id })} />
   );
   const actions = <RideActions ride={ride} onCancel={() => setDialog('cancel')} />;
-  // Once a car is coming, reaching it matters more than changing the ride.
+  // Once a car is coming, reaching it matters more than changing the ride, unless the flight is lost.
   const reachable = useCall(ride) !== null || hasThread(ride);
-  const contactLeads = open && reachable && hasReached(ride.status, 'ASSIGNED');
+  const contactLeads = open && reachable && hasReached(ride.status, 'ASSIGNED') && !rideDisruption(ride);
   const whileOpen = contactLeads ? <Contact leads ride={ride} /> : actions;
   return (
     <Screen header={<TrackingMap ride={ride} />} footer={open ? whileOpen : receipt}>
@@ -100,8 +101,8 @@ function RideStatus({ ride, navigation }) {
       <Itinerary ride={ride} />
       {!ride.assignment && <Meeting ride={ride} />}
       <BelowFold>
-        <BookAgain ride={ride} />
         <Reference reference={ride.reference} />
+        <BookAgain ride={ride} />
         {open && <PasskeyOffer />}
         {open ? !contactLeads && <Contact ride={ride} /> : <AfterRideContact ride={ride} />}
         <ShareRow ride={ride} />

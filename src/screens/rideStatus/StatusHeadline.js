@@ -5,6 +5,7 @@ import { LiveRegion } from '../../components/LiveRegion.js';
 import { Text } from '../../components/Text.js';
 import { Title } from '../../components/Title.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
+import { minutesToGo, nextStopOf } from '../../shared/rules/approach.js';
 import { statusName } from '../../shared/text/format.js';
 import { statusExplanation } from '../../shared/text/rideText.js';
 import { layout, space } from '../../shared/theme.js';
@@ -17,12 +18,8 @@ export function StatusHeadline({ ride }) {
   const vehicle = useVehicle(ride);
   const status = statusName(locale, ride);
   const explanation = statusExplanation(locale, ride);
-  const nextStop = ride.status === 'ON_BOARD' ? 'DROPOFF' : 'PICKUP';
-  const eta =
-    vehicle?.etaTo === nextStop &&
-    vehicle.etaMinutes !== null &&
-    ride.status !== 'ARRIVED' &&
-    t('ride.eta', { minutes: Math.max(1, Math.round(vehicle.etaMinutes)) });
+  const minutes = minutesToGo(ride.status, vehicle);
+  const eta = minutes !== null && t('ride.eta', { minutes });
   return (
     <View style={styles.headline}>
       <View style={layout.spread}>
@@ -41,7 +38,7 @@ export function StatusHeadline({ ride }) {
         </Text>
         {eta && (
           <Text variant="small" tone="muted">
-            {t(nextStop === 'DROPOFF' ? 'ride.toDropoff' : 'ride.toPickup')}
+            {t(nextStopOf(ride.status) === 'DROPOFF' ? 'ride.toDropoff' : 'ride.toPickup')}
           </Text>
         )}
       </View>

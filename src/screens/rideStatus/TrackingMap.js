@@ -7,14 +7,13 @@ import { useNow } from '../../redux/hooks/useNow.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectRouteIsStandIn } from '../../redux/selectors.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
-import { SECOND } from '../../shared/rules/limits.js';
+import { STALE_AFTER } from '../../shared/rules/approach.js';
 import { isBeforeBoarding } from '../../shared/rules/status.js';
 import { formatInstant } from '../../shared/text/format.js';
 import { colors, layout, size, space } from '../../shared/theme.js';
 import { BackAndHelp } from '../common/BackAndHelp.js';
 import { useVehicle } from './useVehicle.js';
 
-const STALE_AFTER = 30 * SECOND;
 const COVER = { top: space.xl, bottom: space.sm };
 
 /** @param {{ at: string, timezone: string }} props */

@@ -1,3 +1,4 @@
+/** @import { NoticeAction } from '../../components/Notice.js' */
 /** @import { useArrival } from './useArrival.js' */
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -42,9 +43,9 @@ function MinutesChoice({ chosen, least, onChoose }) {
 /**
  * The flight's field, and under it what was found or why the rider must set the time. That would
  * be under the keyboard or the footer, so `onAnswer` is told once it has been laid out.
- * @param {{ arrival: ReturnType<typeof useArrival>, timezone: string, onAnswer: () => void }} props
+ * @param {{ arrival: ReturnType<typeof useArrival>, timezone: string, rideNow: NoticeAction | false, onAnswer: () => void }} props
  */
-export function Arrival({ arrival, timezone, onAnswer }) {
+export function Arrival({ arrival, timezone, rideNow, onAnswer }) {
   const locale = useLocale();
   const { t } = locale;
   const { field, lookup, landing, movedPickup } = arrival;
@@ -102,6 +103,7 @@ export function Arrival({ arrival, timezone, onAnswer }) {
       <Notice
         tone="accent"
         message={arrival.isPutBack && t('flight.soon', { minutes: landing?.minutesAfterLanding })}
+        action={rideNow}
       />
       <Notice
         tone="accent"

@@ -26,10 +26,18 @@ export function ScheduleScreen({ navigation, route: { params } }) {
   const schedule = useSchedule(params, () =>
     onward ? navigation.dispatch(StackActions.replace(...toConfirm)) : navigation.goBack(),
   );
-  const { clock, arrival, instant, refusal } = schedule;
+  const { clock, arrival, instant, refusal, rideNow } = schedule;
   const { pickup, dropoff } = schedule.draft;
   const scroller = useRef(/** @type {KeyboardAwareScrollViewRef | null} */ (null));
   const clockFields = schedule.byClock && <ClockFields clock={clock} />;
+  const showFlight = () => scroller.current?.scrollToEnd();
+
+  /** @param {string} date */
+  function pickDay(date) {
+    clock.setDate(date);
+    // On a small phone the next step is out of sight, and Continue would pass it by.
+    if (arrival.canFollow) showFlight();
+  }
 
   return (
     <Screen
@@ -55,7 +63,7 @@ export function ScheduleScreen({ navigation, route: { params } }) {
       <View>
         <View style={layout.spread}>
           <Title>{t('schedule.title')}</Title>
-          {schedule.offersNow && <Button kind="link" title={t('schedule.now')} onPress={schedule.rideNow} />}
+          {onward && rideNow && !arrival.isPutBack && <Button kind="link" {...rideNow} />}
         </View>
         {onward && pickup && dropoff && (
           <Text>
@@ -72,8 +80,8 @@ export function ScheduleScreen({ navigation, route: { params } }) {
         </Text>
       </View>
       {!arrival.canFollow && clockFields}
-      <DatePicker value={clock.date} {...schedule.days} onChange={clock.setDate} />
-      <Arrival arrival={arrival} timezone={timezone} onAnswer={() => scroller.current?.scrollToEnd()} />
+      <DatePicker value={clock.date} {...schedule.days} onChange={pickDay} />
+      <Arrival arrival={arrival} timezone={timezone} rideNow={rideNow} onAnswer={showFlight} />
       {arrival.canFollow && clockFields}
     </Screen>
   );

@@ -75,9 +75,7 @@ export function useSchedule(params, onChosen) {
     days: { earliest: dayAt(now, timezone), latest: dayAt(now + MAX_LEAD, timezone) },
     refusal: missing || problemText(pickupTimeProblem(instant, now)),
     question: isAmbiguous && t('schedule.repeated', { time: formatClock(locale, clock.time) }),
-    offersNow:
-      market?.onDemand !== false && (params.onward || arrival.isPutBack || arrival.unfollowed === 'LANDED'),
     confirm: () => instant && choose({ instant, timezone, landing }),
-    rideNow: () => choose(null),
+    rideNow: market?.onDemand !== false && { title: t('schedule.now'), onPress: () => choose(null) },
   };
 }

@@ -1,6 +1,5 @@
 /** @import { Point, Route } from '../rules/types.js' */
 import polyline from '@mapbox/polyline';
-import { METRES_IN } from '../text/format.js';
 
 /**
  * @typedef {{ north: number, south: number, east: number, west: number }} Bounds
@@ -10,8 +9,6 @@ import { METRES_IN } from '../text/format.js';
 const METRES_PER_DEGREE = 111_195;
 const SMALLEST_SPAN = 900 / METRES_PER_DEGREE;
 const MARGIN = 0.2;
-const METRIC = /** @type {const} */ (['metres', 'kilometres']);
-const IMPERIAL = /** @type {const} */ (['feet', 'miles']);
 
 /**
  * @param {Route | null | undefined} route
@@ -68,27 +65,6 @@ export function projection({ north, south, east, west }, { width, height }, cove
       y: cover.top + openHeight / 2 - (lat - centre.lat) * pointsPerDegree,
     }),
   };
-}
-
-/**
- * The largest of 1, 2 or 5 times a power of ten that is no more than `limit`.
- * @param {number} limit
- */
-function roundDown(limit) {
-  const power = 10 ** Math.floor(Math.log10(limit));
-  return power * ([5, 2].find((digit) => digit * power <= limit) ?? 1);
-}
-
-/**
- * The longest round distance that is no more than `limit` metres.
- * @param {number} limit
- * @param {boolean} inMiles
- */
-export function roundDistance(limit, inMiles) {
-  const [small, large] = inMiles ? IMPERIAL : METRIC;
-  const unit = limit < METRES_IN[large] ? small : large;
-  const amount = roundDown(limit / METRES_IN[unit]);
-  return { amount, unit, metres: amount * METRES_IN[unit] };
 }
 
 /**
