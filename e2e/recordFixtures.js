@@ -4,6 +4,7 @@ import { copyFileSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { DAY, HOUR, MINUTE } from '../src/shared/rules/limits.js';
 import { addPasskey, createAuthenticator } from '../test/support/authenticator.js';
 import { eventually, ok } from '../test/support/clients.js';
+import { runSql } from '../test/support/database.js';
 import { signInAtDesk, STAFF } from '../test/support/desk.js';
 import { HANEDA, HEATHROW_5, SAVOY, TOKYO_STATION } from '../test/support/places.js';
 import { postgresProgram, startPostgres } from '../test/support/postgres.js';
@@ -91,6 +92,8 @@ await eventually(async () => {
   if (stack.logLines.filter((line) => line.includes(undelivered.id)).length < 2) throw new Error('Not tried');
 });
 await stack.close();
+// A failed job keeps its stack, with this machine's paths.
+await runSql(postgres.url, 'update pgboss.job set output = null');
 
 const dump = execFileSync(postgresProgram('pg_dump'), ['--inserts', '--no-owner', postgres.url], {
   encoding: 'utf8',

@@ -1,4 +1,5 @@
 /** @import { Context } from './context.js' */
+import { sql } from 'kysely';
 import { HOUR, MINUTE, SECOND } from '../src/shared/rules/limits.js';
 import { eraseRider, queueErasures } from './features/account/erasure.js';
 import { purgeRemovedCards } from './features/booking/removeCard.js';
@@ -31,6 +32,11 @@ async function sweepExpired({ db, limits, now }) {
   await db
     .deleteFrom('quotes')
     .where('expiresAt', '<', iso(now() - HOUR))
+    .execute();
+  // Left by a server that died, under a name that may never be wanted again.
+  await db
+    .deleteFrom('leases')
+    .where('leaseUntil', '<', sql`now() - interval '1 hour'`.$castTo())
     .execute();
   await limits.sweep();
   await sweepPositions(db);

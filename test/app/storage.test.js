@@ -4,6 +4,7 @@ import { ridesApi } from '../../src/redux/api/ridesApi.js';
 import { signedIn } from '../../src/redux/events.js';
 import { createStore } from '../../src/redux/store.js';
 import stored from './fixtures/storage-0.1.0.json';
+import storedLater from './fixtures/storage-0.2.0.json';
 import { expectText, launch, launchSignedIn, openRide, restart, storedText } from './support/app.js';
 import { aFinishedRide, aLaterRide, aRide, minutesFromNow, RIDER } from './support/examples.js';
 import { startFakeApi } from './support/fakeApi.js';
@@ -43,6 +44,19 @@ test('what 0.1.0 stored opens whole, without the API', async () => {
     });
   await openRide('Past', 'John F. Kennedy International Airport');
   expectText('$192.24');
+});
+
+test('what 0.2.0 stored opens whole, without the API', async () => {
+  startFakeApi({ reachable: false });
+  await AsyncStorage.multiSet(Object.entries(storedLater));
+  mockPhone.keychain.set('session-token', 'token');
+  const store = await launch();
+
+  const { _persist, ...written } = JSON.parse(storedLater['persist:saved']);
+  const fields = Object.entries(written).map(([key, value]) => [key, JSON.parse(value)]);
+  expect(store.getState().saved).toMatchObject(Object.fromEntries(fields));
+  await openRide('Upcoming', 'The Savoy');
+  expectText(/Meeting Point South/);
 });
 
 test("the API's copy of a ride replaces the stored one at the same version", async () => {

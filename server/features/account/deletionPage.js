@@ -4,14 +4,12 @@
 /** @import { Context } from '../../context.js' */
 import { object } from 'yup';
 import { codeField, emailField } from '../../../src/shared/rules/inputs.js';
-import { LANGUAGES, languageOf } from '../../../src/shared/rules/languages.js';
+import { LANGUAGES } from '../../../src/shared/rules/languages.js';
 import { MINUTE } from '../../../src/shared/rules/limits.js';
-import { localeFor } from '../../../src/shared/text/locale.js';
 import { parse, UUID } from '../../platform/http/input.js';
-import { spokenBy } from '../../platform/http/language.js';
 import { Problem } from '../../platform/problem.js';
 import { formatWait } from '../../platform/time.js';
-import { formOf, usePages } from '../pages/page.js';
+import { formOf, localeOf, usePages } from '../pages/page.js';
 import { redeemCode, sendCode } from '../riders/codes.js';
 import { riderWithEmail, selectRider } from '../riders/riders.js';
 import { consequencesFor } from './consequences.js';
@@ -43,10 +41,8 @@ const wording = ({ t, language }, { code, details }) =>
  * @returns {(request: FastifyRequest, reply: FastifyReply) => Promise<unknown>}
  */
 const step = (act, instead) => async (request, reply) => {
-  const { language: chosen, ...fields } = formOf(request);
-  const { language, phoneLocale } = spokenBy(request);
-  const locale = localeFor(languageOf(chosen, language), phoneLocale);
-  const visit = { locale, ip: request.ip, form: { email: '', pass: '', ...fields } };
+  const locale = localeOf(request);
+  const visit = { locale, ip: request.ip, form: { email: '', pass: '', ...formOf(request) } };
   const view = await act(visit).catch(async (error) => {
     if (!(error instanceof Problem)) throw error;
     reply.code(error.status);

@@ -4,9 +4,10 @@ import { randomBytes } from 'node:crypto';
 import { HOUR } from '../../../src/shared/rules/limits.js';
 import { isOpen } from '../../../src/shared/rules/status.js';
 
-const TOKEN_BYTES = 18;
+const TOKEN_BYTES = 16;
 
-const newToken = () => randomBytes(TOKEN_BYTES).toString('base64url');
+/** Hex, since texting apps leave a last - or _ out of a link. */
+const newToken = () => randomBytes(TOKEN_BYTES).toString('hex');
 
 /**
  * Dispatch texts a guest their link, so it must hear of a new one.

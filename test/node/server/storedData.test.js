@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { fileURLToPath } from 'node:url';
 import { startSandbox } from '../../../sandbox/start.js';
 import { entriesOf } from '../../../server/features/rides/entries.js';
 import { ok } from '../../support/clients.js';
@@ -12,7 +13,9 @@ import { scratchDataDir } from '../../support/embedded.js';
 import { bookedRide } from '../../support/seed.js';
 import { startStack } from '../../support/stack.js';
 
-const fixture = (name) => readFileSync(new URL(`../../fixtures/0.1.0/${name}`, import.meta.url), 'utf8');
+const pathOf = (version, name) =>
+  fileURLToPath(new URL(`../../fixtures/${version}/${name}`, import.meta.url));
+const fixture = (name, version = '0.1.0') => readFileSync(pathOf(version, name), 'utf8');
 
 async function restore(dump) {
   if (process.env.DATABASE_URL) {
@@ -28,7 +31,7 @@ async function restore(dump) {
   return { env: { DATA_DIR: path }, remove: drop };
 }
 
-/** Later releases add fields; what 0.1.0 gave must all still be there. */
+/** Later releases add fields; what an earlier one gave must all still be there. */
 function asFarAs(old, now) {
   if (Array.isArray(old) && old.length === now?.length)
     return old.map((item, index) => asFarAs(item, now[index]));
@@ -119,5 +122,30 @@ test("0.1.0's loose holds are voided, whether it knew them or had lost their rep
   assert.deepEqual(
     (await stack.ledger({ id: rideId })).map(({ status }) => status),
     ['voided', 'voided'],
+  );
+});
+
+test('a database and a markets file written by 0.2.0 open whole, and its waiting jobs run', async (t) => {
+  const taken = JSON.parse(fixture('replies.json', '0.2.0'));
+  const { env, remove } = await restore(fixture('database.sql', '0.2.0'));
+  const stack = await startStack({
+    env: { ...env, MARKETS_FILE: pathOf('0.2.0', 'markets.yaml') },
+    startAt: taken.takenAt,
+  });
+  t.after(() => stack.close().then(remove));
+  for (const [path, reply] of Object.entries(taken.replies)) {
+    assert.deepEqual(asFarAs(reply, await ok(stack.api('GET', path, { token: taken.token }))), reply, path);
+  }
+  assert.match(await ok(stack.api('GET', taken.sharedPath)), /Terminal 5/);
+  for (const table of ['chargeRecords', 'audit', 'flights', 'devices'])
+    assert.equal((await stack.db.selectFrom(table).selectAll().execute()).length, 1, table);
+  await stack.drain();
+  assert.equal(
+    (await ok(stack.sandbox('GET', `/dispatch/${taken.undeliveredRideId}`))).ride.passengerName,
+    'Eleanor Vance',
+  );
+  assert.deepEqual(
+    (await stack.mail('rider@example.com')).map(({ subject }) => subject),
+    ['Your ride is booked'],
   );
 });
