@@ -33,7 +33,7 @@ export function Chauffeur({ assignment }) {
           </View>
         </View>
       </View>
-      <View style={layout.spread}>
+      <View style={[layout.spread, styles.car]}>
         <Text style={layout.shrink}>
           {t('ride.vehicle', {
             color: assignment.vehicleColor,
@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
   chauffeur: { paddingVertical: space.lg },
   portrait: { width: 52, height: 52, borderRadius: 26, overflow: 'hidden', backgroundColor: colors.raised },
   verified: { gap: 6 },
+  car: { rowGap: space.sm },
   plate: {
     paddingHorizontal: space.sm,
     paddingVertical: 2,

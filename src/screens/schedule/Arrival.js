@@ -1,8 +1,8 @@
 /** @import { NoticeAction } from '../../components/Notice.js' */
 /** @import { useArrival } from './useArrival.js' */
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
-import { Chip, Chips } from '../../components/Chips.js';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/Chips.js';
 import { LiveRegion } from '../../components/LiveRegion.js';
 import { Notice } from '../../components/Notice.js';
 import { Section } from '../../components/Section.js';
@@ -11,7 +11,7 @@ import { TextField } from '../../components/TextField.js';
 import { MINUTES_AFTER_LANDING } from '../../shared/flights.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { arrivalText, flightFacts, overnightText } from '../../shared/flightText.js';
-import { colors, layout } from '../../shared/theme.js';
+import { colors, layout, space } from '../../shared/theme.js';
 
 /** @type {Record<string, 'UNKNOWN' | 'ELSEWHERE' | undefined>} */
 const REFUSALS = { FLIGHT_UNKNOWN: 'UNKNOWN', FLIGHT_INVALID: 'UNKNOWN', FLIGHT_ELSEWHERE: 'ELSEWHERE' };
@@ -24,7 +24,7 @@ function MinutesChoice({ chosen, least, onChoose }) {
     .sort((a, b) => a - b);
   return (
     <Section title={t('flight.afterLanding')}>
-      <Chips role="radiogroup" aria-label={t('flight.afterLanding')}>
+      <View style={styles.choices} role="radiogroup" aria-label={t('flight.afterLanding')}>
         {choices.map((minutes) => (
           <Chip
             key={minutes}
@@ -35,7 +35,7 @@ function MinutesChoice({ chosen, least, onChoose }) {
             onPress={() => onChoose(minutes)}
           />
         ))}
-      </Chips>
+      </View>
     </Section>
   );
 }
@@ -112,3 +112,6 @@ export function Arrival({ arrival, timezone, rideNow, onAnswer }) {
     </View>
   );
 }
+
+// They wrap, since a strip that scrolls could hide the chosen one.
+const styles = StyleSheet.create({ choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });

@@ -15,7 +15,7 @@ export const airports = {
     looking: 'Looking up {{number}}…',
     operatedAs: 'Operated as {{number}}',
     from: 'From {{origin}}',
-    terminal: 'Terminal {{terminal}}',
+    terminal: 'Terminal\u00a0{{terminal}}',
     leaves: 'Leaves {{time}}',
     lands: 'Lands {{time}}',
     landed: 'Landed {{time}}',

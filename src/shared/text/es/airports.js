@@ -14,7 +14,7 @@ export const airports = {
     looking: 'Buscando el vuelo {{number}}…',
     operatedAs: 'Operado como {{number}}',
     from: 'Desde {{origin}}',
-    terminal: 'Terminal {{terminal}}',
+    terminal: 'Terminal\u00a0{{terminal}}',
     leaves: 'Salida: {{time}}',
     lands: 'Llegada: {{time}}',
     landed: 'Aterrizó: {{time}}',
