@@ -1,6 +1,7 @@
 // Steps that several journeys and tours take on the ride screens, in any language.
 import { DAY } from '../../src/shared/rules/limits.js';
-import { dayAt, formatWallClock } from '../../src/shared/text/format.js';
+import { dayAt } from '../../src/shared/rules/localTime.js';
+import { formatWallClock } from '../../src/shared/text/format.js';
 import { ok } from '../../test/support/clients.js';
 import { SAVOY } from '../../test/support/places.js';
 

@@ -28,10 +28,10 @@ export function Chips({ style, ...rest }) {
  * @param {ComponentProps<typeof Tappable> & { title: string, icon?: IconName, chosen?: boolean, leads?: boolean }} props
  *   One with an icon is a lesser choice beside the others, unless it `leads`.
  */
-export function Chip({ title, icon, chosen, leads, ...rest }) {
+export function Chip({ title, icon, chosen, leads, style, ...rest }) {
   const plain = icon && !leads ? 'muted' : 'text';
   return (
-    <Tappable label={title} style={[layout.target, styles.chip, chosen && styles.chosen]} {...rest}>
+    <Tappable label={title} style={[layout.target, styles.chip, chosen && styles.chosen, style]} {...rest}>
       {icon && <Icon name={icon} tone={leads ? 'accent' : 'muted'} size={16} />}
       <Text variant="small" tone={chosen ? 'accent' : plain}>
         {title}

@@ -2,7 +2,8 @@
 /** @import { Flight, Reservation } from './rules/types.js' */
 import { disruptionOf, rideDisruption } from './flights.js';
 import { MINUTE } from './rules/limits.js';
-import { dayAt, formatInstant, localTime, timeBeside } from './text/format.js';
+import { dayAt } from './rules/localTime.js';
+import { formatInstant, localTime, timeBeside } from './text/format.js';
 
 /** A flight this close to its timetable is on time. */
 const ON_TIME_MINUTES = 5;

@@ -28,6 +28,7 @@ function MinutesChoice({ chosen, least, onChoose }) {
         {choices.map((minutes) => (
           <Chip
             key={minutes}
+            style={styles.choice}
             role="radio"
             title={t('flight.minutes', { minutes })}
             chosen={minutes === chosen}
@@ -114,4 +115,7 @@ export function Arrival({ arrival, timezone, rideNow, onAnswer }) {
 }
 
 // They wrap, since a strip that scrolls could hide the chosen one.
-const styles = StyleSheet.create({ choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });
+const styles = StyleSheet.create({
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  choice: { flexGrow: 1, flexBasis: '30%', paddingHorizontal: space.xs },
+});

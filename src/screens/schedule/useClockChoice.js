@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { MINUTE } from '../../shared/rules/limits.js';
-import { instantsAt, wallClockAt } from '../../shared/rules/localTime.js';
+import { dayAt, instantsAt, wallClockAt } from '../../shared/rules/localTime.js';
 import { MIN_LEAD } from '../../shared/rules/trip.js';
-import { dayAt } from '../../shared/text/format.js';
 
 const QUARTER_HOUR = 15 * MINUTE;
 

@@ -1,6 +1,6 @@
 /** @import { Locale } from './locale.js' */
 /** @import { CardFace, PaymentMethod, Reservation, Route } from '../rules/types.js' */
-import { wallClockAt } from '../rules/localTime.js';
+import { dayAt, wallClockAt } from '../rules/localTime.js';
 import { minorDigits } from '../rules/money.js';
 import { isAssignmentPending } from '../rules/status.js';
 
@@ -44,13 +44,6 @@ export function zoneName(locale, timezone) {
   const city = locale.t(`time.cities.${name}`, { defaultValue: name.replaceAll('_', ' ') });
   return locale.t('time.zone', { city });
 }
-
-/**
- * The date in a zone, as `YYYY-MM-DD`.
- * @param {string | number} instant
- * @param {string} timezone
- */
-export const dayAt = (instant, timezone) => wallClockAt(instant, timezone).split('T')[0];
 
 /**
  * For a date that begins a line. Spanish writes days and months in lower case.
