@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 
@@ -18,6 +19,16 @@ export async function scratchDatabase(serverUrl) {
   const url = new URL(serverUrl);
   url.pathname = `/${name}`;
   return { url: url.href, drop: () => runSql(serverUrl, `drop database ${name} with (force)`) };
+}
+
+/** Ends the pause of each job that has failed, and says whether any job is due or under way. */
+export async function hurryJobs(db) {
+  const { rows } = await sql`
+    with hurried as (update pgboss.job set start_after = now() where state = 'retry' and start_after > now())
+    select from pgboss.job where state in ('retry', 'active') or (state = ${'created'} and start_after <= now()) limit 1`.execute(
+    db,
+  );
+  return rows.length > 0;
 }
 
 /** A query for everything that the servers should be doing at `time` by their clock. */

@@ -1,4 +1,5 @@
 // Making and migrating an embedded database takes seconds, and copying one does not.
+import { sql } from 'kysely';
 import { createHash } from 'node:crypto';
 import {
   cpSync,
@@ -24,6 +25,7 @@ const CACHE = inProject('node_modules/.cache/test-database');
 const MIGRATIONS = 'server/platform/database/migrations';
 const MADE_FROM = [
   'package-lock.json',
+  'test/support/embedded.js',
   'server/platform/jobs.js',
   'server/platform/database/open.js',
   ...readdirSync(inProject(MIGRATIONS)).map((name) => `${MIGRATIONS}/${name}`),
@@ -34,7 +36,10 @@ async function makeTemplate(path) {
   const { db, close } = await openDatabase({ dataDir: draft });
   const jobs = await openJobs(db, createLeases(db), createLog());
   await jobs.close();
+  const unused = await sql`select oid from pg_database where datname <> current_database()`.execute(db);
   await close();
+  // PostgreSQL's own templates are half of the files, and nothing opens them.
+  for (const { oid } of unused.rows) rmSync(join(draft, 'database/base', String(oid)), { recursive: true });
   renameSync(draft, path);
 }
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import assert from 'node:assert/strict';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { withStandIns } from '../../bin/sandboxed.js';
 import { startSandbox } from '../../sandbox/start.js';
@@ -8,10 +9,12 @@ import { createLog } from '../../server/platform/log.js';
 import { readSettings } from '../../server/platform/settings/read.js';
 import { startServer } from '../../server/start.js';
 import { clientsFor, eventually, ok } from './clients.js';
-import { scratchDatabase, workDue } from './database.js';
+import { hurryJobs, scratchDatabase, workDue } from './database.js';
 import { scratchDataDir } from './embedded.js';
 
 const BUILT_APP = fileURLToPath(new URL('../../dist/web', import.meta.url));
+/** Hundreds of jobs, on a machine that is running other tests. */
+const LONGEST_DRAIN = 120_000;
 
 async function newDatabase() {
   const { DATABASE_URL } = process.env;
@@ -58,8 +61,9 @@ export async function startStack({ web = false, dispatch = 'manual', env = {}, s
     Object.assign(clock, { offset: time - Date.now(), frozenAt: freeze ? time : null });
 
   async function runAndFindIdle() {
+    // Asking whether jobs are left costs a small part of what running the timers does.
+    for (let looks = 0; looks < 15 && (await hurryJobs(context.db)); looks += 1) await sleep(20);
     await runTimers();
-    await sql`update pgboss.job set start_after = now() where state = 'retry'`.execute(context.db);
     assert.deepEqual(
       (await sql.raw(workDue(now())).execute(context.db)).rows,
       [],
@@ -71,7 +75,7 @@ export async function startStack({ web = false, dispatch = 'manual', env = {}, s
    * Runs the timers, and waits until nothing that is due remains. A failed job is retried without its pause.
    * A job that ends just after the timers have looked can leave them new work, so they look once more.
    */
-  const drain = () => eventually(() => runAndFindIdle().then(runAndFindIdle));
+  const drain = () => eventually(() => runAndFindIdle().then(runAndFindIdle), LONGEST_DRAIN);
 
   /** Moves the server's and the sandbox's clocks to `time`, and lets what falls due happen. */
   async function travelTo(time, { freeze = false } = {}) {

@@ -80,6 +80,7 @@ beforeEach(async () => {
 });
 
 afterEach(() => {
+  jest.restoreAllMocks();
   jest.clearAllTimers();
   expect([...new Set(contractFaults.splice(0))]).toEqual([]);
 });
