@@ -35,7 +35,8 @@ function chargeFaults(story, ride, transactions, isStuck) {
     'charged in another currency': taken.some((transaction) => currencyOf(transaction) !== charge.currency),
   };
   const owed = isOpen(status) || story.isFeeWaived ? 0 : charge.total - story.refunded;
-  if (isStuck) return { ...always, 'holds piled up': holds.length > 4 };
+  // Each try of the rider's own may leave a hold, which this gateway will not void.
+  if (isStuck) return { ...always, 'holds piled up': holds.length > 4 + story.bankAnswers };
   return {
     ...always,
     'holds do not match the ride': String(holds.map(amountOf)) !== String(heldForRide),

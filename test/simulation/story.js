@@ -61,6 +61,7 @@ export function createStory(world, timetable, rider, dice) {
     rider,
     flight,
     gaps: [],
+    bankAnswers: 0,
     wasAskedFee: false,
     id: null,
     booked: false,
@@ -246,6 +247,7 @@ export function createStory(world, timetable, rider, dice) {
     /** The bank has refused a hold made without the rider. One who is `determined` sees its challenge through. */
     async answerBank({ determined = false } = {}) {
       const { version, paymentMethodId } = await read();
+      story.bankAnswers += 1;
       await pay('later hold', change({ version, paymentMethodId }), determined ? () => 'approve' : undefined);
     },
     /** By now the ride's sales have settled, so a corrected toll takes a refund, and the desk's need not wait. */
