@@ -62,11 +62,10 @@ export function deskRefundStep(ride) {
   if (pending === 0) return null;
   const { captures } = ride.payment;
   // One line on the rider's statement, where one sale can bear it.
-  const capture =
-    lastRefundable(
-      ride,
-      captures.filter((each) => leftOf(ride, each) >= pending),
-    ) ?? lastRefundable(ride, captures);
+  const bearing = captures.filter((each) => leftOf(ride, each) >= pending);
+  // A correction that is still owed can only come out of the extras' sale, so that one goes last.
+  const preferred = amountOwed(ride) < 0 ? captures.toReversed() : bearing;
+  const capture = lastRefundable(ride, preferred) ?? lastRefundable(ride, captures);
   if (!capture) return null;
   const retryAt = ride.payment.promised?.retryAt;
   const at = retryAt ? Date.parse(retryAt) : AT_ONCE;

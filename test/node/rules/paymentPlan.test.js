@@ -92,3 +92,18 @@ test("among tolls that rise and fall, the desk's refunds are made in full, are n
     }
   });
 });
+
+test("a desk refund that overtakes a toll's correction leaves the correction its share", () => {
+  const paid = completedRide({ bookedAt: BOOKED_AT });
+  const amounts = fc.tuple(fc.integer({ min: 1, max: 3000 }), fc.nat(3000), fc.nat(20_000));
+  forAll(amounts, ([lowerBy, toll, wanted]) => {
+    const tolled = follow({ ...paid, extras: { TOLL: { amount: toll + lowerBy } } }, []);
+    const lowered = { ...tolled, extras: { TOLL: { amount: toll } } };
+    const promised = promiseOf(Math.min(wanted, amountKept(lowered)));
+    const ride = follow(
+      withPayment(lowered, { promised, pausedUntil: new Date(BOOKED_AT).toISOString() }),
+      tolled.payment.captures.map(({ transactionId }) => transactionId),
+    );
+    assert.equal(amountPaid(ride), paid.fare.total + toll - promised.amount);
+  });
+});
