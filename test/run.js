@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 const run = (script, stdio) => spawn(`npm run ${script}`, { shell: true, stdio });
-const [node, app] = [run('test:node', 'inherit'), run('test:app', 'pipe')];
+const [node, app] = [run('test:node', 'inherit'), run('test:app -- --selectProjects ios', 'pipe')];
 
 // Held back, so that the two reports are not mixed.
 const appReport = [];

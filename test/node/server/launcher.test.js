@@ -5,7 +5,10 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { eventually, ok } from '../../support/clients.js';
 import { scratchDataDir } from '../../support/embedded.js';
-import { launch } from '../../support/launch.js';
+import { COMMAND, launch as launchWith } from '../../support/launch.js';
+
+/** Optimising PGlite's WebAssembly would cost each start more than its test. */
+const launch = (env) => launchWith(env, { command: COMMAND.toSpliced(1, 0, '--liftoff-only') });
 
 test('the data folder is locked, and rides, tokens and holds outlive a kill', async (t) => {
   const env = {
