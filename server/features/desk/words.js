@@ -2,7 +2,7 @@
 /** @import { Ride } from '../rides/record.js' */
 import { wallClockAt } from '../../../src/shared/rules/localTime.js';
 import { formatMoney, zoneName } from '../../../src/shared/text/format.js';
-import { localeFor } from '../../../src/shared/text/locale.js';
+import { builtOnce, localeFor } from '../../../src/shared/text/locale.js';
 import { fullNameOf } from '../riders/riders.js';
 import { chargeOf } from '../rides/charge.js';
 import { referenceOf } from '../rides/reference.js';
@@ -11,6 +11,8 @@ import { referenceOf } from '../rides/reference.js';
 
 const ENGLISH = localeFor('en', 'en-US');
 const DATES = localeFor('en', 'en-GB');
+const nameOfZone = builtOnce((/** @type {string} */ timezone) => zoneName(ENGLISH, timezone));
+const nameOfStatus = builtOnce((/** @type {Ride['status']} */ status) => ENGLISH.t(`statuses.${status}`));
 
 /**
  * @param {number} amount
@@ -53,12 +55,12 @@ export function summaryOf(row, note) {
   return {
     id: ride.id,
     reference: referenceOf(ride.id),
-    when: `${time(ride.pickupAt, ride.pickupTimezone)}, ${zoneName(ENGLISH, ride.pickupTimezone)}`,
+    when: `${time(ride.pickupAt, ride.pickupTimezone)}, ${nameOfZone(ride.pickupTimezone)}`,
     who: ride.passengerName ? `${ride.passengerName}, booked by ${nameOf(row)}` : nameOf(row),
     flight: flightOf(ride),
     from: ride.pickup.address,
     to: ride.dropoff.address,
-    status: ENGLISH.t(`statuses.${ride.status}`),
+    status: nameOfStatus(ride.status),
     total: money(total, currency),
     note,
   };
@@ -70,5 +72,5 @@ export const HELPERS = {
   time,
   nameOf,
   referenceOf,
-  zoneName: zoneName.bind(null, ENGLISH),
+  zoneName: nameOfZone,
 };

@@ -5,6 +5,7 @@ import { setImmediate as otherRequests } from 'node:timers/promises';
 import { toDecimal } from '../../../src/shared/rules/money.js';
 import { AMOUNTS } from '../../../src/shared/rules/statement.js';
 import { cardName } from '../../../src/shared/text/format.js';
+import { builtOnce } from '../../../src/shared/text/locale.js';
 import { SPREADSHEET } from '../../platform/csv.js';
 
 const BATCH = 200;
@@ -16,6 +17,10 @@ const BATCH = 200;
  */
 function wordColumns(locale) {
   const { t } = locale;
+  const word = builtOnce((/** @type {string} */ key) => t(key));
+  const nameOfCard = builtOnce((/** @type {StatementRide['cards'][number]} */ card) =>
+    cardName(locale, card),
+  );
   return [
     [t('statements.columns.date'), (ride) => ride.pickupLocal.slice(0, 10)],
     [t('statements.columns.time'), (ride) => ride.pickupLocal.slice(11)],
@@ -23,14 +28,14 @@ function wordColumns(locale) {
     [t('receipt.title'), (ride) => ride.receiptNumber],
     [t('ride.reference'), (ride) => ride.reference],
     [t('billing.reference'), (ride) => ride.expenseReference],
-    [t('statements.columns.status'), (ride) => t(`statuses.${ride.status}`)],
+    [t('statements.columns.status'), (ride) => word(`statuses.${ride.status}`)],
     [t('statements.columns.guest'), (ride) => ride.passengerName],
     [t('trip.pickup'), (ride) => ride.pickup],
     [t('trip.dropoff'), (ride) => ride.dropoff],
-    [t('trip.vehicleClass'), (ride) => t(`classes.${ride.classCode}`)],
+    [t('trip.vehicleClass'), (ride) => word(`classes.${ride.classCode}`)],
     [t('statements.columns.operator'), (ride) => ride.operator.name],
     [t('statements.columns.taxId'), (ride) => ride.operator.taxId],
-    [t('statements.columns.card'), (ride) => ride.cards.map((card) => cardName(locale, card)).join(' / ')],
+    [t('statements.columns.card'), (ride) => ride.cards.map(nameOfCard).join(' / ')],
   ];
 }
 

@@ -11,12 +11,12 @@ const A_DAY = Date.UTC(2033, 10, 22);
 const PLAIN = { numberingSystem: 'latn' };
 
 /**
- * Building a format is slow, on Android above all.
+ * Building a format is slow, on Android above all, and so is looking up a sentence for each row of a long list.
  * @template Options, Format
  * @param {(options: Options) => Format} build
  * @returns {(options: Options) => Format}
  */
-function builtOnce(build) {
+export function builtOnce(build) {
   /** @type {Map<string, Format>} */
   const built = new Map();
   return (options) => {
