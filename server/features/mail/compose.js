@@ -27,7 +27,9 @@ export function textOf({ language, paragraphs = [], sections = [], footer = [] }
   const lineOf = (fact) => fact && i18n.getFixedT(language)('mail.fact', { replace: fact });
   const tables = sections
     .filter(isFilled)
-    .map(({ title, facts, total, note }) => [title, ...facts.map(lineOf), lineOf(total), note].filter(Boolean).join('\n'));
+    .map(({ title, facts, total, note }) =>
+      [title, ...facts.map(lineOf), lineOf(total), note].filter(Boolean).join('\n'),
+    );
   return [...paragraphs, ...tables, footer.join('\n')].filter(Boolean).join('\n\n');
 }
 

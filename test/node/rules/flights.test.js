@@ -11,7 +11,12 @@ import { bookedRide } from '../../support/seed.js';
 
 const LANDING = Date.parse('2027-02-12T13:00:00Z');
 const at = (minutes) => new Date(LANDING + minutes * MINUTE).toISOString();
-const flightOf = ({ late = 0, state = 'EXPECTED' }) => ({ scheduledAt: at(0), arrivalAt: at(late), state, terminal: null });
+const flightOf = ({ late = 0, state = 'EXPECTED' }) => ({
+  scheduledAt: at(0),
+  arrivalAt: at(late),
+  state,
+  terminal: null,
+});
 
 const news = fc.record({
   after: fc.integer({ min: 0, max: 90 }),
@@ -22,7 +27,10 @@ const news = fc.record({
 test('no run of flight news changes the price, takes back what was free, hastens a lapse or leaves dispatch 10 minutes out', () => {
   forAll(fc.array(news), (changes) => {
     const booked = bookedRide({ bookedAt: LANDING - DAY, pickupAt: at(30) });
-    let ride = { ...movedTo(booked, 'CONFIRMED', LANDING - DAY), followed: startFollowing(flightOf({}), at(30)) };
+    let ride = {
+      ...movedTo(booked, 'CONFIRMED', LANDING - DAY),
+      followed: startFollowing(flightOf({}), at(30)),
+    };
     let now = LANDING - 300 * MINUTE;
     for (const change of changes) {
       now += change.after * MINUTE;
@@ -30,7 +38,8 @@ test('no run of flight news changes the price, takes back what was free, hastens
       ride = withFlight(before, flight, { markets: [], now });
       assert.deepEqual([ride.fare, ride.status], [booked.fare, 'CONFIRMED']);
       assert.ok(feeToCancel(ride, now) <= feeToCancel(before, now));
-      for (const name of ['changeUntil', 'freeWaitingUntil']) assert.ok(deadlinesOf(ride)[name] >= deadlinesOf(before)[name]);
+      for (const name of ['changeUntil', 'freeWaitingUntil'])
+        assert.ok(deadlinesOf(ride)[name] >= deadlinesOf(before)[name]);
       assert.ok(nextDeadline(ride).at >= nextDeadline(before).at);
       assert.ok(Math.abs(Date.parse(ride.pickupAt) - Date.parse(ride.toldPickupAt)) < 10 * MINUTE);
       assert.equal(withFlight(ride, flight, { markets: [], now }), ride);
@@ -40,17 +49,34 @@ test('no run of flight news changes the price, takes back what was free, hastens
 
 test('however a flight is delayed, stirred or out of reach, its readings end, with a call left for its alert', () => {
   const turn = fc.record({ slip: fc.nat(120), isStirred: fc.boolean(), fails: fc.boolean() });
-  forAll(fc.tuple(fc.nat(365 * 24 * 60), fc.array(turn, { minLength: 40, maxLength: 40 })), ([ahead, turns]) => {
-    let [now, late] = [LANDING - ahead * MINUTE, 0];
-    let flight = { calls: 0, failures: 0, triedAt: null, expectedAt: at(0), isStirred: false, isAtGate: false };
-    for (const { slip, isStirred, fails } of turns) {
-      now = Math.max(now, nextReadAt(flight));
-      if (now === Infinity) break;
-      if (!fails) late += slip;
-      const [calls, failures] = [flight.calls + 1, fails ? flight.failures + 1 : 0];
-      flight = { ...flight, calls, failures, isStirred, triedAt: new Date(now).toISOString(), expectedAt: at(late) };
-    }
-    assert.ok(now === Infinity && flight.calls < MOST_CALLS);
-    assert.ok(Date.parse(flight.triedAt) >= LANDING);
-  });
+  forAll(
+    fc.tuple(fc.nat(365 * 24 * 60), fc.array(turn, { minLength: 40, maxLength: 40 })),
+    ([ahead, turns]) => {
+      let [now, late] = [LANDING - ahead * MINUTE, 0];
+      let flight = {
+        calls: 0,
+        failures: 0,
+        triedAt: null,
+        expectedAt: at(0),
+        isStirred: false,
+        isAtGate: false,
+      };
+      for (const { slip, isStirred, fails } of turns) {
+        now = Math.max(now, nextReadAt(flight));
+        if (now === Infinity) break;
+        if (!fails) late += slip;
+        const [calls, failures] = [flight.calls + 1, fails ? flight.failures + 1 : 0];
+        flight = {
+          ...flight,
+          calls,
+          failures,
+          isStirred,
+          triedAt: new Date(now).toISOString(),
+          expectedAt: at(late),
+        };
+      }
+      assert.ok(now === Infinity && flight.calls < MOST_CALLS);
+      assert.ok(Date.parse(flight.triedAt) >= LANDING);
+    },
+  );
 });

@@ -19,7 +19,14 @@ describe('flights', () => {
     const landing = Math.ceil((stack.now() + ahead) / MINUTE) * MINUTE;
     const at = (minutes) => iso(landing + minutes * MINUTE);
     async function change({ late = 0, ...news } = {}) {
-      const flight = { ident, destination: 'JFK', scheduledIn: at(0), estimatedIn: at(late), ...given, ...news };
+      const flight = {
+        ident,
+        destination: 'JFK',
+        scheduledIn: at(0),
+        estimatedIn: at(late),
+        ...given,
+        ...news,
+      };
       await ok(stack.sandbox('POST', '/flights', flight));
       await stack.drain();
     }
@@ -42,7 +49,9 @@ describe('flights', () => {
       now: () => rider.ride(ride),
       atDispatch: async () => (await ok(stack.sandbox('GET', `/dispatch/${ride.id}`))).ride,
       pushes: async (title) =>
-        (await ok(stack.sandbox('GET', `/pushes?token=${rider.email}`))).filter((push) => title.test(push.title)),
+        (await ok(stack.sandbox('GET', `/pushes?token=${rider.email}`))).filter((push) =>
+          title.test(push.title),
+        ),
     };
   }
 
@@ -101,7 +110,11 @@ describe('flights', () => {
     const flight = await aFlight();
     const { ride, now, atDispatch, pushes } = await meeting(flight);
     assert.deepEqual([ride.flight.arrivalAt, ride.flight.minutesAfterLanding], [flight.at(0), 30]);
-    const times = async () => [(await now()).pickupAt, (await atDispatch()).pickupAt, (await pushes(/moved/)).length];
+    const times = async () => [
+      (await now()).pickupAt,
+      (await atDispatch()).pickupAt,
+      (await pushes(/moved/)).length,
+    ];
 
     await flight.change({ late: 9 });
     assert.deepEqual(await times(), [flight.at(39), flight.at(30), 0]);
@@ -169,7 +182,10 @@ describe('flights', () => {
     await flight.change({ terminal: '8' });
     const { meeting: where, pickup, fare } = await now();
     assert.deepEqual([where.terminal, pickup.lat, fare], ['Terminal 8', 40.6472, ride.fare]);
-    assert.deepEqual([(await atDispatch()).meeting, (await atDispatch()).pickup.address], [where, pickup.address]);
+    assert.deepEqual(
+      [(await atDispatch()).meeting, (await atDispatch()).pickup.address],
+      [where, pickup.address],
+    );
     assert.match((await pushes(/meeting point/))[0].body, /arrives at Terminal 8.*\n.*escalator/);
   });
 
@@ -219,9 +235,13 @@ describe('flights', () => {
 
   test('cost at most 30 calls for all their riders, most of them near the landing', async () => {
     const flight = await aFlight(20 * DAY, { codeshares: ['KL9001'] });
-    const rides = [await meeting(flight), await meeting(flight), await meeting(flight, { flightNumber: 'KL9001' })];
+    const rides = [
+      await meeting(flight),
+      await meeting(flight),
+      await meeting(flight, { flightNumber: 'KL9001' }),
+    ];
     const due = () => stack.db.selectFrom('flights').select('dueAt').where('number', '=', flight.ident);
-    for (let row; (row = await due().executeTakeFirst()).dueAt; ) await stack.travelTo(row.dueAt);
+    for (let row; (row = await due().executeTakeFirst()).dueAt;) await stack.travelTo(row.dueAt);
     const calls = await flight.calls();
     const near = calls.filter(({ at }) => Date.parse(at) >= flight.landing - 3 * HOUR);
     assert.ok(calls.length <= 30 && near.length > calls.length / 2, `${near.length} of ${calls.length}`);
@@ -241,7 +261,11 @@ describe('flights', () => {
   test('are followed without alerts too, and an alert is never believed', async () => {
     const flight = await aFlight(2 * HOUR);
     const { now } = await meeting(flight);
-    const { id } = await stack.db.selectFrom('flights').select('id').where('number', '=', flight.ident).executeTakeFirst();
+    const { id } = await stack.db
+      .selectFrom('flights')
+      .select('id')
+      .where('number', '=', flight.ident)
+      .executeTakeFirst();
     await ok(stack.api('POST', `/flights/alerts/${id}`, { body: { flight: { cancelled: true } } }));
     await stack.fault({ service: 'aeroapi', operation: 'callback', mode: 'refuse', times: 1000 });
     await stack.drain();
@@ -257,7 +281,10 @@ describe('without an AeroAPI key', () => {
 
   test('a flight number just goes to dispatch', async () => {
     const rider = await stack.signUp();
-    const ride = await rider.book({ pickup: JFK, dropoff: PLAZA, pickupAt: stack.ahead(DAY) }, { flightNumber: 'BA117' });
+    const ride = await rider.book(
+      { pickup: JFK, dropoff: PLAZA, pickupAt: stack.ahead(DAY) },
+      { flightNumber: 'BA117' },
+    );
     await stack.drain();
     const { markets } = await ok(stack.api('GET', '/markets'));
     assert.deepEqual(
