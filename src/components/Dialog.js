@@ -48,7 +48,7 @@ export function Dialog({ title, onClose, action = NO_ACTION, tall, children }) {
               </Text>
               <IconButton leaves icon="close-outline" label={t('common.close')} onPress={onClose} />
             </View>
-            <ScrollView keyboardShouldPersistTaps="handled">
+            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
               <View style={[layout.gutters, styles.content, { paddingBottom }]}>{children}</View>
             </ScrollView>
           </View>
