@@ -52,6 +52,8 @@ describe('deletion and logs', () => {
     await ok(rider.api('POST', '/me/email', { email: 'philippa.new@example.com' }));
     await stack.drain();
     const upcoming = await rider.book({ pickup: home, pickupAt: stack.ahead(3 * HOUR) });
+    // Or its confirmation could use up the mail server's one refusal below.
+    await stack.drain();
     await ok(stack.api('POST', '/auth/code', { body: { email: rider.email } }));
     const code = await stack.lastCode(rider.email);
 
