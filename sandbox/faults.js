@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DECLINE_CODES } from './braintree/refusals.js';
+import { DECLINE_CODES, REQUEST_KEY_CODES } from './braintree/refusals.js';
 import { FCM_ERROR_CODES } from './fcm/errors.js';
 import { seededRandom } from './random.js';
 
@@ -56,12 +56,15 @@ const RIDE_ID_LENGTH = 36;
 const MOVES_MONEY = ['sale', 'capture', 'refund'];
 
 /**
- * A card's verification is declined only by a fault that names it.
+ * A card's verification is declined only by a fault that names it, and a request key only where one was sent.
  * @param {Fault} fault
- * @param {Operation} [operation]
+ * @param {Operation | undefined} operation
+ * @param {boolean} hasKey
  */
-const canDecline = (fault, operation) =>
-  MOVES_MONEY.includes(String(operation)) || fault.operation === 'vault';
+function canDecline(fault, operation, hasKey) {
+  if (REQUEST_KEY_CODES.includes(fault.code)) return hasKey;
+  return MOVES_MONEY.includes(String(operation)) || fault.operation === 'vault';
+}
 
 /** @type {(reply: FastifyReply, fault: Fault) => object} */
 function refusePlainly(reply, { status = 503 }) {
@@ -114,8 +117,9 @@ export function serveFaults(app) {
    * @param {Service} service
    * @param {Operation} [operation]
    * @param {string} [ride]
+   * @param {boolean} [hasKey] Whether the call carries Braintree's `apiRequestKey`.
    */
-  async function strike(service, operation, ride) {
+  async function strike(service, operation, ride, hasKey = false) {
     if (ride)
       calls.set(ride, {
         ...calls.get(ride),
@@ -124,7 +128,7 @@ export function serveFaults(app) {
     for (const rule of rules) {
       const { fault } = rule;
       if (fault.service !== service || (fault.operation && fault.operation !== operation)) continue;
-      if (fault.mode === 'decline' && !canDecline(fault, operation)) continue;
+      if (fault.mode === 'decline' && !canDecline(fault, operation, hasKey)) continue;
       if (fault.ride && fault.ride !== ride) continue;
       if (rule.random() >= fault.probability) continue;
       if (--rule.left === 0) rules.delete(rule);
@@ -140,14 +144,16 @@ export function serveFaults(app) {
    * @param {Service} call.service
    * @param {Operation} [call.operation]
    * @param {(request: FastifyRequest) => string | undefined} [call.orderOf]
+   * @param {(request: FastifyRequest) => boolean} [call.hasKey]
    * @param {(reply: FastifyReply, fault: Fault) => object} [call.refuse] Words a refusal as the service would.
    * @param {Handler} handler
    * @returns {(request: FastifyRequest, reply: FastifyReply) => Promise<unknown>}
    */
   const guard =
-    ({ service, operation, orderOf, refuse = refusePlainly }, handler) =>
+    ({ service, operation, orderOf, hasKey, refuse = refusePlainly }, handler) =>
     async (request, reply) => {
-      const fault = await strike(service, operation, orderOf?.(request)?.slice(0, RIDE_ID_LENGTH));
+      const ride = orderOf?.(request)?.slice(0, RIDE_ID_LENGTH);
+      const fault = await strike(service, operation, ride, hasKey?.(request));
       if (fault?.mode === 'refuse') return refuse(reply, fault);
       const body = handler(request, reply, fault?.mode === 'decline' ? fault.code : undefined);
       if (fault?.mode !== 'lose') return body;

@@ -41,6 +41,7 @@ import { describeCard } from './testCards.js';
  * @property {string} [order_id]
  * @property {string} [transaction_source]
  * @property {string} [device_data]
+ * @property {string} [api_request_key]
  * @property {{ three_d_secure?: { required?: boolean } }} [options]
  */
 
@@ -205,7 +206,9 @@ export function openLedger({ store, now }, vault, nonces) {
         isRequired: request.options?.three_d_secure?.required,
         isUnderMandate: hasMandate && sale.transactionSource === 'unscheduled',
       });
-      const isDuplicate = now() - (lastApprovedAt.get(duplicateKey(sale)) ?? -Infinity) < DUPLICATE_WINDOW_MS;
+      const sinceSameSaleMs = now() - (lastApprovedAt.get(duplicateKey(sale)) ?? -Infinity);
+      // At Braintree, request keys and the duplicate check exclude each other.
+      const isDuplicate = !request.api_request_key && sinceSameSaleMs < DUPLICATE_WINDOW_MS;
       const code = isDuplicate ? 'duplicate' : (decline ?? (card.fails && 'soft_declined'));
       const failure = code ? failureNamed(code) : (unauthenticated ?? failureOfAmount(amount));
       if (request.payment_method_nonce) nonces.spend(request.payment_method_nonce);

@@ -1,5 +1,20 @@
-/** @type {Record<string, [attribute: string, message: string]>} */
+/** @typedef {Record<string, [attribute: string, message: string]>} ValidationErrors */
+
+/** @type {ValidationErrors} */
+const REQUEST_KEY_ERRORS = {
+  915230: ['api_request_key', 'API request key is too long.'],
+  915231: ['api_request_key', 'API request key is not allowed for this merchant.'],
+  915232: ['api_request_key', 'API request key can be reused only with the same request.'],
+  915233: ['api_request_key', 'The request with this API request key is still being processed.'],
+  915234: ['api_request_key', 'The request with this API request key failed.'],
+};
+
+/** The errors that only a request with an `apiRequestKey` can get. */
+export const REQUEST_KEY_CODES = Object.keys(REQUEST_KEY_ERRORS);
+
+/** @type {ValidationErrors} */
 const VALIDATION_ERRORS = {
+  ...REQUEST_KEY_ERRORS,
   81503: ['amount', 'Amount is an invalid format.'],
   81531: ['amount', 'Amount must be greater than zero.'],
   81571: ['base', 'The cardholder failed 3-D Secure authentication.'],

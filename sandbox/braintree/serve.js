@@ -3,6 +3,7 @@ import { makeClientToken } from './clientToken.js';
 import { openLedger } from './ledger.js';
 import { describeNonce, openNonces } from './nonces.js';
 import { NotFound, Refusal } from './refusals.js';
+import { openRequestKeys } from './requestKeys.js';
 import { matchingIds } from './search.js';
 import { serveThreeDSecure } from './threeDSecure.js';
 import { openVault } from './vault.js';
@@ -14,6 +15,7 @@ import { toTransactionsXml, toXml } from './xml.js';
  * @import { Operation } from '../faults.js'
  * @import { Context } from '../types.js'
  * @import { SaleRequest } from './ledger.js'
+ * @import { Result } from './requestKeys.js'
  * @import { VaultRequest } from './vault.js'
  */
 
@@ -25,9 +27,15 @@ import { toTransactionsXml, toXml } from './xml.js';
  * @property {VaultRequest} payment_method
  * @property {SaleRequest} transaction
  * @property {import('./search.js').Search} search
+ *
+ * @typedef {`${'GET' | 'POST' | 'PUT' | 'DELETE'} /${string}`} Route
+ * @typedef {{ id: string, path: string, body: Body, decline?: string }} Call
  */
 
 const AUTHORIZATION = `Basic ${btoa(`${CREDENTIALS.publicKey}:${CREDENTIALS.privateKey}`)}`;
+
+/** @param {FastifyRequest} request */
+const hasKey = ({ body }) => Boolean(Object(body).transaction?.api_request_key);
 
 /**
  * The part of Braintree's gateway that the API uses, as its SDK speaks it: JSON in, XML out.
@@ -38,6 +46,7 @@ export function serveBraintree(app, context) {
   const nonces = openNonces(context);
   const vault = openVault(context, nonces);
   const ledger = openLedger(context, vault, nonces);
+  const requestKeys = openRequestKeys(context, ledger);
   serveBraintreeWeb(app, nonces);
   serveThreeDSecure(app, context, nonces);
 
@@ -49,9 +58,9 @@ export function serveBraintree(app, context) {
   }
 
   /**
-   * @param {`${'GET' | 'POST' | 'PUT' | 'DELETE'} /${string}`} call
+   * @param {Route} call
    * @param {Operation | null} operation Null exempts the call from faults.
-   * @param {(call: { id: string, body: Body, decline?: string }) => string | void} act
+   * @param {(call: Call) => string | void} act
    */
   function route(call, operation, act) {
     const [method, path] = call.split(' ');
@@ -64,7 +73,7 @@ export function serveBraintree(app, context) {
         return '';
       }
       try {
-        return act({ id, body: /** @type {Body} */ (request.body), decline }) ?? '';
+        return act({ id, path: request.url, body: /** @type {Body} */ (request.body), decline }) ?? '';
       } catch (error) {
         if (!(error instanceof Refusal || error instanceof NotFound)) throw error;
         reply.code(error instanceof Refusal ? 422 : 404);
@@ -75,8 +84,22 @@ export function serveBraintree(app, context) {
       method,
       url: `/merchants/:merchantId${path}`,
       handler: operation
-        ? context.faults.guard({ service: 'braintree', operation, orderOf }, handler)
+        ? context.faults.guard({ service: 'braintree', operation, orderOf, hasKey }, handler)
         : handler,
+    });
+  }
+
+  /**
+   * A call that makes or changes a transaction, and so may carry a request key.
+   * @param {Route} call
+   * @param {Operation} operation
+   * @param {(call: Call) => Result} act
+   */
+  function keyedRoute(call, operation, act) {
+    route(call, operation, (made) => {
+      const request = { path: made.path, fields: made.body?.transaction ?? {} };
+      const transaction = requestKeys.once(request, made.decline, () => act(made));
+      return toXml('transaction', transaction);
     });
   }
 
@@ -99,16 +122,14 @@ export function serveBraintree(app, context) {
     return toXml('paymentMethodNonce', describeNonce(id, payment));
   });
   route('DELETE /payment_methods/any/:id', 'delete', ({ id }) => vault.deleteCard(id));
-  route('POST /transactions', 'sale', ({ body, decline }) =>
-    toXml('transaction', ledger.sell(body.transaction, decline)),
-  );
+  keyedRoute('POST /transactions', 'sale', ({ body, decline }) => ledger.sell(body.transaction, decline));
   route('GET /transactions/:id', 'find', ({ id }) => toXml('transaction', ledger.find(id)));
-  route('PUT /transactions/:id/submit_for_settlement', 'capture', ({ id, body, decline }) =>
-    toXml('transaction', ledger.capture(id, body.transaction.amount, decline)),
+  keyedRoute('PUT /transactions/:id/submit_for_settlement', 'capture', ({ id, body, decline }) =>
+    ledger.capture(id, body.transaction.amount, decline),
   );
-  route('PUT /transactions/:id/void', 'void', ({ id }) => toXml('transaction', ledger.void(id)));
-  route('POST /transactions/:id/refund', 'refund', ({ id, body, decline }) =>
-    toXml('transaction', ledger.refund(id, body.transaction ?? {}, decline)),
+  keyedRoute('PUT /transactions/:id/void', 'void', ({ id }) => ledger.void(id));
+  keyedRoute('POST /transactions/:id/refund', 'refund', ({ id, body, decline }) =>
+    ledger.refund(id, body.transaction ?? {}, decline),
   );
   route('POST /transactions/advanced_search_ids', 'search', ({ body }) =>
     toXml('searchResults', { pageSize: 50, ids: matchingIds(ledger, body.search) }),
