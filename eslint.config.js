@@ -71,6 +71,17 @@ const zones = [
   only('sandbox', []),
   { target: 'src/shared/rules', from: 'src/shared', except: ['rules'] },
   { target: ['server', 'src/shared/text'], from: 'src/shared', except: ['rules', 'text'] },
+  {
+    target: [
+      ...APP_FOLDERS.filter((folder) => folder !== 'src/shared'),
+      'src/shared/!(rules)/**',
+      'src/shared/*.js',
+      'src/shared/rules/*.js',
+    ],
+    from: 'src/shared/rules/shapes',
+    message:
+      'The app takes only the types of shapes, from rules/types.js, so that its bundles stay without TypeBox.',
+  },
   ...screens.map((screen) => ({
     target: `src/screens/${screen}`,
     from: 'src/screens',

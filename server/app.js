@@ -6,13 +6,13 @@ import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { SECOND } from '../src/shared/rules/limits.js';
-import { PROBLEM_MESSAGES } from '../src/shared/rules/messages.js';
+import { flag, oneOf, orNull, shape, text } from '../src/shared/rules/shapes/parts.js';
+import { problemShape } from '../src/shared/rules/shapes/problem.js';
 import { deletionPageRoutes } from './features/account/deletionPage.js';
 import { accountRoutes } from './features/account/routes.js';
 import { bookingRoutes } from './features/booking/routes.js';
 import { cardFormRoutes } from './features/cards/formRoutes.js';
 import { cardRoutes } from './features/cards/routes.js';
-import { verificationReply } from './features/cards/schemas.js';
 import { deskRoutes } from './features/desk/routes.js';
 import { dispatchRoutes } from './features/dispatch/routes.js';
 import { flightRoutes } from './features/flights/routes.js';
@@ -29,24 +29,14 @@ import { quoteRoutes } from './features/quotes/routes.js';
 import { signInRoutes } from './features/riders/routes.js';
 import { sessionOf } from './features/riders/sessions.js';
 import { rideRoutes } from './features/rides/routes.js';
-import { reservationReply, reservationSchema } from './features/rides/schemas.js';
 import { statementRoutes } from './features/statements/routes.js';
 import { sharingRoutes } from './features/sharing/routes.js';
 import { trackingRoutes } from './features/tracking/routes.js';
 import { measureRequests } from './features/watch/metrics.js';
 import { errorHandler } from './platform/http/errors.js';
+import { describeRoutes } from './platform/http/openapi.js';
 import { countRequests } from './platform/http/requestsUnderWay.js';
-import {
-  flag,
-  integer,
-  listOf,
-  named,
-  oneOf,
-  orNull,
-  shape,
-  text,
-  useSchemas,
-} from './platform/http/schemas.js';
+import { validatorFor } from './platform/http/validation.js';
 import { networkOf } from './platform/limits.js';
 import { Problem, SetupError } from './platform/problem.js';
 import { isLoopback } from './platform/settings/production.js';
@@ -81,23 +71,13 @@ const BODY_LIMIT = 16 * 1024;
 const HEALTH_WAIT = 3 * SECOND;
 const { version } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url), 'utf8'));
 
-const problemSchema = {
-  $id: 'Problem',
-  ...shape(
-    { code: oneOf(Object.keys(PROBLEM_MESSAGES)), message: text },
-    {
-      field: text,
-      retryAfter: integer,
-      airport: text,
-      fee: integer,
-      moved: integer,
-      verification: verificationReply,
-      reservation: reservationReply,
-      reservations: listOf(reservationReply),
-    },
-  ),
+const ABOUT = {
+  title: 'Premium Car Booking',
+  version,
+  description: "Instants are ISO 8601 strings in UTC, and amounts are integers in the currency's minor unit.",
 };
 const HEALTH = {
+  operationId: 'checkHealth',
   response: {
     200: shape({
       status: oneOf(['ok']),
@@ -167,7 +147,7 @@ function serviceRoutes(api, { settings, db }, stopping) {
     if (stopping?.aborted || !(await atMost(HEALTH_WAIT, sql`select`.execute(db))))
       throw new Problem('UNAVAILABLE');
     return {
-      status: 'ok',
+      status: /** @type {const} */ ('ok'),
       sandbox: !settings.braintree.live,
       standIns,
       passkeyDomain: settings.passkeys.domain || null,
@@ -204,8 +184,8 @@ export async function buildApp(context, { webDir, stopping } = {}) {
   app.decorateRequest('userId', '').decorateRequest('email', '');
   const requestsDone = countRequests(app);
   if (settings.metricsPort !== null) measureRequests(app, context);
-  await useSchemas(app, { title: 'Premium Car Booking', version });
-  app.addSchema(reservationSchema).addSchema(problemSchema);
+  app.setValidatorCompiler(({ schema }) => validatorFor(schema));
+  await describeRoutes(app, ABOUT);
 
   // Many clients label every request as JSON, including those that have no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -225,7 +205,7 @@ export async function buildApp(context, { webDir, stopping } = {}) {
         isDesk: config?.desk === true,
       });
       if (schema?.response)
-        route.schema = { ...schema, response: { ...schema.response, default: named(problemSchema) } };
+        route.schema = { ...schema, response: { ...schema.response, default: problemShape } };
     });
     guardRequests(api, context);
     serviceRoutes(api, context, stopping);

@@ -1,5 +1,5 @@
+import type { TypeBoxTypeProvider } from '@fastify/type-provider-typebox';
 import type * as http from 'node:http';
-import type { InferType, ISchema } from 'yup';
 import 'fastify';
 
 declare module 'fastify' {
@@ -19,17 +19,12 @@ declare module 'fastify' {
     desk?: boolean;
   }
 
-  interface YupTypes extends FastifyTypeProvider {
-    validator: this['schema'] extends ISchema<unknown, any, any, any> ? InferType<this['schema']> : unknown;
-    serializer: unknown;
-  }
-
-  /** The app, with each request typed by its route's schemas. */
+  /** The app, with each request and reply typed by its route's schemas. */
   type Api = FastifyInstance<
     http.Server,
     http.IncomingMessage,
     http.ServerResponse,
     FastifyBaseLogger,
-    YupTypes
+    TypeBoxTypeProvider
   >;
 }

@@ -2,7 +2,8 @@
 /** @import { Limits } from '../platform/limits.js' */
 /** @import { Settings } from '../platform/settings/read.js' */
 /** @import { HttpClient } from './httpClient.js' */
-import { placeSchema } from '../platform/http/input.js';
+import { placeInput } from '../platform/http/fields.js';
+import { validatorFor } from '../platform/http/validation.js';
 import { coded, Problem } from '../platform/problem.js';
 
 /**
@@ -28,20 +29,22 @@ const isArea = ({ components }) => AREAS.has(components?._type ?? '');
 /** @param {Point} point */
 const coordinates = ({ lat, lng }) => `${lat.toFixed(6)},${lng.toFixed(6)}`;
 
+const validatePlace = validatorFor(placeInput);
+
 /**
  * Results that could not be booked, such as one without coordinates, are left out.
  * @param {Result} result
  * @returns {Place[]}
  */
 function placesIn({ formatted, geometry, components, annotations }) {
-  const place = {
+  const { value } = validatePlace({
     address: formatted,
     lat: geometry?.lat,
     lng: geometry?.lng,
     timezone: annotations?.timezone?.name,
     countryCode: components?.country_code,
-  };
-  return placeSchema.isValidSync(place) ? [placeSchema.cast(place)] : [];
+  });
+  return value ? [value] : [];
 }
 
 /**

@@ -2,11 +2,13 @@
 /** @import { Api, FastifyReply, FastifyRequest } from 'fastify' */
 /** @import { Locale } from '../../../src/shared/text/locale.js' */
 /** @import { Context } from '../../context.js' */
-import { object } from 'yup';
-import { codeField, emailField } from '../../../src/shared/rules/inputs.js';
+import Type from 'typebox';
+import { TEXT_RULES } from '../../../src/shared/rules/inputs.js';
 import { LANGUAGES } from '../../../src/shared/rules/languages.js';
 import { MINUTE } from '../../../src/shared/rules/limits.js';
-import { parse, UUID } from '../../platform/http/input.js';
+import { typed } from '../../../src/shared/rules/shapes/parts.js';
+import { UUID } from '../../platform/http/input.js';
+import { parserFor } from '../../platform/http/validation.js';
 import { Problem } from '../../platform/problem.js';
 import { formatWait } from '../../platform/time.js';
 import { formOf, localeOf, usePages } from '../pages/page.js';
@@ -22,8 +24,8 @@ import { holderOf, passFor } from './deletionPass.js';
  */
 
 const PASS_LIFE = 15 * MINUTE;
-const ASK = object({ email: emailField });
-const PROVE = object({ email: emailField, code: codeField });
+const parseAsk = parserFor(Type.Object({ email: typed(TEXT_RULES.email) }));
+const parseProof = parserFor(Type.Object({ email: typed(TEXT_RULES.email), code: typed(TEXT_RULES.code) }));
 
 /**
  * @param {Locale} locale
@@ -66,7 +68,7 @@ export function deletionPageRoutes(api, context) {
 
   /** @type {(visit: Visit) => Promise<View>} */
   async function ask({ locale, form, ip }) {
-    const { email } = parse(ASK, form);
+    const { email } = parseAsk(form);
     await sendCode(context, { email, purpose: 'deletion' }, { ip }, locale.language);
     return { step: 'code', email };
   }
@@ -81,7 +83,7 @@ export function deletionPageRoutes(api, context) {
 
   /** @type {(visit: Visit) => Promise<View>} */
   async function prove(visit) {
-    const { email, code } = parse(PROVE, visit.form);
+    const { email, code } = parseProof(visit.form);
     const request = { ip: visit.ip, body: { code } };
     const rider = await redeemCode(context, { email, purpose: 'deletion' }, request, (trx) =>
       riderWithEmail(trx, email),

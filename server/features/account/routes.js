@@ -1,38 +1,57 @@
 /** @import { Api } from 'fastify' */
 /** @import { Context } from '../../context.js' */
-import { mixed, object } from 'yup';
-import { billingField, codeField, emailField, profileFields } from '../../../src/shared/rules/inputs.js';
+import Type from 'typebox';
+import { TEXT_RULES } from '../../../src/shared/rules/inputs.js';
 import { LANGUAGES, PHONE_LOCALE } from '../../../src/shared/rules/languages.js';
 import { LIMITS } from '../../../src/shared/rules/limits.js';
-import { textField } from '../../platform/http/input.js';
-import { integer, nothing } from '../../platform/http/schemas.js';
+import { integer, oneOf, orNull, typed } from '../../../src/shared/rules/shapes/parts.js';
+import { userShape } from '../../../src/shared/rules/shapes/riders.js';
+import { matching, noBody, withDefault } from '../../platform/http/fields.js';
 import { found } from '../../platform/problem.js';
-import { lockRider, selectRider, userOf, userReply } from '../riders/riders.js';
+import { lockRider, selectRider, userOf } from '../riders/riders.js';
 import { askToChangeEmail, confirmEmail } from './changeEmail.js';
 import { requestDeletion } from './deletion.js';
 
-/**
- * @param {unknown} value
- * @returns {value is Record<string, number>}
- */
-const isFeeList = (value) => value instanceof Object && Object.values(value).every(Number.isSafeInteger);
-
-const SAVE = {
-  body: object({
-    ...profileFields,
-    billingDetails: billingField,
-    language: textField.oneOf(LANGUAGES),
-    phoneLocale: textField.matches(PHONE_LOCALE),
-  }),
-  response: { 200: userReply },
+const profileFields = {
+  firstName: Type.Optional(typed(TEXT_RULES.firstName)),
+  lastName: Type.Optional(orNull(typed(TEXT_RULES.lastName))),
+  phoneE164: Type.Optional(typed(TEXT_RULES.phone)),
+  billingDetails: Type.Optional(orNull(typed(TEXT_RULES.billing))),
 };
-const NEW_EMAIL = { body: object({ email: emailField }), response: { 204: nothing } };
-const CONFIRM_EMAIL = { body: object({ code: codeField }), response: { 200: userReply } };
-const DELETE = {
-  body: object({
-    expectedFees: mixed(isFeeList).default({}).meta({ type: 'object', additionalProperties: integer }),
+
+/** @type {import('typebox').TUnsafe<Record<string, number>>} */
+const feesByRide = Type.Unsafe({
+  type: 'object',
+  additionalProperties: integer,
+  // Some languages write an empty map as an empty list.
+  tidy: (/** @type {unknown} */ given) => (Array.isArray(given) ? { ...given } : given),
+  check: (/** @type {object} */ fees) => (Object.values(fees).every(Number.isSafeInteger) ? null : 'INVALID'),
+});
+
+const READ = { operationId: 'getUser', response: { 200: userShape } };
+const SAVE = {
+  operationId: 'updateUser',
+  body: Type.Object({
+    ...profileFields,
+    language: Type.Optional(oneOf(LANGUAGES)),
+    phoneLocale: Type.Optional(matching(PHONE_LOCALE)),
   }),
-  response: { 202: nothing },
+  response: { 200: userShape },
+};
+const NEW_EMAIL = {
+  operationId: 'askToChangeEmail',
+  body: Type.Object({ email: typed(TEXT_RULES.email) }),
+  response: { 204: noBody },
+};
+const CONFIRM_EMAIL = {
+  operationId: 'confirmEmail',
+  body: Type.Object({ code: typed(TEXT_RULES.code) }),
+  response: { 200: userShape },
+};
+const DELETE = {
+  operationId: 'requestDeletion',
+  body: Type.Object({ expectedFees: withDefault(feesByRide, {}) }),
+  response: { 202: noBody },
 };
 /** Room for the id and fee of every ride that a rider can have, however it is spaced. */
 const DELETION_BODY_LIMIT = 128 * LIMITS.upcomingRides;
@@ -42,7 +61,7 @@ const DELETION_BODY_LIMIT = 128 * LIMITS.upcomingRides;
  * @param {Context} context
  */
 export function accountRoutes(api, context) {
-  api.get('/me', { schema: { response: { 200: userReply } } }, async ({ userId }) =>
+  api.get('/me', { schema: READ }, async ({ userId }) =>
     userOf(found(await selectRider(context.db, userId).executeTakeFirst())),
   );
 
@@ -54,7 +73,7 @@ export function accountRoutes(api, context) {
         (field) => Reflect.get(rider, field) !== Reflect.get(wanted, field),
       );
       if (changed.length > 0) await trx.updateTable('users').set(wanted).where('id', '=', userId).execute();
-      if (changed.some((field) => field in profileFields || field === 'billingDetails'))
+      if (changed.some((field) => field in profileFields))
         jobs.push({ name: 'redispatch', data: { userId }, singletonKey: userId });
       return userOf({ ...rider, ...wanted });
     }),

@@ -1,14 +1,17 @@
 /** @import { Api } from 'fastify' */
 /** @import { Context } from '../../context.js' */
-import { object } from 'yup';
+import Type from 'typebox';
 import { LIMITS } from '../../../src/shared/rules/limits.js';
-import { detailsOf, rideDetailFields } from '../../../src/shared/rules/rideDetails.js';
-import { countField, idField, idParams } from '../../platform/http/input.js';
-import { shape } from '../../platform/http/schemas.js';
+import { detailsOf } from '../../../src/shared/rules/rideDetails.js';
+import { walletShape } from '../../../src/shared/rules/shapes/cards.js';
+import { count, ifText, orNull, shape, withOptions } from '../../../src/shared/rules/shapes/parts.js';
+import { reservationShape, rideDetailsShape } from '../../../src/shared/rules/shapes/reservation.js';
+import { idInPath, idInput } from '../../platform/http/fields.js';
+import { isObject } from '../../platform/http/validation.js';
+import { Problem } from '../../platform/problem.js';
 import { listCards } from '../cards/cards.js';
 import { payerOf } from '../cards/payer.js';
-import { proofFields, walletReply } from '../cards/schemas.js';
-import { reservationOrNull, reservationReply } from '../rides/schemas.js';
+import { deviceDataInput, nonceInput } from '../cards/schemas.js';
 import { reservationOf } from '../rides/view.js';
 import { bookRide, withdrawQuote } from './book.js';
 import { cancelRide } from './cancel.js';
@@ -16,43 +19,66 @@ import { editRide } from './edit.js';
 import { removeCard } from './removeCard.js';
 
 const QUOTED_FIELDS = ['pickup', 'dropoff', 'pickupAt', 'classCode'];
-const flightFields = { minutesAfterLanding: countField.max(LIMITS.minutesAfterLanding).nullable() };
-const response = { 200: reservationReply };
+
+/**
+ * Ignoring these would leave the rider believing in a pickup that was never changed.
+ * @param {unknown} edit As it was sent, with any fields that an edit does not have.
+ */
+function refuseUnquotedChange(edit) {
+  if (!isObject(edit) || edit.quoteId !== undefined) return edit;
+  const movesPickup = edit.minutesAfterLanding != null && edit.flightNumber === undefined;
+  const field = movesPickup ? 'minutesAfterLanding' : QUOTED_FIELDS.find((name) => name in edit);
+  if (field) throw new Problem('QUOTE_NEEDED', { field });
+  return edit;
+}
+
+const optionalFields = Type.Partial(
+  Type.Object({
+    ...rideDetailsShape.properties,
+    minutesAfterLanding: orNull(Type.Integer({ minimum: 0, maximum: LIMITS.minutesAfterLanding })),
+    verifiedNonce: nonceInput,
+    deviceData: deviceDataInput,
+  }),
+).properties;
+const response = { 200: reservationShape };
 
 const BOOK = {
-  body: object({
-    quoteId: idField.required(),
-    paymentMethodId: idField.required(),
-    ...rideDetailFields,
-    ...flightFields,
-    ...proofFields,
-  }),
+  operationId: 'bookRide',
+  body: Type.Object({ quoteId: idInput, paymentMethodId: idInput, ...optionalFields }),
   response,
 };
-const WITHDRAW = { params: idParams, response: { 200: shape({ reservation: reservationOrNull }) } };
+const WITHDRAW = {
+  operationId: 'withdrawQuote',
+  params: idInPath,
+  response: { 200: shape({ reservation: orNull(reservationShape) }) },
+};
 const EDIT = {
-  params: idParams,
-  body: object({
-    version: countField.required(),
-    quoteId: idField,
-    paymentMethodId: idField,
-    ...rideDetailFields,
-    ...flightFields,
-    ...proofFields,
-  })
-    // Ignoring these would leave the rider believing in a pickup that was never changed.
-    .test('quoted', ({ quoteId, flightNumber, minutesAfterLanding }, { originalValue, createError }) => {
-      const movesPickup = minutesAfterLanding != null && flightNumber === undefined;
-      const path = movesPickup ? 'minutesAfterLanding' : QUOTED_FIELDS.find((name) => name in originalValue);
-      return !path || quoteId !== undefined || createError({ path, message: 'QUOTE_NEEDED' });
-    }),
+  operationId: 'editRide',
+  params: idInPath,
+  body: Type.Object(
+    {
+      version: count,
+      quoteId: Type.Optional(idInput),
+      paymentMethodId: Type.Optional(idInput),
+      ...optionalFields,
+    },
+    { tidy: refuseUnquotedChange },
+  ),
   response,
 };
-const CANCEL = { params: idParams, body: object({ expectedFee: countField.required() }), response };
+const CANCEL = {
+  operationId: 'cancelRide',
+  params: idInPath,
+  body: Type.Object({ expectedFee: count }),
+  response,
+};
 const REMOVE_CARD = {
-  params: idParams,
-  querystring: object({ replacementId: idField.strict(false).transform((id) => id || undefined) }),
-  response: { 200: walletReply },
+  operationId: 'removePaymentMethod',
+  params: idInPath,
+  querystring: Type.Object({
+    replacementId: Type.Optional(withOptions(idInput, { tidy: ifText((id) => id || undefined) })),
+  }),
+  response: { 200: walletShape },
 };
 
 /**

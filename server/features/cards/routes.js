@@ -1,24 +1,32 @@
 /** @import { Api } from 'fastify' */
 /** @import { Context } from '../../context.js' */
-import { object } from 'yup';
-import { idParams, pointFields } from '../../platform/http/input.js';
-import { nothing, shape, text } from '../../platform/http/schemas.js';
+import Type from 'typebox';
+import { paymentMethodShape, walletShape } from '../../../src/shared/rules/shapes/cards.js';
+import { shape, text } from '../../../src/shared/rules/shapes/parts.js';
+import { idInPath, noBody, pointInput } from '../../platform/http/fields.js';
 import { found } from '../../platform/problem.js';
 import { lockRider } from '../riders/riders.js';
 import { addCard } from './add.js';
 import { marketForCard } from './authentication.js';
 import { listCards, riderCard, setDefaultCard } from './cards.js';
 import { payerOf } from './payer.js';
-import { cardReply, deviceDataField, nonceField, walletReply } from './schemas.js';
+import { deviceDataInput, nonceInput } from './schemas.js';
 
-const LIST = { response: { 200: walletReply } };
-const near = object(pointFields).default(undefined).optional();
-const FORM = { body: object({ near }), response: { 200: shape({ clientToken: text }) } };
-const ADD = {
-  body: object({ nonce: nonceField.required(), near, deviceData: deviceDataField }),
-  response: { 200: cardReply },
+const near = Type.Optional(pointInput);
+
+const LIST = { operationId: 'listPaymentMethods', response: { 200: walletShape } };
+const FORM = {
+  operationId: 'createClientToken',
+  body: Type.Object({ near }),
+  response: { 200: shape({ clientToken: text }) },
 };
-const PREFER = { params: idParams, response: { 200: walletReply } };
+const ADD = {
+  operationId: 'addPaymentMethod',
+  body: Type.Object({ nonce: nonceInput, near, deviceData: Type.Optional(deviceDataInput) }),
+  response: { 200: paymentMethodShape },
+};
+const PREFER = { operationId: 'setDefaultPaymentMethod', params: idInPath, response: { 200: walletShape } };
+const STATUS = { operationId: 'checkPayments', response: { 204: noBody } };
 
 /**
  * @param {Api} api
@@ -50,7 +58,7 @@ export function cardRoutes(api, context) {
     return { paymentMethods: await listCards(db, userId) };
   });
 
-  api.get('/payments/status', { schema: { response: { 204: nothing } } }, async (_request, reply) => {
+  api.get('/payments/status', { schema: STATUS }, async (_request, reply) => {
     await gateway.checkAvailable();
     reply.code(204);
   });

@@ -1,40 +1,40 @@
 /** @import { Api } from 'fastify' */
 /** @import { Context } from '../../context.js' */
 /** @import { DispatchEvent } from './schema.js' */
-import { object } from 'yup';
-import { textField, UUID } from '../../platform/http/input.js';
-import { integer, listOf, orNull, shape, text } from '../../platform/http/schemas.js';
+import Type from 'typebox';
+import { integer, oneOf, orNull, shape, text } from '../../../src/shared/rules/shapes/parts.js';
+import { statusShape } from '../../../src/shared/rules/shapes/reservation.js';
+import { matching } from '../../platform/http/fields.js';
+import { UUID } from '../../platform/http/input.js';
 import { found } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
 import { takeFromChauffeur } from '../messages/thread.js';
 import { extrasOpenSince } from '../rides/deadlines.js';
-import { statusReply } from '../rides/schemas.js';
 import { changeRide } from '../rides/store.js';
 import { findTrack, notePosition } from '../tracking/positions.js';
 import { applyEvent, timeOf } from './applyEvent.js';
 import { listOpenRides } from './deliver.js';
-import { eventBody, eventSchema, unknownFields } from './schema.js';
+import { eventInput, unknownFields } from './schema.js';
 
 const OF_THE_RIDE = /** @type {const} */ (['status', 'assignment', 'extras', 'relay', 'pickupAt']);
 
 const EVENT = {
-  body: eventBody,
-  response: { 200: shape({ status: statusReply }, { ignored: listOf(text) }) },
+  operationId: 'sendDispatchEvent',
+  body: eventInput,
+  response: { 200: shape({ status: statusShape, ignored: Type.Optional(Type.Array(text)) }) },
 };
 const LIST = {
+  operationId: 'listOpenRidesForDispatch',
   // The type keeps anything else that was signed from being replayed as this call.
-  body: object({
-    type: textField.oneOf(['rides.list']).required(),
-    cursor: textField.matches(UUID).nullable(),
-  }),
+  body: Type.Object({ type: oneOf(['rides.list']), cursor: Type.Optional(orNull(matching(UUID))) }),
   response: {
     200: shape({
-      rides: listOf(
+      rides: Type.Array(
         shape({
           reservationId: text,
           sequence: integer,
-          status: statusReply,
-          ride: { type: 'object', additionalProperties: true, description: 'As in ride.updated' },
+          status: statusShape,
+          ride: Type.Object({}, { additionalProperties: true, description: 'As in ride.updated' }),
         }),
       ),
       nextCursor: orNull(text),
@@ -85,7 +85,7 @@ export function dispatchRoutes(api, context) {
     signed.decorateRequest('ignored');
     signed.addHook('preValidation', async (request) => {
       request.body = context.dispatch.read(String(request.body ?? ''), request.headers);
-      request.setDecorator('ignored', unknownFields(eventSchema, request.body));
+      request.setDecorator('ignored', unknownFields(eventInput, request.body));
     });
 
     signed.post('/dispatch/events', { schema: EVENT, config: { public: true } }, async (request) => {

@@ -1,93 +1,74 @@
-import { array, ArraySchema, boolean, lazy, number, object, ObjectSchema } from 'yup';
-import { messageField, nameField, noteField } from '../../../src/shared/rules/inputs.js';
-import { JOURNEY } from '../../../src/shared/rules/status.js';
-import { countField, idField, instantField, pointFields, textField } from '../../platform/http/input.js';
-import { EXTRA_KINDS } from '../rides/charge.js';
+import Type from 'typebox';
+import { TEXT_RULES } from '../../../src/shared/rules/inputs.js';
+import { extraKindShape } from '../../../src/shared/rules/shapes/charge.js';
+import { count, flag, oneOf, orNull, typed, withOptions } from '../../../src/shared/rules/shapes/parts.js';
+import { STATUSES } from '../../../src/shared/rules/status.js';
+import { idInput, instantInput, matching, pointInput, withDefault } from '../../platform/http/fields.js';
+import { isObject } from '../../platform/http/validation.js';
 
-const shortText = nameField.required();
+const shortText = typed(TEXT_RULES.name);
 
-export const eventSchema = object({
-  reservationId: idField.required(),
-  sequence: countField.min(1).required(),
-  occurredAt: instantField.required(),
-  status: textField.oneOf([
-    ...JOURNEY.slice(1),
-    /** @type {const} */ ('CANCELLED'),
-    /** @type {const} */ ('NO_SHOW'),
-  ]),
-  assignment: object({
-    chauffeurFirstName: shortText,
-    chauffeurPhotoUrl: textField
-      .max(8000)
-      .matches(/^(https:\/\/|data:image\/)[ -~]+$/)
-      .nullable()
-      .default(null),
-    backgroundCheckVerified: boolean().strict().required(),
-    vehicleMake: shortText,
-    vehicleModel: shortText,
-    vehicleColor: shortText,
-    plate: shortText,
-  })
-    .default(undefined)
-    .nullable()
-    .optional(),
-  pickupAt: instantField,
-  cancelNote: noteField.nullable(),
-  position: object({
-    ...pointFields,
-    heading: number().strict().min(0).max(360).nullable(),
-    etaMinutes: number().strict().min(0).max(100_000).nullable(),
-  })
-    .default(undefined)
-    .optional(),
-  relay: object({
-    phone: textField
-      .matches(/^\+[1-9]\d{6,14}$/)
-      .nullable()
-      .default(null),
-    messages: boolean().strict().default(false),
-  })
-    .default(undefined)
-    .optional(),
-  message: object({ text: messageField }).default(undefined).optional(),
-  extras: array(
-    object({ kind: textField.oneOf(EXTRA_KINDS).required(), amount: countField.max(10_000_000).required() }),
-  ).max(50),
+const assignment = Type.Object({
+  chauffeurFirstName: shortText,
+  chauffeurPhotoUrl: withDefault(
+    orNull(matching(/^(https:\/\/|data:image\/)[ -~]+$/, { maxLength: 8000 })),
+    null,
+  ),
+  backgroundCheckVerified: flag,
+  vehicleMake: shortText,
+  vehicleModel: shortText,
+  vehicleColor: shortText,
+  plate: shortText,
 });
 
-/** @typedef {import('yup').InferType<typeof eventSchema>} DispatchEvent */
+const position = Type.Object({
+  ...pointInput.properties,
+  heading: Type.Optional(orNull(Type.Number({ minimum: 0, maximum: 360 }))),
+  etaMinutes: Type.Optional(orNull(Type.Number({ minimum: 0, maximum: 100_000 }))),
+});
 
-const PARTS = Object.keys(eventSchema.fields).filter(
-  (name) => Object(eventSchema.fields)[name].spec.optional,
+const relay = Type.Object({
+  phone: withDefault(orNull(matching(/^\+[1-9]\d{6,14}$/)), null),
+  messages: withDefault(flag, false),
+});
+
+const extra = Type.Object({
+  kind: extraKindShape,
+  amount: Type.Integer({ minimum: 0, maximum: 10_000_000 }),
+});
+
+export const eventInput = Type.Object(
+  {
+    reservationId: idInput,
+    sequence: withOptions(count, { minimum: 1 }),
+    occurredAt: instantInput,
+    status: Type.Optional(oneOf(STATUSES.filter((status) => status !== 'REQUESTED'))),
+    assignment: Type.Optional(orNull(assignment)),
+    pickupAt: Type.Optional(instantInput),
+    cancelNote: Type.Optional(orNull(typed(TEXT_RULES.note))),
+    position: Type.Optional(position),
+    relay: Type.Optional(relay),
+    message: Type.Optional(Type.Object({ text: typed(TEXT_RULES.message) })),
+    extras: Type.Optional(Type.Array(extra, { maxItems: 50 })),
+  },
+  { title: 'DispatchEvent' },
 );
-/** @type {Map<string, typeof eventSchema>} */
-const narrowed = new Map();
 
-/** An event has few of its parts, and yup takes as long over one that is absent as over one that is there. */
-export const eventBody = lazy((event) => {
-  if (!event) return eventSchema;
-  const absent = PARTS.filter((name) => event[name] === undefined);
-  const schema = narrowed.get(String(absent)) ?? eventSchema.omit(/** @type {[]} */ (absent));
-  narrowed.set(String(absent), schema);
-  return schema;
-});
+/** @typedef {import('typebox').Static<typeof eventInput>} DispatchEvent */
 
 /**
  * The paths of the fields that a schema does not know.
- * @param {unknown} schema
- * @param {unknown} value One that the schema accepts.
+ * @param {{ items?: object, properties?: Record<string, object> }} schema
+ * @param {unknown} value
  * @param {string} [path]
  * @returns {string[]}
  */
-export function unknownFields(schema, value, path = '') {
-  if (schema instanceof ArraySchema && Array.isArray(value)) {
-    return value.flatMap((item, index) => unknownFields(schema.innerType, item, `${path}[${index}]`));
-  }
-  if (!(schema instanceof ObjectSchema)) return [];
-  return Object.entries(value ?? {}).flatMap(([name, inner]) => {
+export function unknownFields({ items, properties }, value, path = '') {
+  if (items && Array.isArray(value))
+    return value.flatMap((item, index) => unknownFields(items, item, `${path}[${index}]`));
+  if (!properties || !isObject(value)) return [];
+  return Object.entries(value).flatMap(([name, inner]) => {
     const innerPath = path ? `${path}.${name}` : name;
-    return Object.hasOwn(schema.fields, name)
-      ? unknownFields(schema.fields[name], inner, innerPath)
-      : [innerPath];
+    return Object.hasOwn(properties, name) ? unknownFields(properties[name], inner, innerPath) : [innerPath];
   });
 }

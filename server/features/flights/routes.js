@@ -1,21 +1,25 @@
 /** @import { Api } from 'fastify' */
 /** @import { Context } from '../../context.js' */
-import { object, string } from 'yup';
-import { flightField } from '../../../src/shared/rules/inputs.js';
-import { dayField, idParams } from '../../platform/http/input.js';
-import { shape } from '../../platform/http/schemas.js';
+import Type from 'typebox';
+import { TEXT_RULES } from '../../../src/shared/rules/inputs.js';
+import { flightShape } from '../../../src/shared/rules/shapes/flights.js';
+import { ifText, shape, typed } from '../../../src/shared/rules/shapes/parts.js';
+import { idInPath } from '../../platform/http/fields.js';
 import { networkOf } from '../../platform/limits.js';
 import { Problem } from '../../platform/problem.js';
-import { flightReply } from '../rides/schemas.js';
 import { lookUp } from './find.js';
 import { ALERTS_PATH, noteAlert } from './watch.js';
 
 const LOOK_UP = {
-  params: object({ number: flightField.required('FLIGHT_INVALID') }),
-  querystring: object({ airport: string().uppercase().required(), date: dayField.required() }),
-  response: { 200: shape(flightReply) },
+  operationId: 'lookUpFlight',
+  params: Type.Object({ number: typed(TEXT_RULES.flight) }),
+  querystring: Type.Object({
+    airport: Type.String({ minLength: 1, tidy: ifText((code) => code.toUpperCase()) }),
+    date: Type.String({ format: 'date' }),
+  }),
+  response: { 200: flightShape },
 };
-const ALERT = { params: idParams, response: { 200: shape({}) } };
+const ALERT = { operationId: 'sendFlightAlert', params: idInPath, response: { 200: shape({}) } };
 const TRACKING_ID = /^[\w:-]{1,100}$/;
 
 /**

@@ -1,12 +1,14 @@
 /** @import { Api } from 'fastify' */
 /** @import { Context } from '../../context.js' */
-import { idParams } from '../../platform/http/input.js';
-import { listOf, nothing, shape, text } from '../../platform/http/schemas.js';
+import Type from 'typebox';
+import { shape } from '../../../src/shared/rules/shapes/parts.js';
+import { guestShape } from '../../../src/shared/rules/shapes/riders.js';
+import { idInPath, noBody } from '../../platform/http/fields.js';
 import { found } from '../../platform/problem.js';
 import { recentGuests } from './guests.js';
 
-const LIST = { response: { 200: shape({ guests: listOf(shape({ id: text, name: text, phone: text })) }) } };
-const FORGET = { params: idParams, response: { 204: nothing } };
+const LIST = { operationId: 'listGuests', response: { 200: shape({ guests: Type.Array(guestShape) }) } };
+const FORGET = { operationId: 'forgetGuest', params: idInPath, response: { 204: noBody } };
 
 /**
  * @param {Api} api

@@ -1,37 +1,15 @@
 /** @import { Api } from 'fastify' */
 /** @import { MarketFacts } from '../../../src/shared/rules/types.js' */
 /** @import { Context } from '../../context.js' */
-import { CLASS_CODES } from '../../../src/shared/rules/vehicleClasses.js';
-import { decimal, flag, integer, listOf, oneOf, orNull, shape, text } from '../../platform/http/schemas.js';
+import Type from 'typebox';
+import { marketFactsShape } from '../../../src/shared/rules/shapes/markets.js';
+import { shape } from '../../../src/shared/rules/shapes/parts.js';
 import { classesOf } from './coverage.js';
 
-const areaReply = shape({ lat: decimal, lng: decimal, radiusKm: decimal });
-const airportReply = shape({
-  code: text,
-  name: text,
-  area: areaReply,
-  freeWaitingMinutes: integer,
-  meetingInstructions: orNull(text),
-  terminals: listOf(
-    shape({ code: text, name: text, lat: decimal, lng: decimal, meetingInstructions: orNull(text) }),
-  ),
-});
-const marketReply = shape({
-  id: text,
-  name: text,
-  phone: orNull(text),
-  email: orNull(text),
-  termsUrl: orNull(text),
-  privacyUrl: orNull(text),
-  timezone: text,
-  countryCode: text,
-  followsFlights: flag,
-  areas: listOf(areaReply),
-  airports: listOf(airportReply),
-  onDemand: flag,
-  classes: listOf(shape({ code: oneOf(CLASS_CODES), models: orNull(text) })),
-});
-const LIST = { response: { 200: shape({ markets: listOf(marketReply) }) } };
+const LIST = {
+  operationId: 'listMarkets',
+  response: { 200: shape({ markets: Type.Array(marketFactsShape) }) },
+};
 
 /**
  * @param {import('./load.js').Market} market

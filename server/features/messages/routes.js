@@ -1,28 +1,20 @@
 /** @import { Api } from 'fastify' */
 /** @import { Context } from '../../context.js' */
-import { object } from 'yup';
-import { messageField } from '../../../src/shared/rules/inputs.js';
-import { idParams, ownIdField } from '../../platform/http/input.js';
-import { instant, integer, listOf, oneOf, shape, text } from '../../platform/http/schemas.js';
+import Type from 'typebox';
+import { TEXT_RULES } from '../../../src/shared/rules/inputs.js';
+import { messageShape, threadShape } from '../../../src/shared/rules/shapes/conversations.js';
+import { typed } from '../../../src/shared/rules/shapes/parts.js';
+import { idInPath, ownIdInput } from '../../platform/http/fields.js';
 import { ownedBy } from '../../platform/problem.js';
 import { findRide } from '../rides/store.js';
 import { readThread, takeFromRider } from './thread.js';
 
-const messageReply = shape({
-  id: text,
-  number: integer,
-  from: oneOf(['RIDER', 'CHAUFFEUR']),
-  text,
-  at: instant,
-  state: oneOf(['SENDING', 'SENT', 'FAILED']),
-});
-export const threadReply = shape({ messages: listOf(messageReply), revision: integer });
-
-const READ = { params: idParams, response: { 200: threadReply } };
+const READ = { operationId: 'getThread', params: idInPath, response: { 200: threadShape } };
 const SEND = {
-  params: idParams,
-  body: object({ id: ownIdField, text: messageField }),
-  response: { 200: messageReply },
+  operationId: 'sendMessage',
+  params: idInPath,
+  body: Type.Object({ id: ownIdInput, text: typed(TEXT_RULES.message) }),
+  response: { 200: messageShape },
 };
 
 /**

@@ -2,31 +2,32 @@
 /** @import { Switch } from '../../../src/shared/rules/push.js' */
 /** @import { Context } from '../../context.js' */
 import { sql } from 'kysely';
-import { boolean, object } from 'yup';
+import Type from 'typebox';
 import { SWITCHES } from '../../../src/shared/rules/push.js';
-import { textField } from '../../platform/http/input.js';
-import { flag, nothing, shape } from '../../platform/http/schemas.js';
+import { fieldsNamed, flag, oneOf, shape } from '../../../src/shared/rules/shapes/parts.js';
+import { matching, noBody } from '../../platform/http/fields.js';
 import { found, Problem } from '../../platform/problem.js';
 import { tokenHashOf } from '../riders/sessions.js';
 
-/**
- * @template T
- * @param {(kind: Switch) => T} valueOf
- */
-const byKind = (valueOf) => Object.fromEntries(SWITCHES.map((kind) => [kind, valueOf(kind)]));
+const response = { 200: shape(fieldsNamed(SWITCHES, flag), { title: 'NotificationSwitches' }) };
 
 const REGISTER = {
-  body: object({
-    token: textField.required().matches(/^[!-~]{1,2000}$/),
-    platform: textField.oneOf(/** @type {const} */ (['ios', 'android'])).required(),
-  }),
-  response: { 204: nothing },
+  operationId: 'registerDevice',
+  body: Type.Object({ token: matching(/^[!-~]{1,2000}$/), platform: oneOf(['ios', 'android']) }),
+  response: { 204: noBody },
 };
-const READ = { response: { 200: shape(byKind(() => flag)) } };
-const SWITCH = { body: object(byKind(() => boolean().strict())), ...READ };
+const READ = { operationId: 'getNotificationSwitches', response };
+const SWITCH = {
+  operationId: 'setNotificationSwitches',
+  body: Type.Object(fieldsNamed(SWITCHES, Type.Optional(flag))),
+  response,
+};
 
 /** @param {{ switchedOff: Switch[] } | undefined} rider */
-const switchesOf = (rider) => byKind((kind) => !found(rider).switchedOff.includes(kind));
+const switchesOf = (rider) =>
+  /** @type {Record<Switch, boolean>} */ (
+    Object.fromEntries(SWITCHES.map((kind) => [kind, !found(rider).switchedOff.includes(kind)]))
+  );
 
 /**
  * @param {Api} api

@@ -1,36 +1,45 @@
 /** @import { AuthenticationResponseJSON, RegistrationResponseJSON } from '@simplewebauthn/server' */
 /** @import { Api } from 'fastify' */
 /** @import { Context } from '../../context.js' */
-import { mixed, object } from 'yup';
-import { nameField } from '../../../src/shared/rules/inputs.js';
-import { idParams } from '../../platform/http/input.js';
-import { instant, listOf, nothing, orNull, shape, text } from '../../platform/http/schemas.js';
+import Type from 'typebox';
+import { TEXT_RULES } from '../../../src/shared/rules/inputs.js';
+import { orNull, shape, typed } from '../../../src/shared/rules/shapes/parts.js';
+import { passkeyShape, sessionShape } from '../../../src/shared/rules/shapes/riders.js';
+import { idInPath, noBody, withDefault } from '../../platform/http/fields.js';
 import { networkOf } from '../../platform/limits.js';
 import { found } from '../../platform/problem.js';
-import { sessionReply } from '../riders/sessions.js';
 import { addPasskey, optionsToAdd, optionsToSignIn, passkeysOf, signInWithPasskey } from './ceremonies.js';
 
 const WEBAUTHN = { type: 'object', additionalProperties: true, description: "In WebAuthn's JSON form" };
 
 /**
  * The rest of it is SimpleWebAuthn's to check.
- * @param {unknown} value
- * @returns {value is RegistrationResponseJSON & AuthenticationResponseJSON}
+ * @type {import('typebox').TUnsafe<RegistrationResponseJSON & AuthenticationResponseJSON>}
  */
-const isCredential = (value) =>
-  typeof Object(value).id === 'string' && /^[\w-]{1,1400}$/.test(Object(value).id);
+const credential = Type.Unsafe({
+  ...WEBAUTHN,
+  check: (/** @type {{ id?: unknown }} */ { id }) =>
+    typeof id === 'string' && /^[\w-]{1,1400}$/.test(id) ? null : 'INVALID',
+});
+const optionsReply = { 200: shape({ options: Type.Unsafe(WEBAUTHN) }) };
 
-const credential = mixed(isCredential).required().meta(WEBAUTHN);
-const passkeyReply = shape({ id: text, name: orNull(text), createdAt: instant, lastUsedAt: orNull(instant) });
-
-const OPTIONS = { response: { 200: shape({ options: WEBAUTHN }) } };
-const SIGN_IN = { body: object({ credential }), response: { 200: sessionReply } };
-const ADD = {
-  body: object({ credential, name: nameField.nullable().default(null) }),
-  response: { 200: passkeyReply },
+const SIGN_IN_OPTIONS = { operationId: 'getPasskeySignInOptions', response: optionsReply };
+const SIGN_IN = {
+  operationId: 'signInWithPasskey',
+  body: Type.Object({ credential }),
+  response: { 200: sessionShape },
 };
-const LIST = { response: { 200: shape({ passkeys: listOf(passkeyReply) }) } };
-const REMOVE = { params: idParams, response: { 204: nothing } };
+const ADD_OPTIONS = { operationId: 'getPasskeyCreationOptions', response: optionsReply };
+const ADD = {
+  operationId: 'addPasskey',
+  body: Type.Object({ credential, name: withDefault(orNull(typed(TEXT_RULES.name)), null) }),
+  response: { 200: passkeyShape },
+};
+const LIST = {
+  operationId: 'listPasskeys',
+  response: { 200: shape({ passkeys: Type.Array(passkeyShape) }) },
+};
+const REMOVE = { operationId: 'removePasskey', params: idInPath, response: { 204: noBody } };
 
 /**
  * @param {Api} api
@@ -44,13 +53,15 @@ export function passkeyRoutes(api, context) {
     onRequest: ({ ip }) => limits.pace('passkeyCallsPerAddress', networkOf(ip)),
   };
 
-  api.post('/auth/passkey/options', { schema: OPTIONS, ...forAnyone }, () => optionsToSignIn(context));
+  api.post('/auth/passkey/options', { schema: SIGN_IN_OPTIONS, ...forAnyone }, () =>
+    optionsToSignIn(context),
+  );
 
   api.post('/auth/passkey', { schema: SIGN_IN, ...forAnyone }, (request) =>
     signInWithPasskey(context, request, request.body.credential),
   );
 
-  api.post('/me/passkeys/options', { schema: OPTIONS }, ({ userId }) => optionsToAdd(context, userId));
+  api.post('/me/passkeys/options', { schema: ADD_OPTIONS }, ({ userId }) => optionsToAdd(context, userId));
 
   api.post('/me/passkeys', { schema: ADD }, (request) => addPasskey(context, request, request.body));
 

@@ -1,34 +1,55 @@
 /** @import { Api, FastifyRequest } from 'fastify' */
 /** @import { Place } from '../../../src/shared/rules/types.js' */
 /** @import { Context } from '../../context.js' */
-import { object } from 'yup';
-import { labelField, searchField } from '../../../src/shared/rules/inputs.js';
-import { idParams, latField, lngField, placeSchema } from '../../platform/http/input.js';
+import Type from 'typebox';
+import { TEXT_RULES } from '../../../src/shared/rules/inputs.js';
+import { orNull, shape, text, typed } from '../../../src/shared/rules/shapes/parts.js';
+import { foundPlaceShape, savedPlaceShape } from '../../../src/shared/rules/shapes/places.js';
+import { idInPath, noBody, numberInQuery, placeInput, pointInput } from '../../platform/http/fields.js';
 import { spokenBy } from '../../platform/http/language.js';
-import { listOf, nothing, orNull, shape, text } from '../../platform/http/schemas.js';
 import { withCoverage } from '../markets/coverage.js';
 import { listPlaces, removePlace, renamePlace, savePlace } from './saved.js';
-import { foundPlaceReply, savedPlaceReply } from './schemas.js';
+
+const lat = numberInQuery(pointInput.properties.lat);
+const lng = numberInQuery(pointInput.properties.lng);
+const label = typed(TEXT_RULES.label);
 
 const SEARCH = {
-  querystring: object({ q: searchField, lat: latField, lng: lngField }),
-  response: { 200: shape({ places: listOf(foundPlaceReply), tooBroad: listOf(text) }) },
+  operationId: 'searchPlaces',
+  querystring: Type.Object({ q: typed(TEXT_RULES.search), lat: Type.Optional(lat), lng: Type.Optional(lng) }),
+  response: { 200: shape({ places: Type.Array(foundPlaceShape), tooBroad: Type.Array(text) }) },
 };
 const REVERSE = {
-  querystring: object({ lat: latField.required(), lng: lngField.required() }),
-  response: { 200: shape({ place: orNull(foundPlaceReply) }) },
+  operationId: 'findPlaceAt',
+  querystring: Type.Object({ lat, lng }),
+  response: { 200: shape({ place: orNull(foundPlaceShape) }) },
 };
-const LIST = { response: { 200: shape({ places: listOf(savedPlaceReply) }) } };
-const SAVE = { body: placeSchema.shape({ label: labelField }), response: { 200: savedPlaceReply } };
-const RENAME = { params: idParams, body: object({ label: labelField }), response: { 200: savedPlaceReply } };
-const REMOVE = { params: idParams, response: { 204: nothing } };
+const LIST = {
+  operationId: 'listSavedPlaces',
+  response: { 200: shape({ places: Type.Array(savedPlaceShape) }) },
+};
+const SAVE = {
+  operationId: 'savePlace',
+  body: Type.Object({ ...placeInput.properties, label }),
+  response: { 200: savedPlaceShape },
+};
+const RENAME = {
+  operationId: 'renameSavedPlace',
+  params: idInPath,
+  body: Type.Object({ label }),
+  response: { 200: savedPlaceShape },
+};
+const REMOVE = { operationId: 'removeSavedPlace', params: idInPath, response: { 204: noBody } };
 
 /**
  * @param {Api} api
  * @param {Context} context
  */
 export function placeRoutes(api, { db, geocoder, limits, markets }) {
-  /** @param {Place} place */
+  /**
+   * @template {Place} P
+   * @param {P} place
+   */
   const covered = (place) => withCoverage(markets, place);
 
   /** @param {Pick<FastifyRequest, 'userId' | 'email'>} request */

@@ -1,29 +1,29 @@
 /** @import { Api } from 'fastify' */
 /** @import { Context } from '../../context.js' */
-import { object } from 'yup';
-import { questionField } from '../../../src/shared/rules/inputs.js';
-import { idParams, ownIdField, textField } from '../../platform/http/input.js';
-import { instant, listOf, oneOf, orNull, shape, text } from '../../platform/http/schemas.js';
+import Type from 'typebox';
+import { TEXT_RULES } from '../../../src/shared/rules/inputs.js';
+import { questionShape } from '../../../src/shared/rules/shapes/conversations.js';
+import { shape, typed } from '../../../src/shared/rules/shapes/parts.js';
+import { idInPath, ownIdInput } from '../../platform/http/fields.js';
 import { ownedBy } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
 import { findRide } from '../rides/store.js';
 import { questionsOf } from './questions.js';
 
-const KINDS = /** @type {const} */ (['LOST_ITEM', 'CHARGE']);
-const questionReply = shape({
-  id: text,
-  kind: oneOf(KINDS),
-  text,
-  at: instant,
-  answer: orNull(text),
-  answeredAt: orNull(instant),
-});
-
-const LIST = { params: idParams, response: { 200: shape({ questions: listOf(questionReply) }) } };
+const LIST = {
+  operationId: 'listQuestions',
+  params: idInPath,
+  response: { 200: shape({ questions: Type.Array(questionShape) }) },
+};
 const ASK = {
-  params: idParams,
-  body: object({ id: ownIdField, kind: textField.oneOf(KINDS).required(), text: questionField }),
-  response: { 200: questionReply },
+  operationId: 'askQuestion',
+  params: idInPath,
+  body: Type.Object({
+    id: ownIdInput,
+    kind: questionShape.properties.kind,
+    text: typed(TEXT_RULES.question),
+  }),
+  response: { 200: questionShape },
 };
 
 /**

@@ -1,26 +1,10 @@
 /** @import { User } from '../../../src/shared/rules/types.js' */
 /** @import { Database, Tables } from '../../platform/database/tables.js' */
-import { LANGUAGES, languageOf } from '../../../src/shared/rules/languages.js';
+import { languageOf } from '../../../src/shared/rules/languages.js';
 import { localeFor } from '../../../src/shared/text/locale.js';
-import { flag, instant, oneOf, orNull, shape, text } from '../../platform/http/schemas.js';
 import { Problem } from '../../platform/problem.js';
 
 /** @typedef {Pick<Tables['users'], (typeof USER_COLUMNS)[number]>} Rider */
-
-export const userReply = shape({
-  id: text,
-  email: text,
-  firstName: orNull(text),
-  lastName: orNull(text),
-  phoneE164: orNull(text),
-  language: oneOf(LANGUAGES),
-  hasChosenLanguage: flag,
-  phoneLocale: orNull(text),
-  billingDetails: orNull(text),
-  defaultPaymentMethodId: orNull(text),
-  deletionRequestedAt: orNull(instant),
-  createdAt: instant,
-});
 
 export const USER_COLUMNS = /** @type {const} */ ([
   'id',

@@ -1,18 +1,29 @@
 /** @import { Api } from 'fastify' */
 /** @import { Context } from '../../context.js' */
 import { sql } from 'kysely';
+import Type from 'typebox';
 import { v7 as newId } from 'uuid';
-import { object } from 'yup';
-import { codeField, emailField } from '../../../src/shared/rules/inputs.js';
+import { TEXT_RULES } from '../../../src/shared/rules/inputs.js';
+import { typed } from '../../../src/shared/rules/shapes/parts.js';
+import { sessionShape } from '../../../src/shared/rules/shapes/riders.js';
+import { noBody } from '../../platform/http/fields.js';
 import { spokenBy } from '../../platform/http/language.js';
-import { nothing } from '../../platform/http/schemas.js';
 import { iso } from '../../platform/time.js';
 import { redeemCode, sendCode } from './codes.js';
 import { riderWithEmail, USER_COLUMNS } from './riders.js';
-import { endSessions, openSession, sessionReply, tokenHashOf } from './sessions.js';
+import { endSessions, openSession, tokenHashOf } from './sessions.js';
 
-const ASK = { body: object({ email: emailField }), response: { 204: nothing } };
-const REDEEM = { body: object({ email: emailField, code: codeField }), response: { 200: sessionReply } };
+const ASK = {
+  operationId: 'sendSignInCode',
+  body: Type.Object({ email: typed(TEXT_RULES.email) }),
+  response: { 204: noBody },
+};
+const REDEEM = {
+  operationId: 'signInWithCode',
+  body: Type.Object({ email: typed(TEXT_RULES.email), code: typed(TEXT_RULES.code) }),
+  response: { 200: sessionShape },
+};
+const SIGN_OUT = { operationId: 'signOut', response: { 204: noBody } };
 
 /**
  * @param {Api} api
@@ -46,7 +57,7 @@ export function signInRoutes(api, context) {
     });
   });
 
-  api.delete('/auth/token', { schema: { response: { 204: nothing } } }, async (request, reply) => {
+  api.delete('/auth/token', { schema: SIGN_OUT }, async (request, reply) => {
     await endSessions(db, 'tokenHash', tokenHashOf(request)).execute();
     reply.code(204);
   });

@@ -4,9 +4,8 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY } from '../../../src/shared/rules/limits.js';
 import { anyOf, batchedById } from '../../platform/database/batched.js';
-import { shape, text } from '../../platform/http/schemas.js';
 import { iso } from '../../platform/time.js';
-import { userOf, userReply } from './riders.js';
+import { userOf } from './riders.js';
 
 const SESSION_LIFE = 180 * DAY;
 
@@ -20,8 +19,6 @@ const bearerToken = (request) => /^Bearer +(\S+)$/i.exec(request.headers.authori
 
 /** @param {FastifyRequest} request */
 export const tokenHashOf = (request) => hashToken(bearerToken(request));
-
-export const sessionReply = shape({ token: text, user: userReply });
 
 /**
  * @param {Database} trx

@@ -1,28 +1,34 @@
 /** @import { Api } from 'fastify' */
 /** @import { Context } from '../../context.js' */
-import { boolean, object } from 'yup';
-import { billingField, expenseReferenceField, guestNameField } from '../../../src/shared/rules/inputs.js';
-import { idParams, textField } from '../../platform/http/input.js';
-import { listOf, orNull, shape, text } from '../../platform/http/schemas.js';
+import Type from 'typebox';
+import { TEXT_RULES } from '../../../src/shared/rules/inputs.js';
+import { oneOf, orNull, shape, text, typed } from '../../../src/shared/rules/shapes/parts.js';
+import { reservationShape } from '../../../src/shared/rules/shapes/reservation.js';
+import { flagInQuery, idInPath, matching } from '../../platform/http/fields.js';
 import { ownedBy } from '../../platform/problem.js';
 import { CURSOR, listRides } from './list.js';
-import { reservationReply } from './schemas.js';
 import { changeRide, findRide } from './store.js';
 import { reservationOf } from './view.js';
 
 const LIST = {
-  querystring: object({
-    scope: textField.oneOf(/** @type {const} */ (['upcoming', 'past'])).required(),
-    cursor: textField.matches(CURSOR),
-    guest: guestNameField,
-    own: boolean(),
+  operationId: 'listReservations',
+  querystring: Type.Object({
+    scope: oneOf(['upcoming', 'past']),
+    cursor: Type.Optional(matching(CURSOR)),
+    guest: Type.Optional(orNull(typed(TEXT_RULES.guestName))),
+    own: Type.Optional(flagInQuery),
   }),
-  response: { 200: shape({ reservations: listOf(reservationReply), nextCursor: orNull(text) }) },
+  response: { 200: shape({ reservations: Type.Array(reservationShape), nextCursor: orNull(text) }) },
 };
-const READ = { params: idParams, response: { 200: reservationReply } };
+const READ = { operationId: 'getReservation', params: idInPath, response: { 200: reservationShape } };
 const RECEIPT = {
-  ...READ,
-  body: object({ billingDetails: billingField, expenseReference: expenseReferenceField }),
+  operationId: 'updateReceipt',
+  params: idInPath,
+  body: Type.Object({
+    billingDetails: Type.Optional(orNull(typed(TEXT_RULES.billing))),
+    expenseReference: Type.Optional(orNull(typed(TEXT_RULES.expenseReference))),
+  }),
+  response: { 200: reservationShape },
 };
 
 /**

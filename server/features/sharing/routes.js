@@ -1,14 +1,14 @@
 /** @import { Api } from 'fastify' */
 /** @import { Context } from '../../context.js' */
-import { idParams } from '../../platform/http/input.js';
-import { nothing, shape, text } from '../../platform/http/schemas.js';
+import { shape, text } from '../../../src/shared/rules/shapes/parts.js';
+import { idInPath, noBody } from '../../platform/http/fields.js';
 import { ownedBy, Problem } from '../../platform/problem.js';
 import { shared, shareEndsAt, shareUrlOf, unshared } from '../rides/share.js';
 import { changeRide } from '../rides/store.js';
 import { sharedPageRoutes } from './page.js';
 
-const SHARE = { params: idParams, response: { 200: shape({ url: text }) } };
-const STOP = { params: idParams, response: { 204: nothing } };
+const SHARE = { operationId: 'shareRide', params: idInPath, response: { 200: shape({ url: text }) } };
+const STOP = { operationId: 'stopSharingRide', params: idInPath, response: { 204: noBody } };
 
 /**
  * @param {Api} api
@@ -25,7 +25,7 @@ export function sharingRoutes(api, context) {
 
   api.delete('/reservations/:id/share', { schema: STOP }, async ({ params, userId }, reply) => {
     await changeRide(context, params.id, (ride) => unshared(ownedBy(ride, userId)));
-    return reply.code(204).send();
+    reply.code(204);
   });
 
   sharedPageRoutes(api, context);

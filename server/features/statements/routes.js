@@ -1,52 +1,28 @@
 /** @import { Api } from 'fastify' */
 /** @import { Context } from '../../context.js' */
 import { Readable } from 'node:stream';
-import { object } from 'yup';
-import { AMOUNTS } from '../../../src/shared/rules/statement.js';
-import { textField } from '../../platform/http/input.js';
-import { integer, listOf, orNull, shape, text } from '../../platform/http/schemas.js';
-import { cardFaceFields } from '../cards/schemas.js';
-import { classCodeReply } from '../quotes/schemas.js';
+import Type from 'typebox';
+import { shape, text } from '../../../src/shared/rules/shapes/parts.js';
+import { statementShape } from '../../../src/shared/rules/shapes/statement.js';
+import { matching } from '../../platform/http/fields.js';
 import { localeOf, selectRider } from '../riders/riders.js';
-import { statusReply } from '../rides/schemas.js';
 import { statementCsv } from './csv.js';
 import { monthsWithRides } from './months.js';
 import { statementOf } from './statement.js';
 
-const amountFields = { currency: text, ...Object.fromEntries(AMOUNTS.map((name) => [name, integer])) };
-
-const rideReply = shape({
-  id: text,
-  reference: text,
-  receiptNumber: text,
-  expenseReference: orNull(text),
-  status: statusReply,
-  pickupLocal: text,
-  pickupTimezone: text,
-  pickup: text,
-  dropoff: text,
-  classCode: classCodeReply,
-  passengerName: orNull(text),
-  operator: shape({ name: text, taxId: orNull(text) }),
-  cards: listOf(shape(cardFaceFields)),
-  ...amountFields,
+const params = Type.Object({
+  month: matching(/^2\d{3}-(0[1-9]|1[0-2])$/, { minLength: 1, 'x-problems': { pattern: 'NOT_FOUND' } }),
 });
+/** @type {import('typebox').TUnsafe<Readable>} */
+const streamedText = Type.Unsafe(text);
 
-const params = object({ month: textField.required().matches(/^2\d{3}-(0[1-9]|1[0-2])$/, 'NOT_FOUND') });
-
-const LIST = { response: { 200: shape({ months: listOf(text) }) } };
-const READ = {
+const LIST = { operationId: 'listStatementMonths', response: { 200: shape({ months: Type.Array(text) }) } };
+const READ = { operationId: 'getStatement', params, response: { 200: statementShape } };
+const DOWNLOAD = {
+  operationId: 'downloadStatement',
   params,
-  response: {
-    200: shape({
-      month: text,
-      customer: shape({ name: orNull(text), billingDetails: orNull(text) }),
-      rides: listOf(rideReply),
-      totals: listOf(shape({ rides: integer, ...amountFields })),
-    }),
-  },
+  response: { 200: { content: { 'text/csv': { schema: streamedText } } } },
 };
-const DOWNLOAD = { params, response: { 200: { content: { 'text/csv': { schema: text } } } } };
 
 /**
  * @param {Api} api

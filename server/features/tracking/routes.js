@@ -1,51 +1,38 @@
 /** @import { Api, FastifyReply, FastifyRequest } from 'fastify' */
 /** @import { Context } from '../../context.js' */
-import { number, object } from 'yup';
-import { idParams } from '../../platform/http/input.js';
-import {
-  decimal,
-  instant,
-  integer,
-  nothing,
-  oneOf,
-  orNull,
-  shape,
-  text,
-} from '../../platform/http/schemas.js';
+import Type from 'typebox';
+import { threadShape } from '../../../src/shared/rules/shapes/conversations.js';
+import { orNull, shape } from '../../../src/shared/rules/shapes/parts.js';
+import { reservationShape, vehiclePositionShape } from '../../../src/shared/rules/shapes/reservation.js';
+import { idInPath, noBody, numberInQuery, withDefault } from '../../platform/http/fields.js';
 import { found, ownedBy, Problem } from '../../platform/problem.js';
-import { threadReply } from '../messages/routes.js';
 import { readThread } from '../messages/thread.js';
 import { sessionOf } from '../riders/sessions.js';
-import { reservationOrNull } from '../rides/schemas.js';
 import { findRide } from '../rides/store.js';
 import { reservationOf } from '../rides/view.js';
 import { findTrack, visiblePosition } from './positions.js';
 
-const counter = number().integer().min(0);
-const positionReply = shape({
-  reservationId: text,
-  lat: decimal,
-  lng: decimal,
-  heading: decimal,
-  etaMinutes: orNull(decimal),
-  etaTo: oneOf(['PICKUP', 'DROPOFF']),
-  at: instant,
-  sequence: integer,
-});
+const counter = numberInQuery(Type.Integer({ minimum: 0 }));
 
 const POSITION = {
-  params: idParams,
-  querystring: object({ after: counter }),
-  response: { 200: positionReply, 204: nothing },
+  operationId: 'getPosition',
+  params: idInPath,
+  querystring: Type.Object({ after: Type.Optional(counter) }),
+  response: { 200: vehiclePositionShape, 204: noBody },
 };
 const LIVE = {
-  params: idParams,
-  querystring: object({ version: counter.default(0), after: counter.default(0), thread: counter }),
+  operationId: 'waitForRideNews',
+  params: idInPath,
+  querystring: Type.Object({
+    version: withDefault(counter, 0),
+    after: withDefault(counter, 0),
+    thread: Type.Optional(counter),
+  }),
   response: {
     200: shape({
-      reservation: reservationOrNull,
-      position: orNull(positionReply),
-      thread: orNull(threadReply),
+      reservation: orNull(reservationShape),
+      position: orNull(vehiclePositionShape),
+      thread: orNull(threadShape),
     }),
   },
 };
@@ -91,7 +78,8 @@ export function trackingRoutes(api, context) {
 
   api.get('/reservations/:id/position', { schema: POSITION }, async (request, reply) => {
     const { position } = await news(request, reply, { version: Infinity, after: request.query.after ?? -1 });
-    return position ?? reply.code(204).send();
+    if (position) return position;
+    reply.code(204);
   });
 
   api.get('/reservations/:id/live', { schema: LIVE }, async (request, reply) => {

@@ -1,5 +1,5 @@
-// What riders type, declared once for the app's forms and the API's routes. Each message is a
-// problem code.
+// What riders type. Each rule is declared once: the API's schemas take it as it is, and the app's forms
+// as a yup field whose messages are problem codes.
 /** @import { CountryCode } from 'libphonenumber-js/max' */
 /** @import { ProblemCode } from './messages.js' */
 // The smaller data sets know only how long a country's numbers can be, and not which are mobile.
@@ -7,6 +7,15 @@ import { parsePhoneNumberFromString, validatePhoneNumberLength } from 'libphonen
 import punycode from 'punycode/punycode.js';
 import { string } from 'yup';
 import { LIMITS } from './limits.js';
+
+/**
+ * `country` is where a phone number without a country code belongs.
+ *
+ * @typedef {object} TextRule
+ * @property {(text: string, country?: CountryCode) => string | null} tidy
+ * @property {(text: string, country?: CountryCode) => ProblemCode | null} check Of the tidied text.
+ * @property {ProblemCode} [missing] The problem when it is needed and was not given.
+ */
 
 // Control characters and halves of surrogate pairs cannot be stored or shown. Direction overrides
 // and zero-width spaces come along unseen when text is pasted.
@@ -18,9 +27,9 @@ const IGNORABLE = /\p{Default_Ignorable_Code_Point}/gu;
 
 /**
  * U+2800 is the blank Braille pattern, which Unicode counts as a symbol.
- * @param {string | null | undefined} text
+ * @param {string} text
  */
-const isEmptyOrVisible = (text) => !text || /[^\s\p{M}\p{Cc}\p{Cf}\u2800]/u.test(text.replace(IGNORABLE, ''));
+const isVisible = (text) => /[^\s\p{M}\p{Cc}\p{Cf}\u2800]/u.test(text.replace(IGNORABLE, ''));
 
 /** @param {string} text */
 const tidyText = (text) => text.replace(UNSEEN, '').normalize('NFC').trim();
@@ -53,21 +62,6 @@ export const tidyAscii = (text) =>
  * @param {string} text
  */
 export const characterCount = (text) => [...text].length;
-
-/**
- * A string that is tidied but never made from another type, as yup would by default.
- * @param {(text: string) => string} tidy
- */
-const typed = (tidy) =>
-  string().transform((_coerced, given) => (typeof given === 'string' ? tidy(given) : given));
-
-/**
- * @param {(text: string) => string} tidy
- * @param {number} most
- * @param {ProblemCode} code
- */
-const bounded = (tidy, most, code) =>
-  typed(tidy).test('length', code, (text) => !text || text.length <= most || characterCount(text) <= most);
 
 /**
  * Most of the world dials 00 for "+", and people keep writing it so wherever they are.
@@ -123,14 +117,7 @@ function tidyEmail(text) {
   return email.length > LIMITS.emailLength ? email : email.replace(/@[^@]*$/, punycode.toASCII);
 }
 
-export const emailField = typed(tidyEmail)
-  .required('EMAIL_INVALID')
-  .test(
-    'email',
-    'EMAIL_INVALID',
-    (email) => !email || (email.length <= LIMITS.emailLength && EMAIL.test(email)),
-  );
-
+const WHOLE_CODE = new RegExp(`^\\d{${LIMITS.codeLength}}$`);
 const CODE = new RegExp(`(?:^|\\D)(\\d(?:[\\s-]?\\d){${LIMITS.codeLength - 1}})(?!\\d)`);
 
 /**
@@ -143,35 +130,6 @@ export function codeIn(text) {
   return (unbroken ?? CODE.exec(plain)?.[1] ?? plain).replace(/\D/g, '');
 }
 
-export const codeField = typed(codeIn)
-  .required('CODE_INVALID')
-  .matches(new RegExp(`^\\d{${LIMITS.codeLength}}$`), 'CODE_INVALID');
-
-export const nameField = bounded(tidyLine, LIMITS.nameLength, 'NAME_TOO_LONG').min(1, 'NAME_REQUIRED');
-
-const personalNameField = nameField.test('visible', 'NAME_INVISIBLE', isEmptyOrVisible);
-
-/** Reads national numbers too when validated with `{context: {country}}`. */
-export const phoneField = typed(tidyAscii)
-  .transform(
-    (text, _given, _field, { context }) =>
-      (typeof text === 'string' && toE164(text, context?.country)) || text,
-  )
-  .test('phone', (phone, { createError, options }) => {
-    const problem = phone == null ? null : phoneProblem(phone, options.context?.country);
-    return problem ? createError({ message: problem }) : true;
-  });
-
-export const noteField = bounded(tidyText, LIMITS.noteLength, 'NOTE_TOO_LONG');
-
-export const messageField = bounded(tidyText, LIMITS.messageLength, 'MESSAGE_TOO_LONG')
-  .required('MESSAGE_REQUIRED')
-  .test('visible', 'MESSAGE_REQUIRED', isEmptyOrVisible);
-
-export const questionField = bounded(tidyText, LIMITS.questionLength, 'QUESTION_TOO_LONG')
-  .required('QUESTION_REQUIRED')
-  .test('visible', 'QUESTION_REQUIRED', isEmptyOrVisible);
-
 /** An airline's two-character or three-letter code, a number, and now and then a letter. */
 const FLIGHT = /^([A-Z]{2,3}|[A-Z]\d|\d[A-Z])0*([1-9]\d{0,3}[A-Z]?)$/;
 
@@ -183,17 +141,6 @@ const tidyFlight = (text) =>
     .replace(/便$/, '')
     .replace(FLIGHT, '$1$2');
 
-/** @param {string | null | undefined} text */
-const emptyAsNull = (text) => (text === '' ? null : text);
-
-export const flightField = typed(tidyFlight)
-  .transform(emptyAsNull)
-  .nullable()
-  .matches(FLIGHT, 'FLIGHT_INVALID');
-
-export const guestNameField = personalNameField.transform(emptyAsNull).nullable();
-export const guestPhoneField = phoneField.transform(emptyAsNull).nullable();
-
 /** @param {string} text */
 const tidyLines = (text) =>
   text
@@ -202,27 +149,121 @@ const tidyLines = (text) =>
     .filter(Boolean)
     .join('\n');
 
-export const billingField = bounded(tidyLines, LIMITS.billingLength, 'BILLING_TOO_LONG')
-  .transform(emptyAsNull)
-  .nullable();
+/**
+ * @param {TextRule['tidy']} tidy
+ * @param {number} most
+ * @param {ProblemCode} tooLong
+ * @param {TextRule['check']} [checkRest]
+ * @returns {TextRule}
+ */
+const bounded = (tidy, most, tooLong, checkRest = () => null) => ({
+  tidy,
+  check: (text) => (text.length > most && characterCount(text) > most ? tooLong : checkRest(text)),
+});
 
-export const expenseReferenceField = bounded(tidyLine, LIMITS.referenceLength, 'REFERENCE_TOO_LONG')
-  .transform(emptyAsNull)
-  .nullable();
+/**
+ * Text that must have something to see in it.
+ * @param {TextRule} rule
+ * @param {ProblemCode} missing
+ * @param {ProblemCode} [invisible]
+ * @returns {TextRule}
+ */
+const visible = ({ tidy, check }, missing, invisible = missing) => ({
+  tidy,
+  check: (text) => (text === '' ? missing : (check(text) ?? (isVisible(text) ? null : invisible))),
+  missing,
+});
 
-export const labelField = bounded(tidyLine, LIMITS.labelLength, 'LABEL_TOO_LONG')
-  .required('LABEL_REQUIRED')
-  .test('visible', 'NAME_INVISIBLE', isEmptyOrVisible);
+/**
+ * Text that has one problem, whether it is missing or malformed.
+ * @param {TextRule['tidy']} tidy
+ * @param {(text: string) => boolean} isValid
+ * @param {ProblemCode} problem
+ * @returns {TextRule}
+ */
+const formed = (tidy, isValid, problem) => ({
+  tidy,
+  check: (text) => (isValid(text) ? null : problem),
+  missing: problem,
+});
 
-export const addressField = bounded(tidyLine, LIMITS.addressLength, 'ADDRESS_TOO_LONG').required();
+/** @type {(rule: TextRule) => TextRule} */
+const emptyAsNull = (rule) => ({ ...rule, tidy: (text, country) => rule.tidy(text, country) || null });
 
-export const searchField = bounded(tidyLine, LIMITS.searchLength, 'SEARCH_TOO_LONG')
-  .required('SEARCH_TOO_SHORT')
-  .min(2, 'SEARCH_TOO_SHORT');
+const name = bounded(tidyLine, LIMITS.nameLength, 'NAME_TOO_LONG', (text) => (text ? null : 'NAME_REQUIRED'));
 
-/** Each may be left out. Many people have one name only, so an empty last name is null. */
+/** @type {TextRule} */
+const personalName = {
+  tidy: name.tidy,
+  check: (text) => name.check(text) ?? (isVisible(text) ? null : 'NAME_INVISIBLE'),
+};
+
+/** @type {TextRule} */
+const phone = {
+  tidy: (text, country) => toE164(text, country) ?? tidyAscii(text),
+  check: phoneProblem,
+};
+
+export const TEXT_RULES = {
+  email: formed(tidyEmail, (text) => text.length <= LIMITS.emailLength && EMAIL.test(text), 'EMAIL_INVALID'),
+  code: formed(codeIn, (text) => WHOLE_CODE.test(text), 'CODE_INVALID'),
+  name,
+  firstName: personalName,
+  // Many people have one name only.
+  lastName: emptyAsNull(personalName),
+  phone,
+  guestName: emptyAsNull(personalName),
+  guestPhone: emptyAsNull(phone),
+  flight: emptyAsNull(formed(tidyFlight, (text) => FLIGHT.test(text), 'FLIGHT_INVALID')),
+  note: bounded(tidyText, LIMITS.noteLength, 'NOTE_TOO_LONG'),
+  message: visible(bounded(tidyText, LIMITS.messageLength, 'MESSAGE_TOO_LONG'), 'MESSAGE_REQUIRED'),
+  question: visible(bounded(tidyText, LIMITS.questionLength, 'QUESTION_TOO_LONG'), 'QUESTION_REQUIRED'),
+  billing: emptyAsNull(bounded(tidyLines, LIMITS.billingLength, 'BILLING_TOO_LONG')),
+  expenseReference: emptyAsNull(bounded(tidyLine, LIMITS.referenceLength, 'REFERENCE_TOO_LONG')),
+  label: visible(bounded(tidyLine, LIMITS.labelLength, 'LABEL_TOO_LONG'), 'LABEL_REQUIRED', 'NAME_INVISIBLE'),
+  address: bounded(tidyLine, LIMITS.addressLength, 'ADDRESS_TOO_LONG'),
+  search: /** @type {TextRule} */ ({
+    ...bounded(tidyLine, LIMITS.searchLength, 'SEARCH_TOO_LONG', (text) =>
+      text.length < 2 ? 'SEARCH_TOO_SHORT' : null,
+    ),
+    missing: 'SEARCH_TOO_SHORT',
+  }),
+};
+
+/**
+ * It is never made from another type, as a yup string would be by default. Validate with `{context: {country}}`
+ * to read national phone numbers too.
+ * @param {TextRule} rule
+ */
+const fieldFor = ({ tidy, check }) =>
+  string()
+    .transform((_coerced, given, _field, { context }) =>
+      typeof given === 'string' ? tidy(given, context?.country) : given,
+    )
+    .test('rule', (text, { createError, options }) => {
+      const problem = text == null ? null : check(text, options.context?.country);
+      return problem ? createError({ message: problem }) : true;
+    });
+
+/** @param {TextRule} rule */
+const requiredFieldFor = (rule) => fieldFor(rule).required(rule.missing);
+
+export const emailField = requiredFieldFor(TEXT_RULES.email);
+export const codeField = requiredFieldFor(TEXT_RULES.code);
+export const guestNameField = fieldFor(TEXT_RULES.guestName).nullable();
+export const guestPhoneField = fieldFor(TEXT_RULES.guestPhone).nullable();
+export const flightField = fieldFor(TEXT_RULES.flight).nullable();
+export const noteField = fieldFor(TEXT_RULES.note);
+export const messageField = requiredFieldFor(TEXT_RULES.message);
+export const questionField = requiredFieldFor(TEXT_RULES.question);
+export const billingField = fieldFor(TEXT_RULES.billing).nullable();
+export const expenseReferenceField = fieldFor(TEXT_RULES.expenseReference).nullable();
+export const labelField = requiredFieldFor(TEXT_RULES.label);
+export const searchField = requiredFieldFor(TEXT_RULES.search);
+
+/** Each may be left out. */
 export const profileFields = {
-  firstName: personalNameField,
-  lastName: personalNameField.transform(emptyAsNull).nullable(),
-  phoneE164: phoneField,
+  firstName: fieldFor(TEXT_RULES.firstName),
+  lastName: fieldFor(TEXT_RULES.lastName).nullable(),
+  phoneE164: fieldFor(TEXT_RULES.phone),
 };

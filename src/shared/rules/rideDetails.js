@@ -1,21 +1,8 @@
-// What a rider says about a ride besides its trip and card. Forms, routes, the stored ride and
-// dispatch's copy all take their fields from here.
+// What a rider says about a ride besides its trip and card.
 import { number, object } from 'yup';
 import { flightField, guestNameField, guestPhoneField, noteField } from './inputs.js';
 
-const count = number().strict().integer().min(0).max(Number.MAX_SAFE_INTEGER);
-
-export const rideDetailFields = {
-  passengers: count.min(1, 'TOO_FEW_PASSENGERS'),
-  bags: count,
-  note: noteField,
-  /** A guest's. Both are null when the rider travels. */
-  passengerName: guestNameField,
-  passengerPhone: guestPhoneField,
-  flightNumber: flightField,
-};
-
-/** @typedef {Required<{ [F in keyof typeof rideDetailFields]: Exclude<import('yup').InferType<(typeof rideDetailFields)[F]>, undefined> }>} RideDetails */
+/** @typedef {import('typebox').Static<typeof import('./shapes/reservation.js').rideDetailsShape>} RideDetails */
 
 /** @type {RideDetails} */
 export const USUAL_DETAILS = {
@@ -27,12 +14,22 @@ export const USUAL_DETAILS = {
   flightNumber: null,
 };
 
-const NAMES = /** @type {(keyof RideDetails)[]} */ (Object.keys(rideDetailFields));
+const NAMES = /** @type {(keyof RideDetails)[]} */ (Object.keys(USUAL_DETAILS));
+
+const count = number().strict().integer().min(0);
+
+/** @type {Record<keyof RideDetails, import('yup').Schema>} */
+const formFields = {
+  passengers: count.min(1, 'TOO_FEW_PASSENGERS'),
+  bags: count,
+  note: noteField,
+  passengerName: guestNameField,
+  passengerPhone: guestPhoneField,
+  flightNumber: flightField,
+};
 
 /** For a form, which always holds every field. */
-export const rideDetailsSchema = /** @type {import('yup').ObjectSchema<RideDetails>} */ (
-  object(rideDetailFields)
-);
+export const rideDetailsSchema = /** @type {import('yup').ObjectSchema<RideDetails>} */ (object(formFields));
 
 /**
  * Takes each detail from the last source that has it.

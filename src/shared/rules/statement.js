@@ -1,4 +1,5 @@
-/** @import { CardFace, ClassCode, Operator, Status } from './types.js' */
+/** @import { Static } from 'typebox' */
+/** @import * as shapes from './shapes/statement.js' */
 
 /** What a statement groups a receipt's lines into. Together they are its `total`. */
 export const CHARGE_PARTS = /** @type {const} */ ([
@@ -16,28 +17,8 @@ export const SETTLEMENT_PARTS = /** @type {const} */ (['refunds', 'notYetRefunde
 export const AMOUNTS = /** @type {const} */ ([...CHARGE_PARTS, 'total', ...SETTLEMENT_PARTS, 'paid']);
 
 /**
- * @typedef {Record<(typeof AMOUNTS)[number], number> & { currency: string }} Amounts
- *
- * @typedef {object} RideFacts
- * @property {string} id
- * @property {string} reference
- * @property {string} receiptNumber
- * @property {string | null} expenseReference
- * @property {Status} status
- * @property {string} pickupLocal
- * @property {string} pickupTimezone
- * @property {string} pickup
- * @property {string} dropoff
- * @property {ClassCode} classCode
- * @property {string | null} passengerName
- * @property {Pick<Operator, 'name' | 'taxId'>} operator
- * @property {CardFace[]} cards Those that were charged.
- *
- * @typedef {RideFacts & Amounts} StatementRide
- *
- * @typedef {object} Statement
- * @property {string} month `YYYY-MM`
- * @property {{ name: string | null, billingDetails: string | null }} customer As in the profile today.
- * @property {StatementRide[]} rides Earliest first.
- * @property {(Amounts & { rides: number })[]} totals One for each currency.
+ * @typedef {Static<typeof shapes.amountsShape>} Amounts
+ * @typedef {Static<typeof shapes.statementRideShape>} StatementRide
+ * @typedef {Omit<StatementRide, keyof Amounts>} RideFacts
+ * @typedef {Static<typeof shapes.statementShape>} Statement
  */

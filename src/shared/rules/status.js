@@ -1,7 +1,19 @@
 /** @import { Status } from './types.js' */
 
+export const STATUSES = /** @type {const} */ ([
+  'REQUESTED',
+  'CONFIRMED',
+  'ASSIGNED',
+  'EN_ROUTE',
+  'ARRIVED',
+  'ON_BOARD',
+  'COMPLETED',
+  'CANCELLED',
+  'NO_SHOW',
+]);
+
 /** @type {readonly Status[]} */
-export const JOURNEY = ['REQUESTED', 'CONFIRMED', 'ASSIGNED', 'EN_ROUTE', 'ARRIVED', 'ON_BOARD', 'COMPLETED'];
+export const JOURNEY = STATUSES.slice(0, STATUSES.indexOf('COMPLETED') + 1);
 
 /** @param {Status} status */
 export const isOpen = (status) => status !== 'COMPLETED' && status !== 'CANCELLED' && status !== 'NO_SHOW';

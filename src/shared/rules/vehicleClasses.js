@@ -1,7 +1,6 @@
 /** @import { ClassCode } from './types.js' */
 
-/** @type {readonly ClassCode[]} */
-export const CLASS_CODES = ['SEDAN', 'SUV', 'VAN', 'STRETCH'];
+export const CLASS_CODES = /** @type {const} */ (['SEDAN', 'SUV', 'VAN', 'STRETCH']);
 
 /** @type {Record<ClassCode, { maxPassengers: number, maxBags: number }>} */
 export const CAPACITY = {

@@ -2,18 +2,18 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
-  addressField,
   codeField,
   flightField,
   emailField,
   labelField,
-  nameField,
   noteField,
-  phoneField,
   profileFields,
+  TEXT_RULES,
   toE164,
 } from '../../../src/shared/rules/inputs.js';
 import { forAll } from '../../support/property.js';
+
+const { firstName: nameField, phoneE164: phoneField } = profileFields;
 
 test('an email address is the same however it was typed or pasted', () => {
   for (const typed of [
@@ -99,7 +99,7 @@ test('a note is counted in characters and keeps its lines', () => {
 
 test('names keep their script and lose stray space', () => {
   assert.equal(nameField.validateSync('  Zoe\u0308   O’Neil\t'), 'Zoë O’Neil');
-  assert.equal(addressField.validateSync('برج خليفة\nدبي'), 'برج خليفة دبي');
+  assert.equal(TEXT_RULES.address.tidy('برج خليفة\nدبي'), 'برج خليفة دبي');
   assert.throws(() => nameField.validateSync(' \u200b '), { message: 'NAME_REQUIRED' });
   assert.throws(() => nameField.validateSync(42));
 });

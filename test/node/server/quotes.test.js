@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { priceTrip } from '../../../server/features/quotes/priceTrip.js';
 import { QUOTAS } from '../../../server/platform/limits.js';
 import { createRoads } from '../../../server/services/googleRoutes.js';
 import { DAY, HOUR, LIMITS, MINUTE } from '../../../src/shared/rules/limits.js';
@@ -54,6 +55,19 @@ describe('places and quotes', () => {
     };
     await createRoads(stack.context.settings.routes, http, stack.context.limits).between(PLAZA, JFK);
     assert.deepEqual([sent[0].origin.vehicleStopover, sent[0].destination.vehicleStopover], [true, true]);
+  });
+
+  test('a trip can be priced without a rider, at what a quote would cost, and no quote is stored', async () => {
+    const { quotes, route } = await ok(ask(await stack.signIn()));
+    const stored = () => stack.db.selectFrom('quotes').select('id').orderBy('id').execute();
+    const before = await stored();
+    const { trip, prices } = await priceTrip(stack.context, { pickup: PLAZA, dropoff: JFK });
+    assert.deepEqual(trip.route, route);
+    assert.deepEqual(
+      prices.map(({ classCode, fare }) => [classCode, fare.total]),
+      quotes.map(({ classCode, total }) => [classCode, total]),
+    );
+    assert.deepEqual(await stored(), before);
   });
 
   test('every market covers its airports', async () => {
