@@ -19,11 +19,10 @@ process.env.TZ = 'America/New_York';
 module.exports = {
   // With a cold cache, the first test waits for the app to be compiled.
   testTimeout: 240_000,
+  // Jest's default leaves one core free, which on two cores is half of them.
   maxWorkers: '100%',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
-    // Under one id the two share a cache of compiled files.
-    id: 'phones',
     transform: { '\\.[jt]sx?$': ['<rootDir>/test/app/support/transform.cjs', { platform }] },
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/app', '<rootDir>/src'],

@@ -1,5 +1,4 @@
 // Stand-ins for everything that needs a phone.
-import './overheads.js';
 import 'react-native-gesture-handler/jestSetup';
 // It adds hooks as it loads, so it cannot wait to be first used.
 import '@testing-library/react-native';
