@@ -5,6 +5,7 @@ import { hash } from 'node:crypto';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { DAY, HOUR, LIMITS, MINUTE, SECOND } from '../../src/shared/rules/limits.js';
 import { batched } from './database/batched.js';
+import { epochMs } from './database/epochMs.js';
 import { Problem } from './problem.js';
 import { formatWait, iso } from './time.js';
 
@@ -74,33 +75,33 @@ function tooSoon(ms) {
 
 /**
  * Gives each use its counter as it stood before that use.
- * @type {(owner: { db: Database, now: () => number }, use: Use) => Promise<{ used: number, resetAt: string }>}
+ * @type {(owner: { db: Database, now: () => number }, use: Use) => Promise<{ used: number, resetAt: number }>}
  */
 const count = batched(async ({ db, now }, uses) => {
-  const at = now();
-  /** @type {Map<string, { key: string, used: number, resetAt: string }>} */
+  const at = iso(now());
+  /** @type {Map<string, { key: string, used: number, per: number }>} */
   const totals = new Map();
   for (const { key, cost, per } of uses) {
     const total = totals.get(key);
     if (total) total.used += cost;
-    else totals.set(key, { key, used: cost, resetAt: iso(at + per) });
+    else totals.set(key, { key, used: cost, per });
   }
   // Rows are taken in one order, so that two servers cannot deadlock.
-  /** @type {import('kysely').RawBuilder<{ key: string, used: number, resetAt: string }>} */
+  /** @type {import('kysely').RawBuilder<{ key: string, used: number, resetAt: number }>} */
   const upsert = sql`
     insert into "limits" as old ("key", "used", "resetAt")
-    select "key", "used", "resetAt"
-    from json_to_recordset(${JSON.stringify([...totals.values()])}) as uses ("key" text, "used" integer, "resetAt" timestamptz)
+    select "key", "used", ${at}::timestamptz + "per" * interval '1 millisecond'
+    from json_to_recordset(${JSON.stringify([...totals.values()])}) as uses ("key" text, "used" integer, "per" float8)
     order by "key"
     on conflict ("key") do update set
-      "used" = excluded."used" + case when old."resetAt" > ${iso(at)} then old."used" else 0 end,
-      "resetAt" = case when old."resetAt" > ${iso(at)} then old."resetAt" else excluded."resetAt" end
-    returning "key", "used", "resetAt"`;
+      "used" = excluded."used" + case when old."resetAt" > ${at} then old."used" else 0 end,
+      "resetAt" = case when old."resetAt" > ${at} then old."resetAt" else excluded."resetAt" end
+    returning "key", "used", ${epochMs('resetAt')} as "resetAt"`;
   const counters = new Map((await upsert.execute(db)).rows.map((row) => [row.key, row]));
   return uses
     .toReversed()
     .map(({ key, cost }) => {
-      const counter = /** @type {{ used: number, resetAt: string }} */ (counters.get(key));
+      const counter = /** @type {{ used: number, resetAt: number }} */ (counters.get(key));
       return { used: (counter.used -= cost), resetAt: counter.resetAt };
     })
     .reverse();
@@ -138,7 +139,7 @@ export function createLimits(db, now, secret) {
    */
   async function spend(name, subject, cost = 1) {
     const { used, resetAt } = await use(name, subject, cost);
-    if (used + Math.max(cost, 1) > QUOTAS[name].most) throw tooSoon(Date.parse(resetAt) - now());
+    if (used + Math.max(cost, 1) > QUOTAS[name].most) throw tooSoon(resetAt - now());
     return used;
   }
 

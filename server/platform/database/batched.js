@@ -40,8 +40,10 @@ export function batched(run) {
    * @param {Call[]} queue
    */
   async function work(owner, queue) {
-    while (queue.length > 0) await answer(owner, queue.splice(0, LARGEST_BATCH));
-    queues.delete(owner);
+    await answer(owner, queue.splice(0, LARGEST_BATCH));
+    // The rest of this turn of the event loop brings more calls, such as the next ones of those just answered.
+    if (queue.length > 0) setImmediate(work, owner, queue);
+    else queues.delete(owner);
   }
 
   return (owner, item) =>
