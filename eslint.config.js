@@ -40,7 +40,7 @@ const FEATURES = [
   'deadlines',
   'booking',
   'account',
-  'watch',
+  'monitoring',
   'desk',
 ];
 

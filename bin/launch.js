@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { assemble } from '../server/assemble.js';
 import { DIFFERENCES, reconcileNow } from '../server/features/payments/reconcile.js';
+import { endRestoredAccess } from '../server/features/payments/restore.js';
 import { waitTurn } from '../server/platform/leases.js';
 import { createLog } from '../server/platform/log.js';
 import { Problem, SetupError } from '../server/platform/problem.js';
@@ -65,13 +66,20 @@ export async function serve(env, wantsApp) {
 /**
  * Gives the exit code.
  * @param {Environment} env
+ * @param {boolean} isRestored
  */
-export async function reconcile(env) {
+export async function reconcile(env, isRestored) {
   // Nothing serves dispatch's events meanwhile.
   const { settings, sandbox } = await surroundings({ ...env, SANDBOX_DISPATCH: 'manual' });
   const { context, close } = await assemble(settings, { log: createLog(process.stderr) });
   try {
-    const { adopted, differences } = await waitTurn(HOUR, () => reconcileNow(context));
+    // Those who were signed out must not get back in just because the gateway is down.
+    const { adopted, differences } = await waitTurn(HOUR, () =>
+      reconcileNow(context, { isRestored }),
+    ).finally(async () => {
+      if (await endRestoredAccess(context))
+        console.log('The database was restored: earlier sign-ins and share links have ended');
+    });
     for (const rideId of adopted) console.log(`Adopted    ${rideId}`);
     for (const { rideId, kind } of differences) console.log(`Unsettled  ${rideId}: ${DIFFERENCES[kind]}`);
     console.log(`${adopted.length} adopted from the gateway's ledger, ${differences.length} left unsettled`);

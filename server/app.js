@@ -32,7 +32,7 @@ import { rideRoutes } from './features/rides/routes.js';
 import { statementRoutes } from './features/statements/routes.js';
 import { sharingRoutes } from './features/sharing/routes.js';
 import { trackingRoutes } from './features/tracking/routes.js';
-import { measureRequests } from './features/watch/metrics.js';
+import { measureRequests } from './features/monitoring/metrics.js';
 import { errorHandler } from './platform/http/errors.js';
 import { describeRoutes } from './platform/http/openapi.js';
 import { countRequests } from './platform/http/requestsUnderWay.js';

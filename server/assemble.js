@@ -1,6 +1,7 @@
 /** @import { Context } from './context.js' */
 import { loadMarkets } from './features/markets/load.js';
 import { NEWS_CHANNEL } from './features/rides/store.js';
+import { upgradeOnRead } from './features/rides/upgrade.js';
 import { createWatchers } from './features/tracking/watchers.js';
 import { openDatabase } from './platform/database/open.js';
 import { createHealth } from './platform/health.js';
@@ -9,21 +10,25 @@ import { createLeases, RENEW_EVERY } from './platform/leases.js';
 import { createLimits } from './platform/limits.js';
 import { createLog } from './platform/log.js';
 import { repeat } from './platform/repeat.js';
+import { createStopwatches } from './platform/stopwatches.js';
 import { createUptime } from './platform/uptime.js';
 import { connectServices } from './services/connect.js';
 import { createHttpClient } from './services/httpClient.js';
 
-/** @typedef {{ now?: () => number, log?: import('pino').Logger }} Surroundings */
+/** @typedef {{ now?: () => number, steadyNow?: () => number, log?: import('pino').Logger }} Surroundings */
 
 /**
  * Opens the database and the outside services. It serves nothing and runs no jobs.
  * @param {import('./platform/settings/read.js').Settings} settings
  * @param {Surroundings} [surroundings]
  */
-export async function assemble(settings, { now = Date.now, log = createLog() } = {}) {
+export async function assemble(
+  settings,
+  { now = Date.now, steadyNow = () => performance.now(), log = createLog() } = {},
+) {
   const markets = loadMarkets(settings.marketsFile);
   const database = await openDatabase(settings);
-  const { db } = database;
+  const db = database.db.withPlugin(upgradeOnRead);
   const http = createHttpClient();
   const limits = createLimits(db, now, settings.authSecret);
   const health = createHealth();
@@ -47,6 +52,7 @@ export async function assemble(settings, { now = Date.now, log = createLog() } =
     markets,
     watchers,
     jobs: await openJobs(db, leases, log),
+    stopwatches: createStopwatches(steadyNow),
     uptime: createUptime(db, now),
     health,
     ...connectServices(settings, { http, limits, log, health }),

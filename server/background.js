@@ -5,7 +5,7 @@ import { eraseRider, queueErasures } from './features/account/erasure.js';
 import { purgeRemovedCards } from './features/booking/removeCard.js';
 import { unvault } from './features/cards/add.js';
 import { reviewDueRides } from './features/deadlines/review.js';
-import { deliver, deliverAgain } from './features/dispatch/deliver.js';
+import { deliver, passOnProfile } from './features/dispatch/deliver.js';
 import { followFlight } from './features/flights/follow.js';
 import { attendFlight, queueDueFlights, sweepFlights } from './features/flights/watch.js';
 import { relayMessages } from './features/messages/relay.js';
@@ -17,7 +17,7 @@ import { settleRide } from './features/payments/settle.js';
 import { sendAnswer } from './features/questions/questions.js';
 import { sendLetter } from './features/riders/letters.js';
 import { sweepPositions } from './features/tracking/positions.js';
-import { watchLapses, watchServices } from './features/watch/alerts.js';
+import { watchLapses, watchServices } from './features/monitoring/alerts.js';
 import { repeat } from './platform/repeat.js';
 import { atMost, iso } from './platform/time.js';
 
@@ -84,7 +84,7 @@ export async function startBackgroundWork(context, stopping) {
 
   await jobs.work({
     dispatch: (job) => deliver(context, job),
-    redispatch: ({ userId }) => deliverAgain(context, userId),
+    redispatch: ({ userId }) => passOnProfile(context, userId),
     settle,
     resettle: settle,
     notice: (job) => sendNotice(context, job),

@@ -11,6 +11,7 @@
  * @property {import('./platform/jobs.js').Jobs} jobs
  * @property {import('./platform/leases.js').Leases} leases
  * @property {import('./platform/limits.js').Limits} limits
+ * @property {import('./platform/stopwatches.js').Stopwatches} stopwatches
  * @property {import('./platform/uptime.js').Uptime} uptime
  * @property {import('./services/braintree/gateway.js').Gateway} gateway
  * @property {import('./services/dispatch.js').Dispatch} dispatch

@@ -5,7 +5,7 @@ import { buildApp } from './app.js';
 import { assemble } from './assemble.js';
 import { startBackgroundWork } from './background.js';
 import { reviewDueRides } from './features/deadlines/review.js';
-import { buildMetricsApp } from './features/watch/metrics.js';
+import { buildMetricsApp } from './features/monitoring/metrics.js';
 import { SetupError } from './platform/problem.js';
 import { atMost } from './platform/time.js';
 

@@ -40,17 +40,17 @@ export function createUptime(db, now) {
         .set({
           beatAt: sql`now()`,
           aliveAt: at,
-          downFrom: sql`case when ${wasDown} and ${isNew} then coalesce("aliveAt", ${at}) else "downFrom" end`,
+          downSince: sql`case when ${wasDown} and ${isNew} then coalesce("aliveAt", ${at}) else "downSince" end`,
           backAt: sql`case when ${wasDown} then ${at} else "backAt" end`,
         })
-        .returning(['downFrom', 'backAt'])
+        .returning(['downSince', 'backAt'])
         .executeTakeFirstOrThrow()
         .catch((error) => {
           unsure = true;
           throw error;
         });
       unsure = false;
-      return { from: Date.parse(row.downFrom ?? at), backAt: Date.parse(row.backAt ?? at) };
+      return { from: Date.parse(row.downSince ?? at), backAt: Date.parse(row.backAt ?? at) };
     },
   };
 }

@@ -35,6 +35,7 @@ export const connectServices = (settings, { http, limits, log, health: { watched
       'capture',
       'void',
       'refund',
+      'repeatRefund',
       'find',
       'findByOrder',
     ],

@@ -10,10 +10,17 @@ import { Text } from './Text.js';
 export function Facts({ facts, total }) {
   return (
     <View style={styles.facts}>
-      {facts.map(({ label, value }, index) => (
-        <View key={index} accessible style={layout.spread}>
-          <Text tone="muted">{label}</Text>
-          <Text figures>{value}</Text>
+      {facts.map(({ label, value, detail }, index) => (
+        <View key={index} accessible>
+          <View style={layout.spread}>
+            <Text tone="muted">{label}</Text>
+            <Text figures>{value}</Text>
+          </View>
+          {detail !== undefined && (
+            <Text variant="small" tone="muted">
+              {detail}
+            </Text>
+          )}
         </View>
       ))}
       {total && (

@@ -53,19 +53,45 @@ const withAddedFields = (ride) => ({
 });
 
 /**
+ * Likewise for 0.3.0's. What a payment was for is not known until then.
+ * @param {Reservation} ride
+ * @returns {Reservation}
+ */
+const withBillFields = (ride) => ({
+  ...ride,
+  closedAt: isOpen(ride.status) ? null : (ride.timeline[ride.status] ?? ride.updatedAt),
+  charge: {
+    ...ride.charge,
+    payments: ride.charge.payments.map((payment) => ({ ...payment, paidFor: [] })),
+    refunds: ride.charge.refunds.map((refund) => ({ ...refund, toCard: true })),
+    documents: [],
+  },
+});
+
+/**
+ * @param {Saved['rides']} rides
+ * @param {(ride: Reservation) => Reservation} upgrade
+ */
+const upgradedRides = (rides, upgrade) =>
+  Object.fromEntries(Object.values(rides).map((ride) => [ride.id, upgrade(ride)]));
+
+/**
  * How to bring what is stored up to each version.
  * @type {MigrationManifest}
  */
 export const MIGRATIONS = {
   2(stored) {
     const { owner, rides = {} } = /** @type {Partial<Saved>} */ (stored);
-    const upgraded = Object.values(rides).map((ride) => [ride.id, withAddedFields(ride)]);
     return /** @type {PersistedState} */ ({
       ...stored,
       owner: owner
         ? { ...owner, language: 'en', hasChosenLanguage: false, phoneLocale: null, billingDetails: null }
         : null,
-      rides: Object.fromEntries(upgraded),
+      rides: upgradedRides(rides, withAddedFields),
     });
+  },
+  3(stored) {
+    const { rides = {} } = /** @type {Partial<Saved>} */ (stored);
+    return /** @type {PersistedState} */ ({ ...stored, rides: upgradedRides(rides, withBillFields) });
   },
 };

@@ -39,7 +39,7 @@ export const createSavedReducer = () =>
   persistReducer(
     {
       key: saved.name,
-      version: 2,
+      version: 3,
       migrate: createMigrate(MIGRATIONS),
       storage: AsyncStorage,
       transforms: [

@@ -106,6 +106,11 @@ function Receipt({ ride }) {
       </Section>
       <Reference reference={ride.reference} />
       <Facts facts={receipt.trip} />
+      {receipt.documents.length > 0 && (
+        <Section title={t('receipt.documents.title')}>
+          <Facts facts={receipt.documents} />
+        </Section>
+      )}
       <Text variant="small" tone="muted">
         {receipt.zoneNote}
       </Text>

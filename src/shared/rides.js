@@ -17,7 +17,7 @@ export const wasCancelledForRider = ({ status, cancelReason }) =>
 export const hasThread = ({ relay }) => relay.takesMessages || relay.lastReply > 0;
 
 /** @param {Reservation} ride A closed one. */
-export const endedAt = ({ timeline, status, updatedAt }) => timeline[status] ?? updatedAt;
+export const endedAt = ({ closedAt, updatedAt }) => closedAt ?? updatedAt;
 
 /**
  * Where tapping a ride leads.

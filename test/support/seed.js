@@ -1,11 +1,15 @@
 import { v7 as newId } from 'uuid';
 import { keptOf } from '../../server/features/markets/coverage.js';
 import { loadMarkets } from '../../server/features/markets/load.js';
-import { captured, withPayment } from '../../server/features/rides/payment.js';
 import { fareFor } from '../../server/features/quotes/pricing.js';
+import { partsToCharge } from '../../server/features/rides/bill/allocation.js';
+import { entriesOf } from '../../server/features/rides/bill/entries.js';
+import { numbered, withSale } from '../../server/features/rides/bill/facts.js';
+import { withReceiptsQueued } from '../../server/features/rides/bill/receipts.js';
 import { rowFor } from '../../server/features/rides/consequences.js';
-import { entriesOf } from '../../server/features/rides/entries.js';
 import { movedTo, newRide } from '../../server/features/rides/lifecycle.js';
+import { withCard, withoutHold } from '../../server/features/rides/payment.js';
+import { FREE_WAITING_MINUTES } from '../../src/shared/rules/changes.js';
 import { HOUR, MINUTE } from '../../src/shared/rules/limits.js';
 import { USUAL_DETAILS } from '../../src/shared/rules/rideDetails.js';
 import { JOURNEY } from '../../src/shared/rules/status.js';
@@ -20,7 +24,7 @@ const STOPS = [PLAZA, JFK, GRAND_CENTRAL].map((place) => ({
 }));
 
 /** A ride as the server would have made it at `bookedAt`. `variety` picks its stops and class. */
-export function bookedRide({ userId = newId(), bookedAt, pickupAt = null, variety = 0 }) {
+export function bookedRide({ userId = newId(), bookedAt, pickupAt = null, variety = 0, details }) {
   const id = newId({ msecs: bookedAt });
   const classCode = CLASS_CODES[variety % CLASS_CODES.length];
   const distanceMeters = 20_000 + (variety % 97) * 100;
@@ -50,7 +54,15 @@ export function bookedRide({ userId = newId(), bookedAt, pickupAt = null, variet
     placedAt: new Date(bookedAt).toISOString(),
     expiresAt: new Date(bookedAt + 8 * 24 * HOUR).toISOString(),
   };
-  return newRide({ quote, card, details: USUAL_DETAILS, hold }, bookedAt);
+  const plan = { meeting: null, freeWaitingMinutes: FREE_WAITING_MINUTES, flightId: null, followed: null };
+  const [customer, booker] = [
+    { name: null, billingDetails: null },
+    { name: null, phone: null },
+  ];
+  return newRide(
+    { quote, card, details: { ...USUAL_DETAILS, ...details }, hold, plan, customer, booker },
+    bookedAt,
+  );
 }
 
 /** The same ride, driven to its end and paid. */
@@ -60,7 +72,9 @@ export function completedRide(options) {
     bookedRide(options),
   );
   const { transactionId, amount, card } = ride.payment.hold;
-  return { ...captured(ride, { transactionId, amount, card, at: ride.timeline.COMPLETED }), version: 8 };
+  const sale = { transactionId, amount, card, at: ride.closedAt };
+  const paid = withReceiptsQueued(withoutHold(withSale(ride, sale, partsToCharge(ride, amount))), Date.now());
+  return { ...numbered(paid, { invoice: () => `INV-SEED-${transactionId}` }), version: 8 };
 }
 
 /** Gives a rider `count` accepted rides, an hour apart from `firstAt`, which is too far off for a hold. */
@@ -71,10 +85,7 @@ export async function seedUpcomingRides(db, { user, card }, count, firstAt) {
       bookedAt: Date.now(),
       pickupAt: new Date(firstAt + index * HOUR).toISOString(),
     });
-    return rowFor(
-      withPayment({ ...movedTo(ride, 'CONFIRMED', Date.now()), paymentMethodId: card.id }, { hold: null }),
-      Date.now(),
-    );
+    return rowFor(withoutHold(withCard(movedTo(ride, 'CONFIRMED', Date.now()), card)), Date.now());
   });
   await db.insertInto('rides').values(rows).execute();
 }

@@ -6,7 +6,10 @@ import { startServer } from '../../server/start.js';
 let offsetMs = Number(process.env.CLOCK_OFFSET_MS ?? 0);
 let doom = null;
 
-const server = await startServer(readSettings(process.env), { now: () => Date.now() + offsetMs });
+const server = await startServer(readSettings(process.env), {
+  now: () => Date.now() + offsetMs,
+  steadyNow: () => performance.now() + offsetMs,
+});
 const { gateway, jobs } = server.context;
 
 function strikeAround(owner, method) {

@@ -33,7 +33,7 @@ export async function startStack({ web = false, dispatch = 'manual', env = {}, s
   const scratch = 'DATABASE_URL' in env || 'DATA_DIR' in env ? null : await newDatabase();
   const standIns = sandbox ?? (await startSandbox({ dispatch }));
   const logLines = [];
-  const clock = { offset: startAt ? Date.parse(startAt) - Date.now() : 0, frozenAt: null };
+  const clock = { offset: startAt ? Date.parse(startAt) - Date.now() : 0, frozenAt: null, skipped: 0 };
   const now = () => clock.frozenAt ?? Date.now() + clock.offset;
   const settings = readSettings({
     ...withStandIns({}, standIns.settings),
@@ -44,6 +44,7 @@ export async function startStack({ web = false, dispatch = 'manual', env = {}, s
   });
   const server = await startServer(settings, {
     now,
+    steadyNow: () => performance.now() + clock.skipped,
     webDir: web ? BUILT_APP : undefined,
     log: createLog({ write: (line) => logLines.push(line) }),
   });
@@ -57,6 +58,7 @@ export async function startStack({ web = false, dispatch = 'manual', env = {}, s
     await server.underWay();
   }
 
+  /** The clock steps, and no time passes. */
   const setClock = (time, freeze = false) =>
     Object.assign(clock, { offset: time - Date.now(), frozenAt: freeze ? time : null });
 
@@ -80,6 +82,7 @@ export async function startStack({ web = false, dispatch = 'manual', env = {}, s
   /** Moves the server's and the sandbox's clocks to `time`, and lets what falls due happen. */
   async function travelTo(time, { freeze = false } = {}) {
     const target = new Date(time).getTime();
+    clock.skipped += Math.max(0, target - now());
     await ok(clients.sandbox('POST', '/clock', { offsetMs: target - Date.now() }));
     setClock(target, freeze);
     await drain();

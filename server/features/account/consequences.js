@@ -4,7 +4,7 @@
 import { isOpen } from '../../../src/shared/rules/status.js';
 import { cardName, formatMoney, pickupTime } from '../../../src/shared/text/format.js';
 import { isCancellable } from '../booking/cancel.js';
-import { amountOwed } from '../rides/charge.js';
+import { balanceOf } from '../rides/bill/balance.js';
 import { feeToCancel } from '../rides/deadlines.js';
 import { unsettledRidesOf } from '../rides/store.js';
 import { reservationOf } from '../rides/view.js';
@@ -28,21 +28,21 @@ export async function consequencesFor({ db, now }, locale, userId) {
   /** @type {(ride: Ride, consequence: string) => object} */
   const row = (ride, consequence) => ({
     time: pickupTime(locale, reservationOf(ride)),
-    dropoff: ride.dropoff.address,
+    dropoff: ride.itinerary.dropoff.address,
     consequence,
   });
   /** @type {(ride: Ride, amount: number) => string} */
-  const money = ({ fare }, amount) => formatMoney(locale, amount, fare.currency);
+  const money = ({ bill }, amount) => formatMoney(locale, amount, bill.fare.currency);
   return {
     fees,
     owing: rides
-      .filter((ride) => !isOpen(ride.status) && amountOwed(ride) > 0)
+      .filter((ride) => !isOpen(ride.status) && balanceOf(ride).due > 0)
       .map((ride) =>
         row(
           ride,
           t('deletion.stillCharged', {
-            amount: money(ride, amountOwed(ride)),
-            card: cardName(locale, ride.card),
+            amount: money(ride, balanceOf(ride).due),
+            card: cardName(locale, ride.payment.card),
           }),
         ),
       ),

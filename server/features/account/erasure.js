@@ -3,13 +3,14 @@
 /** @import { Ride } from '../rides/record.js' */
 import { sql } from 'kysely';
 import { DAY } from '../../../src/shared/rules/limits.js';
-import { sealed } from '../../platform/database/seal.js';
+import { isReconciled } from '../../platform/database/continuity.js';
 import { iso } from '../../platform/time.js';
 import { inVault } from '../cards/add.js';
-import { amountPaid, chargeOf } from '../rides/charge.js';
+import { balanceOf, standing } from '../rides/bill/balance.js';
+import { chargeOf } from '../rides/bill/charge.js';
 import { extrasOpenSince } from '../rides/deadlines.js';
-import { closedAtOf } from '../rides/lifecycle.js';
 import { hasChargeableRide } from '../rides/store.js';
+import { keepDebts } from './debts.js';
 
 // A day short of the promised thirty, to leave room for retries.
 const LONGEST_WAIT = 29 * DAY;
@@ -30,7 +31,7 @@ async function erasable({ db, uptime, now }, userId) {
     .select(['id', 'deletionRequestedAt'])
     .where('deletionRequestedAt', 'is not', null)
     .where(
-      sql`("deletionRequestedAt" <= ${iso(now() - LONGEST_WAIT)} or (${sealed} and not ${hasBusiness}))`.$castTo(),
+      sql`("deletionRequestedAt" <= ${iso(now() - LONGEST_WAIT)} or (${isReconciled} and not ${hasBusiness}))`.$castTo(),
     )
     .$if(userId !== undefined, (query) => query.where('id', '=', String(userId)))
     .execute();
@@ -46,25 +47,34 @@ export async function queueErasures(context) {
 /** @param {Ride} ride */
 function chargeRecordOf(ride) {
   const { receiptNumber, currency, total, lines } = chargeOf(ride);
-  const { captures, refunds } = ride.payment;
+  const moved = [
+    ...standing(ride.bill.sales),
+    ...standing(ride.bill.refunds).filter(({ via }) => via === 'CARD'),
+  ];
   return {
     receiptNumber,
     market: ride.market.id,
     currency,
     total,
-    paid: amountPaid(ride),
+    paid: balanceOf(ride).paid,
     lines,
-    transactionIds: [...new Set([...captures, ...refunds].map(({ transactionId }) => transactionId))],
-    closedAt: closedAtOf(ride) ?? ride.updatedAt,
+    transactionIds: moved.map(({ transactionId }) => transactionId),
+    closedAt: ride.closedAt ?? ride.updatedAt,
   };
 }
 
 /**
  * @param {Database} trx
  * @param {string} userId
+ * @param {number} now
  */
-async function replaceRidesWithRecords(trx, userId) {
+async function replaceRidesWithRecords(trx, userId, now) {
   const rides = await trx.deleteFrom('rides').where('userId', '=', userId).returning('record').execute();
+  await keepDebts(
+    trx,
+    rides.map(({ record }) => record),
+    now,
+  );
   const records = rides
     .map(({ record }) => chargeRecordOf(record))
     .filter(({ total, transactionIds }) => total > 0 || transactionIds.length > 0);
@@ -100,7 +110,7 @@ export const eraseRider = (context, userId) =>
       if (!stillThere) return false;
       // Who did what, and for how much, is the operator's own record. A reason may name the rider.
       await trx.updateTable('audit').set({ reason: '' }).where('userId', '=', userId).execute();
-      await replaceRidesWithRecords(trx, userId);
+      await replaceRidesWithRecords(trx, userId, context.now());
       await trx.deleteFrom('challenges').where('userId', '=', userId).execute();
       await trx.deleteFrom('quotes').where('userId', '=', userId).execute();
       await trx.deleteFrom('gatewayCalls').where('userId', '=', userId).execute();

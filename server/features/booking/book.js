@@ -11,15 +11,16 @@ import { rememberGuest } from '../guests/guests.js';
 import { holdForRider, inTurn, isRiderAtGateway } from '../payments/holds.js';
 import { checkQuote, findQuote, spending, spendQuote, unspent } from '../quotes/store.js';
 import { customerOf } from '../riders/riders.js';
+import { bookerOf } from '../rides/dispatchState.js';
 import { newRide } from '../rides/lifecycle.js';
 import { findRide } from '../rides/store.js';
 import { checkedDetails } from './details.js';
-import { kerbFor } from './kerb.js';
+import { meetingPlanFor } from './meetingPlan.js';
 
 const findBooker = batchedById(async (db, ids) => {
-  /** @type {import('kysely').RawBuilder<{ id: string, upcoming: number } & Parameters<typeof customerOf>[0]>} */
+  /** @type {import('kysely').RawBuilder<{ id: string, upcoming: number, phoneE164: string | null } & Parameters<typeof customerOf>[0]>} */
   const query = sql`
-    select "id", "firstName", "lastName", "billingDetails",
+    select "id", "firstName", "lastName", "billingDetails", "phoneE164",
            (select count(*)::integer from "rides" where "userId" = "users"."id" and "open") as "upcoming"
     from "users" where "id" = any(${ids})`;
   return (await query.execute(db)).rows;
@@ -46,14 +47,15 @@ export const bookRide = (context, payer, { quoteId, paymentMethodId, details: gi
       findBooker(db, userId).then(found),
     ]);
     if (booker.upcoming >= LIMITS.upcomingRides) throw new Problem('TOO_MANY_RIDES');
-    const kerb = await kerbFor(context, { ...quote.trip, ...details, userId, minutesAfterLanding });
+    const plan = await meetingPlanFor(context, { ...quote.trip, ...details, userId, minutesAfterLanding });
 
-    const ride = { id: quoteId, userId, market: quote.trip.market, fare: quote.fare };
+    const ride = { id: quoteId, userId, market: quote.trip.market };
     const request = {
       ride,
       card,
       payer,
       amount: quote.fare.total,
+      currency: quote.fare.currency,
       guard: unspent(quoteId),
       isNew: true,
     };
@@ -61,7 +63,13 @@ export const bookRide = (context, payer, { quoteId, paymentMethodId, details: gi
       keepCard(write, card);
       spendQuote(write, quote);
       rememberGuest(write, { userId, ...details }, now());
-      return save(null, newRide({ quote, card, details, hold, kerb, customer: customerOf(booker) }, now()));
+      return save(
+        null,
+        newRide(
+          { quote, card, details, hold, plan, customer: customerOf(booker), booker: bookerOf(booker) },
+          now(),
+        ),
+      );
     });
   });
 

@@ -2,7 +2,7 @@
 /** @import { Ride } from '../rides/record.js' */
 import { canCancel } from '../../../src/shared/rules/changes.js';
 import { ownedBy, Problem } from '../../platform/problem.js';
-import { awaitsItsEnding } from '../rides/charge.js';
+import { awaitsItsEnding } from '../rides/bill/balance.js';
 import { feeToCancel } from '../rides/deadlines.js';
 import { cancelled } from '../rides/lifecycle.js';
 import { changeRide } from '../rides/store.js';

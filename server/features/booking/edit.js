@@ -7,7 +7,6 @@
 /** @import { RideTransaction } from '../rides/store.js' */
 import { canChangeCard, editProblem } from '../../../src/shared/rules/changes.js';
 import { detailsOf, haveSameDetails } from '../../../src/shared/rules/rideDetails.js';
-import { isOpen } from '../../../src/shared/rules/status.js';
 import { partyProblem } from '../../../src/shared/rules/vehicleClasses.js';
 import { found, ownedBy, Problem, refuseIf } from '../../platform/problem.js';
 import { keepCard, riderCard } from '../cards/cards.js';
@@ -15,20 +14,23 @@ import { rememberGuest } from '../guests/guests.js';
 import { unchanged } from '../payments/calls.js';
 import { holdForRider, inTurn, isRiderAtGateway } from '../payments/holds.js';
 import { checkQuote, findQuote, spendQuote } from '../quotes/store.js';
-import { amountOwed, awaitsItsEnding, chargeOf } from '../rides/charge.js';
+import { awaitsItsEnding, balanceOf } from '../rides/bill/balance.js';
+import { chargeOf } from '../rides/bill/charge.js';
 import { termsOf } from '../rides/deadlines.js';
-import { cardFields, quotedFields } from '../rides/lifecycle.js';
-import { FRESH_START, withPayment } from '../rides/payment.js';
+import { metAt } from '../rides/itinerary.js';
+import { requoted } from '../rides/lifecycle.js';
+import { held, withCard, withFreshTries } from '../rides/payment.js';
 import { holdCovers } from '../rides/plan.js';
+import { withArrival } from '../rides/schedule.js';
 import { tokenFor } from '../rides/share.js';
 import { findRideRow, withRides } from '../rides/store.js';
 import { reservationOf } from '../rides/view.js';
 import { checkedDetails } from './details.js';
-import { editedKerb } from './kerb.js';
+import { editedMeetingPlan } from './meetingPlan.js';
 
 /**
  * @typedef {{ quoteId?: string, paymentMethodId?: string, minutesAfterLanding?: number | null } & Partial<RideDetails>} Changes
- * @typedef {{ quote?: StoredQuote, card: Card, details: RideDetails, kerb: Partial<import('../rides/lifecycle.js').Kerb> }} Edit
+ * @typedef {{ quote?: StoredQuote, card: Card, details: RideDetails, plan: import('../rides/meeting.js').MeetingPlan | null }} Edit
  */
 
 /** @param {Ride} ride */
@@ -40,10 +42,10 @@ const stale = (ride) => new Problem('VERSION_STALE', { reservation: reservationO
  */
 const haveSameChoices = (one, other) =>
   one.quoteId === other.quoteId &&
-  one.toldPickupAt === other.toldPickupAt &&
-  one.meeting?.terminal === other.meeting?.terminal &&
-  one.paymentMethodId === other.paymentMethodId &&
-  haveSameDetails(one, other);
+  one.schedule.toldPickupAt === other.schedule.toldPickupAt &&
+  one.itinerary.meeting?.terminal === other.itinerary.meeting?.terminal &&
+  one.payment.methodId === other.payment.methodId &&
+  haveSameDetails(one.details, other.details);
 
 /**
  * @param {Ride} ride
@@ -51,22 +53,22 @@ const haveSameChoices = (one, other) =>
  * @param {number} now
  * @returns {Ride}
  */
-function edited(ride, { quote, card, details, kerb }, now) {
+function edited(ride, { quote, card, details, plan }, now) {
   if (awaitsItsEnding(ride)) throw new Problem('CARD_LOCKED');
-  const paid = { ...ride, ...cardFields(card, ride) };
-  if (!quote && haveSameDetails(ride, details)) {
+  const paid = withCard(ride, card);
+  if (!quote && haveSameDetails(ride.details, details)) {
     if (!canChangeCard({ status: ride.status, charge: chargeOf(ride) })) throw new Problem('CARD_LOCKED');
     return paid;
   }
   refuseIf(editProblem(termsOf(ride), now) ?? partyProblem((quote ?? ride).classCode, details));
-  return {
-    ...paid,
-    ...(quote && quotedFields(quote, now, ride)),
-    ...details,
-    ...kerb,
+  const planned = {
+    ...(quote ? requoted(paid, quote, now) : paid),
+    details: { ...ride.details, ...details },
     shareToken: tokenFor(details, ride),
-    dispatchSequence: ride.dispatchSequence + 1,
   };
+  if (!plan) return planned;
+  const { meeting, ...arrival } = plan;
+  return withArrival(metAt(planned, meeting), arrival);
 }
 
 /**
@@ -75,14 +77,14 @@ function edited(ride, { quote, card, details, kerb }, now) {
  * @param {Changes} changes
  */
 function needsNewHold(before, after, changes) {
-  const { hold, declines } = before.payment;
-  if (after.paymentMethodId !== before.paymentMethodId) return true;
+  const { hold, declines, methodId } = before.payment;
+  if (after.payment.methodId !== methodId) return true;
   // Choosing the declined card again asks for another try.
-  if (after.quoteId === before.quoteId) return declines > 0 && changes.paymentMethodId !== undefined;
+  if (after.quoteId === before.quoteId) return !hold && declines > 0 && changes.paymentMethodId !== undefined;
   return (
-    hold?.amount !== after.fare.total ||
+    hold?.amount !== after.bill.fare.total ||
     after.market.merchantAccountId !== before.market.merchantAccountId ||
-    !holdCovers(hold, after.pickupAt)
+    !holdCovers(hold, after.schedule.pickupAt)
   );
 }
 
@@ -94,22 +96,23 @@ function needsNewHold(before, after, changes) {
  */
 async function readEdit(context, ride, changes) {
   const { db, markets, now } = context;
-  const { quoteId = ride.quoteId, paymentMethodId = ride.paymentMethodId } = changes;
-  const card = await riderCard(db, ride.userId, paymentMethodId, 'paymentMethodId');
+  const { userId, schedule } = ride;
+  const { pickup } = ride.itinerary;
+  const { quoteId = ride.quoteId, paymentMethodId = ride.payment.methodId, minutesAfterLanding } = changes;
+  const card = await riderCard(db, userId, paymentMethodId, 'paymentMethodId');
   const quote =
-    quoteId === ride.quoteId
-      ? undefined
-      : checkQuote(ownedBy(await findQuote(db, quoteId), ride.userId), now());
-  const trip = quote?.trip ?? { ...ride, pickupAt: ride.type === 'ON_DEMAND' ? null : ride.pickupAt };
-  const details = checkedDetails(markets, detailsOf(ride, changes), trip.pickup, ride);
-  const { userId } = ride;
-  const { minutesAfterLanding } = changes;
-  return {
-    card,
-    quote,
-    details,
-    kerb: await editedKerb(context, ride, { ...trip, ...details, userId, minutesAfterLanding }),
+    quoteId === ride.quoteId ? undefined : checkQuote(ownedBy(await findQuote(db, quoteId), userId), now());
+  const trip = quote?.trip ?? {
+    pickup,
+    pickupAt: ride.type === 'ON_DEMAND' ? null : schedule.pickupAt,
+    pickupTimezone: schedule.timezone,
   };
+  const details = checkedDetails(markets, detailsOf(ride.details, changes), trip.pickup, {
+    ...ride.details,
+    pickup,
+  });
+  const plan = await editedMeetingPlan(context, ride, { ...trip, ...details, userId, minutesAfterLanding });
+  return { card, quote, details, plan };
 }
 
 /**
@@ -140,17 +143,18 @@ export const editRide = (context, payer, { id, version }, changes) =>
       if (!haveSameChoices(current, ride) || !isHoldAsJudged) throw stale(current);
       const after = edited(current, edit, askedAt);
       if (edit.quote) spendQuote(write, edit.quote);
-      if (after.passengerName !== current.passengerName || after.passengerPhone !== current.passengerPhone)
-        rememberGuest(write, after, askedAt);
-      return save(current, hold ? withPayment(after, { hold, ...FRESH_START }) : after);
+      const { passengerName, passengerPhone } = current.details;
+      if (edit.details.passengerName !== passengerName || edit.details.passengerPhone !== passengerPhone)
+        rememberGuest(write, { userId, ...edit.details }, askedAt);
+      return save(current, hold ? withFreshTries(held(after, hold)) : after);
     }
 
     if (!needsNewHold(ride, planned, changes)) return withRides(context, commit);
-    const amount = isOpen(ride.status) ? planned.fare.total : amountOwed(ride);
-    const hasBankAsked = ride.payment.needsAuthentication && edit.card.id === ride.paymentMethodId;
+    const [amount, { currency }] = [balanceOf(planned).due, planned.bill.fare];
+    const hasBankAsked = ride.payment.needsAuthentication && edit.card.id === ride.payment.methodId;
     return holdForRider(
       context,
-      { ride: planned, card: edit.card, amount, payer, hasBankAsked, guard: unchanged(row) },
+      { ride: planned, card: edit.card, amount, currency, payer, hasBankAsked, guard: unchanged(row) },
       commit,
     );
   });

@@ -9,10 +9,12 @@ import { isOpen } from '../../../src/shared/rules/status.js';
 import { Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
 import { cardsOf, keepCard, riderCard, setDefaultCard } from '../cards/cards.js';
+import { holdForRider, inTurn } from '../payments/holds.js';
 import { lockRider } from '../riders/riders.js';
-import { awaitsItsEnding, paymentStatusOf } from '../rides/charge.js';
+import { awaitsItsEnding } from '../rides/bill/balance.js';
+import { paymentStatusOf } from '../rides/bill/charge.js';
 import { extrasOpenSince } from '../rides/deadlines.js';
-import { cardFields } from '../rides/lifecycle.js';
+import { withCard } from '../rides/payment.js';
 import { hasChargeableRide, unsettledRidesOf, withRides } from '../rides/store.js';
 import { reservationOf } from '../rides/view.js';
 import { editRide } from './edit.js';
@@ -26,7 +28,40 @@ const LONGEST_MOVE = 45 * SECOND;
  * @param {Card} card
  */
 const dependentRides = async (db, card) =>
-  (await unsettledRidesOf(db, card.userId)).filter((ride) => ride.paymentMethodId === card.id);
+  (await unsettledRidesOf(db, card.userId)).filter((ride) => ride.payment.methodId === card.id);
+
+/** @param {Ride} ride */
+const isUpcoming = (ride) => isOpen(ride.status) && !awaitsItsEnding(ride);
+
+/**
+ * Each merchant account takes its own kinds of card, which only a hold shows. Moving the first ride tries the card on
+ * that ride's account. On each other that has not taken it yet, a ride's fare is held and let go before anything moves.
+ * @param {Context} context
+ * @param {Payer} payer
+ * @param {Ride[]} rides
+ * @param {Card} card
+ */
+async function tryOnOtherAccounts(context, payer, [first, ...others], card) {
+  const onCard = (await dependentRides(context.db, card)).filter(({ payment }) => payment.declines === 0);
+  const tried = new Set(
+    [...onCard, ...(first && isUpcoming(first) ? [first] : [])].map(({ market }) => market.merchantAccountId),
+  );
+  for (const ride of others.filter(isUpcoming)) {
+    if (tried.has(ride.market.merchantAccountId)) continue;
+    tried.add(ride.market.merchantAccountId);
+    const { total: amount, currency } = ride.bill.fare;
+    await inTurn(context, () =>
+      holdForRider(
+        context,
+        { ride, card, payer, amount, currency, guard: sql`select` },
+        async ({ jobs, queueVoid }, hold) => {
+          queueVoid(ride, hold.transactionId);
+          return jobs.push({ name: 'settle', data: { rideId: ride.id } });
+        },
+      ),
+    );
+  }
+}
 
 /**
  * @param {Context} context
@@ -36,16 +71,15 @@ const dependentRides = async (db, card) =>
  * @param {boolean} provesCard A ride that needs no hold yet gets one all the same, to show that the card works.
  */
 function moveRide(context, payer, ride, replacement, provesCard) {
-  const isUpcoming = isOpen(ride.status) && !awaitsItsEnding(ride);
-  if (paymentStatusOf(ride) === 'FAILED' || (isUpcoming && (provesCard || ride.payment.hold))) {
+  if (paymentStatusOf(ride) === 'FAILED' || (isUpcoming(ride) && (provesCard || ride.payment.hold))) {
     return editRide(context, payer, { id: ride.id }, { paymentMethodId: replacement.id });
   }
   // Nothing is held, or the hold is being captured; the replacement pays for whatever follows.
   return withRides(context, async ({ write, lockRide, save }) => {
     keepCard(write, replacement);
     const current = await lockRide(ride.id);
-    if (current?.paymentMethodId === ride.paymentMethodId)
-      await save(current, { ...current, ...cardFields(replacement) });
+    if (current?.payment.methodId === ride.payment.methodId)
+      await save(current, withCard(current, replacement));
   });
 }
 
@@ -64,9 +98,10 @@ async function moveRides(context, payer, card, replacement) {
   while (left.length > 0 && performance.now() < stopAt) {
     const isFirst = moved === 0;
     const results = await Promise.allSettled(
-      left
-        .splice(0, isFirst ? 1 : MOVED_AT_ONCE)
-        .map((ride) => moveRide(context, payer, ride, replacement, isFirst)),
+      left.splice(0, isFirst ? 1 : MOVED_AT_ONCE).map(async (ride) => {
+        if (isFirst) await tryOnOtherAccounts(context, payer, [ride, ...left], replacement);
+        return moveRide(context, payer, ride, replacement, isFirst);
+      }),
     );
     moved += results.filter(({ status }) => status === 'fulfilled').length;
     const failure = results.find((result) => result.status === 'rejected')?.reason;

@@ -1,37 +1,80 @@
 /** @import { Context } from '../../context.js' */
-/** @import { Database } from '../../platform/database/tables.js' */
 /** @import { Outage } from '../../platform/uptime.js' */
 /** @import { Ride } from '../rides/record.js' */
+/** @import { RideTransaction } from '../rides/store.js' */
 import { sql } from 'kysely';
 import { MIN_LEAD } from '../../../src/shared/rules/trip.js';
-import { sealed } from '../../platform/database/seal.js';
+import { isReconciled } from '../../platform/database/continuity.js';
 import { iso } from '../../platform/time.js';
 import { CATCH_UP, isCatchingUp } from '../../platform/uptime.js';
-import { deadlinesOf, nextDeadline } from '../rides/deadlines.js';
+import { inUtc, toStaff } from '../mail/staff.js';
+import { withReminders, withReviewDropped } from '../rides/bill/facts.js';
+import { nextDeadline, remindersDue, REVIEW_LIFE } from '../rides/deadlines.js';
+import { heardFrom } from '../rides/dispatchState.js';
+import { withRouteForgotten } from '../rides/itinerary.js';
 import { cancelled } from '../rides/lifecycle.js';
+import { remindedOfCard, withFailureAtDesk } from '../rides/payment.js';
+import { referenceOf } from '../rides/reference.js';
+import { warnedOfWaiting, withChangesFreeUntil } from '../rides/schedule.js';
 import { changeRide, withRides } from '../rides/store.js';
 import { findTrack } from '../tracking/positions.js';
 
 const BATCH = 100;
 
 /**
- * @param {Database} trx
+ * @param {Context} context
+ * @param {RideTransaction} transaction
  * @param {Ride} ride
- * @param {number} now
  * @returns {Promise<Ride>}
  */
-async function reviewed(trx, ride, now) {
+async function reviewed(context, { trx, jobs }, ride) {
+  const now = context.now();
   const deadline = nextDeadline(ride);
   if (!deadline || deadline.at > now) return ride;
-  if (deadline.to === 'remind') return { ...ride, remindedOfCard: true };
-  if (deadline.to === 'warnOfWaiting')
-    return { ...ride, warnedOfWaiting: deadlinesOf(ride).freeWaitingUntil };
-  if (deadline.to === 'forgetRoute') return { ...ride, route: ride.route && { ...ride.route, polyline: '' } };
-  // A position is word too, though it is not kept on the ride.
-  const seenAt = deadline.reason === 'NO_WORD' && (await findTrack(trx, ride.id))?.fixes?.believed.fix.at;
-  return seenAt && seenAt > ride.heardAt
-    ? { ...ride, heardAt: seenAt }
-    : cancelled(ride, deadline.reason, now);
+  const reference = referenceOf(ride.id);
+  /** @type {(subject: string, text: string) => void} */
+  const tellStaff = (subject, text) => void jobs.push(...toStaff(context, subject, [text]));
+
+  switch (deadline.to) {
+    case 'remindOfCard':
+      return remindedOfCard(ride);
+    case 'warnOfWaiting':
+      return warnedOfWaiting(ride);
+    case 'forgetRoute':
+      return withRouteForgotten(ride);
+    // Saving it is what queues the receipt.
+    case 'mailReceipt':
+      return ride;
+    case 'handCardToDesk':
+      tellStaff(
+        `Ride ${reference} has a chauffeur, and its card was declined`,
+        'The rider has been asked for another. The ride goes ahead unpaid unless you cancel it at the desk.',
+      );
+      return withFailureAtDesk(ride);
+    case 'remindDesk': {
+      const since = String(ride.bill.review?.since);
+      const endsAt = Date.parse(since) + REVIEW_LIFE;
+      if (now < endsAt) {
+        tellStaff(
+          `Extras or other charges on ride ${reference} wait for review`,
+          `Approve or correct them at the desk by ${inUtc(iso(endsAt))}, or they are dropped.`,
+        );
+      }
+      return withReminders(ride, remindersDue(since, now));
+    }
+    case 'dropReview':
+      tellStaff(
+        `Extras or other charges on ride ${reference} were dropped`,
+        'Nobody reviewed them in time, so they can no longer be charged.',
+      );
+      return withReviewDropped(ride);
+    case 'cancel': {
+      // A position is word too, though it is not kept on the ride.
+      const seenAt = deadline.reason === 'NO_WORD' && (await findTrack(trx, ride.id))?.fixes?.believed.fix.at;
+      const heard = seenAt ? heardFrom(ride, seenAt) : ride;
+      return heard === ride ? cancelled(ride, deadline.reason, now) : heard;
+    }
+  }
 }
 
 /**
@@ -43,15 +86,15 @@ async function reopenChanges(context, { from, backAt }) {
   const freeUntil = iso(backAt + CATCH_UP);
   const missed = await context.db
     .selectFrom('rides')
-    .select('id')
+    .select(['id', 'record'])
     .where('open', '=', sql.lit(true))
     .where('pickupAt', '>', iso(from + MIN_LEAD))
     .where('pickupAt', '<=', iso(backAt + MIN_LEAD))
-    .where(
-      sql`"record" ->> 'type' = 'PRE_ARRANGED' and coalesce("record" ->> 'freeUntil', '') collate "C" < ${freeUntil}`.$castTo(),
-    )
     .execute();
-  for (const { id } of missed) await changeRide(context, id, (ride) => ({ ...ride, freeUntil }));
+  /** @param {Ride} ride */
+  const reopened = (ride) => (ride.type === 'PRE_ARRANGED' ? withChangesFreeUntil(ride, freeUntil) : ride);
+  for (const { id, record } of missed)
+    if (reopened(record) !== record) await changeRide(context, id, reopened);
 }
 
 /**
@@ -67,15 +110,15 @@ export async function reviewDueRides(context) {
     .selectFrom('rides')
     .select('id')
     .where('dueAt', '<=', iso(context.now()))
-    .where(sealed)
+    .where(isReconciled)
     .orderBy('dueAt')
     .limit(BATCH)
     .execute();
   let failures = 0;
   for (const { id } of due) {
-    await withRides(context, async ({ trx, lockRide, save }) => {
-      const ride = await lockRide(id);
-      if (ride) await save(ride, await reviewed(trx, ride, context.now()));
+    await withRides(context, async (transaction) => {
+      const ride = await transaction.lockRide(id);
+      if (ride) await transaction.save(ride, await reviewed(context, transaction, ride));
     }).catch((error) => {
       failures += 1;
       context.log.error({ rideId: id, error }, 'deadline failed');

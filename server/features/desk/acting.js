@@ -3,21 +3,23 @@
 /** @import { Context } from '../../context.js' */
 /** @import { Database, Tables } from '../../platform/database/tables.js' */
 /** @import { Ride } from '../rides/record.js' */
-/** @import { Act, Field } from './acts.js' */
+/** @import { Act, Field } from './acts/act.js' */
 import { v7 as newId } from 'uuid';
 import { object } from 'yup';
 import { emailField } from '../../../src/shared/rules/inputs.js';
 import { idField, parse, UUID } from '../../platform/http/input.js';
 import { found, Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
+import { repayDebt } from '../account/debts.js';
 import { formOf } from '../pages/page.js';
+import { isInDoubt, readSnapshot } from '../payments/calls.js';
 import { questionsOf } from '../questions/questions.js';
 import { riderWithEmail } from '../riders/riders.js';
 import { mailJob } from '../rides/news.js';
 import { findRideAndRider, withRides } from '../rides/store.js';
-import { ACTS } from './acts.js';
+import { ACTS } from './acts/all.js';
 import { answerIn, messageOf, reasonIn, refusal } from './typed.js';
-import { summaryOf } from './words.js';
+import { money, summaryOf } from './words.js';
 
 /**
  * @typedef {Record<string, string | undefined>} Form
@@ -30,7 +32,7 @@ import { summaryOf } from './words.js';
  * @property {(Field & { isLong?: boolean })[]} fields
  * @property {object} [ride]
  * @property {string} [quote]
- * @property {() => { button: string, effect: string, amount?: number }} preview Refuses a form that will not do.
+ * @property {() => { button: string, effect: string, amount?: number, basis?: string }} preview Refuses a form that will not do.
  * @property {(record: Recorder) => Promise<unknown>} commit
  */
 
@@ -78,7 +80,10 @@ async function rideTask(context, request, form) {
     commit: (record) =>
       withRides(context, async ({ trx, jobs, lockRide, save }) => {
         const ride = found(await lockRide(id));
-        const { userId, fare } = ride;
+        const {
+          userId,
+          bill: { fare },
+        } = ride;
         const amount = Number(form.agreed) || 0;
         if (
           !(await record(trx, {
@@ -91,7 +96,13 @@ async function rideTask(context, request, form) {
         )
           return;
         const plan = planFor(ride);
-        if (plan.amount !== amount) throw overtaken();
+        if (plan.amount !== amount || (plan.basis ?? '') !== (form.basis ?? '')) throw overtaken();
+        if (act.needsGatewayAtRest && (await readSnapshot(trx, id)).calls.some(isInDoubt)) {
+          throw new Problem('VERSION_STALE', {
+            message:
+              'Nothing was done: a refund is with the gateway, and may yet reach the card. Look again in a few minutes',
+          });
+        }
         await save(ride, { ...plan.after, deskActs: ride.deskActs + 1 });
         if (plan.mail) jobs.push(mailJob(id, plan.mail));
       }),
@@ -147,6 +158,41 @@ async function answerTask({ db, jobs, now }, request, form) {
 
 /**
  * @param {Context} context
+ * @param {FastifyRequest} request
+ * @param {Form} form
+ * @returns {Promise<Task>}
+ */
+async function debtTask({ db, now }, request, form) {
+  const { id } = parse(ON_RIDE, request.params);
+  const debt = await db
+    .selectFrom('debts')
+    .select(['receiptNumber', 'amount', 'currency'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+  const gone = () =>
+    new Problem('VERSION_STALE', { message: 'Nothing was done: this has been repaid already' });
+  return {
+    title: 'Mark as repaid another way',
+    back: '/desk/audit',
+    fields: [REASON],
+    preview() {
+      if (!debt) throw gone();
+      reasonIn(form);
+      return {
+        button: `Record ${money(debt.amount, debt.currency)} as repaid`,
+        effect: `The refund on receipt ${debt.receiptNumber} leaves the desk, and gets its credit note. No money moves, and nobody is emailed.`,
+      };
+    },
+    commit: (record) =>
+      db.transaction().execute(async (trx) => {
+        const particulars = { reason: reasonIn(form), amount: debt?.amount, currency: debt?.currency };
+        if ((await record(trx, particulars)) && !(await repayDebt(trx, id, now()))) throw gone();
+      }),
+  };
+}
+
+/**
+ * @param {Context} context
  * @param {FastifyRequest} _request
  * @param {Form} form
  * @returns {Promise<Task>}
@@ -183,9 +229,10 @@ const inThreeSteps = (context, taskFor) => async (request, reply) => {
   const form = formOf(request);
   const task = await taskFor(context, request, form);
   const fields = task.fields.map((field) => ({ ...field, value: form[field.name] ?? field.value }));
-  const carried = Object.fromEntries(
-    ['seen', 'question'].flatMap((name) => (name in form ? [[name, form[name]]] : [])),
-  );
+  /** @param {string[]} names */
+  const given = (names) =>
+    Object.fromEntries(names.flatMap((name) => (name in form ? [[name, form[name]]] : [])));
+  const carried = given(['seen', 'question']);
   /** @param {object} [more] */
   const show = (more) =>
     reply.view('desk/views/act', { ...task, fields, carried, path: request.url.split('?')[0], ...more });
@@ -194,8 +241,11 @@ const inThreeSteps = (context, taskFor) => async (request, reply) => {
   const { confirmation: id = '' } = form;
   try {
     if (!UUID.test(id)) {
-      const { button, effect, amount = 0 } = task.preview();
-      return show({ confirm: { button, effect, fields: { confirmation: newId(), agreed: amount } } });
+      const { button, effect, amount = 0, basis = '' } = task.preview();
+      const typed = given(fields.map(({ name }) => name));
+      return show({
+        confirm: { button, effect, fields: { ...typed, confirmation: newId(), agreed: amount, basis } },
+      });
     }
     await task.commit(async (trx, particulars) => {
       const entry = { id, at: iso(context.now()), staff: request.staff, act: task.title, ...particulars };
@@ -222,7 +272,12 @@ const inThreeSteps = (context, taskFor) => async (request, reply) => {
  * @param {Context} context
  */
 export function actRoutes(desk, context) {
-  const tasks = { '/rides/:id/answer': answerTask, '/rides/:id/:act': rideTask, '/sign-in-limit': liftTask };
+  const tasks = {
+    '/rides/:id/answer': answerTask,
+    '/rides/:id/:act': rideTask,
+    '/debts/:id/repaid': debtTask,
+    '/sign-in-limit': liftTask,
+  };
   for (const [url, taskFor] of Object.entries(tasks)) {
     for (const method of ['GET', 'POST'])
       desk.route({ method, url, config: { desk: true }, handler: inThreeSteps(context, taskFor) });

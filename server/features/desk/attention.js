@@ -3,16 +3,17 @@
 /** @import { Service } from '../../platform/health.js' */
 /** @import { Concern } from '../rides/concerns.js' */
 /** @import { Ride } from '../rides/record.js' */
-/** @import { Matter } from '../watch/attention.js' */
+/** @import { Matter } from '../monitoring/attention.js' */
 import { sumOf } from '../../../src/shared/rules/money.js';
 import { isOpen } from '../../../src/shared/rules/status.js';
 import { SERVICES } from '../../platform/health.js';
 import { formOf } from '../pages/page.js';
 import { DIFFERENCES } from '../payments/reconcile.js';
-import { amountOwed } from '../rides/charge.js';
-import { chauffeurDueAt } from '../rides/deadlines.js';
+import { balanceOf, liveExtrasOf } from '../rides/bill/balance.js';
+import { chauffeurDueAt, hasChauffeur, REVIEW_LIFE } from '../rides/deadlines.js';
 import { referenceOf } from '../rides/reference.js';
-import { countMatters, ridesWith } from '../watch/attention.js';
+import { countMatters, ridesWith } from '../monitoring/attention.js';
+import { sum } from './acts/act.js';
 import { RIDE_ROW } from './find.js';
 import { money, summaryOf, time } from './words.js';
 
@@ -26,28 +27,52 @@ const HEADINGS = {
   STUCK: 'Stuck under way',
   PAYMENT_FAILED: 'Failed payments',
   REFUND_FAILED: 'Failed refunds',
+  DEBT: 'Failed refunds to deleted accounts',
   EXTRAS: 'Extras to review',
+  RESTORED: 'Charges held after a restore',
   QUESTION: "Riders' questions",
   DIFFERENCE: 'Differences from the ledger',
 };
 
+/** @param {Ride} ride */
+const droppedAt = ({ bill: { review }, schedule }) =>
+  review
+    ? `Unreviewed, the charge is dropped on ${time(Date.parse(review.since) + REVIEW_LIFE, schedule.timezone)}.`
+    : '';
+
 /** @type {Record<Concern, (ride: Ride) => string>} */
 export const EXPLANATIONS = {
-  UNACCEPTED: ({ acceptBy, pickupTimezone }) =>
-    `It will be cancelled at ${time(acceptBy, pickupTimezone)} unless dispatch accepts it.`,
+  UNACCEPTED: ({ schedule }) =>
+    `It will be cancelled at ${time(schedule.acceptBy, schedule.timezone)} unless dispatch accepts it.`,
   UNASSIGNED: (ride) =>
-    `It will be cancelled at ${time(chauffeurDueAt(ride), ride.pickupTimezone)} unless it has a verified chauffeur.`,
-  STUCK: ({ heardAt, pickupTimezone }) =>
-    `It should have ended. Dispatch's last event was at ${time(heardAt, pickupTimezone)}.`,
+    `It will be cancelled at ${time(chauffeurDueAt(ride), ride.schedule.timezone)} unless it has a verified chauffeur.`,
+  STUCK: ({ dispatch, schedule }) =>
+    `It should have ended. Dispatch's last event was at ${time(dispatch.heardAt, schedule.timezone)}.`,
   PAYMENT_FAILED(ride) {
-    const { payment, fare, status } = ride;
-    const amount = `${money(amountOwed(ride), fare.currency)} ${isOpen(status) ? 'could not be held' : 'is unpaid'}`;
+    const { payment, status } = ride;
+    const amount = `${sum(ride, balanceOf(ride).due)} ${isOpen(status) ? 'could not be held' : 'is unpaid'}`;
     if (payment.declines === 0) return `${amount}: the gateway keeps failing, and is still being tried.`;
-    return `${amount}: ${payment.needsAuthentication ? "the bank wants the rider's confirmation" : 'the card was declined'}. The rider has been asked.`;
+    const why = payment.needsAuthentication
+      ? "the bank wants the rider's confirmation"
+      : 'the card was declined';
+    const next =
+      isOpen(status) && hasChauffeur(ride)
+        ? ' It has a chauffeur, so it goes ahead unless you cancel it.'
+        : '';
+    return `${amount}: ${why}. The rider has been asked.${next}`;
   },
-  REFUND_FAILED: () => 'The gateway does not take a refund. Its calls say why.',
-  EXTRAS: ({ extrasInReview, fare }) =>
-    `Extras of ${money(sumOf(Object.values(extrasInReview ?? {})), fare.currency)} on a fare of ${money(fare.total, fare.currency)} need your approval before they are charged.`,
+  REFUND_FAILED: (ride) =>
+    `The gateway does not take a refund of ${sum(ride, balanceOf(ride).refundPending)}. Its calls say why.`,
+  EXTRAS(ride) {
+    const waiting = liveExtrasOf(ride).filter(({ isInReview }) => isInReview);
+    const claimed = sum(ride, sumOf(waiting.map(({ claim }) => ({ amount: claim }))));
+    const why = waiting.some(({ kind }) => ride.bill.desk[kind])
+      ? "are above the desk's figure, and"
+      : `on a fare of ${sum(ride, ride.bill.fare.total)}`;
+    return `Extras of ${claimed} ${why} need your approval before they are charged. ${droppedAt(ride)}`;
+  },
+  RESTORED: (ride) =>
+    `It had ended when the database was restored, so ${sum(ride, balanceOf(ride).heldBack)} more may have been waived or corrected. It needs your approval. ${droppedAt(ride)}`,
 };
 
 /**
@@ -55,7 +80,7 @@ export const EXPLANATIONS = {
  * @param {Context} context
  * @param {Matter} matter
  * @param {number} limit
- * @returns {Promise<{ rides?: object[], notes?: { text: string, rideId?: string | null }[] }>}
+ * @returns {Promise<{ rides?: object[], notes?: { text: string, link?: string }[] }>}
  */
 async function itemsOf(context, matter, limit) {
   const { db } = context;
@@ -83,8 +108,22 @@ async function itemsOf(context, matter, limit) {
       notes: rows.map(({ rideId, kind }) =>
         kind === 'NO_RIDE'
           ? { text: `Order ${rideId}: ${DIFFERENCES[kind]}.` }
-          : { rideId, text: `${referenceOf(rideId)}: ${DIFFERENCES[kind]}.` },
+          : { link: `/desk/rides/${rideId}`, text: `${referenceOf(rideId)}: ${DIFFERENCES[kind]}.` },
       ),
+    };
+  }
+  if (matter === 'DEBT') {
+    const rows = await db
+      .selectFrom('debts')
+      .select(['id', 'receiptNumber', 'amount', 'currency', 'saleIds'])
+      .orderBy('since')
+      .limit(limit)
+      .execute();
+    return {
+      notes: rows.map(({ id, receiptNumber, amount, currency, saleIds }) => ({
+        link: `/desk/debts/${id}/repaid`,
+        text: `${money(amount, currency)} is still owed on receipt ${receiptNumber}, whose rider has been erased. Look at ${saleIds.join(' and ')} in Braintree's panel, repay it, and record that here.`,
+      })),
     };
   }
   if (matter === 'QUESTION') {

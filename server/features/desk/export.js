@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { Readable } from 'node:stream';
 import { wallClockAt } from '../../../src/shared/rules/localTime.js';
 import { toDecimal } from '../../../src/shared/rules/money.js';
-import { SPREADSHEET } from '../../platform/csv.js';
+import { amountCell, SPREADSHEET } from '../../platform/csv.js';
 import { iso } from '../../platform/time.js';
 import { formOf } from '../pages/page.js';
 import { fullNameOf } from '../riders/riders.js';
@@ -14,7 +14,10 @@ import { referenceOf } from '../rides/reference.js';
 import { dayIn, endOf, startOf } from './days.js';
 import { refusal } from './typed.js';
 
-/** @typedef {{ from: string, to: string, zone: string, currency?: string }} Period Both days count. */
+/**
+ * @typedef {{ from: string, to: string, zone: string, currency?: string, hasEveryDocument?: boolean }} Period
+ *   Both days count. With every document, it has their numbers, and also those whose money is not in the gateway's ledger.
+ */
 
 const BATCH = 500;
 const HEADER = [
@@ -37,11 +40,12 @@ const HEADER = [
  * @param {Database} db
  * @param {Period} period
  */
-const entriesIn = (db, { from, to, zone, currency }) =>
+const entriesIn = (db, { from, to, zone, currency, hasEveryDocument }) =>
   db
     .selectFrom('entries')
     .where('at', '>=', startOf(from, zone))
     .where('at', '<', endOf(to, zone))
+    .$if(!hasEveryDocument, (query) => query.where('isInLedger', '=', true))
     .$if(currency !== undefined, (query) => query.where('currency', '=', String(currency)));
 
 /**
@@ -51,7 +55,10 @@ const entriesIn = (db, { from, to, zone, currency }) =>
  */
 async function* csvOf(db, period) {
   // The mark tells a spreadsheet that the file is UTF-8.
-  yield stringify([HEADER], { ...SPREADSHEET, bom: true });
+  yield stringify([[...(period.hasEveryDocument ? ['number', 'cites'] : []), ...HEADER]], {
+    ...SPREADSHEET,
+    bom: true,
+  });
   for (let [at, id] = [iso(0), '']; ;) {
     const page = entriesIn(db, period)
       .select([
@@ -66,6 +73,9 @@ async function* csvOf(db, period) {
         'gratuity',
         'taxesFees',
         'tax',
+        'number',
+        'cites',
+        'isInLedger',
       ])
       .where(({ eb, refTuple, tuple }) => eb(refTuple('at', 'transactionId'), '>', tuple(at, id)))
       .orderBy('at')
@@ -77,16 +87,17 @@ async function* csvOf(db, period) {
       .select(['guest', 'firstName', 'lastName'])
       .execute();
     const records = rows.map((row) => [
+      ...(period.hasEveryDocument ? [row.number, row.cites] : []),
       wallClockAt(row.at, period.zone).replace('T', ' '),
       row.currency,
       row.market,
       row.rideId && referenceOf(row.rideId),
       row.receiptNumber,
-      row.transactionId,
+      row.isInLedger ? row.transactionId : null,
       fullNameOf(row),
       row.guest,
       ...[row.sale, row.gratuity, row.taxesFees, row.tax, row.refund].map((amount) =>
-        amount === null ? '' : toDecimal(amount, row.currency),
+        amount === null ? '' : amountCell(toDecimal(amount, row.currency)),
       ),
     ]);
     yield stringify(records, SPREADSHEET);
@@ -147,13 +158,18 @@ export function exportRoutes(desk, { db, markets, now }) {
     });
   });
 
-  desk.get('/export.csv', forStaff, (request, reply) => {
-    const { period, problem } = periodIn(formOf(request));
-    if (problem) throw refusal(problem);
-    const name = ['sales', period.currency, period.from, period.to].filter(Boolean).join('_');
-    return reply
-      .type('text/csv; charset=utf-8')
-      .header('content-disposition', `attachment; filename="${name}.csv"`)
-      .send(Readable.from(csvOf(db, period), { objectMode: false }));
-  });
+  for (const [path, title, hasEveryDocument] of /** @type {const} */ ([
+    ['/export.csv', 'sales', false],
+    ['/documents.csv', 'documents', true],
+  ])) {
+    desk.get(path, forStaff, (request, reply) => {
+      const { period, problem } = periodIn(formOf(request));
+      if (problem) throw refusal(problem);
+      const name = [title, period.currency, period.from, period.to].filter(Boolean).join('_');
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', `attachment; filename="${name}.csv"`)
+        .send(Readable.from(csvOf(db, { ...period, hasEveryDocument }), { objectMode: false }));
+    });
+  }
 }

@@ -9,6 +9,7 @@ import { idField, parse } from '../../platform/http/input.js';
 import { found } from '../../platform/problem.js';
 import { formOf } from '../pages/page.js';
 import { selectRider } from '../riders/riders.js';
+import { documentNumberIn } from '../rides/bill/documents.js';
 import { tailOf } from '../rides/reference.js';
 import { dayIn, endOf, startOf } from './days.js';
 import { summaryOf } from './words.js';
@@ -33,6 +34,13 @@ function meaningsOf(typed) {
   const address = /[^\s<:]+@[^\s>]+/.exec(tidyAscii(typed))?.[0];
   if (address) return { riders: sql`"email" = ${emailField.cast(address, { assert: false })}`, rides: [] };
 
+  const number = documentNumberIn(typed);
+  if (number)
+    return {
+      riders: sql`false`,
+      rides: [sql`"rides"."id" = (select "rideId" from "entries" where "number" = ${number} limit 1)`],
+    };
+
   const tail = tailOf(typed);
   /** @type {Condition[]} */
   const byReference = tail ? [sql`right("rides"."id"::text, 10) = ${tail}`] : [];
@@ -46,7 +54,7 @@ function meaningsOf(typed) {
       sql`right(${phone}, 7) = ${digits.slice(-PHONE_TAIL)} and ${phone} like ${`%${digits}`}`;
     return {
       riders: endsSo(sql`"phoneE164"`),
-      rides: [...byReference, sql`"guest" is not null and ${endsSo(sql`"record" ->> 'passengerPhone'`)}`],
+      rides: [...byReference, sql`"guest" is not null and ${endsSo(sql`"guestPhone"`)}`],
     };
   }
   // Each word may be the start of one. The vector's own text quotes its words as a query needs them.

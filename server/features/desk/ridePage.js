@@ -6,25 +6,26 @@ import { found } from '../../platform/problem.js';
 import { messagesOf } from '../messages/thread.js';
 import { formOf } from '../pages/page.js';
 import { questionsOf } from '../questions/questions.js';
-import { amountPaid, refundPending } from '../rides/charge.js';
+import { balanceOf, liveExtrasOf } from '../rides/bill/balance.js';
 import { concernsOf } from '../rides/concerns.js';
 import { isRefundRefused } from '../rides/plan.js';
 import { findRideAndRider } from '../rides/store.js';
 import { reservationOf } from '../rides/view.js';
-import { ACTS } from './acts.js';
+import { sum } from './acts/act.js';
+import { ACTS } from './acts/all.js';
 import { EXPLANATIONS } from './attention.js';
 import { auditRecords } from './audit.js';
-import { money } from './words.js';
 
 /** A ride that has failed for days has a call a minute. */
 const MOST_CALLS = 1000;
 
 /** @param {Ride} ride */
 function refundNews(ride) {
-  if (refundPending(ride) === 0) return null;
-  const lead = `A refund of ${money(refundPending(ride), ride.fare.currency)}`;
+  const { refundPending } = balanceOf(ride);
+  if (refundPending === 0) return null;
+  const lead = `A refund of ${sum(ride, refundPending)}`;
   if (isRefundRefused(ride)) return `${lead} was refused by the gateway. Repay the rider another way.`;
-  return ride.payment.promised?.waitsOn === 'unsettled'
+  return ride.payment.refundWait?.failures === 0
     ? `${lead} is waiting for settlement of the charge, usually overnight. It then goes by itself.`
     : `${lead} is on its way. If the charge has not settled, it waits for settlement.`;
 }
@@ -52,8 +53,8 @@ export function ridePageRoutes(desk, { db, now }) {
     return reply.view('desk/views/ride', {
       ride: reservationOf(record),
       rider,
-      paid: amountPaid(record),
-      extrasInReview: Object.entries(record.extrasInReview ?? {}),
+      paid: balanceOf(record).paid,
+      claims: liveExtrasOf(record).filter(({ claim, amount }) => claim > amount),
       done: audit.find((entry) => entry.id === formOf(request).done),
       concerns: concernsOf(record)
         .filter(({ at }) => at <= now())

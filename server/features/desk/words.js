@@ -3,8 +3,9 @@
 import { wallClockAt } from '../../../src/shared/rules/localTime.js';
 import { formatMoney, zoneName } from '../../../src/shared/text/format.js';
 import { builtOnce, localeFor } from '../../../src/shared/text/locale.js';
+import { documentFacts } from '../../../src/shared/text/receiptOf.js';
 import { fullNameOf } from '../riders/riders.js';
-import { chargeOf } from '../rides/charge.js';
+import { chargeOf } from '../rides/bill/charge.js';
 import { referenceOf } from '../rides/reference.js';
 
 /** @typedef {{ record: Ride, firstName: string | null, lastName: string | null, email: string }} RideRow */
@@ -41,7 +42,7 @@ export const nameOf = (rider) => fullNameOf(rider) || rider.email;
  * "BA178, landed"
  * @param {Ride} ride
  */
-const flightOf = ({ flightNumber, followed }) =>
+const flightOf = ({ details: { flightNumber }, schedule: { followed } }) =>
   [flightNumber, followed?.flight.state.toLowerCase()].filter(Boolean).join(', ');
 
 /**
@@ -55,11 +56,11 @@ export function summaryOf(row, note) {
   return {
     id: ride.id,
     reference: referenceOf(ride.id),
-    when: `${time(ride.pickupAt, ride.pickupTimezone)}, ${nameOfZone(ride.pickupTimezone)}`,
-    who: ride.passengerName ? `${ride.passengerName}, booked by ${nameOf(row)}` : nameOf(row),
+    when: `${time(ride.schedule.pickupAt, ride.schedule.timezone)}, ${nameOfZone(ride.schedule.timezone)}`,
+    who: ride.details.passengerName ? `${ride.details.passengerName}, booked by ${nameOf(row)}` : nameOf(row),
     flight: flightOf(ride),
-    from: ride.pickup.address,
-    to: ride.dropoff.address,
+    from: ride.itinerary.pickup.address,
+    to: ride.itinerary.dropoff.address,
     status: nameOfStatus(ride.status),
     total: money(total, currency),
     note,
@@ -72,5 +73,6 @@ export const HELPERS = {
   time,
   nameOf,
   referenceOf,
+  documentFacts: documentFacts.bind(null, ENGLISH),
   zoneName: nameOfZone,
 };

@@ -6,20 +6,18 @@
 import { MINUTE } from '../../../src/shared/rules/limits.js';
 import { canMove, JOURNEY } from '../../../src/shared/rules/status.js';
 import { iso } from '../../platform/time.js';
+import { withFee } from '../rides/bill/facts.js';
 import { awaitsEta, noShowFee } from '../rides/deadlines.js';
+import { heardFrom, withBoarding, withFirstEta, withRelay, withStage } from '../rides/dispatchState.js';
 import { cancelled, movedTo } from '../rides/lifecycle.js';
 import { withExtras } from './extras.js';
-import { isStage, withAssignment, withPickupTime, withStage } from './replanning.js';
+import { isStage, withAssignment, withPickupTime } from './replanning.js';
 
-/**
- * @param {Ride} ride
- * @param {DispatchEvent} event
- * @returns {Ride}
- */
-function withRelay(ride, { relay, sequence }) {
-  if (!relay || sequence <= ride.relay.sequence) return ride;
-  return { ...ride, relay: { phone: relay.phone ?? null, takesMessages: relay.messages === true, sequence } };
-}
+/** @type {(ride: Ride, event: DispatchEvent) => Ride} */
+const withStatedRelay = (ride, { relay, sequence }) =>
+  relay
+    ? withRelay(ride, { phone: relay.phone ?? null, takesMessages: relay.messages === true, sequence })
+    : ride;
 
 /**
  * @param {Ride} before
@@ -30,30 +28,20 @@ function withRelay(ride, { relay, sequence }) {
  */
 function withStatus(before, status, { sequence, cancelNote }, at) {
   // Word of a chauffeur who has since been taken off the ride.
-  if (!status || (isStage(status) && sequence < (before.takenBack?.sequence ?? 0))) return before;
+  if (!status || (isStage(status) && sequence < (before.dispatch.takenBack?.sequence ?? 0))) return before;
   const ride = isStage(status) ? withStage(before, status, { sequence, at: iso(at) }) : before;
   if (canMove(ride.status, status)) {
     if (status === 'CANCELLED') return { ...cancelled(ride, 'DISPATCH', at), cancelNote: cancelNote || null };
     const moved = movedTo(ride, status, at);
-    return status === 'NO_SHOW' ? { ...moved, cancelFee: noShowFee(ride, at) } : moved;
+    return status === 'NO_SHOW' ? withFee(moved, noShowFee(ride, at)) : moved;
   }
   const fillsGap = JOURNEY.includes(status) && !ride.timeline[status];
   return fillsGap ? { ...ride, timeline: { ...ride.timeline, [status]: iso(at) } } : ride;
 }
 
-/**
- * @param {Ride} ride
- * @param {DispatchEvent} event
- * @param {number} at
- * @returns {Ride}
- */
-function withWord(ride, { status, sequence }, at) {
-  const boarded =
-    status === 'ON_BOARD' && sequence < (ride.boardedSequence ?? Infinity)
-      ? { ...ride, boardedSequence: sequence }
-      : ride;
-  return at > Date.parse(ride.heardAt) ? { ...boarded, heardAt: iso(at) } : boarded;
-}
+/** @type {(ride: Ride, event: DispatchEvent, at: number) => Ride} */
+const withWord = (ride, { status, sequence }, at) =>
+  heardFrom(status === 'ON_BOARD' ? withBoarding(ride, sequence) : ride, iso(at));
 
 /**
  * @param {DispatchEvent} event
@@ -71,11 +59,12 @@ export function applyEvent(ride, event, terms) {
   if (!JOURNEY.includes(ride.status)) return ride;
   const { now } = terms;
   const at = Math.max(timeOf(event, now), Date.parse(ride.createdAt));
-  const planned = withPickupTime(withRelay(withAssignment(ride, event, now), event), event, now);
+  const planned = withPickupTime(withStatedRelay(withAssignment(ride, event, now), event), event, now);
   const detailed = withWord(withExtras(planned, event, terms), event, at);
   const assigned = event.assignment ? withStatus(detailed, 'ASSIGNED', event, at) : detailed;
   const moved = withStatus(assigned, event.status, event, at);
   const minutes = event.position?.etaMinutes;
-  const isFirstEta = minutes != null && event.sequence >= moved.assignmentSequence && awaitsEta(moved, now);
-  return isFirstEta ? { ...moved, firstEta: iso(at + Math.round(minutes * MINUTE)) } : moved;
+  const isFirstEta =
+    minutes != null && event.sequence >= moved.dispatch.assignmentSequence && awaitsEta(moved, now);
+  return isFirstEta ? withFirstEta(moved, iso(at + Math.round(minutes * MINUTE))) : moved;
 }

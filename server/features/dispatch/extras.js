@@ -1,38 +1,31 @@
-/** @import { Extras, Ride } from '../rides/record.js' */
+/** @import { Ride } from '../rides/record.js' */
 /** @import { DispatchEvent } from './schema.js' */
 import { fromDecimal, sumOf } from '../../../src/shared/rules/money.js';
 import { Problem } from '../../platform/problem.js';
-import { EXTRA_KINDS } from '../rides/charge.js';
-
-/** @param {Extras} extras */
-const totalOf = (extras) => sumOf(Object.values(extras));
+import { extrasOf } from '../rides/bill/extras.js';
+import { withClaim } from '../rides/bill/facts.js';
 
 /**
- * Extras that come to more than the limit wait for the desk or a correction. What was accepted before
- * stays charged meanwhile, and what is lowered is lowered at once.
  * @param {Ride} ride
  * @param {DispatchEvent} event
  * @param {{ extrasOpenSince: number, extrasLimit?: number }} terms The limit is in whole units; by default, the ride's total.
  * @returns {Ride}
  */
 export function withExtras(ride, { extras = [], sequence }, { extrasOpenSince, extrasLimit }) {
-  const known = ride.extrasInReview ?? ride.extras;
-  const news = EXTRA_KINDS.filter(
-    (kind) => extras.some((extra) => extra.kind === kind) && sequence > (known[kind]?.sequence ?? 0),
+  if (extras.length === 0) return ride;
+  const { fare } = ride.bill;
+  const amounts = Object.fromEntries(
+    extras.map(({ kind }) => [kind, sumOf(extras.filter((extra) => extra.kind === kind))]),
   );
-  if (news.length === 0) return ride;
+  const limit = extrasLimit === undefined ? fare.total : fromDecimal(extrasLimit, fare.currency);
+  const claimed = withClaim(ride, { sequence, amounts, limit });
+  if (ride.closedAt === null || Date.parse(ride.closedAt) >= extrasOpenSince) return claimed;
 
-  const isLate = Date.parse(ride.timeline.COMPLETED ?? '') < extrasOpenSince;
-  const [stated, lowered] = [{ ...known }, { ...ride.extras }];
-  for (const kind of news) {
-    const amount = sumOf(extras.filter((extra) => extra.kind === kind));
-    // A correction in the rider's favour is never too late.
-    if (isLate && amount > (known[kind]?.amount ?? 0)) throw new Problem('EXTRAS_TOO_LATE');
-    stated[kind] = { amount, sequence };
-    if (amount < (lowered[kind]?.amount ?? 0)) lowered[kind] = stated[kind];
-  }
-  const limit = extrasLimit === undefined ? ride.fare.total : fromDecimal(extrasLimit, ride.fare.currency);
-  return totalOf(stated) > Math.max(limit, totalOf(ride.extras))
-    ? { ...ride, extras: lowered, extrasInReview: stated }
-    : { ...ride, extras: stated, extrasInReview: null };
+  // A correction in the rider's favour is never too late.
+  const known = extrasOf(ride.bill);
+  const isRaised = extrasOf(claimed.bill).some(
+    ({ kind, claim }) => claim > (known.find((extra) => extra.kind === kind)?.claim ?? 0),
+  );
+  if (isRaised) throw new Problem('EXTRAS_TOO_LATE');
+  return claimed;
 }

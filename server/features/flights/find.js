@@ -1,7 +1,7 @@
 // Finds the flight that a rider means.
-/** @import { Flight } from '../../../src/shared/rules/types.js' */
+/** @import { Flight, Point } from '../../../src/shared/rules/types.js' */
 /** @import { Context } from '../../context.js' */
-/** @import { Ride } from '../rides/record.js' */
+/** @import { Schedule } from '../rides/record.js' */
 /** @import { FlightKey, FlightRow } from './store.js' */
 import { airportAt } from '../../../src/shared/rules/airports.js';
 import { DAY, HOUR, MINUTE, SECOND } from '../../../src/shared/rules/limits.js';
@@ -14,7 +14,7 @@ import { isStale } from './pace.js';
 import { inTurn, refresh } from './refresh.js';
 import { noonOf, rowOf } from './store.js';
 
-/** @typedef {Pick<Ride, 'flightNumber' | 'pickup' | 'pickupAt' | 'pickupTimezone'>} Pickup */
+/** @typedef {{ flightNumber: string | null, pickup: Point, pickupAt: string, pickupTimezone: string }} Pickup */
 
 /** After this a booking goes on without its flight, which a job then finds. */
 const BOOKING_WAITS = 2 * SECOND;
@@ -94,7 +94,7 @@ export async function rowForPickup(
  * @param {Context} context
  * @param {Pickup & { userId: string }} ride
  * @param {number | null} [minutesAfterLanding]
- * @returns {Promise<Pick<Ride, 'flightId' | 'followed'>>}
+ * @returns {Promise<Pick<Schedule, 'flightId' | 'followed'>>}
  */
 export async function flightFields(context, ride, minutesAfterLanding) {
   if (!context.aeroApi || !ride.flightNumber) return NO_FLIGHT;

@@ -5,8 +5,9 @@
 import { airportAt, placeAtAirport, terminalNamed } from '../../../src/shared/rules/airports.js';
 import { HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
 import { iso } from '../../platform/time.js';
-import { meetingAt } from '../rides/kerb.js';
-import { withMoveTold, withPickupAt } from '../rides/moves.js';
+import { metAt } from '../rides/itinerary.js';
+import { meetingAt } from '../rides/meeting.js';
+import { waitingNoEarlierThan, withArrival, withMoveTold, withPickupAt } from '../rides/schedule.js';
 
 const WORTH_TELLING = 10 * MINUTE;
 
@@ -46,12 +47,13 @@ export function startFollowing(flight, pickupAt, minutesAfterLanding) {
  */
 function withLanding(ride, followed, now) {
   const { arrivalAt } = followed.flight;
-  const soonest = Math.min(Math.ceil(now / MINUTE) * MINUTE, Date.parse(ride.pickupAt));
+  const { schedule } = ride;
+  const soonest = Math.min(Math.ceil(now / MINUTE) * MINUTE, Date.parse(schedule.pickupAt));
   const pickupAt = iso(Math.max(Date.parse(arrivalAt) + followed.gap, soonest));
-  const timed = pickupAt === ride.pickupAt ? ride : withPickupAt(ride, pickupAt, now);
-  const moved = arrivalAt > timed.waitsFrom ? { ...timed, waitsFrom: arrivalAt } : timed;
-  return Math.abs(Date.parse(pickupAt) - Date.parse(ride.toldPickupAt)) >= WORTH_TELLING
-    ? { ...withMoveTold(moved), followed: { ...followed, movedAt: iso(now) } }
+  const timed = pickupAt === schedule.pickupAt ? ride : withPickupAt(ride, pickupAt, now);
+  const moved = waitingNoEarlierThan(timed, arrivalAt);
+  return Math.abs(Date.parse(pickupAt) - Date.parse(schedule.toldPickupAt)) >= WORTH_TELLING
+    ? withArrival(withMoveTold(moved), { followed: { ...followed, movedAt: iso(now) } })
     : moved;
 }
 
@@ -63,14 +65,14 @@ function withLanding(ride, followed, now) {
  * @returns {Ride}
  */
 function withTerminal(ride, code, former, markets) {
-  const airport = airportAt(markets, ride.pickup);
+  const airport = airportAt(markets, ride.itinerary.pickup);
   if (!airport || code === null || code === former) return ride;
   const terminal = terminalNamed(airport, code);
   // A terminal that the markets file lacks overrules only one that the flight had named.
   if (!terminal && former === null) return ride;
   const meeting = meetingAt(airport, terminal);
-  if (meeting.terminal === (ride.meeting?.terminal ?? null)) return ride;
-  return { ...ride, meeting, pickup: placeAtAirport(ride.pickup, airport, terminal) };
+  if (meeting.terminal === (ride.itinerary.meeting?.terminal ?? null)) return ride;
+  return metAt(ride, meeting, placeAtAirport(ride.itinerary.pickup, airport, terminal));
 }
 
 /**
@@ -81,18 +83,16 @@ function withTerminal(ride, code, former, markets) {
  * @returns {Ride}
  */
 export function withFlight(ride, flight, { markets, now }) {
-  const known = ride.followed ?? startFollowing(flight, ride.pickupAt);
+  const known = ride.schedule.followed ?? startFollowing(flight, ride.schedule.pickupAt);
   const followed = { ...known, flight, freeToCancel: known.freeToCancel || isDisrupted(flight) };
-  const informed = { ...ride, followed };
+  const informed = withArrival(ride, { followed });
   const after = isDisrupted(flight)
     ? informed
     : withTerminal(
         withLanding(informed, followed, now),
         flight.terminal,
-        ride.followed?.flight.terminal ?? null,
+        ride.schedule.followed?.flight.terminal ?? null,
         markets,
       );
-  if (JSON.stringify(after) === JSON.stringify(ride)) return ride;
-  const isNews = flight.state !== ride.followed?.flight.state || after.meeting !== ride.meeting;
-  return isNews ? { ...after, dispatchSequence: ride.dispatchSequence + 1 } : after;
+  return JSON.stringify(after) === JSON.stringify(ride) ? ride : after;
 }

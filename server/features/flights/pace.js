@@ -3,7 +3,7 @@
 /** @import { FlightRow } from './store.js' */
 import { DAY, HOUR, MINUTE, SECOND } from '../../../src/shared/rules/limits.js';
 
-/** @typedef {Pick<FlightRow, 'calls' | 'failures' | 'triedAt' | 'expectedAt' | 'isStirred' | 'isAtGate'>} Paced */
+/** @typedef {Pick<FlightRow, 'calls' | 'failures' | 'triedAt' | 'expectedAt' | 'hasNews' | 'isAtGate'>} Paced */
 
 export const MOST_CALLS = 30;
 const NEAR = 3 * HOUR;
@@ -27,11 +27,11 @@ const retryPause = (failures) =>
  * @param {Paced} flight
  * @param {number} wanted
  */
-function withinBudget({ calls, expectedAt, isStirred, isAtGate }, wanted) {
+function withinBudget({ calls, expectedAt, hasNews, isAtGate }, wanted) {
   const [left, landing] = [MOST_CALLS - calls, Date.parse(expectedAt)];
   if (isAtGate || left <= KEPT.forAlert) return Infinity;
   if (left <= KEPT.forLanding) return Math.max(wanted, landing);
-  return left <= (isStirred ? KEPT.forNearFromAlerts : KEPT.forNear)
+  return left <= (hasNews ? KEPT.forNearFromAlerts : KEPT.forNear)
     ? Math.max(wanted, landing - NEAR)
     : wanted;
 }
@@ -41,7 +41,7 @@ function withinBudget({ calls, expectedAt, isStirred, isAtGate }, wanted) {
  * @param {Paced} flight
  */
 export function nextReadAt(flight) {
-  if (flight.triedAt === null || flight.isStirred) return withinBudget(flight, 0);
+  if (flight.triedAt === null || flight.hasNews) return withinBudget(flight, 0);
   const [tried, landing] = [Date.parse(flight.triedAt), Date.parse(flight.expectedAt)];
   const checkpoint = CHECKPOINTS.map((before) => landing - before).find((at) => at >= tried + LEAST_PAUSE);
   if (checkpoint === undefined) return Infinity;

@@ -118,7 +118,7 @@ export async function refresh(context, row) {
   const call = callsFor(context, id);
   // Noted as a failure until it succeeds. An alert that comes meanwhile stirs it again.
   await updateFlight(context.db, id)
-    .set({ triedAt: iso(context.now()), isStirred: false, failures: row.failures + 1 })
+    .set({ triedAt: iso(context.now()), hasNews: false, failures: row.failures + 1 })
     .execute();
   const reading = await askAbout(row, call, context.now());
   const news = await learnt(row, reading, call);

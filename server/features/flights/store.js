@@ -23,7 +23,7 @@ import { instantsAt } from '../../../src/shared/rules/localTime.js';
  * @property {string | null} alertId
  * @property {Generated<number>} alertTries
  * @property {Generated<boolean>} isAtGate
- * @property {Generated<boolean>} isStirred There is word of a change since the last reading.
+ * @property {Generated<boolean>} hasNews There is word of a change since the last reading.
  * @property {Generated<number>} calls
  * @property {Generated<number>} failures Readings in a row that have not succeeded.
  * @property {string | null} triedAt
@@ -35,7 +35,7 @@ import { instantsAt } from '../../../src/shared/rules/localTime.js';
 
 const COLUMNS = /** @type {(keyof FlightRow)[]} */ (
   `id airport day timezone number aliases facts miss expectedAt trackingId hintedId alertId alertTries isAtGate
-   isStirred calls failures triedAt dueAt`.split(/\s+/)
+   hasNews calls failures triedAt dueAt`.split(/\s+/)
 );
 
 /** @param {Pick<FlightKey, 'day' | 'timezone'>} key */

@@ -36,7 +36,7 @@ export async function queueDueFlights({ aeroApi, db, jobs, now }) {
  */
 export const noteAlert = ({ db, now }, id, trackingId) =>
   updateFlight(db, id)
-    .set({ isStirred: true, dueAt: iso(now()), hintedId: trackingId })
+    .set({ hasNews: true, dueAt: iso(now()), hintedId: trackingId })
     .where(sql`coalesce("trackingId" = ${trackingId}, true)`.$castTo())
     .execute();
 
@@ -76,7 +76,7 @@ async function addAlert(context, row) {
     (row.alertTries === 0 ? await call((aeroApi) => aeroApi.setAlertEndpoint(target)).then(add) : null);
   // What changed between the last reading and now brought no alert.
   if (alertId)
-    await updateFlight(context.db, row.id).set({ alertId, alertTries: 0, isStirred: true }).execute();
+    await updateFlight(context.db, row.id).set({ alertId, alertTries: 0, hasNews: true }).execute();
 }
 
 /**

@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { i18n } from '../../../src/shared/text/i18n.js';
 
 /**
- * @typedef {{ label: string, value: string }} Fact
+ * @typedef {import('../../../src/shared/text/receiptOf.js').Fact} Fact
  * @typedef {{ title?: string, facts: Fact[], total?: Fact, note?: string | null }} Section
  *
  * @typedef {object} Content
@@ -24,7 +24,9 @@ const isFilled = ({ facts }) => facts.length > 0;
 /** @param {Pick<Content, 'language'> & Partial<Content>} content */
 export function textOf({ language, paragraphs = [], sections = [], footer = [] }) {
   /** @param {Fact} [fact] */
-  const lineOf = (fact) => fact && i18n.getFixedT(language)('mail.fact', { replace: fact });
+  const lineOf = (fact) =>
+    fact &&
+    i18n.getFixedT(language)('mail.fact', { replace: fact }) + (fact.detail ? `\n${fact.detail}` : '');
   const tables = sections
     .filter(isFilled)
     .map(({ title, facts, total, note }) =>

@@ -17,7 +17,7 @@ const REFUSALS = [400, 410, 413, 422];
  */
 async function send({ db, dispatch, now }, rideId, { id, text, at }) {
   const ride = await findRide(db, rideId);
-  if (!ride?.relay.takesMessages || now() > Date.parse(at) + GIVE_UP_AFTER) return 'FAILED';
+  if (!ride?.dispatch.relay.takesMessages || now() > Date.parse(at) + GIVE_UP_AFTER) return 'FAILED';
   try {
     // It has no sequence, so that it can never pass for the ride's latest state.
     await dispatch.send(`${rideId}_${id}`, {

@@ -93,7 +93,7 @@ export async function takeFromRider(context, { rideId, userId }, { id, text }) {
   // A repeat is answered whatever has closed or run out since.
   const repeated = await messagesOf(db, rideId).where('id', '=', id).executeTakeFirst();
   if (repeated) return repeated;
-  if (!ride.relay.takesMessages) throw new Problem('MESSAGES_UNAVAILABLE');
+  if (!ride.dispatch.relay.takesMessages) throw new Problem('MESSAGES_UNAVAILABLE');
   if (!(await isThreadOpen(context, ride))) throw new Problem('THREAD_CLOSED');
   await limits.spend('messagesPerRider', userId);
   return append(context, rideId, { id, from: 'RIDER', text, at: iso(now()), state: 'SENDING' });

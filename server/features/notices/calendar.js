@@ -22,7 +22,7 @@ const SHORTEST = 15 * MINUTE;
 export function calendarOf(locale, ride, { organizer, attendee, description }) {
   const isGone = ride.status === 'CANCELLED' || ride.type === 'ON_DEMAND';
   const method = isGone ? ICalCalendarMethod.CANCEL : ICalCalendarMethod.REQUEST;
-  const start = Date.parse(ride.pickupAt);
+  const start = Date.parse(ride.schedule.pickupAt);
   const calendar = ical({ method, prodId: { company: 'Premium Car', product: 'Booking', language: 'EN' } });
   calendar.createEvent({
     id: ride.id,
@@ -30,16 +30,18 @@ export function calendarOf(locale, ride, { organizer, attendee, description }) {
     stamp: new Date(ride.updatedAt),
     status: isGone ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
     start: new Date(start),
-    end: new Date(start + Math.max(SHORTEST, (ride.route?.durationSeconds ?? 0) * SECOND)),
+    end: new Date(start + Math.max(SHORTEST, (ride.itinerary.route?.durationSeconds ?? 0) * SECOND)),
     summary: headline(
       locale,
       ride,
-      locale.t('mail.calendar', { place: addressLines(ride.dropoff.address).name }),
+      locale.t('mail.calendar', { place: addressLines(ride.itinerary.dropoff.address).name }),
     ),
-    location: ride.pickup.address,
+    location: ride.itinerary.pickup.address,
     description,
     // A guest's ride does not take the booker's time.
-    transparency: ride.passengerName ? ICalEventTransparency.TRANSPARENT : ICalEventTransparency.OPAQUE,
+    transparency: ride.details.passengerName
+      ? ICalEventTransparency.TRANSPARENT
+      : ICalEventTransparency.OPAQUE,
     organizer: { name: ride.market.operator.name, email: organizer },
     attendees: [{ email: attendee, status: ICalAttendeeStatus.ACCEPTED, rsvp: false }],
   });

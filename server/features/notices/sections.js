@@ -5,8 +5,9 @@
 import { isOpen } from '../../../src/shared/rules/status.js';
 import { formatInstant } from '../../../src/shared/text/format.js';
 import { receiptOf } from '../../../src/shared/text/receiptOf.js';
+import { meetingOf } from '../rides/meeting.js';
 import { referenceOf } from '../rides/reference.js';
-import { meetingOf, reservationOf } from '../rides/view.js';
+import { reservationOf } from '../rides/view.js';
 
 /** @typedef {(locale: Locale, ride: Ride) => Required<Pick<Content, 'sections' | 'footer'>>} Details */
 
@@ -24,22 +25,22 @@ export function rideDetails(locale, ride) {
   const meeting = isOpen(ride.status) ? meetingOf(ride) : null;
   const trip = factsOf(locale, {
     time: t('mail.localTime', {
-      time: formatInstant(locale, ride.pickupAt, ride.pickupTimezone, 'dateAndClock'),
+      time: formatInstant(locale, ride.schedule.pickupAt, ride.schedule.timezone, 'dateAndClock'),
     }),
-    pickup: ride.pickup.address,
-    dropoff: ride.dropoff.address,
-    passenger: ride.passengerName,
-    flight: ride.flightNumber,
+    pickup: ride.itinerary.pickup.address,
+    dropoff: ride.itinerary.dropoff.address,
+    passenger: ride.details.passengerName,
+    flight: ride.details.flightNumber,
     vehicle: t(`classes.${ride.classCode}`),
     reference: referenceOf(ride.id),
   });
-  const kerb = factsOf(locale, {
+  const where = factsOf(locale, {
     terminal: meeting?.terminal,
     sign: meeting?.signName,
-    freeWaiting: meeting && t('mail.minutes', { minutes: ride.freeWaitingMinutes }),
+    freeWaiting: meeting && t('mail.minutes', { minutes: ride.schedule.freeWaitingMinutes }),
   });
   return {
-    sections: [{ facts: trip }, { title: t('mail.meeting'), facts: kerb, note: meeting?.instructions }],
+    sections: [{ facts: trip }, { title: t('mail.meeting'), facts: where, note: meeting?.instructions }],
     footer: [ride.market.operator.name],
   };
 }
@@ -53,6 +54,7 @@ export function receiptDetails(locale, ride) {
       { facts: [...factsOf(locale, { receipt: receipt.number }), ...receipt.customer] },
       { title: t('receipt.charges'), facts: receipt.lines, total: receipt.total, note: receipt.chargeNote },
       { title: t('receipt.payment'), facts: receipt.payments, note: receipt.paymentNote },
+      { title: t('receipt.documents.title'), facts: receipt.documents },
       {
         title: t('ride.trip'),
         facts: [...factsOf(locale, { reference: referenceOf(ride.id) }), ...receipt.stops, ...receipt.trip],

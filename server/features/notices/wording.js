@@ -4,8 +4,11 @@
 /** @import { Ride } from '../rides/record.js' */
 import { isOpen } from '../../../src/shared/rules/status.js';
 import { addressLines, formatInstant, formatMoney } from '../../../src/shared/text/format.js';
-import { amountOwed, paymentStatusOf } from '../rides/charge.js';
-import { cardExpiresFirst, deadlinesOf } from '../rides/deadlines.js';
+import { iso } from '../../platform/time.js';
+import { balanceOf, feeOf } from '../rides/bill/balance.js';
+import { paymentStatusOf } from '../rides/bill/charge.js';
+import { areAllExtras } from '../rides/bill/parts.js';
+import { cardDueAt, cardExpiresFirst, deadlinesOf, hasChauffeur } from '../rides/deadlines.js';
 
 /** @typedef {(locale: Locale, ride: Ride, money?: Movement) => { title: string, sentences: string[] } | null} Wording */
 
@@ -21,9 +24,9 @@ const notice = ({ t }, name, values, variant = 'text') => ({
 });
 
 /** @param {Ride} ride */
-const placeOf = ({ pickup }) => addressLines(pickup.address).name;
+const placeOf = ({ itinerary }) => addressLines(itinerary.pickup.address).name;
 
-/** @param {NonNullable<Ride['assignment']>} assignment */
+/** @param {NonNullable<Ride['dispatch']['assignment']>} assignment */
 const carOf = ({ chauffeurFirstName, vehicleColor, vehicleMake, vehicleModel, plate }) => ({
   chauffeur: chauffeurFirstName,
   color: vehicleColor,
@@ -33,8 +36,8 @@ const carOf = ({ chauffeurFirstName, vehicleColor, vehicleMake, vehicleModel, pl
 });
 
 /** @type {(locale: Locale, ride: Ride, instant?: string) => string} */
-const timeOf = (locale, ride, instant = ride.pickupAt) =>
-  formatInstant(locale, instant, ride.pickupTimezone, 'dayAndClock');
+const timeOf = (locale, ride, instant = ride.schedule.pickupAt) =>
+  formatInstant(locale, instant, ride.schedule.timezone, 'dayAndClock');
 
 /** @type {(wording: Wording) => Wording} */
 const whileOpen = (wording) => (locale, ride) => (isOpen(ride.status) ? wording(locale, ride) : null);
@@ -46,9 +49,11 @@ function booking(locale, ride, name) {
   return {
     title: t(`notices.${name}.title`),
     sentences: [
-      t('notices.booked.price', { total: formatMoney(locale, ride.fare.total, ride.fare.currency) }),
+      t('notices.booked.price', {
+        total: formatMoney(locale, ride.bill.fare.total, ride.bill.fare.currency),
+      }),
       ...(changeUntil ? [t('notices.booked.free', { time: timeOf(locale, ride, changeUntil) })] : []),
-      ...(ride.followed ? [t('notices.booked.follows', { flight: ride.flightNumber })] : []),
+      ...(ride.schedule.followed ? [t('notices.booked.follows', { flight: ride.details.flightNumber })] : []),
     ],
   };
 }
@@ -56,12 +61,12 @@ function booking(locale, ride, name) {
 /** @type {Wording} */
 function waiting(locale, ride) {
   const until = deadlinesOf(ride).freeWaitingUntil;
-  if (!until || until !== ride.warnedOfWaiting) return null;
-  return notice(locale, 'waiting', { time: formatInstant(locale, until, ride.pickupTimezone, 'clock') });
+  if (!until || until !== ride.schedule.warnedOfWaiting) return null;
+  return notice(locale, 'waiting', { time: formatInstant(locale, until, ride.schedule.timezone, 'clock') });
 }
 
 /** @type {Wording} */
-function flightLost(locale, { followed, flightNumber }) {
+function flightLost(locale, { schedule: { followed }, details: { flightNumber } }) {
   const state = followed?.flight.state;
   if (state !== 'CANCELLED' && state !== 'DIVERTED') return null;
   return notice(locale, state === 'CANCELLED' ? 'flightCancelled' : 'flightDiverted', {
@@ -70,18 +75,21 @@ function flightLost(locale, { followed, flightNumber }) {
 }
 
 /** @type {Wording} */
-function terminal(locale, { meeting, followed, flightNumber: flight }) {
+function terminal(
+  locale,
+  { itinerary: { meeting }, schedule: { followed }, details: { flightNumber: flight } },
+) {
   const place = meeting?.terminal ?? locale.t('notices.terminal.named', { code: followed?.flight.terminal });
   const { title, sentences } = notice(locale, 'terminal', { flight, place });
   return { title, sentences: [...sentences, ...(meeting?.instructions ? [meeting.instructions] : [])] };
 }
 
 /** @type {Wording} */
-function receipt(locale, { payment, fare }, money) {
-  const sale = payment.captures.find(({ transactionId }) => transactionId === money?.transactionId);
-  if (!sale) return null;
-  const values = { ...sale.card, amount: formatMoney(locale, sale.amount, fare.currency) };
-  return notice(locale, sale === payment.captures[0] ? 'receipt' : 'extras', values);
+function receipt(locale, { bill }, money) {
+  const sale = bill.sales.find(({ transactionId }) => transactionId === money?.transactionId);
+  if (!sale || !money) return null;
+  const values = { ...sale.card, amount: formatMoney(locale, money.amount, bill.fare.currency) };
+  return notice(locale, areAllExtras(sale.parts) ? 'extras' : 'receipt', values);
 }
 
 /** @type {Wording} */
@@ -95,12 +103,14 @@ function confirmed(locale, ride) {
 }
 
 /** @type {Wording} */
-function ending(locale, { cancelReason, cancelNote, cancelFee, fare }) {
+function ending(locale, ride) {
+  const { cancelReason, cancelNote, bill } = ride;
+  const fee = feeOf(ride);
   const { t } = locale;
   const cost =
-    cancelFee > 0
+    fee > 0
       ? t(cancelReason ? 'notices.cancelled.fee' : 'notices.noShow.fee', {
-          fee: formatMoney(locale, cancelFee, fare.currency),
+          fee: formatMoney(locale, fee, bill.fare.currency),
         })
       : t('notices.notCharged');
   return cancelReason
@@ -114,42 +124,46 @@ function ending(locale, { cancelReason, cancelNote, cancelFee, fare }) {
 /** @type {Wording} */
 function card(locale, ride) {
   if (paymentStatusOf(ride) !== 'FAILED') return null;
-  const { fare, status, payment, pickupTimezone } = ride;
-  const until = isOpen(status) && deadlinesOf(ride).changeUntil;
+  const { status, payment, schedule, bill } = ride;
+  const lapses = isOpen(status) && !hasChauffeur(ride);
   const values = {
-    ...ride.card,
-    amount: formatMoney(locale, until ? fare.total : amountOwed(ride), fare.currency),
-    time: until && formatInstant(locale, until, pickupTimezone, 'dateAndClock'),
+    ...payment.card,
+    amount: formatMoney(locale, balanceOf(ride).due, bill.fare.currency),
+    time: lapses && formatInstant(locale, iso(cardDueAt(ride)), schedule.timezone, 'dateAndClock'),
   };
+  const variant = lapses ? 'open' : 'assigned';
   return notice(
     locale,
     payment.needsAuthentication ? 'authenticate' : 'declined',
     values,
-    until ? 'open' : 'closed',
+    isOpen(status) ? variant : 'closed',
   );
 }
 
 /** @type {Wording} */
-function refund(locale, { payment, fare }, money) {
-  const made = payment.refunds.find(({ transactionId }) => transactionId === money?.transactionId);
-  const sale = payment.captures.find(({ transactionId }) => transactionId === made?.refundedId);
+function refund(locale, { bill }, money) {
+  const made = bill.refunds.find(({ transactionId }) => transactionId === money?.transactionId);
+  const sale = bill.sales.find(({ transactionId }) => transactionId === made?.saleId);
   if (!made || !sale) return null;
-  return notice(locale, 'refund', { ...sale.card, amount: formatMoney(locale, made.amount, fare.currency) });
+  const values = { ...sale.card, amount: formatMoney(locale, made.amount, bill.fare.currency) };
+  return notice(locale, 'refund', values, made.via === 'OTHER' ? 'anotherWay' : 'text');
 }
 
 /** @type {Record<Exclude<PushTopic | MailTopic, 'message'>, Wording>} */
 export const WORDINGS = {
   confirmed,
-  assigned: (locale, { assignment }) => assignment && notice(locale, 'assigned', carOf(assignment)),
+  assigned: (locale, { dispatch: { assignment } }) =>
+    assignment && notice(locale, 'assigned', carOf(assignment)),
   enRoute: (locale, ride) => notice(locale, 'enRoute', { place: placeOf(ride) }),
   // A car whose chauffeur is not verified is not one to send a rider to.
-  arrived: (locale, { assignment }) => assignment && notice(locale, 'arrived', carOf(assignment)),
+  arrived: (locale, { dispatch: { assignment } }) =>
+    assignment && notice(locale, 'arrived', carOf(assignment)),
   completed: (locale) => notice(locale, 'completed'),
-  unassigned: (locale, { assignment }) => (assignment ? null : notice(locale, 'unassigned')),
+  unassigned: (locale, { dispatch: { assignment } }) => (assignment ? null : notice(locale, 'unassigned')),
   waiting,
   moved: whileOpen((locale, ride) => notice(locale, 'moved', { time: timeOf(locale, ride) })),
   flightMoved: whileOpen((locale, ride) =>
-    notice(locale, 'flightMoved', { flight: ride.flightNumber, time: timeOf(locale, ride) }),
+    notice(locale, 'flightMoved', { flight: ride.details.flightNumber, time: timeOf(locale, ride) }),
   ),
   flightLost: whileOpen(flightLost),
   terminal: whileOpen(terminal),
@@ -157,13 +171,13 @@ export const WORDINGS = {
   edited: whileOpen((locale, ride) => booking(locale, ride, 'edited')),
   cancelled: ending,
   receipt,
-  voided: (locale, { fare }, money) =>
+  voided: (locale, { bill: { fare } }, money) =>
     notice(locale, 'voided', { amount: formatMoney(locale, money?.amount ?? 0, fare.currency) }),
   waived: (locale) => notice(locale, 'waived'),
   refund,
   ending,
   card,
-  expiry: (locale, ride) => (cardExpiresFirst(ride) ? notice(locale, 'expiry', ride.card) : null),
+  expiry: (locale, ride) => (cardExpiresFirst(ride) ? notice(locale, 'expiry', ride.payment.card) : null),
 };
 
 /**
@@ -172,5 +186,5 @@ export const WORDINGS = {
  * @param {Ride} ride
  * @param {string} title
  */
-export const headline = ({ t }, { passengerName: name }, title) =>
+export const headline = ({ t }, { details: { passengerName: name } }, title) =>
   name === null ? title : t('notices.forGuest', { name, title });

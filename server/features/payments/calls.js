@@ -3,11 +3,12 @@
 /** @import { CardFace } from '../../../src/shared/rules/types.js' */
 /** @import { Context } from '../../context.js' */
 /** @import { Database } from '../../platform/database/tables.js' */
+/** @import { Parts } from '../rides/bill/record.js' */
 /** @import { Ride } from '../rides/record.js' */
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { batchedById } from '../../platform/database/batched.js';
-import { sealed } from '../../platform/database/seal.js';
+import { isReconciled } from '../../platform/database/continuity.js';
 import { isUnleased, leaseEnd } from '../../platform/leases.js';
 import { coded, Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
@@ -33,28 +34,29 @@ import { LOOK_AGAIN } from '../rides/consequences.js';
  * @property {string | null} code The gateway's reason.
  * @property {string | null} lease
  * @property {string} createdAt
+ * @property {number} waitedMs How long it is known to have been out, whatever the clock says.
  * @property {string | null} dueAt When a worker next looks at it.
  *
- * @typedef {{ orderId?: string, amount?: number, cardId?: string, card?: CardFace, riderPresent?: boolean }} CallRequest
+ * @typedef {{ orderId?: string, amount?: number, currency?: string, parts?: Parts, cardId?: string, card?: CardFace, riderPresent?: boolean }} CallRequest
  * @typedef {Pick<Call, 'state'> & Partial<Pick<Call, 'transactionId' | 'code' | 'dueAt'>>} CallResult
  * @typedef {Call & { isLeased: boolean }} SeenCall
- * @typedef {{ id: string, ride: Ride | null, revision: number, calls: SeenCall[], sealed: boolean }} Books
+ * @typedef {{ id: string, record: Ride | null, revision: number, calls: SeenCall[], isReconciled: boolean, restoredAt: string | null }} Snapshot
  */
 
 /**
  * A ride, if there is one, and its calls, as they stood at one moment. Of refused calls, which can be
  * thousands, it has the latest of each kind on each transaction.
- * @type {(db: Database, rideId: string) => Promise<Books>}
+ * @type {(db: Database, rideId: string) => Promise<Snapshot>}
  */
-export const readBooks = /** @type {never} */ (
+export const readSnapshot = /** @type {never} */ (
   batchedById(async (db, ids) => {
-    /** @type {import('kysely').RawBuilder<Books>} */
+    /** @type {import('kysely').RawBuilder<Snapshot>} */
     const query = sql`
-      select asked."id", "record" as "ride", "revision", ${sealed} as "sealed", (
+      select asked."id", "record", "revision", ${isReconciled} as "isReconciled", (select "restoredAt" from "upkeep"), (
         select coalesce(json_agg(calls order by calls."id"), '[]') from (
           select distinct on ("kind", "transactionId", case when "state" <> 'refused' then "id" end)
                  "id", "rideId", "userId", "kind", "state", "request", "transactionId", "code", "lease",
-                 "createdAt", "dueAt", not ${isUnleased} as "isLeased"
+                 "createdAt", "waitedMs", "dueAt", not ${isUnleased} as "isLeased"
           from "gatewayCalls" where "rideId" = asked."id"
           order by "kind", "transactionId", case when "state" <> 'refused' then "id" end, "id" desc
         ) calls
@@ -99,7 +101,7 @@ export function makeCall({ db, leases, now }, wanted, guard, send) {
       from (${guard}) guard
       on conflict do nothing returning "id"`.execute(db);
     if (rows.length === 0) return undefined;
-    return send({ ...wanted, id, state: 'sent', code: null, lease, createdAt, dueAt });
+    return send({ ...wanted, id, state: 'sent', code: null, lease, createdAt, waitedMs: 0, dueAt });
   });
 }
 
@@ -110,18 +112,19 @@ export function makeCall({ db, leases, now }, wanted, guard, send) {
  * @param {Call} seen
  * @param {(call: Call) => Promise<unknown>} work
  */
-export const takeOver = ({ db, leases, now }, seen, work) =>
+export const takeOver = ({ db, leases, now, stopwatches }, seen, work) =>
   leases.holding('gatewayCalls', seen.id, async (lease) => {
     const state = seen.state === 'sent' ? 'unknown' : seen.state;
+    const waitedMs = stopwatches.read(seen.id, seen.waitedMs);
     const taken = await db
       .updateTable('gatewayCalls')
-      .set({ state, lease, leaseUntil: leaseEnd, dueAt: iso(now() + LOOK_AGAIN) })
+      .set({ state, lease, waitedMs, leaseUntil: leaseEnd, dueAt: iso(now() + LOOK_AGAIN) })
       .where('id', '=', seen.id)
       .where('state', '=', seen.state)
       .where(isUnleased)
       .returning('id')
       .executeTakeFirst();
-    if (taken) await work({ ...seen, state, lease });
+    if (taken) await work({ ...seen, state, lease, waitedMs });
     return taken !== undefined;
   });
 

@@ -4,11 +4,14 @@
 /** @import { Ride } from '../rides/record.js' */
 /** @import { Call } from './calls.js' */
 /** @import { Effect } from './effects.js' */
+import { toDecimal } from '../../../src/shared/rules/money.js';
 import { iso } from '../../platform/time.js';
+import { refundSetBack } from '../rides/payment.js';
 import { withRides } from '../rides/store.js';
 import { recordResult } from './calls.js';
 import { EFFECTS } from './effects.js';
-import { mayLandUntil, nextLook, SEARCH_FOR, setBack } from './pace.js';
+import { barsOthersFor, nextLook, SEARCH_FOR, setBack } from './pace.js';
+import { reconcileRide } from './reconcile.js';
 
 /**
  * The caller goes on to the ride's next step itself, so no job is queued for it.
@@ -38,12 +41,38 @@ export function conclude(context, call, outcome) {
   const now = context.now();
   if (outcome.is !== 'unknown')
     return commit(context, call, (ride) => EFFECTS[call.kind](call, outcome, ride, now));
-  const result =
-    call.state === 'sent'
-      ? { state: /** @type {const} */ ('unknown'), dueAt: iso(now) }
-      : { state: call.state, dueAt: iso(nextLook(call, now)) };
-  return commit(context, call, () => ({ result: { ...result, code: outcome.code } }));
+  const { code } = outcome;
+  if (call.state === 'sent')
+    return commit(context, call, () => ({ result: { state: 'unknown', dueAt: iso(now), code } }));
+  return commit(context, call, (ride) => ({
+    result: { state: call.state, dueAt: iso(nextLook(call, now)), code },
+    // One that never gets an answer must reach the desk like one that keeps failing.
+    ride: ride && call.kind === 'refund' ? refundSetBack(ride, 'outage', Date.parse(call.createdAt)) : ride,
+  }));
 }
+
+/**
+ * A refund may be too large only because Braintree's panel has refunded some, which the daily run has yet to see.
+ * @param {Context} context
+ * @param {Call} call
+ * @param {Outcome} outcome
+ */
+export async function concludeRefund(context, call, outcome) {
+  const wasOvertaken =
+    outcome.is === 'refused' && outcome.reason === 'hard' && (await reconcileRide(context, call.rideId));
+  return wasOvertaken
+    ? commit(context, call, () => ({ result: { state: 'refused', code: outcome.code } }))
+    : conclude(context, call, outcome);
+}
+
+/**
+ * The request that a refund's call stands for. Its order id is its key, so the gateway acts on it once.
+ * @param {Call} call
+ */
+export const refundRequestOf = ({ request: { amount = 0, currency = '', orderId = '' } }) => ({
+  amount: toDecimal(amount, currency),
+  orderId,
+});
 
 /**
  * @param {unknown} error
@@ -95,17 +124,16 @@ async function sendVoid({ gateway }, call) {
  */
 function notFound(context, call) {
   const now = context.now();
-  const landsBy = mayLandUntil(call, context.settings.braintree.timeoutMs);
-  const giveUpAt = Date.parse(call.createdAt) + SEARCH_FOR;
+  const barredFor = barsOthersFor(call, now, context.settings.braintree.timeoutMs);
+  const searchedFor = SEARCH_FOR - call.waitedMs;
   return commit(context, call, (ride) => {
-    if (call.state === 'unknown' && now < landsBy) {
-      return { result: { state: 'unknown', dueAt: iso(Math.min(nextLook(call, now), landsBy)) } };
-    }
+    if (call.state === 'unknown' && barredFor > 0)
+      return { result: { state: 'unknown', dueAt: iso(Math.min(nextLook(call, now), now + barredFor)) } };
     const wasAwaited = call.state === 'unknown' && !call.request.riderPresent;
     return {
       result:
-        now < giveUpAt
-          ? { state: 'missing', dueAt: iso(Math.min(nextLook(call, now, SEARCH_FOR), giveUpAt)) }
+        searchedFor > 0
+          ? { state: 'missing', dueAt: iso(nextLook(call, now, searchedFor)) }
           : { state: 'refused', code: 'NEVER_ARRIVED' },
       ride: ride && wasAwaited ? setBack(ride, call, 'outage') : ride,
     };
@@ -125,6 +153,14 @@ const searchFor = ({ gateway }, { request }) =>
   }, stillUnknown);
 
 /**
+ * Null if it cannot safely be sent again: the account takes no keys, or a server from before keys sent it.
+ * @param {Context} context
+ * @param {Call} call
+ */
+const repeatRefund = async ({ gateway }, call) =>
+  call.request.currency ? gateway.repeatRefund(String(call.transactionId), refundRequestOf(call)) : null;
+
+/**
  * Does what an unfinished call needs next. The caller holds its lease.
  * @param {Context} context
  * @param {Call} call
@@ -132,9 +168,14 @@ const searchFor = ({ gateway }, { request }) =>
 export async function carryOn(context, call) {
   if (call.kind === 'void') return conclude(context, call, await sendVoid(context, call));
   // The gateway captures a hold once at most, so one that is still held can safely be tried again.
-  const outcome =
-    call.kind === 'capture'
-      ? await readBackCapture(context, call, { is: 'refused', reason: 'outage', code: 'NEVER_ARRIVED' })
-      : await searchFor(context, call);
-  return outcome ? conclude(context, call, outcome) : notFound(context, call);
+  if (call.kind === 'capture')
+    return conclude(
+      context,
+      call,
+      await readBackCapture(context, call, { is: 'refused', reason: 'outage', code: 'NEVER_ARRIVED' }),
+    );
+  const isRefund = call.kind === 'refund';
+  const outcome = (await searchFor(context, call)) ?? (isRefund ? await repeatRefund(context, call) : null);
+  if (!outcome) return notFound(context, call);
+  return (isRefund ? concludeRefund : conclude)(context, call, outcome);
 }

@@ -3,17 +3,13 @@
 /** @import { Outcome, Refusal, Transaction } from '../../services/braintree/replies.js' */
 /** @import { Ride } from '../rides/record.js' */
 /** @import { Call, CallResult } from './calls.js' */
-import {
-  captured,
-  declined,
-  held,
-  notGivenBack,
-  refunded,
-  uncaptured,
-  withPayment,
-} from '../rides/payment.js';
+import { looksLikeSameCard } from '../../../src/shared/rules/cards.js';
+import { iso } from '../../platform/time.js';
+import { partsToCharge, partsToRefund } from '../rides/bill/allocation.js';
+import { withMovementUndone, withRefund, withSale, withSalesMarked } from '../rides/bill/facts.js';
+import { declined, held, withFreshTries, withoutHold } from '../rides/payment.js';
 import { nextPaymentStep } from '../rides/plan.js';
-import { amountOf, asCapture, asHold, asRefund } from './orders.js';
+import { amountOf, asHold, reasonOf } from './orders.js';
 import { setBack } from './pace.js';
 
 /**
@@ -41,7 +37,7 @@ export function needsHold(ride, sale) {
   return (
     step?.action === 'hold' &&
     step.amount === amountOf(sale) &&
-    sale.currency === ride.fare.currency &&
+    sale.currency === ride.bill.fare.currency &&
     sale.merchantAccountId === ride.market.merchantAccountId
   );
 }
@@ -51,7 +47,7 @@ function afterHold(call, outcome, found, now) {
   // A rider whose request failed was told that nothing changed, so their hold is never kept. Nor does
   // an answer count for a ride that has given the call up, or has moved to another card.
   const isCurrent =
-    !call.request.riderPresent && call.state !== 'missing' && found?.paymentMethodId === call.request.cardId;
+    !call.request.riderPresent && call.state !== 'missing' && found?.payment.methodId === call.request.cardId;
   const ride = isCurrent ? found : undefined;
   if (outcome.is === 'refused') {
     const result = refused(outcome.code);
@@ -69,7 +65,7 @@ function afterHold(call, outcome, found, now) {
   if (sale.state !== 'held' || found?.payment.hold?.transactionId === sale.id) return { result };
   if (ride && needsHold(ride, sale))
     return { result, ride: held(ride, asHold(sale, Date.parse(call.createdAt))) };
-  const isWrongCurrency = ride && sale.currency !== ride.fare.currency;
+  const isWrongCurrency = ride && sale.currency !== ride.bill.fare.currency;
   if (!isWrongCurrency) return { result, stray: sale.id };
   return {
     result: { ...result, code: 'WRONG_CURRENCY' },
@@ -78,10 +74,39 @@ function afterHold(call, outcome, found, now) {
   };
 }
 
+/**
+ * Gives the very ride if it has the sale already.
+ * @param {Ride} ride
+ * @param {Transaction} sale
+ * @param {number} at
+ * @param {Parameters<typeof withSale>[2]} parts
+ */
+export function captured(ride, sale, at, parts) {
+  const sold = withSale(
+    ride,
+    { transactionId: sale.id, amount: amountOf(sale), card: sale.card, at: iso(at) },
+    parts,
+  );
+  if (sold === ride) return ride;
+  return withFreshTries(ride.payment.hold?.transactionId === sale.id ? withoutHold(sold) : sold);
+}
+
+/**
+ * @param {Ride} ride
+ * @param {Transaction} sale
+ * @param {Call} call
+ */
+export const partsPaidBy = (ride, sale, { request }) =>
+  (request.amount === amountOf(sale) && request.parts) || partsToCharge(ride, amountOf(sale));
+
 /** @type {Rule} */
 function afterCapture(call, outcome, ride, now) {
   if (outcome.is === 'done') {
-    return { result: { state: 'done' }, ride: ride && captured(ride, asCapture(outcome.transaction, now)) };
+    const sale = outcome.transaction;
+    return {
+      result: { state: 'done' },
+      ride: ride && captured(ride, sale, now, partsPaidBy(ride, sale, call)),
+    };
   }
   const result = refused(outcome.code);
   const hold = ride?.payment.hold;
@@ -89,37 +114,60 @@ function afterCapture(call, outcome, ride, now) {
   if (!isCardAtFault(outcome)) return { result, ride: setBack(ride, call, outcome.reason) };
   // A hold from before the ride closed may have lapsed, or may not settle in part, and a new one
   // will do. Only when that is refused too has the card failed.
-  const isFresh = hold.placedAt >= (ride.timeline[ride.status] ?? '') && hold.amount === call.request.amount;
-  return { result, ride: isFresh ? declined(ride, now) : withPayment(ride, { hold: null }) };
+  const isFresh = hold.placedAt >= (ride.closedAt ?? '') && hold.amount === call.request.amount;
+  return { result, ride: withoutHold(isFresh ? declined(ride, now) : ride) };
 }
 
 /** @type {Rule} */
-function afterVoid({ transactionId }, outcome, ride, now) {
-  if (outcome.is === 'refused')
-    return { result: refused(outcome.code), ride: ride && notGivenBack(ride, String(transactionId), 'void') };
+function afterVoid(call, outcome, ride, now) {
+  /** @param {Ride} current */
+  const unvoidable = (current) =>
+    withSalesMarked(current, ({ transactionId }) => transactionId === call.transactionId, {
+      refuses: 'void',
+    });
+  if (outcome.is === 'refused') return { result: refused(outcome.code), ride: ride && unvoidable(ride) };
   const sale = outcome.transaction;
-  if (sale.state !== 'captured')
-    return { result: { state: 'done' }, ride: ride && uncaptured(ride, sale.id) };
+  if (sale.state !== 'captured') {
+    return {
+      result: { state: 'done' },
+      ride: ride && withMovementUndone(ride, 'sales', sale.id, { at: iso(now), why: 'VOIDED' }),
+    };
+  }
   // Too late to void. It may be a capture that seemed to have failed and went through after all.
   return {
     result: refused('SETTLED'),
-    ride: ride && notGivenBack(captured(ride, asCapture(sale, now)), sale.id, 'void'),
+    ride: ride && unvoidable(captured(ride, sale, now, partsPaidBy(ride, sale, call))),
   };
 }
 
 /** @type {Rule} */
 function afterRefund(call, outcome, ride, now) {
+  const result = outcome.is === 'done' ? { state: /** @type {const} */ ('done') } : refused(outcome.code);
+  if (!ride) return { result };
+  const saleId = String(call.transactionId);
+  const sale = ride.bill.sales.find(({ transactionId }) => transactionId === saleId);
   if (outcome.is === 'done') {
-    return { result: { state: 'done' }, ride: ride && refunded(ride, asRefund(outcome.transaction, now)) };
+    const credit = outcome.transaction;
+    const [amount, reason] = [amountOf(credit), reasonOf(credit) ?? 'GOODWILL'];
+    const parts = call.request.parts ?? partsToRefund(ride, sale, amount, reason);
+    return {
+      result,
+      ride: withRefund(ride, {
+        transactionId: credit.id,
+        saleId,
+        amount,
+        parts,
+        reason,
+        at: iso(now),
+        via: 'CARD',
+      }),
+    };
   }
-  const isFinal = outcome.reason === 'hard';
+  if (outcome.reason !== 'hard' || !sale) return { result, ride: setBack(ride, call, outcome.reason) };
+  // A card that refuses for good is not tried again by way of another sale.
   return {
-    result: refused(outcome.code),
-    ride:
-      ride &&
-      (isFinal
-        ? notGivenBack(ride, String(call.transactionId), 'refund')
-        : setBack(ride, call, outcome.reason)),
+    result,
+    ride: withSalesMarked(ride, ({ card }) => looksLikeSameCard(card, sale.card), { refuses: 'refund' }),
   };
 }
 

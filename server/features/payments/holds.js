@@ -11,16 +11,17 @@ import { coded, Problem } from '../../platform/problem.js';
 import { askBankOfHold, cardProblem } from '../cards/authentication.js';
 import { noteMandate } from '../cards/cards.js';
 import { withRides } from '../rides/store.js';
-import { isInDoubt, makeCall, readBooks, recordResult, takeOver } from './calls.js';
+import { isInDoubt, makeCall, readSnapshot, recordResult, takeOver } from './calls.js';
 import { carryOn, conclude } from './conclude.js';
 import { isCardAtFault } from './effects.js';
 import { asHold, newOrderId } from './orders.js';
 
 /**
  * @typedef {object} HoldRequest
- * @property {Pick<Ride, 'id' | 'userId' | 'market' | 'fare'>} ride
+ * @property {Pick<Ride, 'id' | 'userId' | 'market'>} ride
  * @property {Card} card
  * @property {number} amount
+ * @property {string} currency
  * @property {import('kysely').RawBuilder<unknown>} guard What must still be so for the hold to be wanted.
  */
 
@@ -31,12 +32,12 @@ import { asHold, newOrderId } from './orders.js';
  * @param {Payer | null} payer The rider, if they are waiting for it.
  * @param {(call: Call, outcome: Outcome) => Promise<T>} finish
  */
-export function sendHold(context, { ride, card, amount, guard }, payer, finish) {
-  const orderId = newOrderId(ride.id, 'hold');
+export function sendHold(context, { ride, card, amount, currency, guard }, payer, finish) {
+  const orderId = newOrderId(ride.id);
   const request = { orderId, amount, cardId: card.id, riderPresent: payer !== null };
   const sale = {
     orderId,
-    amount: toDecimal(amount, ride.fare.currency),
+    amount: toDecimal(amount, currency),
     paymentMethodToken: card.processorToken,
     merchantAccountId: ride.market.merchantAccountId,
   };
@@ -62,7 +63,7 @@ export const inTurn = ({ settings }, attempt) => waitTurn(settings.braintree.tim
  * @param {string} rideId
  */
 export const isRiderAtGateway = async ({ db }, userId, rideId) =>
-  (await readBooks(db, rideId)).calls.some(
+  (await readSnapshot(db, rideId)).calls.some(
     (call) => call.state === 'sent' && call.isLeased && call.userId === userId && call.request.riderPresent,
   );
 
@@ -72,7 +73,7 @@ export const isRiderAtGateway = async ({ db }, userId, rideId) =>
  * @param {string} rideId
  */
 async function clearTheWay(context, rideId) {
-  const inDoubt = async () => (await readBooks(context.db, rideId)).calls.find(isInDoubt);
+  const inDoubt = async () => (await readSnapshot(context.db, rideId)).calls.find(isInDoubt);
   const call = await inDoubt();
   if (!call || call.isLeased || !(await takeOver(context, call, (taken) => carryOn(context, taken)))) return;
   if ((await inDoubt())?.id === call.id)
@@ -82,12 +83,13 @@ async function clearTheWay(context, rideId) {
 /**
  * Holds an amount for a rider who is waiting, and commits the call's result with whatever `attach`
  * saves. A hold that does not get that far is voided. Gives undefined if another request came first.
+ * @template T
  * @param {Context} context
  * @param {HoldRequest & { payer: Payer, isNew?: boolean, hasBankAsked?: boolean }} request A new ride reads nothing in its commit.
- * @param {(transaction: RideTransaction, hold: Hold) => Promise<Ride>} attach
+ * @param {(transaction: RideTransaction, hold: Hold) => Promise<T>} attach
  */
 export async function holdForRider(context, request, attach) {
-  const { ride, card, payer, isNew = false, hasBankAsked = false } = request;
+  const { ride, card, currency, payer, isNew = false, hasBankAsked = false } = request;
   await payer.allowHold();
   /** @param {boolean} asked */
   const askBank = (asked) =>
@@ -96,7 +98,7 @@ export async function holdForRider(context, request, attach) {
       {
         card,
         merchantAccountId: ride.market.merchantAccountId,
-        amount: toDecimal(request.amount, ride.fare.currency),
+        amount: toDecimal(request.amount, currency),
         reservationId: isNew ? null : ride.id,
       },
       asked,
@@ -104,7 +106,7 @@ export async function holdForRider(context, request, attach) {
   const isRequired = hasBankAsked || context.markets.find(({ id }) => id === ride.market.id)?.threeDSecure;
   if (isRequired && !payer.verifiedNonce) throw await askBank(hasBankAsked);
 
-  /** @type {(call: Call, outcome: Outcome) => Promise<Ride>} */
+  /** @type {(call: Call, outcome: Outcome) => Promise<T>} */
   async function keep(call, outcome) {
     if (outcome.is === 'refused' && outcome.reason === 'authenticate') throw await askBank(true);
     if (outcome.is === 'refused' && isCardAtFault(outcome)) {
@@ -119,7 +121,7 @@ export async function holdForRider(context, request, attach) {
       throw new Problem('AUTHENTICATION_FAILED', {}, coded('ANOTHER_CARD'));
     }
     if (payer.verifiedNonce && !card.hasMandate) await noteMandate(context.db, card);
-    if (sale.currency !== ride.fare.currency) {
+    if (sale.currency !== currency) {
       throw new Problem('PAYMENTS_UNAVAILABLE', {}, coded(`WRONG_CURRENCY for market ${ride.market.id}`));
     }
     return withRides(

@@ -2,19 +2,20 @@
 /** @import { Tables } from '../../platform/database/tables.js' */
 /** @import { Transaction } from '../../services/braintree/replies.js' */
 /** @import { Ride } from '../rides/record.js' */
-/** @import { Books } from './calls.js' */
+/** @import { Snapshot } from './calls.js' */
 import { sql } from 'kysely';
 import { DAY, HOUR } from '../../../src/shared/rules/limits.js';
 import { sumOf } from '../../../src/shared/rules/money.js';
-import { isSealed, seal, sealed } from '../../platform/database/seal.js';
+import { continuityOf, isReconciled, markReconciled } from '../../platform/database/continuity.js';
 import { coded, Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
-import { awaitsItsEnding } from '../rides/charge.js';
+import { awaitsItsEnding } from '../rides/bill/balance.js';
 import { isRefundRefused } from '../rides/plan.js';
 import { withRides } from '../rides/store.js';
-import { adopt, isInHand } from './adopt.js';
-import { readBooks } from './calls.js';
+import { adopt, isForgotten, isInHand } from './adopt.js';
+import { readSnapshot } from './calls.js';
 import { amountOf, rideIdOf } from './orders.js';
+import { noteRestore } from './restore.js';
 
 /**
  * @typedef {Tables['differences']['kind']} Difference
@@ -47,7 +48,7 @@ function differenceIn(ride) {
 /**
  * @param {Context} context
  * @param {Transaction[]} ledger Of a ride that is not in the database.
- * @param {Books} books
+ * @param {Snapshot} snapshot
  * @returns {Promise<Difference | null>}
  */
 async function differenceWithoutRide({ db }, ledger, { calls }) {
@@ -92,33 +93,33 @@ const noteDifference = ({ db, now }, rideId, kind) =>
         .execute()
     : db.deleteFrom('differences').where('rideId', '=', rideId).execute();
 
-/** @param {Books} books */
+/** @param {Snapshot} snapshot */
 const fingerprintOf = ({ revision, calls }) => [revision, ...calls.map(({ id, state }) => id + state)].join();
 
 /**
- * Gives whether anything was adopted. The ledger counts only if the books stood still while it was read.
+ * Gives whether anything was adopted. The ledger counts only if the ride and its calls stood still while it was read.
  * @param {Context} context
  * @param {string} rideId
  */
 export async function reconcileRide(context, rideId) {
   for (let tries = 1; tries <= TRIES; tries += 1) {
-    const books = await readBooks(context.db, rideId);
+    const snapshot = await readSnapshot(context.db, rideId);
     const ledger = await ledgerOf(context, rideId).catch((error) => {
       if (tries === TRIES) throw error;
     });
     if (!ledger) continue;
     const adopted = await withRides(context, async ({ trx, lockRide, save, queueVoid }) => {
       const before = await lockRide(rideId);
-      if (fingerprintOf(await readBooks(trx, rideId)) !== fingerprintOf(books)) return undefined;
+      if (fingerprintOf(await readSnapshot(trx, rideId)) !== fingerprintOf(snapshot)) return undefined;
       const { ride, strays } = before
-        ? adopt(before, ledger, books.calls, context.now())
+        ? adopt(before, ledger, snapshot, context.now())
         : { ride: before, strays: [] };
       if (before && ride && ride !== before) await save(before, ride);
       if (ride) for (const { id } of strays) queueVoid(ride, id);
 
       const kind = ride
         ? differenceIn(ride)
-        : await differenceWithoutRide({ ...context, db: trx }, ledger, books);
+        : await differenceWithoutRide({ ...context, db: trx }, ledger, snapshot);
       await noteDifference({ ...context, db: trx }, rideId, kind);
       return ride !== before || strays.length > 0;
     });
@@ -128,20 +129,25 @@ export async function reconcileRide(context, rideId) {
 }
 
 /**
- * The ride that a transaction belongs to, if its books do not show it as the gateway does.
+ * The ride that a transaction belongs to, if that does not show it as the gateway does.
  * @param {Context} context
  * @param {Transaction} transaction
+ * @returns {Promise<{ rideId: string, isForgotten: boolean }[]>}
  */
-async function doubtfulRideOf(context, transaction) {
+async function doubtAbout(context, transaction) {
   const sale =
     !rideIdOf(transaction) && transaction.refundedId && (await context.gateway.find(transaction.refundedId));
   const rideId = rideIdOf(sale || transaction);
   if (!rideId) return [];
-  const { ride, calls } = await readBooks(context.db, rideId);
-  if (!ride)
-    return ['held', 'captured'].includes(transaction.state) && !isInHand(calls, transaction) ? [rideId] : [];
-  const adoption = adopt(ride, [transaction], calls, context.now());
-  return adoption.ride !== ride || adoption.strays.length > 0 ? [rideId] : [];
+  const snapshot = await readSnapshot(context.db, rideId);
+  const { record: ride, calls } = snapshot;
+  if (!ride) {
+    const isLive = ['held', 'captured'].includes(transaction.state) && !isInHand(calls, transaction);
+    return isLive ? [{ rideId, isForgotten: false }] : [];
+  }
+  const adoption = adopt(ride, [transaction], snapshot, context.now());
+  const differs = adoption.ride !== ride || adoption.strays.length > 0;
+  return differs ? [{ rideId, isForgotten: isForgotten(ride, calls, transaction) }] : [];
 }
 
 /**
@@ -155,24 +161,45 @@ async function doubtfulRides(context, since) {
     select "rideId" from "differences"
     union select "id" from "rides" where "concern" = 'REFUND_FAILED' and "concernAt" is not null`;
   const ids = new Set((await known.execute(db)).rows.map(({ rideId }) => rideId));
+  let hasForgotten = false;
   /** @type {Transaction[]} */
   const page = [];
   async function checkPage() {
-    for (const id of (await Promise.all(page.splice(0).map((each) => doubtfulRideOf(context, each)))).flat())
-      ids.add(id);
+    for (const doubt of (await Promise.all(page.splice(0).map((each) => doubtAbout(context, each)))).flat()) {
+      ids.add(doubt.rideId);
+      hasForgotten ||= doubt.isForgotten;
+    }
   }
   for await (const transaction of gateway.changesBetween(since, now() + DAY)) {
     if (page.push(transaction) === PAGE) await checkPage();
   }
   await checkPage();
-  return ids;
+  return { ids, hasForgotten };
+}
+
+/**
+ * The rides to compare one by one. A restore is recorded first, whether the database shows it or only the ledger does.
+ * @param {Context} context
+ * @param {number} since
+ * @param {boolean} isRestored The operator says so.
+ * @returns {Promise<Set<string>>}
+ */
+async function ridesToCheck(context, since, isRestored) {
+  const continuity = isRestored ? 'restored' : await continuityOf(context.db);
+  if (continuity === 'restored') await noteRestore(context);
+  const { ids, hasForgotten } = await doubtfulRides(context, since);
+  if (continuity !== 'crashed' || !hasForgotten) return ids;
+  const { restoredAt } = await context.db.selectFrom('upkeep').select('restoredAt').executeTakeFirstOrThrow();
+  // One that was recorded since the last run is this one, whose reconciliation was cut short.
+  return restoredAt && Date.parse(restoredAt) > since + OVERLAP ? ids : ridesToCheck(context, since, true);
 }
 
 /**
  * @param {Context} context
+ * @param {boolean} isRestored
  * @returns {Promise<Report>}
  */
-async function reconcile(context) {
+async function reconcile(context, isRestored) {
   const { db, log } = context;
   const startedAt = context.now();
   const { reconciledAt } = await db.selectFrom('upkeep').select('reconciledAt').executeTakeFirstOrThrow();
@@ -183,24 +210,22 @@ async function reconcile(context) {
     .execute();
 
   const adopted = [];
-  for (const rideId of await doubtfulRides(
-    context,
-    Math.min(Date.parse(reconciledAt), startedAt) - OVERLAP,
-  )) {
+  const since = Math.min(Date.parse(reconciledAt), startedAt) - OVERLAP;
+  for (const rideId of await ridesToCheck(context, since, isRestored)) {
     try {
       if (await reconcileRide(context, rideId)) adopted.push(rideId);
     } catch (error) {
-      // Sealing would let a restored ride move money unchecked. On any other day it can wait for the next run.
-      if (!(await isSealed(db))) throw error;
+      // Going on would let a restored ride move money unchecked. On any other day it can wait for the next run.
+      if ((await continuityOf(db)) !== 'reconciled') throw error;
       log.warn({ rideId, error }, 'ride not reconciled');
       await noteDifference(context, rideId, 'UNCHECKED');
     }
   }
   await db
     .updateTable('upkeep')
-    .set({ reconciledAt: iso(startedAt) })
+    .set({ reconciledAt: sql`greatest(${iso(startedAt)}, "restoredAt")` })
     .execute();
-  await seal(db);
+  await markReconciled(db);
 
   const differences = await db
     .selectFrom('differences')
@@ -216,8 +241,10 @@ async function reconcile(context) {
  * Compares the rides with everything that has changed at the gateway since the last time. Gives
  * undefined if another server is doing so.
  * @param {Context} context
+ * @param {{ isRestored?: boolean }} [options] For a restore that leaves no sign.
  */
-export const reconcileNow = (context) => context.leases.alone('reconcile', () => reconcile(context));
+export const reconcileNow = (context, { isRestored = false } = {}) =>
+  context.leases.alone('reconcile', () => reconcile(context, isRestored));
 
 /**
  * Daily, and at once if the database may have been restored.
@@ -226,7 +253,7 @@ export const reconcileNow = (context) => context.leases.alone('reconcile', () =>
 export async function reconcileIfDue(context) {
   const row = await context.db
     .selectFrom('upkeep')
-    .select(['reconciledAt', sealed.as('sealed')])
+    .select(['reconciledAt', isReconciled.as('isReconciled')])
     .executeTakeFirstOrThrow();
-  if (!row.sealed || Date.parse(row.reconciledAt) + DAY <= context.now()) await reconcileNow(context);
+  if (!row.isReconciled || Date.parse(row.reconciledAt) + DAY <= context.now()) await reconcileNow(context);
 }

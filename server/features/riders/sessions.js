@@ -7,7 +7,7 @@ import { anyOf, batchedById } from '../../platform/database/batched.js';
 import { iso } from '../../platform/time.js';
 import { userOf } from './riders.js';
 
-const SESSION_LIFE = 180 * DAY;
+export const SESSION_LIFE = 180 * DAY;
 
 export const newToken = () => randomBytes(32).toString('base64url');
 

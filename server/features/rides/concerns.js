@@ -3,7 +3,8 @@
 import { FREE_WAITING_MINUTES } from '../../../src/shared/rules/changes.js';
 import { HOUR, MINUTE, SECOND } from '../../../src/shared/rules/limits.js';
 import { isBeforeBoarding, isOpen } from '../../../src/shared/rules/status.js';
-import { awaitsItsEnding, hasExtrasInReview, paymentStatusOf, refundPending } from './charge.js';
+import { awaitsItsEnding, balanceOf } from './bill/balance.js';
+import { paymentStatusOf } from './bill/charge.js';
 import { chauffeurDueAt } from './deadlines.js';
 import { isRefundRefused } from './plan.js';
 
@@ -14,6 +15,7 @@ export const CONCERNS = /** @type {const} */ ([
   'PAYMENT_FAILED',
   'REFUND_FAILED',
   'EXTRAS',
+  'RESTORED',
 ]);
 
 /** @typedef {(typeof CONCERNS)[number]} Concern */
@@ -24,36 +26,36 @@ const STUCK_AFTER = HOUR;
 const MANY_TRIES = 5;
 
 /** @param {Ride} ride */
-function stuckAt({ timeline, waitsFrom, freeWaitingMinutes, route }) {
+function stuckAt({ timeline, schedule: { waitsFrom, freeWaitingMinutes }, itinerary: { route } }) {
   const expectedAt = timeline.ON_BOARD
     ? Date.parse(timeline.ON_BOARD) + 2 * (route?.durationSeconds ?? 0) * SECOND
     : Date.parse(waitsFrom) + (freeWaitingMinutes - FREE_WAITING_MINUTES) * MINUTE;
   return expectedAt + STUCK_AFTER;
 }
 
+/** @param {Ride} ride */
+export const isRefundFailing = (ride) =>
+  isRefundRefused(ride) || (ride.payment.refundWait?.failures ?? 0) >= MANY_TRIES;
+
 /**
  * Earliest first. Those of money are due already.
  * @param {Ride} ride
  */
 export function concernsOf(ride) {
-  const { status, assignment, payment } = ride;
+  const { status, payment } = ride;
+  const { assignment } = ride.dispatch;
+  const { due, heldBack, isInReview } = balanceOf(ride);
   const changed = Date.parse(ride.updatedAt);
-  const isFailing = payment.setbacks >= MANY_TRIES;
-  const { waitsOn, tries = 0 } = payment.promised ?? {};
   /** @type {[applies: boolean, Concern, at: number][]} */
   const all = [
+    [isRefundFailing(ride), 'REFUND_FAILED', changed],
+    [isInReview, heldBack > 0 ? 'RESTORED' : 'EXTRAS', changed],
     [
-      isRefundRefused(ride) || (waitsOn === 'failing' && tries >= MANY_TRIES && refundPending(ride) > 0),
-      'REFUND_FAILED',
-      changed,
-    ],
-    [hasExtrasInReview(ride), 'EXTRAS', changed],
-    [
-      paymentStatusOf(ride) === 'FAILED' || (isFailing && paymentStatusOf(ride) !== 'CAPTURED'),
+      paymentStatusOf(ride) === 'FAILED' || (payment.setbacks >= MANY_TRIES && due > 0),
       'PAYMENT_FAILED',
       changed,
     ],
-    [status === 'REQUESTED', 'UNACCEPTED', Date.parse(ride.acceptBy) - WARN_AHEAD[ride.type]],
+    [status === 'REQUESTED', 'UNACCEPTED', Date.parse(ride.schedule.acceptBy) - WARN_AHEAD[ride.type]],
     [
       isBeforeBoarding(status) && status !== 'REQUESTED' && !assignment,
       'UNASSIGNED',

@@ -5,25 +5,38 @@
 import { SECOND } from '../../../src/shared/rules/limits.js';
 import { isBeforeBoarding, isOpen } from '../../../src/shared/rules/status.js';
 import { iso } from '../../platform/time.js';
+import { feeOf, standing } from './bill/balance.js';
+import { withReviewTimed, withSalesExplained } from './bill/facts.js';
+import { withReceiptsQueued } from './bill/receipts.js';
 import { concernsOf } from './concerns.js';
 import { awaitsEta, nextDeadline } from './deadlines.js';
-import { closedAtOf } from './lifecycle.js';
+import { withSequenceDerived } from './dispatchState.js';
 import { newsJobs } from './news.js';
+import { withTriesTimed } from './payment.js';
 import { isSettled, nextPaymentStep } from './plan.js';
 
 /** Payment work that a server has in hand is looked at again this soon, in case that server dies. */
 export const LOOK_AGAIN = 5 * SECOND;
 
 /**
+ * The ride with all that is derived on saving it.
+ * @param {Ride} before
+ * @param {Ride} changed
+ * @param {number} now
+ */
+export function withConsequences(before, changed, now) {
+  const billed = withReceiptsQueued(withReviewTimed(withSalesExplained(changed), now), now);
+  return withSequenceDerived(before, withTriesTimed(before, billed, now));
+}
+
+/**
  * The hold that the ride gave up without its being captured.
  * @param {Ride | null} before
  * @param {Ride} after
  */
-export function droppedHold(before, { payment }) {
+export function droppedHold(before, { payment, bill }) {
   const hold = before?.payment.hold;
-  const kept = [payment.hold, ...payment.captures].some(
-    (other) => other?.transactionId === hold?.transactionId,
-  );
+  const kept = [payment.hold, ...bill.sales].some((other) => other?.transactionId === hold?.transactionId);
   return hold && !kept ? hold : null;
 }
 
@@ -36,17 +49,18 @@ export function jobsAfter(before, after, now) {
   const rideId = after.id;
   /** @type {Job[]} */
   const jobs = [];
-  if (after.dispatchSequence !== before?.dispatchSequence) {
+  if (after.dispatch.sequence !== before?.dispatch.sequence) {
     jobs.push({
       name: 'dispatch',
-      data: { rideId, sequence: after.dispatchSequence, reason: after.cancelReason },
+      data: { rideId, sequence: after.dispatch.sequence, reason: after.cancelReason },
     });
   }
   if (droppedHold(before, after) || (nextPaymentStep(after)?.at ?? Infinity) <= now) {
     jobs.push({ name: 'settle', data: { rideId } });
   }
-  const isReplanned = after.quoteId !== before?.quoteId || after.flightNumber !== before.flightNumber;
-  if (isReplanned && after.flightNumber !== null) jobs.push({ name: 'follow', data: { rideId } });
+  const { flightNumber } = after.details;
+  const isReplanned = after.quoteId !== before?.quoteId || flightNumber !== before.details.flightNumber;
+  if (isReplanned && flightNumber !== null) jobs.push({ name: 'follow', data: { rideId } });
   if (before && after.thread.fromRider > before.thread.fromRider)
     jobs.push({ name: 'relay', data: { rideId } });
   return [...jobs, ...newsJobs(before, after, now)];
@@ -60,11 +74,19 @@ export function jobsAfter(before, after, now) {
 const progressOf = (ride, now) => ({
   version: ride.version,
   status: ride.status,
-  shownFrom: ride.assignment && isOpen(ride.status) ? ride.assignmentSequence : null,
-  boardedFrom: ride.boardedSequence,
+  shownFrom: ride.dispatch.assignment && isOpen(ride.status) ? ride.dispatch.assignmentSequence : null,
+  boardedFrom: ride.dispatch.boardedSequence,
   awaitsEta: awaitsEta(ride, now),
   thread: ride.thread.revision,
 });
+
+/**
+ * It has ended with something to pay.
+ * @param {Ride} ride
+ */
+const isOnStatement = (ride) =>
+  !isOpen(ride.status) &&
+  (ride.status === 'COMPLETED' || feeOf(ride) > 0 || standing(ride.bill.sales).length > 0);
 
 /**
  * @param {Ride} ride
@@ -79,15 +101,17 @@ export function rowFor(ride, now) {
     userId: ride.userId,
     open: isOpen(ride.status),
     settled: isSettled(ride),
-    pickupAt: ride.pickupAt,
-    closedAt: closedAtOf(ride),
+    pickupAt: ride.schedule.pickupAt,
+    closedAt: ride.closedAt,
     dueAt: deadline ? iso(deadline.at) : null,
     // A step that is due has its job already.
     payAt: step ? iso(step.at > now ? step.at : now + LOOK_AGAIN) : null,
     concern: first?.concern ?? null,
     concernAt: first ? iso(first.at) : null,
-    guest: ride.passengerName,
-    flightId: isBeforeBoarding(ride.status) ? ride.flightId : null,
+    guest: ride.details.passengerName,
+    guestPhone: ride.details.passengerPhone,
+    billedMonth: isOnStatement(ride) ? ride.schedule.pickupLocal.slice(0, 'YYYY-MM'.length) : null,
+    flightId: isBeforeBoarding(ride.status) ? ride.schedule.flightId : null,
     shareToken: ride.shareToken,
     progress: progressOf(ride, now),
     record: ride,

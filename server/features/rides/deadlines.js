@@ -5,11 +5,12 @@
 import { expiresBefore } from '../../../src/shared/rules/cards.js';
 import { cancellationFee, deadlinesFor, LATE_AFTER } from '../../../src/shared/rules/changes.js';
 import { DAY, HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
-import { isBeforeBoarding, isOpen } from '../../../src/shared/rules/status.js';
+import { hasReached, isBeforeBoarding, isOpen } from '../../../src/shared/rules/status.js';
 import { MIN_LEAD } from '../../../src/shared/rules/trip.js';
 import { iso } from '../../platform/time.js';
 import { isCatchingUp } from '../../platform/uptime.js';
-import { awaitsItsEnding } from './charge.js';
+import { awaitsItsEnding } from './bill/balance.js';
+import { receiptDueAt } from './bill/receipts.js';
 import { freeWaitingEnd, waitingCostsFrom } from './waiting.js';
 
 const LATE_WITHOUT_ETA = 30 * MINUTE;
@@ -17,13 +18,17 @@ const LONGEST_SILENCE = 6 * HOUR;
 const EXTRAS_WINDOW = DAY;
 const WARN_OF_WAITING = 5 * MINUTE;
 const REMIND_AHEAD = 7 * DAY;
+const TIME_TO_CHANGE_CARD = HOUR;
+// The first leaves dispatch time to correct a slip of its own.
+const REVIEW_REMINDERS = [HOUR, 7 * DAY, 13 * DAY];
+export const REVIEW_LIFE = 14 * DAY;
 // Google's terms let a route's coordinates be kept for 30 days.
 const ROUTE_LIFE = 30 * DAY - HOUR;
 
 /** @param {Ride} ride */
-function onDemandLateAt({ status, assignment, timeline, firstEta, pickupAt }) {
+function onDemandLateAt({ status, timeline, schedule, dispatch: { assignment, firstEta } }) {
   if (!isOpen(status)) return null;
-  const moved = Date.parse(pickupAt) + LATE_AFTER;
+  const moved = Date.parse(schedule.pickupAt) + LATE_AFTER;
   if (firstEta) return iso(Math.max(moved, Date.parse(firstEta) + LATE_AFTER));
   return assignment && timeline.ASSIGNED
     ? iso(Math.max(moved, Date.parse(timeline.ASSIGNED) + LATE_WITHOUT_ETA))
@@ -35,8 +40,8 @@ function onDemandLateAt({ status, assignment, timeline, firstEta, pickupAt }) {
  * @returns {Deadlines}
  */
 export function deadlinesOf(ride) {
-  const { changeUntil, carLateAt } = deadlinesFor(ride.type, ride.pickupAt);
-  const { freeUntil, lateSince } = ride;
+  const { pickupAt, freeUntil, lateSince } = ride.schedule;
+  const { changeUntil, carLateAt } = deadlinesFor(ride.type, pickupAt);
   const waitingEnd = freeWaitingEnd(ride);
   return {
     changeUntil: changeUntil && freeUntil && freeUntil > changeUntil ? freeUntil : changeUntil,
@@ -46,7 +51,15 @@ export function deadlinesOf(ride) {
 }
 
 /** @param {Ride} ride */
-export const termsOf = (ride) => ({ ...ride, flight: ride.followed, deadlines: deadlinesOf(ride) });
+export const termsOf = (ride) => ({
+  type: ride.type,
+  status: ride.status,
+  timeline: ride.timeline,
+  fare: ride.bill.fare,
+  assignment: ride.dispatch.assignment,
+  flight: ride.schedule.followed,
+  deadlines: deadlinesOf(ride),
+});
 
 /**
  * @param {Ride} ride
@@ -61,7 +74,9 @@ export const feeToCancel = (ride, now) => cancellationFee(termsOf(ride), now);
  * @param {number} reportedAt
  */
 export const noShowFee = (ride, reportedAt) =>
-  ride.assignment !== null && reportedAt >= waitingCostsFrom(ride) ? feeToCancel(ride, reportedAt) : 0;
+  ride.dispatch.assignment !== null && reportedAt >= waitingCostsFrom(ride)
+    ? feeToCancel(ride, reportedAt)
+    : 0;
 
 /**
  * Once cancelling is free for want of an ETA, a late one must not bring the fee back.
@@ -70,13 +85,13 @@ export const noShowFee = (ride, reportedAt) =>
  */
 export const awaitsEta = (ride, now) =>
   ride.type === 'ON_DEMAND' &&
-  ride.firstEta === null &&
+  ride.dispatch.firstEta === null &&
   (ride.status === 'ASSIGNED' || ride.status === 'EN_ROUTE') &&
   now < Date.parse(onDemandLateAt(ride) ?? '');
 
 /** @param {Ride} ride */
-export const cardExpiresFirst = ({ status, cardExpiry, pickupAt }) =>
-  isOpen(status) && cardExpiry !== null && expiresBefore(cardExpiry, pickupAt);
+export const cardExpiresFirst = ({ status, payment: { cardExpiry }, schedule }) =>
+  isOpen(status) && cardExpiry !== null && expiresBefore(cardExpiry, schedule.pickupAt);
 
 /**
  * Rides completed since then can still get extras. A window that closed during an outage stays open
@@ -91,17 +106,40 @@ export const extrasOpenSince = (outage, now) =>
  * An early flight brings no lapse forward.
  * @param {Ride} ride
  */
-const lapsesCountFrom = (ride) => Date.parse(ride.followed ? ride.waitsFrom : ride.pickupAt);
+const lapsesCountFrom = ({ schedule }) =>
+  Date.parse(schedule.followed ? schedule.waitsFrom : schedule.pickupAt);
 
 /**
  * After an assignment is taken back, dispatch has the same time again to find another.
  * @param {Ride} ride
  */
 export const chauffeurDueAt = (ride) =>
-  Math.max(lapsesCountFrom(ride), Date.parse(ride.takenBack?.at ?? ride.pickupAt)) + LATE_AFTER;
+  Math.max(lapsesCountFrom(ride), Date.parse(ride.dispatch.takenBack?.at ?? ride.schedule.pickupAt)) +
+  LATE_AFTER;
 
 /**
- * @typedef {{ at: number } & ({ to: 'cancel', reason: CancelReason } | { to: 'remind' } | { to: 'warnOfWaiting' } | { to: 'forgetRoute' })} Deadline
+ * When the rider's time to replace a declined card ends, however late it declined. Only a decline
+ * counts: nobody loses their ride because the gateway is down.
+ * @param {Ride} ride
+ */
+export function cardDueAt(ride) {
+  const { failure } = ride.payment;
+  if (!failure) return Infinity;
+  const told = Date.parse(ride.schedule.freeUntil ?? failure.since);
+  return Math.max(lapsesCountFrom(ride) - MIN_LEAD, told, Date.parse(failure.since) + TIME_TO_CHANGE_CARD);
+}
+
+/**
+ * Whether to stand such a car down for want of payment is for a person to say.
+ * @param {Ride} ride
+ */
+export const hasChauffeur = ({ status }) => hasReached(status, 'ASSIGNED');
+
+/**
+ * @typedef {{ at: number } & (
+ *   | { to: 'cancel', reason: CancelReason }
+ *   | { to: 'remindOfCard' | 'handCardToDesk' | 'warnOfWaiting' | 'forgetRoute' | 'remindDesk' | 'dropReview' | 'mailReceipt' }
+ * )} Deadline
  */
 
 /**
@@ -109,18 +147,24 @@ export const chauffeurDueAt = (ride) =>
  * @returns {Deadline[]}
  */
 function lapses(ride) {
-  const { status, acceptBy, assignment, payment, heardAt } = ride;
-  const pickup = lapsesCountFrom(ride);
+  const { assignment, heardAt } = ride.dispatch;
   /** @type {[applies: boolean, CancelReason, at: number][]} */
   const all = [
-    [status === 'REQUESTED', 'NOT_ACCEPTED', Date.parse(acceptBy)],
-    // Only a decline counts: nobody loses their ride because the gateway is down.
-    [payment.declines > 0, 'UNPAID', pickup - MIN_LEAD],
+    [ride.status === 'REQUESTED', 'NOT_ACCEPTED', Date.parse(ride.schedule.acceptBy)],
+    [!hasChauffeur(ride), 'UNPAID', cardDueAt(ride)],
     [assignment === null, 'NO_CHAUFFEUR', chauffeurDueAt(ride)],
-    [true, 'NO_WORD', Math.max(pickup, Date.parse(heardAt)) + LONGEST_SILENCE],
+    [true, 'NO_WORD', Math.max(lapsesCountFrom(ride), Date.parse(heardAt)) + LONGEST_SILENCE],
   ];
   return all.filter(([applies]) => applies).map(([, reason, at]) => ({ to: 'cancel', reason, at }));
 }
+
+/**
+ * How many reminders of a review are due by then. Several that are overdue make one email.
+ * @param {string} since
+ * @param {number} now
+ */
+export const remindersDue = (since, now) =>
+  REVIEW_REMINDERS.filter((pause) => Date.parse(since) + pause <= now).length;
 
 /**
  * What happens to the ride next, and when, if nothing changes.
@@ -128,13 +172,25 @@ function lapses(ride) {
  * @returns {Deadline | undefined}
  */
 export function nextDeadline(ride) {
-  const deadlines = isBeforeBoarding(ride.status) && !awaitsItsEnding(ride) ? lapses(ride) : [];
-  if (cardExpiresFirst(ride) && !ride.remindedOfCard) {
-    deadlines.push({ to: 'remind', at: Date.parse(ride.pickupAt) - REMIND_AHEAD });
-  }
-  const waitingEnd = ride.status === 'ARRIVED' && ride.assignment ? waitingCostsFrom(ride) : Infinity;
-  if (waitingEnd < Infinity && iso(waitingEnd) !== ride.warnedOfWaiting)
+  const { status, payment, schedule } = ride;
+  const { review } = ride.bill;
+  const deadlines = isBeforeBoarding(status) && !awaitsItsEnding(ride) ? lapses(ride) : [];
+  if (cardExpiresFirst(ride) && !payment.remindedOfCard)
+    deadlines.push({ to: 'remindOfCard', at: Date.parse(schedule.pickupAt) - REMIND_AHEAD });
+  if (isOpen(status) && hasChauffeur(ride) && payment.failure?.isWithDesk === false)
+    deadlines.push({ to: 'handCardToDesk', at: lapsesCountFrom(ride) - MIN_LEAD });
+  const waitingEnd = status === 'ARRIVED' && ride.dispatch.assignment ? waitingCostsFrom(ride) : Infinity;
+  if (waitingEnd < Infinity && iso(waitingEnd) !== schedule.warnedOfWaiting)
     deadlines.push({ to: 'warnOfWaiting', at: waitingEnd - WARN_OF_WAITING });
-  if (ride.route?.polyline) deadlines.push({ to: 'forgetRoute', at: Date.parse(ride.quotedAt) + ROUTE_LIFE });
-  return deadlines.sort((a, b) => a.at - b.at)[0];
+  if (ride.itinerary.route?.polyline)
+    deadlines.push({ to: 'forgetRoute', at: Date.parse(ride.quotedAt) + ROUTE_LIFE });
+  if (review) {
+    const pause = REVIEW_REMINDERS.at(review.reminders);
+    deadlines.push({
+      to: pause ? 'remindDesk' : 'dropReview',
+      at: Date.parse(review.since) + (pause ?? REVIEW_LIFE),
+    });
+  }
+  deadlines.push({ to: 'mailReceipt', at: receiptDueAt(ride) });
+  return deadlines.filter(({ at }) => at < Infinity).sort((a, b) => a.at - b.at)[0];
 }

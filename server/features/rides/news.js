@@ -2,6 +2,8 @@
 /** @import { CommonTopic, Job, JobData, MailTopic, Movement, PushTopic } from '../../platform/jobs.js' */
 /** @import { Ride } from './record.js' */
 import { v7 as newId } from 'uuid';
+import { looksLikeSameCard } from '../../../src/shared/rules/cards.js';
+import { sumOf } from '../../../src/shared/rules/money.js';
 import { haveSameDetails } from '../../../src/shared/rules/rideDetails.js';
 import { isBeforeBoarding, isOpen } from '../../../src/shared/rules/status.js';
 
@@ -20,7 +22,8 @@ const endedWithoutRider = ({ status, cancelReason }) =>
   (cancelReason !== null && cancelReason !== 'RIDER' && cancelReason !== 'ACCOUNT_DELETED');
 
 /** @type {(before: Ride, after: Ride) => boolean} */
-const isEdit = (before, after) => after.quoteId !== before.quoteId || !haveSameDetails(before, after);
+const isEdit = (before, after) =>
+  after.quoteId !== before.quoteId || !haveSameDetails(before.details, after.details);
 
 /**
  * @param {Ride} before
@@ -29,20 +32,20 @@ const isEdit = (before, after) => after.quoteId !== before.quoteId || !haveSameD
  */
 function commonNews(before, after) {
   const isUnasked = !isEdit(before, after);
-  const [flight, oldFlight] = [after.followed, before.followed];
+  const [flight, oldFlight] = [after.schedule.followed, before.schedule.followed];
   const isLost = flight?.flight.state === 'CANCELLED' || flight?.flight.state === 'DIVERTED';
   return applying([
     [
-      isUnasked && after.toldPickupAt !== before.toldPickupAt,
+      isUnasked && after.schedule.toldPickupAt !== before.schedule.toldPickupAt,
       flight?.movedAt && flight.gap === (oldFlight ?? flight).gap ? 'flightMoved' : 'moved',
     ],
     [isUnasked && isLost && flight?.flight.state !== oldFlight?.flight.state, 'flightLost'],
-    [isUnasked && after.meeting?.terminal !== before.meeting?.terminal, 'terminal'],
+    [isUnasked && after.itinerary.meeting?.terminal !== before.itinerary.meeting?.terminal, 'terminal'],
     [isOpen(before.status) && endedWithoutRider(after), 'ending'],
-    [before.payment.declines === 0 && after.payment.declines > 0, 'card'],
+    [after.payment.failure !== null && after.payment.failure.since !== before.payment.failure?.since, 'card'],
     // Tries on the card stop here, so the rider must hear of it even after an ordinary decline.
     [!before.payment.needsAuthentication && after.payment.needsAuthentication, 'card'],
-    [!before.remindedOfCard && after.remindedOfCard, 'expiry'],
+    [!before.payment.remindedOfCard && after.payment.remindedOfCard, 'expiry'],
   ]);
 }
 
@@ -56,9 +59,9 @@ function pushNews(before, after, now) {
   /** @param {Ride['status']} status */
   const reached = (status) => after.status === status && before.status !== status;
   const [car, oldCar] = [after, before].map(
-    ({ assignment }) => assignment && assignment.chauffeurFirstName + assignment.plate,
+    ({ dispatch: { assignment } }) => assignment && assignment.chauffeurFirstName + assignment.plate,
   );
-  const { warnedOfWaiting } = after;
+  const { warnedOfWaiting } = after.schedule;
   return applying([
     [reached('CONFIRMED') && before.status === 'REQUESTED', 'confirmed'],
     [car === null && oldCar !== null && isBeforeBoarding(after.status), 'unassigned'],
@@ -66,7 +69,10 @@ function pushNews(before, after, now) {
     [car !== null && car !== oldCar && isBeforeBoarding(after.status) && !reached('ARRIVED'), 'assigned'],
     [reached('EN_ROUTE'), 'enRoute'],
     [reached('ARRIVED'), 'arrived'],
-    [warnedOfWaiting !== before.warnedOfWaiting && now < Date.parse(String(warnedOfWaiting)), 'waiting'],
+    [
+      warnedOfWaiting !== before.schedule.warnedOfWaiting && now < Date.parse(String(warnedOfWaiting)),
+      'waiting',
+    ],
     [reached('COMPLETED'), 'completed'],
     [after.thread.lastReply > before.thread.lastReply, 'message'],
   ]);
@@ -84,25 +90,39 @@ export const mailJob = (rideId, about, more) => ({
 });
 
 /**
- * A receipt for each sale and refund that is new, and for a sale that was voided before it settled.
+ * One receipt for the sales that a card paid together, one for each refund, and one for a sale that was voided after
+ * the rider had heard of it. A sale that failed at settlement is still owed, which the news of the card says.
  * @param {Ride} before
  * @param {Ride} after
  */
-function receiptJobs({ payment: old }, { id, payment }) {
-  /** @type {(about: MailTopic, list: Movement[], others: Movement[]) => Job[]} */
-  const jobs = (about, list, others) =>
-    list
-      .filter(({ transactionId }) => others.every((other) => other.transactionId !== transactionId))
-      .map(({ transactionId, amount }) => mailJob(id, about, { money: { transactionId, amount } }));
+function receiptJobs({ bill: old }, { id, bill }) {
+  /** @type {<M extends Movement>(list: M[], others: M[], isSo: (movement: M) => boolean) => M[]} */
+  const newly = (list, others, isSo) =>
+    list.filter(
+      (each) =>
+        isSo(each) && !others.some((other) => other.transactionId === each.transactionId && isSo(other)),
+    );
+  /** @type {(about: MailTopic, movements: Movement[]) => Job} */
+  const job = (about, movements) =>
+    mailJob(id, about, { money: { transactionId: movements[0].transactionId, amount: sumOf(movements) } });
+
+  const paid = newly(bill.sales, old.sales, ({ mail }) => mail === 'QUEUED');
+  const voided = newly(
+    bill.sales,
+    old.sales,
+    ({ mail, undone }) => mail !== 'WAITING' && undone?.why === 'VOIDED',
+  );
   return [
-    ...jobs(
-      'receipt',
-      payment.captures.filter(({ isRestored }) => !isRestored),
-      old.captures,
-    ),
-    ...jobs('refund', payment.refunds, old.refunds),
-    // One that failed at settlement is still owed, which the news of the card says.
-    ...(payment.declines > old.declines ? [] : jobs('voided', old.captures, payment.captures)),
+    ...paid
+      .filter((sale) => sale === paid.find(({ card }) => looksLikeSameCard(card, sale.card)))
+      .map((first) =>
+        job(
+          'receipt',
+          paid.filter(({ card }) => looksLikeSameCard(card, first.card)),
+        ),
+      ),
+    ...newly(bill.refunds, old.refunds, () => true).map((refund) => job('refund', [refund])),
+    ...voided.map((sale) => job('voided', [sale])),
   ];
 }
 

@@ -1,41 +1,79 @@
-// What each answer of the gateway does to a ride.
-/** @import { Capture, Hold, Payment, Ride, RideRefund } from './record.js' */
-import { DAY, HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
+// The one module that writes a ride's card, its hold, and how tries at the gateway have gone.
+/** @import { Refusal } from '../../services/braintree/replies.js' */
+/** @import { Card } from '../cards/cards.js' */
+/** @import { Hold, Payment, Ride } from './record.js' */
+import { DAY, HOUR, MINUTE, SECOND } from '../../../src/shared/rules/limits.js';
 import { isOpen } from '../../../src/shared/rules/status.js';
 import { iso } from '../../platform/time.js';
-import { knownTotal, refundPending } from './charge.js';
+import { balanceOf } from './bill/balance.js';
+import { paymentStatusOf } from './bill/charge.js';
 
 // Card networks fine merchants who keep retrying a declined card.
 const RETRY_PAUSES = [10 * MINUTE, HOUR, 6 * HOUR, DAY, DAY, DAY, 3 * DAY, 7 * DAY];
+export const FIRST_PAUSE = 2 * SECOND;
+/** Nothing but trying shows that an outage is over, so it is tried this often for as long as it lasts. */
+export const OUTAGE_PAUSE = MINUTE;
+const QUICK_TRIES = 15;
 
 const NO_SETBACKS = { setbacks: 0, pausedUntil: null };
-export const FRESH_START = { declines: 0, retryAt: null, needsAuthentication: false, ...NO_SETBACKS };
+const FRESH_START = { declines: 0, retryAt: null, needsAuthentication: false, failure: null, ...NO_SETBACKS };
+
+/** @type {(ride: Ride, changes: Partial<Payment>) => Ride} */
+const withPayment = (ride, changes) => ({ ...ride, payment: { ...ride.payment, ...changes } });
 
 /**
- * @param {Ride} ride
- * @param {Partial<Payment>} changes
- * @returns {Ride}
+ * The ride keeps the card's face, so that its receipt outlives it.
+ * @param {Card} card
  */
-export const withPayment = (ride, changes) => ({ ...ride, payment: { ...ride.payment, ...changes } });
+const fieldsOf = ({ id, brand, last4, expMonth, expYear }) => ({
+  methodId: id,
+  card: { brand, last4 },
+  cardExpiry: { expMonth, expYear },
+  remindedOfCard: false,
+});
+
+/** @type {(card: Card, hold: Hold) => Payment} */
+export const newPayment = (card, hold) => ({ ...fieldsOf(card), hold, refundWait: null, ...FRESH_START });
+
+/** @type {(ride: Ride, card: Card) => Ride} */
+export const withCard = (ride, card) =>
+  card.id === ride.payment.methodId ? ride : withPayment(ride, fieldsOf(card));
+
+/** @param {Ride} ride */
+export const remindedOfCard = (ride) => withPayment(ride, { remindedOfCard: true });
+
+/** @param {Ride} ride */
+export const withFreshTries = (ride) => withPayment(ride, FRESH_START);
+
+/**
+ * What is owed once a ride ends is asked for afresh, though never of a card that is barred.
+ * @param {Ride} ride
+ */
+export function withTriesAfterEnding(ride) {
+  const { declines, retryAt } = ride.payment;
+  return withPayment(ride, declines > 0 && retryAt === null ? { failure: null } : FRESH_START);
+}
 
 /**
  * On a closed ride the declines stand until money moves, or refused captures would never give up.
- * @param {Ride} ride
- * @param {Hold} hold
+ * @type {(ride: Ride, hold: Hold) => Ride}
  */
 export const held = (ride, hold) =>
   withPayment(ride, { hold, ...(isOpen(ride.status) ? FRESH_START : NO_SETBACKS) });
 
+/** @param {Ride} ride */
+export const withoutHold = (ride) => withPayment(ride, { hold: null });
+
 /**
+ * A hold that the ride has stays with it.
  * @param {Ride} ride
  * @param {number} now
- * @param {import('../../services/braintree/replies.js').Refusal['reason']} [reason] Only a soft decline is tried again.
+ * @param {Refusal['reason']} [reason] Only a soft decline is tried again.
  */
 export function declined(ride, now, reason = 'soft') {
   const pause = reason === 'soft' ? RETRY_PAUSES.at(ride.payment.declines) : undefined;
   return withPayment(ride, {
     ...NO_SETBACKS,
-    hold: null,
     declines: ride.payment.declines + 1,
     retryAt: pause ? iso(now + pause) : null,
     needsAuthentication: reason === 'authenticate' || reason === 'unverified',
@@ -43,65 +81,43 @@ export function declined(ride, now, reason = 'soft') {
 }
 
 /**
+ * A hold or capture failed through no fault of the card.
  * @param {Ride} ride
- * @param {Capture} capture
+ * @param {Refusal['reason']} reason
+ * @param {number} sentAt The pause counts from then, since a search for the call may have taken longer already.
  */
-export function captured(ride, capture) {
-  const { hold, captures } = ride.payment;
-  if (captures.some(({ transactionId }) => transactionId === capture.transactionId)) return ride;
-  return withPayment(ride, {
-    ...FRESH_START,
-    hold: hold?.transactionId === capture.transactionId ? null : hold,
-    captures: [...captures, capture],
-  });
+export function chargeSetBack(ride, reason, sentAt) {
+  const { setbacks } = ride.payment;
+  const waitsLong = reason !== 'outage' && setbacks >= QUICK_TRIES;
+  const pause = waitsLong ? HOUR : Math.min(FIRST_PAUSE * 2 ** setbacks, OUTAGE_PAUSE);
+  return withPayment(ride, { setbacks: setbacks + 1, pausedUntil: iso(sentAt + pause) });
 }
 
-/**
- * @param {Ride} ride
- * @param {string} id
- */
-export const uncaptured = (ride, id) =>
-  withPayment(ride, { captures: ride.payment.captures.filter(({ transactionId }) => transactionId !== id) });
-
-/**
- * @param {Ride} ride
- * @param {string} id
- * @param {Capture['refuses']} refuses
- */
-export const notGivenBack = (ride, id, refuses) =>
-  withPayment(ride, {
-    captures: ride.payment.captures.map((capture) =>
-      capture.transactionId === id ? { ...capture, refuses } : capture,
-    ),
-  });
-
-/** @param {number} amount */
-export const promiseOf = (amount) => ({ amount, tries: 0, retryAt: null, waitsOn: null });
-
-/**
- * @param {Ride} ride
- * @param {RideRefund} refund
- */
-export function refunded(ride, refund) {
-  const { refunds } = ride.payment;
-  if (refunds.some(({ transactionId }) => transactionId === refund.transactionId)) return ride;
-  const left = refundPending(ride) - refund.amount;
-  // With less of the sale left, a refund that was refused as too large is worth another try.
-  const reopened = notGivenBack(ride, refund.refundedId, 'void');
-  return withPayment(reopened, {
-    refunds: [...refunds, refund],
-    ...(refund.byDesk ? { promised: left > 0 ? promiseOf(left) : null } : NO_SETBACKS),
-  });
+/** @type {typeof chargeSetBack} */
+export function refundSetBack(ride, reason, sentAt) {
+  const failures = reason === 'unsettled' ? 0 : (ride.payment.refundWait?.failures ?? 0) + 1;
+  const longest = reason === 'outage' ? OUTAGE_PAUSE : HOUR;
+  const pause = failures === 0 ? longest : Math.min(FIRST_PAUSE * 2 ** (failures - 1), longest);
+  return withPayment(ride, { refundWait: { failures, retryAt: iso(sentAt + pause) } });
 }
 
+/** @param {Ride} ride */
+export const withFailureAtDesk = (ride) =>
+  withPayment(ride, { failure: ride.payment.failure && { ...ride.payment.failure, isWithDesk: true } });
+
 /**
- * A receipt is held to what the gateway took only until dispatch's events account for it.
- * @param {Ride} ride
+ * Notes when the rider is first asked for another card, and lets a refund whose amount has changed be tried at once.
+ * @param {Ride} before
+ * @param {Ride} after
+ * @param {number} now
  */
-export function unlessExplained(ride) {
-  const { asCharged } = ride.payment;
-  if (!asCharged || isOpen(ride.status)) return ride;
-  const known = knownTotal(ride);
-  const isExplained = asCharged.isAbove ? known >= asCharged.total : known <= asCharged.total;
-  return isExplained ? withPayment(ride, { asCharged: null }) : ride;
+export function withTriesTimed(before, after, now) {
+  const { failure, refundWait } = after.payment;
+  const { due, refundPending } = balanceOf(after);
+  const isAnotherRefund = refundWait !== null && refundPending !== balanceOf(before).refundPending;
+  const ride = isAnotherRefund ? withPayment(after, { refundWait: null }) : after;
+  if (failure) return due === 0 ? withPayment(ride, { failure: null }) : ride;
+  return paymentStatusOf(ride) === 'FAILED'
+    ? withPayment(ride, { failure: { since: iso(now), isWithDesk: false } })
+    : ride;
 }

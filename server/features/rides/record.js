@@ -1,107 +1,111 @@
-/** @import { Assignment, CancelReason, CardFace, ClassCode, Customer, ExtraKind, Flight, Meeting, Operator, Place, Refund, RideType, Route, Status, Timeline } from '../../../src/shared/rules/types.js' */
+/** @import { Assignment, CancelReason, CardFace, ClassCode, Flight, Meeting, Operator, Place, RideType, Route, Status, Timeline } from '../../../src/shared/rules/types.js' */
 
 /**
+ * A ride as it is stored. A change to this shape raises `FORMAT`, and adds a step to `upgrade.js`.
+ *
+ * @typedef {object} Ride
+ * @property {number} format
+ * @property {string} id
+ * @property {string} userId
+ * @property {number} version Rises whenever what the rider sees changes.
+ * @property {RideType} type
+ * @property {Status} status
+ * @property {Timeline} timeline Only what someone saw happen.
+ * @property {string | null} closedAt
+ * @property {CancelReason | null} cancelReason
+ * @property {string | null} cancelNote
+ * @property {string} quoteId
+ * @property {string} quotedAt
+ * @property {RideMarket} market
+ * @property {ClassCode} classCode
+ * @property {string | null} shareToken
+ * @property {{ revision: number, length: number, fromRider: number, lastReply: number }} thread Its messages are rows of their own.
+ * @property {number} deskActs How often the desk has acted on it.
+ * @property {string} createdAt
+ * @property {string} updatedAt
+ * @property {import('../../../src/shared/rules/rideDetails.js').RideDetails} details
+ * @property {Itinerary} itinerary
+ * @property {Schedule} schedule
+ * @property {Dispatch} dispatch
+ * @property {import('./bill/record.js').Bill} bill
+ * @property {Payment} payment
+ *
  * @typedef {{ id: string, merchantAccountId: string, operator: Operator }} RideMarket
- * @typedef {{ orderId: string, transactionId: string, amount: number, card: CardFace, placedAt: string, expiresAt: string }} Hold
- * @typedef {Refund & { transactionId: string, refundedId: string, byDesk?: boolean }} RideRefund
- * @typedef {Partial<Record<ExtraKind, { amount: number, sequence: number }>>} Extras
- * @typedef {'ASSIGNED' | 'EN_ROUTE' | 'ARRIVED'} Stage A status that belongs to one chauffeur.
+ */
+
+/**
+ * Where it goes. Written by `itinerary.js`.
+ *
+ * @typedef {object} Itinerary
+ * @property {Place} pickup
+ * @property {Place} dropoff
+ * @property {Route | null} route
+ * @property {Omit<Meeting, 'signName'> | null} meeting
+ */
+
+/**
+ * When it goes. Written by `schedule.js`.
+ *
+ * @typedef {object} Schedule
+ * @property {string} pickupAt
+ * @property {string} pickupLocal
+ * @property {string} timezone
+ * @property {string} acceptBy
+ * @property {string | null} freeUntil Extends the time for free changes, after an outage or an earlier pickup.
+ * @property {string | null} movedFrom The time that the rider booked, if a move has been told since.
+ * @property {string} toldPickupAt The time that dispatch has. A flight's small moves are not told.
+ * @property {string} waitsFrom The latest that the pickup has been. Waiting counts from no earlier.
+ * @property {string | null} lateSince Keeps a car late, and cancelling free, through a move or a change of chauffeur.
+ * @property {number} freeWaitingMinutes
+ * @property {string | null} warnedOfWaiting The end of free waiting that the rider was last warned of.
+ * @property {string | null} flightId The row in `flights` that the ride listens to, known as yet or not.
+ * @property {Followed | null} followed
  *
  * @typedef {object} Followed The flight that the pickup follows.
  * @property {Flight} flight
  * @property {number} gap From the gate arrival to the pickup.
  * @property {boolean} freeToCancel Stays so once the flight has been cancelled or diverted.
  * @property {string | null} movedAt When dispatch was last told of a move that the flight made.
- *
- * @typedef {object} Capture
- * @property {string} transactionId
- * @property {number} amount
- * @property {CardFace} card
- * @property {string} at
- * @property {true} [isRestored] Made, and mailed about, after the backup that the database was restored from.
- * @property {'void' | 'refund'} [refuses] The last way of giving it back that the gateway turned down.
- *
- * @typedef {object} Promised A refund that the desk has ordered. It has a pace of its own, so that its wait holds up no toll.
- * @property {number} amount What is left to refund.
- * @property {number} tries
- * @property {string | null} retryAt
- * @property {'unsettled' | 'failing' | null} waitsOn
- *
- * @typedef {object} Payment
- * @property {Hold | null} hold
- * @property {Capture[]} captures
- * @property {RideRefund[]} refunds
- * @property {Promised | null} promised
- * @property {number} waived What the desk has let the rider off.
- * @property {number} declines The card's refusals in a row.
- * @property {string | null} retryAt When a declined card is next tried; null if never.
- * @property {boolean} needsAuthentication The last refusal was for want of the rider.
- * @property {number} setbacks Calls in a row that failed through no fault of the card.
- * @property {string | null} pausedUntil
- * @property {{ total: number, isAbove: boolean } | null} asCharged What the gateway took for events that a restored backup lacks.
  */
 
 /**
- * A ride as it is stored. Changing this shape needs a migration.
+ * What has passed between the ride and dispatch. Written by `dispatchState.js`.
  *
- * @typedef {RideFields & import('../../../src/shared/rules/rideDetails.js').RideDetails} Ride
- *
- * @typedef {object} RideFields
- * @property {string} id
- * @property {string} userId
- * @property {number} version Rises whenever what the rider sees changes.
- * @property {RideType} type
- * @property {Status} status
- * @property {Timeline} timeline
- * @property {string} quoteId
- * @property {string} quotedAt
- * @property {RideMarket} market
- * @property {Place} pickup
- * @property {Place} dropoff
- * @property {Route | null} route
- * @property {string} pickupAt
- * @property {string} pickupLocal
- * @property {string} pickupTimezone
- * @property {ClassCode} classCode
- * @property {import('../quotes/pricing.js').TaxedFare} fare
- * @property {string} paymentMethodId
- * @property {CardFace} card
- * @property {{ expMonth: number, expYear: number } | null} cardExpiry
- * @property {boolean} remindedOfCard
- * @property {Payment} payment
- * @property {string} acceptBy
- * @property {number} dispatchSequence Raising it sends the ride to dispatch again.
+ * @typedef {object} Dispatch
+ * @property {number} sequence Of the latest message to dispatch.
+ * @property {Booker | null} booker As last known; null for a ride booked before this was kept.
  * @property {Omit<Assignment, 'reservationId'> | null} assignment Only ever a verified one.
  * @property {number} assignmentSequence The event that last set or cleared it.
  * @property {number | null} boardedSequence The first event that had the rider on board.
+ * @property {number} movedSequence The event that last moved the pickup.
  * @property {string | null} firstEta When an on-demand car was first expected.
  * @property {string} heardAt The last word from dispatch.
  * @property {{ phone: string | null, takesMessages: boolean, sequence: number }} relay As the event with this sequence stated it.
- * @property {{ revision: number, length: number, fromRider: number, lastReply: number }} thread Its messages are rows of their own.
- * @property {string | null} freeUntil Extends the time for free changes, after an outage or an earlier pickup.
- * @property {string | null} movedFrom The time that the rider booked, if a move has been told since.
- * @property {string} toldPickupAt The time that dispatch has. A flight's small moves are not told.
- * @property {string} waitsFrom The latest that the pickup has been. Waiting counts from no earlier.
- * @property {number} freeWaitingMinutes
- * @property {string | null} warnedOfWaiting The end of free waiting that the rider was last warned of.
- * @property {Omit<Meeting, 'signName'> | null} meeting
- * @property {string | null} flightId The row in `flights` that the ride listens to, known as yet or not.
- * @property {Followed | null} followed
- * @property {string | null} shareToken
- * @property {Customer} customer
- * @property {string | null} expenseReference
- * @property {number} movedSequence
- * @property {string | null} lateSince Keeps a car late, and cancelling free, through a move or a change of chauffeur.
  * @property {Partial<Record<Stage, { sequence: number, at: string }>>} stages The latest event that stated each.
  * @property {{ sequence: number, at: string } | null} takenBack The event that last took the assignment back.
- * @property {Extras} extras Those that are charged.
- * @property {Extras | null} extrasInReview All that dispatch has stated, while that is above the market's limit.
- * @property {number} deskActs How often the desk has acted on it.
- * @property {string | null} cancelNote
- * @property {number} cancelFee
- * @property {CancelReason | null} cancelReason
- * @property {string} createdAt
- * @property {string} updatedAt
+ *
+ * @typedef {{ name: string | null, phone: string | null }} Booker
+ * @typedef {'ASSIGNED' | 'EN_ROUTE' | 'ARRIVED'} Stage A status that belongs to one chauffeur.
+ */
+
+/**
+ * The card, its hold, and how tries at the gateway have gone. Written by `payment.js`.
+ *
+ * @typedef {object} Payment
+ * @property {string} methodId
+ * @property {CardFace} card
+ * @property {{ expMonth: number, expYear: number } | null} cardExpiry
+ * @property {boolean} remindedOfCard
+ * @property {Hold | null} hold
+ * @property {number} declines The card's refusals in a row.
+ * @property {string | null} retryAt When a declined card is next tried; null if never.
+ * @property {boolean} needsAuthentication The last refusal was for want of the rider.
+ * @property {{ since: string, isWithDesk: boolean } | null} failure From when the rider was asked for another card.
+ * @property {number} setbacks Holds and captures in a row that failed through no fault of the card.
+ * @property {string | null} pausedUntil
+ * @property {{ failures: number, retryAt: string } | null} refundWait With no failures, it waits for its sale to settle.
+ *
+ * @typedef {{ orderId: string, transactionId: string, amount: number, card: CardFace, placedAt: string, expiresAt: string }} Hold
  */
 
 /**
@@ -116,4 +120,4 @@
  * @property {number} thread Its revision.
  */
 
-export {};
+export const FORMAT = 2;

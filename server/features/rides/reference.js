@@ -1,4 +1,5 @@
 // What people call a ride by. Both come from the end of its id, which is random.
+import { randomUUID } from 'node:crypto';
 import { tidyAscii } from '../../../src/shared/rules/inputs.js';
 
 /** Crockford's base 32, which has no I, L, O or U to mistake. */
@@ -11,6 +12,8 @@ function lettersOf(hex) {
   return [15, 10, 5, 0].map((shift) => LETTERS[(bits >> shift) & 31]).join('');
 }
 
+export const randomLetters = () => lettersOf(randomUUID().slice(-5));
+
 /**
  * "K7QM-2XRD"
  * @param {string} rideId
@@ -22,15 +25,22 @@ export const receiptNumberOf = (rideId) =>
   `${rideId.slice(-12, -8)}-${rideId.slice(-8, -4)}-${rideId.slice(-4)}`.toUpperCase();
 
 /**
- * The end of the id that a typed reference, receipt number or id stands for.
+ * Without case, spacing, or the letters that are mistaken for digits.
  * @param {string} typed
  */
-export function tailOf(typed) {
-  const plain = tidyAscii(typed)
+export const plainCode = (typed) =>
+  tidyAscii(typed)
     .toUpperCase()
     .replace(/[\s\p{Pd}#ー]/gu, '')
     .replace(/O/g, '0')
     .replace(/[IL]/g, '1');
+
+/**
+ * The end of the id that a typed reference, receipt number or id stands for.
+ * @param {string} typed
+ */
+export function tailOf(typed) {
+  const plain = plainCode(typed);
   if (/^([\dA-F]{12}|[\dA-F]{32})$/.test(plain)) return plain.slice(-TAIL_LENGTH).toLowerCase();
   if (plain.length !== 8 || [...plain].some((letter) => !LETTERS.includes(letter))) return null;
   const value = [...plain].reduce((sum, letter) => sum * 32 + LETTERS.indexOf(letter), 0);

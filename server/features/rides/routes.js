@@ -6,6 +6,7 @@ import { oneOf, orNull, shape, text, typed } from '../../../src/shared/rules/sha
 import { reservationShape } from '../../../src/shared/rules/shapes/reservation.js';
 import { flagInQuery, idInPath, matching } from '../../platform/http/fields.js';
 import { ownedBy } from '../../platform/problem.js';
+import { madeOutTo } from './bill/facts.js';
 import { CURSOR, listRides } from './list.js';
 import { changeRide, findRide } from './store.js';
 import { reservationOf } from './view.js';
@@ -46,9 +47,10 @@ export function rideRoutes(api, context) {
   api.patch('/reservations/:id/receipt', { schema: RECEIPT }, async ({ userId, params, body }) =>
     reservationOf(
       await changeRide(context, params.id, (ride) => {
-        const { customer } = ownedBy(ride, userId);
-        const { billingDetails = customer.billingDetails, expenseReference = ride.expenseReference } = body;
-        return { ...ride, customer: { ...customer, billingDetails }, expenseReference };
+        const { bill } = ownedBy(ride, userId);
+        const { billingDetails = bill.customer.billingDetails, expenseReference = bill.expenseReference } =
+          body;
+        return madeOutTo(ride, { customer: { ...bill.customer, billingDetails }, expenseReference });
       }),
     ),
   );

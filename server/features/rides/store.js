@@ -7,13 +7,13 @@ import { v7 as newId } from 'uuid';
 import { anyOf, batchedById } from '../../platform/database/batched.js';
 import { found } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
-import { droppedHold, jobsAfter, rowFor } from './consequences.js';
-import { keepEntries } from './entries.js';
-import { unlessExplained } from './payment.js';
+import { withDocumentsIssued } from './bill/documents.js';
+import { keepEntries } from './bill/entries.js';
+import { droppedHold, jobsAfter, rowFor, withConsequences } from './consequences.js';
 import { reservationOf } from './view.js';
 
 /**
- * @typedef {object} RideTransaction Locks are taken in one order: rider, card, flight, ride, quote, gateway call.
+ * @typedef {object} RideTransaction Locks are taken in one order: rider, card, flight, ride, invoice sequence, quote, gateway call.
  * @property {Database} trx
  * @property {Job[]} jobs
  * @property {import('../../platform/database/writes.js').Write} write
@@ -110,7 +110,9 @@ export const withRides = (context, work, options) =>
       if (hasSaved) await flush();
       hasSaved = true;
       const now = context.now();
-      const after = before ? versioned(before, unlessExplained(changed), now) : changed;
+      const after = before
+        ? versioned(before, await withDocumentsIssued(trx, withConsequences(before, changed, now)), now)
+        : changed;
       const { id, userId, ...derived } = rowFor(after, now);
       const [columns, values] = [
         sql.raw(`"${Object.keys(derived).join('", "')}"`),

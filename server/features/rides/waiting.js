@@ -6,7 +6,7 @@ import { MINUTE } from '../../../src/shared/rules/limits.js';
  * Null for a ride now, until its car arrives.
  * @param {Ride} ride
  */
-export function freeWaitingEnd({ type, waitsFrom, freeWaitingMinutes, timeline: { ARRIVED } }) {
+export function freeWaitingEnd({ type, schedule: { waitsFrom, freeWaitingMinutes }, timeline: { ARRIVED } }) {
   if (type === 'ON_DEMAND' && !ARRIVED) return null;
   return Math.max(Date.parse(waitsFrom), Date.parse(ARRIVED ?? waitsFrom)) + freeWaitingMinutes * MINUTE;
 }
@@ -17,7 +17,7 @@ export function freeWaitingEnd({ type, waitsFrom, freeWaitingMinutes, timeline: 
  * @param {Ride} ride
  */
 export const waitingCostsFrom = (ride) =>
-  ride.timeline.ARRIVED && (ride.followed?.flight.state ?? 'LANDED') === 'LANDED'
+  ride.timeline.ARRIVED && (ride.schedule.followed?.flight.state ?? 'LANDED') === 'LANDED'
     ? Number(freeWaitingEnd(ride))
     : Infinity;
 

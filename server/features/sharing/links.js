@@ -7,7 +7,7 @@ import { batchedById } from '../../platform/database/batched.js';
 import { shareEndsAt } from '../rides/share.js';
 import { NEWS_CHANNEL } from '../rides/store.js';
 import { visiblePosition } from '../tracking/positions.js';
-import { sightOf } from './sight.js';
+import { publicViewOf } from './publicView.js';
 
 const TOKEN = /^[\w-]+$/;
 
@@ -32,8 +32,8 @@ export async function openLink({ db, now }, token) {
   const endsAt = shareEndsAt(ride);
   if (now() >= endsAt) return null;
   const position = visiblePosition({ id: ride.id, userId: ride.userId, progress, fixes });
-  const { sight, staleAt } = sightOf(ride, position, now());
-  return { rideId: ride.id, sight, lastsUntil: Math.min(endsAt, staleAt) };
+  const { view, staleAt } = publicViewOf(ride, position, now());
+  return { rideId: ride.id, view, lastsUntil: Math.min(endsAt, staleAt) };
 }
 
 /**

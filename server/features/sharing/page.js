@@ -1,7 +1,7 @@
 // The public page of a shared ride. Its script only fetches `ride.eta` again, so a ride is worded once.
 /** @import { Api, FastifyReply, FastifyRequest } from 'fastify' */
 /** @import { Context } from '../../context.js' */
-/** @import { Sight } from './sight.js' */
+/** @import { PublicView } from './publicView.js' */
 import { readFileSync } from 'node:fs';
 import { LANGUAGES } from '../../../src/shared/rules/languages.js';
 import { capitalised, formatInstant, localTime } from '../../../src/shared/text/format.js';
@@ -11,7 +11,7 @@ import { Problem } from '../../platform/problem.js';
 import { formOf, localeOf, usePages } from '../pages/page.js';
 import { openLink } from './links.js';
 import { planOf } from './plan.js';
-import { markOf } from './sight.js';
+import { markOf } from './publicView.js';
 
 const OPEN = { config: { public: true } };
 const HELPERS = { capitalised, formatInstant, localTime, planOf, markOf, languages: LANGUAGES };
@@ -25,12 +25,12 @@ const tokenOf = ({ params }) => String(Object(params).token);
 /**
  * @param {FastifyReply} reply
  * @param {'page' | 'ride'} template
- * @param {Sight | undefined} sight
+ * @param {PublicView | undefined} view
  */
-const show = (reply, template, sight) =>
+const show = (reply, template, view) =>
   reply
-    .code(sight ? 200 : 404)
-    .view(`sharing/${template}`, { locale: localeOf(reply.request), sight, instead: 'ended' });
+    .code(view ? 200 : 404)
+    .view(`sharing/${template}`, { locale: localeOf(reply.request), view, instead: 'ended' });
 
 /**
  * @param {Api} api
@@ -45,12 +45,12 @@ export function sharedPageRoutes(api, context) {
    * @param {FastifyReply} reply
    * @param {string | undefined} seen
    */
-  async function nextSight(request, reply, seen) {
+  async function nextView(request, reply, seen) {
     const read = () => openLink(context, tokenOf(request));
     /** @param {Awaited<ReturnType<typeof read>>} link */
-    const isNews = (link) => !link || markOf(link.sight) !== seen;
+    const isNews = (link) => !link || markOf(link.view) !== seen;
     const first = await read();
-    if (!first || isNews(first)) return first?.sight;
+    if (!first || isNews(first)) return first?.view;
     const longest = first.lastsUntil - now() + TIMER_SLACK;
     const last = await watchers
       .watch({ rideId: first.rideId, userId: null, response: reply.raw, longest }, read, isNews)
@@ -60,7 +60,7 @@ export function sharedPageRoutes(api, context) {
         reply.header('retry-after', error.details.retryAfter);
         return first;
       });
-    return last?.sight;
+    return last?.view;
   }
 
   api.get('/pages/follow.js', OPEN, (_request, reply) =>
@@ -83,13 +83,13 @@ export function sharedPageRoutes(api, context) {
     });
 
     pages.get('/r/:token', OPEN, async (request, reply) =>
-      show(reply, 'page', (await openLink(context, tokenOf(request)))?.sight),
+      show(reply, 'page', (await openLink(context, tokenOf(request)))?.view),
     );
 
     pages.get('/r/:token/live', OPEN, async (request, reply) => {
       const { seen } = formOf(request);
-      const sight = await nextSight(request, reply, seen);
-      return sight && markOf(sight) === seen ? reply.code(204).send() : show(reply, 'ride', sight);
+      const view = await nextView(request, reply, seen);
+      return view && markOf(view) === seen ? reply.code(204).send() : show(reply, 'ride', view);
     });
   });
 }

@@ -2,7 +2,7 @@
 // what a page shows, so the scale and the centre move in steps, and the frame holds still between them.
 /** @import { Point } from '../../../src/shared/rules/types.js' */
 /** @import { Locale } from '../../../src/shared/text/locale.js' */
-/** @import { Car } from './sight.js' */
+/** @import { Car } from './publicView.js' */
 import { distanceKm } from '../../../src/shared/rules/trip.js';
 import { formatDistance, METRES_IN } from '../../../src/shared/text/format.js';
 import { roundDistance } from '../../../src/shared/text/scale.js';

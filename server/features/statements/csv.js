@@ -6,7 +6,7 @@ import { toDecimal } from '../../../src/shared/rules/money.js';
 import { AMOUNTS } from '../../../src/shared/rules/statement.js';
 import { cardName } from '../../../src/shared/text/format.js';
 import { builtOnce } from '../../../src/shared/text/locale.js';
-import { SPREADSHEET } from '../../platform/csv.js';
+import { amountCell, SPREADSHEET } from '../../platform/csv.js';
 
 const BATCH = 200;
 
@@ -49,24 +49,11 @@ export async function* statementCsv(locale, { rides, totals }) {
   const columns = wordColumns(locale);
   // Where the comma is the decimal mark, spreadsheets part cells with semicolons.
   const mark = locale.numbers({}).format(0.5).includes(',') ? ',' : '.';
-  const options = {
-    ...SPREADSHEET,
-    delimiter: mark === ',' ? ';' : ',',
-    // An amount's minus sign begins no formula, and escaping it would turn the number into text.
-    cast: {
-      object: (/** @type {Record<string, unknown>} */ { negative }) => ({
-        value: String(negative),
-        escape_formulas: false,
-      }),
-    },
-  };
+  const options = { ...SPREADSHEET, delimiter: mark === ',' ? ';' : ',' };
   /** @param {Amounts} amounts */
   const figures = (amounts) => [
     amounts.currency,
-    ...AMOUNTS.map((name) => {
-      const decimal = toDecimal(amounts[name], amounts.currency).replace('.', mark);
-      return amounts[name] < 0 ? { negative: decimal } : decimal;
-    }),
+    ...AMOUNTS.map((name) => amountCell(toDecimal(amounts[name], amounts.currency).replace('.', mark))),
   ];
 
   const headings = [

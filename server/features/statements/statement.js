@@ -3,10 +3,10 @@
 /** @import { Database } from '../../platform/database/tables.js' */
 /** @import { Rider } from '../riders/riders.js' */
 /** @import { Ride } from '../rides/record.js' */
-import { sumOf } from '../../../src/shared/rules/money.js';
 import { AMOUNTS } from '../../../src/shared/rules/statement.js';
-import { fullNameOf } from '../riders/riders.js';
-import { amountOwed, amountPaid, chargeOf } from '../rides/charge.js';
+import { customerOf } from '../riders/riders.js';
+import { balanceOf } from '../rides/bill/balance.js';
+import { chargeOf } from '../rides/bill/charge.js';
 import { referenceOf } from '../rides/reference.js';
 import { ridesIn } from './months.js';
 
@@ -31,21 +31,22 @@ const nothingIn = (currency) =>
   /** @type {Amounts} */ ({ currency, ...Object.fromEntries(AMOUNTS.map((name) => [name, 0])) });
 
 /**
- * A correction has already lowered the total, so only the operator's own refunds come off it.
+ * A correction has already lowered the total, so only goodwill comes off it.
  * @param {Ride} ride
  * @param {Charge} charge
  * @returns {Amounts}
  */
-function amountsOf(ride, { currency, lines, total, refunds, refundPending, due }) {
+function amountsOf(ride, { currency, lines, total, refundPending, due }) {
+  const { owed, paid } = balanceOf(ride);
   const amounts = nothingIn(currency);
   for (const { kind, amount } of lines) amounts[PART_OF[kind]] += amount;
   return {
     ...amounts,
     total,
-    refunds: -sumOf(refunds.filter(({ kind }) => kind === 'OPERATOR')) - refundPending,
-    notYetRefunded: refundPending + Math.max(0, -amountOwed(ride)),
+    refunds: owed - total,
+    notYetRefunded: refundPending,
     unpaid: -due,
-    paid: amountPaid(ride),
+    paid,
   };
 }
 
@@ -53,7 +54,7 @@ function amountsOf(ride, { currency, lines, total, refunds, refundPending, due }
  * @param {Ride} ride
  * @returns {StatementRide}
  */
-function statementRideOf(ride) {
+export function statementRideOf(ride) {
   const charge = chargeOf(ride);
   const cards = new Map(charge.payments.map(({ brand, last4 }) => [brand + last4, { brand, last4 }]));
   return {
@@ -62,12 +63,12 @@ function statementRideOf(ride) {
     receiptNumber: charge.receiptNumber,
     expenseReference: charge.expenseReference,
     status: ride.status,
-    pickupLocal: ride.pickupLocal,
-    pickupTimezone: ride.pickupTimezone,
-    pickup: ride.pickup.address,
-    dropoff: ride.dropoff.address,
+    pickupLocal: ride.schedule.pickupLocal,
+    pickupTimezone: ride.schedule.timezone,
+    pickup: ride.itinerary.pickup.address,
+    dropoff: ride.itinerary.dropoff.address,
     classCode: ride.classCode,
-    passengerName: ride.passengerName,
+    passengerName: ride.details.passengerName,
     operator: charge.operator,
     cards: [...cards.values()],
     ...amountsOf(ride, charge),
@@ -97,7 +98,7 @@ export async function statementOf(db, rider, month) {
   for await (const ride of ridesIn(db, rider.id, month)) rides.push(statementRideOf(ride));
   return {
     month,
-    customer: { name: fullNameOf(rider) || null, billingDetails: rider.billingDetails },
+    customer: customerOf(rider),
     rides,
     totals: totalsOf(rides),
   };

@@ -6,6 +6,7 @@ import * as severalServers from './migrations/0002-several-servers.js';
 import * as ridersAndGuests from './migrations/0003-riders-and-guests.js';
 import * as theDesk from './migrations/0004-the-desk.js';
 import * as airportPickups from './migrations/0005-airport-pickups.js';
+import * as oneBill from './migrations/0006-one-bill.js';
 import { connect } from './pool.js';
 
 /**
@@ -27,6 +28,7 @@ const MIGRATIONS = {
   '0003-riders-and-guests': ridersAndGuests,
   '0004-the-desk': theDesk,
   '0005-airport-pickups': airportPickups,
+  '0006-one-bill': oneBill,
 };
 
 /** @param {Engine} engine */

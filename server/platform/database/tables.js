@@ -31,13 +31,16 @@
  * @property {{ id: string, userId: string, classCode: ClassCode, fare: Fare, trip: Trip, expiresAt: string,
  *   spent: boolean }} quotes
  * @property {{ id: string, userId: string, revision: number, open: boolean, settled: boolean, pickupAt: string,
- *   closedAt: string | null, dueAt: string | null, payAt: string | null, guest: string | null, progress: Progress,
+ *   closedAt: string | null, dueAt: string | null, payAt: string | null, guest: string | null, guestPhone: string | null,
+ *   billedMonth: string | null, progress: Progress,
  *   concern: import('../../features/rides/concerns.js').Concern | null, concernAt: string | null,
  *   flightId: string | null, shareToken: string | null, record: Ride }} rides
  * @property {{ rideId: string, id: string }} mailed
  * @property {import('../../features/flights/store.js').FlightTable} flights
  * @property {Question & { rideId: string }} questions
- * @property {import('../../features/rides/entries.js').Entry} entries
+ * @property {import('../../features/rides/bill/entries.js').Entry} entries
+ * @property {{ issuer: string, series: string | null, invoices: number, creditNotes: number }} sequences
+ * @property {import('../../features/account/debts.js').Debt} debts
  * @property {{ tokenHash: string, email: string, expiresAt: string }} deskSessions
  * @property {{ id: string, at: string, staff: string, act: string, amount: number | null, currency: string | null,
  *   reason: string, userId: string | null, rideId: string | null }} audit
@@ -47,8 +50,8 @@
  * @property {Call & { leaseUntil: string | null }} gatewayCalls
  * @property {{ id: string, lease: string, leaseUntil: string }} leases
  * @property {{ rideId: string, kind: 'NO_RIDE' | 'RIDE_OPEN' | 'REFUND_REFUSED' | 'UNCHECKED', foundAt: string }} differences
- * @property {{ beatAt: string, aliveAt: string | null, downFrom: string | null, backAt: string | null,
- *   reconciledAt: string }} upkeep
+ * @property {{ beatAt: string, aliveAt: string | null, downSince: string | null, backAt: string | null,
+ *   reconciledAt: string, timeline: string | null, restoredAt: string | null, signOutBefore: string | null }} upkeep
  * @property {{ key: string, used: number, resetAt: string }} limits
  * @property {{ rideId: string, sequence: number, fixes: Fixes }} positions
  * @property {{ writtenBy: string }} seal

@@ -9,11 +9,14 @@ import { errorCodes, outcomeOfError, refusalOf, summarize } from './replies.js';
 
 /**
  * @typedef {ReturnType<typeof createGateway>} Gateway
+ * @typedef {{ amount: string, orderId: string }} Refund
  * @typedef {{ brand: string, last4: string, expMonth: number, expYear: number, fingerprint: string | null }} VaultedCard
  */
 
 const NO_SUCH_ACCOUNT = '91728';
 const CUSTOMER_EXISTS = '91609';
+const TAKES_NO_KEYS = '915231';
+const KEY_IN_USE = '915233';
 /** A search silently stops at a limit, which is at least this. */
 const FULL_SEARCH = 20_000;
 const BOUNCES_WITHIN = 60 * DAY;
@@ -90,6 +93,22 @@ export function createGateway(settings) {
         probe.doubt();
         return outcomeOfError(error);
       });
+
+  /** @type {(id: string, refund: Refund & { apiRequestKey?: string }) => Promise<Outcome>} The SDK's published types allow only the amount. */
+  const sendRefund = (id, refund) => outcomeOf(sdk.transaction.refund(id, /** @type {never} */ (refund)));
+
+  /**
+   * Null if the account takes no request keys.
+   * @param {string} id
+   * @param {Refund} refund
+   * @returns {Promise<Outcome | null>}
+   */
+  async function refundOnce(id, refund) {
+    const outcome = await sendRefund(id, { ...refund, apiRequestKey: refund.orderId });
+    if (outcome.is !== 'refused') return outcome;
+    if (outcome.code === KEY_IN_USE) return { is: 'unknown', code: outcome.code };
+    return outcome.code === TAKES_NO_KEYS ? null : outcome;
+  }
 
   /**
    * Gives how many transactions match, before any is fetched.
@@ -235,11 +254,20 @@ export function createGateway(settings) {
     /** @param {string} id */
     void: (id) => outcomeOf(sdk.transaction.void(id)),
 
+    /** @type {(id: string, refund: Refund) => Promise<Outcome>} */
+    refund: async (id, refund) => (await refundOnce(id, refund)) ?? sendRefund(id, refund),
+
     /**
-     * @param {string} id
-     * @param {{ amount: string, orderId: string }} refund The SDK's published types allow only the amount.
+     * Sends a refund that got no answer again, under the same key. Null if the account takes no keys.
+     * @type {typeof refundOnce}
      */
-    refund: (id, refund) => outcomeOf(sdk.transaction.refund(id, /** @type {never} */ (refund))),
+    async repeatRefund(id, refund) {
+      const outcome = await refundOnce(id, refund);
+      // Being turned away says nothing of the first request, which may yet land.
+      return outcome?.is === 'refused' && outcome.reason === 'outage'
+        ? { is: 'unknown', code: outcome.code }
+        : outcome;
+    },
 
     /** @param {string} id */
     find: (id) => sdk.transaction.find(id).then(summarize, unlessMissing),

@@ -32,7 +32,7 @@ const STYLE = `
   .entry .what { flex: 1; }
   .entry .sides { gap: 14px; }
   .entry .sides > :last-child { flex: 0 0 auto; max-width: 34%; }
-  .entry p, footer { font-size: 10.5px; }
+  .row p, footer { font-size: 10.5px; }
   .note { padding-top: 6px; }
   footer { padding-top: 14px; }`;
 
@@ -59,7 +59,8 @@ const sides = ({ label, value }) =>
   `<div class="sides"><div class="label">${escaped(label)}</div><div>${isolated(value)}</div></div>`;
 
 /** @param {Fact[]} facts */
-export const rows = (facts) => facts.map((fact) => whole([sides(fact)], 'row'));
+export const rows = (facts) =>
+  facts.map((fact) => whole([sides(fact), paragraphs(fact.detail ? [fact.detail] : [])], 'row'));
 
 /**
  * A sum, in one block with what it adds up.

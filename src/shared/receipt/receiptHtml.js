@@ -21,6 +21,7 @@ export function receiptHtml(locale, ride) {
       ...section(t('billing.billedTo'), rows(receipt.customer)),
       ...section(t('receipt.charges'), [sum(receipt.lines, receipt.total), ...note(receipt.chargeNote)]),
       ...section(t('receipt.payment'), [...rows(receipt.payments), ...note(receipt.paymentNote)]),
+      ...section(t('receipt.documents.title'), rows(receipt.documents)),
       ...section(t('ride.trip'), rows(trip)),
     ],
     footer: receipt.zoneNote,

@@ -1,6 +1,11 @@
 /** @import { ChargeLine, Fare, LineKind } from './types.js' */
 import { LINE_LABELS } from './messages.js';
 
+export const EXTRA_KINDS = /** @type {const} */ (['TOLL', 'WAITING', 'STOP']);
+
+/** @param {LineKind} kind */
+export const isExtra = (kind) => EXTRA_KINDS.some((extra) => extra === kind);
+
 /**
  * @param {LineKind} kind
  * @param {number} amount

@@ -1,9 +1,10 @@
 /** @import { Locale } from './locale.js' */
 /** @import { ChargeLine, Reservation } from '../rules/types.js' */
-import { cardName, formatInstant, formatMoney, formatWallClock, zoneName } from './format.js';
+import { isExtra } from '../rules/lines.js';
+import { capitalised, cardName, formatInstant, formatMoney, formatWallClock, zoneName } from './format.js';
 import { amountDue } from './rideText.js';
 
-/** @typedef {{ label: string, value: string }} Fact */
+/** @typedef {{ label: string, value: string, detail?: string }} Fact `detail` goes in small print under the label. */
 
 /**
  * The fact, or none if it has no value.
@@ -65,24 +66,42 @@ function tripFacts(
 }
 
 /**
+ * @param {Locale} locale
+ * @param {Reservation} ride
+ * @returns {Fact[]}
+ */
+export const documentFacts = (locale, { charge: { documents, currency }, pickupTimezone }) =>
+  documents.map(({ type, number, cites, at, amount, tax }) => ({
+    label: locale.t(`receipt.documents.${type}`, { number }),
+    detail: [
+      capitalised(formatInstant(locale, at, pickupTimezone, 'date')),
+      cites && locale.t('receipt.documents.cites', { number: cites }),
+      tax > 0 && locale.t('receipt.documents.tax', { amount: formatMoney(locale, tax, currency) }),
+    ]
+      .filter(Boolean)
+      .join(' · '),
+    value: formatMoney(locale, type === 'INVOICE' ? amount : -amount, currency),
+  }));
+
+/**
  * A receipt's words and figures, for the screen, the PDF and the email alike.
  * @param {Locale} locale
  * @param {Reservation} ride
  */
 export function receiptOf(locale, ride) {
   const { charge } = ride;
-  // The fare or fee is always taken first and in one piece, so any later payment is for extras.
-  const payments = charge.payments.map((payment, index) => ({
-    label:
-      index === 0
-        ? cardName(locale, payment)
-        : locale.t('receipt.extrasOn', { card: cardName(locale, payment) }),
-    value: formatMoney(locale, payment.amount, charge.currency),
-  }));
+  const payments = charge.payments.map((payment) => {
+    const card = cardName(locale, payment);
+    const isForExtras = payment.paidFor.length > 0 && payment.paidFor.every(isExtra);
+    return {
+      label: isForExtras ? locale.t('receipt.extrasOn', { card }) : card,
+      value: formatMoney(locale, payment.amount, charge.currency),
+    };
+  });
   const status = locale.t(`receipt.paymentStatuses.${charge.paymentStatus}`);
   const headline = [charge.receiptNumber, formatWallClock(locale, ride.pickupLocal, 'date'), status];
-  const refunds = charge.refunds.map(({ amount, at, kind }) => ({
-    label: locale.t(`receipt.refunds.${kind}`, {
+  const refunds = charge.refunds.map(({ amount, at, kind, toCard }) => ({
+    label: locale.t(`receipt.refunds.${toCard ? kind : 'anotherWay'}`, {
       date: formatInstant(locale, at, ride.pickupTimezone, 'day'),
     }),
     value: formatMoney(locale, -amount, charge.currency),
@@ -128,6 +147,7 @@ export function receiptOf(locale, ride) {
       value: formatMoney(locale, charge.total, charge.currency),
     },
     payments: [...payments, ...refunds, ...promised, ...outstanding],
+    documents: documentFacts(locale, ride),
     chargeNote: charge.extrasInReview ? locale.t('receipt.extrasInReview') : null,
     paymentNote: charge.refundPending > 0 ? locale.t('receipt.refundPendingNote') : null,
     stops: [

@@ -168,6 +168,7 @@ export function aRide({ charge, ...changes } = {}) {
     cancelNote: null,
     movedFrom: null,
     timeline: { REQUESTED: NOW },
+    closedAt: changes.timeline?.[changes.status] ?? null,
     assignment: null,
     cardExpiresFirst: false,
     charge: {
@@ -188,6 +189,7 @@ export function aRide({ charge, ...changes } = {}) {
       refunds: [],
       refundPending: 0,
       extrasInReview: false,
+      documents: [],
       ...charge,
     },
     createdAt: NOW,
@@ -208,7 +210,10 @@ export const aFinishedRide = (changes) =>
     route: null,
     relay: { ...NO_RELAY, until: minutesFromNow(40 + 24 * 60) },
     timeline: { ON_BOARD: minutesFromNow(5), COMPLETED: minutesFromNow(40) },
-    charge: { paymentStatus: 'CAPTURED', payments: [{ brand: 'Visa', last4: '1111', amount: FARE.total }] },
+    charge: {
+      paymentStatus: 'CAPTURED',
+      payments: [{ brand: 'Visa', last4: '1111', amount: FARE.total, paidFor: ['BASE_FARE'] }],
+    },
     ...changes,
   });
 

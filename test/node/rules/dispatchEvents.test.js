@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { applyEvent } from '../../../server/features/dispatch/applyEvent.js';
-import { amountOwed } from '../../../server/features/rides/charge.js';
+import { balanceOf } from '../../../server/features/rides/bill/balance.js';
+import { extrasOf } from '../../../server/features/rides/bill/extras.js';
 import { feeToCancel } from '../../../server/features/rides/deadlines.js';
 import { HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
 import { forAll } from '../../support/property.js';
@@ -10,6 +11,7 @@ import { bookedRide } from '../../support/seed.js';
 
 const BOOKED_AT = Date.parse('2027-01-05T12:00:00Z');
 const RIDE = bookedRide({ bookedAt: BOOKED_AT });
+const amountOwed = (ride) => balanceOf(ride).due;
 const chauffeur = (name) => ({ chauffeurFirstName: name, backgroundCheckVerified: true });
 const EVENTS = [
   [0, { status: 'CONFIRMED' }],
@@ -45,8 +47,8 @@ const deliveries = fc
 
 test('events in any order, with any repeats, end in the same ride', () => {
   const inOrder = EVENTS.reduce(apply, RIDE);
-  assert.equal(inOrder.assignment.chauffeurFirstName, 'Elena');
-  assert.equal(amountOwed(inOrder), RIDE.fare.total + 900 + 950);
+  assert.equal(inOrder.dispatch.assignment.chauffeurFirstName, 'Elena');
+  assert.equal(amountOwed(inOrder), RIDE.bill.fare.total + 900 + 950);
   forAll(deliveries, (events) => assert.deepEqual(events.reduce(apply, RIDE), inOrder));
 });
 
@@ -71,7 +73,7 @@ test('of the amounts stated for a toll the highest sequence wins, whenever the c
     return fc.tuple(fc.constant(tolls.at(-1)), fc.shuffledSubarray(numbered, { minLength: numbered.length }));
   });
   forAll(stories, ([toll, events]) =>
-    assert.equal(amountOwed(events.reduce(apply, RIDE)), RIDE.fare.total + toll),
+    assert.equal(amountOwed(events.reduce(apply, RIDE)), RIDE.bill.fare.total + toll),
   );
 });
 
@@ -100,7 +102,7 @@ test('around an assignment that is taken back, any order ends with the right cha
     forAll(shuffled(story.slice(0, length)), (events) => {
       const ride = events.reduce(apply, RIDE);
       assert.deepEqual(
-        [ride.status, ride.assignment?.chauffeurFirstName, ride.timeline.ARRIVED],
+        [ride.status, ride.dispatch.assignment?.chauffeurFirstName, ride.timeline.ARRIVED],
         [status, name, undefined],
       );
     });
@@ -121,11 +123,12 @@ test('in any order, extras above the limit are never owed, and the last word und
   forAll(stories, ([last, events]) => {
     const ride = events.reduce((before, event) => {
       const after = apply(before, event);
-      assert.ok(amountOwed(after) <= RIDE.fare.total + 20_000);
+      assert.ok(amountOwed(after) <= RIDE.bill.fare.total + 20_000);
       return after;
     }, RIDE);
-    assert.equal(ride.extrasInReview?.TOLL.amount ?? amountOwed(ride) - RIDE.fare.total, last);
-    assert.equal(ride.extrasInReview !== null, last > 20_000);
+    const [{ claim, isInReview }] = extrasOf(ride.bill);
+    assert.equal(isInReview ? claim : amountOwed(ride) - RIDE.bill.fare.total, last);
+    assert.equal(isInReview, last > 20_000);
   });
 });
 

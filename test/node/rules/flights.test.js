@@ -5,6 +5,7 @@ import { startFollowing, withFlight } from '../../../server/features/flights/fol
 import { MOST_CALLS, nextReadAt } from '../../../server/features/flights/pace.js';
 import { deadlinesOf, feeToCancel, nextDeadline } from '../../../server/features/rides/deadlines.js';
 import { movedTo } from '../../../server/features/rides/lifecycle.js';
+import { withArrival } from '../../../server/features/rides/schedule.js';
 import { DAY, MINUTE } from '../../../src/shared/rules/limits.js';
 import { forAll } from '../../support/property.js';
 import { bookedRide } from '../../support/seed.js';
@@ -27,28 +28,29 @@ const news = fc.record({
 test('no run of flight news changes the price, takes back what was free, hastens a lapse or leaves dispatch 10 minutes out', () => {
   forAll(fc.array(news), (changes) => {
     const booked = bookedRide({ bookedAt: LANDING - DAY, pickupAt: at(30) });
-    let ride = {
-      ...movedTo(booked, 'CONFIRMED', LANDING - DAY),
+    let ride = withArrival(movedTo(booked, 'CONFIRMED', LANDING - DAY), {
       followed: startFollowing(flightOf({}), at(30)),
-    };
+    });
     let now = LANDING - 300 * MINUTE;
     for (const change of changes) {
       now += change.after * MINUTE;
       const [before, flight] = [ride, flightOf(change)];
       ride = withFlight(before, flight, { markets: [], now });
-      assert.deepEqual([ride.fare, ride.status], [booked.fare, 'CONFIRMED']);
+      assert.deepEqual([ride.bill, ride.status], [booked.bill, 'CONFIRMED']);
       assert.ok(feeToCancel(ride, now) <= feeToCancel(before, now));
       for (const name of ['changeUntil', 'freeWaitingUntil'])
         assert.ok(deadlinesOf(ride)[name] >= deadlinesOf(before)[name]);
       assert.ok(nextDeadline(ride).at >= nextDeadline(before).at);
-      assert.ok(Math.abs(Date.parse(ride.pickupAt) - Date.parse(ride.toldPickupAt)) < 10 * MINUTE);
+      assert.ok(
+        Math.abs(Date.parse(ride.schedule.pickupAt) - Date.parse(ride.schedule.toldPickupAt)) < 10 * MINUTE,
+      );
       assert.equal(withFlight(ride, flight, { markets: [], now }), ride);
     }
   });
 });
 
-test('however a flight is delayed, stirred or out of reach, its readings end, with a call left for its alert', () => {
-  const turn = fc.record({ slip: fc.nat(120), isStirred: fc.boolean(), fails: fc.boolean() });
+test('however a flight is delayed, reported or out of reach, its readings end, with a call left for its alert', () => {
+  const turn = fc.record({ slip: fc.nat(120), hasNews: fc.boolean(), fails: fc.boolean() });
   forAll(
     fc.tuple(fc.nat(365 * 24 * 60), fc.array(turn, { minLength: 40, maxLength: 40 })),
     ([ahead, turns]) => {
@@ -58,10 +60,10 @@ test('however a flight is delayed, stirred or out of reach, its readings end, wi
         failures: 0,
         triedAt: null,
         expectedAt: at(0),
-        isStirred: false,
+        hasNews: false,
         isAtGate: false,
       };
-      for (const { slip, isStirred, fails } of turns) {
+      for (const { slip, hasNews, fails } of turns) {
         now = Math.max(now, nextReadAt(flight));
         if (now === Infinity) break;
         if (!fails) late += slip;
@@ -70,7 +72,7 @@ test('however a flight is delayed, stirred or out of reach, its readings end, wi
           ...flight,
           calls,
           failures,
-          isStirred,
+          hasNews,
           triedAt: new Date(now).toISOString(),
           expectedAt: at(late),
         };

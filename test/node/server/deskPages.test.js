@@ -72,7 +72,11 @@ describe("the desk's pages", () => {
       .split('\r\n')
       .slice(1)
       .map((line) => line.split(',')[5]);
-    const entries = await stack.db.selectFrom('entries').select('transactionId').execute();
+    const entries = await stack.db
+      .selectFrom('entries')
+      .select('transactionId')
+      .where('isInLedger', '=', true)
+      .execute();
     assert.ok(ids.length > 1100);
     assert.deepEqual(ids.sort(), entries.map(({ transactionId }) => transactionId).sort());
   });

@@ -137,12 +137,14 @@ describe('flights', () => {
     assert.equal((await now()).pickupAt, flight.at(240));
   });
 
-  test('take a hold that would lapse with them, and are followed from far ahead or before they exist', async () => {
+  test('renew a hold that would lapse soon after them, and are followed from far ahead or before they exist', async () => {
     const far = await aFlight(6 * DAY + 14 * HOUR);
     const { ride, now } = await meeting(far);
     await far.change({ late: 11 * 60 });
     assert.equal((await now()).pickupAt, far.at(11 * 60 + 30));
-    assert.match((await stack.money(ride)).join(), /^voided [\d.]+$/);
+    assert.match((await stack.money(ride)).join(), /^authorized [\d.]+$/);
+    await stack.travelTo(far.at(0));
+    assert.match((await stack.money(ride)).join(), /^voided [\d.]+,authorized [\d.]+$/);
 
     const later = await aFlight(9 * HOUR, { isUnknown: true });
     const waiting = await meeting(later);

@@ -33,7 +33,7 @@ describe('a rider with very many upcoming rides', () => {
     const { moved, reservations } = await refused(remove(), 402, 'CARD_DECLINED');
     assert.deepEqual([moved, reservations.length, reservations[0].id], [8, 92, held[1].id]);
     await ok(remove());
-    assert.ok((await ridesOf(rider)).every(({ paymentMethodId }) => paymentMethodId === amex.id));
+    assert.ok((await ridesOf(rider)).every(({ payment }) => payment.methodId === amex.id));
     await stack.drain();
     const holds = (await ok(stack.sandbox('GET', '/transactions'))).filter(
       ({ status }) => status === 'authorized',

@@ -124,7 +124,7 @@ describe('the OpenAPI document', () => {
   test('a reply holds only declared fields, whatever is stored', async () => {
     const { rider, ride } = await stack.booked();
     await sql`alter table users add secret text default 'hidden'`.execute(stack.db);
-    await sql`update rides set record = jsonb_set(record::jsonb, '{pickup,secret}', '"hidden"')::json`.execute(
+    await sql`update rides set record = jsonb_set(record::jsonb, '{itinerary,pickup,secret}', '"hidden"')::json`.execute(
       stack.db,
     );
     const again = await stack.signIn(rider.email);

@@ -115,11 +115,11 @@ describe('payments', () => {
   });
 
   test('still unpaid an hour before pickup, the ride is cancelled free', async () => {
-    const { rider, ride, pickup } = await booked(20 * DAY);
+    const { rider, ride, pickup } = await stack.booked({ lead: 20 * DAY, events: ['CONFIRMED'] });
     await declineSales();
     await stack.travelTo(pickup - DAY);
     await stack.travelTo(pickup - HOUR - MINUTE);
-    assert.equal((await rider.ride(ride)).status, 'ASSIGNED');
+    assert.equal((await rider.ride(ride)).status, 'CONFIRMED');
     await stack.travelTo(pickup - HOUR);
     const { status, cancelReason, charge } = await rider.ride(ride);
     assert.deepEqual([status, cancelReason, charge.total], ['CANCELLED', 'UNPAID', 0]);

@@ -81,7 +81,9 @@ describe('a gateway in trouble', () => {
   });
 
   test('a booking whose row cannot be written fails alone', async (t) => {
-    await sql`alter table rides add constraint bad check (record ->> 'note' <> 'bad')`.execute(stack.db);
+    await sql`alter table rides add constraint bad check (record #>> '{details,note}' <> 'bad')`.execute(
+      stack.db,
+    );
     t.after(() => sql`alter table rides drop constraint bad`.execute(stack.db));
     const rider = await stack.signUp();
     const quotes = await Promise.all([1, 2, 3].map(() => rider.quote()));

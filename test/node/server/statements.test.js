@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { repaidAnotherWay, withGoodwill } from '../../../server/features/rides/bill/facts.js';
 import { rowFor } from '../../../server/features/rides/consequences.js';
+import { metAt } from '../../../server/features/rides/itinerary.js';
 import { DAY, HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
 import { wallClockAt } from '../../../src/shared/rules/localTime.js';
 import { fromDecimal } from '../../../src/shared/rules/money.js';
@@ -15,7 +17,14 @@ const sum = (amounts) => amounts.reduce((total, amount) => total + amount, 0);
 /** A paid ride with its pickup at that instant, in that zone. */
 function rideAt({ user }, pickupAt, pickupTimezone = 'America/New_York') {
   const ride = completedRide({ userId: user.id, bookedAt: Date.parse(pickupAt), pickupAt });
-  return { ...ride, pickupTimezone, pickupLocal: wallClockAt(pickupAt, pickupTimezone) };
+  return {
+    ...ride,
+    schedule: {
+      ...ride.schedule,
+      timezone: pickupTimezone,
+      pickupLocal: wallClockAt(pickupAt, pickupTimezone),
+    },
+  };
 }
 
 describe('monthly statements', () => {
@@ -122,22 +131,16 @@ describe('monthly statements', () => {
       rideAt(rider, '2025-06-03T00:30:00.000Z', 'Asia/Tokyo'),
     ];
     const fare = { baseFare: 3500, distanceFare: 6550, gratuity: 0, taxesFees: 0, total: 10050 };
-    const [capture] = dollars.payment.captures;
-    const payment = { ...dollars.payment, captures: [{ ...capture, amount: fare.total }] };
-    const refunds = [{ amount: 550, at: capture.at, kind: 'OPERATOR' }];
+    const priced = ({ bill, ...ride }, currency) => {
+      const sales = [{ ...bill.sales[0], amount: fare.total, parts: { BASE_FARE: 3500, DISTANCE: 6550 } }];
+      return { ...ride, bill: { ...bill, fare: { ...fare, currency }, sales } };
+    };
     await seed([
       {
-        ...dollars,
-        fare: { ...fare, currency: 'USD' },
-        payment: { ...payment, refunds },
-        passengerName: '@Grace; "G"',
+        ...repaidAnotherWay(withGoodwill(priced(dollars, 'USD'), 550), Date.now()),
+        details: { ...dollars.details, passengerName: '@Grace; "G"' },
       },
-      {
-        ...yen,
-        fare: { ...fare, currency: 'JPY' },
-        payment,
-        pickup: { ...yen.pickup, address: '東京駅, 千代田区' },
-      },
+      metAt(priced(yen, 'JPY'), null, { ...yen.itinerary.pickup, address: '東京駅, 千代田区' }),
     ]);
     await ok(rider.api('PATCH', `/reservations/${yen.id}/receipt`, { expenseReference: '=1+1' }));
 
@@ -167,7 +170,7 @@ describe('monthly statements', () => {
     await seed(rides);
     const statement = await statementOf(rider, '2025-07');
     assert.deepEqual(statement.rides.map(({ id }) => id).sort(), rides.map(({ id }) => id).sort());
-    assert.equal(statement.totals[0].paid, sum(rides.map(({ fare }) => fare.total)));
+    assert.equal(statement.totals[0].paid, sum(rides.map(({ bill }) => bill.fare.total)));
     assert.equal((await csvOf(rider, '2025-07')).length, 1 + rides.length + 1);
   });
 });

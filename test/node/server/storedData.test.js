@@ -1,13 +1,19 @@
 import { PGlite } from '@electric-sql/pglite';
+import { sql } from 'kysely';
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
+import { openDatabase } from '../../../server/platform/database/open.js';
+import { HOUR } from '../../../src/shared/rules/limits.js';
 import { startSandbox } from '../../../sandbox/start.js';
-import { entriesOf } from '../../../server/features/rides/entries.js';
+import { FORMAT } from '../../../server/features/rides/record.js';
+import { entriesOf } from '../../../server/features/rides/bill/entries.js';
+import { asFarAs } from '../../support/asFarAs.js';
 import { ok } from '../../support/clients.js';
 import { connect, sell } from '../sandbox/support.js';
+import { signInAtDesk, STAFF } from '../../support/desk.js';
 import { runSql, scratchDatabase } from '../../support/database.js';
 import { scratchDataDir } from '../../support/embedded.js';
 import { bookedRide } from '../../support/seed.js';
@@ -29,14 +35,6 @@ async function restore(dump) {
   await pglite.exec(dump);
   await pglite.close();
   return { env: { DATA_DIR: path }, remove: drop };
-}
-
-/** Later releases add fields; what an earlier one gave must all still be there. */
-function asFarAs(old, now) {
-  if (Array.isArray(old) && old.length === now?.length)
-    return old.map((item, index) => asFarAs(item, now[index]));
-  if (!(old instanceof Object) || Array.isArray(old) || !now) return now;
-  return Object.fromEntries(Object.keys(old).map((key) => [key, asFarAs(old[key], now[key])]));
 }
 
 const { takenAt, token, undeliveredRideId, replies } = JSON.parse(fixture('replies.json'));
@@ -65,7 +63,10 @@ test('a database written by 0.1.0 opens whole, and its waiting job runs', async 
   );
   const expected = stored.flatMap(({ record }) => entriesOf(record));
   assert.deepEqual([erased.length, kept.length > 0, new Set(kept)], [1, true, new Set(expected)]);
-  const fields = (ride) => [ride, ride.payment].map((part) => Object.keys(part).sort());
+  const fields = (ride) =>
+    [ride, ride.itinerary, ride.schedule, ride.dispatch, ride.bill, ride.payment].map((part) =>
+      Object.keys(part).sort(),
+    );
   for (const { record } of stored) assert.deepEqual(fields(record), fields(bookedRide({ bookedAt: 0 })));
   await stack.drain();
   assert.equal(
@@ -148,4 +149,48 @@ test('a database and a markets file written by 0.2.0 open whole, and its waiting
     (await stack.mail('rider@example.com')).map(({ subject }) => subject),
     ['Your ride is booked'],
   );
+});
+
+test("a ride that the next release wrote goes through its whole life here, and keeps that release's fields", async (t) => {
+  const stack = await startStack({ env: { DESK_STAFF: STAFF[0] } });
+  t.after(() => stack.close());
+  const rider = await stack.signUp();
+  const ride = await rider.book({ pickupAt: stack.ahead(3 * HOUR) });
+  const stored = async () => (await stack.db.selectFrom('rides').select('record').executeTakeFirst()).record;
+  const groups = ['details', 'itinerary', 'schedule', 'dispatch', 'bill', 'payment'];
+  const written = { ...(await stored()), format: FORMAT + 1, later: 1 };
+  for (const group of groups) written[group].later = 1;
+  await sql`update rides set record = ${JSON.stringify(written)}`.execute(stack.db);
+
+  const quote = await rider.quote({ pickupAt: stack.ahead(4 * HOUR), classCode: 'SUV' });
+  await ok(rider.edit(ride, { quoteId: quote.id, note: 'Later' }));
+  for (const status of ['ASSIGNED', 'ON_BOARD', 'COMPLETED'])
+    await ok(stack.dispatch(ride, { status, extras: [{ kind: 'TOLL', amount: 694 }] }));
+  await stack.drain();
+  await (await signInAtDesk(stack)).act(ride, 'refund', { amount: '5' });
+  await stack.advance(2 * HOUR);
+  const record = await stored();
+  assert.deepEqual(
+    [record.format, record.later, ...groups.map((group) => record[group].later)],
+    [FORMAT + 1, 1, ...groups.map(() => 1)],
+  );
+  const reservation = await rider.ride(ride);
+  assert.deepEqual(
+    [reservation.charge.refunds.length, JSON.stringify(reservation).includes('"later"')],
+    [1, false],
+  );
+});
+
+test('the upgrade is refused while a 0.2.0 server runs', { skip: !process.env.DATABASE_URL }, async (t) => {
+  const { env, remove } = await restore(fixture('database.sql', '0.2.0'));
+  const beat = () => runSql(env.DATABASE_URL, 'update upkeep set "beatAt" = now(), "downFrom" = "downFrom"');
+  await beat();
+  const beating = setInterval(beat, 1000);
+  await assert
+    .rejects(openDatabase({ databaseUrl: env.DATABASE_URL }), /in use by a 0\.2\.0 server/)
+    .finally(() => clearInterval(beating));
+  const { close } = await openDatabase({ databaseUrl: env.DATABASE_URL });
+  t.after(() => close().then(remove));
+  // Its first statement on starting.
+  await assert.rejects(beat(), /downFrom/);
 });

@@ -1,8 +1,7 @@
 import Type from 'typebox';
+import { EXTRA_KINDS } from '../lines.js';
 import { cardFaceShape } from './cards.js';
 import { described, flag, instant, integer, oneOf, orNull, shape, text } from './parts.js';
-
-export const EXTRA_KINDS = /** @type {const} */ (['TOLL', 'WAITING', 'STOP']);
 
 export const extraKindShape = oneOf(EXTRA_KINDS);
 
@@ -44,8 +43,21 @@ export const refundShape = shape(
     amount: integer,
     at: instant,
     kind: described(oneOf(['CORRECTION', 'OPERATOR']), 'A correction has already lowered the total.'),
+    toCard: described(flag, 'False if the operator repaid it another way.'),
   },
   { title: 'Refund' },
+);
+
+const documentShape = shape(
+  {
+    type: oneOf(['INVOICE', 'CREDIT_NOTE']),
+    number: text,
+    cites: described(orNull(text), 'The document that it lowers or cancels.'),
+    at: instant,
+    amount: integer,
+    tax: described(integer, 'Part of the amount.'),
+  },
+  { title: 'Document' },
 );
 
 const PAYMENT_STATUSES = `
@@ -76,12 +88,16 @@ export const chargeShape = shape(
     ),
     needsAuthentication: described(flag, "The bank refused for want of the rider's confirmation."),
     due: described(integer, 'Still to be collected or, on an open ride whose hold failed, to be held.'),
-    payments: Type.Array(shape({ ...cardFaceShape.properties, amount: integer }), {
-      description: 'What was taken from which card.',
-    }),
+    payments: Type.Array(
+      shape({ ...cardFaceShape.properties, amount: integer, paidFor: Type.Array(lineKindShape) }),
+      {
+        description: 'What was taken from which card, and for which lines.',
+      },
+    ),
     refunds: Type.Array(refundShape),
-    refundPending: described(integer, 'Promised by the desk, and not yet made.'),
-    extrasInReview: flag,
+    refundPending: described(integer, 'Every refund that is owed and not yet made.'),
+    extrasInReview: described(flag, 'Something waits for the desk, and is not in the total.'),
+    documents: Type.Array(documentShape, { description: 'Oldest first.' }),
   },
   { title: 'Charge' },
 );

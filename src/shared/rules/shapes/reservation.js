@@ -48,7 +48,7 @@ export const rideDetailsShape = shape({
 });
 
 export const timelineShape = shape(fieldsNamed(STATUSES, Type.Optional(instant)), {
-  description: 'When each status was reached. Skipped ones are absent.',
+  description: 'When each status was reached. Those that were skipped, or that nobody saw, are absent.',
 });
 
 export const meetingShape = shape(
@@ -131,6 +131,7 @@ export const reservationShape = shape(
       'The time that the rider booked, if dispatch or the flight has moved the pickup.',
     ),
     timeline: timelineShape,
+    closedAt: described(orNull(instant), 'When it was closed, even if nobody saw it end.'),
     deadlines: deadlinesShape,
     assignment: described(orNull(assignmentShape), 'Null until a verified chauffeur is assigned.'),
     relay: relayShape,

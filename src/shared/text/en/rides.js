@@ -239,8 +239,7 @@ export const rides = {
     missing: 'This ride is no longer available',
     unpaid: {
       open: {
-        message:
-          'We could not hold {{amount}} on your card. Choose another by an hour before pickup to keep this ride.',
+        message: 'We could not hold {{amount}} on your card. Choose another now to keep this ride.',
         button: 'Hold {{amount}}',
         submit: 'Hold {{amount}} on {{card}}',
         done: '{{amount}} is secured with {{card}}',
@@ -253,7 +252,7 @@ export const rides = {
       },
     },
     bankAsks: {
-      open: 'Your bank needs you to confirm the hold of {{amount}}. Do so by an hour before pickup to keep this ride.',
+      open: 'Your bank needs you to confirm the hold of {{amount}}. Do so now to keep this ride.',
       closed: 'Your bank needs you to confirm the payment of {{amount}}.',
     },
     useCard: 'Use {{card}}',

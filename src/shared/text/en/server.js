@@ -129,12 +129,16 @@ export const server = {
       open: 'We could not hold {{amount}} on your {{brand}} ending {{last4}}. Please open the ride in the app and choose another card by {{time}} local time, or the ride will be cancelled free of charge.',
       closed:
         'We could not charge {{amount}} to your {{brand}} ending {{last4}}. Please open the ride in the app and choose another card.',
+      assigned:
+        'We could not hold {{amount}} on your {{brand}} ending {{last4}}. Please open the ride in the app and choose another card now.',
     },
     authenticate: {
       title: 'Your bank needs you to confirm a payment',
       open: 'Your bank will hold {{amount}} on your {{brand}} ending {{last4}} only once you confirm it. Please open the ride in the app and confirm by {{time}} local time, or the ride will be cancelled free of charge.',
       closed:
         'Your bank will pay {{amount}} from your {{brand}} ending {{last4}} only once you confirm it. Please open the ride in the app and confirm.',
+      assigned:
+        'Your bank will hold {{amount}} on your {{brand}} ending {{last4}} only once you confirm it. Please open the ride in the app and confirm now.',
     },
     unassigned: {
       title: 'Your chauffeur is changing',
@@ -147,6 +151,8 @@ export const server = {
     refund: {
       title: 'We have refunded you',
       text: '{{amount}} is on its way back to your {{brand}} ending {{last4}}. Your bank may take some days to show it.',
+      anotherWay:
+        'Your {{brand}} ending {{last4}} could not take this refund, so we have repaid {{amount}} another way.',
     },
     extras: {
       title: 'Extras were added to your ride',

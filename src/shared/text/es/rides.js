@@ -240,8 +240,7 @@ export const rides = {
     missing: 'Este viaje ya no está disponible',
     unpaid: {
       open: {
-        message:
-          'No pudimos retener {{amount}} en su tarjeta. Para conservar este viaje, elija otra al menos una hora antes de la recogida.',
+        message: 'No pudimos retener {{amount}} en su tarjeta. Para conservar este viaje, elija otra ahora.',
         button: 'Retener {{amount}}',
         submit: 'Retener {{amount}} en {{card}}',
         done: 'Importe de {{amount}} retenido en {{card}}',
@@ -254,7 +253,7 @@ export const rides = {
       },
     },
     bankAsks: {
-      open: 'Su banco necesita que confirme la retención de {{amount}}. Para conservar este viaje, hágalo al menos una hora antes de la recogida.',
+      open: 'Su banco necesita que confirme la retención de {{amount}}. Para conservar este viaje, hágalo ahora.',
       closed: 'Su banco necesita que confirme el pago de {{amount}}.',
     },
     useCard: 'Usar {{card}}',

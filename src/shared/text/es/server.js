@@ -236,12 +236,16 @@ export const server = {
       open: 'No pudimos retener {{amount}} en su {{brand}} terminada en {{last4}}. Abra el viaje en la aplicación y elija otra tarjeta antes del {{time}}, hora local, o el viaje se cancelará sin cargo.',
       closed:
         'No pudimos cobrar {{amount}} a su {{brand}} terminada en {{last4}}. Abra el viaje en la aplicación y elija otra tarjeta.',
+      assigned:
+        'No pudimos retener {{amount}} en su {{brand}} terminada en {{last4}}. Abra el viaje en la aplicación y elija otra tarjeta ahora.',
     },
     authenticate: {
       title: 'Su banco necesita que confirme un pago',
       open: 'Su banco solo retendrá {{amount}} en su {{brand}} terminada en {{last4}} cuando usted lo confirme. Abra el viaje en la aplicación y confírmelo antes del {{time}}, hora local, o el viaje se cancelará sin cargo.',
       closed:
         'Su banco solo pagará {{amount}} con su {{brand}} terminada en {{last4}} cuando usted lo confirme. Abra el viaje en la aplicación y confírmelo.',
+      assigned:
+        'Su banco solo retendrá {{amount}} en su {{brand}} terminada en {{last4}} cuando usted lo confirme. Abra el viaje en la aplicación y confírmelo ahora.',
     },
     unassigned: {
       title: 'Su chófer va a cambiar',
@@ -254,6 +258,8 @@ export const server = {
     refund: {
       title: 'Le hemos hecho un reembolso',
       text: 'Hemos devuelto {{amount}} a su {{brand}} terminada en {{last4}}. Su banco puede tardar unos días en reflejarlo.',
+      anotherWay:
+        'Su {{brand}} terminada en {{last4}} no admitió este reembolso, así que le hemos devuelto {{amount}} por otro medio.',
     },
     extras: {
       title: 'Se han añadido extras a su viaje',

@@ -6,8 +6,8 @@ import { minutesToGo, nextStopOf, STALE_AFTER } from '../../../src/shared/rules/
 import { isAssignmentPending, isBeforeBoarding, isOpen } from '../../../src/shared/rules/status.js';
 
 /**
- * @typedef {ReturnType<typeof sightOf>['sight']} Sight
- * @typedef {NonNullable<Sight['car']>} Car
+ * @typedef {ReturnType<typeof publicViewOf>['view']} PublicView
+ * @typedef {NonNullable<PublicView['car']>} Car
  */
 
 /** @param {Point} point */
@@ -18,7 +18,7 @@ const pointOf = ({ lat, lng }) => ({ lat, lng });
  * @param {VehiclePosition} position
  * @param {boolean} isStale
  */
-const carOf = ({ status, pickup, dropoff }, position, isStale) => ({
+const carOf = ({ status, itinerary: { pickup, dropoff } }, position, isStale) => ({
   at: pointOf(position),
   heading: position.heading,
   seenAt: position.at,
@@ -30,26 +30,26 @@ const carOf = ({ status, pickup, dropoff }, position, isStale) => ({
 });
 
 /**
- * A ride that has ended shows only that it has. `staleAt` is when the sight changes with no news.
+ * A ride that has ended shows only that it has. `staleAt` is when the view changes with no news.
  * @param {Ride} ride
  * @param {VehiclePosition | null} position
  * @param {number} now
  */
-export function sightOf(ride, position, now) {
+export function publicViewOf(ride, position, now) {
   const { status } = ride;
-  const meeting = isBeforeBoarding(status) ? ride.meeting : null;
+  const meeting = isBeforeBoarding(status) ? ride.itinerary.meeting : null;
   const open = isOpen(status);
-  const assignment = open ? ride.assignment : null;
+  const assignment = open ? ride.dispatch.assignment : null;
   const shown = assignment && position;
   const staleAt = shown ? Date.parse(shown.at) + STALE_AFTER : Infinity;
-  const sight = {
+  const view = {
     status,
-    isPending: isAssignmentPending(ride),
-    pickupAt: ride.pickupAt,
-    timezone: ride.pickupTimezone,
+    isPending: isAssignmentPending({ status, assignment }),
+    pickupAt: ride.schedule.pickupAt,
+    timezone: ride.schedule.timezone,
     pickup: open
       ? {
-          address: ride.pickup.address,
+          address: ride.itinerary.pickup.address,
           terminal: meeting?.terminal ?? null,
           instructions: meeting?.instructions ?? null,
         }
@@ -63,11 +63,11 @@ export function sightOf(ride, position, now) {
     },
     car: shown && carOf(ride, shown, now >= staleAt),
   };
-  return { sight, staleAt: staleAt > now ? staleAt : Infinity };
+  return { view, staleAt: staleAt > now ? staleAt : Infinity };
 }
 
 /**
  * What a page sends back to say what it shows. Unlike the ride's version, it tells of no private change.
- * @param {Sight} sight
+ * @param {PublicView} view
  */
-export const markOf = (sight) => hash('sha256', JSON.stringify(sight), 'base64url').slice(0, 16);
+export const markOf = (view) => hash('sha256', JSON.stringify(view), 'base64url').slice(0, 16);

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { iso } from '../../platform/time.js';
 import { CONCERNS } from '../rides/concerns.js';
 
-/** @typedef {Concern | 'DIFFERENCE' | 'QUESTION' | 'SERVICE_DOWN'} Matter */
+/** @typedef {Concern | 'DEBT' | 'DIFFERENCE' | 'QUESTION' | 'SERVICE_DOWN'} Matter */
 
 /**
  * @param {Context} context
@@ -25,6 +25,7 @@ export async function countMatters(context) {
       select count(*)::integer from "rides" where "concern" = matter and "concernAt" <= ${iso(context.now())}
     ) as count from unnest(${CONCERNS}::text[]) matter
     union all select 'DIFFERENCE', count(*)::integer from "differences" where "kind" <> 'REFUND_REFUSED'
+    union all select 'DEBT', count(*)::integer from "debts"
     union all select 'QUESTION', count(*)::integer from "questions" where "answer" is null
     union all select 'SERVICE_DOWN', count(*)::integer from "services" where "isDown"`;
   const { rows } = await query.execute(context.db);

@@ -2,11 +2,11 @@
 // commits with the mail's job, so it is once however many servers there are.
 /** @import { Context } from '../../context.js' */
 /** @import { Service } from '../../platform/health.js' */
-/** @import { Job } from '../../platform/jobs.js' */
 import { sql } from 'kysely';
 import { SECOND } from '../../../src/shared/rules/limits.js';
 import { SERVICES } from '../../platform/health.js';
 import { iso } from '../../platform/time.js';
+import { inUtc, toStaff } from '../mail/staff.js';
 import { referenceOf } from '../rides/reference.js';
 import { ridesWith } from './attention.js';
 
@@ -14,18 +14,6 @@ const FAILURES_IN_A_ROW = 3;
 /** A service must fail for this long to be down, and go this long without failing to be up. */
 const STEADY_FOR = 10 * SECOND;
 const LAPSING = /** @type {const} */ (['UNACCEPTED', 'UNASSIGNED']);
-
-/**
- * @param {Context} context
- * @param {string} subject
- * @param {string[]} lines
- * @returns {Job[]}
- */
-const alert = ({ settings }, subject, lines) =>
-  settings.deskStaff.map((to) => ({ name: 'alert', data: { to, subject, text: `${lines.join('\n')}\n` } }));
-
-/** @param {string} instant */
-const inUtc = (instant) => `${instant.slice(0, 10)} ${instant.slice(11, 16)} UTC`;
 
 /**
  * Adds this server's latest calls to what all have seen.
@@ -63,11 +51,11 @@ export async function watchServices(context) {
       const [service, since] = [SERVICES[/** @type {Service} */ (name)], inUtc(String(failingSince))];
       jobs.push(
         ...(isDown
-          ? alert(context, `${service} is down`, [
+          ? toStaff(context, `${service} is down`, [
               `Calls to ${service} have failed since ${since}.`,
               "The desk's first page shows what needs attention.",
             ])
-          : alert(context, `${service} is working again`, [
+          : toStaff(context, `${service} is working again`, [
               `Calls to ${service} work again. They had failed since ${since}.`,
             ])),
       );
@@ -103,11 +91,11 @@ export const watchLapses = (context) =>
     if (warned.length > 0) {
       const lead =
         'Unless dispatch accepts them and assigns a verified chauffeur in time, these are cancelled:';
-      jobs.push(...alert(context, `${rides(warned.length)} about to lapse`, [lead, '', ...listed(warned)]));
+      jobs.push(...toStaff(context, `${rides(warned.length)} about to lapse`, [lead, '', ...listed(warned)]));
     }
     if (saved.length > 0)
       jobs.push(
-        ...alert(context, `${rides(saved.length)} no longer about to lapse`, [
+        ...toStaff(context, `${rides(saved.length)} no longer about to lapse`, [
           'These are in hand again:',
           '',
           ...listed(saved),

@@ -1,0 +1,129 @@
+import { sql } from 'kysely';
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { reconcileNow } from '../../../server/features/payments/reconcile.js';
+import { endRestoredAccess } from '../../../server/features/payments/restore.js';
+import { DAY, HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
+import { backUp } from '../../support/backup.js';
+import { call, eventually, ok, refused } from '../../support/clients.js';
+import { toll, useBills } from '../../support/useBills.js';
+
+describe('after a restore', () => {
+  const stack = useBills();
+  const isHeld = ({ reference }) => stack.isListed('RESTORED', reference);
+  const taken = async (ride) =>
+    (await stack.money(ride)).filter((each) => /^(captured|refunded|authorized)/.test(each));
+
+  test('a plain crash has changed nothing: a late toll is charged, and nobody is signed out', async () => {
+    const booked = await stack.booked({ events: ['COMPLETED'] });
+    await sql`delete from seal`.execute(stack.db);
+    await stack.drive(booked.ride, toll(694));
+    assert.equal(await endRestoredAccess(stack.context), false);
+    await stack.assertPaid(booked, booked.ride.fare.total + 694);
+  });
+
+  for (const hadEnded of [false, true]) {
+    test(`a waived fare is not charged, from a backup made ${hadEnded ? 'after' : 'before'} the ride ended`, async () => {
+      const { rider, ride } = await stack.booked();
+      await stack.decline(ride, 'capture');
+      if (hadEnded) await stack.drive(ride, { status: 'COMPLETED', sequence: 5 });
+      const restore = await backUp(stack, ride);
+      await stack.drive(ride, { status: 'COMPLETED', sequence: 5 });
+      await stack.act(ride, 'write-off');
+      await stack.heal();
+      await restore();
+      await stack.advance(MINUTE);
+      await stack.drive(ride, { status: 'COMPLETED', sequence: 5 });
+      await stack.advance(DAY);
+      const { charge } = await rider.ride(ride);
+      assert.deepEqual([await taken(ride), charge.total, charge.due, await isHeld(ride)], [[], 0, 0, true]);
+      await stack.act(ride, 'write-off');
+      assert.deepEqual([await taken(ride), await isHeld(ride)], [[], false]);
+    });
+  }
+
+  for (const [when, isSettled, isSnapshot] of [
+    ['by a void', false, false],
+    ['by a refund', true, false],
+    ['by a refund, and the restore looks like a crash', true, true],
+  ]) {
+    test(`a toll that the desk corrected ${when} is not charged again when dispatch resends it`, async () => {
+      const claim = toll(6940, { status: 'COMPLETED', sequence: 5 });
+      const booked = await stack.booked({ events: [claim] });
+      const { ride } = booked;
+      if (isSettled) await stack.settle();
+      const restore = await backUp(stack, ride);
+      await stack.act(ride, 'correct-extras', { TOLL: '6.94' });
+      await restore({ isSnapshot });
+      await stack.drive(ride, claim, toll(6940, { sequence: 6 }));
+      await stack.assertPaid(booked, ride.fare.total + 694);
+      assert.equal(await isHeld(ride), true);
+      await stack.act(ride, 'correct-extras', { TOLL: '6.94' });
+      await stack.assertPaid(booked, ride.fare.total + 694);
+      assert.equal(await isHeld(ride), false);
+    });
+  }
+
+  test('goodwill that went out since is neither repeated nor taken back', async () => {
+    const booked = await stack.booked({ events: ['COMPLETED'] });
+    await stack.act(booked.ride, 'refund', { amount: '10' });
+    const restore = await backUp(stack, booked.ride);
+    await stack.settle();
+    await stack.act(booked.ride, 'refund', { amount: '5' });
+    await restore();
+    await stack.assertPaid(booked, booked.ride.fare.total - 1500);
+    assert.equal(await isHeld(booked.ride), false);
+  });
+
+  test('a late toll waits for the desk, or is dropped, while a ride that ends later is charged as ever', async () => {
+    const [approved, dropped] = [
+      await stack.booked({ events: ['COMPLETED'] }),
+      await stack.booked({ events: ['COMPLETED'] }),
+    ];
+    const underWay = await stack.booked({ events: ['ON_BOARD'] });
+    await eventually(async () => assert.ok(await reconcileNow(stack.context, { isRestored: true })));
+    await stack.advance(MINUTE);
+    for (const { ride } of [approved, dropped, underWay])
+      await stack.drive(ride, toll(694, { status: 'COMPLETED' }));
+    assert.deepEqual(await taken(approved.ride), [`captured ${approved.total}`]);
+    await stack.act(approved.ride, 'approve-charge');
+    await stack.advance(14 * DAY);
+    for (const each of [approved, underWay]) await stack.assertPaid(each, each.ride.fare.total + 694);
+    await stack.assertPaid(dropped, dropped.ride.fare.total);
+    assert.equal(await isHeld(dropped.ride), false);
+  });
+
+  test('no number that a rider holds is given to another document', async () => {
+    const [first, second] = [await stack.booked(), await stack.booked()];
+    const numberOf = async ({ rider, ride }) => (await rider.ride(ride)).charge.documents[0].number;
+    const restore = await backUp(stack, first.ride);
+    await stack.drive(first.ride, 'COMPLETED');
+    const lost = await numberOf(first);
+    await restore();
+    await stack.advance(MINUTE);
+    await stack.drive(second.ride, 'COMPLETED');
+    assert.equal(new Set([lost, await numberOf(first), await numberOf(second)]).size, 3);
+  });
+
+  test('the command ends earlier sign-ins and share links, once, and none from since', async () => {
+    const { rider, ride } = await stack.booked();
+    const { url } = await ok(rider.api('POST', `/reservations/${ride.id}/share`));
+    const desk = await stack.desk();
+    await (
+      await backUp(stack, ride)
+    )();
+    await stack.drain();
+    await stack.advance(HOUR);
+    const later = await stack.signUp();
+    assert.deepEqual(
+      [await endRestoredAccess(stack.context), await endRestoredAccess(stack.context)],
+      [true, false],
+    );
+    await refused(rider.api('GET', '/me'), 401, 'UNAUTHENTICATED');
+    assert.deepEqual(
+      [(await call(url, 'GET')).status, (await desk.open('/desk')).url],
+      [404, '/desk/sign-in'],
+    );
+    await ok(later.api('GET', '/me'));
+  });
+});
