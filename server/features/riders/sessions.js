@@ -4,6 +4,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY } from '../../../src/shared/rules/limits.js';
 import { anyOf, batchedById } from '../../platform/database/batched.js';
+import { epochMs } from '../../platform/database/epochMs.js';
 import { iso } from '../../platform/time.js';
 import { userOf } from './riders.js';
 
@@ -38,7 +39,7 @@ const findSession = batchedById((db, hashes) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['tokenHash as id', 'userId', 'email', 'expiresAt'])
+    .select(['tokenHash as id', 'userId', 'email', epochMs('expiresAt').as('expiresAt')])
     .where('tokenHash', '=', anyOf(hashes))
     .execute(),
 );
@@ -51,7 +52,7 @@ const findSession = batchedById((db, hashes) =>
 export async function sessionOf({ db, now }, request) {
   const token = bearerToken(request);
   const session = token ? await findSession(db, hashToken(token)) : undefined;
-  return session && Date.parse(session.expiresAt) > now() ? session : null;
+  return session && session.expiresAt > now() ? session : null;
 }
 
 /**
