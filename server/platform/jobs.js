@@ -7,6 +7,7 @@ import PgBoss from 'pg-boss';
 import { MINUTE } from '../../src/shared/rules/limits.js';
 import { gatherWrites } from './database/writes.js';
 import { waitTurn } from './leases.js';
+import { Problem } from './problem.js';
 
 /**
  * Jobs carry ids, never a rider's details, and may run more than once.
@@ -73,15 +74,13 @@ export const JOB_NAMES = /** @type {JobName[]} */ (Object.keys(QUEUES));
 const forBoss = (db) => ({ executeSql: (text, values) => db.executeQuery(CompiledQuery.raw(text, values)) });
 
 /**
+ * Sends pg-boss's statement together with the writes that have been gathered.
  * @param {Writes} writes
  * @returns {PgBoss.Db}
  */
-const gatheredFromBoss = ({ write }) => ({
+const afterWrites = ({ flush }) => ({
   async executeSql(text, values) {
-    const pieces = text
-      .split(/\$(\d+)/)
-      .map((piece, index) => (index % 2 ? sql.val(values[Number(piece) - 1]) : sql.raw(piece)));
-    write(sql.join(pieces, sql``));
+    await flush({ text, values });
     return { rows: [] };
   },
 });
@@ -107,26 +106,38 @@ const runScript = (db, script) =>
  * @param {Logger} log
  */
 export async function openJobs(db, leases, log) {
-  let working = false;
-  /** @param {unknown} error */
-  function outOfReach(error) {
-    // pg-boss does not await a batch's last statement, so a rejection would end the process. With
-    // no answer, the batch's jobs expire and run again.
-    if (working) return /** @type {never} */ (undefined);
-    throw error;
+  let [isWorking, isOutOfReach] = [false, false];
+
+  /**
+   * An outage is logged once, and not by each worker at each poll.
+   * @param {unknown} error
+   */
+  function report(error) {
+    if (!isOutOfReach) log.error({ error }, 'job queue failed');
+    isOutOfReach ||= error instanceof Problem;
+  }
+
+  /** @type {PgBoss.Db['executeSql']} For pg-boss's own statements. Ours name their database, and their errors reach the caller. */
+  async function executeSql(text, values) {
+    try {
+      const result = await (values ? forBoss(db).executeSql(text, values) : runScript(db, text));
+      isOutOfReach = false;
+      return result;
+    } catch (error) {
+      if (!isWorking) throw error;
+      // Its workers await nothing that could take a rejection. With no answer, their jobs expire and run again.
+      report(error);
+      return /** @type {never} */ (undefined);
+    }
   }
   const boss = new PgBoss({
-    db: {
-      executeSql: (text, values) =>
-        (values ? forBoss(db).executeSql(text, values) : runScript(db, text)).catch(outOfReach),
-    },
+    db: { executeSql },
     schedule: false,
     maintenanceIntervalSeconds: 3,
     archiveCompletedAfterSeconds: 60,
     deleteAfterSeconds: 1,
   });
-  // Its only errors are of a database out of reach, which the timers report.
-  boss.on('error', () => {});
+  boss.on('error', report);
 
   async function install() {
     await boss.start();
@@ -187,7 +198,7 @@ export async function openJobs(db, leases, log) {
         ),
       ),
     );
-    if (done.length > 0) await boss.deleteJob(name, done);
+    if (done.length > 0) await boss.deleteJob(name, done, { db: forBoss(db) });
     if (done.length < batch.length) throw new Error('See the log');
   }
 
@@ -205,8 +216,7 @@ export async function openJobs(db, leases, log) {
       async function run(trx) {
         const writes = gatherWrites(trx);
         const value = await work(trx, jobs, writes);
-        if (jobs.length > 0) await boss.insert(jobs, { db: gatheredFromBoss(writes) });
-        await writes.flush();
+        await (jobs.length > 0 ? boss.insert(jobs, { db: afterWrites(writes) }) : writes.flush());
         return value;
       }
       const result = await (readsNothing ? run(db) : db.transaction().execute(run));
@@ -222,7 +232,7 @@ export async function openJobs(db, leases, log) {
 
     /** @param {JobHandlers} handlers */
     async work(handlers) {
-      working = true;
+      isWorking = true;
       for (const name of JOB_NAMES) {
         const { workers, batchSize } = QUEUES[name];
         const waiting = /** @type {Set<string>} */ (idle.get(name));

@@ -13,8 +13,9 @@ import { Problem } from './problem.js';
 export const LEASE_LIFE = 10 * SECOND;
 export const RENEW_EVERY = 2 * SECOND;
 
+export const LEASE_END = `now() + interval '${LEASE_LIFE} milliseconds'`;
 /** @type {import('kysely').RawBuilder<string>} */
-export const leaseEnd = sql.raw(`now() + interval '${LEASE_LIFE} milliseconds'`);
+export const leaseEnd = sql.raw(LEASE_END);
 
 /** @type {import('kysely').RawBuilder<boolean>} */
 export const isUnleased = sql`("leaseUntil" is null or "leaseUntil" < now())`;

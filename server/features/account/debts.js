@@ -4,6 +4,7 @@
 /** @import { Ride } from '../rides/record.js' */
 import { sql } from 'kysely';
 import { v4 as randomId } from 'uuid';
+import { run } from '../../platform/database/statement.js';
 import { iso } from '../../platform/time.js';
 import { balanceOf } from '../rides/bill/balance.js';
 import { issuerOf, takeNumbers } from '../rides/bill/documents.js';
@@ -65,8 +66,9 @@ export async function repayDebt(trx, id, now) {
     .executeTakeFirst();
   if (!debt) return false;
   const next = await takeNumbers(trx, debt.issuer, { invoices: 0, creditNotes: debt.creditNotes.length });
-  await writingEntries(
-    debt.creditNotes.map((entry) => ({ ...entry, number: next.creditNote(), at: iso(now) })),
-  ).execute(trx);
+  await run(
+    trx,
+    writingEntries(debt.creditNotes.map((entry) => ({ ...entry, number: next.creditNote(), at: iso(now) }))),
+  );
   return true;
 }

@@ -7,7 +7,7 @@ import { TEXT_RULES } from '../../../src/shared/rules/inputs.js';
 import { LANGUAGES } from '../../../src/shared/rules/languages.js';
 import { MINUTE } from '../../../src/shared/rules/limits.js';
 import { typed } from '../../../src/shared/rules/shapes/parts.js';
-import { UUID } from '../../platform/http/input.js';
+import { UUID } from '../../platform/ids.js';
 import { parserFor } from '../../platform/http/validation.js';
 import { Problem } from '../../platform/problem.js';
 import { formatWait } from '../../platform/time.js';

@@ -11,7 +11,6 @@ import { partyProblem } from '../../../src/shared/rules/vehicleClasses.js';
 import { found, ownedBy, Problem, refuseIf } from '../../platform/problem.js';
 import { keepCard, riderCard } from '../cards/cards.js';
 import { rememberGuest } from '../guests/guests.js';
-import { unchanged } from '../payments/calls.js';
 import { holdForRider, inTurn, isRiderAtGateway } from '../payments/holds.js';
 import { checkQuote, findQuote, spendQuote } from '../quotes/store.js';
 import { awaitsItsEnding, balanceOf } from '../rides/bill/balance.js';
@@ -154,7 +153,15 @@ export const editRide = (context, payer, { id, version }, changes) =>
     const hasBankAsked = ride.payment.needsAuthentication && edit.card.id === ride.payment.methodId;
     return holdForRider(
       context,
-      { ride: planned, card: edit.card, amount, currency, payer, hasBankAsked, guard: unchanged(row) },
+      {
+        ride: planned,
+        card: edit.card,
+        amount,
+        currency,
+        payer,
+        hasBankAsked,
+        guard: { revision: row.revision },
+      },
       commit,
     );
   });

@@ -53,7 +53,7 @@ async function tryOnOtherAccounts(context, payer, [first, ...others], card) {
     await inTurn(context, () =>
       holdForRider(
         context,
-        { ride, card, payer, amount, currency, guard: sql`select` },
+        { ride, card, payer, amount, currency, guard: {} },
         async ({ jobs, queueVoid }, hold) => {
           queueVoid(ride, hold.transactionId);
           return jobs.push({ name: 'settle', data: { rideId: ride.id } });

@@ -1,30 +1,21 @@
 // A removed card keeps its row for as long as a late toll may need to know what replaced it.
 /** @import { PaymentMethod } from '../../../src/shared/rules/types.js' */
 /** @import { Database, Tables } from '../../platform/database/tables.js' */
-import { sql } from 'kysely';
 import { anyOf, batchedById } from '../../platform/database/batched.js';
+import { fixedSql, statement } from '../../platform/database/statement.js';
 import { Problem } from '../../platform/problem.js';
 
 /** @typedef {Tables['cards']} Card */
 
+const COLUMNS = /** @type {(keyof Card)[]} */ (
+  'id userId processorToken brand last4 expMonth expYear fingerprint nonceHash removedAt replacementId hasMandate'.split(
+    ' ',
+  )
+);
+export const CARD_COLUMNS = fixedSql(`"${COLUMNS.join('", "')}"`);
+
 /** @param {Database} db */
-const selectCards = (db) =>
-  db
-    .selectFrom('cards')
-    .select([
-      'id',
-      'userId',
-      'processorToken',
-      'brand',
-      'last4',
-      'expMonth',
-      'expYear',
-      'fingerprint',
-      'nonceHash',
-      'removedAt',
-      'replacementId',
-      'hasMandate',
-    ]);
+const selectCards = (db) => db.selectFrom('cards').select(COLUMNS);
 
 const findCard = batchedById((db, ids) => selectCards(db).where('id', '=', anyOf(ids)).execute());
 
@@ -32,16 +23,17 @@ const findCard = batchedById((db, ids) => selectCards(db).where('id', '=', anyOf
 const noSuchCard = (field) => new Problem('NOT_FOUND', { field });
 
 /**
- * @param {Database} db
+ * @param {Card | null | undefined} card
  * @param {string} userId
- * @param {string} id
  * @param {string} [field]
  */
-export async function riderCard(db, userId, id, field) {
-  const card = await findCard(db, id);
+export function ownCard(card, userId, field) {
   if (card?.userId !== userId || card.removedAt) throw noSuchCard(field);
   return card;
 }
+
+/** @type {(db: Database, userId: string, id: string, field?: string) => Promise<Card>} */
+export const riderCard = async (db, userId, id, field) => ownCard(await findCard(db, id), userId, field);
 
 /**
  * Keeps a card and its rider from going before the commit.
@@ -50,7 +42,7 @@ export async function riderCard(db, userId, id, field) {
  */
 export const keepCard = (write, { id }) =>
   write(
-    sql`select from "users" join "cards" on "cards"."userId" = "users"."id"
+    statement`select from "users" join "cards" on "cards"."userId" = "users"."id"
         where "cards"."id" = ${id} and "removedAt" is null and "deletionRequestedAt" is null for share`,
     () => noSuchCard('paymentMethodId'),
   );

@@ -5,9 +5,8 @@
 /** @import { Ride } from '../rides/record.js' */
 /** @import { Act, Field } from './acts/act.js' */
 import { v7 as newId } from 'uuid';
-import { object } from 'yup';
 import { emailField } from '../../../src/shared/rules/inputs.js';
-import { idField, parse, UUID } from '../../platform/http/input.js';
+import { UUID } from '../../platform/ids.js';
 import { found, Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
 import { repayDebt } from '../account/debts.js';
@@ -18,7 +17,7 @@ import { riderWithEmail } from '../riders/riders.js';
 import { mailJob } from '../rides/news.js';
 import { findRideAndRider, withRides } from '../rides/store.js';
 import { ACTS } from './acts/all.js';
-import { answerIn, messageOf, reasonIn, refusal } from './typed.js';
+import { answerIn, idIn, messageOf, reasonIn, refusal } from './typed.js';
 import { money, summaryOf } from './words.js';
 
 /**
@@ -42,7 +41,6 @@ const REASON = {
   value: '',
   hint: 'For the audit record. The rider does not see it.',
 };
-const ON_RIDE = object({ id: idField.required() });
 
 const overtaken = () =>
   new Problem('VERSION_STALE', {
@@ -57,7 +55,7 @@ const overtaken = () =>
  * @returns {Promise<Task>}
  */
 async function rideTask(context, request, form) {
-  const { id } = parse(ON_RIDE, request.params);
+  const id = idIn(request.params);
   const name = Object(request.params).act;
   const act = found(Object.hasOwn(ACTS, name) ? ACTS[name] : null);
   const row = found(await findRideAndRider(context.db, id));
@@ -116,8 +114,8 @@ async function rideTask(context, request, form) {
  * @returns {Promise<Task>}
  */
 async function answerTask({ db, jobs, now }, request, form) {
-  const { id: rideId } = parse(ON_RIDE, request.params);
-  const { id } = parse(ON_RIDE, { id: form.question });
+  const rideId = idIn(request.params);
+  const id = idIn({ id: form.question });
   const row = found(await findRideAndRider(db, rideId));
   const question = found(await questionsOf(db, rideId).where('id', '=', id).executeTakeFirst());
   const answered = () =>
@@ -163,7 +161,7 @@ async function answerTask({ db, jobs, now }, request, form) {
  * @returns {Promise<Task>}
  */
 async function debtTask({ db, now }, request, form) {
-  const { id } = parse(ON_RIDE, request.params);
+  const id = idIn(request.params);
   const debt = await db
     .selectFrom('debts')
     .select(['receiptNumber', 'amount', 'currency'])

@@ -1,7 +1,7 @@
 /** @import { Api } from 'fastify' */
 /** @import { Context } from '../../context.js' */
 /** @import { Database } from '../../platform/database/tables.js' */
-import { UUID } from '../../platform/http/input.js';
+import { UUID } from '../../platform/ids.js';
 import { formOf } from '../pages/page.js';
 
 const PAGE_SIZE = 100;

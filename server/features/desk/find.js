@@ -2,16 +2,15 @@
 /** @import { Context } from '../../context.js' */
 /** @import { Database } from '../../platform/database/tables.js' */
 import { sql } from 'kysely';
-import { object } from 'yup';
 import { emailField, searchField, tidyAscii } from '../../../src/shared/rules/inputs.js';
 import { wallClockAt } from '../../../src/shared/rules/localTime.js';
-import { idField, parse } from '../../platform/http/input.js';
 import { found } from '../../platform/problem.js';
 import { formOf } from '../pages/page.js';
 import { selectRider } from '../riders/riders.js';
 import { documentNumberIn } from '../rides/bill/documents.js';
 import { tailOf } from '../rides/reference.js';
 import { dayIn, endOf, startOf } from './days.js';
+import { idIn } from './typed.js';
 import { summaryOf } from './words.js';
 
 export const RIDE_ROW = /** @type {const} */ (['record', 'firstName', 'lastName', 'email']);
@@ -134,7 +133,7 @@ export function findRoutes(desk, { db, markets, now }) {
   });
 
   desk.get('/riders/:id', forStaff, async (request, reply) => {
-    const { id } = parse(object({ id: idField.required() }), request.params);
+    const id = idIn(request.params);
     const rider = found(await selectRider(db, id).executeTakeFirst());
     return reply.view('desk/views/rider', {
       rider,

@@ -1,7 +1,6 @@
 /** @import { Api } from 'fastify' */
 /** @import { Context } from '../../context.js' */
 /** @import { Ride } from '../rides/record.js' */
-import { idParams, parse } from '../../platform/http/input.js';
 import { found } from '../../platform/problem.js';
 import { messagesOf } from '../messages/thread.js';
 import { formOf } from '../pages/page.js';
@@ -15,6 +14,7 @@ import { sum } from './acts/act.js';
 import { ACTS } from './acts/all.js';
 import { EXPLANATIONS } from './attention.js';
 import { auditRecords } from './audit.js';
+import { idIn } from './typed.js';
 
 /** A ride that has failed for days has a call a minute. */
 const MOST_CALLS = 1000;
@@ -36,7 +36,7 @@ function refundNews(ride) {
  */
 export function ridePageRoutes(desk, { db, now }) {
   desk.get('/rides/:id', { config: { desk: true } }, async (request, reply) => {
-    const { id } = parse(idParams, request.params);
+    const id = idIn(request.params);
     const { record, ...rider } = found(await findRideAndRider(db, id));
     const [messages, questions, calls, audit] = await Promise.all([
       messagesOf(db, id).execute(),

@@ -1,9 +1,10 @@
 /** @import { Api, FastifyRequest } from 'fastify' */
 /** @import { Context } from '../../context.js' */
-import { object } from 'yup';
-import { codeField, emailField } from '../../../src/shared/rules/inputs.js';
+import Type from 'typebox';
+import { TEXT_RULES } from '../../../src/shared/rules/inputs.js';
 import { HOUR, SECOND } from '../../../src/shared/rules/limits.js';
-import { parse } from '../../platform/http/input.js';
+import { typed } from '../../../src/shared/rules/shapes/parts.js';
+import { parserFor } from '../../platform/http/validation.js';
 import { Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
 import { formOf } from '../pages/page.js';
@@ -13,8 +14,8 @@ import { messageOf } from './typed.js';
 
 const COOKIE = 'desk';
 const WORKING_DAY = 12 * HOUR;
-const ASK = object({ email: emailField });
-const PROVE = object({ email: emailField, code: codeField });
+const emailIn = parserFor(Type.Object({ email: typed(TEXT_RULES.email) }));
+const proofIn = parserFor(Type.Object({ email: typed(TEXT_RULES.email), code: typed(TEXT_RULES.code) }));
 
 /** @param {FastifyRequest} request */
 const tokenHashOf = ({ cookies }) => hashToken(cookies[COOKIE] ?? '');
@@ -47,7 +48,7 @@ export function signInRoutes(desk, context) {
    * @param {Record<string, string | undefined>} form
    */
   async function openSession({ ip }, form) {
-    const { email, code } = parse(PROVE, form);
+    const { email, code } = proofIn(form);
     const token = newToken();
     const session = { tokenHash: hashToken(token), email, expiresAt: iso(now() + WORKING_DAY) };
     await redeemCode(context, { email, purpose: 'desk' }, { ip, body: { code } }, (trx) =>
@@ -66,7 +67,7 @@ export function signInRoutes(desk, context) {
         reply.setCookie(COOKIE, await openSession(request, form), { maxAge: WORKING_DAY / SECOND });
         return reply.redirect('/desk', 303);
       }
-      const { email } = parse(ASK, form);
+      const { email } = emailIn(form);
       if (settings.deskStaff.includes(email))
         await sendCode(context, { email, purpose: 'desk' }, request, 'en');
       return reply.view('desk/views/signIn', { email, asksCode: true });

@@ -2,6 +2,8 @@
 import { noteField, questionField, tidyAscii } from '../../../src/shared/rules/inputs.js';
 import { LIMITS } from '../../../src/shared/rules/limits.js';
 import { fromDecimal, minorDigits, toDecimal } from '../../../src/shared/rules/money.js';
+import { idInPath } from '../../platform/http/fields.js';
+import { parserFor } from '../../platform/http/validation.js';
 import { Problem } from '../../platform/problem.js';
 
 /**
@@ -9,6 +11,11 @@ import { Problem } from '../../platform/problem.js';
  * @param {string} [field]
  */
 export const refusal = (message, field) => new Problem('INVALID', { message, field });
+
+const parseId = parserFor(idInPath);
+
+/** @param {unknown} params */
+export const idIn = (params) => parseId(params).id;
 
 /** @param {Problem} problem */
 export const messageOf = ({ message, details }) => String(details.message ?? message);

@@ -5,7 +5,7 @@ import Type from 'typebox';
 import { integer, oneOf, orNull, shape, text } from '../../../src/shared/rules/shapes/parts.js';
 import { statusShape } from '../../../src/shared/rules/shapes/reservation.js';
 import { matching } from '../../platform/http/fields.js';
-import { UUID } from '../../platform/http/input.js';
+import { UUID } from '../../platform/ids.js';
 import { found } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
 import { takeFromChauffeur } from '../messages/thread.js';

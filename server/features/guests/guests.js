@@ -1,9 +1,9 @@
 /** @import { RideDetails } from '../../../src/shared/rules/rideDetails.js' */
 /** @import { Database } from '../../platform/database/tables.js' */
 /** @import { Write } from '../../platform/database/writes.js' */
-import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { LIMITS } from '../../../src/shared/rules/limits.js';
+import { statement } from '../../platform/database/statement.js';
 import { iso } from '../../platform/time.js';
 
 /**
@@ -14,15 +14,15 @@ import { iso } from '../../platform/time.js';
  */
 export function rememberGuest(write, { userId, passengerName: name, passengerPhone: phone }, now) {
   if (name === null) return;
-  write(sql`
+  write(statement`
     insert into "guests" ("id", "userId", "name", "phone", "usedAt") values (${newId()}, ${userId}, ${name}, ${phone}, ${iso(now)})
     on conflict ("userId", "name", "phone") do update set "usedAt" = excluded."usedAt"`);
   // A row that is locked is being used again by another booking.
-  write(sql`
+  write(statement`
     delete from "guests" where "id" in (
       select "id" from "guests" where "id" in (
         select "id" from "guests" where "userId" = ${userId} and ("name", "phone") <> (${name}, ${phone})
-        order by "usedAt" desc, "id" desc offset ${sql.lit(LIMITS.recentGuests - 1)}
+        order by "usedAt" desc, "id" desc offset ${LIMITS.recentGuests - 1}
       ) for update skip locked
     )`);
 }

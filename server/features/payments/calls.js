@@ -7,9 +7,10 @@
 /** @import { Ride } from '../rides/record.js' */
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
-import { batchedById } from '../../platform/database/batched.js';
+import { batched, batchedById } from '../../platform/database/batched.js';
 import { isReconciled } from '../../platform/database/continuity.js';
-import { isUnleased, leaseEnd } from '../../platform/leases.js';
+import { fixedSql, run, statement } from '../../platform/database/statement.js';
+import { isUnleased, LEASE_END, leaseEnd } from '../../platform/leases.js';
 import { coded, Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
 import { LOOK_AGAIN } from '../rides/consequences.js';
@@ -73,35 +74,64 @@ export const isUnfinished = ({ dueAt }) => dueAt !== null;
 export const isInDoubt = ({ state }) => state === 'sent' || state === 'unknown';
 
 /**
- * A guard for `makeCall`: the ride is as it was read.
- * @param {{ id: string, revision: number }} read
+ * What must still be so for a call to be wanted: its ride is at the revision that was read, or its quote is unspent.
+ * @typedef {{ revision?: number, quoteId?: string }} Guard
  */
-export const unchanged = ({ id, revision }) =>
-  sql`select from "rides" where "id" = ${id} and "revision" = ${revision} for share`;
+
+/**
+ * Gives whether the call was written. A ride or quote that is locked is being changed, and holds up no other.
+ * @type {(db: Database, wanted: { call: Call, guard: Guard }) => Promise<boolean>}
+ */
+const writeAhead = batched(async (db, all) => {
+  const rows = await run(
+    db,
+    statement`
+      insert into "gatewayCalls"
+        ("id", "rideId", "userId", "kind", "state", "request", "transactionId", "lease", "leaseUntil", "createdAt", "dueAt")
+      select call."id", "rideId", "userId", "kind", "state", "request", "transactionId", "lease", ${fixedSql(LEASE_END)}, "createdAt", "dueAt"
+      from json_to_recordset(${JSON.stringify(all)}) as wanted ("call" json, "guard" json),
+           json_populate_record(null::"gatewayCalls", "call") as call,
+           json_to_record("guard") as guard ("revision" integer, "quoteId" uuid)
+      where (guard."revision" is null or exists (
+              select from "rides" where "rides"."id" = "rideId" and "revision" = guard."revision" for share skip locked))
+        and ("quoteId" is null or exists (
+              select from "quotes" where "quotes"."id" = "quoteId" and not "spent" for share skip locked))
+      order by "rideId"
+      on conflict do nothing returning "id"`,
+  );
+  const written = new Set(rows.map(({ id }) => id));
+  return all.map(({ call }) => written.has(call.id));
+});
 
 /**
  * Writes a call down, and then runs `send` under its lease. Gives undefined, having done nothing, if
- * `guard` selects no row or the ride has another call in doubt.
+ * `guard` does not hold or the ride has another call in doubt.
  * @template T
  * @param {Context} context
  * @param {Pick<Call, 'rideId' | 'userId' | 'kind' | 'request' | 'transactionId'>} wanted
- * @param {import('kysely').RawBuilder<unknown>} guard Must lock what it selects.
+ * @param {Guard} guard
  * @param {(call: Call) => Promise<T>} send
  */
-export function makeCall({ db, leases, now }, wanted, guard, send) {
+export function makeCall({ db, leases, now }, { rideId, userId, kind, request, transactionId }, guard, send) {
   const id = newId();
   return leases.holding('gatewayCalls', id, async (lease) => {
-    const { rideId, userId, kind, request, transactionId } = wanted;
     const [createdAt, dueAt] = [iso(now()), iso(now() + LOOK_AGAIN)];
-    const { rows } = await sql`
-      insert into "gatewayCalls"
-        ("id", "rideId", "userId", "kind", "state", "request", "transactionId", "lease", "leaseUntil", "createdAt", "dueAt")
-      select ${id}, ${rideId}, ${userId}, ${kind}, 'sent', ${JSON.stringify(request)}, ${transactionId}, ${lease},
-             ${leaseEnd}, ${createdAt}, ${dueAt}
-      from (${guard}) guard
-      on conflict do nothing returning "id"`.execute(db);
-    if (rows.length === 0) return undefined;
-    return send({ ...wanted, id, state: 'sent', code: null, lease, createdAt, waitedMs: 0, dueAt });
+    /** @type {Call} */
+    const call = {
+      id,
+      rideId,
+      userId,
+      kind,
+      state: 'sent',
+      request,
+      transactionId,
+      code: null,
+      lease,
+      createdAt,
+      waitedMs: 0,
+      dueAt,
+    };
+    return (await writeAhead(db, { call, guard })) ? send(call) : undefined;
   });
 }
 
@@ -137,7 +167,7 @@ export const takeOver = ({ db, leases, now, stopwatches }, seen, work) =>
 export function recordResult(write, call, result) {
   const { state, transactionId = call.transactionId, code = call.code, dueAt = null } = result;
   write(
-    sql`update "gatewayCalls"
+    statement`update "gatewayCalls"
         set ("state", "transactionId", "code", "dueAt", "lease", "leaseUntil") = (${state}, ${transactionId}, ${code}, ${dueAt}, null, null)
         where "id" = ${call.id} and "lease" = ${call.lease} returning "id"`,
     () => new Problem('PAYMENTS_UNAVAILABLE', {}, coded('LEASE_LOST')),

@@ -22,7 +22,7 @@ import { asHold, newOrderId } from './orders.js';
  * @property {Card} card
  * @property {number} amount
  * @property {string} currency
- * @property {import('kysely').RawBuilder<unknown>} guard What must still be so for the hold to be wanted.
+ * @property {import('./calls.js').Guard} guard
  */
 
 /**

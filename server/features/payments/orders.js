@@ -5,7 +5,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY } from '../../../src/shared/rules/limits.js';
 import { fromDecimal } from '../../../src/shared/rules/money.js';
-import { ID_PATTERN } from '../../platform/http/input.js';
+import { ID_PATTERN } from '../../platform/ids.js';
 import { iso } from '../../platform/time.js';
 
 const ORDER = new RegExp(`^(${ID_PATTERN})-`);

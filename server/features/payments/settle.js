@@ -2,16 +2,20 @@
 /** @import { PaymentStep } from '../rides/plan.js' */
 /** @import { Ride } from '../rides/record.js' */
 /** @import { Snapshot } from './calls.js' */
+import { setTimeout as sleep } from 'node:timers/promises';
 import { toDecimal } from '../../../src/shared/rules/money.js';
 import { cardToCharge } from '../cards/cards.js';
 import { throughRestore } from '../rides/bill/facts.js';
 import { declined, withCard, withoutHold } from '../rides/payment.js';
 import { nextPaymentStep } from '../rides/plan.js';
-import { withRides } from '../rides/store.js';
-import { isUnfinished, makeCall, readSnapshot, takeOver, unchanged } from './calls.js';
+import { findRideRow, withRides } from '../rides/store.js';
+import { isUnfinished, makeCall, readSnapshot, takeOver } from './calls.js';
 import { carryOn, conclude, concludeRefund, readBackCapture, refundRequestOf } from './conclude.js';
 import { sendHold } from './holds.js';
 import { newOrderId } from './orders.js';
+
+/** Before looking again at a ride that was locked. */
+const PAUSE_MS = 20;
 
 /**
  * Takes a step that needs no call of its own, unless the ride has changed since it was read.
@@ -24,7 +28,7 @@ import { newOrderId } from './orders.js';
 const rewrite = (context, snapshot, before, after, voidedId) =>
   withRides(context, async ({ trx, lockRide, save, queueVoid }) => {
     await lockRide(snapshot.id);
-    if ((await unchanged(snapshot).execute(trx)).rows.length === 0) return;
+    if ((await findRideRow(trx, snapshot.id))?.revision !== snapshot.revision) return;
     await save(before, after);
     if (voidedId) queueVoid(before, voidedId);
   });
@@ -38,7 +42,7 @@ const rewrite = (context, snapshot, before, after, voidedId) =>
 async function takeStep(context, snapshot, ride, step) {
   const { gateway } = context;
   const { currency } = ride.bill.fare;
-  const guard = unchanged(snapshot);
+  const guard = { revision: snapshot.revision };
   const owner = { rideId: ride.id, userId: ride.userId };
   switch (step.action) {
     case 'release':
@@ -88,6 +92,7 @@ async function takeStep(context, snapshot, ride, step) {
  * @param {AbortSignal} stopping
  */
 export async function settleRide(context, rideId, stopping) {
+  let lastRevision = -1;
   while (!stopping.aborted) {
     const snapshot = await readSnapshot(context.db, rideId);
     const calls = snapshot.calls.filter(isUnfinished);
@@ -111,6 +116,8 @@ export async function settleRide(context, rideId, stopping) {
     }
     const step = nextPaymentStep(ride);
     if (!step || step.at > now) return;
+    if (snapshot.revision === lastRevision) await sleep(PAUSE_MS);
+    lastRevision = snapshot.revision;
     await takeStep(context, snapshot, ride, step);
   }
 }

@@ -3,9 +3,9 @@
 /** @import { Place, Route } from '../../../src/shared/rules/types.js' */
 /** @import { Database, Tables } from '../../platform/database/tables.js' */
 /** @import { RideMarket } from '../rides/record.js' */
-import { sql } from 'kysely';
 import { isQuoteExpired, pickupTimeProblem } from '../../../src/shared/rules/trip.js';
-import { anyOf, batched, batchedById } from '../../platform/database/batched.js';
+import { batched } from '../../platform/database/batched.js';
+import { run, statement } from '../../platform/database/statement.js';
 import { Problem, refuseIf } from '../../platform/problem.js';
 
 /**
@@ -25,21 +25,24 @@ import { Problem, refuseIf } from '../../platform/problem.js';
  * @type {(db: Database, quoted: Pick<StoredQuote, 'userId' | 'trip' | 'expiresAt'> & { prices: Price[] }) => Promise<void>}
  */
 export const saveQuotes = batched(async (db, requests) => {
-  await sql`
+  await run(
+    db,
+    statement`
     insert into "quotes" ("id", "classCode", "fare", "userId", "trip", "expiresAt")
     select "id", "classCode", "fare", "userId", "trip", "expiresAt"
     from json_to_recordset(${JSON.stringify(requests)}) as quoted ("userId" uuid, "trip" json, "expiresAt" timestamptz, "prices" json),
-         json_to_recordset("prices") as price ("id" uuid, "classCode" text, "fare" json)`.execute(db);
+         json_to_recordset("prices") as price ("id" uuid, "classCode" text, "fare" json)`,
+  );
   return requests.map(() => undefined);
 });
 
-export const findQuote = batchedById((db, ids) =>
-  db
-    .selectFrom('quotes')
-    .select(['id', 'userId', 'classCode', 'fare', 'trip', 'expiresAt', 'spent'])
-    .where('id', '=', anyOf(ids))
-    .execute(),
-);
+export const QUOTE_COLUMNS = statement`"id", "userId", "classCode", "fare", "trip", "expiresAt", "spent"`;
+
+/** @type {(db: Database, id: string) => Promise<StoredQuote | undefined>} */
+export const findQuote = async (db, id) =>
+  /** @type {StoredQuote[]} */ (
+    await run(db, statement`select ${QUOTE_COLUMNS} from "quotes" where "id" = ${id}`)
+  )[0];
 
 /**
  * Refuses a quote that can no longer be taken up.
@@ -53,16 +56,13 @@ export function checkQuote(quote, now) {
   return quote;
 }
 
-/** @param {string} id */
-export const unspent = (id) => sql`select from "quotes" where "id" = ${id} and not "spent" for share`;
-
 /**
  * Gives a row if the quote was still there to spend.
  * @param {string} userId
  * @param {string} id
  */
 export const spending = (userId, id) =>
-  sql`update "quotes" set "spent" = true where "id" = ${id} and "userId" = ${userId} and not "spent" returning "id"`;
+  statement`update "quotes" set "spent" = true where "id" = ${id} and "userId" = ${userId} and not "spent" returning "id"`;
 
 /**
  * @param {import('../../platform/database/writes.js').Write} write

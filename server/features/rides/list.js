@@ -1,6 +1,6 @@
 /** @import { Database } from '../../platform/database/tables.js' */
 import { sql } from 'kysely';
-import { ID_PATTERN } from '../../platform/http/input.js';
+import { ID_PATTERN } from '../../platform/ids.js';
 import { iso } from '../../platform/time.js';
 import { reservationOf } from './view.js';
 

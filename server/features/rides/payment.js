@@ -33,7 +33,8 @@ const fieldsOf = ({ id, brand, last4, expMonth, expYear }) => ({
 });
 
 /** @type {(card: Card, hold: Hold) => Payment} */
-export const newPayment = (card, hold) => ({ ...fieldsOf(card), hold, refundWait: null, ...FRESH_START });
+export const newPayment = (card, hold) =>
+  Object.assign(fieldsOf(card), { hold, refundWait: null }, FRESH_START);
 
 /** @type {(ride: Ride, card: Card) => Ride} */
 export const withCard = (ride, card) =>

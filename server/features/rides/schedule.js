@@ -43,11 +43,8 @@ function timesFor(trip, now, kept) {
 }
 
 /** @type {(trip: Trip, arrival: Arrival, now: number) => Schedule} */
-export const newSchedule = (trip, arrival, now) => ({
-  ...timesFor(trip, now),
-  ...arrival,
-  warnedOfWaiting: null,
-});
+export const newSchedule = (trip, arrival, now) =>
+  Object.assign(timesFor(trip, now), arrival, { warnedOfWaiting: null });
 
 /** @type {(ride: Ride, trip: Trip, now: number) => Ride} Its clocks keep running if its type stays the same. */
 export const rescheduled = (ride, trip, now) =>

@@ -5,6 +5,7 @@
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { anyOf, batchedById } from '../../platform/database/batched.js';
+import { statement } from '../../platform/database/statement.js';
 import { found } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
 import { withDocumentsIssued } from './bill/documents.js';
@@ -24,6 +25,10 @@ import { reservationOf } from './view.js';
 
 /** Its messages are lists of the ids of rides that have news. */
 export const NEWS_CHANNEL = 'ride_news';
+
+const COLUMNS = statement`
+  "open", "settled", "pickupAt", "closedAt", "dueAt", "payAt", "concern", "concernAt",
+  "guest", "guestPhone", "billedMonth", "flightId", "shareToken", "progress", "record"`;
 
 /** @param {Database} db */
 export const rideRecords = (db) => db.selectFrom('rides').select('record');
@@ -99,7 +104,7 @@ export const withRides = (context, work, options) =>
     /** @type {RideTransaction['queueVoid']} */
     function queueVoid({ id, userId }, transactionId) {
       const now = iso(context.now());
-      write(sql`
+      write(statement`
         insert into "gatewayCalls" ("id", "rideId", "userId", "kind", "state", "request", "transactionId", "createdAt", "dueAt")
         values (${newId()}, ${id}, ${userId}, 'void', 'queued', '{}', ${transactionId}, ${now}, ${now})`);
     }
@@ -113,16 +118,15 @@ export const withRides = (context, work, options) =>
       const after = before
         ? versioned(before, await withDocumentsIssued(trx, withConsequences(before, changed, now)), now)
         : changed;
-      const { id, userId, ...derived } = rowFor(after, now);
-      const [columns, values] = [
-        sql.raw(`"${Object.keys(derived).join('", "')}"`),
-        sql.join(Object.values(derived)),
-      ];
+      const row = rowFor(after, now);
+      const values = statement`
+        ${row.open}, ${row.settled}, ${row.pickupAt}, ${row.closedAt}, ${row.dueAt}, ${row.payAt}, ${row.concern}, ${row.concernAt},
+        ${row.guest}, ${row.guestPhone}, ${row.billedMonth}, ${row.flightId}, ${row.shareToken}, ${row.progress}, ${row.record}`;
       write(
         before
-          ? sql`update "rides" set ("revision", ${columns}) = ("revision" + 1, ${values}) where "id" = ${id}
-                returning pg_notify(${NEWS_CHANNEL}, "id"::text)`
-          : sql`insert into "rides" ("id", "userId", ${columns}) values (${id}, ${userId}, ${values})`,
+          ? statement`update "rides" set ("revision", ${COLUMNS}) = ("revision" + 1, ${values}) where "id" = ${row.id}
+                      returning pg_notify(${NEWS_CHANNEL}, "id"::text)`
+          : statement`insert into "rides" ("id", "userId", ${COLUMNS}) values (${row.id}, ${row.userId}, ${values})`,
       );
       if (before) keepEntries(write, before, after);
       const dropped = droppedHold(before, after);

@@ -1,9 +1,10 @@
+/** @import { Statement } from './statement.js' */
 /** @import { Database } from './tables.js' */
-import { sql } from 'kysely';
+import { fixedSql, run, statement } from './statement.js';
 
 /**
  * @typedef {ReturnType<typeof gatherWrites>} Writes
- * @typedef {(query: import('kysely').RawBuilder<unknown>, ifNoRow?: () => Error) => void} Write
+ * @typedef {(query: Statement, ifNoRow?: () => Error) => void} Write
  */
 
 /** What the database's `refuse` function raises, with the guard's place as its message. */
@@ -23,18 +24,21 @@ export function gatherWrites(db) {
       pending.push([query, ifNoRow]);
     },
 
-    async flush() {
+    /** @param {{ text: string, values: unknown[] }} [last] One more, as a library gives it. Its placeholders keep their numbers. */
+    async flush(last) {
       const writes = pending.splice(0);
+      if (last) writes.push([fixedSql(last.text)]);
       if (writes.length === 0) return;
-      const parts = writes.map(([query], place) => sql`${sql.raw(`w${place}`)} as (${query})`);
+      const parts = writes
+        .map(([query], place) => statement`${fixedSql(`w${place}`)} as (${query})`)
+        .reduce((all, part) => statement`${all}, ${part}`);
       const guards = writes.map(([, ifNoRow], place) =>
         ifNoRow ? `when not exists (select from w${place}) then refuse(${place}) ` : '',
       );
-      await sql`with ${sql.join(parts)} select case ${sql.raw(guards.join(''))} when true then 0 end`
-        .execute(db)
-        .catch((error) => {
-          throw (error.code === REFUSED && writes[Number(error.message)][1]?.()) || error;
-        });
+      const whole = statement`with ${parts} select case ${fixedSql(guards.join(''))} when true then 0 end`;
+      await run(db, whole, last?.values).catch((error) => {
+        throw (error.code === REFUSED && writes[Number(error.message)][1]?.()) || error;
+      });
     },
   };
 }

@@ -12,7 +12,7 @@ import {
   typed,
   withOptions,
 } from '../../../src/shared/rules/shapes/parts.js';
-import { UUID } from './input.js';
+import { UUID } from '../ids.js';
 
 /** @type {import('typebox').TUnsafe<undefined>} The reply of a route that has none to give. */
 export const noBody = Type.Unsafe({ type: 'null', description: 'No body' });

@@ -1,7 +1,7 @@
 // The operator's accounts: a row for each invoice and credit note. It names nobody, and so outlives erasure.
 /** @import { Write } from '../../../platform/database/writes.js' */
 /** @import { Ride } from '../record.js' */
-import { sql } from 'kysely';
+import { statement } from '../../../platform/database/statement.js';
 import { receiptNumberOf } from '../reference.js';
 import { documentsOf } from './documents.js';
 
@@ -53,7 +53,7 @@ export function entriesOf({ id, market, bill }) {
 }
 
 /** @param {Entry[]} entries */
-export const writingEntries = (entries) => sql`
+export const writingEntries = (entries) => statement`
   insert into "entries" ("transactionId", "rideId", "receiptNumber", "number", "cites", "isInLedger", "market", "currency", "at", "sale", "refund", "gratuity", "taxesFees", "tax")
   select "transactionId", "rideId", "receiptNumber", "number", "cites", "isInLedger", "market", "currency", "at", "sale", "refund", "gratuity", "taxesFees", "tax"
   from json_populate_recordset(null::"entries", ${JSON.stringify(entries)})

@@ -76,12 +76,13 @@ export function firstOf(parts, amount) {
  * @param {TaxedFare} fare
  * @returns {Parts}
  */
-export const partsOfFare = ({ basis, baseFare, distanceFare, gratuity, taxesFees, tax = 0 }) => ({
-  ...(basis ? { [basis]: baseFare + distanceFare } : { BASE_FARE: baseFare, DISTANCE: distanceFare }),
-  GRATUITY: gratuity,
-  TAXES_FEES: taxesFees - tax,
-  TAX: tax,
-});
+export function partsOfFare({ basis, baseFare, distanceFare, gratuity, taxesFees, tax = 0 }) {
+  /** @type {Parts} */
+  const parts = { TAX: tax, TAXES_FEES: taxesFees - tax, GRATUITY: gratuity };
+  if (basis) parts[basis] = baseFare + distanceFare;
+  else [parts.BASE_FARE, parts.DISTANCE] = [baseFare, distanceFare];
+  return parts;
+}
 
 /**
  * What giving a line back would take from a bill: a part of the journey goes with its share of the tax.
