@@ -1,4 +1,3 @@
-import { DAY } from '../../src/shared/rules/limits.js';
 import { fromDecimal, sumOf } from '../../src/shared/rules/money.js';
 import { isOpen } from '../../src/shared/rules/status.js';
 import { ok } from '../support/clients.js';
@@ -7,34 +6,41 @@ import { inParallel } from '../support/processes.js';
 import { flightFaults } from './auditFlights.js';
 import { namesOf } from './faults.js';
 import { persist } from './requests.js';
-import { DISTANT } from './story.js';
 
 export const TAKEN = ['submitted_for_settlement', 'settling', 'settled'];
 const MOST_CALLS = 60;
 /** A ride that fails for good gets a try and its searches each minute, and each time that the clock jumps. */
 const CALLS_A_ROUND = 8;
-const currencyOf = ({ merchantAccountId }) => merchantAccountId.slice(-3).toUpperCase();
-const amountOf = (transaction) =>
+export const currencyOf = ({ merchantAccountId }) => merchantAccountId.slice(-3).toUpperCase();
+export const amountOf = (transaction) =>
   fromDecimal(transaction.amount, currencyOf(transaction)) * (transaction.type === 'credit' ? -1 : 1);
+
+export const netOf = (transactions) =>
+  transactions.filter(({ status }) => TAKEN.includes(status)).reduce((sum, each) => sum + amountOf(each), 0);
 
 function chargeFaults(story, ride, transactions, isStuck) {
   const { charge, fare, status } = ride;
   const holds = transactions.filter((transaction) => transaction.status === 'authorized');
   const taken = transactions.filter((transaction) => TAKEN.includes(transaction.status));
-  const paid = taken.reduce((sum, transaction) => sum + amountOf(transaction), 0);
+  const paid = netOf(transactions);
+  // Goodwill that has paid for a later extra, and a waiver, are the receipt's adjustment.
+  const billed = sumOf(charge.lines.filter(({ kind }) => kind !== 'ADJUSTMENT'));
   const heldForRide = isOpen(status) && charge.paymentStatus === 'AUTHORIZED' ? [fare.total] : [];
   const agreed =
-    status === 'COMPLETED' ? charge.total === fare.total + story.extras : charge.total <= story.agreedFee;
+    status === 'COMPLETED'
+      ? billed === fare.total + story.extras + story.stop
+      : charge.total <= story.agreedFee;
   const always = {
     'price never agreed to': !story.prices.some(
       ({ total, currency }) => total === fare.total && currency === fare.currency,
     ),
     'receipt is not what was agreed': !isOpen(status) && !agreed,
     'extras are not where the desk left them':
+      story.extrasInReview !== null &&
       charge.extrasInReview !== (status === 'COMPLETED' && story.extrasInReview),
     'charged in another currency': taken.some((transaction) => currencyOf(transaction) !== charge.currency),
   };
-  const owed = isOpen(status) || story.isFeeWaived ? 0 : charge.total - story.refunded;
+  const owed = isOpen(status) || story.isFeeWaived ? 0 : Math.max(0, billed - story.refunded - story.waived);
   // Each try of the rider's own may leave a hold, which this gateway will not void.
   if (isStuck) return { ...always, 'holds piled up': holds.length > 4 + story.bankAnswers };
   return {
@@ -136,34 +142,6 @@ function particulars({ extras, refunded, cursed, flight }, ride, transactions) {
     refunds,
     ledger,
   });
-}
-
-/** The desk's export must have a row for each sale and refund that moved money, and no other. */
-export async function auditExport(world, ledger) {
-  const [from, to] = [-DAY, 2 * DISTANT].map((ms) =>
-    new Date(world.startedAt + ms).toISOString().slice(0, 10),
-  );
-  const { html: csv } = await world.staff()[0].open(`/desk/export.csv?from=${from}&to=${to}&zone=UTC`);
-  // Nobody here has a comma in their name.
-  const [columns, ...lines] = csv
-    .trim()
-    .split('\r\n')
-    .map((line) => line.split(','));
-  const exported = lines
-    .map((cells) => Object.fromEntries(columns.map((name, index) => [name, cells[index]])))
-    .map(
-      ({ transaction, currency, sale, refund }) =>
-        `${transaction} ${currency} ${fromDecimal(sale, currency) - fromDecimal(refund, currency)}`,
-    );
-  const moved = ledger
-    .filter(({ status }) => TAKEN.includes(status))
-    .map((transaction) => `${transaction.id} ${currencyOf(transaction)} ${amountOf(transaction)}`);
-  const [inExport, inLedger] = [new Set(exported), new Set(moved)];
-  return [
-    ...moved.filter((row) => !inExport.has(row)).map((row) => `missing from the export: ${row}`),
-    ...exported.filter((row) => !inLedger.has(row)).map((row) => `exported but not in the ledger: ${row}`),
-    ...(inExport.size < exported.length ? ['exported twice'] : []),
-  ];
 }
 
 /** Compares what riders were told with the API, the gateway's ledger and dispatch's own records. */

@@ -22,10 +22,11 @@ function receiptFaults(mails, transactions) {
   const moved = (kind) =>
     transactions.filter(({ type }) => type === kind).map(({ amount }) => Number(amount));
   const [charged, withdrawn, refunded] = Object.values(SAYS).map(said);
+  // Sales that were made together share an email.
+  const cents = (amounts) => Math.round(100 * amounts.reduce((sum, amount) => sum + amount, 0));
   return {
-    'charge without its email': without(moved('sale'), charged).length > 0,
+    'emails of charges are not the ledger': cents(charged) - cents(withdrawn) !== cents(moved('sale')),
     'refund without its email': without(moved('credit'), refunded).length > 0,
-    'email of a charge that was not made': without(charged, [...moved('sale'), ...withdrawn]).length > 0,
     'email of a refund that was not made': without(refunded, moved('credit')).length > 0,
   };
 }

@@ -6,13 +6,15 @@ import { seededRandom } from '../../sandbox/random.js';
 import { DAY, HOUR, MINUTE } from '../../src/shared/rules/limits.js';
 import { isOpen } from '../../src/shared/rules/status.js';
 import { inParallel } from '../support/processes.js';
-import { audit, auditExport } from './audit.js';
+import { audit } from './audit.js';
+import { auditDocuments, auditExport } from './auditAccounts.js';
 import { auditFlightCalls } from './auditFlights.js';
 import { auditMail } from './auditMail.js';
 import { bankVisits } from './bank.js';
 import { openTimetable } from './flights.js';
 import { landFlights } from './landing.js';
 import { unanswered } from './requests.js';
+import { restoreBackup } from './restore.js';
 import { createStory, DISTANT } from './story.js';
 import { deskActs } from './staff.js';
 import { startWorld } from './world.js';
@@ -144,6 +146,8 @@ try {
   await world.misbehave();
   await world.makeBanksWary();
   await world.advance(DISTANT - DAY);
+  // Extras that nobody reviewed have been dropped by now.
+  for (const story of stories) story.extrasInReview = false;
   await answerBanks(world, stories);
   const renewed = await settleAndAudit(world, stories);
   const waiting = renewed.rides.filter(({ status }) => isOpen(status));
@@ -164,9 +168,23 @@ try {
   const mail = await auditMail(world, riders, last);
   const flightCalls = await auditFlightCalls(world, timetable.all);
   await world.startShift();
+  const [exportFaults, documents] = [await auditExport(world, last.ledger), await auditDocuments(world)];
+
+  const recent = Array.from({ length: Math.ceil(rides / 10) }, (_, index) =>
+    createStory(world, timetable, riders[index % RIDERS], seededRandom(-(seed * 1e6 + index)), {
+      isRecent: true,
+    }),
+  );
+  const restored = await restoreBackup(world, {
+    earlier: stories,
+    recent,
+    settleAndAudit: (all) => settleAndAudit(world, all),
+  });
   const faults = [
     ...new Set([...first.faults, ...renewed.faults, ...ended.faults, ...last.faults]),
-    ...(await auditExport(world, last.ledger)),
+    ...exportFaults,
+    ...documents.faults,
+    ...restored.faults,
     ...landingFaults,
     ...flightCalls.faults,
     ...mail.faults,
@@ -198,6 +216,10 @@ try {
   );
   console.log(`Mail: ${mail.sent} sent, and ${mail.repeated} of them again`);
   console.log(`Desk: ${tally(deskActs)}`);
+  console.log(`${documents.count} invoices and credit notes`);
+  console.log(
+    `Restore: over ${recent.filter(({ booked }) => booked).length} more rides, of which ${restored.held} waited for the desk`,
+  );
   const cursed = stories.filter((story) => story.booked && story.cursed).length;
   console.log(
     `Most gateway calls for a ride: ${last.mostCalls.usual}, and ${last.mostCalls.cursed} among the ${cursed} that failed for good`,

@@ -30,7 +30,7 @@ async function review(desk, ...act) {
 }
 
 export function staffFor(world, story, dice) {
-  /** Resolves to the amount that was confirmed, or to null if nothing was done. Some click twice, and some have a colleague at it too. */
+  /** Resolves to the fields that were confirmed, or to null if nothing was done. Some click twice, and some have a colleague at it too. */
   async function act(name, typed) {
     const [manner, [one, other]] = [dice(), world.staff()];
     const desks = manner < 0.3 ? [one, other] : [one];
@@ -44,8 +44,8 @@ export function staffFor(world, story, dice) {
     const done = pages.filter((_, index) => results[index]);
     assert.ok(done.length < 2, `two staff both did ${name} on ${story.id}`);
     if (done.length === 0) return null;
-    deskActs.push(name);
-    return Number(done[0].fields.agreed);
+    deskActs.push(typed?.for ? `${name} of a toll` : name);
+    return done[0].fields;
   }
 
   const typedAmount = (amount) => toDecimal(amount, story.currency);
@@ -54,7 +54,8 @@ export function staffFor(world, story, dice) {
     /** The form offers all that is left, unless they type a part. */
     async refund() {
       const part = dice() < 0.6 && { amount: typedAmount(100 + Math.floor(dice() * 1400)) };
-      story.refunded += (await act('refund', part || undefined)) ?? 0;
+      const done = await act('refund', part || undefined);
+      story.refunded += Number(done?.agreed ?? 0);
     },
 
     async waiveFee() {
@@ -62,10 +63,23 @@ export function staffFor(world, story, dice) {
     },
 
     async reviewExtras(rightAmount) {
-      const amount = await (dice() < 0.4
+      const done = await (dice() < 0.4
         ? act('approve-extras')
         : act('correct-extras', { TOLL: typedAmount(rightAmount) }));
-      if (amount !== null) Object.assign(story, { extras: amount, extrasInReview: false });
+      if (done) Object.assign(story, { extras: Number(done.agreed), extrasInReview: false });
+    },
+
+    /** By a correction or a refund. Resolves to the figure that the toll was set to, if it was. */
+    async lowerToll(toll) {
+      const cut = 1 + Math.floor(dice() * toll);
+      if (dice() < 0.5) return (await act('correct-extras', { TOLL: typedAmount(toll - cut) })) && toll - cut;
+      const done = await act('refund', { for: 'TOLL', amount: typedAmount(cut) });
+      return done && Number(done.basis) - cut;
+    },
+
+    async waiveDebt() {
+      const done = await act('write-off');
+      story.waived += Number(done?.agreed ?? 0);
     },
   };
 }

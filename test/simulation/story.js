@@ -48,14 +48,16 @@ const PASSENGERS = [
   { passengerName: '山田 花子', passengerPhone: '+13125550188' },
 ];
 const MOST_TOLL = 1600;
+const STOP = 500;
 /** More than any ride's total, in any currency. */
 const MISTYPED_TOLL = 694_000;
 const AT_A_CHALLENGE = [...Array(6).fill('approve'), 'reject', 'abandon'];
 
-export function createStory(world, timetable, rider, dice) {
+/** `isRecent` makes it a ride now, which the gateway treats like any other. */
+export function createStory(world, timetable, rider, dice, { isRecent = false } = {}) {
   const pick = (options) => options[Math.floor(dice() * options.length)];
   const pause = () => sleep(dice() * 40);
-  const lead = pick([null, null, null, 4 * HOUR, DISTANT]);
+  const lead = isRecent ? null : pick([null, null, null, 4 * HOUR, DISTANT]);
   const flight = lead && dice() < 0.4 ? timetable.next(lead) : null;
   const story = {
     rider,
@@ -71,16 +73,23 @@ export function createStory(world, timetable, rider, dice) {
     written: [],
     answers: [],
     extras: 0,
+    stop: 0,
+    /** Null where a race decides it. */
     extrasInReview: false,
     refunded: 0,
+    waived: 0,
     agreedFee: 0,
     isFeeWaived: false,
     cancelled: false,
-    cursed: dice() < 0.02,
+    cursed: !isRecent && dice() < 0.02,
   };
   const staff = staffFor(world, story, dice);
-  let [sequence, isFinished] = [0, false];
-  const numbered = (event) => ({ ...event, sequence: (sequence += 1) });
+  let [claim, isFinished] = [0, false];
+  const sent = [];
+  function numbered(event) {
+    sent.push({ ...event, sequence: sent.length + 1 });
+    return sent.at(-1);
+  }
   const read = async () => (await persist(() => rider.api('GET', `/reservations/${story.id}`))).body;
 
   /** The reply, or null if it leaves the outcome unknown. */
@@ -174,6 +183,7 @@ export function createStory(world, timetable, rider, dice) {
   const usualToll = () => 100 + Math.floor(dice() * (MOST_TOLL - 100));
 
   function tollOf(amount) {
+    claim = amount;
     story.extrasInReview = amount === MISTYPED_TOLL;
     story.extras = story.extrasInReview ? 0 : amount;
     return { extras: [{ kind: 'TOLL', amount }] };
@@ -181,6 +191,28 @@ export function createStory(world, timetable, rider, dice) {
 
   const correction = () =>
     numbered(tollOf(Math.floor(Math.min(story.extras || Infinity, MOST_TOLL) * dice())));
+
+  /** The desk lowers the toll while dispatch lowers it too, or restates it, perhaps beside a new stop. */
+  async function raceOverToll({ mayAdd }) {
+    const { status, fare } = await read();
+    if (status !== 'COMPLETED' || story.extras === 0 || claim === MISTYPED_TOLL) return;
+    story.currency = fare.currency;
+    const isLowered = dice() < 0.6;
+    if (isLowered) claim = Math.floor(claim * dice());
+    if (mayAdd && dice() < 0.4) story.stop = STOP;
+    const extras = [
+      { kind: 'TOLL', amount: claim },
+      ...(story.stop > 0 ? [{ kind: 'STOP', amount: STOP }] : []),
+    ];
+    const [figure] = await Promise.all([
+      staff.lowerToll(story.extras),
+      sleep(dice() * 150).then(() => send([numbered({ extras })])),
+    ]);
+    story.extras = Math.min(story.extras, claim, figure ?? Infinity);
+    // A new claim above the desk's figure waits for review, unless the desk had seen it.
+    if (claim <= story.extras) story.extrasInReview = false;
+    else if (isLowered || story.extrasInReview === null) story.extrasInReview = null;
+  }
 
   /** Some extras are left waiting for good. */
   async function callDesk() {
@@ -241,6 +273,7 @@ export function createStory(world, timetable, rider, dice) {
       // A visit to the bank outlasts a quick dispatcher, whose first event would end most edits as stale.
       const dispatchLooks = dice() < 0.25 ? acted : sleep(dice() * 150);
       await Promise.all([acted, dispatchLooks.then(() => (dice() < 0.25 ? driveAndTalk : drive)(statuses))]);
+      if (!story.distant && dice() < 0.5) await raceOverToll({ mayAdd: true });
       if (!story.distant && (story.extrasInReview || dice() < (story.agreedFee > 0 ? 0.6 : 0.1)))
         await callDesk();
     },
@@ -252,9 +285,29 @@ export function createStory(world, timetable, rider, dice) {
     },
     /** By now the ride's sales have settled, so a corrected toll takes a refund, and the desk's need not wait. */
     async correctLate() {
-      if (story.extras > 0 && story.refunded === 0 && dice() < 0.3) await send([correction()]);
+      if (story.extras > 0 && dice() < 0.4)
+        await (dice() < 0.5 ? send([correction()]) : raceOverToll({ mayAdd: false }));
       if (story.booked && !story.distant && !story.isFeeWaived && dice() < 0.08) await callDesk();
     },
+    async beginBeforeBackup(ends) {
+      story.booked = await book();
+      if (!story.booked) return;
+      await drive(TO_THE_END.slice(0, -1));
+      if (ends) await finish(() => drive(['COMPLETED']));
+    },
+    /** What a restore of that backup will lose. */
+    async goOnAfterBackup() {
+      story.currency = (await read()).fare.currency;
+      if (!isFinished && dice() < 0.3) {
+        await world.fault({ service: 'braintree', operation: 'capture', mode: 'decline', ride: story.id });
+        await send([numbered({ status: 'COMPLETED' })]);
+        return staff.waiveDebt();
+      }
+      await finish(() => drive(['COMPLETED']));
+      await raceOverToll({ mayAdd: true });
+      if (story.extrasInReview || dice() < 0.3) await callDesk();
+    },
+    resendAll: () => send(sent),
     async cancelForFree() {
       const { status, body } = await persist(() => rider.cancel(story, 0));
       Object.assign(story, { cancelled: status === 200, wasAskedFee: body.code === 'FEE_CHANGED' });

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { LEASE_LIFE } from '../../server/platform/leases.js';
 import { MINUTE, SECOND } from '../../src/shared/rules/limits.js';
 import { clientsFor, eventually, ok } from '../support/clients.js';
 import { runSql, workDue } from '../support/database.js';
 import { signInAtDesk, STAFF } from '../support/desk.js';
-import { freePort, startPostgres } from '../support/postgres.js';
+import { freePort, postgresProgram, startPostgres } from '../support/postgres.js';
 import { forkReady, forkSandbox, forkServer } from '../support/processes.js';
 
 const SERVERS = 3;
@@ -195,6 +196,19 @@ export async function startWorld({ seed, breakRecovery }) {
       await sleep(1000);
       postgres.start();
       await eventually(() => ok(clients.api('GET', '/health')));
+    },
+
+    backUp: () =>
+      execFileSync(postgresProgram('pg_dump'), ['--format=custom', postgres.url], { maxBuffer: 2 ** 30 }),
+
+    /** With every server stopped, into an empty database. They then reconcile by themselves. */
+    async restore(dump) {
+      for (const server of servers) server.signal('SIGTERM');
+      await Promise.all(servers.map(({ exited }) => exited));
+      await runSql(postgres.url, 'drop schema public, pgboss cascade; create schema public');
+      const into = ['--no-owner', '--single-transaction', `--dbname=${postgres.url}`];
+      execFileSync(postgresProgram('pg_restore'), into, { input: dump });
+      await Promise.all([...servers.keys()].map(replace));
     },
 
     /** Waits until all mail has gone, without the pause after a refusal. */
