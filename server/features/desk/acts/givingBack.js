@@ -104,17 +104,16 @@ export const waiveFee = {
     feeOf(ride) > 0 && balanceOf(ride).owed + balanceOf(ride).heldBack > 0 && !isRefundRefused(ride),
   plan(ride) {
     const { owed, heldBack, paid } = balanceOf(ride);
-    const after = withFreshTries(forgiving(ride, { [feeKindOf(ride)]: feeOf(ride) }));
     const amount = owed + heldBack;
-    const unpaid = `The fee of ${sum(ride, amount)} is not charged, and the rider is emailed.`;
-    return {
-      after,
-      amount,
-      button: `Waive ${sum(ride, amount)}`,
-      ...(paid > 0
-        ? { effect: `${moneyMoved(ride, after)} This cannot be undone.` }
-        : { effect: unpaid, mail: 'waived' }),
-    };
+    const button = `Waive ${sum(ride, amount)}`;
+    // A fee that was paid stays on the receipt, with its refund beneath it.
+    if (paid > 0) {
+      const after = withGoodwill(ride, amount);
+      return { after, amount, button, effect: `${moneyMoved(ride, after)} This cannot be undone.` };
+    }
+    const after = withFreshTries(forgiving(ride, { [feeKindOf(ride)]: feeOf(ride) }));
+    const effect = `The fee of ${sum(ride, amount)} is not charged, and the rider is emailed.`;
+    return { after, amount, button, effect, mail: 'waived' };
   },
 };
 
