@@ -72,7 +72,12 @@ describe('paperwork', () => {
       const { rider, rides } = await riderWithJune(12);
       const statement = await ok(rider.api('GET', '/me/statements/2025-06'));
       const [ride] = rides;
-      const refunds = range(6).map(() => ({ amount: 100, at: ride.pickupAt, kind: 'OPERATOR' }));
+      const refunds = range(6).map(() => ({
+        amount: 100,
+        at: ride.pickupAt,
+        kind: 'OPERATOR',
+        toCard: true,
+      }));
       const page = await (await browser.newContext()).newPage();
       const headings = ['receipt.charges', 'receipt.payment', 'ride.trip', 'statements.ridesIn'].map((key) =>
         squeezed(t(key, { currency: 'USD' })),

@@ -26,8 +26,8 @@ export async function backUp({ db }, { id }) {
         if (saved[place].length > 0) await trx.insertInto(table).values(saved[place]).execute();
       }
       await trx.updateTable('upkeep').set(upkeep).execute();
-      await (isSnapshot ? sql`delete from seal` : sql`update seal set "writtenBy" = "writtenBy"`).execute(
-        trx,
-      );
+      await (
+        isSnapshot ? sql`delete from reconciled` : sql`update reconciled set "writtenBy" = "writtenBy"`
+      ).execute(trx);
     });
 }

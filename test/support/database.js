@@ -39,5 +39,5 @@ export function workDue(time) {
     union all select 'call', "rideId"::text from "gatewayCalls" where "dueAt" <= ${now} or lease is not null
     union all select 'step', id::text from rides where "payAt" <= ${now}
     union all select id, null from leases
-    union all select 'reconcile', null from upkeep where "reconciledAt" <= ${now}::timestamptz - interval '1 day' or not exists (select from seal)`;
+    union all select 'reconcile', null from upkeep where "reconciledAt" <= ${now}::timestamptz - interval '1 day' or not exists (select from reconciled)`;
 }

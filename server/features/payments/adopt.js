@@ -21,6 +21,7 @@ import {
 import { areAllExtras, commonTo, shareOf, totalOf } from '../rides/bill/parts.js';
 import { closedAs } from '../rides/lifecycle.js';
 import { declined, held, withoutHold } from '../rides/payment.js';
+import { isRefundRefused } from '../rides/plan.js';
 import { isUnfinished } from './calls.js';
 import { captured, needsHold, partsPaidBy } from './effects.js';
 import { amountOf, asHold, reasonOf } from './orders.js';
@@ -61,8 +62,9 @@ function withPanelRefund(ride, refund) {
   const reason = sale && areAllExtras(sale.parts) ? 'LINES' : 'GOODWILL';
   const parts = partsToRefund(ride, sale, refund.amount, reason);
   const { lines, refundPending, goodwill } = balanceOf(ride);
-  // As far as a lowered line was owed back already, this is that refund.
-  const gift = Math.max(0, refund.amount - (refundPending - goodwill.pending));
+  // It is the refund that was owed already, if that was for a lowered line or would not go through.
+  const isStuck = isRefundRefused(ride) || (ride.payment.refundWait?.failures ?? 0) > 0;
+  const gift = Math.max(0, refund.amount - refundPending + (isStuck ? 0 : goodwill.pending));
   const cuts = reason === 'LINES' ? shareOf(commonTo(parts, lines), gift) : {};
   return withRefund(withGoodwill(forgiving(ride, cuts), gift - totalOf(cuts)), { ...refund, parts, reason });
 }
@@ -128,8 +130,7 @@ function withLedgersCredit(ride, credit, calls, now) {
   const refunded = withRefund(ride, { ...refund, parts, reason });
   if (call) return refunded;
   // Its cause was lost with a restore.
-  if (reason === 'LINES')
-    return withLineSet(refunded, 'ADJUSTMENT', Math.max(0, unexplained - (parts.ADJUSTMENT ?? 0)));
+  if (reason === 'LINES') return withLineSet(refunded, 'ADJUSTMENT', unexplained - (parts.ADJUSTMENT ?? 0));
   const made = sumOf(standing(refunded.bill.refunds).filter((each) => each.reason === 'GOODWILL'));
   return withGoodwill(refunded, Math.max(0, made - goodwill));
 }
@@ -161,17 +162,19 @@ export const isForgotten = ({ bill }, calls, transaction) =>
   !callBehind(calls, transaction);
 
 /**
- * An open ride is charged, or gives up its last hold, only when it ends.
+ * A ride is charged, or gives up its last hold, only when it ends. Dispatch may have resent that ending already.
  * @param {Ride} ride
  * @param {Transaction[]} ledger
  * @param {Call[]} calls
  */
-function showsLostEnding(ride, ledger, calls) {
+function showsLostEnding({ payment }, ledger, calls) {
   const sales = ledger.filter(({ type }) => type === 'sale');
-  const hasMovedOn = sales.some(
-    (sale) => sale.id === ride.payment.hold?.transactionId || !calls.some((call) => isAbout(call, sale)),
-  );
-  return isOpen(ride.status) && hasMovedOn && !sales.some(({ state }) => state === 'held');
+  /** @param {Transaction} sale */
+  const isNews = (sale) =>
+    !calls.some(
+      (call) => isAbout(call, sale) && (call.kind !== 'hold' || sale.id !== payment.hold?.transactionId),
+    );
+  return sales.some(isNews) && !sales.some(({ state }) => state === 'held');
 }
 
 /**

@@ -25,7 +25,7 @@ export const LOOK_AGAIN = 5 * SECOND;
  * @param {number} now
  */
 export function withConsequences(before, changed, now) {
-  const billed = withReceiptsQueued(withReviewTimed(withSalesExplained(changed), now), now);
+  const billed = withReceiptsQueued(withReviewTimed(before, withSalesExplained(changed), now), now);
   return withSequenceDerived(before, withTriesTimed(before, billed, now));
 }
 

@@ -5,6 +5,7 @@
 import { DAY, HOUR, MINUTE, SECOND } from '../../../src/shared/rules/limits.js';
 import { isOpen } from '../../../src/shared/rules/status.js';
 import { iso } from '../../platform/time.js';
+import { CATCH_UP } from '../../platform/uptime.js';
 import { balanceOf } from './bill/balance.js';
 import { paymentStatusOf } from './bill/charge.js';
 
@@ -107,17 +108,33 @@ export const withFailureAtDesk = (ride) =>
   withPayment(ride, { failure: ride.payment.failure && { ...ride.payment.failure, isWithDesk: true } });
 
 /**
- * Notes when the rider is first asked for another card, and lets a refund whose amount has changed be tried at once.
+ * A refund whose amount has changed is tried at once. After a restore, dispatch first has time to resend all its
+ * claims, since one of the older ones may be lower than its last.
+ * @param {Ride} before
+ * @param {Ride} ride
+ * @param {number} now
+ */
+function withRefundTimed(before, ride, now) {
+  const { refundPending } = balanceOf(ride);
+  if (refundPending > 0 && refundPending === balanceOf(before).refundPending) return ride;
+  const awaitsResending =
+    refundPending > 0 &&
+    ride.bill.claims !== before.bill.claims &&
+    ride.bill.sales.some(({ mail }) => mail === 'BEFORE_RESTORE');
+  if (awaitsResending)
+    return withPayment(ride, { refundWait: { failures: 0, retryAt: iso(now + CATCH_UP) } });
+  return ride.payment.refundWait ? withPayment(ride, { refundWait: null }) : ride;
+}
+
+/**
+ * Also notes when the rider is first asked for another card.
  * @param {Ride} before
  * @param {Ride} after
  * @param {number} now
  */
 export function withTriesTimed(before, after, now) {
-  const { failure, refundWait } = after.payment;
-  const { due, refundPending } = balanceOf(after);
-  const isAnotherRefund = refundWait !== null && refundPending !== balanceOf(before).refundPending;
-  const ride = isAnotherRefund ? withPayment(after, { refundWait: null }) : after;
-  if (failure) return due === 0 ? withPayment(ride, { failure: null }) : ride;
+  const ride = withRefundTimed(before, after, now);
+  if (ride.payment.failure) return balanceOf(ride).due === 0 ? withPayment(ride, { failure: null }) : ride;
   return paymentStatusOf(ride) === 'FAILED'
     ? withPayment(ride, { failure: { since: iso(now), isWithDesk: false } })
     : ride;

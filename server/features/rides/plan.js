@@ -78,9 +78,11 @@ function givingBack(ride) {
   const willing = standing(ride.bill.sales).filter(({ refuses }) => refuses !== 'refund');
   const refund = nextRefund(ride, willing);
   if (!refund) return null;
-  if (isBetterVoided(ride, refund)) return { action: 'void', sale: refund.sale, at: AT_ONCE };
   const { refundWait } = ride.payment;
-  return { action: 'refund', ...refund, at: refundWait ? Date.parse(refundWait.retryAt) : AT_ONCE };
+  const at = refundWait ? Date.parse(refundWait.retryAt) : AT_ONCE;
+  return isBetterVoided(ride, refund)
+    ? { action: 'void', sale: refund.sale, at }
+    : { action: 'refund', ...refund, at };
 }
 
 /**

@@ -1,5 +1,5 @@
 // Tells whether the database may have gone back in time. Each reconciliation leaves a mark: a row, in the
-// unlogged table "seal", that names the transaction that wrote it. Restoring a dump rewrites the row in another
+// unlogged table "reconciled", that names the transaction that wrote it. Restoring a dump rewrites the row in another
 // transaction. Any recovery empties the table, and one from an archive or a replica starts a new timeline too.
 /** @import { Database } from './tables.js' */
 import { sql } from 'kysely';
@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 const timeline = sql`left(pg_walfile_name(pg_current_wal_lsn()), 8)`;
 
 /** @type {import('kysely').RawBuilder<boolean>} False after a plain crash as well. */
-export const isReconciled = sql`exists (select from "seal" where "writtenBy" = "seal".xmin)`;
+export const isReconciled = sql`exists (select from "reconciled" where "writtenBy" = "reconciled".xmin)`;
 
 /**
  * @param {Database} db
@@ -19,7 +19,7 @@ export async function continuityOf(db) {
     .selectFrom('upkeep')
     .select([
       isReconciled.as('isReconciled'),
-      sql`exists (select from "seal") or "timeline" <> ${timeline}`.as('isRestored'),
+      sql`exists (select from "reconciled") or "timeline" <> ${timeline}`.as('isRestored'),
     ])
     .executeTakeFirstOrThrow();
   if (row.isReconciled) return 'reconciled';
@@ -31,9 +31,9 @@ export async function continuityOf(db) {
  * @param {Database} trx
  */
 export const clearMark = (trx) =>
-  sql`with old as (delete from "seal") update "upkeep" set "timeline" = ${timeline}`.execute(trx);
+  sql`with old as (delete from "reconciled") update "upkeep" set "timeline" = ${timeline}`.execute(trx);
 
 /** @param {Database} db */
 export const markReconciled = (db) =>
-  sql`with old as (delete from "seal"), noted as (update "upkeep" set "timeline" = ${timeline})
-      insert into "seal" values (pg_current_xact_id()::xid)`.execute(db);
+  sql`with old as (delete from "reconciled"), noted as (update "upkeep" set "timeline" = ${timeline})
+      insert into "reconciled" values (pg_current_xact_id()::xid)`.execute(db);

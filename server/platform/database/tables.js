@@ -54,7 +54,7 @@
  *   reconciledAt: string, timeline: string | null, restoredAt: string | null, signOutBefore: string | null }} upkeep
  * @property {{ key: string, used: number, resetAt: string }} limits
  * @property {{ rideId: string, sequence: number, fixes: Fixes }} positions
- * @property {{ writtenBy: string }} seal
+ * @property {{ writtenBy: string }} reconciled
  * @property {{ receiptNumber: string, market: string, currency: string, total: number, paid: number,
  *   lines: ChargeLine[], transactionIds: string[], closedAt: string }} chargeRecords
  * @property {{ id: Generated<string>, requestedAt: string, erasedAt: string }} erasures

@@ -106,7 +106,7 @@ export function receiptOf(locale, ride) {
     }),
     value: formatMoney(locale, -amount, charge.currency),
   }));
-  const promised =
+  const onItsWay =
     charge.refundPending > 0
       ? [
           {
@@ -146,7 +146,7 @@ export function receiptOf(locale, ride) {
       label: locale.t('receipt.totalIn', { currency: charge.currency }),
       value: formatMoney(locale, charge.total, charge.currency),
     },
-    payments: [...payments, ...refunds, ...promised, ...outstanding],
+    payments: [...payments, ...refunds, ...onItsWay, ...outstanding],
     documents: documentFacts(locale, ride),
     chargeNote: charge.extrasInReview ? locale.t('receipt.extrasInReview') : null,
     paymentNote: charge.refundPending > 0 ? locale.t('receipt.refundPendingNote') : null,

@@ -7,7 +7,7 @@ import { chargeOf } from '../../../server/features/rides/bill/charge.js';
 import { documentsOf } from '../../../server/features/rides/bill/documents.js';
 import { entriesOf } from '../../../server/features/rides/bill/entries.js';
 import { extrasOf } from '../../../server/features/rides/bill/extras.js';
-import { shareOf, totalOf } from '../../../server/features/rides/bill/parts.js';
+import { less, shareOf, totalOf } from '../../../server/features/rides/bill/parts.js';
 import { isSettled } from '../../../server/features/rides/plan.js';
 import { statementRideOf } from '../../../server/features/statements/statement.js';
 import { MINUTE } from '../../../src/shared/rules/limits.js';
@@ -132,6 +132,45 @@ test('any order of the same claims, desk acts, settlements and bounces ends at t
   });
 });
 
+/** A refund or a waiver raises no line, not even by making room under the limit. */
+function givingBack(paper, ...act) {
+  const before = balanceOf(paper.ride).lines;
+  const waiting = extrasOf(paper.ride.bill).filter(({ isInReview }) => isInReview);
+  paper.act(...act);
+  // Once a line in review has the desk's figure, its claim no longer holds the others up.
+  if (waiting.length > 1) return;
+  assert.deepEqual(less(balanceOf(paper.ride).lines, before), {});
+}
+
+test('a waived or refunded toll lets no other claim past the limit, whichever came first', () => {
+  for (const order of [
+    [0, 1],
+    [1, 0],
+  ]) {
+    const paper = paperRide();
+    paper.dispatch({ status: 'COMPLETED', ...extra('TOLL', fare.total - 1000, 1) });
+    paper.finish();
+    const moves = [
+      () => paper.dispatch(extra('STOP', 5000, 2)),
+      () => paper.act('refund', { for: 'TOLL', amount: typed(fare.total - 1000) }),
+    ];
+    play(
+      paper,
+      order.map((place) => moves[place]),
+    );
+    assert.deepEqual([paper.net(), chargeOf(paper.ride).extrasInReview], [fare.total, true]);
+  }
+});
+
+test("the desk's figure counts even if dispatch had got there first", () => {
+  const paper = paperRide();
+  paper.dispatch({ status: 'COMPLETED', ...extra('TOLL', 2000, 1) });
+  paper.dispatch(extra('TOLL', 694, 2));
+  paper.act('correct-extras', { TOLL: '6.94' });
+  paper.dispatch(extra('TOLL', 2000, 3));
+  assert.equal(lineOf(paper, 'TOLL'), 694);
+});
+
 test('whatever the desk does, it ends paid as billed, and nothing that was given back is charged again', () => {
   const amount = fc.integer({ min: 0, max: 16_000 });
   const kind = fc.constantFrom('TOLL', 'STOP');
@@ -148,9 +187,10 @@ test('whatever the desk does, it ends paid as billed, and nothing that was given
     fc.tuple(line, fc.oneof(amount, fc.nat(1500))).map(
       ([name, sum]) =>
         (paper) =>
-          paper.act('refund', { for: name, amount: typed(sum) }),
+          givingBack(paper, 'refund', { for: name, amount: typed(sum) }),
     ),
-    fc.constantFrom('approve-extras', 'write-off').map((name) => (paper) => paper.act(name)),
+    fc.constant((paper) => paper.act('approve-extras')),
+    fc.constant((paper) => givingBack(paper, 'write-off')),
   );
   forAll(fc.array(move, { maxLength: 8 }).chain(anyOrderOf), (moves) => {
     const paper = paperRide();

@@ -57,6 +57,13 @@ test("what the desk did in 0.2.0 outlasts dispatch's restating, or an older even
   assert.equal(dueAfter('a toll that the desk approved', 15_000, 99), -5000);
 });
 
+test('a refund that 0.2.0 had promised is still made on a ride that has a waiver too', () => {
+  const { record } = BILLS['a waived toll'];
+  const ride = upgraded({ ...record, payment: { ...record.payment, promised: { amount: 700 } } });
+  const { refundPending, total } = reservationOf(ride).charge;
+  assert.deepEqual([refundPending, total], [700, record.fare.total]);
+});
+
 test("a record that lacks 0.2.0's fields is neither shared nor in review", () => {
   const { shareToken, extrasInReview, relay, thread, meeting, followed, customer, passengerName, ...older } =
     BILLS['a toll lowered after settlement'].record;

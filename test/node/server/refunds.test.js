@@ -61,6 +61,21 @@ describe('refunds in trouble', () => {
     assert.match((await desk.submit(await desk.review(ride, 'repaid'))).text, /may yet reach the card/);
   });
 
+  test("one that is refused, and then made in Braintree's panel, is not made again", async () => {
+    const booked = await settledRide();
+    await stack.decline(booked.ride, 'refund', { code: '915201' });
+    await stack.act(booked.ride, 'refund', { amount: '10' });
+    await ok(
+      stack.sandbox('POST', `/transactions/${(await stack.ledger(booked.ride))[0].id}/refund`, {
+        amount: '10.00',
+      }),
+    );
+    await stack.advance(DAY);
+    await stack.heal();
+    await stack.assertPaid(booked, booked.ride.fare.total - 1000);
+    assert.equal(await stack.isListed('REFUND_FAILED', booked.ride.reference), false);
+  });
+
   test('one that is repaid another way stays on the receipt, with an email and a credit note', async () => {
     const { rider, ride } = await settledRide();
     await stack.decline(ride, 'refund', { code: '91547' });

@@ -16,7 +16,7 @@ describe('after a restore', () => {
 
   test('a plain crash has changed nothing: a late toll is charged, and nobody is signed out', async () => {
     const booked = await stack.booked({ events: ['COMPLETED'] });
-    await sql`delete from seal`.execute(stack.db);
+    await sql`delete from reconciled`.execute(stack.db);
     await stack.drive(booked.ride, toll(694));
     assert.equal(await endRestoredAccess(stack.context), false);
     await stack.assertPaid(booked, booked.ride.fare.total + 694);
@@ -41,6 +41,24 @@ describe('after a restore', () => {
       assert.deepEqual([await taken(ride), await isHeld(ride)], [[], false]);
     });
   }
+
+  test('nor is it when dispatch resends the ending before the ledger has been read', async () => {
+    const { ride } = await stack.booked();
+    const restore = await backUp(stack, ride);
+    await stack.decline(ride, 'capture');
+    await stack.drive(ride, { status: 'COMPLETED', sequence: 5 });
+    await stack.act(ride, 'write-off');
+    await stack.heal();
+    await stack.fault({ service: 'braintree', operation: 'search', mode: 'refuse' });
+    await restore();
+    await stack.runTimers();
+    await ok(stack.sandbox('POST', '/clock', { offsetMs: stack.now() + MINUTE - Date.now() }));
+    stack.setClock(stack.now() + MINUTE);
+    await ok(stack.dispatch(ride, { status: 'COMPLETED', sequence: 5 }));
+    await stack.heal();
+    await stack.advance(HOUR);
+    assert.deepEqual([await taken(ride), await isHeld(ride)], [[], true]);
+  });
 
   for (const [when, isSettled, isSnapshot] of [
     ['by a void', false, false],
@@ -73,6 +91,46 @@ describe('after a restore', () => {
     await restore();
     await stack.assertPaid(booked, booked.ride.fare.total - 1500);
     assert.equal(await isHeld(booked.ride), false);
+  });
+
+  test('goodwill on a ride whose ending was lost keeps its tax, and the rest can still be refunded', async () => {
+    const booked = await stack.booked();
+    const restore = await backUp(stack, booked.ride);
+    await stack.drive(booked.ride, 'COMPLETED');
+    await stack.settle();
+    await stack.act(booked.ride, 'refund', { amount: '10' });
+    const taxes = async () => (await stack.rows('export', booked.ride)).map(({ tax }) => tax).sort();
+    const before = await taxes();
+    await restore();
+    await stack.drain();
+    assert.deepEqual(await taxes(), before);
+    await stack.act(booked.ride, 'refund');
+    await stack.assertPaid(booked, 0);
+  });
+
+  test('a toll that fell and rose again moves no money while its claims are resent', async () => {
+    const booked = await stack.booked({ events: ['COMPLETED'] });
+    const restore = await backUp(stack, booked.ride);
+    const claims = [9000, 2000, 7000].map((amount, place) => toll(amount, { sequence: 5 + place }));
+    for (const claim of claims) await stack.drive(booked.ride, claim);
+    await stack.settle();
+    await restore();
+    await stack.drain();
+    for (const claim of claims) await stack.drive(booked.ride, claim);
+    await stack.assertPaid(booked, booked.ride.fare.total + 7000);
+  });
+
+  test('correcting a toll does not approve a fare that is held back with it', async () => {
+    const { ride } = await stack.booked();
+    await stack.decline(ride, 'capture');
+    await stack.drive(ride, toll(900, { status: 'COMPLETED' }));
+    const restore = await backUp(stack, ride);
+    await stack.heal();
+    await restore();
+    await stack.drain();
+    await stack.act(ride, 'correct-extras', { TOLL: '0' });
+    await stack.advance(HOUR);
+    assert.deepEqual([await taken(ride), await isHeld(ride)], [[], true]);
   });
 
   test('a late toll waits for the desk, or is dropped, while a ride that ends later is charged as ever', async () => {

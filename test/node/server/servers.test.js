@@ -123,7 +123,7 @@ describe('several servers on one PostgreSQL', { skip: !process.env.DATABASE_URL 
       ['--no-owner', '--single-transaction', `--dbname=${restored.url}`],
       { input: dump },
     );
-    assert.deepEqual(await runSql(restored.url, 'select from seal where "writtenBy" = xmin'), []);
+    assert.deepEqual(await runSql(restored.url, 'select from reconciled where "writtenBy" = xmin'), []);
 
     const env = { DATABASE_URL: restored.url, SANDBOX_URL: stack.sandboxUrl };
     const reconcile = () => promisify(execFile)(COMMAND[0], [COMMAND[1], 'reconcile'], { env });

@@ -4,8 +4,11 @@
 import { LINE_LABELS } from '../../../../src/shared/rules/messages.js';
 import { sumOf, toDecimal } from '../../../../src/shared/rules/money.js';
 import { isOpen } from '../../../../src/shared/rules/status.js';
+import { partsToCharge } from '../../rides/bill/allocation.js';
 import { balanceOf, liveExtrasOf } from '../../rides/bill/balance.js';
 import { approved, withExtrasSet } from '../../rides/bill/facts.js';
+import { areAllExtras } from '../../rides/bill/parts.js';
+import { minutesOverFree } from '../../rides/waiting.js';
 import { amountIn, refusal } from '../typed.js';
 import { cardOf, moneyMoved, sum } from './act.js';
 
@@ -19,11 +22,19 @@ const changeable = (ride) => liveExtrasOf(ride).filter(({ most, isInReview }) =>
  */
 function settingExtras(ride, amountFor, now) {
   const amounts = Object.fromEntries(changeable(ride).map((extra) => [extra.kind, amountFor(extra)]));
-  const after = approved(withExtrasSet(ride, amounts), now);
-  const amount = sumOf(liveExtrasOf(after));
+  const set = withExtrasSet(ride, amounts);
+  // A fare that a restore holds back is not agreed to along with the extras.
+  const holdsFare =
+    !isOpen(ride.status) &&
+    balanceOf(set).heldBack > 0 &&
+    !areAllExtras(partsToCharge(set, balanceOf(set).heldBack));
+  const after = holdsFare ? set : approved(set, now);
+  const amount = sumOf(
+    liveExtrasOf(after).filter(({ kind }) => kind !== 'WAITING' || minutesOverFree(after) > 0),
+  );
   const effect = isOpen(ride.status)
     ? `${sum(ride, amount)} of extras is charged to the ${cardOf(ride)} when the ride ends.`
-    : moneyMoved(ride, after);
+    : moneyMoved(ride, after) + (holdsFare ? ' What the restore holds back still needs your approval.' : '');
   return { after, amount, effect };
 }
 

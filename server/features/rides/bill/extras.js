@@ -1,7 +1,7 @@
 // What dispatch's claims and the desk's figures make of each kind of extra. Claims are replayed by their
 // sequence, so the order in which anything arrived plays no part.
 /** @import { ExtraKind } from '../../../../src/shared/rules/types.js' */
-/** @import { Bill, Claim } from './record.js' */
+/** @import { Bill, Claim, DeskLine, Part, Parts } from './record.js' */
 import { EXTRA_KINDS } from '../../../../src/shared/rules/lines.js';
 import { partsBy, totalOf } from './parts.js';
 
@@ -17,26 +17,31 @@ import { partsBy, totalOf } from './parts.js';
 const MOST_CLAIMS = 50;
 
 /**
+ * What a claim counts for against the limit. What the desk gave back of it still does, or a refund would let
+ * another claim through unseen.
+ * @type {(claim: number, set?: DeskLine) => number}
+ */
+const countedOf = (claim, set) => (set ? Math.min(claim, set.amount + set.forgiven) : claim);
+
+/**
  * Claims that come to more than the limit wait. What stood before stays meanwhile, and what is lowered
  * is lowered at once.
  * @param {Pick<Bill, 'claims' | 'desk'>} bill
  * @returns {Extra[]} The kinds that dispatch has named.
  */
 export function extrasOf({ claims, desk }) {
-  /** @type {Claim['amounts']} */
+  /** @type {Parts} */
   const claimed = {};
-  /** @type {import('./record.js').Parts} */
+  /** @type {Parts} */
   let standing = {};
-  /** @type {(unset: (kind: ExtraKind) => number) => typeof standing} */
+  /** @type {(unset: (kind: Part) => number) => typeof standing} */
   const cappedAt = (unset) =>
-    partsBy((part) => {
-      const kind = /** @type {ExtraKind} */ (part);
-      return Math.min(claimed[kind] ?? 0, desk[kind]?.amount ?? unset(kind));
-    }, EXTRA_KINDS);
+    partsBy((kind) => Math.min(claimed[kind] ?? 0, desk[kind]?.amount ?? unset(kind)), EXTRA_KINDS);
   for (const { amounts, limit } of claims) {
     Object.assign(claimed, amounts);
     const wanted = cappedAt(() => Infinity);
-    const isAccepted = totalOf(wanted) <= Math.max(limit, totalOf(standing));
+    const counted = partsBy((kind) => countedOf(claimed[kind] ?? 0, desk[kind]), EXTRA_KINDS);
+    const isAccepted = totalOf(counted) <= limit || totalOf(wanted) <= totalOf(standing);
     standing = isAccepted ? wanted : cappedAt((kind) => standing[kind] ?? 0);
   }
   return EXTRA_KINDS.flatMap((kind) => {

@@ -1,5 +1,4 @@
 // The one module that writes a bill. Each function records a fact; `balance.js` says what follows from them.
-/** @import { ExtraKind } from '../../../../src/shared/rules/types.js' */
 /** @import { Ride } from '../record.js' */
 /** @import { Bill, Claim, DeskLine, Movement, Part, Parts, Refund, Sale } from './record.js' */
 import { randomUUID } from 'node:crypto';
@@ -7,10 +6,10 @@ import { iso } from '../../../platform/time.js';
 import { nextRefund, partsToCharge, unpaidPartsOf } from './allocation.js';
 import { balanceOf, liveExtrasOf, standing } from './balance.js';
 import { claimsWith, extrasOf } from './extras.js';
-import { added, entriesIn, firstOf, less, totalOf } from './parts.js';
+import { added, entriesIn, firstOf, less, shareOf, totalOf } from './parts.js';
 
 /** @type {(ride: Ride, changes: Partial<Bill>) => Ride} */
-const withBill = (ride, changes) => ({ ...ride, bill: { ...ride.bill, ...changes } });
+export const withBill = (ride, changes) => ({ ...ride, bill: { ...ride.bill, ...changes } });
 
 /** @type {(fare: Bill['fare'], customer: Bill['customer']) => Bill} */
 export const newBill = (fare, customer) => ({
@@ -54,20 +53,23 @@ export function withClaim(ride, claim) {
  * @param {Ride} ride
  * @param {Part} part
  * @param {number} amount
- * @param {Partial<Pick<DeskLine, 'forgiven' | 'waived' | 'isFinal'>>} [more] Amounts add to those before.
+ * @param {Partial<Pick<DeskLine, 'forgiven' | 'waived' | 'isFinal'>> & { staysInReview?: boolean }} [more] Amounts add to those before.
  */
-export function withLineSet(ride, part, amount, { forgiven = 0, waived = 0, isFinal = false } = {}) {
-  if (part === 'ADJUSTMENT') return withBill(ride, { unexplained: amount });
+export function withLineSet(
+  ride,
+  part,
+  amount,
+  { forgiven = 0, waived = 0, isFinal = false, staysInReview = false } = {},
+) {
+  if (part === 'ADJUSTMENT') return withBill(ride, { unexplained: Math.max(0, amount) });
   const { desk } = ride.bill;
   const old = desk[part];
-  const extra = extrasOf(ride.bill).find(({ kind }) => kind === part);
-  // Giving back some of what stands says nothing of a higher claim that waits.
-  const claim =
-    extra?.isInReview && forgiven > 0 ? extra.amount : (extra?.claim ?? balanceOf(ride).claimed[part]);
+  const claim = extrasOf(ride.bill).find(({ kind }) => kind === part)?.claim ?? balanceOf(ride).claimed[part];
   /** @type {DeskLine} */
   const line = {
+    ...old,
     amount,
-    claim: claim ?? 0,
+    claim: staysInReview ? amount : (claim ?? 0),
     forgiven: forgiven + (old?.forgiven ?? 0),
     waived: waived + (old?.waived ?? 0),
     isFinal: isFinal || old?.isFinal === true,
@@ -78,35 +80,46 @@ export function withLineSet(ride, part, amount, { forgiven = 0, waived = 0, isFi
 /**
  * Sets only the kinds that need it, so that dispatch's word still decides the others.
  * @param {Ride} ride
- * @param {Partial<Record<ExtraKind, number>>} amounts
+ * @param {Parts} amounts
  * @returns {Ride}
  */
-export function withExtrasSet(ride, amounts) {
+function withExtrasMet(ride, amounts) {
   const unmet = extrasOf(ride.bill).filter(
     ({ kind, amount, isInReview }) => kind in amounts && (amount !== amounts[kind] || isInReview),
   );
   // One that the desk has cut may bring the others within the limit.
   const next = unmet.find(({ kind, claim }) => claim !== amounts[kind]) ?? unmet.at(0);
-  return next ? withExtrasSet(withLineSet(ride, next.kind, Number(amounts[next.kind])), amounts) : ride;
+  return next ? withExtrasMet(withLineSet(ride, next.kind, Number(amounts[next.kind])), amounts) : ride;
 }
 
 /**
- * Lowers lines for good.
+ * Figures that all stand already are the desk's own from now on, as if it had got there before dispatch.
+ * @param {Ride} ride
+ * @param {Parts} amounts
+ */
+export function withExtrasSet(ride, amounts) {
+  const met = withExtrasMet(ride, amounts);
+  return met !== ride
+    ? met
+    : entriesIn(amounts).reduce((current, [kind, amount]) => withLineSet(current, kind, amount), ride);
+}
+
+/**
+ * Lowers lines for good. That says nothing of claims that wait for review, which go on waiting.
  * @param {Ride} ride
  * @param {Parts} cuts
  * @param {{ isWaiver?: boolean, isFinal?: boolean }} [how]
  */
 export function forgiving(ride, cuts, { isWaiver = false, isFinal = false } = {}) {
   const { lines } = balanceOf(ride);
-  return entriesIn(cuts).reduce(
-    (current, [part, cut]) =>
-      withLineSet(current, part, (lines[part] ?? 0) - cut, {
-        forgiven: cut,
-        waived: isWaiver ? cut : 0,
-        isFinal,
-      }),
-    ride,
-  );
+  const waiting = extrasOf(ride.bill).filter(({ isInReview }) => isInReview);
+  let after = ride;
+  for (const [part, cut] of entriesIn(cuts)) {
+    const staysInReview = waiting.some(({ kind }) => kind === part);
+    const more = { forgiven: cut, waived: isWaiver ? cut : 0, isFinal, staysInReview };
+    after = withLineSet(after, part, (lines[part] ?? 0) - cut, more);
+  }
+  return after;
 }
 
 /**
@@ -149,13 +162,15 @@ export const withReminders = (ride, reminders) =>
   withBill(ride, { review: ride.bill.review && { ...ride.bill.review, reminders } });
 
 /**
- * Starts the review's clock when a charge begins to wait, and ends it when none does.
+ * Starts the review's clock when a charge begins to wait, again if a restore holds one back, and ends it when none does.
+ * @param {Ride} before
  * @param {Ride} ride
  * @param {number} now
  */
-export function withReviewTimed(ride, now) {
-  const { isInReview } = balanceOf(ride);
-  if (isInReview === (ride.bill.review !== null)) return ride;
+export function withReviewTimed(before, ride, now) {
+  const { isInReview, heldBack } = balanceOf(ride);
+  const isNewlyHeld = heldBack > 0 && balanceOf(before).heldBack === 0;
+  if (isInReview === (ride.bill.review !== null) && !isNewlyHeld) return ride;
   return withBill(ride, { review: isInReview ? { since: iso(now), reminders: 0 } : null });
 }
 
@@ -189,7 +204,7 @@ export function withSale(ride, sale, parts) {
   const recorded = {
     ...sale,
     parts: parts ?? { ADJUSTMENT: sale.amount },
-    mail: parts ? 'WAITING' : 'NONE',
+    mail: parts ? 'WAITING' : 'BEFORE_RESTORE',
     number: null,
     undone: null,
     refuses: null,
@@ -197,6 +212,26 @@ export function withSale(ride, sale, parts) {
   return withBill(ride, {
     sales: [...sales, recorded],
     unexplained: unexplained + (parts ? 0 : sale.amount),
+  });
+}
+
+/**
+ * Goodwill that came out of a sale while that was unexplained takes its share of what the sale was for.
+ * @param {Refund[]} refunds
+ * @param {Sale} sale
+ */
+function refundsOutOf(refunds, sale) {
+  const own = standing(refunds).filter(({ saleId }) => saleId === sale.transactionId);
+  const unshared = own.filter(({ reason, parts }) => reason === 'GOODWILL' && parts.ADJUSTMENT);
+  let left = less(
+    sale.parts,
+    added(...own.filter((each) => !unshared.includes(each)).map(({ parts }) => parts)),
+  );
+  return refunds.map((refund) => {
+    if (!unshared.includes(refund)) return refund;
+    const parts = shareOf(left, refund.amount);
+    left = less(left, parts);
+    return { ...refund, parts };
   });
 }
 
@@ -217,6 +252,7 @@ export function withSalesExplained(ride) {
   return withSalesExplained(
     withBill(ride, {
       sales: sales.map((each) => (each === sale ? { ...sale, parts } : each)),
+      refunds: refundsOutOf(ride.bill.refunds, { ...sale, parts }),
       unexplained: unexplained - totalOf(found),
     }),
   );

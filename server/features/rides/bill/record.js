@@ -41,7 +41,7 @@
  * @property {string | null} number Null only until the ride is saved.
  * @property {{ at: string, why: 'VOIDED' | 'BOUNCED', number: string | null } | null} undone With the document that cancels its own.
  *
- * @typedef {Movement & { card: CardFace, mail: 'WAITING' | 'QUEUED' | 'NONE', refuses: 'void' | 'refund' | null }} Sale
+ * @typedef {Movement & { card: CardFace, mail: 'WAITING' | 'QUEUED' | 'BEFORE_RESTORE', refuses: 'void' | 'refund' | null }} Sale
  *   `refuses` is the last way of giving it back that the gateway turned down.
  * @typedef {Movement & { saleId: string, reason: 'LINES' | 'GOODWILL', via: 'CARD' | 'VOID' | 'OTHER' }} Refund
  *   Via VOID, the sale was voided in Braintree's panel, and the two share an id.

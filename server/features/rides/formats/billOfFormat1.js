@@ -5,7 +5,7 @@
 import { sumOf } from '../../../../src/shared/rules/money.js';
 import { leftOf, partsToCharge } from '../bill/allocation.js';
 import { balanceOf } from '../bill/balance.js';
-import { forgiving } from '../bill/facts.js';
+import { forgiving, withBill, withGoodwill } from '../bill/facts.js';
 import { added, areAllExtras, firstOf, less, partsBy, shareOf, totalOf } from '../bill/parts.js';
 import { EXTRA_KINDS } from '../../../../src/shared/rules/lines.js';
 import { receiptNumberOf } from '../reference.js';
@@ -77,7 +77,7 @@ function salesOf(ride, captures, isAsCharged) {
       at,
       refuses,
       parts,
-      mail: 'NONE',
+      mail: 'QUEUED',
       number: receiptNumberOf(ride.id),
       undone: null,
     };
@@ -115,16 +115,13 @@ function refundsOf(ride, sales, old) {
   return refunds;
 }
 
-/** @type {(ride: Ride, changes: Partial<Bill>) => Ride} */
-const withFields = (ride, changes) => ({ ...ride, bill: { ...ride.bill, ...changes } });
-
 /**
  * @param {Ride} bare With a new ride's bill.
  * @param {Record<string, any>} old
  */
 export function withBillOfFormat1(bare, old) {
   const { captures, refunds: oldRefunds = [], promised, waived = 0, asCharged } = old.payment;
-  const billed = withFields(bare, {
+  const billed = withBill(bare, {
     fee: old.cancelFee,
     claims: claimsOf(old.extras, old.extrasInReview),
     desk: bare.deskActs > 0 ? asSetByDesk(old.extras) : {},
@@ -141,16 +138,14 @@ export function withBillOfFormat1(bare, old) {
     sales.some((sale) => sale.transactionId === saleId && sale.amount === amount && areAllExtras(sale.parts)),
   );
   const countedTwice = Math.min(sumOf(wholeExtras), Math.max(0, collected - (asCharged?.total ?? known)));
-  const ride = withFields(billed, {
-    sales,
-    refunds,
-    goodwill: sumOf(gifts) + (promised?.amount ?? 0) - countedTwice,
-  });
-  if (!asCharged) {
-    const forgiven = Math.min(waived, Math.max(0, known - collected));
-    return forgiven > 0 ? forgiving(ride, partsToCharge(ride, forgiven), { isWaiver: true }) : ride;
-  }
-  return withFields(ride, {
+  const paid = withBill(billed, { sales, refunds, goodwill: sumOf(gifts) - countedTwice });
+  const forgiven = asCharged ? 0 : Math.min(waived, Math.max(0, known - collected));
+  const ride = withGoodwill(
+    forgiven > 0 ? forgiving(paid, partsToCharge(paid, forgiven), { isWaiver: true }) : paid,
+    promised?.amount ?? 0,
+  );
+  if (!asCharged) return ride;
+  return withBill(ride, {
     unexplained: bare.closedAt === null ? asCharged.total : Math.max(0, asCharged.total - known),
     restore: bare.closedAt !== null && asCharged.isAbove ? null : { at: old.updatedAt, hadEnded: true },
   });

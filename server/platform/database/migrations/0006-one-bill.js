@@ -9,6 +9,8 @@ const A_FEW_BEATS_MS = 3000;
 const UPKEEP = `
   alter table "upkeep" rename "downFrom" to "downSince";
   alter table "upkeep" add "timeline" text, add "restoredAt" timestamptz, add "signOutBefore" timestamptz;
+  update "upkeep" set "timeline" = left(pg_walfile_name(pg_current_wal_lsn()), 8);
+  alter table "seal" rename to "reconciled";
   alter table "flights" rename "isStirred" to "hasNews";
   alter table "gatewayCalls" add "waitedMs" integer not null default 0;
 `;
