@@ -14,7 +14,9 @@ export function Facts({ facts, total }) {
         <View key={index} accessible>
           <View style={layout.spread}>
             <Text tone="muted">{label}</Text>
-            <Text figures>{value}</Text>
+            <Text figures style={styles.value}>
+              {value}
+            </Text>
           </View>
           {detail !== undefined && (
             <Text variant="small" tone="muted">
@@ -44,4 +46,9 @@ export function Total({ label, value }) {
   );
 }
 
-const styles = StyleSheet.create({ facts: { gap: 6 }, total: { marginTop: space.sm, paddingTop: space.md } });
+const styles = StyleSheet.create({
+  facts: { gap: 6 },
+  // One that wraps below its label stays in the column of figures.
+  value: { marginStart: 'auto' },
+  total: { marginTop: space.sm, paddingTop: space.md },
+});

@@ -14,7 +14,6 @@ import { formOf } from '../pages/page.js';
 import { isInDoubt, readSnapshot } from '../payments/calls.js';
 import { questionsOf } from '../questions/questions.js';
 import { riderWithEmail } from '../riders/riders.js';
-import { mailJob } from '../rides/news.js';
 import { findRideAndRider, withRides } from '../rides/store.js';
 import { ACTS } from './acts/all.js';
 import { answerIn, idIn, messageOf, reasonIn, refusal } from './typed.js';
@@ -76,7 +75,7 @@ async function rideTask(context, request, form) {
     fields: [...(act.fields?.(row.record) ?? []), REASON],
     preview: () => planFor(row.record),
     commit: (record) =>
-      withRides(context, async ({ trx, jobs, lockRide, save }) => {
+      withRides(context, async ({ trx, lockRide, save }) => {
         const ride = found(await lockRide(id));
         const {
           userId,
@@ -102,7 +101,6 @@ async function rideTask(context, request, form) {
           });
         }
         await save(ride, { ...plan.after, deskActs: ride.deskActs + 1 });
-        if (plan.mail) jobs.push(mailJob(id, plan.mail));
       }),
   };
 }

@@ -29,7 +29,7 @@ const HEADINGS = {
   REFUND_FAILED: 'Failed refunds',
   DEBT: 'Failed refunds to deleted accounts',
   EXTRAS: 'Extras to review',
-  RESTORED: 'Charges held after a restore',
+  RESTORED: 'To check after a restore',
   QUESTION: "Riders' questions",
   DIFFERENCE: 'Differences from the ledger',
 };
@@ -67,12 +67,14 @@ export const EXPLANATIONS = {
     const waiting = liveExtrasOf(ride).filter(({ isInReview }) => isInReview);
     const claimed = sum(ride, sumOf(waiting.map(({ claim }) => ({ amount: claim }))));
     const why = waiting.some(({ kind }) => ride.bill.desk[kind])
-      ? "are above the desk's figure, and"
-      : `on a fare of ${sum(ride, ride.bill.fare.total)}`;
-    return `Extras of ${claimed} ${why} need your approval before they are charged. ${droppedAt(ride)}`;
+      ? 'are above what stood after the desk acted. Approve them, or keep that figure with Correct extras'
+      : `on a fare of ${sum(ride, ride.bill.fare.total)} need your approval before they are charged`;
+    return `Extras of ${claimed} ${why}. ${droppedAt(ride)}`;
   },
   RESTORED: (ride) =>
-    `It had ended when the database was restored, so ${sum(ride, balanceOf(ride).heldBack)} more may have been waived or corrected. It needs your approval. ${droppedAt(ride)}`,
+    isOpen(ride.status)
+      ? 'It gave up its hold after the backup that was restored, so it was probably cancelled. Ask dispatch or the rider. No hold is placed meanwhile.'
+      : `It had ended when the database was restored, so ${sum(ride, balanceOf(ride).heldBack)} more may have been waived or corrected. It needs your approval. ${droppedAt(ride)}`,
 };
 
 /**

@@ -87,7 +87,7 @@ async function* csvOf(db, period) {
       .select(['guest', 'firstName', 'lastName'])
       .execute();
     const records = rows.map((row) => [
-      ...(period.hasEveryDocument ? [row.number, row.cites] : []),
+      ...(period.hasEveryDocument ? [row.number ?? row.receiptNumber, row.cites] : []),
       wallClockAt(row.at, period.zone).replace('T', ' '),
       row.currency,
       row.market,

@@ -33,16 +33,12 @@ function meaningsOf(typed) {
   const address = /[^\s<:]+@[^\s>]+/.exec(tidyAscii(typed))?.[0];
   if (address) return { riders: sql`"email" = ${emailField.cast(address, { assert: false })}`, rides: [] };
 
-  const number = documentNumberIn(typed);
+  const [number, tail] = [documentNumberIn(typed), tailOf(typed)];
+  /** @type {Condition[]} A booking reference may look like a credit note's number. */
+  const byReference = [];
   if (number)
-    return {
-      riders: sql`false`,
-      rides: [sql`"rides"."id" = (select "rideId" from "entries" where "number" = ${number} limit 1)`],
-    };
-
-  const tail = tailOf(typed);
-  /** @type {Condition[]} */
-  const byReference = tail ? [sql`right("rides"."id"::text, 10) = ${tail}`] : [];
+    byReference.push(sql`"rides"."id" = (select "rideId" from "entries" where "number" = ${number} limit 1)`);
+  if (tail) byReference.push(sql`right("rides"."id"::text, 10) = ${tail}`);
   // A national number's leading 0, and the one in "+44 (0)20", are not part of the stored number.
   const digits = tidyAscii(typed)
     .replace(/\(0\)|[\s\p{Pd}().+/ー]/gu, '')

@@ -7,7 +7,7 @@ import { addressLines, formatInstant, formatMoney } from '../../../src/shared/te
 import { iso } from '../../platform/time.js';
 import { balanceOf, feeOf } from '../rides/bill/balance.js';
 import { paymentStatusOf } from '../rides/bill/charge.js';
-import { areAllExtras } from '../rides/bill/parts.js';
+import { areAllExtras, commonTo, totalOf } from '../rides/bill/parts.js';
 import { cardDueAt, cardExpiresFirst, deadlinesOf, hasChauffeur } from '../rides/deadlines.js';
 
 /** @typedef {(locale: Locale, ride: Ride, money?: Movement) => { title: string, sentences: string[] } | null} Wording */
@@ -89,7 +89,11 @@ function receipt(locale, { bill }, money) {
   const sale = bill.sales.find(({ transactionId }) => transactionId === money?.transactionId);
   if (!sale || !money) return null;
   const values = { ...sale.card, amount: formatMoney(locale, money.amount, bill.fare.currency) };
-  return notice(locale, areAllExtras(sale.parts) ? 'extras' : 'receipt', values);
+  if (!areAllExtras(sale.parts)) return notice(locale, 'receipt', values);
+  const previous = bill.sales[bill.sales.indexOf(sale) - 1];
+  const isInItsPlace =
+    previous?.undone?.why === 'VOIDED' && totalOf(commonTo(previous.parts, sale.parts)) > 0;
+  return notice(locale, isInItsPlace ? 'corrected' : 'extras', values);
 }
 
 /** @type {Wording} */

@@ -13,6 +13,7 @@ import { isUnfinished, makeCall, readSnapshot, takeOver } from './calls.js';
 import { carryOn, conclude, concludeRefund, readBackCapture, refundRequestOf } from './conclude.js';
 import { sendHold } from './holds.js';
 import { newOrderId } from './orders.js';
+import { reconcileRide } from './reconcile.js';
 
 /** Before looking again at a ride that was locked. */
 const PAUSE_MS = 20;
@@ -32,6 +33,21 @@ const rewrite = (context, snapshot, before, after, voidedId) =>
     await save(before, after);
     if (voidedId) queueVoid(before, voidedId);
   });
+
+/**
+ * A refund made in Braintree's panel since the last reconciliation may be the very one that is owed. Gives whether
+ * the ride has now learnt of one. A gateway that is down is left to fail the refund itself, which counts its tries.
+ * @param {Context} context
+ * @param {Ride} ride
+ * @param {string} saleId
+ */
+async function learnsOfRefund(context, { id, bill }, saleId) {
+  const sale = await context.gateway.find(saleId).catch(() => null);
+  const hasNews = sale?.refundIds.some(
+    (refundId) => !bill.refunds.some(({ transactionId }) => transactionId === refundId),
+  );
+  return hasNews === true && reconcileRide(context, id);
+}
 
 /**
  * @param {Context} context
@@ -76,6 +92,7 @@ async function takeStep(context, snapshot, ride, step) {
     case 'refund': {
       const { amount, parts, reason, sale } = step;
       const { transactionId } = sale;
+      if (await learnsOfRefund(context, ride, transactionId)) return;
       const request = { amount, currency, parts, orderId: newOrderId(ride.id, reason) };
       return makeCall(context, { ...owner, kind: 'refund', transactionId, request }, guard, async (call) =>
         concludeRefund(context, call, await gateway.refund(transactionId, refundRequestOf(call))),

@@ -3,7 +3,7 @@
 import { FREE_WAITING_MINUTES } from '../../../src/shared/rules/changes.js';
 import { HOUR, MINUTE, SECOND } from '../../../src/shared/rules/limits.js';
 import { isBeforeBoarding, isOpen } from '../../../src/shared/rules/status.js';
-import { awaitsItsEnding, balanceOf } from './bill/balance.js';
+import { awaitsItsEnding, balanceOf, mayHaveEnded } from './bill/balance.js';
 import { paymentStatusOf } from './bill/charge.js';
 import { chauffeurDueAt } from './deadlines.js';
 import { isRefundRefused } from './plan.js';
@@ -49,6 +49,7 @@ export function concernsOf(ride) {
   /** @type {[applies: boolean, Concern, at: number][]} */
   const all = [
     [isRefundFailing(ride), 'REFUND_FAILED', changed],
+    [mayHaveEnded(ride), 'RESTORED', changed],
     [isInReview, heldBack > 0 ? 'RESTORED' : 'EXTRAS', changed],
     [
       paymentStatusOf(ride) === 'FAILED' || (payment.setbacks >= MANY_TRIES && due > 0),

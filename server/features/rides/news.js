@@ -6,6 +6,8 @@ import { looksLikeSameCard } from '../../../src/shared/rules/cards.js';
 import { sumOf } from '../../../src/shared/rules/money.js';
 import { haveSameDetails } from '../../../src/shared/rules/rideDetails.js';
 import { isBeforeBoarding, isOpen } from '../../../src/shared/rules/status.js';
+import { balanceOf } from './bill/balance.js';
+import { paymentStatusOf } from './bill/charge.js';
 
 /** @type {MailTopic[]} */
 const CHANGE_THE_CALENDAR = ['booked', 'edited', 'moved', 'flightMoved', 'terminal', 'cancelled', 'ending'];
@@ -127,6 +129,22 @@ function receiptJobs({ bill: old }, { id, bill }) {
 }
 
 /**
+ * What was unpaid has gone without being paid, at the desk's hand or after the rider was asked for it.
+ * @param {Ride} before
+ * @param {Ride} after
+ */
+function isLetOff(before, after) {
+  const [was, is] = [before, after].map((ride) => balanceOf(ride).due + balanceOf(ride).heldBack);
+  return (
+    !isOpen(before.status) &&
+    was > 0 &&
+    is === 0 &&
+    after.bill.sales.length === before.bill.sales.length &&
+    (after.deskActs > before.deskActs || paymentStatusOf(before) === 'FAILED')
+  );
+}
+
+/**
  * A ride now is over before an email would be read, so only its receipt is mailed, and what goes wrong.
  * @param {Ride | null} before Null for a new ride.
  * @param {Ride} after
@@ -148,6 +166,7 @@ export function newsJobs(before, after, now) {
   const own = applying([
     [isScheduled && isEdit(before, after), 'edited'],
     [isScheduled && isOpen(before.status) && after.cancelReason === 'RIDER', 'cancelled'],
+    [isLetOff(before, after), 'waived'],
   ]);
   /** @type {Job[]} */
   const pushes = [...pushNews(before, after, now), ...common].map((about) => ({

@@ -4,7 +4,7 @@
 import { DAY } from '../../../src/shared/rules/limits.js';
 import { isOpen } from '../../../src/shared/rules/status.js';
 import { leftOf, nextRefund, partsToCharge } from './bill/allocation.js';
-import { awaitsItsEnding, balanceOf, endedBeforeRestore, standing } from './bill/balance.js';
+import { awaitsItsEnding, balanceOf, endedBeforeRestore, mayHaveEnded, standing } from './bill/balance.js';
 import { areAllExtras, totalOf } from './bill/parts.js';
 
 /**
@@ -42,14 +42,12 @@ function holding({ payment: { declines, retryAt } }, amount, notBefore) {
 function securing(ride) {
   const { hold } = ride.payment;
   const { pickupAt } = ride.schedule;
-  const { fare, restore } = ride.bill;
   const renewAt = Date.parse(pickupAt) - DAY;
-  // It looks open only because its ending was lost.
-  if (awaitsItsEnding(ride) || (restore?.hadEnded && pickupAt <= restore.at)) return null;
+  if (awaitsItsEnding(ride) || mayHaveEnded(ride)) return null;
   if (hold && (holdCovers(hold, pickupAt) || Date.parse(hold.placedAt) >= renewAt)) return null;
   return hold && hold.expiresAt <= pickupAt
     ? { action: 'release', at: AT_ONCE }
-    : holding(ride, fare.total, renewAt);
+    : holding(ride, ride.bill.fare.total, renewAt);
 }
 
 /**

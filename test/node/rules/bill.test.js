@@ -204,7 +204,7 @@ test('whatever the desk does, it ends paid as billed, and nothing that was given
     assert.ok(owed <= Math.max(0, fare.total + highest('TOLL') + highest('STOP') - forgiven - goodwill));
 
     // What is left can always be given back, and takes all of the tax and gratuity with it.
-    paper.act('refund', { for: 'GOODWILL' });
+    paper.act('refund', { for: 'GOODWILL', amount: typed(owed) });
     play(paper, []);
     const entries = entriesOf(paper.ride);
     assert.deepEqual(

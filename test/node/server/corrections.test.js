@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { DAY, HOUR } from '../../../src/shared/rules/limits.js';
+import { ok } from '../../support/clients.js';
 import { STAFF } from '../../support/desk.js';
 import { extra, toll, useBills } from '../../support/useBills.js';
 
@@ -40,6 +41,43 @@ describe('a toll that both the desk and dispatch touch', () => {
       for (const step of isDeskFirst ? steps : steps.reverse()) await step();
       await stack.assertPaid(booked, booked.ride.fare.total - 1000);
     }
+  });
+
+  test("goes back once when it is refunded in Braintree's panel and dispatch corrects it, whichever is known first", async () => {
+    for (const wait of [0, DAY]) {
+      const booked = await tolled(2000);
+      await stack.settle();
+      const sale = (await stack.ledger(booked.ride)).find(({ amount }) => amount === '20.00');
+      await ok(stack.sandbox('POST', `/transactions/${sale.id}/refund`, { amount: '10.00' }));
+      await stack.advance(wait);
+      await stack.drive(booked.ride, toll(1000));
+      await stack.advance(DAY);
+      await stack.assertPaid(booked, booked.ride.fare.total + 1000);
+    }
+  });
+
+  test('ends the call for another card when either takes it off unpaid', async () => {
+    for (const isDesk of [true, false]) {
+      const { rider, ride } = await stack.booked({ events: ['COMPLETED'] });
+      await stack.decline(ride, 'sale');
+      await stack.drive(ride, toll(2000));
+      await (isDesk ? stack.act(ride, 'refund', { for: 'TOLL', amount: '20' }) : stack.drive(ride, toll(0)));
+      await stack.heal();
+      const subjects = (await stack.mailAbout(rider, ride)).map(({ subject }) => subject);
+      assert.equal(subjects.filter((subject) => /nothing more to pay/.test(subject)).length, 1);
+    }
+  });
+
+  test('is charged anew as a correction, and staff are warned before they raise it again', async () => {
+    const { rider, ride } = await tolled(2000);
+    await stack.act(ride, 'correct-extras', { TOLL: '5' });
+    assert.ok(
+      (await stack.mailAbout(rider, ride)).some(({ text }) => /\$5\.00 .* in place of the charge/.test(text)),
+    );
+    assert.match(
+      (await (await stack.desk()).review(ride, 'correct-extras', { TOLL: '20' })).text,
+      /Tolls: \$5\.00 becomes \$20\.00, though the rider was told that money for it had gone back/,
+    );
   });
 
   test('makes staff say what a refund is for, and keeps it within that line', async () => {

@@ -180,7 +180,7 @@ describe('receipts, invoices and credit notes', () => {
       );
 
     const { number } = (await rider.ride(rides[0])).charge.documents.at(-1);
-    const typed = encodeURIComponent(number.toLowerCase().replaceAll('-', ' '));
+    const typed = encodeURIComponent(`Credit note ${number.toLowerCase().replaceAll('-', ' ')}`);
     assert.ok((await (await stack.desk()).open(`/desk/find?q=${typed}`)).text.includes(rides[0].reference));
   });
 });

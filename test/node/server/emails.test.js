@@ -96,7 +96,7 @@ describe('emails', () => {
         ['Your receipt', dollars(ride.fare.total)],
         ['Extras were added to your ride', '6.50'],
         ['Your receipt has been corrected', '6.50'],
-        ['Extras were added to your ride', '5.00'],
+        ['Your corrected extras', '5.00'],
         ['We have refunded you', '4.00'],
       ],
     );

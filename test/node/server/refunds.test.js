@@ -76,6 +76,17 @@ describe('refunds in trouble', () => {
     assert.equal(await stack.isListed('REFUND_FAILED', booked.ride.reference), false);
   });
 
+  test('a line goes back in one piece, though goodwill has taken a share of it', async () => {
+    const booked = await settledRide();
+    await stack.act(booked.ride, 'refund', { amount: '100' });
+    await stack.act(booked.ride, 'refund', { for: 'GRATUITY', amount: '10' });
+    const { refunds } = (await booked.rider.ride(booked.ride)).charge;
+    assert.deepEqual(
+      refunds.map(({ amount }) => amount),
+      [10_000, 1000],
+    );
+  });
+
   test('one that is repaid another way stays on the receipt, with an email and a credit note', async () => {
     const { rider, ride } = await settledRide();
     await stack.decline(ride, 'refund', { code: '91547' });

@@ -6,7 +6,7 @@ import { endRestoredAccess } from '../../../server/features/payments/restore.js'
 import { DAY, HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
 import { backUp } from '../../support/backup.js';
 import { call, eventually, ok, refused } from '../../support/clients.js';
-import { toll, useBills } from '../../support/useBills.js';
+import { extra, toll, useBills } from '../../support/useBills.js';
 
 describe('after a restore', () => {
   const stack = useBills();
@@ -106,6 +106,50 @@ describe('after a restore', () => {
     assert.deepEqual(await taxes(), before);
     await stack.act(booked.ride, 'refund');
     await stack.assertPaid(booked, 0);
+  });
+
+  test("a line's refund that went out since leaves only the rest of its sale to refund", async () => {
+    const booked = await stack.booked();
+    const restore = await backUp(stack, booked.ride);
+    await stack.drive(booked.ride, toll(500, { status: 'COMPLETED', sequence: 5 }));
+    await stack.settle();
+    await stack.act(booked.ride, 'refund', { for: 'BASE_FARE', amount: '20' });
+    await restore();
+    await stack.drain();
+    await stack.drive(booked.ride, toll(500, { status: 'COMPLETED', sequence: 5 }));
+    await stack.advance(14 * DAY);
+    await stack.act(booked.ride, 'refund', {
+      for: 'GOODWILL',
+      amount: ((booked.ride.fare.total - 1500) / 100).toFixed(2),
+    });
+    await stack.assertPaid(booked, 0);
+  });
+
+  test('a correction that was charged since moves no money when it is made again', async () => {
+    const booked = await stack.booked({ events: [toll(134_480, { status: 'COMPLETED' })] });
+    const restore = await backUp(stack, booked.ride);
+    await stack.act(booked.ride, 'correct-extras', { TOLL: '13.44' });
+    await restore();
+    await stack.drain();
+    assert.match(
+      (await (await stack.desk()).review(booked.ride, 'correct-extras', { TOLL: '13.44' })).text,
+      /No money moves/,
+    );
+    await stack.act(booked.ride, 'correct-extras', { TOLL: '13.44' });
+    await stack.drive(booked.ride, extra('STOP', 500));
+    await stack.assertPaid(booked, booked.ride.fare.total + 1344);
+  });
+
+  test('a ride that was cancelled since goes to the desk, and is held again only if they keep it', async () => {
+    const { rider, ride, total } = await stack.booked({ lead: 5 * HOUR, events: ['CONFIRMED'] });
+    const restore = await backUp(stack, ride);
+    await ok(rider.cancel(ride));
+    await stack.drain();
+    await restore();
+    await stack.advance(10 * MINUTE);
+    assert.deepEqual([await taken(ride), await isHeld(ride)], [[], true]);
+    await stack.act(ride, 'keep');
+    assert.deepEqual([await taken(ride), await isHeld(ride)], [[`authorized ${total}`], false]);
   });
 
   test('a toll that fell and rose again moves no money while its claims are resent', async () => {

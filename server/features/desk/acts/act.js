@@ -1,7 +1,7 @@
 // An act is a pure function of a ride and a form, so that what the confirmation names is what the commit does.
-/** @import { MailTopic } from '../../../platform/jobs.js' */
 /** @import { Ride } from '../../rides/record.js' */
 import { balanceOf } from '../../rides/bill/balance.js';
+import { withSalesExplained } from '../../rides/bill/facts.js';
 import { money } from '../words.js';
 
 /**
@@ -13,7 +13,6 @@ import { money } from '../words.js';
  * @property {string} button
  * @property {string} effect
  * @property {string} [basis] What else must be as it was at the confirmation.
- * @property {MailTopic} [mail]
  *
  * @typedef {object} Act
  * @property {string} title
@@ -35,7 +34,7 @@ export const cardOf = ({ payment: { card } }) => `${card.brand} ending ${card.la
  * @param {Ride} after
  */
 export function moneyMoved(before, after) {
-  const [old, now] = [balanceOf(before), balanceOf(after)];
+  const [old, now] = [balanceOf(before), balanceOf(withSalesExplained(after))];
   const [charged, refunded] = [now.due - old.due, now.refundPending - old.refundPending];
   const sentences = [
     charged > 0 && `${sum(after, charged)} more is charged to the ${cardOf(after)}.`,

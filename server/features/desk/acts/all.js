@@ -1,4 +1,4 @@
-import { cancel, complete } from './endings.js';
+import { cancel, complete, keep } from './endings.js';
 import { approveCharge, approveExtras, correctExtras } from './extras.js';
 import { refund, repaid, waiveFee, writeOff } from './givingBack.js';
 
@@ -11,6 +11,7 @@ export const ACTS = {
   'waive-fee': waiveFee,
   'write-off': writeOff,
   repaid,
+  keep,
   complete,
   cancel,
 };

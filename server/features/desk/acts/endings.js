@@ -1,6 +1,6 @@
 /** @import { Act } from './act.js' */
 import { isOpen } from '../../../../src/shared/rules/status.js';
-import { awaitsItsEnding, balanceOf } from '../../rides/bill/balance.js';
+import { awaitsItsEnding, balanceOf, mayHaveEnded } from '../../rides/bill/balance.js';
 import { approved, withSalesExplained } from '../../rides/bill/facts.js';
 import { cancelled, closedAs } from '../../rides/lifecycle.js';
 import { cardOf, sum } from './act.js';
@@ -15,6 +15,18 @@ export const cancel = {
     button: `Cancel, and charge none of ${sum(ride, ride.bill.fare.total)}`,
     effect:
       'The ride ends with no fee, any hold is released, and dispatch and the rider are told. This cannot be undone.',
+  }),
+};
+
+/** @type {Act} */
+export const keep = {
+  title: 'Keep the booking',
+  isOffered: (ride, now) => mayHaveEnded(ride) && now < Date.parse(ride.schedule.pickupAt),
+  plan: (ride, _form, now) => ({
+    after: approved(ride, now),
+    amount: ride.bill.fare.total,
+    button: `Keep the booking at ${sum(ride, ride.bill.fare.total)}`,
+    effect: `For a ride that the rider still wants. Its fare is held on the ${cardOf(ride)} again, and charged when it ends.`,
   }),
 };
 

@@ -5,7 +5,7 @@ import { LINE_LABELS } from '../../../../src/shared/rules/messages.js';
 import { sumOf, toDecimal } from '../../../../src/shared/rules/money.js';
 import { isOpen } from '../../../../src/shared/rules/status.js';
 import { partsToCharge } from '../../rides/bill/allocation.js';
-import { balanceOf, liveExtrasOf } from '../../rides/bill/balance.js';
+import { balanceOf, liveExtrasOf, standing } from '../../rides/bill/balance.js';
 import { approved, withExtrasSet } from '../../rides/bill/facts.js';
 import { areAllExtras } from '../../rides/bill/parts.js';
 import { minutesOverFree } from '../../rides/waiting.js';
@@ -14,6 +14,25 @@ import { cardOf, moneyMoved, sum } from './act.js';
 
 /** @param {Ride} ride */
 const changeable = (ride) => liveExtrasOf(ride).filter(({ most, isInReview }) => most > 0 || isInReview);
+
+/**
+ * Names each line that changes, and warns of one that rises after the rider was told that it had fallen.
+ * @param {Ride} ride
+ * @param {Record<string, number>} amounts
+ */
+function changesTo(ride, amounts) {
+  const { sales, refunds } = ride.bill;
+  const givenBack = [
+    ...standing(refunds).filter(({ reason }) => reason === 'LINES'),
+    ...sales.filter(({ undone }) => undone?.why === 'VOIDED'),
+  ];
+  return changeable(ride)
+    .filter(({ kind, amount }) => amounts[kind] !== amount)
+    .map(({ kind, amount }) => {
+      const wasTold = amounts[kind] > amount && givenBack.some(({ parts }) => parts[kind]);
+      return `${LINE_LABELS[kind]}: ${sum(ride, amount)} becomes ${sum(ride, amounts[kind])}${wasTold ? ', though the rider was told that money for it had gone back' : ''}.`;
+    });
+}
 
 /**
  * @param {Ride} ride
@@ -35,7 +54,7 @@ function settingExtras(ride, amountFor, now) {
   const effect = isOpen(ride.status)
     ? `${sum(ride, amount)} of extras is charged to the ${cardOf(ride)} when the ride ends.`
     : moneyMoved(ride, after) + (holdsFare ? ' What the restore holds back still needs your approval.' : '');
-  return { after, amount, effect };
+  return { after, amount, effect: [...changesTo(ride, amounts), effect].join(' ') };
 }
 
 /** @type {Act} */

@@ -62,8 +62,8 @@ export const refund = {
       {
         name: 'amount',
         label: `Amount (${ride.bill.fare.currency})`,
-        value: toDecimal(refundable(ride), ride.bill.fare.currency),
-        hint: `Up to ${sum(ride, refundable(ride))}`,
+        value: mustChoose ? '' : toDecimal(refundable(ride), ride.bill.fare.currency),
+        hint: `Up to ${sum(ride, refundable(ride))} in all`,
       },
     ];
   },
@@ -85,13 +85,14 @@ export const refund = {
       );
     const after = line ? forgiving(ride, shareOf(line.parts, amount)) : withGoodwill(ride, amount);
     const lead = line
-      ? `${line.label}: ${sum(ride, totalOf(line.parts) - amount)} is left.`
+      ? `${line.label}: ${sum(ride, totalOf(line.parts))} becomes ${sum(ride, totalOf(line.parts) - amount)}.`
       : 'This is goodwill, and lowers no line.';
     return {
       after,
       amount,
       basis: line && String(totalOf(line.parts)),
-      button: `Refund ${sum(ride, amount)}`,
+      button:
+        balanceOf(ride).due > 0 ? `Take ${sum(ride, amount)} off the bill` : `Refund ${sum(ride, amount)}`,
       effect: `${lead} ${moneyMoved(ride, after)} This cannot be undone.`,
     };
   },
@@ -113,7 +114,7 @@ export const waiveFee = {
     }
     const after = withFreshTries(forgiving(ride, { [feeKindOf(ride)]: feeOf(ride) }));
     const effect = `The fee of ${sum(ride, amount)} is not charged, and the rider is emailed.`;
-    return { after, amount, button, effect, mail: 'waived' };
+    return { after, amount, button, effect };
   },
 };
 
@@ -129,7 +130,6 @@ export const writeOff = {
       amount,
       button: `Waive ${sum(ride, amount)}`,
       effect: `The unpaid ${sum(ride, amount)} comes off the receipt for good, the card is no longer tried, and the rider is emailed.`,
-      mail: 'waived',
     };
   },
 };

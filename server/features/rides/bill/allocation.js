@@ -1,6 +1,7 @@
 // Which lines a sale pays for and a refund takes back. It is decided once, and then recorded with the money.
 /** @import { Ride } from '../record.js' */
 /** @import { Bill, Parts, Refund, Sale } from './record.js' */
+import { sumOf } from '../../../../src/shared/rules/money.js';
 import { balanceOf, standing } from './balance.js';
 import { added, areAllExtras, commonTo, firstOf, less, shareOf, totalOf } from './parts.js';
 
@@ -20,12 +21,14 @@ const paidPartsOf = ({ sales, refunds }) =>
 export const unpaidPartsOf = (ride) => less(balanceOf(ride).lines, paidPartsOf(ride.bill));
 
 /**
- * What has not been refunded of a sale.
+ * What has not been refunded of a sale. A refund whose cause was lost with a restore names none of its parts.
  * @param {Bill} bill
  * @param {Sale} sale
  */
-export const leftOf = ({ refunds }, { transactionId, parts }) =>
-  less(parts, partsIn(standing(refunds).filter(({ saleId }) => saleId === transactionId)));
+export function leftOf({ refunds }, { transactionId, amount, parts }) {
+  const own = standing(refunds).filter(({ saleId }) => saleId === transactionId);
+  return shareOf(less(parts, partsIn(own)), Math.max(0, amount - sumOf(own)));
+}
 
 /**
  * The first `amount` of what is still to be collected. Whatever the bill cannot account for is an adjustment.
@@ -83,10 +86,11 @@ export function nextRefund(ride, sales) {
   }
   if (wanted === 0) return null;
 
-  const overpaid = reason === 'LINES' && sales.findLast((sale) => totalOf(overpaidBy(ride, sale)) > 0);
-  if (overpaid) return from(overpaid, totalOf(overpaidBy(ride, overpaid)));
   /** @param {Sale} sale */
   const roomIn = (sale) => totalOf(leftOf(ride.bill, sale));
+  const overpaid = reason === 'LINES' ? sales.filter((sale) => totalOf(overpaidBy(ride, sale)) > 0) : [];
+  const last = overpaid.pop();
+  if (last) return from(last, overpaid.length > 0 ? totalOf(overpaidBy(ride, last)) : roomIn(last));
   const fareFirst = sales.toSorted((a, b) => Number(areAllExtras(a.parts)) - Number(areAllExtras(b.parts)));
   const sale = fareFirst.find((each) => roomIn(each) >= wanted) ?? fareFirst.find((each) => roomIn(each) > 0);
   return sale ? from(sale, roomIn(sale)) : null;

@@ -1,7 +1,7 @@
 // What a ride costs and what has been paid. The receipt, emails, statement, export and next payment
 // step are all read from here.
 /** @import { Ride } from '../record.js' */
-/** @import { Movement, Parts } from './record.js' */
+/** @import { Bill, Movement, Parts } from './record.js' */
 import { sumOf } from '../../../../src/shared/rules/money.js';
 import { isOpen } from '../../../../src/shared/rules/status.js';
 import { minutesOverFree } from '../waiting.js';
@@ -43,6 +43,20 @@ export const endedBeforeRestore = (ride) => {
   return ride.closedAt === null ? awaitsItsEnding(ride) : restore.hadEnded || ride.closedAt <= restore.at;
 };
 
+/** @param {Bill} bill */
+const approvalSinceRestore = ({ approved, restore }) =>
+  approved && restore && approved.at >= restore.at ? approved : null;
+
+/**
+ * It is open, but gave up its hold after the backup that was restored, and the desk has yet to say that it stands.
+ * @param {Ride} ride
+ */
+export const mayHaveEnded = (ride) =>
+  isOpen(ride.status) &&
+  ride.bill.restore?.hadEnded === true &&
+  !awaitsItsEnding(ride) &&
+  !approvalSinceRestore(ride.bill);
+
 /** @param {Pick<Ride, 'status'>} ride */
 export const feeKindOf = ({ status }) => (status === 'NO_SHOW' ? 'NO_SHOW_FEE' : 'CANCEL_FEE');
 
@@ -75,12 +89,12 @@ function linesOf(ride) {
  * @returns {Balance}
  */
 function workOut(ride) {
-  const { sales, refunds, goodwill, restore, approved } = ride.bill;
+  const { sales, refunds, goodwill } = ride.bill;
   const { claimed, lines, hasExtrasInReview } = linesOf(ride);
   const paid = sumOf(standing(sales)) - sumOf(standing(refunds));
   const given = Math.min(goodwill, totalOf(lines));
   const wanted = totalOf(lines) - given;
-  const allowed = approved && restore && approved.at >= restore.at ? approved.amount : 0;
+  const allowed = approvalSinceRestore(ride.bill)?.amount ?? 0;
   const owed = endedBeforeRestore(ride) ? Math.min(wanted, Math.max(0, paid, allowed)) : wanted;
   const refundPending = isOpen(ride.status) ? 0 : Math.max(0, paid - owed);
   const made = Math.min(given, sumOf(standing(refunds).filter(({ reason }) => reason === 'GOODWILL')));

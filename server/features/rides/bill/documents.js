@@ -92,19 +92,20 @@ export async function takeNumbers(trx, issuer, { invoices, creditNotes }) {
 }
 
 /**
- * The invoice's or credit note's number that was typed, if it is one.
+ * The invoice's or credit note's number that the typed text ends with, if any.
  * @param {string} typed
  */
 export function documentNumberIn(typed) {
-  const [, prefix, series, count] = /^(1NV|CN)(\w{4})(\d+)$/.exec(plainCode(typed)) ?? [];
+  const [, prefix, series, count] = /(1NV|CN)(\w{4})(\d+)$/.exec(plainCode(typed)) ?? [];
   return prefix ? `${prefix === 'CN' ? 'CN' : 'INV'}-${series}-${count.padStart(DIGITS, '0')}` : null;
 }
 
 /**
- * A restore winds the counts back over numbers that riders already hold, so later ones get new letters.
+ * A restore winds the counts back over numbers that riders already hold, so later ones start anew, under other letters.
  * @param {Database} trx
  */
-export const startNewSeries = (trx) => trx.updateTable('sequences').set({ series: null }).execute();
+export const startNewSeries = (trx) =>
+  trx.updateTable('sequences').set({ series: null, invoices: 0, creditNotes: 0 }).execute();
 
 /**
  * @param {Database} trx

@@ -141,7 +141,7 @@ export const withGoodwill = (ride, amount) => withBill(ride, { goodwill: ride.bi
  * @param {number} now
  */
 export function approved(ride, now) {
-  const { owed, heldBack } = balanceOf(ride);
+  const { owed, heldBack } = balanceOf(withSalesExplained(ride));
   const at = iso(Math.max(now, Date.parse(ride.bill.restore?.at ?? ride.createdAt)));
   return withBill(ride, { approved: { at, amount: owed + heldBack } });
 }

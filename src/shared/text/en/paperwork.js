@@ -28,7 +28,7 @@ export const paperwork = {
     refundPending: 'Refund on its way',
     refundPendingNote: 'The refund is made once your bank has settled the payment. We will email you then.',
     extrasInReview:
-      'Tolls or other charges for this ride are being checked. They are not in this total, and have not been charged.',
+      'Some charges for this ride are being checked. They are not in this total, and have not been charged.',
     taxId: 'Tax ID: {{taxId}}',
     licence: 'Licence: {{licence}}',
     dueOn: 'Due on {{card}}',

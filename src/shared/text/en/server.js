@@ -158,6 +158,10 @@ export const server = {
       title: 'Extras were added to your ride',
       text: 'We have charged {{amount}} for tolls, waiting or extra stops to your {{brand}} ending {{last4}}.',
     },
+    corrected: {
+      title: 'Your corrected extras',
+      text: 'We have charged {{amount}} to your {{brand}} ending {{last4}}, in place of the charge that we withdrew.',
+    },
     voided: {
       title: 'Your receipt has been corrected',
       text: 'We have withdrawn a charge of {{amount}} before it was taken. Your bank may show it for some days.',

@@ -28,7 +28,7 @@ export const paperwork = {
     refundPending: 'Reembolso en curso',
     refundPendingNote: 'El reembolso se hará cuando su banco liquide el pago. Le avisaremos por correo.',
     extrasInReview:
-      'Estamos revisando los peajes u otros cargos de este viaje. No están en este total y no se han cobrado.',
+      'Estamos revisando algunos cargos de este viaje. No están en este total y no se han cobrado.',
     taxId: 'Identificación fiscal: {{taxId}}',
     licence: 'Licencia: {{licence}}',
     dueOn: 'Pendiente en {{card}}',

@@ -265,6 +265,10 @@ export const server = {
       title: 'Se han añadido extras a su viaje',
       text: 'Hemos cobrado {{amount}} por peajes, espera o paradas adicionales a su {{brand}} terminada en {{last4}}.',
     },
+    corrected: {
+      title: 'Sus extras, corregidos',
+      text: 'Hemos cobrado {{amount}} a su {{brand}} terminada en {{last4}}, en lugar del cargo que anulamos.',
+    },
     voided: {
       title: 'Hemos corregido su recibo',
       text: 'Hemos anulado un cargo de {{amount}} antes de cobrarlo. Su banco puede seguir mostrándolo unos días.',

@@ -27,8 +27,7 @@ export const paperwork = {
     },
     refundPending: '返金手続き中',
     refundPendingNote: 'カード会社での決済が確定しだい返金し、メールでお知らせします。',
-    extrasInReview:
-      'この乗車の通行料などの料金を確認しています。合計には含まれておらず、まだ請求していません。',
+    extrasInReview: 'この乗車の一部の料金を確認しています。合計には含まれておらず、まだ請求していません。',
     taxId: '税務登録番号：{{taxId}}',
     licence: '許可番号：{{licence}}',
     dueOn: '未払い（{{card}}）',

@@ -268,6 +268,10 @@ export const server = {
       title: '追加料金が発生しました',
       text: '通行料、待機料金、立ち寄り料金として{{amount}}を{{brand}}（末尾{{last4}}）に請求しました。',
     },
+    corrected: {
+      title: '追加料金を訂正しました',
+      text: '取り消した請求に代えて、{{amount}}を{{brand}}（末尾{{last4}}）に請求しました。',
+    },
     voided: {
       title: '領収書を訂正しました',
       text: '{{amount}}の請求を確定前に取り消しました。明細には数日間表示されることがあります。',
