@@ -180,6 +180,17 @@ test("a receipt and its PDF carry the operator's own lines and numbers, and what
         operator: { ...charge.operator, taxId: 'GB 123', licence: 'PHO 456' },
         refundPending: 1500,
         extrasInReview: true,
+        refunds: [{ amount: 500, at: '2027-01-05T12:00:00.000Z', kind: 'OPERATOR', toCard: false }],
+        documents: [
+          {
+            type: 'CREDIT_NOTE',
+            number: 'CN-F1K9-000002',
+            cites: 'INV-F1K9-000007',
+            at: '2027-01-05T12:00:00.000Z',
+            amount: 500,
+            tax: 83,
+          },
+        ],
       },
     }),
   );
@@ -192,6 +203,9 @@ test("a receipt and its PDF carry the operator's own lines and numbers, and what
     /Refund on its way/,
     /-\$15\.00/,
     /are being checked/,
+    /Repaid another way/,
+    /Credit note CN-F1K9-000002/,
+    /Against INV-F1K9-000007 · Includes \$0\.83 of tax/,
     /K7QM-2XRD/,
   ]) {
     expectText(words);

@@ -116,7 +116,7 @@ async function learnt(row, { leg, miss }, call) {
 export async function refresh(context, row) {
   const { id } = row;
   const call = callsFor(context, id);
-  // Noted as a failure until it succeeds. An alert that comes meanwhile stirs it again.
+  // Noted as a failure until it succeeds. An alert that comes meanwhile marks it again.
   await updateFlight(context.db, id)
     .set({ triedAt: iso(context.now()), hasNews: false, failures: row.failures + 1 })
     .execute();

@@ -56,34 +56,34 @@ export function createWatchers() {
      */
     async watch({ rideId, userId, response, longest = Infinity }, read, isNews) {
       const [count, owner] = userId === null ? [countForViewer, rideId] : [countForRider, userId];
-      let [isStirred, isOver, isCounted] = [false, false, false];
+      let [hasNews, isOver, isCounted] = [false, false, false];
       let resume = () => {};
-      function stir() {
-        isStirred = true;
+      function wake() {
+        hasNews = true;
         resume();
       }
       function end() {
         isOver = true;
-        stir();
+        wake();
       }
       const timer = setTimeout(end, Math.min(longest, LONGEST_WAIT));
       response.on('close', end);
       // Listed before the first read, so that a change that commits meanwhile is not missed.
       const watchers = byRide.get(rideId) ?? new Set();
-      byRide.set(rideId, watchers.add(stir));
+      byRide.set(rideId, watchers.add(wake));
       try {
         for (;;) {
-          isStirred = false;
+          hasNews = false;
           const reading = await read();
           if (isOver || closed || response.destroyed || isNews(reading)) return reading;
           if (!isCounted) count(owner, 1);
           isCounted = true;
-          if (!isStirred) await new Promise((resolve) => (resume = () => resolve(undefined)));
+          if (!hasNews) await new Promise((resolve) => (resume = () => resolve(undefined)));
         }
       } finally {
         clearTimeout(timer);
         response.off('close', end);
-        watchers.delete(stir);
+        watchers.delete(wake);
         if (watchers.size === 0) byRide.delete(rideId);
         if (isCounted) count(owner, -1);
       }

@@ -171,6 +171,29 @@ test("the desk's figure counts even if dispatch had got there first", () => {
   assert.equal(lineOf(paper, 'TOLL'), 694);
 });
 
+test('a ride refunded whole as goodwill owes nothing more when its toll is then withdrawn', () => {
+  const paper = paperRide();
+  paper.dispatch({ status: 'COMPLETED', sequence: 1 });
+  paper.dispatch(extra('TOLL', 2000, 2));
+  paper.finish();
+  assert.ok(paper.act('refund', { for: 'GOODWILL', amount: typed(fare.total + 2000) }));
+  paper.dispatch(extra('TOLL', 0, 3));
+  paper.finish();
+  assertAtRest(paper, 0);
+});
+
+test('approving a higher claim charges none of what was refunded', () => {
+  const paper = paperRide();
+  paper.dispatch({ status: 'COMPLETED', sequence: 1 });
+  paper.dispatch(extra('TOLL', 2000, 2));
+  paper.finish();
+  assert.ok(paper.act('refund', { for: 'TOLL', amount: '20' }));
+  paper.dispatch(extra('TOLL', 2500, 3));
+  assert.ok(paper.act('approve-extras'));
+  paper.finish();
+  assertAtRest(paper, fare.total + 500);
+});
+
 test('whatever the desk does, it ends paid as billed, and nothing that was given back is charged again', () => {
   const amount = fc.integer({ min: 0, max: 16_000 });
   const kind = fc.constantFrom('TOLL', 'STOP');
