@@ -58,19 +58,19 @@ export function createWatchers() {
       const [count, owner] = userId === null ? [countForViewer, rideId] : [countForRider, userId];
       let [hasNews, isOver, isCounted] = [false, false, false];
       let resume = () => {};
-      function wake() {
+      function readAgain() {
         hasNews = true;
         resume();
       }
       function end() {
         isOver = true;
-        wake();
+        readAgain();
       }
       const timer = setTimeout(end, Math.min(longest, LONGEST_WAIT));
       response.on('close', end);
       // Listed before the first read, so that a change that commits meanwhile is not missed.
       const watchers = byRide.get(rideId) ?? new Set();
-      byRide.set(rideId, watchers.add(wake));
+      byRide.set(rideId, watchers.add(readAgain));
       try {
         for (;;) {
           hasNews = false;
@@ -83,7 +83,7 @@ export function createWatchers() {
       } finally {
         clearTimeout(timer);
         response.off('close', end);
-        watchers.delete(wake);
+        watchers.delete(readAgain);
         if (watchers.size === 0) byRide.delete(rideId);
         if (isCounted) count(owner, -1);
       }
