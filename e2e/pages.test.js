@@ -149,6 +149,7 @@ for (const width of [1280, 320]) {
 
       await follow(rides.asked.reference);
       await follow('Refund');
+      await page.getByLabel('What it is for').selectOption('GOODWILL');
       await type('Amount (USD)', '2000');
       await type('Reason', 'The car was late');
       await press('Review');
