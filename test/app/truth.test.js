@@ -77,8 +77,8 @@ describe('a failed payment', () => {
 
 test('refunds are lines of the receipt and its PDF', async () => {
   const refunds = [
-    { amount: 500, at: NOW, kind: 'CORRECTION' },
-    { amount: 2000, at: NOW, kind: 'OPERATOR' },
+    { amount: 500, at: NOW, kind: 'CORRECTION', toCard: true },
+    { amount: 2000, at: NOW, kind: 'OPERATOR', toCard: true },
   ];
   await openWith(aFinishedRide({ charge: { ...aFinishedRide().charge, refunds } }));
   await tap('Share PDF');
