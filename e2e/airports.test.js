@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe } from 'node:test';
 import { MINUTE } from '../src/shared/rules/limits.js';
+import { instantsAt } from '../src/shared/rules/localTime.js';
 import { ok } from '../test/support/clients.js';
 import { HEATHROW, SAVOY } from '../test/support/places.js';
 import { upcoming } from './support/expected.js';
@@ -164,6 +165,48 @@ describe('airport pickups', () => {
   );
 
   check(
+    'on a small phone, the time is in view, and the rider chooses between two legs',
+    async ({ signInAs }) => {
+      const rider = await londonRider(stack);
+      const day = tomorrowInLondon(stack);
+      const lands = (time) => instantsAt(`${day}T${time}`, 'Europe/London')[0];
+      for (const [time, terminal] of [
+        ['09:20', '5'],
+        ['23:40', '3'],
+      ])
+        await ok(
+          stack.sandbox('POST', '/flights', {
+            ident: 'BA9002',
+            destination: 'LHR',
+            terminal,
+            scheduledIn: lands(time),
+          }),
+        );
+      const phone = await signInAs(rider, inLondon);
+      await phone.page.setViewportSize({ width: 320, height: 568 });
+      await phone.tap(/^Drop-off:/);
+      await phone.search('Heathrow Terminal 5');
+      await phone.tap('Heathrow Terminal 5 (LHR)');
+      await phone.tap('Swap pickup and drop-off');
+      await phone.tap('Schedule', 'radio');
+      await phone.page.waitForFunction(() => {
+        const field = document.querySelector('input[type=time]');
+        const { x, y, width, height } = field?.getBoundingClientRect() ?? {};
+        return field && document.elementFromPoint(x + width / 2, y + height - 1) === field;
+      });
+      await pickDay(phone, day);
+      await phone.type('Flight number', 'BA9002');
+      await phone.tap('23:40', 'radio');
+      await phone.tap('Confirm time');
+      await phone.tap(/^Book for /);
+      await phone.tap('Confirm');
+      await phone.isOn('Requested');
+      const [{ flight, meeting }] = await upcoming(rider);
+      assert.deepEqual([flight.arrivalAt, meeting.terminal], [lands('23:40'), 'Terminal 3']);
+    },
+  );
+
+  check(
     'an outage and another airport are said plainly, and the ride is still booked',
     async ({ signInAs }) => {
       const rider = await londonRider(stack);
@@ -183,6 +226,7 @@ describe('airport pickups', () => {
       await phone.type('Time', '13:00');
       await phone.tap('Confirm time');
       await phone.tap(/^Book for /);
+      await phone.sees(/^EK15 lands at LGW, not LHR. We are not following/);
       await phone.tap('Confirm');
       await phone.isOn('Requested');
       const [{ pickupLocal, flightNumber, flight }] = await upcoming(rider);

@@ -31,6 +31,7 @@ const OPERATIONS = /** @type {const} */ ([
   'flights',
   'schedules',
   'operators',
+  'airports',
   'alerts',
   'callback',
 ]);

@@ -20,10 +20,14 @@ import { DAILY_NUMBERS, dailyFlights, DAY, MINUTE } from './timetable.js';
  * @property {string | null} [terminal]
  * @property {string[]} [codeshares]
  * @property {string} [scheduledOut]
+ * @property {boolean} [gateTimes] False leaves out `estimated_in` and `actual_in`.
+ * @property {Record<string, unknown>} [fields]
+ * @property {boolean} [replacement] Makes or changes a second record of the flight, under another id.
  */
 
 const TRACKED_AHEAD = 3 * DAY;
 const USUAL_ORIGIN = 'CDG';
+const REPLACEMENT = '-airline-0002';
 const USUAL_LENGTH = 120 * MINUTE;
 
 export const FLIGHT_ID = /^(\w+)-(\d{1,11})-[a-z]+-\w+$/;
@@ -61,11 +65,13 @@ export function openFlights({ store }) {
       if (!wanted.some((flight) => replaces(flight, daily))) yield daily;
   }
 
-  /** @type {(number: string, destination: string, time: number) => Flight | undefined} */
-  function nearest(number, destination, time) {
+  /** @type {(number: string, destination: string, time: number, isReplacement: boolean) => Flight | undefined} */
+  function nearest(number, destination, time, isReplacement) {
     const flights = [...landing((numbers) => numbers.includes(number), time - DAY / 2, time + DAY / 2)];
     // Those that were given come first, so a change finds the flight that an earlier call made.
-    return flights.find((flight) => flight.destination === destination);
+    return flights.find(
+      (flight) => flight.destination === destination && idOf(flight).endsWith(REPLACEMENT) === isReplacement,
+    );
   }
 
   return {
@@ -99,10 +105,11 @@ export function openFlights({ store }) {
     ],
 
     /** @param {News} news */
-    addOrChange({ ident, destination, cancelled = false, diverted = false, ...news }) {
+    addOrChange({ ident, destination, cancelled = false, diverted = false, replacement = false, ...news }) {
       const number = spellingsOf(ident).iata;
       const scheduledIn = Date.parse(news.scheduledIn);
-      const known = nearest(number, destination, scheduledIn);
+      const own = nearest(number, destination, scheduledIn, replacement);
+      const known = own ?? nearest(number, destination, scheduledIn, false);
       const length = known ? known.scheduledIn - known.scheduledOut : USUAL_LENGTH;
       const flight = {
         ident: known?.ident ?? number,
@@ -115,8 +122,13 @@ export function openFlights({ store }) {
         estimatedIn: Date.parse(news.estimatedIn ?? news.scheduledIn),
         cancelled,
         diverted,
+        fields: { ...(news.gateTimes === false && { estimated_in: null, actual_in: null }), ...news.fields },
       };
-      const id = idOf(known ?? flight);
+      const id = own
+        ? idOf(own)
+        : replacement
+          ? idOf(flight).replace(/-schedule-.*/, REPLACEMENT)
+          : idOf(flight);
       return given.set(id, { ...flight, id });
     },
   };

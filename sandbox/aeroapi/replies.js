@@ -75,6 +75,7 @@ export function toEntry(flight, now) {
     scheduled_in: toTime(scheduledIn),
     estimated_in: toTime(estimatedIn),
     actual_in: hasLanded ? toTime(estimatedIn) : null,
+    ...flight.fields,
   };
 }
 

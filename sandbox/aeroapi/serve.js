@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { CREDENTIALS } from '../credentials.js';
 import { openAlerts } from './alerts.js';
-import { DESIGNATOR, operatorOf, spellingsOf } from './codes.js';
+import { airportOf, DESIGNATOR, iataAirport, operatorOf, spellingsOf } from './codes.js';
 import { openFlights } from './flights.js';
 import { FLIGHTS_QUERY, lookupsOf, SCHEDULES_QUERY } from './lookups.js';
 import { refusal, toEntry } from './replies.js';
@@ -35,20 +35,26 @@ const NEWS = {
     estimatedIn: { ...TIME, nullable: true },
     cancelled: { type: 'boolean' },
     diverted: { type: 'boolean' },
+    gateTimes: { type: 'boolean' },
+    replacement: { type: 'boolean' },
+    fields: { type: 'object' },
   },
 };
 
 const ENDPOINT = { type: 'object', required: ['url'], properties: { url: ADDRESS } };
+
+const EVENTS = 'arrival cancelled departure diverted filed out off on in hold_start hold_end'.split(' ');
 
 const ALERT = {
   type: 'object',
   required: ['ident', 'events'],
   properties: {
     ident: NUMBER,
+    destination: { type: ['string', 'null'], pattern: '^[A-Z]{3,4}$' },
     start: DATE,
     end: DATE,
     target_url: { ...ADDRESS, nullable: true },
-    events: { type: 'object', additionalProperties: { type: 'boolean' } },
+    events: { type: 'object', required: EVENTS, additionalProperties: { type: 'boolean' } },
   },
 };
 
@@ -115,6 +121,17 @@ export function serveAeroApi(app, context) {
         ({ params }, reply) =>
           operatorOf(Object(params).code) ?? refusal(reply, 404, 'No such operator exists'),
       ),
+    );
+    api.get(
+      '/airports/:code',
+      guard('airports', ({ params }, reply) => {
+        const airport = airportOf(iataAirport(Object(params).code));
+        return airport.timezone ? airport : refusal(reply, 404, 'No such airport exists');
+      }),
+    );
+    api.get(
+      '/alerts/endpoint',
+      guard('alerts', () => ({ url: alerts.endpoint() ?? null })),
     );
     api.put(
       '/alerts/endpoint',

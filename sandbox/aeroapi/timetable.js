@@ -14,6 +14,7 @@ import { zoneOf } from './codes.js';
  * @property {number} estimatedIn
  * @property {boolean} cancelled
  * @property {boolean} diverted
+ * @property {Record<string, unknown>} [fields] Of AeroAPI's own, given in place of those that are worked out.
  * @property {string} [id] Kept by a flight that was added or changed, whatever becomes of its times.
  *
  * @typedef {{ codeshares?: string[], minutesLate?: number, cancelled?: boolean, diverted?: boolean }} Habits

@@ -28,7 +28,7 @@ import { Problem } from './problem.js';
  * @property {{ token: string }} unvault
  * @property {{ userId: string }} erase
  *
- * @typedef {'ending' | 'card' | 'expiry' | 'moved' | 'flightMoved' | 'flightLost' | 'terminal'} CommonTopic
+ * @typedef {'ending' | 'card' | 'expiry' | 'moved' | 'flightMoved' | 'flightLost' | 'flightBack' | 'terminal'} CommonTopic
  * @typedef {CommonTopic | 'booked' | 'edited' | 'cancelled' | 'receipt' | 'refund' | 'voided' | 'waived'} MailTopic
  * @typedef {CommonTopic | 'confirmed' | 'assigned' | 'unassigned' | 'enRoute' | 'arrived' | 'waiting' | 'completed' | 'message'} PushTopic
  * @typedef {{ transactionId: string, amount: number }} Movement

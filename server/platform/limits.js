@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { hash } from 'node:crypto';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { DAY, HOUR, LIMITS, MINUTE, SECOND } from '../../src/shared/rules/limits.js';
+import { awaitCallTime } from './callRate.js';
 import { batched } from './database/batched.js';
 import { epochMs } from './database/epochMs.js';
 import { Problem } from './problem.js';
@@ -206,6 +207,9 @@ export function createLimits(db, now, secret) {
      */
     allowsCallTo: async (service, cap) =>
       (await count(owner, { key: service, cost: 1, per: DAY })).used < cap,
+
+    /** @type {(service: string, perSecond: number) => Promise<boolean>} */
+    awaitCallTime: (service, perSecond) => awaitCallTime(db, service, perSecond),
 
     sweep: () =>
       db

@@ -46,7 +46,7 @@ export const connectServices = (settings, { http, limits, log, health: { watched
     ? watched('fcm', createFcm(settings.fcm, http), ['send'], ({ is }) => is === 'later')
     : null,
   aeroApi: settings.aeroApi
-    ? watched('aeroapi', createAeroApi(settings.aeroApi, http), ['withId', 'departing', 'timetabled'])
+    ? watched('aeroapi', createAeroApi(settings.aeroApi, http, limits), ['withId', 'departing', 'timetabled'])
     : null,
   roads: watched('routes', createRoads(settings.routes, http, limits), ['between']),
   geocoder: watched('opencage', createGeocoder(settings.opencage, http, limits), ['search', 'placeAt']),

@@ -53,12 +53,16 @@ const withAddedFields = (ride) => ({
 });
 
 /**
- * Likewise for 0.3.0's. What a payment was for is not known until then.
+ * Likewise for 0.3.0's. What a payment was for, a flight's id and who named a terminal are not known until then.
  * @param {Reservation} ride
  * @returns {Reservation}
  */
-const withBillFields = (ride) => ({
+const withLaterFields = (ride) => ({
   ...ride,
+  chosenPickup: null,
+  movedBy: ride.movedFrom === null ? null : ride.flight ? 'FLIGHT' : 'DISPATCH',
+  flight: ride.flight && { ...ride.flight, id: '', isCurrent: true },
+  meeting: ride.meeting && { ...ride.meeting, terminalFrom: null },
   closedAt: isOpen(ride.status) ? null : (ride.timeline[ride.status] ?? ride.updatedAt),
   charge: {
     ...ride.charge,
@@ -92,6 +96,6 @@ export const MIGRATIONS = {
   },
   3(stored) {
     const { rides = {} } = /** @type {Partial<Saved>} */ (stored);
-    return /** @type {PersistedState} */ ({ ...stored, rides: upgradedRides(rides, withBillFields) });
+    return /** @type {PersistedState} */ ({ ...stored, rides: upgradedRides(rides, withLaterFields) });
   },
 };

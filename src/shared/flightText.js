@@ -1,7 +1,8 @@
 /** @import { Locale } from './text/locale.js' */
 /** @import { Flight, Reservation } from './rules/types.js' */
-import { disruptionOf, rideDisruption } from './flights.js';
-import { MINUTE } from './rules/limits.js';
+import { rideDisruption } from './flights.js';
+import { disruptionOf } from './rules/flights.js';
+import { HOUR, MINUTE } from './rules/limits.js';
 import { dayAt } from './rules/localTime.js';
 import { formatInstant, localTime, timeBeside } from './text/format.js';
 
@@ -45,23 +46,59 @@ export function arrivalText(locale, flight, timezone, pickupAt) {
     : formatInstant(locale, arrivalAt, timezone, 'dayAndClock');
   const delay = Math.round((Date.parse(arrivalAt) - Date.parse(scheduledAt)) / MINUTE);
   const minutes = Math.abs(delay);
+  const span =
+    minutes < 2 * 60
+      ? t('flight.minutes', { minutes })
+      : t('flight.hours', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
   return inOneLine([
     t(state === 'LANDED' ? 'flight.landed' : 'flight.lands', { time }),
-    minutes >= ON_TIME_MINUTES && t(delay > 0 ? 'flight.late' : 'flight.early', { minutes }),
+    minutes >= ON_TIME_MINUTES && t(delay > 0 ? 'flight.late' : 'flight.early', { span }),
   ]);
 }
 
 /**
- * When a flight leaves, if that is not the day on which it lands: a ticket leads with that other date.
+ * "08:50, was due Mon 22:50": what tells a leg from another of the same number.
  * @param {Locale} locale
  * @param {Flight} flight
  * @param {string} timezone The airport's.
  */
-export function overnightText(locale, { departsAt, arrivalAt, origin }, timezone) {
-  const originZone = origin.timezone ?? timezone;
-  if (!departsAt || dayAt(departsAt, originZone) === dayAt(arrivalAt, timezone)) return null;
-  return locale.t('flight.leaves', { time: localTime(locale, departsAt, originZone) });
+export function legText(locale, flight, timezone) {
+  const { t } = locale;
+  const { arrivalAt, scheduledAt } = flight;
+  const disruption = disruptionOf(flight);
+  const time = formatInstant(locale, arrivalAt, timezone, 'clock');
+  if (disruption) return inOneLine([time, t(`flight.states.${disruption}`)]);
+  const isLate = Date.parse(arrivalAt) - Date.parse(scheduledAt) >= HOUR;
+  return isLate
+    ? t('flight.wasDue', { time, due: timeBeside(locale, scheduledAt, timezone, arrivalAt) })
+    : time;
 }
+
+/**
+ * When a flight leaves, if that is not the day on which it lands: a ticket leads with that other date.
+ * Without the zone that it leaves from, that cannot be told, and the rider is asked to look.
+ * @param {Locale} locale
+ * @param {Flight} flight
+ * @param {string} timezone The airport's.
+ */
+export function overnightText(locale, { departsAt, scheduledAt, arrivalAt, origin }, timezone) {
+  if (!departsAt) return null;
+  if (!origin.timezone) {
+    const hours = Math.round((Date.parse(scheduledAt) - Date.parse(departsAt)) / HOUR);
+    return locale.t('flight.leavesBefore', { hours: Math.max(1, hours) });
+  }
+  if (dayAt(departsAt, origin.timezone) === dayAt(arrivalAt, timezone)) return null;
+  return locale.t('flight.leaves', { time: localTime(locale, departsAt, origin.timezone) });
+}
+
+/**
+ * Why a flight could not set the pickup's time.
+ * @param {Locale} locale
+ * @param {string} number
+ * @param {import('./types.js').FlightTrouble} trouble
+ */
+export const troubleText = ({ t }, number, { reason, ...airports }) =>
+  t(`flight.troubles.${reason}`, { number, ...airports });
 
 /**
  * That a ride still awaited has lost its flight, if so.

@@ -1,28 +1,18 @@
 /** @import { Flight, Reservation } from './rules/types.js' */
-/** @import { Landing } from './types.js' */
+import { disruptionOf } from './rules/flights.js';
 import { LIMITS, MINUTE } from './rules/limits.js';
 import { isBeforeBoarding } from './rules/status.js';
 import { MIN_LEAD } from './rules/trip.js';
 
 export const MINUTES_AFTER_LANDING = [15, 30, 45, 60, 90, 120];
 
-/** Enough for passport control and bags at most airports. */
-export const USUAL_MINUTES_AFTER_LANDING = 45;
-
 /** Left for the rider to confirm in, before the time becomes too soon. */
 const TIME_TO_CONFIRM = 5 * MINUTE;
 const STEP_MINUTES = 5;
 
-/** @param {Flight} flight */
-export const disruptionOf = ({ state }) => (state === 'CANCELLED' || state === 'DIVERTED' ? state : null);
-
 /** @param {Reservation} ride */
 export const rideDisruption = ({ flight, status }) =>
-  flight && isBeforeBoarding(status) ? disruptionOf(flight) : null;
-
-/** @param {Landing} landing */
-export const pickupAfter = ({ arrivalAt, minutesAfterLanding }) =>
-  new Date(Date.parse(arrivalAt) + minutesAfterLanding * MINUTE).toISOString();
+  isBeforeBoarding(status) ? disruptionOf(flight) : null;
 
 /**
  * The fewest minutes after this flight for which a pickup can still be booked.

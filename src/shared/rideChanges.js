@@ -2,14 +2,14 @@
 /** @import { RideDetails } from './types.js' */
 import { needsAnotherCard } from './rides.js';
 
-/** @typedef {Partial<RideDetails & Pick<Reservation, 'quoteId' | 'paymentMethodId'> & { minutesAfterLanding: number }>} RideChanges */
+/** @typedef {Partial<RideDetails & Pick<Reservation, 'quoteId' | 'paymentMethodId'> & { flightId: string, minutesAfterLanding: number }>} RideChanges */
 
 /**
- * The minutes after landing are left out. A ride lacks them while its flight cannot be found, and
+ * The leg and the minutes after landing are left out. A ride lacks them while its flight cannot be found, and
  * they change only with the time, which is compared.
  * @param {RideChanges} changes
  */
-const fieldsOf = ({ minutesAfterLanding, ...changes }) =>
+const fieldsOf = ({ flightId, minutesAfterLanding, ...changes }) =>
   /** @type {(keyof typeof changes)[]} */ (Object.keys(changes));
 
 /**

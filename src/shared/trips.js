@@ -1,6 +1,6 @@
 /** @import { ClassCode, MarketFacts, Place, Point, Reservation } from './rules/types.js' */
-/** @import { ChosenPlace, Landing, Stop, Trip } from './types.js' */
-import { airportAt } from './rules/airports.js';
+/** @import { ChosenPlace, FlightTrouble, Landing, Stop, Trip } from './types.js' */
+import { airportAt, meetingPlace } from './rules/airports.js';
 import { flightField } from './rules/inputs.js';
 import { instantsAt, timezoneNamed, wallClockAt } from './rules/localTime.js';
 import { marketAt } from './rules/markets.js';
@@ -10,17 +10,27 @@ import { distanceKm, distanceProblem, pickupTimeProblem } from './rules/trip.js'
  * A trip as far as the rider has chosen it.
  *
  * @typedef {object} Draft
- * @property {ChosenPlace | null} pickup
+ * @property {ChosenPlace | null} pickup As the rider gave it, which is what a price is asked for.
  * @property {ChosenPlace | null} dropoff
- * @property {{ instant: string, timezone: string, unclear?: boolean, landing?: Landing | null } | null} when Null for a ride now.
- *   `unclear` marks a time that the pickup's clocks skip or repeat, which the rider must choose again.
- *   `landing` is the flight that set the time; read it with `landingOf`.
+ * @property {When | null} when Null for a ride now.
  * @property {ClassCode} classCode
- * @property {{ typed: string, pickup: Point } | null} flight Its number, and the pickup that it was given for.
+ * @property {Place} [flightPickup] The flight's terminal, to be shown in the pickup's place. It is worked out, and never chosen.
+ *
+ * @typedef {object} When A time and the flight that it is for are one value, so that neither outlasts the other.
+ * @property {string} instant
+ * @property {string} timezone
+ * @property {boolean} [unclear] The pickup's clocks skip or repeat this time, so the rider must choose again.
+ * @property {ChosenFlight | null} [flight]
+ *
+ * @typedef {object} ChosenFlight
+ * @property {string} typed Its number.
+ * @property {Point} pickup The one that it was given for.
+ * @property {Landing | null} landing The leg that set the time, with its terminal.
+ * @property {FlightTrouble | null} trouble Why none did.
  */
 
 /** @type {Draft} */
-export const BLANK_DRAFT = { pickup: null, dropoff: null, when: null, classCode: 'SEDAN', flight: null };
+export const BLANK_DRAFT = { pickup: null, dropoff: null, when: null, classCode: 'SEDAN' };
 
 /** @param {ChosenPlace | null} place */
 export const timezoneOf = (place) => (place?.timezone ? timezoneNamed(place.timezone) : null);
@@ -42,19 +52,22 @@ export function withLocalTime(draft) {
 }
 
 /**
- * A flight lands at one airport, so it goes when the pickup leaves that airport. Where the phone knows
+ * A flight lands at one airport, so it counts only while the pickup is there. Where the phone knows
  * of no airport, any move counts as leaving.
  * @param {MarketFacts[]} markets
  * @param {Draft} draft
  * @returns {Draft}
  */
 export function withFlightInPlace(markets, draft) {
-  const { flight, pickup } = draft;
-  if (!flight) return draft;
+  const { when, pickup } = draft;
+  if (!when?.flight) return draft;
+  const { flight } = when;
   const airport = airportAt(markets, flight.pickup);
   const stays =
     pickup && (airport ? airportAt(markets, pickup) === airport : distanceKm(pickup, flight.pickup) === 0);
-  return stays ? draft : { ...draft, flight: null };
+  if (!stays) return { ...draft, when: { ...when, flight: null } };
+  const place = airport && meetingPlace(airport, pickup, flight.landing?.terminal ?? null).pickup;
+  return place && place !== pickup ? { ...draft, flightPickup: place } : draft;
 }
 
 /**
@@ -67,10 +80,20 @@ export function flightNumberOf(typed) {
 }
 
 /**
- * The flight that the pickup is to follow. Its time outlasts a flight that went with the pickup.
+ * What a booking or an edit sends of its flight.
  * @param {Draft} draft
+ * @returns {{ flightNumber: string | null, flightId?: string, minutesAfterLanding?: number }}
  */
-export const landingOf = ({ flight, when }) => (flight && when?.landing) ?? null;
+export function flightFieldsOf({ when }) {
+  const { typed, landing } = when?.flight ?? {};
+  return {
+    flightNumber: flightNumberOf(typed) ?? null,
+    ...(landing && { flightId: landing.id || undefined, minutesAfterLanding: landing.minutesAfterLanding }),
+  };
+}
+
+/** @param {Reservation} ride */
+export const ownPickupOf = ({ chosenPickup, pickup }) => chosenPickup ?? pickup;
 
 /**
  * The way back. A drop-off need not have a zone, as a pickup must, so it may take its market's.
@@ -97,22 +120,12 @@ export const tripOf = ({ pickup, dropoff, when }) =>
  * @param {Reservation} ride
  * @returns {Draft}
  */
-export const draftOf = ({
-  pickup,
-  dropoff,
-  classCode,
-  type,
-  pickupAt,
-  pickupTimezone,
-  flightNumber,
-  flight,
-}) => ({
-  pickup,
-  dropoff,
-  classCode,
-  flight: flightNumber ? { typed: flightNumber, pickup } : null,
-  when: type === 'ON_DEMAND' ? null : { instant: pickupAt, timezone: pickupTimezone, landing: flight },
-});
+export function draftOf(ride) {
+  const { dropoff, classCode, type, pickupAt: instant, pickupTimezone: timezone, flightNumber } = ride;
+  const pickup = ownPickupOf(ride);
+  const flight = flightNumber ? { typed: flightNumber, pickup, landing: ride.flight, trouble: null } : null;
+  return { pickup, dropoff, classCode, when: type === 'ON_DEMAND' ? null : { instant, timezone, flight } };
+}
 
 /**
  * What the app can refuse without asking the API.

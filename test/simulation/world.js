@@ -56,6 +56,8 @@ export async function startWorld({ seed, breakRecovery }) {
       BRAINTREE_TIMEOUT_MS: String(GATEWAY_TIMEOUT_MS),
       CLOCK_OFFSET_MS: String(offsetMs),
       DESK_STAFF: STAFF.join(),
+      // Days pass in minutes.
+      AEROAPI_PER_SECOND: '1000',
       MORTAL: '1',
       BREAK_RECOVERY: breakRecovery ? '1' : '',
     });

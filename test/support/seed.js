@@ -1,4 +1,5 @@
 import { v7 as newId } from 'uuid';
+import { NO_FLIGHT } from '../../server/features/booking/flightChoice.js';
 import { keptOf } from '../../server/features/markets/coverage.js';
 import { loadMarkets } from '../../server/features/markets/load.js';
 import { fareFor } from '../../server/features/quotes/pricing.js';
@@ -54,7 +55,10 @@ export function bookedRide({ userId = newId(), bookedAt, pickupAt = null, variet
     placedAt: new Date(bookedAt).toISOString(),
     expiresAt: new Date(bookedAt + 8 * 24 * HOUR).toISOString(),
   };
-  const plan = { meeting: null, freeWaitingMinutes: FREE_WAITING_MINUTES, flightId: null, followed: null };
+  const plan = {
+    where: { pickup: trip.pickup, chosenPickup: null, meeting: null },
+    arrival: { freeWaitingMinutes: FREE_WAITING_MINUTES, ...NO_FLIGHT },
+  };
   const [customer, booker] = [
     { name: null, billingDetails: null },
     { name: null, phone: null },

@@ -48,9 +48,13 @@ const readBooking = batched((db, wanted) =>
 /**
  * @param {Context} context
  * @param {Payer} payer
- * @param {{ quoteId: string, paymentMethodId: string, details: RideDetails, minutesAfterLanding?: number | null }} booking
+ * @param {{ quoteId: string, paymentMethodId: string, details: RideDetails } & import('./flightChoice.js').FlightWish} booking
  */
-export const bookRide = (context, payer, { quoteId, paymentMethodId, details: given, minutesAfterLanding }) =>
+export const bookRide = (
+  context,
+  payer,
+  { quoteId, paymentMethodId, details: given, flightId, minutesAfterLanding },
+) =>
   inTurn(context, async () => {
     const { db, now } = context;
     const { userId } = payer;
@@ -71,6 +75,7 @@ export const bookRide = (context, payer, { quoteId, paymentMethodId, details: gi
       pickupTimezone,
       flightNumber: details.flightNumber,
       userId,
+      flightId,
       minutesAfterLanding,
     });
 

@@ -20,16 +20,17 @@ import { metAt } from '../rides/itinerary.js';
 import { requoted } from '../rides/lifecycle.js';
 import { held, withCard, withFreshTries } from '../rides/payment.js';
 import { holdCovers } from '../rides/plan.js';
-import { withArrival } from '../rides/schedule.js';
+import { rescheduled, withArrival } from '../rides/schedule.js';
 import { tokenFor } from '../rides/share.js';
 import { findRideRow, withRides } from '../rides/store.js';
 import { reservationOf } from '../rides/view.js';
 import { checkedDetails } from './details.js';
+import { withNumberFromId } from './flightChoice.js';
 import { editedMeetingPlan } from './meetingPlan.js';
 
 /**
- * @typedef {{ quoteId?: string, paymentMethodId?: string, minutesAfterLanding?: number | null } & Partial<RideDetails>} Changes
- * @typedef {{ quote?: StoredQuote, card: Card, details: RideDetails, plan: import('../rides/meeting.js').MeetingPlan | null }} Edit
+ * @typedef {{ quoteId?: string, paymentMethodId?: string } & import('./flightChoice.js').FlightWish & Partial<RideDetails>} Changes
+ * @typedef {{ quote?: StoredQuote, card: Card, details: RideDetails, plan: import('./meetingPlan.js').Replan | null }} Edit
  */
 
 /** @param {Ride} ride */
@@ -40,7 +41,7 @@ const stale = (ride) => new Problem('VERSION_STALE', { reservation: reservationO
  * @param {Ride} other
  */
 const haveSameChoices = (one, other) =>
-  one.quoteId === other.quoteId &&
+  one.schedule.replans === other.schedule.replans &&
   one.schedule.toldPickupAt === other.schedule.toldPickupAt &&
   one.itinerary.meeting?.terminal === other.itinerary.meeting?.terminal &&
   one.payment.methodId === other.payment.methodId &&
@@ -55,19 +56,16 @@ const haveSameChoices = (one, other) =>
 function edited(ride, { quote, card, details, plan }, now) {
   if (awaitsItsEnding(ride)) throw new Problem('CARD_LOCKED');
   const paid = withCard(ride, card);
-  if (!quote && haveSameDetails(ride.details, details)) {
+  if (!plan && haveSameDetails(ride.details, details)) {
     if (!canChangeCard({ status: ride.status, charge: chargeOf(ride) })) throw new Problem('CARD_LOCKED');
     return paid;
   }
   refuseIf(editProblem(termsOf(ride), now) ?? partyProblem((quote ?? ride).classCode, details));
-  const planned = {
-    ...(quote ? requoted(paid, quote, now) : paid),
-    details: { ...ride.details, ...details },
-    shareToken: tokenFor(details, ride),
-  };
-  if (!plan) return planned;
-  const { meeting, ...arrival } = plan;
-  return withArrival(metAt(planned, meeting), arrival);
+  const detailed = { ...paid, details: { ...ride.details, ...details }, shareToken: tokenFor(details, ride) };
+  if (!plan) return detailed;
+  const timed = withArrival(rescheduled(detailed, plan, now), plan.arrival);
+  const planned = plan.where ? metAt(timed, plan.where) : timed;
+  return quote ? requoted(planned, quote) : planned;
 }
 
 /**
@@ -95,22 +93,21 @@ function needsNewHold(before, after, changes) {
  */
 async function readEdit(context, ride, changes) {
   const { db, markets, now } = context;
-  const { userId, schedule } = ride;
+  const { userId } = ride;
   const { pickup } = ride.itinerary;
-  const { quoteId = ride.quoteId, paymentMethodId = ride.payment.methodId, minutesAfterLanding } = changes;
+  const {
+    quoteId = ride.quoteId,
+    paymentMethodId = ride.payment.methodId,
+    flightId,
+    minutesAfterLanding,
+  } = changes;
   const card = await riderCard(db, userId, paymentMethodId, 'paymentMethodId');
   const quote =
     quoteId === ride.quoteId ? undefined : checkQuote(ownedBy(await findQuote(db, quoteId), userId), now());
-  const trip = quote?.trip ?? {
-    pickup,
-    pickupAt: ride.type === 'ON_DEMAND' ? null : schedule.pickupAt,
-    pickupTimezone: schedule.timezone,
-  };
-  const details = checkedDetails(markets, detailsOf(ride.details, changes), trip.pickup, {
-    ...ride.details,
-    pickup,
-  });
-  const plan = await editedMeetingPlan(context, ride, { ...trip, ...details, userId, minutesAfterLanding });
+  const given = detailsOf(ride.details, withNumberFromId(changes, ride.schedule.followed?.flight.id));
+  const details = checkedDetails(markets, given, quote?.trip.pickup ?? pickup, { ...ride.details, pickup });
+  const { flightNumber } = details;
+  const plan = await editedMeetingPlan(context, ride, { flightNumber, flightId, minutesAfterLanding }, quote);
   return { card, quote, details, plan };
 }
 

@@ -16,6 +16,7 @@ import { reservationOf } from '../rides/view.js';
 import { bookRide, withdrawQuote } from './book.js';
 import { cancelRide } from './cancel.js';
 import { editRide } from './edit.js';
+import { withNumberFromId } from './flightChoice.js';
 import { removeCard } from './removeCard.js';
 
 const QUOTED_FIELDS = ['pickup', 'dropoff', 'pickupAt', 'classCode'];
@@ -26,7 +27,7 @@ const QUOTED_FIELDS = ['pickup', 'dropoff', 'pickupAt', 'classCode'];
  */
 function refuseUnquotedChange(edit) {
   if (!isObject(edit) || edit.quoteId !== undefined) return edit;
-  const movesPickup = edit.minutesAfterLanding != null && edit.flightNumber === undefined;
+  const movesPickup = edit.minutesAfterLanding != null && edit.flightNumber === undefined && !edit.flightId;
   const field = movesPickup ? 'minutesAfterLanding' : QUOTED_FIELDS.find((name) => name in edit);
   if (field) throw new Problem('QUOTE_NEEDED', { field });
   return edit;
@@ -35,6 +36,7 @@ function refuseUnquotedChange(edit) {
 const optionalFields = Type.Partial(
   Type.Object({
     ...rideDetailsShape.properties,
+    flightId: orNull(Type.String({ maxLength: 100, description: 'The `id` of the leg to follow.' })),
     minutesAfterLanding: orNull(Type.Integer({ minimum: 0, maximum: LIMITS.minutesAfterLanding })),
     verifiedNonce: nonceInput,
     deviceData: deviceDataInput,
@@ -87,8 +89,9 @@ const REMOVE_CARD = {
  */
 export function bookingRoutes(api, context) {
   api.post('/reservations', { schema: BOOK }, async (request) => {
-    const { quoteId, paymentMethodId, minutesAfterLanding } = request.body;
-    const booking = { quoteId, paymentMethodId, minutesAfterLanding, details: detailsOf(request.body) };
+    const body = withNumberFromId(request.body);
+    const { quoteId, paymentMethodId, flightId, minutesAfterLanding } = body;
+    const booking = { quoteId, paymentMethodId, flightId, minutesAfterLanding, details: detailsOf(body) };
     return reservationOf(await bookRide(context, payerOf(context, request, request.body), booking));
   });
 

@@ -5,13 +5,14 @@
 /** @import { Ride } from '../rides/record.js' */
 /** @import { Matter } from '../monitoring/attention.js' */
 import { sumOf } from '../../../src/shared/rules/money.js';
-import { isOpen } from '../../../src/shared/rules/status.js';
+import { isBeforeBoarding, isOpen } from '../../../src/shared/rules/status.js';
 import { SERVICES } from '../../platform/health.js';
 import { formOf } from '../pages/page.js';
 import { DIFFERENCES } from '../payments/reconcile.js';
 import { balanceOf, liveExtrasOf } from '../rides/bill/balance.js';
 import { chauffeurDueAt, hasChauffeur, REVIEW_LIFE } from '../rides/deadlines.js';
 import { referenceOf } from '../rides/reference.js';
+import { awaitsFlight } from '../rides/waiting.js';
 import { countMatters, ridesWith } from '../monitoring/attention.js';
 import { sum } from './acts/act.js';
 import { RIDE_ROW } from './find.js';
@@ -24,6 +25,7 @@ const HEADINGS = {
   SERVICE_DOWN: 'Services that are down',
   UNACCEPTED: 'Not accepted by dispatch',
   UNASSIGNED: 'No chauffeur',
+  FLIGHT_LOST: 'Flight cancelled or diverted',
   STUCK: 'Stuck under way',
   PAYMENT_FAILED: 'Failed payments',
   REFUND_FAILED: 'Failed refunds',
@@ -46,8 +48,15 @@ export const EXPLANATIONS = {
     `It will be cancelled at ${time(schedule.acceptBy, schedule.timezone)} unless dispatch accepts it.`,
   UNASSIGNED: (ride) =>
     `It will be cancelled at ${time(chauffeurDueAt(ride), ride.schedule.timezone)} unless it has a verified chauffeur.`,
-  STUCK: ({ dispatch, schedule }) =>
-    `It should have ended. Dispatch's last event was at ${time(dispatch.heardAt, schedule.timezone)}.`,
+  FLIGHT_LOST: ({ details, schedule }) =>
+    `Flight ${details.flightNumber} is ${schedule.followed?.flight.state.toLowerCase()}, and nobody has boarded. Unless the rider still wants the car, cancel it free.`,
+  STUCK(ride) {
+    const why =
+      isBeforeBoarding(ride.status) && awaitsFlight(ride)
+        ? 'Nobody has boarded, and the flight is not known to have landed'
+        : 'It should have ended';
+    return `${why}. Dispatch's last event was at ${time(ride.dispatch.heardAt, ride.schedule.timezone)}.`;
+  },
   PAYMENT_FAILED(ride) {
     const { payment, status } = ride;
     const amount = `${sum(ride, balanceOf(ride).due)} ${isOpen(status) ? 'could not be held' : 'is unpaid'}`;

@@ -15,6 +15,7 @@ import { ACTS } from './acts/all.js';
 import { EXPLANATIONS } from './attention.js';
 import { auditRecords } from './audit.js';
 import { idIn } from './typed.js';
+import { flightOf } from './words.js';
 
 /** A ride that has failed for days has a call a minute. */
 const MOST_CALLS = 1000;
@@ -53,6 +54,7 @@ export function ridePageRoutes(desk, { db, now }) {
     return reply.view('desk/views/ride', {
       ride: reservationOf(record),
       rider,
+      flight: flightOf(record),
       paid: balanceOf(record).paid,
       claims: liveExtrasOf(record).filter(({ claim, amount }) => claim > amount),
       done: audit.find((entry) => entry.id === formOf(request).done),

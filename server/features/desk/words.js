@@ -42,8 +42,12 @@ export const nameOf = (rider) => fullNameOf(rider) || rider.email;
  * "BA178, landed"
  * @param {Ride} ride
  */
-const flightOf = ({ details: { flightNumber }, schedule: { followed } }) =>
-  [flightNumber, followed?.flight.state.toLowerCase()].filter(Boolean).join(', ');
+export function flightOf({ details: { flightNumber }, schedule: { followed } }) {
+  if (!flightNumber) return '';
+  const state = followed?.flight.state.toLowerCase();
+  if (followed?.isCurrent) return `${flightNumber}, ${state}`;
+  return `${flightNumber}, not followed${state ? ` just now, last ${state}` : ''}`;
+}
 
 /**
  * A ride as a line of a list.

@@ -1,98 +1,93 @@
-// What a flight does to a ride. It never changes the price or the status.
+// What a flight does to a ride. It never changes the price or the status. All that it sets is worked out afresh from
+// the flight as it now stands, so an estimate that is corrected leaves nothing behind.
 /** @import { Flight } from '../../../src/shared/rules/types.js' */
 /** @import { Market } from '../markets/load.js' */
 /** @import { Followed, Ride } from '../rides/record.js' */
-import { airportAt, placeAtAirport, terminalNamed } from '../../../src/shared/rules/airports.js';
+import { isDeepStrictEqual } from 'node:util';
+import { disruptionOf } from '../../../src/shared/rules/flights.js';
 import { HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
+import { QUOTE_LIFE } from '../../../src/shared/rules/trip.js';
 import { iso } from '../../platform/time.js';
+import { lapsesCountFrom } from '../rides/deadlines.js';
 import { metAt } from '../rides/itinerary.js';
-import { meetingAt } from '../rides/meeting.js';
-import { waitingNoEarlierThan, withArrival, withMoveTold, withPickupAt } from '../rides/schedule.js';
+import { whereToMeet } from '../rides/meeting.js';
+import { withArrival, withLatenessKept, withMoveTold, withTime } from '../rides/schedule.js';
+import { startFollowing } from './choosing.js';
 
 const WORTH_TELLING = 10 * MINUTE;
-
-/** @param {Flight} flight */
-const isDisrupted = ({ state }) => state === 'CANCELLED' || state === 'DIVERTED';
-
-/**
- * A pickup far from the landing is not one that the flight should move.
- * @param {Flight} flight
- * @param {string} pickupAt
- */
-export function isPickupFor({ scheduledAt, arrivalAt }, pickupAt) {
-  const after = [scheduledAt, arrivalAt].map((landing) => Date.parse(pickupAt) - Date.parse(landing));
-  return Math.max(...after) >= -HOUR && Math.min(...after) <= 6 * HOUR;
-}
+/** After a pickup is brought forward, for dispatch to find a chauffeur and the rider another card. */
+const GRACE = HOUR;
 
 /**
- * A pickup that was set for before a late flight lands was planned by the timetable.
- * @param {Flight} flight
- * @param {string} pickupAt
- * @param {number | null} [minutesAfterLanding]
+ * @param {Followed} known
+ * @param {{ facts: Flight, isCurrent: boolean }} leg
+ * @param {number} now
  * @returns {Followed}
  */
-export function startFollowing(flight, pickupAt, minutesAfterLanding) {
-  const landing =
-    pickupAt >= flight.arrivalAt ? flight.arrivalAt : [flight.scheduledAt, flight.arrivalAt].sort()[0];
-  const gap =
-    minutesAfterLanding == null ? Date.parse(pickupAt) - Date.parse(landing) : minutesAfterLanding * MINUTE;
-  return { flight, gap, freeToCancel: isDisrupted(flight), movedAt: null };
+function informed(known, { facts: flight, isCurrent }, now) {
+  const { arrivalAt } = known.flight;
+  const recent = known.earlier.filter(({ until }) => Date.parse(until) >= now - QUOTE_LIFE);
+  return {
+    ...known,
+    flight,
+    isCurrent,
+    freeToCancel: known.freeToCancel || disruptionOf(flight) !== null,
+    earlier: arrivalAt === flight.arrivalAt ? known.earlier : [...recent, { arrivalAt, until: iso(now) }],
+  };
 }
 
 /**
- * @param {Ride} ride
+ * @param {Ride} before
  * @param {Followed} followed
  * @param {number} now
  * @returns {Ride}
  */
-function withLanding(ride, followed, now) {
-  const { arrivalAt } = followed.flight;
-  const { schedule } = ride;
-  const soonest = Math.min(Math.ceil(now / MINUTE) * MINUTE, Date.parse(schedule.pickupAt));
-  const pickupAt = iso(Math.max(Date.parse(arrivalAt) + followed.gap, soonest));
-  const timed = pickupAt === schedule.pickupAt ? ride : withPickupAt(ride, pickupAt, now);
-  const moved = waitingNoEarlierThan(timed, arrivalAt);
-  return Math.abs(Date.parse(pickupAt) - Date.parse(schedule.toldPickupAt)) >= WORTH_TELLING
-    ? withArrival(withMoveTold(moved), { followed: { ...followed, movedAt: iso(now) } })
-    : moved;
+function withLanding(before, followed, now) {
+  const { pickupAt: former, toldPickupAt } = before.schedule;
+  const soonest = Math.min(Math.ceil(now / MINUTE) * MINUTE, Date.parse(former));
+  const wanted = Date.parse(followed.flight.arrivalAt) + followed.gap;
+  const pickupAt = iso(Math.max(wanted, soonest, Date.parse(followed.notBefore ?? '') || 0));
+  // Until the landing no car is late for anyone, whatever time an estimate gave it.
+  const wasLanded = before.schedule.followed?.flight.state === 'LANDED';
+  const ride = wasLanded && pickupAt !== former ? withLatenessKept(before, now) : before;
+  const graceUntil =
+    pickupAt < former ? iso(Math.min(lapsesCountFrom(before), now + GRACE)) : followed.graceUntil;
+  const isWorthTelling = Math.abs(Date.parse(pickupAt) - Date.parse(toldPickupAt)) >= WORTH_TELLING;
+  const moved = withArrival(withTime(ride, pickupAt), {
+    followed: { ...followed, graceUntil, movedAt: isWorthTelling ? iso(now) : followed.movedAt },
+  });
+  return isWorthTelling ? withMoveTold(moved, 'FLIGHT') : moved;
 }
 
 /**
  * @param {Ride} ride
  * @param {string | null} code The flight's terminal.
- * @param {string | null} former
  * @param {Market[]} markets
  * @returns {Ride}
  */
-function withTerminal(ride, code, former, markets) {
-  const airport = airportAt(markets, ride.itinerary.pickup);
-  if (!airport || code === null || code === former) return ride;
-  const terminal = terminalNamed(airport, code);
-  // A terminal that the markets file lacks overrules only one that the flight had named.
-  if (!terminal && former === null) return ride;
-  const meeting = meetingAt(airport, terminal);
-  if (meeting.terminal === (ride.itinerary.meeting?.terminal ?? null)) return ride;
-  return metAt(ride, meeting, placeAtAirport(ride.itinerary.pickup, airport, terminal));
+function withTerminal(ride, code, markets) {
+  const { pickup, chosenPickup, meeting } = ride.itinerary;
+  const where = whereToMeet(markets, chosenPickup ?? pickup, code);
+  const isAsItWas = meeting?.terminalFrom === 'FLIGHT' && meeting.terminal === where.meeting?.terminal;
+  return code === null || !where.meeting || isAsItWas ? ride : metAt(ride, where);
 }
 
 /**
- * Gives the very ride if the flight holds no news for it.
+ * Gives the very ride if the leg holds no news for it.
  * @param {Ride} ride Before boarding.
- * @param {Flight} flight
+ * @param {{ id: string, facts: Flight, isCurrent: boolean }} leg
  * @param {{ markets: Market[], now: number }} surroundings
  * @returns {Ride}
  */
-export function withFlight(ride, flight, { markets, now }) {
-  const known = ride.schedule.followed ?? startFollowing(flight, ride.schedule.pickupAt);
-  const followed = { ...known, flight, freeToCancel: known.freeToCancel || isDisrupted(flight) };
-  const informed = withArrival(ride, { followed });
-  const after = isDisrupted(flight)
-    ? informed
-    : withTerminal(
-        withLanding(informed, followed, now),
-        flight.terminal,
-        ride.schedule.followed?.flight.terminal ?? null,
-        markets,
-      );
-  return JSON.stringify(after) === JSON.stringify(ride) ? ride : after;
+export function withFlight(ride, leg, { markets, now }) {
+  const { pickupAt, awaited } = ride.schedule;
+  const known =
+    ride.schedule.followed ??
+    startFollowing(leg, { pickupAt, minutesAfterLanding: awaited?.minutesAfterLanding ?? null });
+  const followed = informed(known, leg, now);
+  const listening = withArrival(ride, { flightRowId: leg.id, awaited: null });
+  const after = disruptionOf(leg.facts)
+    ? withArrival(listening, { followed })
+    : withTerminal(withLanding(listening, followed, now), leg.facts.terminal, markets);
+  return isDeepStrictEqual(after, ride) ? ride : after;
 }

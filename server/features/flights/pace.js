@@ -1,66 +1,116 @@
 // When a flight may be read again. Calls are paid for, so a flight has a budget, and most of it is
-// kept for the hours in which a change matters.
+// kept for the hours and the news that matter.
+/** @import { Flight } from '../../../src/shared/rules/types.js' */
 /** @import { FlightRow } from './store.js' */
 import { DAY, HOUR, MINUTE, SECOND } from '../../../src/shared/rules/limits.js';
 
-/** @typedef {Pick<FlightRow, 'calls' | 'failures' | 'triedAt' | 'expectedAt' | 'hasNews' | 'isAtGate'>} Paced */
+/** @typedef {Pick<FlightRow, 'calls' | 'mostCalls' | 'failures' | 'triedAt' | 'expectedAt' | 'hasNews' | 'urgency' | 'isAtGate'>} Paced */
 
-export const MOST_CALLS = 30;
+const USUAL_CALLS = 30;
+/** Each hour of delay beyond these earns another call. */
+const USUAL_HOURS_LATE = 4;
 const NEAR = 3 * HOUR;
+/** The last call removes the flight's alert. */
+const LAST = 1;
 
-/** Calls that may not be spent before the flight is near, before it is due, and at all: the last removes its alert. */
-const KEPT = { forNear: 16, forNearFromAlerts: 12, forLanding: 4, forAlert: 1 };
+/**
+ * The calls that a reading must leave, by what it is for: before the flight is near, and before it is due.
+ * @type {Record<'lookup' | 'checkpoint', [number, number]> & { alert: [number, number][] }} An alert's by its urgency.
+ */
+const KEPT = {
+  lookup: [16, 4],
+  checkpoint: [10, 4],
+  alert: [
+    [12, 4],
+    [7, 3],
+    [LAST, LAST],
+  ],
+};
 
 /** Before the landing, and then after it. */
 const CHECKPOINTS = [
   ...[14 * DAY, 40 * HOUR, 16 * HOUR, 7 * HOUR],
-  ...[180, 140, 110, 85, 65, 50, 35, 20, 10, 0, -10, -25, -60, -180].map((minutes) => minutes * MINUTE),
+  ...[180, 140, 110, 85, 65, 50, 35, 20, 10, 0, -10, -25, -60].map((minutes) => minutes * MINUTE),
+  ...[3, 5, 10, 20, 40].map((hours) => -hours * HOUR),
 ];
 const LEAST_PAUSE = 4 * MINUTE;
-const QUICK_RETRIES = 2;
+export const QUICK_RETRIES = 2;
 
-/** @param {number} failures */
-const retryPause = (failures) =>
-  failures <= QUICK_RETRIES ? 0 : Math.min(30 * SECOND * 4 ** (failures - QUICK_RETRIES - 1), DAY);
+/** @param {Flight} flight */
+export const mostCallsFor = ({ scheduledAt, arrivalAt }) =>
+  USUAL_CALLS +
+  Math.max(0, Math.floor((Date.parse(arrivalAt) - Date.parse(scheduledAt)) / HOUR) - USUAL_HOURS_LATE);
+
+/**
+ * An alert is not believed, but what it claims says how much a reading is worth.
+ * @param {Pick<Flight, 'state' | 'arrivalAt'>} claimed
+ * @param {Flight} known
+ */
+export function urgencyOf(claimed, known) {
+  if (claimed.state !== known.state) return 2;
+  return Math.abs(Date.parse(claimed.arrivalAt) - Date.parse(known.arrivalAt)) >= HOUR ? 1 : 0;
+}
+
+/** @param {Paced} flight */
+function retryAt({ triedAt, failures }) {
+  const pause =
+    failures <= QUICK_RETRIES ? 0 : Math.min(30 * SECOND * 4 ** (failures - QUICK_RETRIES - 1), DAY);
+  return Date.parse(String(triedAt)) + pause;
+}
 
 /**
  * @param {Paced} flight
  * @param {number} wanted
+ * @param {[number, number]} kept
  */
-function withinBudget({ calls, expectedAt, hasNews, isAtGate }, wanted) {
-  const [left, landing] = [MOST_CALLS - calls, Date.parse(expectedAt)];
-  if (isAtGate || left <= KEPT.forAlert) return Infinity;
-  if (left <= KEPT.forLanding) return Math.max(wanted, landing);
-  return left <= (hasNews ? KEPT.forNearFromAlerts : KEPT.forNear)
-    ? Math.max(wanted, landing - NEAR)
-    : wanted;
+function withinBudget({ calls, mostCalls, expectedAt, isAtGate }, wanted, [forNear, forLanding]) {
+  const [left, landing] = [mostCalls - calls, Date.parse(expectedAt)];
+  if (isAtGate || left <= LAST) return Infinity;
+  if (left <= forLanding) return Math.max(wanted, landing);
+  return left <= forNear ? Math.max(wanted, landing - NEAR) : wanted;
 }
 
 /**
- * For a flight that rides follow. Infinity once there is nothing more to learn, or no call left to learn it with.
+ * For a row that rides listen to. Infinity once there is nothing more to learn, or no call left to learn it with.
  * @param {Paced} flight
  */
 export function nextReadAt(flight) {
-  if (flight.triedAt === null || flight.hasNews) return withinBudget(flight, 0);
-  const [tried, landing] = [Date.parse(flight.triedAt), Date.parse(flight.expectedAt)];
+  const { triedAt, hasNews, urgency, failures } = flight;
+  if (triedAt === null) return withinBudget(flight, 0, KEPT.checkpoint);
+  const [tried, landing] = [Date.parse(triedAt), Date.parse(flight.expectedAt)];
   const checkpoint = CHECKPOINTS.map((before) => landing - before).find((at) => at >= tried + LEAST_PAUSE);
-  if (checkpoint === undefined) return Infinity;
   // A delay passes the checkpoints again, so what is left is spread over the time that remains.
-  const spare = Math.max(1, MOST_CALLS - flight.calls - KEPT.forLanding);
+  const spare = Math.max(1, flight.mostCalls - flight.calls - KEPT.checkpoint[1]);
   const spread = tried + Math.min(landing - tried, NEAR) / spare;
-  const retry = flight.failures > 0 ? tried + retryPause(flight.failures) : Infinity;
-  return withinBudget(flight, Math.min(retry, Math.max(checkpoint, spread)));
+  return Math.min(
+    withinBudget(flight, Math.max(checkpoint ?? Infinity, spread), KEPT.checkpoint),
+    hasNews ? withinBudget(flight, 0, KEPT.alert[urgency]) : Infinity,
+    failures > 0
+      ? withinBudget(flight, retryAt(flight), urgency > 0 ? KEPT.alert[1] : KEPT.lookup)
+      : Infinity,
+  );
 }
 
 /**
- * Whether a rider's question is worth a call. A flight that is followed is as fresh as it will get.
- * @param {FlightRow} flight
+ * Whether a rider's question is worth a call, which the legs that it finds pay for.
+ * @param {FlightRow} search
+ * @param {FlightRow[]} legs Those known for its day.
  * @param {number} now
  */
-export function isStale(flight, now) {
-  const { triedAt, facts, failures, dueAt } = flight;
-  if (triedAt === null) return true;
-  if (facts && dueAt) return false;
-  const life = Math.max(facts ? 10 * MINUTE : MINUTE, (Date.parse(flight.expectedAt) - now - DAY) / 20);
-  return withinBudget(flight, Date.parse(triedAt) + (failures > 0 ? retryPause(failures) : life)) <= now;
+export function isStale(search, legs, now) {
+  const { triedAt, failures } = search;
+  if (triedAt === null && legs.length === 0) return true;
+  const life = Math.max(
+    legs.length > 0 ? 10 * MINUTE : MINUTE,
+    (Date.parse(search.expectedAt) - now - DAY) / 20,
+  );
+  const wanted = failures > 0 ? retryAt(search) : triedAt === null ? 0 : Date.parse(triedAt) + life;
+  if (legs.length === 0) return withinBudget(search, wanted, KEPT.lookup) <= now;
+  const [forNear] = KEPT.lookup;
+  const coming = legs.filter(({ isAtGate }) => !isAtGate);
+  return (
+    search.calls < search.mostCalls &&
+    (coming.length > 0 || triedAt === null) &&
+    coming.every((leg) => withinBudget(leg, wanted, leg.dueAt ? [forNear, forNear] : KEPT.lookup) <= now)
+  );
 }

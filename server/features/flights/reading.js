@@ -1,15 +1,14 @@
-// Asks AeroAPI about one row, and picks the row's own flight from the answer.
+// Asks AeroAPI about one row, in as few calls as will do.
 /** @import { AeroApi } from '../../services/aeroApi/client.js' */
 /** @import { Leg } from '../../services/aeroApi/legs.js' */
-/** @import { FlightRow, Miss } from './store.js' */
+/** @import { FlightRow } from './store.js' */
+import { disruptionOf } from '../../../src/shared/rules/flights.js';
 import { DAY, HOUR } from '../../../src/shared/rules/limits.js';
-import { dayAt } from '../../../src/shared/rules/localTime.js';
+import { MOST_LATE } from '../../services/aeroApi/times.js';
+import { areOneLeg, REPLACED_WITHIN } from './matching.js';
 import { noonOf } from './store.js';
 
-/**
- * @typedef {<T>(request: (aeroApi: AeroApi) => Promise<T>) => Promise<T>} Call Makes one request, out of the flight's budget.
- * @typedef {{ leg: Leg, miss?: undefined } | { leg?: undefined, miss: Miss }} Reading
- */
+/** @typedef {<T>(request: (aeroApi: AeroApi) => Promise<T>) => Promise<T>} Call Makes one request, out of the row's budget. */
 
 const LONGEST_FLIGHT = 22 * HOUR;
 // Each a little inside AeroAPI's own bound, whose clock is not ours.
@@ -17,75 +16,64 @@ const TRACKED_AHEAD = 2 * DAY - HOUR / 4;
 const TIMETABLED_AHEAD = 365 * DAY - HOUR / 4;
 
 /**
- * A timetable names no zone, and a flight that leaves in the evening far to the west does so in the airport's small hours.
- * @param {Leg} leg
+ * The departures to ask for, which is all that AeroAPI filters by. `last` is the latest that the row's own can be.
+ * A search reaches back to the flights that are late enough to land on its day.
  * @param {FlightRow} row
  */
-const leavesOnTheDay = ({ flight: { departsAt, origin } }, { day, timezone }) =>
-  departsAt !== null &&
-  (origin.timezone
-    ? dayAt(departsAt, origin.timezone) === day
-    : [0, 8 * HOUR].some((back) => dayAt(Date.parse(departsAt) - back, timezone) === day));
-
-/**
- * @param {Leg[]} legs
- * @param {FlightRow} row
- * @returns {Reading}
- */
-function pick(legs, row) {
-  const { airport, day, timezone, facts, trackingId } = row;
-  /** @param {Leg} leg A flight that is known stays itself when its timetable moves past midnight. */
-  const isOfTheDay = ({ id, flight: { scheduledAt } }) =>
-    facts
-      ? (id !== null && id === trackingId) ||
-        Math.abs(Date.parse(scheduledAt) - Date.parse(facts.scheduledAt)) < DAY / 2
-      : dayAt(scheduledAt, timezone) === day;
-  const inbound = legs.filter(({ flight }) => flight.airport === airport);
-  const own = inbound.filter(isOfTheDay);
-  // A diverted or cancelled flight may be flown after all, as an entry of its own.
-  const leg = own.find(({ flight }) => flight.state === 'EXPECTED' || flight.state === 'LANDED') ?? own[0];
-  if (leg) return { leg };
-  if (inbound.some((each) => dayAt(each.flight.scheduledAt, timezone) > day && leavesOnTheDay(each, row)))
-    return { miss: { landsNextDay: true } };
+function departuresFor(row) {
+  if (!row.facts) {
+    const noon = noonOf(row);
+    return { from: noon - DAY / 2 - MOST_LATE - LONGEST_FLIGHT, last: noon + DAY / 2, to: noon + DAY };
+  }
+  const { departsAt, scheduledAt } = row.facts;
+  const last = Date.parse(departsAt ?? scheduledAt);
   return {
-    miss: inbound.length > 0 ? {} : { elsewhere: (legs.find(isOfTheDay) ?? legs.at(0))?.flight.airport },
+    from: last - REPLACED_WITHIN - (departsAt ? 0 : LONGEST_FLIGHT),
+    last,
+    to: last + REPLACED_WITHIN,
   };
 }
 
 /**
+ * Asks by number wherever it can, since that also shows a cancelled record's replacement.
  * @param {FlightRow} row
  * @param {Call} call
  * @param {number} now
- * @returns {Promise<Reading>}
+ * @returns {Promise<Leg[]>}
  */
 export async function askAbout(row, call, now) {
-  const { facts, trackingId, hintedId } = row;
+  const { facts, trackingId, airport } = row;
   const number = facts?.number ?? row.number;
+  const { from, last, to } = departuresFor(row);
+  const horizon = now + TRACKED_AHEAD;
   /** @param {string} id */
-  const withId = async (id) =>
-    pick(
-      (await call((aeroApi) => aeroApi.withId(id))).filter(
-        (leg) => id === trackingId || leg.numbers.includes(number),
-      ),
-      row,
-    );
-  const id = trackingId ?? hintedId;
-  const known = id === null ? null : await withId(id);
-  if (known?.leg) return known;
+  const withId = (id) => call((aeroApi) => aeroApi.withId(id));
+  /** @param {Leg} leg */
+  const isOwn = (leg) => leg.trackingId === trackingId && leg.flight.airport === airport;
 
-  const noon = Date.parse(noonOf(row));
-  const [from, to] = [noon - DAY / 2 - LONGEST_FLIGHT, noon + DAY];
-  const latestDeparture = facts?.departsAt ? Date.parse(facts.departsAt) : noon + DAY / 2;
-  if (latestDeparture < now + TRACKED_AHEAD)
-    return pick(
-      await call((aeroApi) => aeroApi.departing(number, from, Math.min(to, now + TRACKED_AHEAD))),
-      row,
-    );
+  const isNear = (facts ? last : from) < horizon;
+  const tracked = isNear
+    ? await call((aeroApi) => aeroApi.departing(number, from, Math.min(to, horizon)))
+    : [];
+  if (trackingId && !tracked.some(isOwn)) tracked.push(...(await withId(trackingId)));
+  const isComing = trackingId && tracked.some((leg) => isOwn(leg) && !disruptionOf(leg.flight));
+  if (last < horizon || isComing) return tracked;
 
-  const planned = pick(
-    await call((aeroApi) => aeroApi.timetabled(number, from, Math.min(to, now + TIMETABLED_AHEAD))),
-    row,
+  const timetable = await call((aeroApi) =>
+    aeroApi.timetabled(number, from, Math.min(to, now + TIMETABLED_AHEAD)),
   );
-  const tracked = planned.leg?.id ? await withId(planned.leg.id) : null;
-  return tracked?.leg ? tracked : planned;
+  const planned = timetable.filter(
+    (leg) =>
+      !tracked.some((other) =>
+        leg.trackingId ? other.trackingId === leg.trackingId : areOneLeg(leg, other),
+      ),
+  );
+  const detailed = await Promise.all(
+    planned.map(async (leg) => {
+      const isWanted = leg.flight.airport === airport && Date.parse(leg.flight.scheduledAt) < to;
+      const details = leg.trackingId && isWanted ? await withId(leg.trackingId) : [];
+      return details.length > 0 ? details : [leg];
+    }),
+  );
+  return [...tracked, ...detailed.flat()];
 }

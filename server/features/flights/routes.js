@@ -2,13 +2,13 @@
 /** @import { Context } from '../../context.js' */
 import Type from 'typebox';
 import { TEXT_RULES } from '../../../src/shared/rules/inputs.js';
-import { flightShape } from '../../../src/shared/rules/shapes/flights.js';
+import { foundFlightShape } from '../../../src/shared/rules/shapes/flights.js';
 import { ifText, shape, typed } from '../../../src/shared/rules/shapes/parts.js';
 import { idInPath } from '../../platform/http/fields.js';
 import { networkOf } from '../../platform/limits.js';
 import { Problem } from '../../platform/problem.js';
-import { lookUp } from './find.js';
-import { ALERTS_PATH, noteAlert } from './watch.js';
+import { ALERTS_PATH, noteAlert } from './alerts.js';
+import { lookUp } from './search.js';
 
 const LOOK_UP = {
   operationId: 'lookUpFlight',
@@ -17,10 +17,9 @@ const LOOK_UP = {
     airport: Type.String({ minLength: 1, tidy: ifText((code) => code.toUpperCase()) }),
     date: Type.String({ format: 'date' }),
   }),
-  response: { 200: flightShape },
+  response: { 200: foundFlightShape },
 };
 const ALERT = { operationId: 'sendFlightAlert', params: idInPath, response: { 200: shape({}) } };
-const TRACKING_ID = /^[\w:-]{1,100}$/;
 
 /**
  * @param {Api} api
@@ -41,8 +40,7 @@ export function flightRoutes(api, context) {
     { schema: ALERT, config: { public: true } },
     async ({ ip, params, body }) => {
       await limits.pace('alertsPerAddress', networkOf(ip));
-      const trackingId = String(Object(body).flight?.fa_flight_id ?? '');
-      await noteAlert(context, params.id, TRACKING_ID.test(trackingId) ? trackingId : null);
+      await noteAlert(context, params.id, body);
       return {};
     },
   );

@@ -1,17 +1,15 @@
 // Keeps the flights that rides follow up to date: at once when AeroAPI sends an alert, and by
 // reading them now and then, since alerts are lost, and none is sent for a small change.
 /** @import { Context } from '../../context.js' */
-/** @import { FlightRow } from './store.js' */
 import { sql } from 'kysely';
 import { DAY, SECOND } from '../../../src/shared/rules/limits.js';
-import { dayAt } from '../../../src/shared/rules/localTime.js';
 import { iso } from '../../platform/time.js';
+import { addAlert, wantsAlert } from './alerts.js';
+import { callsFor, inTurn } from './calls.js';
 import { nextReadAt } from './pace.js';
-import { callsFor, inTurn, refresh } from './refresh.js';
-import { noonOf, ridesOn, selectFlight, updateFlight } from './store.js';
+import { loseTrackOf, refresh } from './refresh.js';
+import { ridesOn, selectFlight, updateFlight } from './store.js';
 
-export const ALERTS_PATH = '/flights/alerts';
-const MOST_ALERT_TRIES = 2;
 /** In case the server that took the job dies. */
 const LOOK_AGAIN = 30 * SECOND;
 
@@ -29,66 +27,17 @@ export async function queueDueFlights({ aeroApi, db, jobs, now }) {
 }
 
 /**
- * An alert is not signed, so all that is taken from it is that the flight should be read again.
- * @param {Context} context
- * @param {string} id
- * @param {string | null} trackingId Of the flight that it is about, which may be another day's.
- */
-export const noteAlert = ({ db, now }, id, trackingId) =>
-  updateFlight(db, id)
-    .set({ hasNews: true, dueAt: iso(now()), hintedId: trackingId })
-    .where(sql`coalesce("trackingId" = ${trackingId}, true)`.$castTo())
-    .execute();
-
-/** @param {FlightRow} row */
-function alertFor(row) {
-  const { facts, airport, timezone } = row;
-  const noon = Date.parse(noonOf(row));
-  const day = facts?.departsAt && facts.origin.timezone && dayAt(facts.departsAt, facts.origin.timezone);
-  return {
-    ident: facts?.number ?? row.number,
-    destination: airport,
-    start: day || dayAt(noon - 2 * DAY, timezone),
-    end: day || dayAt(noon + DAY, timezone),
-  };
-}
-
-/**
- * @param {Context} context
- * @param {FlightRow} row
- */
-const wantsAlert = ({ publicUrl }, row) =>
-  publicUrl() !== null && !row.alertId && row.failures === 0 && row.alertTries < MOST_ALERT_TRIES;
-
-/**
- * @param {Context} context
- * @param {FlightRow} row
- */
-async function addAlert(context, row) {
-  const call = callsFor(context, row.id);
-  const target = `${context.publicUrl()}${ALERTS_PATH}/${row.id}`;
-  const add = () => call((aeroApi) => aeroApi.addAlert(alertFor(row), target));
-  await updateFlight(context.db, row.id)
-    .set({ alertTries: row.alertTries + 1 })
-    .execute();
-  const alertId =
-    (await add()) ??
-    (row.alertTries === 0 ? await call((aeroApi) => aeroApi.setAlertEndpoint(target)).then(add) : null);
-  // What changed between the last reading and now brought no alert.
-  if (alertId)
-    await updateFlight(context.db, row.id).set({ alertId, alertTries: 0, hasNews: true }).execute();
-}
-
-/**
  * Gives the row if it needs no more attention. Locked, so that a new rider or alert is not overlooked.
  * @param {Context} context
  * @param {string} id
  */
 const reschedule = (context, id) =>
-  context.db.transaction().execute(async (trx) => {
+  context.jobs.commitWith(async (trx, jobs) => {
     const row = await selectFlight(trx, id).forNoKeyUpdate().executeTakeFirst();
-    const next = row && (await ridesOn(trx, id)).length > 0 ? nextReadAt(row) : Infinity;
+    const isAwaited = row && (await ridesOn(trx, id)).length > 0;
+    const next = isAwaited ? nextReadAt(row) : Infinity;
     const isOver = next === Infinity;
+    if (isAwaited && isOver) await loseTrackOf({ trx, jobs }, row);
     const at = row && row.alertTries === 0 && wantsAlert(context, row) ? 0 : next;
     await updateFlight(trx, id)
       .set(isOver ? { dueAt: null, alertId: null } : { dueAt: iso(Math.max(at, context.now())) })

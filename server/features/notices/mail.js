@@ -16,6 +16,7 @@ const CAN_BE_SWITCHED_OFF = [
   'moved',
   'flightMoved',
   'flightLost',
+  'flightBack',
   'terminal',
 ];
 

@@ -24,6 +24,7 @@ const KINDS = {
   moved: 'confirmed',
   flightMoved: 'flight',
   flightLost: 'flight',
+  flightBack: 'flight',
   terminal: 'flight',
   enRoute: 'enRoute',
   waiting: 'arrived',
@@ -72,7 +73,8 @@ async function pushFor({ db, now }, { rideId, about, status, at, message = 0 }) 
       title: headline(locale, ride, notice.title),
       body: notice.sentences.join('\n'),
       data: { reservationId: rideId, status: ride.status },
-      slot: isOfStatus ? rideId : `${rideId} ${about} ${message}`,
+      // The news that a flight is coming after all takes the place of the news that it was not.
+      slot: isOfStatus ? rideId : `${rideId} ${about === 'flightBack' ? 'flightLost' : about} ${message}`,
       lifeMs,
     }
   );

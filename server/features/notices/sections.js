@@ -35,7 +35,7 @@ export function rideDetails(locale, ride) {
     reference: referenceOf(ride.id),
   });
   const where = factsOf(locale, {
-    terminal: meeting?.terminal,
+    terminal: meeting && (meeting.terminal ?? t('mail.notKnown')),
     sign: meeting?.signName,
     freeWaiting: meeting && t('mail.minutes', { minutes: ride.schedule.freeWaitingMinutes }),
   });

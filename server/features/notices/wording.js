@@ -2,6 +2,7 @@
 /** @import { Locale } from '../../../src/shared/text/locale.js' */
 /** @import { MailTopic, Movement, PushTopic } from '../../platform/jobs.js' */
 /** @import { Ride } from '../rides/record.js' */
+import { disruptionOf } from '../../../src/shared/rules/flights.js';
 import { isOpen } from '../../../src/shared/rules/status.js';
 import { addressLines, formatInstant, formatMoney } from '../../../src/shared/text/format.js';
 import { iso } from '../../platform/time.js';
@@ -42,10 +43,17 @@ const timeOf = (locale, ride, instant = ride.schedule.pickupAt) =>
 /** @type {(wording: Wording) => Wording} */
 const whileOpen = (wording) => (locale, ride) => (isOpen(ride.status) ? wording(locale, ride) : null);
 
+/** @param {Ride} ride */
+function following({ schedule: { followed } }) {
+  if (!followed) return 'unfollowed';
+  return disruptionOf(followed.flight) ?? 'follows';
+}
+
 /** @type {(locale: Locale, ride: Ride, name: 'booked' | 'edited') => ReturnType<Wording>} */
 function booking(locale, ride, name) {
   const { t } = locale;
   const { changeUntil } = deadlinesOf(ride);
+  const flight = ride.details.flightNumber;
   return {
     title: t(`notices.${name}.title`),
     sentences: [
@@ -53,7 +61,7 @@ function booking(locale, ride, name) {
         total: formatMoney(locale, ride.bill.fare.total, ride.bill.fare.currency),
       }),
       ...(changeUntil ? [t('notices.booked.free', { time: timeOf(locale, ride, changeUntil) })] : []),
-      ...(ride.schedule.followed ? [t('notices.booked.follows', { flight: ride.details.flightNumber })] : []),
+      ...(flight ? [t(`notices.booked.${following(ride)}`, { flight })] : []),
     ],
   };
 }
@@ -67,21 +75,30 @@ function waiting(locale, ride) {
 
 /** @type {Wording} */
 function flightLost(locale, { schedule: { followed }, details: { flightNumber } }) {
-  const state = followed?.flight.state;
-  if (state !== 'CANCELLED' && state !== 'DIVERTED') return null;
-  return notice(locale, state === 'CANCELLED' ? 'flightCancelled' : 'flightDiverted', {
-    flight: flightNumber,
-  });
+  const loss = disruptionOf(followed?.flight);
+  return (
+    loss &&
+    notice(locale, loss === 'CANCELLED' ? 'flightCancelled' : 'flightDiverted', { flight: flightNumber })
+  );
 }
 
 /** @type {Wording} */
-function terminal(
-  locale,
-  { itinerary: { meeting }, schedule: { followed }, details: { flightNumber: flight } },
-) {
-  const place = meeting?.terminal ?? locale.t('notices.terminal.named', { code: followed?.flight.terminal });
-  const { title, sentences } = notice(locale, 'terminal', { flight, place });
-  return { title, sentences: [...sentences, ...(meeting?.instructions ? [meeting.instructions] : [])] };
+function flightBack(locale, ride) {
+  if (following(ride) !== 'follows') return null;
+  return notice(locale, 'flightBack', { flight: ride.details.flightNumber, time: timeOf(locale, ride) });
+}
+
+/** @type {(mover: Ride['schedule']['movedBy'], name: string) => Wording} */
+const movedBy = (mover, name) => (locale, ride) =>
+  ride.schedule.movedBy === mover
+    ? notice(locale, name, { flight: ride.details.flightNumber, time: timeOf(locale, ride) })
+    : null;
+
+/** @type {Wording} */
+function terminal(locale, { itinerary: { meeting }, details: { flightNumber: flight } }) {
+  if (meeting?.terminalFrom !== 'FLIGHT') return null;
+  const { title, sentences } = notice(locale, 'terminal', { flight, place: meeting.terminal });
+  return { title, sentences: [...sentences, ...(meeting.instructions ? [meeting.instructions] : [])] };
 }
 
 /** @type {Wording} */
@@ -165,11 +182,10 @@ export const WORDINGS = {
   completed: (locale) => notice(locale, 'completed'),
   unassigned: (locale, { dispatch: { assignment } }) => (assignment ? null : notice(locale, 'unassigned')),
   waiting,
-  moved: whileOpen((locale, ride) => notice(locale, 'moved', { time: timeOf(locale, ride) })),
-  flightMoved: whileOpen((locale, ride) =>
-    notice(locale, 'flightMoved', { flight: ride.details.flightNumber, time: timeOf(locale, ride) }),
-  ),
+  moved: whileOpen(movedBy('DISPATCH', 'moved')),
+  flightMoved: whileOpen(movedBy('FLIGHT', 'flightMoved')),
   flightLost: whileOpen(flightLost),
+  flightBack: whileOpen(flightBack),
   terminal: whileOpen(terminal),
   booked: whileOpen((locale, ride) => booking(locale, ride, 'booked')),
   edited: whileOpen((locale, ride) => booking(locale, ride, 'edited')),

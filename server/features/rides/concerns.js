@@ -1,16 +1,18 @@
 // Why a ride needs the desk, and from when. It is worked out with every save and kept in an indexed column.
 /** @import { Ride } from './record.js' */
 import { FREE_WAITING_MINUTES } from '../../../src/shared/rules/changes.js';
+import { disruptionOf } from '../../../src/shared/rules/flights.js';
 import { HOUR, MINUTE, SECOND } from '../../../src/shared/rules/limits.js';
 import { isBeforeBoarding, isOpen } from '../../../src/shared/rules/status.js';
 import { awaitsItsEnding, balanceOf, mayHaveEnded } from './bill/balance.js';
 import { paymentStatusOf } from './bill/charge.js';
-import { chauffeurDueAt } from './deadlines.js';
 import { isRefundRefused } from './plan.js';
+import { riderDueAt } from './waiting.js';
 
 export const CONCERNS = /** @type {const} */ ([
   'UNACCEPTED',
   'UNASSIGNED',
+  'FLIGHT_LOST',
   'STUCK',
   'PAYMENT_FAILED',
   'REFUND_FAILED',
@@ -21,15 +23,17 @@ export const CONCERNS = /** @type {const} */ ([
 /** @typedef {(typeof CONCERNS)[number]} Concern */
 
 const WARN_AHEAD = { ON_DEMAND: 3 * MINUTE, PRE_ARRANGED: 15 * MINUTE };
+const UNASSIGNED_AFTER = 5 * MINUTE;
 const STUCK_AFTER = HOUR;
 /** About a minute of tries. */
 const MANY_TRIES = 5;
 
 /** @param {Ride} ride */
-function stuckAt({ timeline, schedule: { waitsFrom, freeWaitingMinutes }, itinerary: { route } }) {
+function stuckAt(ride) {
+  const { timeline, schedule, itinerary } = ride;
   const expectedAt = timeline.ON_BOARD
-    ? Date.parse(timeline.ON_BOARD) + 2 * (route?.durationSeconds ?? 0) * SECOND
-    : Date.parse(waitsFrom) + (freeWaitingMinutes - FREE_WAITING_MINUTES) * MINUTE;
+    ? Date.parse(timeline.ON_BOARD) + 2 * (itinerary.route?.durationSeconds ?? 0) * SECOND
+    : riderDueAt(ride) + (schedule.freeWaitingMinutes - FREE_WAITING_MINUTES) * MINUTE;
   return expectedAt + STUCK_AFTER;
 }
 
@@ -43,7 +47,10 @@ export const isRefundFailing = (ride) =>
  */
 export function concernsOf(ride) {
   const { status, payment } = ride;
-  const { assignment } = ride.dispatch;
+  const { assignment, takenBack } = ride.dispatch;
+  const { pickupAt, followed } = ride.schedule;
+  const hasLostFlight =
+    isBeforeBoarding(status) && disruptionOf(followed?.flight) !== null && !awaitsItsEnding(ride);
   const { due, heldBack, isInReview } = balanceOf(ride);
   const changed = Date.parse(ride.updatedAt);
   /** @type {[applies: boolean, Concern, at: number][]} */
@@ -60,10 +67,11 @@ export function concernsOf(ride) {
     [
       isBeforeBoarding(status) && status !== 'REQUESTED' && !assignment,
       'UNASSIGNED',
-      chauffeurDueAt(ride) - 10 * MINUTE,
+      Math.max(Date.parse(pickupAt), Date.parse(takenBack?.at ?? pickupAt)) + UNASSIGNED_AFTER,
     ],
+    [hasLostFlight && assignment !== null, 'FLIGHT_LOST', Date.parse(pickupAt)],
     [
-      isOpen(status) && (assignment !== null || status === 'ON_BOARD'),
+      isOpen(status) && (assignment !== null || status === 'ON_BOARD') && !hasLostFlight,
       'STUCK',
       awaitsItsEnding(ride) ? changed : stuckAt(ride),
     ],

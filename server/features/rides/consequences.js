@@ -58,9 +58,8 @@ export function jobsAfter(before, after, now) {
   if (droppedHold(before, after) || (nextPaymentStep(after)?.at ?? Infinity) <= now) {
     jobs.push({ name: 'settle', data: { rideId } });
   }
-  const { flightNumber } = after.details;
-  const isReplanned = after.quoteId !== before?.quoteId || flightNumber !== before.details.flightNumber;
-  if (isReplanned && flightNumber !== null) jobs.push({ name: 'follow', data: { rideId } });
+  const isReplanned = after.schedule.replans !== before?.schedule.replans;
+  if (isReplanned && after.details.flightNumber !== null) jobs.push({ name: 'follow', data: { rideId } });
   if (before && after.thread.fromRider > before.thread.fromRider)
     jobs.push({ name: 'relay', data: { rideId } });
   return [...jobs, ...newsJobs(before, after, now)];
@@ -111,7 +110,7 @@ export function rowFor(ride, now) {
     guest: ride.details.passengerName,
     guestPhone: ride.details.passengerPhone,
     billedMonth: isOnStatement(ride) ? ride.schedule.pickupLocal.slice(0, 'YYYY-MM'.length) : null,
-    flightId: isBeforeBoarding(ride.status) ? ride.schedule.flightId : null,
+    flightId: isBeforeBoarding(ride.status) ? ride.schedule.flightRowId : null,
     shareToken: ride.shareToken,
     progress: progressOf(ride, now),
     record: ride,

@@ -11,7 +11,7 @@ import { iso } from '../../platform/time.js';
 import { isCatchingUp } from '../../platform/uptime.js';
 import { awaitsItsEnding } from './bill/balance.js';
 import { receiptDueAt } from './bill/receipts.js';
-import { freeWaitingEnd, waitingCostsFrom } from './waiting.js';
+import { freeWaitingEnd, riderDueAt, waitingCostsFrom } from './waiting.js';
 
 const LATE_WITHOUT_ETA = 30 * MINUTE;
 const LONGEST_SILENCE = 6 * HOUR;
@@ -40,12 +40,13 @@ function onDemandLateAt({ status, timeline, schedule, dispatch: { assignment, fi
  * @returns {Deadlines}
  */
 export function deadlinesOf(ride) {
-  const { pickupAt, freeUntil, lateSince } = ride.schedule;
-  const { changeUntil, carLateAt } = deadlinesFor(ride.type, pickupAt);
+  const { pickupAt, waitsFrom, freeUntil, lateSince } = ride.schedule;
+  const usual = deadlinesFor(ride.type, pickupAt);
+  const { changeUntil } = waitsFrom > pickupAt ? deadlinesFor(ride.type, waitsFrom) : usual;
   const waitingEnd = freeWaitingEnd(ride);
   return {
     changeUntil: changeUntil && freeUntil && freeUntil > changeUntil ? freeUntil : changeUntil,
-    carLateAt: lateSince ?? carLateAt ?? onDemandLateAt(ride),
+    carLateAt: lateSince ?? usual.carLateAt ?? onDemandLateAt(ride),
     freeWaitingUntil: waitingEnd === null ? null : iso(waitingEnd),
   };
 }
@@ -57,7 +58,11 @@ export const termsOf = (ride) => ({
   timeline: ride.timeline,
   fare: ride.bill.fare,
   assignment: ride.dispatch.assignment,
-  flight: ride.schedule.followed,
+  flightNumber: ride.details.flightNumber,
+  flight: ride.schedule.followed && {
+    state: ride.schedule.followed.flight.state,
+    freeToCancel: ride.schedule.followed.freeToCancel,
+  },
   deadlines: deadlinesOf(ride),
 });
 
@@ -102,12 +107,15 @@ export const cardExpiresFirst = ({ status, payment: { cardExpiry }, schedule }) 
 export const extrasOpenSince = (outage, now) =>
   (isCatchingUp(outage, now) ? outage.from : now) - EXTRAS_WINDOW;
 
+/** @param {Ride} ride */
+const graceOf = ({ schedule: { followed } }) => (followed?.graceUntil ? Date.parse(followed.graceUntil) : 0);
+
 /**
- * An early flight brings no lapse forward.
+ * An early flight brings no lapse before the time that was booked.
  * @param {Ride} ride
  */
-const lapsesCountFrom = ({ schedule }) =>
-  Date.parse(schedule.followed ? schedule.waitsFrom : schedule.pickupAt);
+export const lapsesCountFrom = (ride) =>
+  ride.schedule.followed ? Math.max(riderDueAt(ride), graceOf(ride)) : Date.parse(ride.schedule.pickupAt);
 
 /**
  * After an assignment is taken back, dispatch has the same time again to find another.
@@ -126,7 +134,12 @@ export function cardDueAt(ride) {
   const { failure } = ride.payment;
   if (!failure) return Infinity;
   const told = Date.parse(ride.schedule.freeUntil ?? failure.since);
-  return Math.max(lapsesCountFrom(ride) - MIN_LEAD, told, Date.parse(failure.since) + TIME_TO_CHANGE_CARD);
+  return Math.max(
+    lapsesCountFrom(ride) - MIN_LEAD,
+    graceOf(ride),
+    told,
+    Date.parse(failure.since) + TIME_TO_CHANGE_CARD,
+  );
 }
 
 /**

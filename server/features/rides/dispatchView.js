@@ -52,7 +52,7 @@ export function rideForDispatch(ride, booker, publicUrl) {
  */
 function worthTelling(ride) {
   const { flight, freeWaitingUntil, ...rest } = rideForDispatch(ride, ride.dispatch.booker, '');
-  return JSON.stringify([rest, flight?.number, flight?.terminal, flight?.state]);
+  return JSON.stringify([rest, flight?.id, flight?.terminal, flight?.state]);
 }
 
 /**

@@ -2,8 +2,9 @@
 /** @import { CancelReason, Customer, Status } from '../../../src/shared/rules/types.js' */
 /** @import { Card } from '../cards/cards.js' */
 /** @import { StoredQuote } from '../quotes/store.js' */
-/** @import { MeetingPlan } from './meeting.js' */
+/** @import { Where } from './meeting.js' */
 /** @import { Booker, Hold, Ride } from './record.js' */
+/** @import { Arrival } from './schedule.js' */
 import { isOpen } from '../../../src/shared/rules/status.js';
 import { QUOTE_LIFE } from '../../../src/shared/rules/trip.js';
 import { iso } from '../../platform/time.js';
@@ -12,7 +13,7 @@ import { newDispatchState } from './dispatchState.js';
 import { newItinerary, rerouted, withRouteForgotten } from './itinerary.js';
 import { newPayment, withTriesAfterEnding } from './payment.js';
 import { FORMAT } from './record.js';
-import { newSchedule, rescheduled, typeOf } from './schedule.js';
+import { newSchedule, typeOf } from './schedule.js';
 import { tokenFor } from './share.js';
 
 /** @param {StoredQuote} quote */
@@ -25,14 +26,11 @@ const quotedFields = ({ id, trip, classCode, expiresAt }) => ({
 });
 
 /**
- * @param {{ quote: StoredQuote, card: Card, hold: Hold, details: RideDetails, plan: MeetingPlan, customer: Customer, booker: Booker }} booking
+ * @param {{ quote: StoredQuote, card: Card, hold: Hold, details: RideDetails, plan: { where: Where, arrival: Arrival }, customer: Customer, booker: Booker }} booking
  * @param {number} now
  * @returns {Ride}
  */
-export function newRide(
-  { quote, card, hold, details, plan: { meeting, ...arrival }, customer, booker },
-  now,
-) {
+export function newRide({ quote, card, hold, details, plan: { where, arrival }, customer, booker }, now) {
   const createdAt = iso(now);
   return {
     format: FORMAT,
@@ -51,7 +49,7 @@ export function newRide(
     createdAt,
     updatedAt: createdAt,
     details,
-    itinerary: newItinerary(quote.trip, meeting),
+    itinerary: newItinerary(quote.trip, where),
     schedule: newSchedule(quote.trip, arrival, now),
     dispatch: newDispatchState(booker, createdAt),
     bill: newBill(quote.fare, customer),
@@ -59,9 +57,9 @@ export function newRide(
   };
 }
 
-/** @type {(ride: Ride, quote: StoredQuote, now: number) => Ride} */
-export const requoted = (ride, quote, now) => ({
-  ...withFare(rerouted(rescheduled(ride, quote.trip, now), quote.trip), quote.fare),
+/** @type {(ride: Ride, quote: StoredQuote) => Ride} Its time and its pickup are set first, since a flight has a say in both. */
+export const requoted = (ride, quote) => ({
+  ...withFare(rerouted(ride, quote.trip), quote.fare),
   ...quotedFields(quote),
 });
 

@@ -1,35 +1,37 @@
 // Where a rider is met at an airport.
-/** @import { Airport, Point, Terminal } from '../../../src/shared/rules/types.js' */
+/** @import { Place } from '../../../src/shared/rules/types.js' */
 /** @import { Market } from '../markets/load.js' */
-/** @import { Followed, Itinerary, Ride } from './record.js' */
-import { airportAt, terminalAt, terminalNamed } from '../../../src/shared/rules/airports.js';
+/** @import { Itinerary, Ride } from './record.js' */
+import { airportAt, meetingPlace } from '../../../src/shared/rules/airports.js';
 import { FREE_WAITING_MINUTES } from '../../../src/shared/rules/changes.js';
 
-/** @typedef {Pick<Itinerary, 'meeting'> & import('./schedule.js').Arrival} MeetingPlan Where a ride is met, and after which flight. */
+/** @typedef {Pick<Itinerary, 'pickup' | 'chosenPickup' | 'meeting'>} Where */
 
 /**
- * @param {Airport} airport
- * @param {Terminal} [terminal]
- */
-export const meetingAt = (airport, terminal) => ({
-  airport: airport.code,
-  terminal: terminal?.name ?? null,
-  instructions: terminal?.meetingInstructions ?? airport.meetingInstructions,
-});
-
-/**
- * The part of a ride that its airport decides. A terminal that the rider chose outranks the flight's.
  * @param {Market[]} markets
- * @param {Point} pickup
- * @param {Followed | null} followed
- * @returns {Pick<MeetingPlan, 'meeting' | 'freeWaitingMinutes'>}
+ * @param {Place} chosen The pickup as the rider gave it.
+ * @param {string | null} flightTerminal
+ * @returns {Where}
  */
-export function airportTerms(markets, pickup, followed) {
-  const airport = airportAt(markets, pickup);
-  if (!airport) return { meeting: null, freeWaitingMinutes: FREE_WAITING_MINUTES };
-  const terminal = terminalAt(airport, pickup) ?? terminalNamed(airport, followed?.flight.terminal ?? null);
-  return { meeting: meetingAt(airport, terminal), freeWaitingMinutes: airport.freeWaitingMinutes };
+export function whereToMeet(markets, chosen, flightTerminal) {
+  const airport = airportAt(markets, chosen);
+  if (!airport) return { pickup: chosen, chosenPickup: null, meeting: null };
+  const { pickup, terminal, from } = meetingPlace(airport, chosen, flightTerminal);
+  return {
+    pickup,
+    chosenPickup: pickup === chosen ? null : chosen,
+    meeting: {
+      airport: airport.code,
+      terminal: terminal?.name ?? null,
+      terminalFrom: from,
+      instructions: terminal?.meetingInstructions ?? airport.meetingInstructions,
+    },
+  };
 }
+
+/** @type {(markets: Market[], pickup: Place) => number} */
+export const freeWaitingAt = (markets, pickup) =>
+  airportAt(markets, pickup)?.freeWaitingMinutes ?? FREE_WAITING_MINUTES;
 
 /** @param {Ride} ride */
 export const meetingOf = ({ itinerary: { meeting }, details, bill }) =>

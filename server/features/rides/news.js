@@ -3,6 +3,7 @@
 /** @import { Ride } from './record.js' */
 import { v7 as newId } from 'uuid';
 import { looksLikeSameCard } from '../../../src/shared/rules/cards.js';
+import { disruptionOf } from '../../../src/shared/rules/flights.js';
 import { sumOf } from '../../../src/shared/rules/money.js';
 import { haveSameDetails } from '../../../src/shared/rules/rideDetails.js';
 import { isBeforeBoarding, isOpen } from '../../../src/shared/rules/status.js';
@@ -10,7 +11,16 @@ import { balanceOf } from './bill/balance.js';
 import { paymentStatusOf } from './bill/charge.js';
 
 /** @type {MailTopic[]} */
-const CHANGE_THE_CALENDAR = ['booked', 'edited', 'moved', 'flightMoved', 'terminal', 'cancelled', 'ending'];
+const CHANGE_THE_CALENDAR = [
+  'booked',
+  'edited',
+  'moved',
+  'flightMoved',
+  'flightBack',
+  'terminal',
+  'cancelled',
+  'ending',
+];
 
 /**
  * @template {string} Topic
@@ -25,7 +35,7 @@ const endedWithoutRider = ({ status, cancelReason }) =>
 
 /** @type {(before: Ride, after: Ride) => boolean} */
 const isEdit = (before, after) =>
-  after.quoteId !== before.quoteId || !haveSameDetails(before.details, after.details);
+  after.schedule.replans !== before.schedule.replans || !haveSameDetails(before.details, after.details);
 
 /**
  * @param {Ride} before
@@ -34,14 +44,16 @@ const isEdit = (before, after) =>
  */
 function commonNews(before, after) {
   const isUnasked = !isEdit(before, after);
-  const [flight, oldFlight] = [after.schedule.followed, before.schedule.followed];
-  const isLost = flight?.flight.state === 'CANCELLED' || flight?.flight.state === 'DIVERTED';
+  const [loss, oldLoss] = [after, before].map(({ schedule }) => disruptionOf(schedule.followed?.flight));
+  // It gives the pickup's time itself.
+  const isBack = isUnasked && oldLoss !== null && loss === null;
   return applying([
     [
-      isUnasked && after.schedule.toldPickupAt !== before.schedule.toldPickupAt,
-      flight?.movedAt && flight.gap === (oldFlight ?? flight).gap ? 'flightMoved' : 'moved',
+      isUnasked && !isBack && after.schedule.toldPickupAt !== before.schedule.toldPickupAt,
+      after.schedule.movedBy === 'FLIGHT' ? 'flightMoved' : 'moved',
     ],
-    [isUnasked && isLost && flight?.flight.state !== oldFlight?.flight.state, 'flightLost'],
+    [isUnasked && loss !== null && loss !== oldLoss, 'flightLost'],
+    [isBack, 'flightBack'],
     [isUnasked && after.itinerary.meeting?.terminal !== before.itinerary.meeting?.terminal, 'terminal'],
     [isOpen(before.status) && endedWithoutRider(after), 'ending'],
     [after.payment.failure !== null && after.payment.failure.since !== before.payment.failure?.since, 'card'],

@@ -38,6 +38,7 @@
  *
  * @typedef {object} Itinerary
  * @property {Place} pickup
+ * @property {Place | null} chosenPickup As the rider gave it, if the flight's terminal has taken its place.
  * @property {Place} dropoff
  * @property {Route | null} route
  * @property {Omit<Meeting, 'signName'> | null} meeting
@@ -53,19 +54,31 @@
  * @property {string} acceptBy
  * @property {string | null} freeUntil Extends the time for free changes, after an outage or an earlier pickup.
  * @property {string | null} movedFrom The time that the rider booked, if a move has been told since.
+ * @property {'FLIGHT' | 'DISPATCH' | null} movedBy Who made the last move that was told, even one back to that time.
+ * @property {number} replans How often the rider has changed the trip or the flight.
  * @property {string} toldPickupAt The time that dispatch has. A flight's small moves are not told.
- * @property {string} waitsFrom The latest that the pickup has been. Waiting counts from no earlier.
+ * @property {string} waitsFrom The latest time that the rider or dispatch has set. An early flight does not lower it.
  * @property {string | null} lateSince Keeps a car late, and cancelling free, through a move or a change of chauffeur.
  * @property {number} freeWaitingMinutes
  * @property {string | null} warnedOfWaiting The end of free waiting that the rider was last warned of.
- * @property {string | null} flightId The row in `flights` that the ride listens to, known as yet or not.
+ * @property {string | null} flightRowId The row in `flights` that the ride listens to: its leg, or the search for it.
+ * @property {Awaited | null} awaited
  * @property {Followed | null} followed
  *
- * @typedef {object} Followed The flight that the pickup follows.
+ * @typedef {object} Awaited What the rider said of a flight that is not being followed, to find its leg by.
+ * @property {string | null} flightId
+ * @property {string} pickupAt
+ * @property {number | null} minutesAfterLanding
+ *
+ * @typedef {object} Followed The leg that the pickup follows.
  * @property {Flight} flight
+ * @property {boolean} isCurrent
  * @property {number} gap From the gate arrival to the pickup.
+ * @property {string | null} notBefore A time that dispatch set, which may allow for a delay that we had not heard of.
  * @property {boolean} freeToCancel Stays so once the flight has been cancelled or diverted.
  * @property {string | null} movedAt When dispatch was last told of a move that the flight made.
+ * @property {string | null} graceUntil Nothing lapses before it, since the pickup was brought forward.
+ * @property {{ arrivalAt: string, until: string }[]} earlier The estimates that a quote still good may have been made by.
  */
 
 /**

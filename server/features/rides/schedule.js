@@ -9,7 +9,8 @@ import { wallClockAt } from '../../../src/shared/rules/localTime.js';
 import { iso } from '../../platform/time.js';
 import { deadlinesOf, termsOf } from './deadlines.js';
 
-/** @typedef {Pick<Schedule, 'freeWaitingMinutes' | 'flightId' | 'followed'>} Arrival What the airport and the flight decide. */
+/** @typedef {Pick<Schedule, 'freeWaitingMinutes' | 'flightRowId' | 'awaited' | 'followed'>} Arrival What the airport and the flight decide. */
+/** @typedef {Pick<Trip, 'pickupAt' | 'pickupTimezone'>} When */
 
 const ACCEPT_WITHIN = { ON_DEMAND: 5 * MINUTE, PRE_ARRANGED: 30 * MINUTE };
 
@@ -21,14 +22,14 @@ export const typeOf = ({ pickupAt }) => (pickupAt === null ? 'ON_DEMAND' : 'PRE_
 
 /**
  * What earlier moves have promised lasts until the rider chooses another time.
- * @param {Trip} trip
+ * @param {When} trip
  * @param {number} now
  * @param {Schedule} [kept]
  */
 function timesFor(trip, now, kept) {
   const pickupAt = trip.pickupAt ?? kept?.pickupAt ?? iso(now);
-  const fresh = { freeUntil: null, movedFrom: null, lateSince: null, waitsFrom: pickupAt };
-  const { freeUntil, movedFrom, lateSince, waitsFrom } = kept?.pickupAt === pickupAt ? kept : fresh;
+  const fresh = { freeUntil: null, lateSince: null, waitsFrom: pickupAt };
+  const { freeUntil, lateSince, waitsFrom } = kept?.pickupAt === pickupAt ? kept : fresh;
   return {
     pickupAt,
     pickupLocal: wallClockAt(pickupAt, trip.pickupTimezone),
@@ -36,7 +37,8 @@ function timesFor(trip, now, kept) {
     acceptBy: kept?.acceptBy ?? iso(now + ACCEPT_WITHIN[typeOf(trip)]),
     toldPickupAt: pickupAt,
     freeUntil,
-    movedFrom,
+    movedFrom: null,
+    movedBy: null,
     lateSince,
     waitsFrom,
   };
@@ -44,11 +46,14 @@ function timesFor(trip, now, kept) {
 
 /** @type {(trip: Trip, arrival: Arrival, now: number) => Schedule} */
 export const newSchedule = (trip, arrival, now) =>
-  Object.assign(timesFor(trip, now), arrival, { warnedOfWaiting: null });
+  Object.assign(timesFor(trip, now), arrival, { replans: 0, warnedOfWaiting: null });
 
-/** @type {(ride: Ride, trip: Trip, now: number) => Ride} Its clocks keep running if its type stays the same. */
+/** @type {(ride: Ride, trip: When, now: number) => Ride} By the rider. Its clocks keep running if its type stays the same. */
 export const rescheduled = (ride, trip, now) =>
-  withSchedule(ride, timesFor(trip, now, ride.type === typeOf(trip) ? ride.schedule : undefined));
+  withSchedule(ride, {
+    ...timesFor(trip, now, ride.type === typeOf(trip) ? ride.schedule : undefined),
+    replans: ride.schedule.replans + 1,
+  });
 
 /** @type {(ride: Ride, arrival: Partial<Arrival>) => Ride} */
 export const withArrival = (ride, arrival) => withSchedule(ride, arrival);
@@ -63,26 +68,30 @@ export function withLatenessKept(ride, now) {
   return withSchedule(ride, { lateSince: isCarLate(terms, now) ? terms.deadlines.carLateAt : null });
 }
 
-/** @type {(ride: Ride, instant: string) => Ride} */
-export const waitingNoEarlierThan = (ride, instant) =>
-  instant > ride.schedule.waitsFrom ? withSchedule(ride, { waitsFrom: instant }) : ride;
+/** @type {(ride: Ride, pickupAt: string) => Ride} */
+export const withTime = (ride, pickupAt) =>
+  withSchedule(ride, { pickupAt, pickupLocal: wallClockAt(pickupAt, ride.schedule.timezone) });
 
-/** @type {(ride: Ride, pickupAt: string, now: number) => Ride} */
-export const withPickupAt = (ride, pickupAt, now) =>
-  withSchedule(waitingNoEarlierThan(withLatenessKept(ride, now), pickupAt), {
-    pickupAt,
-    pickupLocal: wallClockAt(pickupAt, ride.schedule.timezone),
+/** @type {(ride: Ride, pickupAt: string, now: number) => Ride} What was free by the former time stays so. */
+export const movedByDispatch = (ride, pickupAt, now) =>
+  withSchedule(withTime(withLatenessKept(ride, now), pickupAt), {
+    waitsFrom: [ride.schedule.waitsFrom, ride.schedule.pickupAt, pickupAt].sort()[2],
     freeUntil: deadlinesOf(ride).changeUntil,
   });
 
 /**
  * The rider and dispatch are both given the pickup's time as it now is.
  * @param {Ride} ride
+ * @param {NonNullable<Schedule['movedBy']>} movedBy
  */
-export function withMoveTold(ride) {
+export function withMoveTold(ride, movedBy) {
   const { movedFrom, toldPickupAt, pickupAt } = ride.schedule;
   const booked = movedFrom ?? toldPickupAt;
-  return withSchedule(ride, { movedFrom: booked === pickupAt ? null : booked, toldPickupAt: pickupAt });
+  return withSchedule(ride, {
+    movedFrom: booked === pickupAt ? null : booked,
+    movedBy,
+    toldPickupAt: pickupAt,
+  });
 }
 
 /** @type {(ride: Ride, freeUntil: string) => Ride} */

@@ -24,6 +24,7 @@ const flightOf = ({ schedule: { followed } }) =>
     ...followed.flight,
     minutesAfterLanding: Math.round(followed.gap / MINUTE),
     freeToCancel: followed.freeToCancel,
+    isCurrent: followed.isCurrent,
   };
 
 /**
@@ -43,6 +44,7 @@ export function reservationOf(ride) {
     status: ride.status,
     marketId: ride.market.id,
     pickup: itinerary.pickup,
+    chosenPickup: itinerary.chosenPickup,
     dropoff: itinerary.dropoff,
     pickupAt: schedule.pickupAt,
     pickupLocal: schedule.pickupLocal,
@@ -63,6 +65,7 @@ export function reservationOf(ride) {
     cancelReason: ride.cancelReason,
     cancelNote: ride.cancelNote,
     movedFrom: schedule.movedFrom,
+    movedBy: schedule.movedFrom === null ? null : schedule.movedBy,
     timeline: ride.timeline,
     closedAt: ride.closedAt,
     deadlines: deadlinesOf(ride),

@@ -1,25 +1,41 @@
 /** @import { Ride } from './record.js' */
+import { disruptionOf } from '../../../src/shared/rules/flights.js';
 import { MINUTE } from '../../../src/shared/rules/limits.js';
 
 /**
- * An early car's wait starts at the booked time, even if the pickup has been brought forward.
- * Null for a ride now, until its car arrives.
+ * When the rider is due at the car: never before the time that they booked, nor before their flight is in.
  * @param {Ride} ride
  */
-export function freeWaitingEnd({ type, schedule: { waitsFrom, freeWaitingMinutes }, timeline: { ARRIVED } }) {
-  if (type === 'ON_DEMAND' && !ARRIVED) return null;
-  return Math.max(Date.parse(waitsFrom), Date.parse(ARRIVED ?? waitsFrom)) + freeWaitingMinutes * MINUTE;
+export function riderDueAt({ schedule: { waitsFrom, pickupAt, followed } }) {
+  const landing = followed && !disruptionOf(followed.flight) ? followed.flight.arrivalAt : pickupAt;
+  return Math.max(...[waitsFrom, pickupAt, landing].map(Date.parse));
 }
 
 /**
- * From when waiting can cost the rider anything. While their flight is not known to have landed it
- * cannot, since the fault may lie with what we know of it.
+ * An early car's wait starts when the rider is due. Null for a ride now, until its car arrives.
+ * @param {Ride} ride
+ */
+export function freeWaitingEnd(ride) {
+  const { ARRIVED } = ride.timeline;
+  if (ride.type === 'ON_DEMAND' && !ARRIVED) return null;
+  return (
+    Math.max(riderDueAt(ride), ARRIVED ? Date.parse(ARRIVED) : 0) + ride.schedule.freeWaitingMinutes * MINUTE
+  );
+}
+
+/**
+ * The rider has named a flight that is not known to have landed.
+ * @param {Ride} ride
+ */
+export const awaitsFlight = ({ schedule: { followed, awaited } }) =>
+  followed ? followed.flight.state !== 'LANDED' : awaited !== null;
+
+/**
+ * From when waiting can cost the rider anything.
  * @param {Ride} ride
  */
 export const waitingCostsFrom = (ride) =>
-  ride.timeline.ARRIVED && (ride.schedule.followed?.flight.state ?? 'LANDED') === 'LANDED'
-    ? Number(freeWaitingEnd(ride))
-    : Infinity;
+  ride.timeline.ARRIVED && !awaitsFlight(ride) ? Number(freeWaitingEnd(ride)) : Infinity;
 
 /**
  * Started minutes beyond the free ones, until the rider boarded.

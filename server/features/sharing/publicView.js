@@ -51,6 +51,7 @@ export function publicViewOf(ride, position, now) {
       ? {
           address: ride.itinerary.pickup.address,
           terminal: meeting?.terminal ?? null,
+          lacksTerminal: meeting?.terminal === null,
           instructions: meeting?.instructions ?? null,
         }
       : null,

@@ -7,6 +7,7 @@ import * as ridersAndGuests from './migrations/0003-riders-and-guests.js';
 import * as theDesk from './migrations/0004-the-desk.js';
 import * as airportPickups from './migrations/0005-airport-pickups.js';
 import * as oneBill from './migrations/0006-one-bill.js';
+import * as flightLegs from './migrations/0007-flight-legs.js';
 import { connect } from './pool.js';
 
 /**
@@ -29,6 +30,7 @@ const MIGRATIONS = {
   '0004-the-desk': theDesk,
   '0005-airport-pickups': airportPickups,
   '0006-one-bill': oneBill,
+  '0007-flight-legs': flightLegs,
 };
 
 /** @param {Engine} engine */

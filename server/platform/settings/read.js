@@ -164,6 +164,7 @@ export function readSettings(env) {
       url: withoutLastSlash(url('AEROAPI_URL', WEB, 'https://aeroapi.flightaware.com/aeroapi')),
       key: text('AEROAPI_KEY'),
       dailyCap: whole('AEROAPI_DAILY_CAP', 1_000_000_000, production ? 2500 : 5_000_000),
+      perSecond: whole('AEROAPI_PER_SECOND', 1000, 5),
     },
     braintree: {
       standInUrl: gatewayStandIn,

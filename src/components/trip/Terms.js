@@ -20,13 +20,13 @@ export function PaymentTerms({ when, card, freeMinutes, now }) {
   );
 }
 
-/** @param {{ scheduled: boolean, fare: Fare }} props */
-export function CancellationTerms({ scheduled, fare }) {
+/** @param {{ when: Draft['when'], fare: Fare }} props */
+export function CancellationTerms({ when, fare }) {
   const { t } = useTranslation();
   const locale = useLocale();
   return (
     <Text variant="small" tone="muted">
-      {t(scheduled ? 'terms.cancelLater' : 'terms.cancelNow', {
+      {t(when ? (when.flight?.typed ? 'terms.cancelFlight' : 'terms.cancelLater') : 'terms.cancelNow', {
         fee: formatMoney(locale, fare.baseFare, fare.currency),
       })}
     </Text>

@@ -29,6 +29,7 @@ export function TripFields({ draft, locating, pickupNote, onChooseEnd, onSwap, o
     pickup: t(locating ? 'trip.locating' : 'trip.choosePickup'),
     dropoff: t('trip.chooseDropoff'),
   };
+  const ends = { pickup: draft.flightPickup ?? draft.pickup, dropoff: draft.dropoff };
   const field = [layout.row, layout.ruleBelow, styles.field];
   return (
     <View>
@@ -36,7 +37,7 @@ export function TripFields({ draft, locating, pickupNote, onChooseEnd, onSwap, o
         <View style={layout.fill}>
           {
             /** @type {const} */ (['pickup', 'dropoff']).map((end) => {
-              const address = draft[end]?.address;
+              const address = ends[end]?.address;
               return (
                 <Tappable
                   key={end}

@@ -1,6 +1,6 @@
 /** @import { InfiniteQueryDefinition } from '@reduxjs/toolkit/query' */
 /** @import { PassengerFilter } from '../../shared/passengers.js' */
-/** @import { Flight, MarketFacts, Message, Quote, Reservation, Route, Thread, VehiclePosition } from '../../shared/rules/types.js' */
+/** @import { FoundFlight, MarketFacts, Message, Quote, Reservation, Route, Thread, VehiclePosition } from '../../shared/rules/types.js' */
 /** @import { RideDetails, Trip } from '../../shared/types.js' */
 /** @import { Proof } from '../actions/withBank.js' */
 /** @import { callApi } from '../http.js' */
@@ -10,7 +10,7 @@ import { baseApi } from './baseApi.js';
 import { fetchUpcomingRides } from './fetchUpcomingRides.js';
 
 /**
- * @typedef {RideDetails & Proof & { quoteId: string, paymentMethodId: string, minutesAfterLanding?: number }} Booking
+ * @typedef {RideDetails & Proof & { quoteId: string, paymentMethodId: string, flightId?: string, minutesAfterLanding?: number }} Booking
  * @typedef {{ reservations: Reservation[], nextCursor: string | null }} RidePage
  * @typedef {{ reservation: Reservation | null, position: VehiclePosition | null, thread: Thread | null }} RideNews
  */
@@ -21,7 +21,7 @@ export const ridesApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     /** @type {Query<void, { markets: MarketFacts[] }>} */
     markets: build.query({ query: () => ({ url: '/markets' }) }),
-    /** @type {Query<{ number: string, airport: string, date: string }, Flight>} */
+    /** @type {Query<{ number: string, airport: string, date: string }, FoundFlight>} */
     flight: build.query({ query: ({ number, ...params }) => ({ url: `/flights/${number}`, params }) }),
     /** @type {Query<Trip, { quotes: Quote[], route: Route }>} */
     quotes: build.query({

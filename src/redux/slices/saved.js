@@ -3,6 +3,7 @@
 /** @import { ChosenPlace } from '../../shared/types.js' */
 /** @import { HeldThread, Unsent } from './messages.js' */
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { ownPickupOf } from '../../shared/trips.js';
 import { accountApi } from '../api/accountApi.js';
 import { isRefusal } from '../api/baseApi.js';
 import { cardsApi } from '../api/cardsApi.js';
@@ -82,7 +83,7 @@ function mergeRides(state, rides) {
 function settleConfirm(state, ride) {
   state.pendingQuoteId = null;
   mergeRides(state, [ride]);
-  if (ride) state.lastPickup = ride.pickup;
+  if (ride) state.lastPickup = ownPickupOf(ride);
 }
 
 /**

@@ -24,7 +24,7 @@ import { searchField } from '../../shared/rules/inputs.js';
 import { layout, size } from '../../shared/theme.js';
 import { PlaceNameDialog } from '../common/PlaceNameDialog.js';
 import { CurrentLocation } from './CurrentLocation.js';
-import { KnownPlaces } from './KnownPlaces.js';
+import { KnownPlaces, useKnownPlaces } from './KnownPlaces.js';
 import { SearchResults } from './SearchResults.js';
 import { useWayOn } from './useWayOn.js';
 
@@ -54,6 +54,8 @@ export function AddressSearchScreen({ navigation, route: { params } }) {
   const leave = useWayOn(params);
   const forBooking = params?.draft === 'booking';
   const typed = useWatch({ control, name: 'q' });
+  const known = useKnownPlaces(typed, params?.end, near);
+  const hasFound = data && data.places.length + data.tooBroad.length > 0;
   const submit = handleSubmit(({ q }) =>
     q === asked?.q ? refetch() : setAsked({ q, lat: near?.lat, lng: near?.lng }),
   );
@@ -101,7 +103,7 @@ export function AddressSearchScreen({ navigation, route: { params } }) {
       />
       {isFetching && !data && <Pending />}
       <Notice message={problemText(failure)} action={{ title: t('common.retry'), onPress: submit }} />
-      {data && (
+      {data && (hasFound || Object.values(known).flat().length === 0) && (
         <SearchResults
           {...data}
           forPickup={params?.end === 'pickup'}
@@ -115,7 +117,11 @@ export function AddressSearchScreen({ navigation, route: { params } }) {
       {typed === '' && params?.end !== 'dropoff' && (
         <CurrentLocation exactOnly={!forBooking} onPick={(here) => pick(forBooking ? null : here)} />
       )}
-      {(!asked || failure) && <KnownPlaces typed={typed} end={params?.end} near={near} onPick={pick} />}
+      {/* A recent place came from a search, so it would be among the results twice. */}
+      <KnownPlaces {...known} recent={hasFound ? [] : known.recent} onPick={pick} />
+      {(!asked || failure) && known.saved.length + known.recent.length === 0 && (
+        <Text tone="muted">{t('search.hint')}</Text>
+      )}
       {saving && (
         <PlaceNameDialog
           title={t('places.saveAs')}

@@ -2,7 +2,6 @@
 /** @import { ChosenPlace, TripEnd } from '../../shared/types.js' */
 import { Row } from '../../components/Row.js';
 import { Section } from '../../components/Section.js';
-import { Text } from '../../components/Text.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectMarkets, selectPlaces } from '../../redux/selectors.js';
 import { suggestAirports } from '../../shared/airportSuggestions.js';
@@ -13,11 +12,12 @@ import { matches } from '../../shared/text/matches.js';
 
 /**
  * Places that need no search, narrowed as the rider types.
- * @param {{ typed: string, end: TripEnd | undefined, near: Point | null, onPick: (place: ChosenPlace, isAirport?: boolean) => void }} props
+ * @param {string} typed
+ * @param {TripEnd | undefined} end
+ * @param {Point | null} near
  */
-export function KnownPlaces({ typed, end, near, onPick }) {
+export function useKnownPlaces(typed, end, near) {
   const locale = useLocale();
-  const { t } = locale;
   const markets = useAppSelector(selectMarkets);
   // Few ride from one airport to another.
   const unasked = typed === '' && end === 'dropoff' && near && airportAt(markets, near);
@@ -27,6 +27,12 @@ export function KnownPlaces({ typed, end, near, onPick }) {
   const recent = useAppSelector((state) => state.saved.recentPlaces).filter(
     ({ address }) => matches(address, typed) && !allSaved.some((place) => place.address === address),
   );
+  return { saved, recent, airports };
+}
+
+/** @param {ReturnType<typeof useKnownPlaces> & { onPick: (place: ChosenPlace, isAirport?: boolean) => void }} props */
+export function KnownPlaces({ saved, recent, airports, onPick }) {
+  const { t } = useLocale();
   return (
     <>
       {saved.length > 0 && (
@@ -70,7 +76,6 @@ export function KnownPlaces({ typed, end, near, onPick }) {
           ))}
         </Section>
       )}
-      {saved.length + recent.length === 0 && <Text tone="muted">{t('search.hint')}</Text>}
     </>
   );
 }

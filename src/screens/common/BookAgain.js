@@ -11,7 +11,7 @@ import { HOUR } from '../../shared/rules/limits.js';
 import { marketAt } from '../../shared/rules/markets.js';
 import { detailsOf } from '../../shared/rules/rideDetails.js';
 import { space } from '../../shared/theme.js';
-import { reversed, timezoneOf } from '../../shared/trips.js';
+import { ownPickupOf, reversed, timezoneOf } from '../../shared/trips.js';
 
 /** Only a first guess at a return's time, so that it does not open before the ride out. */
 const LEAST_STAY = 4 * HOUR;
@@ -58,7 +58,7 @@ export function BookAgain({ ride }) {
         icon="repeat-outline"
         title={t('ride.again')}
         leads
-        onPress={() => start({ pickup: ride.pickup, dropoff: ride.dropoff })}
+        onPress={() => start({ pickup: ownPickupOf(ride), dropoff: ride.dropoff })}
       />
     </View>
   );

@@ -19,7 +19,6 @@ import { FREE_WAITING_MINUTES } from '../../shared/rules/changes.js';
 import { MINUTE } from '../../shared/rules/limits.js';
 import { localTime, routeSummary } from '../../shared/text/format.js';
 import { layout } from '../../shared/theme.js';
-import { landingOf } from '../../shared/trips.js';
 
 /** Below this height, terms that followed the addresses would be out of sight. */
 const SHORT_SCREEN = 700;
@@ -51,11 +50,11 @@ export const TripSummary = memo(function TripSummary(
       <View style={layout.stack}>
         <PickupTime time={when ? localTime(locale, when.instant, when.timezone) : t('trip.soonest')} />
         <GuestLine name={guest} />
-        <FlightLine number={flightNumber} landing={landingOf(draft)} when={when} />
+        <FlightLine number={flightNumber} when={when} isBooking />
         {isShort && paymentTerms}
-        {pickup && dropoff ? <Stops pickup={pickup} dropoff={dropoff} /> : <Pending />}
+        {pickup && dropoff ? <Stops pickup={draft.flightPickup ?? pickup} dropoff={dropoff} /> : <Pending />}
         {!isShort && paymentTerms}
-        {quoted && <CancellationTerms scheduled={when !== null} fare={quoted.quote} />}
+        {quoted && <CancellationTerms when={when} fare={quoted.quote} />}
       </View>
       <ClassSummary
         classCode={classCode}

@@ -13,7 +13,7 @@ import { useHeld } from '../../shared/hooks/useHeld.js';
 import { problemText } from '../../shared/problem.js';
 import { rideDetailsSchema } from '../../shared/rules/rideDetails.js';
 import { partyProblem } from '../../shared/rules/vehicleClasses.js';
-import { flightNumberOf, landingOf } from '../../shared/trips.js';
+import { flightFieldsOf } from '../../shared/trips.js';
 import { useClashWarning } from '../common/passenger/useClashWarning.js';
 import { useBankSheet } from '../common/useBankSheet.js';
 import { useCardPicker } from '../common/useCardPicker.js';
@@ -60,14 +60,13 @@ export function useBooking(onBooked) {
   const { draft, quoted, card, guest } = useHeld(live, !focused || sending);
   const pickup = usePickupCheck(draft.pickup, guest, sending);
   const clash = useClashWarning(details, draft.when, quoted?.route);
-  const flightNumber = flightNumberOf(draft.flight?.typed) ?? null;
+  const flight = flightFieldsOf(draft);
   const repriced = usePriceNotice(quoted);
   const obstacle = planner.problem ?? partyProblem(draft.classCode, details);
 
   const confirm = handleSubmit((values) => {
     if (!card) return picker.open();
-    const minutesAfterLanding = landingOf(draft)?.minutesAfterLanding;
-    const booking = { ...values, flightNumber, minutesAfterLanding, paymentMethodId: card.id };
+    const booking = { ...values, ...flight, paymentMethodId: card.id };
     if (quoted) action.run(book(quoted, booking, bank.ask), { onDone: onBooked });
   });
 
@@ -81,7 +80,7 @@ export function useBooking(onBooked) {
     quoted,
     card,
     guest,
-    flightNumber,
+    flightNumber: flight.flightNumber,
     confirm,
     // Once it is booked, the ride would clash with itself.
     clash: focused && !sending && clash,

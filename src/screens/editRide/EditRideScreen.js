@@ -27,7 +27,6 @@ import { isCardRefusal } from '../../shared/problem.js';
 import { formatMoney } from '../../shared/text/format.js';
 import { layout, space } from '../../shared/theme.js';
 import { showMessage } from '../../shared/toast.js';
-import { landingOf } from '../../shared/trips.js';
 import { PassengerField } from '../common/passenger/PassengerField.js';
 import { useLiveRide } from '../common/useLiveRide.js';
 import { useRideEdit } from './useRideEdit.js';
@@ -43,7 +42,7 @@ function EditRide({ ride, navigation }) {
   const { action, draft, picker } = edit;
   const { market, pricing, retry, change, swap, chooseEnd, chooseTime } = edit.planner;
   // A flight that is followed sets the time, so the two are chosen together.
-  const flightSetsTime = Boolean(market?.followsFlights && draft.when);
+  const flightSetsTime = market?.followsFlights;
   const idle = action.phase === 'idle';
   const previous = formatMoney(locale, edit.ride.fare.total, edit.ride.fare.currency);
   const total = edit.fare && formatMoney(locale, edit.fare.total, edit.fare.currency);
@@ -64,7 +63,13 @@ function EditRide({ ride, navigation }) {
           <Notice tone="accent" message={idle && edit.clash} />
           <Submit
             title={repriced ? t('edit.accept', { total }) : t('common.save')}
-            terms={[total, { ...draft, flight: null }, edit.card, edit.pickupWarning, edit.clash]}
+            terms={[
+              total,
+              { ...draft, when: draft.when?.instant },
+              edit.card,
+              edit.pickupWarning,
+              edit.clash,
+            ]}
             notice={edit.notice}
             remedy={
               retry ??
@@ -100,7 +105,7 @@ function EditRide({ ride, navigation }) {
         {edit.flightField && flightSetsTime && (
           <Tappable onPress={chooseTime} style={[layout.ruleBelow, styles.flight]}>
             {edit.flightNumber ? (
-              <FlightLine number={edit.flightNumber} landing={landingOf(draft)} when={draft.when} />
+              <FlightLine number={edit.flightNumber} when={draft.when} />
             ) : (
               <TripLine icon="airplane-outline" text={t('flight.add')} />
             )}
@@ -108,7 +113,7 @@ function EditRide({ ride, navigation }) {
         )}
       </View>
       {edit.flightField && !flightSetsTime && <TextField {...edit.flightField} />}
-      <CancellationTerms scheduled={draft.when !== null} fare={edit.fare ?? edit.ride.fare} />
+      <CancellationTerms when={draft.when} fare={edit.fare ?? edit.ride.fare} />
       <ClassList
         classes={edit.classes}
         selected={draft.classCode}

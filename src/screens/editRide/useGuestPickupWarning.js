@@ -2,6 +2,7 @@
 /** @import { Stop } from '../../shared/types.js' */
 import { useTranslation } from 'react-i18next';
 import { addressLines } from '../../shared/text/format.js';
+import { ownPickupOf } from '../../shared/trips.js';
 
 /**
  * A ride that passes to a guest keeps a pickup that may have been the booker's own position.
@@ -11,6 +12,6 @@ import { addressLines } from '../../shared/text/format.js';
  */
 export function useGuestPickupWarning(ride, pickup, newGuest) {
   const { t } = useTranslation();
-  if (!newGuest || pickup?.address !== ride.pickup.address) return null;
+  if (!newGuest || pickup?.address !== ownPickupOf(ride).address) return null;
   return t('pickup.forGuest.KEPT', { place: addressLines(pickup.address).name, name: newGuest });
 }

@@ -17,13 +17,14 @@ import { detailsOf, rideDetailsSchema } from '../../shared/rules/rideDetails.js'
 import { partyProblem } from '../../shared/rules/vehicleClasses.js';
 import { twoSentences } from '../../shared/text/format.js';
 import { statusExplanation } from '../../shared/text/rideText.js';
-import { draftOf, landingOf, tripOf } from '../../shared/trips.js';
+import { draftOf, tripOf } from '../../shared/trips.js';
 import { useClashWarning } from '../common/passenger/useClashWarning.js';
 import { useBankSheet } from '../common/useBankSheet.js';
 import { useCardPicker } from '../common/useCardPicker.js';
 import { useFlightField } from '../common/useFlightField.js';
 import { usePriceNotice } from '../common/usePriceNotice.js';
 import { useTripPlanner } from '../common/useTripPlanner.js';
+import { flightChanges } from './flightChanges.js';
 import { useGuestPickupWarning } from './useGuestPickupWarning.js';
 
 /**
@@ -77,22 +78,23 @@ export function useRideEdit(liveRide, onSaved) {
   });
   const touched = /** @type {(keyof RideDetails)[]} */ (Object.keys(formState.dirtyFields));
   const isNewPassenger = touched.includes('passengerName') || touched.includes('passengerPhone');
-  const flight = useFlightField(draft.pickup, draft.flight?.typed ?? '', (typed) =>
-    planner.change({ flight: draft.pickup && { typed, pickup: draft.pickup } }),
-  );
+  const { when, pickup } = draft;
+  const flight = useFlightField(when && pickup, when?.flight?.typed ?? '', (typed) => {
+    if (when && pickup)
+      planner.change({ when: { ...when, flight: { typed, pickup, landing: null, trouble: null } } });
+  });
 
   const sameTrip = JSON.stringify(tripOf(draft)) === JSON.stringify(tripOf(draftOf(ride)));
   const requoting = !sameTrip || draft.classCode !== ride.classCode;
   const newCard = picker.card?.id === ride.paymentMethodId ? undefined : picker.card;
-  const landing = landingOf(draft);
-  // The API drops a flight that is not sent with a pickup at another airport.
-  const sendsFlight =
-    (landing !== null &&
-      (landing.minutesAfterLanding !== ride.flight?.minutesAfterLanding ||
-        draft.when?.instant !== ride.pickupAt)) ||
-    flight.number !== ride.flightNumber ||
-    (flight.number !== null && draft.pickup?.address !== ride.pickup.address);
-  const changed = requoting || sendsFlight || newCard !== undefined || picker.isGone || touched.length > 0;
+  const newFlight = flightChanges(ride, draft);
+  const changed =
+    requoting ||
+    newFlight !== null ||
+    flight.number === undefined ||
+    newCard !== undefined ||
+    picker.isGone ||
+    touched.length > 0;
   const repriced = usePriceNotice(requoting ? quoted : null);
 
   // The ride as it was when the rider began, or as a conflict last showed it to them.
@@ -116,8 +118,7 @@ export function useRideEdit(liveRide, onSaved) {
     const changes = {
       ...Object.fromEntries(touched.map((name) => [name, details[name]])),
       ...(isNewPassenger && { passengerName, passengerPhone }),
-      ...(sendsFlight && { flightNumber: flight.number }),
-      ...(sendsFlight && landing && { minutesAfterLanding: landing.minutesAfterLanding }),
+      ...newFlight,
       ...(newCard && { paymentMethodId: newCard.id }),
     };
     action.run(editRide(opened, changes, requoting ? quoted : null, bank.ask), {

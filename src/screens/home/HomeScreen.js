@@ -44,7 +44,7 @@ export function HomeScreen({ navigation }) {
   // The map and the panel are slow to draw. Deferred, they hold up neither a request nor the next screen.
   const panel = useDeferredValue(
     <MapWithPanel
-      pickup={draft.pickup}
+      pickup={draft.flightPickup ?? draft.pickup}
       dropoff={draft.dropoff}
       route={quoted?.route}
       routeIsStandIn={routeIsStandIn}
@@ -54,11 +54,7 @@ export function HomeScreen({ navigation }) {
         <Text role="heading" aria-level={1} variant="heading">
           {t('home.title')}
         </Text>
-        <WhenToggle
-          scheduled={when !== null}
-          onNow={() => change({ when: null, flight: null })}
-          onSchedule={chooseTime}
-        />
+        <WhenToggle scheduled={when !== null} onNow={() => change({ when: null })} onSchedule={chooseTime} />
       </View>
       <TripFields
         draft={draft}

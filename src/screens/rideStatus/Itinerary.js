@@ -8,6 +8,7 @@ import { useLocale } from '../../shared/hooks/useLocale.js';
 import { isBeforeBoarding } from '../../shared/rules/status.js';
 import { capitalised, pickupTime, zoneName } from '../../shared/text/format.js';
 import { layout } from '../../shared/theme.js';
+import { draftOf } from '../../shared/trips.js';
 
 /** @param {string} words */
 const unbroken = (words) => words.replaceAll(' ', '\u00a0');
@@ -28,8 +29,7 @@ export function Itinerary({ ride }) {
         <GuestLine name={ride.passengerName} />
         <FlightLine
           number={ride.flightNumber}
-          landing={isBeforeBoarding(ride.status) ? ride.flight : null}
-          when={{ instant: ride.pickupAt, timezone: ride.pickupTimezone }}
+          when={isBeforeBoarding(ride.status) ? draftOf(ride).when : null}
         />
         <Stops pickup={ride.pickup} dropoff={ride.dropoff} />
       </View>

@@ -4,22 +4,23 @@ import { Section } from '../../components/Section.js';
 import { Text } from '../../components/Text.js';
 import { TripLine } from '../../components/trip/TripLine.js';
 import { useNow } from '../../redux/hooks/useNow.js';
-import { disruptionOf } from '../../shared/flights.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
+import { disruptionOf, mayBeInTheAir } from '../../shared/rules/flights.js';
 import { SECOND } from '../../shared/rules/limits.js';
 import { isBeforeBoarding } from '../../shared/rules/status.js';
 import { timeBeside } from '../../shared/text/format.js';
 import { colors, layout, size, space } from '../../shared/theme.js';
 
 /** @param {{ ride: Reservation }} props */
-function FreeWaiting({ ride: { deadlines, flight, status, pickupAt, pickupTimezone } }) {
+function FreeWaiting({ ride }) {
+  const { deadlines, flight, status, pickupAt, pickupTimezone } = ride;
   const locale = useLocale();
   const now = useNow(5 * SECOND);
   const until = deadlines.freeWaitingUntil;
-  if (!until || (flight && disruptionOf(flight))) return null;
+  if (!until || disruptionOf(flight)) return null;
   const isPast = now > Date.parse(until);
   // It cannot run out before both the car and the flight are there.
-  if (isPast && (status !== 'ARRIVED' || flight?.state === 'EXPECTED')) return null;
+  if (isPast && (status !== 'ARRIVED' || mayBeInTheAir(ride))) return null;
   const time = timeBeside(locale, until, pickupTimezone, pickupAt);
   return (
     <TripLine
@@ -43,7 +44,7 @@ export function Meeting({ ride }) {
     <Section title={t('meeting.title')}>
       <View style={layout.stack}>
         <View>
-          <Text variant="action">{[meeting.airport, meeting.terminal].filter(Boolean).join(' · ')}</Text>
+          <Text variant="action">{`${meeting.airport} · ${meeting.terminal ?? t('meeting.noTerminal')}`}</Text>
           {meeting.instructions !== null && <Text>{meeting.instructions}</Text>}
         </View>
         {meeting.signName !== null && (

@@ -13,7 +13,7 @@ import { timeBeside } from '../../shared/text/format.js';
 export function RideNews({ ride }) {
   const locale = useLocale();
   const { t } = locale;
-  const { status, assignment, cancelNote, movedFrom, pickupAt, flight } = ride;
+  const { status, assignment, cancelNote, movedFrom, movedBy, pickupAt } = ride;
   const [hadChauffeur, setHadChauffeur] = useState(false);
   if (assignment && !hadChauffeur) setHadChauffeur(true);
 
@@ -32,7 +32,7 @@ export function RideNews({ ride }) {
       <Notice message={disruption} />
       <Notice
         tone="accent"
-        message={time && !disruption && t(flight ? 'flight.moved' : 'ride.moved', { time })}
+        message={time && !disruption && t(movedBy === 'FLIGHT' ? 'flight.moved' : 'ride.moved', { time })}
       />
       <Notice tone="accent" message={cancelNote && t('ride.cancelNote', { note: cancelNote })} />
     </>

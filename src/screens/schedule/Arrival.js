@@ -10,11 +10,32 @@ import { Text } from '../../components/Text.js';
 import { TextField } from '../../components/TextField.js';
 import { MINUTES_AFTER_LANDING } from '../../shared/flights.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
-import { arrivalText, flightFacts, overnightText } from '../../shared/flightText.js';
+import { arrivalText, flightFacts, legText, overnightText, troubleText } from '../../shared/flightText.js';
+import { twoSentences } from '../../shared/text/format.js';
 import { colors, layout, space } from '../../shared/theme.js';
 
-/** @type {Record<string, 'UNKNOWN' | 'ELSEWHERE' | undefined>} */
-const REFUSALS = { FLIGHT_UNKNOWN: 'UNKNOWN', FLIGHT_INVALID: 'UNKNOWN', FLIGHT_ELSEWHERE: 'ELSEWHERE' };
+/** @param {{ arrival: ReturnType<typeof useArrival>, timezone: string }} props */
+function LegChoice({ arrival: { legs, flight, setLegId }, timezone }) {
+  const locale = useLocale();
+  const question = locale.t('flight.whichLeg');
+  return (
+    <Section title={question}>
+      <View style={styles.choices} role="radiogroup" aria-label={question}>
+        {legs.map((leg) => (
+          <Chip
+            key={leg.id}
+            style={styles.leg}
+            role="radio"
+            title={legText(locale, leg, timezone)}
+            chosen={leg === flight}
+            aria-checked={leg === flight}
+            onPress={() => setLegId(leg.id)}
+          />
+        ))}
+      </View>
+    </Section>
+  );
+}
 
 /** @param {{ chosen: number, least: number, onChoose: (minutes: number) => void }} props */
 function MinutesChoice({ chosen, least, onChoose }) {
@@ -49,15 +70,13 @@ function MinutesChoice({ chosen, least, onChoose }) {
 export function Arrival({ arrival, timezone, rideNow, onAnswer }) {
   const locale = useLocale();
   const { t } = locale;
-  const { field, lookup, landing, movedPickup } = arrival;
-  const { flight, problem } = lookup;
+  const { field, lookup, legs, flight, landing, trouble, movedPickup } = arrival;
   if (!field.props) return null;
   const number = field.number ?? '';
-  const reason = problem ? (REFUSALS[problem.code] ?? 'UNAVAILABLE') : arrival.unfollowed;
   const lands = flight && arrivalText(locale, flight, timezone);
   const leaves = flight && overnightText(locale, flight, timezone);
   return (
-    <View style={layout.stack} onLayout={() => (flight || problem) && onAnswer()}>
+    <View style={layout.stack} onLayout={() => (legs.length > 0 || trouble) && onAnswer()}>
       <TextField {...field.props} onSubmitEditing={lookup.submit} />
       {lookup.looking && (
         <View style={layout.row}>
@@ -67,6 +86,7 @@ export function Arrival({ arrival, timezone, rideNow, onAnswer }) {
           </Text>
         </View>
       )}
+      {legs.length > 1 && <LegChoice arrival={arrival} timezone={timezone} />}
       {flight && lands && (
         <LiveRegion message={lands}>
           <Text variant="action" figures>
@@ -85,14 +105,10 @@ export function Arrival({ arrival, timezone, rideNow, onAnswer }) {
       <Notice
         tone="accent"
         message={
-          reason &&
-          t(`flight.unfollowed.${reason}`, {
-            number,
-            airport: arrival.airport?.code,
-            elsewhere: problem?.airport,
-          })
+          trouble &&
+          twoSentences(locale, troubleText(locale, number, trouble), t(`flight.remedies.${trouble.reason}`))
         }
-        action={reason === 'UNAVAILABLE' && { title: t('common.retry'), onPress: lookup.retry }}
+        action={trouble?.reason === 'UNAVAILABLE' && { title: t('common.retry'), onPress: lookup.retry }}
       />
       {landing && (
         <MinutesChoice
@@ -117,5 +133,6 @@ export function Arrival({ arrival, timezone, rideNow, onAnswer }) {
 // They wrap, since a strip that scrolls could hide the chosen one.
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  leg: { flexGrow: 1 },
   choice: { flexGrow: 1, flexBasis: '30%', paddingHorizontal: space.xs },
 });

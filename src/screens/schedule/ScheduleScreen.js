@@ -45,6 +45,8 @@ export function ScheduleScreen({ navigation, route: { params } }) {
       scroller={scroller}
       footer={
         <>
+          {/* Below the calendar and the flight it would be out of sight, and its suggestion taken unseen. */}
+          {arrival.canFollow && clockFields}
           <Notice message={refusal} />
           <Notice tone="accent" message={schedule.question} />
           {instant && !refusal && (
@@ -82,7 +84,6 @@ export function ScheduleScreen({ navigation, route: { params } }) {
       {!arrival.canFollow && clockFields}
       <DatePicker value={clock.date} {...schedule.days} onChange={pickDay} />
       <Arrival arrival={arrival} timezone={timezone} rideNow={rideNow} onAnswer={showFlight} />
-      {arrival.canFollow && clockFields}
     </Screen>
   );
 }

@@ -1,17 +1,16 @@
 /** @import { Draft } from '../../shared/trips.js' */
+/** @import { FlightTrouble } from '../../shared/types.js' */
 import { useState } from 'react';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectAirportAt, selectMarketAt } from '../../redux/selectors.js';
-import {
-  leastMinutesAfter,
-  pickupAfter,
-  USUAL_MINUTES_AFTER_LANDING,
-  whyUnfollowed,
-} from '../../shared/flights.js';
-import { placeAtAirport, terminalAt, terminalNamed } from '../../shared/rules/airports.js';
-import { landingOf } from '../../shared/trips.js';
+import { leastMinutesAfter, whyUnfollowed } from '../../shared/flights.js';
+import { meetingPlace } from '../../shared/rules/airports.js';
+import { pickupAfter, USUAL_MINUTES_AFTER_LANDING } from '../../shared/rules/flights.js';
 import { useFlightField } from '../common/useFlightField.js';
 import { useFlightLookup } from './useFlightLookup.js';
+
+/** @type {Record<string, FlightTrouble['reason'] | undefined>} */
+const REFUSALS = { FLIGHT_UNKNOWN: 'UNKNOWN', FLIGHT_INVALID: 'UNKNOWN', FLIGHT_ELSEWHERE: 'ELSEWHERE' };
 
 /**
  * The flight that the rider types for a day, and the pickup that follows from it.
@@ -19,12 +18,12 @@ import { useFlightLookup } from './useFlightLookup.js';
  * @param {string} date
  * @param {number} now
  */
-export function useArrival(draft, date, now) {
-  const { pickup } = draft;
+export function useArrival({ pickup, when }, date, now) {
   const market = useAppSelector((state) => selectMarketAt(state, pickup));
   const airport = useAppSelector((state) => selectAirportAt(state, pickup));
-  const known = landingOf(draft);
-  const [typed, setTyped] = useState(draft.flight?.typed ?? '');
+  const known = when?.flight?.landing ?? null;
+  const [typed, setTyped] = useState(when?.flight?.typed ?? '');
+  const [legId, setLegId] = useState(known?.id);
   const [wantedMinutes, setMinutes] = useState(known?.minutesAfterLanding ?? USUAL_MINUTES_AFTER_LANDING);
   const field = useFlightField(pickup, typed, setTyped);
   const { number } = field;
@@ -34,29 +33,35 @@ export function useArrival(draft, date, now) {
     known,
   );
 
-  const { flight } = lookup;
-  const unfollowed = flight && whyUnfollowed(flight, now);
+  const recent = lookup.legs.filter((leg) => leg === known || whyUnfollowed(leg, now) !== 'LANDED');
+  const legs = (recent.length > 0 ? recent : lookup.legs.slice(0, 1)).sort((one, other) =>
+    one.arrivalAt.localeCompare(other.arrivalAt),
+  );
+  const flight = (legs.length === 1 ? legs[0] : legs.find(({ id }) => id === legId)) ?? null;
+  const { problem } = lookup;
+  const reason = problem ? (REFUSALS[problem.code] ?? 'UNAVAILABLE') : flight && whyUnfollowed(flight, now);
   const leastMinutes = flight ? leastMinutesAfter(flight, now) : 0;
   const landing =
-    flight && !unfollowed ? { ...flight, minutesAfterLanding: Math.max(wantedMinutes, leastMinutes) } : null;
+    flight && !reason ? { ...flight, minutesAfterLanding: Math.max(wantedMinutes, leastMinutes) } : null;
   const isUnchanged =
     flight === known && landing !== null && landing.minutesAfterLanding === known?.minutesAfterLanding;
-
-  const terminal = airport && landing?.terminal && !isUnchanged && terminalNamed(airport, landing.terminal);
-  const isElsewhere = terminal && pickup && terminal !== terminalAt(airport, pickup);
+  const place = airport && pickup && landing && meetingPlace(airport, pickup, landing.terminal).pickup;
 
   return {
     field,
     lookup,
-    airport,
     canFollow,
-    unfollowed,
+    legs,
+    flight,
+    mustChoose: legs.length > 1 && !flight,
+    trouble: reason && { reason, airport: airport?.code, elsewhere: problem?.airport },
     landing,
     leastMinutes,
     isPutBack: landing !== null && leastMinutes > wantedMinutes,
-    isUnchanged,
-    pickupAt: landing && (isUnchanged ? draft.when?.instant : pickupAfter(landing)),
-    movedPickup: isElsewhere && market ? placeAtAirport(market, airport, terminal) : null,
+    isUnchanged: isUnchanged && number === when?.flight?.typed,
+    pickupAt: landing && (isUnchanged ? when?.instant : pickupAfter(landing)),
+    movedPickup: place !== pickup ? place : null,
+    setLegId,
     setMinutes,
   };
 }

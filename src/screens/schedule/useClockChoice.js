@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { MINUTE } from '../../shared/rules/limits.js';
-import { dayAt, instantsAt, wallClockAt } from '../../shared/rules/localTime.js';
+import { instantsAt, wallClockAt } from '../../shared/rules/localTime.js';
 import { MIN_LEAD } from '../../shared/rules/trip.js';
 
 const QUARTER_HOUR = 15 * MINUTE;
@@ -25,17 +25,14 @@ function suggestedWallClock({ timezone, opensAt }, lastDay, now) {
 /**
  * The day and time as the rider sets them, and the instants that they could mean.
  * @param {string | undefined} current
- * @param {string | undefined} onDayOf Opens the calendar on this instant's day in place of `current`'s.
  * @param {{ timezone: string, opensAt?: string }} opening
  * @param {number} now
  */
-export function useClockChoice(current, onDayOf, opening, now) {
+export function useClockChoice(current, opening, now) {
   const { timezone } = opening;
   const lastDay = useAppSelector((state) => state.saved.lastDay);
   const [wallClock, setWallClock] = useState(() =>
-    current
-      ? `${dayAt(onDayOf ?? current, timezone)}T${wallClockAt(current, timezone).split('T')[1]}`
-      : suggestedWallClock(opening, lastDay, now),
+    current ? wallClockAt(current, timezone) : suggestedWallClock(opening, lastDay, now),
   );
   const [chosen, setChosen] = useState(current);
   const [date, time] = wallClock.split('T');
@@ -46,7 +43,7 @@ export function useClockChoice(current, onDayOf, opening, now) {
     instants,
     instant: instants.length === 1 ? instants[0] : instants.find((each) => each === chosen),
     setDate: (/** @type {string} */ picked) => setWallClock(`${picked}T${time}`),
-    setTime: (/** @type {string} */ picked) => setWallClock(`${date}T${picked}`),
+    setTime: (/** @type {string} */ picked, day = date) => setWallClock(`${day}T${picked}`),
     setInstant: setChosen,
   };
 }

@@ -9,10 +9,10 @@ import { asProblem } from '../../shared/problem.js';
 const PAUSE_IN_TYPING = 900;
 
 /**
- * Finds a flight once the rider has stopped typing. An answer counts only for the number and day that
+ * Finds a flight's legs once the rider has stopped typing. An answer counts only for the number and day that
  * are on the screen, so one that comes late sets nothing.
  * @param {{ number: string, airport: string, date: string } | null} wanted
- * @param {Flight | null} known The flight that the screen opened with, which needs no lookup.
+ * @param {Flight | null} known The leg that the screen opened with, which is shown without waiting.
  */
 export function useFlightLookup(wanted, known) {
   const key = wanted && JSON.stringify(wanted);
@@ -20,18 +20,20 @@ export function useFlightLookup(wanted, known) {
   const [submittedKey, setSubmittedKey] = useState(key);
   const paused = useHasLasted(key, PAUSE_IN_TYPING);
   const held = wanted && key === openingKey ? known : null;
-  const asked = wanted && !held && (paused || key === submittedKey) ? wanted : null;
+  const asked = wanted && (paused || key === submittedKey || held) ? wanted : null;
   // On reconnecting, a flight would replace the time that the rider has set meanwhile.
   const { currentData, error, isFetching, refetch } = ridesApi.useFlightQuery(asked ?? skipToken, {
     refetchOnReconnect: false,
   });
   const answered = asked !== null && !isFetching;
-  const flight = held ?? (answered ? currentData : null) ?? null;
-  const problem = answered && error ? asProblem(error) : null;
+  const { others = [], ...first } = (answered && currentData) || {};
+  const found = answered && currentData ? [/** @type {Flight} */ (first), ...others] : [];
+  const legs = held ? [held, ...found.filter(({ id }) => held.id && id !== held.id)] : found;
+  const problem = answered && error && legs.length === 0 ? asProblem(error) : null;
   return {
-    flight,
+    legs,
     problem,
-    looking: wanted !== null && !flight && !problem,
+    looking: wanted !== null && legs.length === 0 && !problem,
     submit: () => setSubmittedKey(key),
     retry: refetch,
   };

@@ -1,9 +1,6 @@
-/** @import { Airport, Place, Point, Terminal } from './types.js' */
+/** @import { Airport, Meeting, Place, Point, Terminal } from './types.js' */
 import { isWithin } from './markets.js';
 import { distanceKm } from './trip.js';
-
-/** A geocoder's point for a terminal is its middle, and the operator's is its kerb. */
-const TERMINAL_REACH_KM = 0.3;
 
 /**
  * @param {{ airports: Airport[] }[]} markets
@@ -11,19 +8,6 @@ const TERMINAL_REACH_KM = 0.3;
  */
 export const airportAt = (markets, point) =>
   markets.flatMap(({ airports }) => airports).find(({ area }) => isWithin(area, point));
-
-/**
- * The airport's own point stands for no terminal, however near one is.
- * @param {Airport} airport
- * @param {Point} point
- * @returns {Terminal | undefined}
- */
-export function terminalAt({ terminals, area }, point) {
-  const reach = distanceKm(area, point) === 0 ? 0 : TERMINAL_REACH_KM;
-  return terminals
-    .filter((terminal) => distanceKm(terminal, point) <= reach)
-    .sort((one, other) => distanceKm(one, point) - distanceKm(other, point))[0];
-}
 
 /**
  * "T5", "Terminal 5" and "5" are one terminal.
@@ -37,10 +21,10 @@ export const plainTerminalCode = (code) =>
 
 /**
  * @param {Airport} airport
- * @param {string | null} code As a flight gives it.
+ * @param {string} code As a flight gives it.
  */
-export const terminalNamed = ({ terminals }, code) =>
-  terminals.find((terminal) => code !== null && plainTerminalCode(terminal.code) === plainTerminalCode(code));
+const terminalNamed = ({ terminals }, code) =>
+  terminals.find((terminal) => plainTerminalCode(terminal.code) === plainTerminalCode(code));
 
 /**
  * @param {Pick<Place, 'timezone' | 'countryCode'>} market
@@ -56,5 +40,50 @@ export function placeAtAirport({ timezone, countryCode }, { code, name, area }, 
     lng,
     timezone,
     countryCode,
+  };
+}
+
+/**
+ * Its words, with a space before and after each.
+ * @param {string} text
+ */
+const spaced = (text) =>
+  ` ${text
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim()} `;
+
+/**
+ * The terminal that a place is: one that its name gives, or that is the operator's own point for it. Being near
+ * one says nothing, since a geocoder's point for a whole airport is always near some terminal.
+ * @param {Airport} airport
+ * @param {Point & { address: string }} place
+ */
+function terminalChosen({ terminals, area }, place) {
+  const placeName = spaced(place.address.split(',')[0]);
+  return (
+    terminals.find(({ code, name }) =>
+      [name, `Terminal ${code}`, `T${code}`].some((words) => placeName.includes(spaced(words))),
+    ) ?? terminals.find((terminal) => distanceKm(terminal, place) === 0 && distanceKm(area, place) > 0)
+  );
+}
+
+/**
+ * Where a rider is met: at their flight's terminal, else at the one that they chose, else at none.
+ * @template {Place} Chosen
+ * @param {Airport} airport
+ * @param {Chosen} chosen
+ * @param {string | null} code The flight's terminal, which the markets file may lack.
+ * @returns {{ pickup: Chosen | Place, terminal: Pick<Terminal, 'name' | 'meetingInstructions'> | undefined, from: Meeting['terminalFrom'] }}
+ */
+export function meetingPlace(airport, chosen, code) {
+  const own = terminalChosen(airport, chosen);
+  if (code === null) return { pickup: chosen, terminal: own, from: own ? 'RIDER' : null };
+  const listed = terminalNamed(airport, code);
+  return {
+    pickup: listed === own ? chosen : placeAtAirport(chosen, airport, listed),
+    terminal: listed ?? { name: `Terminal ${plainTerminalCode(code)}`, meetingInstructions: null },
+    from: 'FLIGHT',
   };
 }

@@ -1,4 +1,5 @@
 /** @import { Charge, Fare, RideType, Status, Timeline } from './types.js' */
+import { mayBeInTheAir } from './flights.js';
 import { MINUTE } from './limits.js';
 import { hasReached, isBeforeBoarding, isOpen } from './status.js';
 import { MIN_LEAD } from './trip.js';
@@ -13,7 +14,8 @@ import { MIN_LEAD } from './trip.js';
  * @property {Timeline} timeline
  * @property {Fare} fare
  * @property {object | null} assignment The verified assignment.
- * @property {{ freeToCancel: boolean } | null} flight
+ * @property {string | null} flightNumber
+ * @property {Pick<import('./types.js').FollowedFlight, 'state' | 'freeToCancel'> | null} flight
  */
 
 /** Where no airport says otherwise. */
@@ -71,7 +73,8 @@ export function isCarLate({ deadlines, timeline, status }, now) {
  * @param {number} now
  */
 export function cancellationFee(ride, now) {
-  if (!canCancel(ride) || ride.status === 'REQUESTED' || ride.flight?.freeToCancel) return 0;
+  if (!canCancel(ride) || ride.status === 'REQUESTED') return 0;
+  if (mayBeInTheAir(ride) || ride.flight?.freeToCancel) return 0;
   const isCommitted =
     ride.type === 'ON_DEMAND'
       ? hasReached(ride.status, 'ASSIGNED') && ride.assignment !== null

@@ -35,6 +35,7 @@
  * @typedef {Static<typeof quotes.quoteShape>} Quote
  *
  * @typedef {Static<typeof flights.flightShape>} Flight
+ * @typedef {Static<typeof flights.foundFlightShape>} FoundFlight
  * @typedef {Static<typeof flights.followedFlightShape>} FollowedFlight
  *
  * @typedef {Static<typeof charge.extraKindShape>} ExtraKind

@@ -109,7 +109,7 @@ export async function choosePlace(end, name) {
 }
 
 export async function pickTime(time) {
-  if (Platform.OS === 'android') await tap(/^Time,/);
+  if (Platform.OS === 'android' || screen.queryByText('Set the time')) await tap(/^Time,/);
   const picker =
     Platform.OS === 'android'
       ? DateTimePickerAndroid.open.mock.lastCall[0]

@@ -167,6 +167,8 @@ export function aRide({ charge, ...changes } = {}) {
     cancelReason: null,
     cancelNote: null,
     movedFrom: null,
+    movedBy: null,
+    chosenPickup: null,
     timeline: { REQUESTED: NOW },
     closedAt: changes.timeline?.[changes.status] ?? null,
     assignment: null,

@@ -77,7 +77,9 @@ export function rideRoutes(api) {
       api.quotes.push(...quotes);
       return { quotes, route: ROUTE };
     },
-    'POST /reservations': ({ body: { verifiedNonce, deviceData, minutesAfterLanding, ...body } }) => {
+    'POST /reservations': ({
+      body: { verifiedNonce, deviceData, flightId, minutesAfterLanding, ...body },
+    }) => {
       api.rides.push(
         aRide({ id: `ride-${api.rides.length}`, status: 'REQUESTED', ...body, ...termsOf(body.quoteId) }),
       );
@@ -99,7 +101,7 @@ export function rideRoutes(api) {
     'GET /reservations/:id': ({ id }) => rideOf(id) ?? refusal(404, 'NOT_FOUND'),
     'PATCH /reservations/:id': ({
       id,
-      body: { version, verifiedNonce, deviceData, minutesAfterLanding, ...changes },
+      body: { version, verifiedNonce, deviceData, flightId, minutesAfterLanding, ...changes },
     }) => {
       const ride = rideOf(id);
       if (version !== ride.version) return refusal(409, 'VERSION_STALE', { reservation: ride });

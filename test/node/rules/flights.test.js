@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { startFollowing, withFlight } from '../../../server/features/flights/following.js';
-import { MOST_CALLS, nextReadAt } from '../../../server/features/flights/pace.js';
+import { startFollowing } from '../../../server/features/flights/choosing.js';
+import { withFlight } from '../../../server/features/flights/following.js';
+import { nextReadAt } from '../../../server/features/flights/pace.js';
 import { deadlinesOf, feeToCancel, nextDeadline } from '../../../server/features/rides/deadlines.js';
 import { movedTo } from '../../../server/features/rides/lifecycle.js';
 import { withArrival } from '../../../server/features/rides/schedule.js';
@@ -12,11 +13,11 @@ import { bookedRide } from '../../support/seed.js';
 
 const LANDING = Date.parse('2027-02-12T13:00:00Z');
 const at = (minutes) => new Date(LANDING + minutes * MINUTE).toISOString();
-const flightOf = ({ late = 0, state = 'EXPECTED' }) => ({
-  scheduledAt: at(0),
-  arrivalAt: at(late),
-  state,
-  terminal: null,
+const MOST_CALLS = 30;
+const legOf = ({ late = 0, state = 'EXPECTED' }) => ({
+  id: 'row',
+  isCurrent: true,
+  facts: { scheduledAt: at(0), arrivalAt: at(late), state, terminal: null },
 });
 
 const news = fc.record({
@@ -25,22 +26,28 @@ const news = fc.record({
   state: fc.constantFrom('EXPECTED', 'EXPECTED', 'EXPECTED', 'LANDED', 'CANCELLED', 'DIVERTED'),
 });
 
-test('no run of flight news changes the price, takes back what was free, hastens a lapse or leaves dispatch 10 minutes out', () => {
+test('no run of flight news changes the price, costs a fee before the landing, brings a deadline before the booked one or leaves dispatch 10 minutes out', () => {
   forAll(fc.array(news), (changes) => {
-    const booked = bookedRide({ bookedAt: LANDING - DAY, pickupAt: at(30) });
-    let ride = withArrival(movedTo(booked, 'CONFIRMED', LANDING - DAY), {
-      followed: startFollowing(flightOf({}), at(30)),
+    const booked = bookedRide({
+      bookedAt: LANDING - DAY,
+      pickupAt: at(30),
+      details: { flightNumber: 'BA117' },
     });
+    let ride = withArrival(movedTo(booked, 'CONFIRMED', LANDING - DAY), {
+      followed: startFollowing(legOf({}), { pickupAt: at(30), minutesAfterLanding: null }),
+    });
+    const first = ride;
     let now = LANDING - 300 * MINUTE;
     for (const change of changes) {
       now += change.after * MINUTE;
-      const [before, flight] = [ride, flightOf(change)];
+      const [before, flight] = [ride, legOf(change)];
       ride = withFlight(before, flight, { markets: [], now });
       assert.deepEqual([ride.bill, ride.status], [booked.bill, 'CONFIRMED']);
-      assert.ok(feeToCancel(ride, now) <= feeToCancel(before, now));
+      if (change.state !== 'LANDED') assert.equal(feeToCancel(ride, now), 0);
       for (const name of ['changeUntil', 'freeWaitingUntil'])
-        assert.ok(deadlinesOf(ride)[name] >= deadlinesOf(before)[name]);
-      assert.ok(nextDeadline(ride).at >= nextDeadline(before).at);
+        assert.ok(deadlinesOf(ride)[name] >= deadlinesOf(first)[name]);
+      assert.ok(nextDeadline(ride).at >= nextDeadline(first).at);
+      assert.ok(nextDeadline(ride).at >= Math.min(nextDeadline(before).at, now + 60 * MINUTE));
       assert.ok(
         Math.abs(Date.parse(ride.schedule.pickupAt) - Date.parse(ride.schedule.toldPickupAt)) < 10 * MINUTE,
       );
@@ -57,6 +64,8 @@ test('however a flight is delayed, reported or out of reach, its readings end, w
       let [now, late] = [LANDING - ahead * MINUTE, 0];
       let flight = {
         calls: 0,
+        mostCalls: MOST_CALLS,
+        urgency: 0,
         failures: 0,
         triedAt: null,
         expectedAt: at(0),

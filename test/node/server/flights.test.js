@@ -4,56 +4,13 @@ import { DAY, HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
 import { dayAt } from '../../../src/shared/rules/localTime.js';
 import { ok, refused } from '../../support/clients.js';
 import { JFK, PLAZA } from '../../support/places.js';
+import { useFlights } from '../../support/useFlights.js';
 import { useStack } from '../../support/useStack.js';
 
-const iso = (time) => new Date(time).toISOString();
 const TERMINAL_4 = { address: 'JFK Terminal 4', lat: 40.6441, lng: -73.7823 };
 
 describe('flights', () => {
-  const stack = useStack();
-  let lastNumber = 7000;
-
-  /** A new flight into JFK, and a way to change it by `late` minutes or otherwise. */
-  async function aFlight(ahead = 5 * HOUR, given = {}) {
-    const ident = `DL${(lastNumber += 1)}`;
-    const landing = Math.ceil((stack.now() + ahead) / MINUTE) * MINUTE;
-    const at = (minutes) => iso(landing + minutes * MINUTE);
-    async function change({ late = 0, ...news } = {}) {
-      const flight = {
-        ident,
-        destination: 'JFK',
-        scheduledIn: at(0),
-        estimatedIn: at(late),
-        ...given,
-        ...news,
-      };
-      await ok(stack.sandbox('POST', '/flights', flight));
-      await stack.drain();
-    }
-    const calls = () => ok(stack.sandbox('GET', `/flights/calls?ident=${ident}`));
-    if (!given.isUnknown) await change();
-    return { ident, landing, at, change, calls };
-  }
-
-  async function meeting(flight, { minutes = 30, events = ['ASSIGNED'], pickup = JFK, ...details } = {}) {
-    const rider = await stack.signUp();
-    await ok(rider.api('POST', '/me/devices', { token: rider.email, platform: 'ios' }));
-    const ride = await rider.book(
-      { pickup, dropoff: PLAZA, pickupAt: flight.at(minutes) },
-      { flightNumber: flight.ident, ...details },
-    );
-    await stack.drive(ride, ...events);
-    return {
-      rider,
-      ride,
-      now: () => rider.ride(ride),
-      atDispatch: async () => (await ok(stack.sandbox('GET', `/dispatch/${ride.id}`))).ride,
-      pushes: async (title) =>
-        (await ok(stack.sandbox('GET', `/pushes?token=${rider.email}`))).filter((push) =>
-          title.test(push.title),
-        ),
-    };
-  }
+  const { stack, aFlight, meeting } = useFlights();
 
   const dayIn = (days) => dayAt(stack.now() + days * DAY, 'Europe/London');
   const lookUp = (rider, number, date, airport = 'LHR') =>
@@ -73,7 +30,11 @@ describe('flights', () => {
       );
       assert.deepEqual(others, [own, own]);
     }
-    const rows = stack.db.selectFrom('flights').select('id').where('day', '=', dayIn(200));
+    const rows = stack.db
+      .selectFrom('flights')
+      .select('id')
+      .where('day', '=', dayIn(200))
+      .where('leg', '<>', '');
     assert.equal((await rows.execute()).length, 1);
   });
 
@@ -196,13 +157,15 @@ describe('flights', () => {
       const flight = await aFlight(2 * HOUR);
       const { rider, ride, now, atDispatch, pushes } = await meeting(flight);
       await stack.travelTo(flight.at(-15));
-      await refused(rider.cancel(ride), 409, 'FEE_CHANGED');
       await flight.change({ [trouble]: true });
       assert.deepEqual(
         [(await now()).status, (await atDispatch()).flight.state, (await pushes(RegExp(trouble))).length],
         ['ASSIGNED', trouble.toUpperCase(), 1],
       );
       await flight.change();
+      assert.match((await pushes(/after all/))[0].body, /is expected again/);
+      await stack.travelTo(flight.at(5));
+      assert.equal((await now()).flight.state, 'LANDED');
       assert.equal((await ok(rider.cancel(ride))).cancelFee, 0);
     });
   }
@@ -242,7 +205,8 @@ describe('flights', () => {
       await meeting(flight),
       await meeting(flight, { flightNumber: 'KL9001' }),
     ];
-    const due = () => stack.db.selectFrom('flights').select('dueAt').where('number', '=', flight.ident);
+    const due = () =>
+      stack.db.selectFrom('flights').select('dueAt').where('leg', 'like', `${flight.ident}-%`);
     for (let row; (row = await due().executeTakeFirst()).dueAt;) await stack.travelTo(row.dueAt);
     const calls = await flight.calls();
     const near = calls.filter(({ at }) => Date.parse(at) >= flight.landing - 3 * HOUR);
@@ -266,7 +230,7 @@ describe('flights', () => {
     const { id } = await stack.db
       .selectFrom('flights')
       .select('id')
-      .where('number', '=', flight.ident)
+      .where('leg', 'like', `${flight.ident}-%`)
       .executeTakeFirst();
     await ok(stack.api('POST', `/flights/alerts/${id}`, { body: { flight: { cancelled: true } } }));
     await stack.fault({ service: 'aeroapi', operation: 'callback', mode: 'refuse', times: 1000 });

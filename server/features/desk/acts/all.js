@@ -12,6 +12,6 @@ export const ACTS = {
   'write-off': writeOff,
   repaid,
   keep,
-  complete,
   cancel,
+  complete,
 };

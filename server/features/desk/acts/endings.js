@@ -1,8 +1,9 @@
 /** @import { Act } from './act.js' */
-import { isOpen } from '../../../../src/shared/rules/status.js';
+import { isBeforeBoarding, isOpen } from '../../../../src/shared/rules/status.js';
 import { awaitsItsEnding, balanceOf, mayHaveEnded } from '../../rides/bill/balance.js';
 import { approved, withSalesExplained } from '../../rides/bill/facts.js';
 import { cancelled, closedAs } from '../../rides/lifecycle.js';
+import { awaitsFlight } from '../../rides/waiting.js';
 import { cardOf, sum } from './act.js';
 
 /** @type {Act} */
@@ -42,11 +43,15 @@ export const complete = {
     // One that was paid before a restore may have been at the price of a lost edit, so no more is taken unasked.
     const after = awaitsItsEnding(ride) ? closed : approved(closed, now);
     const amount = balanceOf(after).due;
+    const doubt =
+      isBeforeBoarding(ride.status) && awaitsFlight(ride)
+        ? 'Nobody is known to have boarded, and the flight is not known to have landed. '
+        : '';
     return {
       after,
       amount,
       button: `Close, and charge ${sum(ride, amount)}`,
-      effect: `For a ride that was driven, but that dispatch never ended. ${sum(ride, amount)} is charged to the ${cardOf(ride)}. The receipt gives no drop-off time, and dispatch is not told.`,
+      effect: `${doubt}For a ride that was driven, but that dispatch never ended. ${sum(ride, amount)} is charged to the ${cardOf(ride)}. The receipt gives no drop-off time, and dispatch is not told.`,
     };
   },
 };

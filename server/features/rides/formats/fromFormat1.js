@@ -2,9 +2,42 @@
 /** @import { Ride } from '../record.js' */
 import { FREE_WAITING_MINUTES } from '../../../../src/shared/rules/changes.js';
 import { detailsOf } from '../../../../src/shared/rules/rideDetails.js';
-import { isOpen } from '../../../../src/shared/rules/status.js';
+import { isBeforeBoarding, isOpen } from '../../../../src/shared/rules/status.js';
+import { legIdOf } from '../legId.js';
 import { newBill } from '../bill/facts.js';
 import { withBillOfFormat1 } from './billOfFormat1.js';
+
+/**
+ * Who moved a pickup was not kept, so it is worked out here once.
+ * @param {Record<string, any>} old
+ */
+function moverOf({ followed, movedSequence, movedFrom }) {
+  if (followed?.movedAt) return 'FLIGHT';
+  return movedSequence > 0 || movedFrom ? 'DISPATCH' : null;
+}
+
+/**
+ * A rider who has boarded awaits no flight, so the waiting that they were charged stands.
+ * @param {Record<string, any>} old
+ * @returns {Pick<Ride['schedule'], 'flightRowId' | 'awaited' | 'followed'>}
+ */
+function flightOf({ flightId = null, flightNumber, followed, pickupAt, status }) {
+  const isAwaited = flightNumber && !followed && isBeforeBoarding(status);
+  return {
+    flightRowId: flightId,
+    awaited: isAwaited ? { flightId: null, pickupAt, minutesAfterLanding: null } : null,
+    followed: followed
+      ? {
+          ...followed,
+          flight: { id: legIdOf(followed.flight), ...followed.flight },
+          isCurrent: true,
+          notBefore: null,
+          graceUntil: null,
+          earlier: [],
+        }
+      : null,
+  };
+}
 
 /**
  * Fields that 0.1.0 did not write take the value that they have on a plain ride.
@@ -35,7 +68,13 @@ export function fromFormat1(old) {
     createdAt: old.createdAt,
     updatedAt: old.updatedAt,
     details: detailsOf(old),
-    itinerary: { pickup: old.pickup, dropoff: old.dropoff, route: old.route, meeting: old.meeting ?? null },
+    itinerary: {
+      pickup: old.pickup,
+      chosenPickup: null,
+      dropoff: old.dropoff,
+      route: old.route,
+      meeting: old.meeting ? { ...old.meeting, terminalFrom: null } : null,
+    },
     schedule: {
       pickupAt,
       pickupLocal: old.pickupLocal,
@@ -43,13 +82,14 @@ export function fromFormat1(old) {
       acceptBy: old.acceptBy,
       freeUntil: old.freeUntil ?? null,
       movedFrom: old.movedFrom ?? null,
+      movedBy: moverOf(old),
+      replans: 0,
       toldPickupAt: old.toldPickupAt ?? pickupAt,
       waitsFrom: old.waitsFrom ?? pickupAt,
       lateSince: old.lateSince ?? null,
       freeWaitingMinutes: old.freeWaitingMinutes ?? FREE_WAITING_MINUTES,
       warnedOfWaiting: old.warnedOfWaiting ?? null,
-      flightId: old.flightId ?? null,
-      followed: old.followed ?? null,
+      ...flightOf(old),
     },
     dispatch: {
       sequence: old.dispatchSequence,

@@ -54,7 +54,8 @@ export const timelineShape = shape(fieldsNamed(STATUSES, Type.Optional(instant))
 export const meetingShape = shape(
   {
     airport: described(text, 'Its code.'),
-    terminal: described(orNull(text), 'Its name.'),
+    terminal: described(orNull(text), 'Its name. Null if neither the flight nor the rider has named one.'),
+    terminalFrom: described(orNull(oneOf(['FLIGHT', 'RIDER'])), 'Who named it.'),
     instructions: orNull(text),
     signName: orNull(text),
   },
@@ -104,6 +105,10 @@ export const reservationShape = shape(
     status: statusShape,
     marketId: text,
     pickup: placeShape,
+    chosenPickup: described(
+      orNull(placeShape),
+      "The place that the rider gave, if the flight's terminal has taken its place.",
+    ),
     dropoff: placeShape,
     pickupAt: instant,
     pickupLocal: described(text, 'The wall-clock time at the pickup, as `YYYY-MM-DDTHH:mm`.'),
@@ -128,8 +133,9 @@ export const reservationShape = shape(
     cancelNote: described(orNull(text), "Dispatch's own words."),
     movedFrom: described(
       orNull(instant),
-      'The time that the rider booked, if dispatch or the flight has moved the pickup.',
+      'The time that the rider booked, if dispatch or the flight has moved the pickup since.',
     ),
+    movedBy: described(orNull(oneOf(['FLIGHT', 'DISPATCH'])), 'Which of them moved it last.'),
     timeline: timelineShape,
     closedAt: described(orNull(instant), 'When it was closed, even if nobody saw it end.'),
     deadlines: deadlinesShape,

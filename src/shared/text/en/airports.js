@@ -19,23 +19,37 @@ export const airports = {
     leaves: 'Leaves {{time}}',
     lands: 'Lands {{time}}',
     landed: 'Landed {{time}}',
-    late: '{{minutes}} min late',
-    early: '{{minutes}} min early',
+    late: '{{span}} late',
+    early: '{{span}} early',
     states: { CANCELLED: 'Cancelled', DIVERTED: 'Diverted' },
     afterLanding: 'Pickup after landing',
     minutes: '{{minutes}} min',
+    hours: '{{hours}} h {{minutes}} min',
+    leavesBefore: 'Leaves {{hours}} h earlier. Check that your ticket lands on this day.',
+    whichLeg: 'It lands more than once that day. Which is yours?',
+    wasDue: '{{time}}, was due {{due}}',
+    notFollowed:
+      'We are not following this flight, so the pickup stays at this time. Waiting for it costs you nothing.',
+    stale:
+      'We cannot get news of this flight just now, so these times may be old. Waiting for it costs you nothing.',
     follows: 'The pickup follows your flight, {{minutes}} min after it lands.',
     pickupMoves: 'The pickup moves to {{place}}, where this flight arrives.',
     soon: 'This flight lands soon. A scheduled pickup needs 60 minutes’ notice, so yours is {{minutes}} min after landing.',
-    unfollowed: {
-      UNKNOWN:
-        'We found no flight {{number}} on that day. Check the number and day, or set the time yourself.',
-      ELSEWHERE:
-        '{{number}} lands at {{elsewhere}}, not {{airport}}. Change the pickup, or set the time yourself.',
-      UNAVAILABLE: 'We cannot look up flights just now. Set the time yourself; dispatch gets the number.',
-      CANCELLED: 'This flight is cancelled. Enter another, or set the time yourself.',
-      DIVERTED: 'This flight has been diverted. Enter another, or set the time yourself.',
-      LANDED: 'This flight landed hours ago. Check the day, or set the time yourself.',
+    troubles: {
+      UNKNOWN: 'We found no flight {{number}} on that day.',
+      ELSEWHERE: '{{number}} lands at {{elsewhere}}, not {{airport}}.',
+      UNAVAILABLE: 'We cannot look up flights just now.',
+      CANCELLED: 'This flight is cancelled.',
+      DIVERTED: 'This flight has been diverted.',
+      LANDED: 'This flight landed hours ago.',
+    },
+    remedies: {
+      UNKNOWN: 'Check the number and day, or set the time yourself.',
+      ELSEWHERE: 'Change the pickup, or set the time yourself.',
+      UNAVAILABLE: 'Set the time yourself; dispatch gets the number.',
+      CANCELLED: 'Enter another, or set the time yourself.',
+      DIVERTED: 'Enter another, or set the time yourself.',
+      LANDED: 'Check the day, or set the time yourself.',
     },
     disrupted: {
       CANCELLED: 'Flight {{number}} is cancelled. Your ride is still booked, and cancelling it is free.',
@@ -45,6 +59,7 @@ export const airports = {
   },
   meeting: {
     title: 'Where to meet',
+    noTerminal: 'Terminal not known',
     sign: 'Name on the sign',
     freeUntil: 'Free waiting until {{time}}',
     freeEnded: 'Free waiting ended at {{time}}',

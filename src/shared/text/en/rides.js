@@ -162,6 +162,7 @@ export const rides = {
     title: 'Pickup time',
     zoneNote: 'Dates and times are in {{zone}}.',
     time: 'Time',
+    setTime: 'Set the time',
     timeLabel: 'Time, {{time}}',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
@@ -188,6 +189,8 @@ export const rides = {
     cancelNow: 'Cancel free until a chauffeur is assigned. After that, or for a no-show, the fee is {{fee}}.',
     cancelLater:
       'Cancel free until 60 minutes before pickup. After that, or for a no-show, the fee is {{fee}}.',
+    cancelFlight:
+      'Cancel free until 60 minutes before pickup or, if later, until your flight has landed. After that, or for a no-show, the fee is {{fee}}.',
     heldNow: 'The total is held on your card now and charged after the ride.',
     heldLater:
       'Your card is checked now. The total is held on {{day}}, a day before pickup, and charged after the ride.',

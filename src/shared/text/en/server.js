@@ -41,6 +41,7 @@ export const server = {
     calendar: 'Car to {{place}}',
     localTime: '{{time}} local time',
     minutes: '{{minutes}} minutes',
+    notKnown: 'Not known',
     meeting: 'Where to meet',
     ride: {
       reference: 'Booking reference',
@@ -63,6 +64,10 @@ export const server = {
       price: 'The fixed price is {{total}}, charged after the ride.',
       free: 'You can cancel free until {{time}} local time.',
       follows: 'We follow flight {{flight}}, and the pickup moves with it at no cost.',
+      unfollowed:
+        'We are not following flight {{flight}}, so the pickup stays at this time unless we find it. Waiting for it costs you nothing.',
+      CANCELLED: 'Flight {{flight}} is reported cancelled. You can cancel this ride free of charge.',
+      DIVERTED: 'Flight {{flight}} has been diverted. You can cancel this ride free of charge.',
     },
     edited: { title: 'Your ride has been changed' },
     receipt: {
@@ -81,6 +86,10 @@ export const server = {
       title: 'Your flight is reported cancelled',
       text: 'Flight {{flight}} is reported cancelled. Your ride is still booked, and you can cancel it free of charge.',
     },
+    flightBack: {
+      title: 'Your flight is on its way after all',
+      text: 'Flight {{flight}} is expected again, and pickup is on {{time}} local time. Cancelling is still free.',
+    },
     flightDiverted: {
       title: 'Your flight has been diverted',
       text: 'Flight {{flight}} has been diverted. Your ride is still booked, and you can cancel it free of charge.',
@@ -88,7 +97,6 @@ export const server = {
     terminal: {
       title: 'Your meeting point has changed',
       text: 'Flight {{flight}} arrives at {{place}}, and your chauffeur will meet you there.',
-      named: 'Terminal {{code}}',
     },
     confirmed: {
       title: 'Your ride is confirmed',

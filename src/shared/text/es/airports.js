@@ -18,23 +18,37 @@ export const airports = {
     leaves: 'Salida: {{time}}',
     lands: 'Llegada: {{time}}',
     landed: 'Aterrizó: {{time}}',
-    late: '{{minutes}} min de retraso',
-    early: '{{minutes}} min de adelanto',
+    late: '{{span}} de retraso',
+    early: '{{span}} de adelanto',
     states: { CANCELLED: 'Cancelado', DIVERTED: 'Desviado' },
     afterLanding: 'Recogida tras el aterrizaje',
     minutes: '{{minutes}} min',
+    hours: '{{hours}} h {{minutes}} min',
+    leavesBefore: 'Sale {{hours}} h antes. Compruebe en su billete que aterriza este día.',
+    whichLeg: 'Aterriza más de una vez ese día. ¿Cuál es el suyo?',
+    wasDue: '{{time}}, previsto: {{due}}',
+    notFollowed:
+      'No estamos siguiendo este vuelo, así que la recogida se mantiene a esta hora. La espera no le cuesta nada.',
+    stale:
+      'Ahora no recibimos noticias de este vuelo, así que estas horas pueden haber cambiado. La espera no le cuesta nada.',
     follows: 'La recogida se ajusta a su vuelo: {{minutes}} min después del aterrizaje.',
     pickupMoves: 'La recogida pasa a {{place}}, adonde llega este vuelo.',
     soon: 'Este vuelo aterriza pronto. Una recogida programada requiere 60 minutos de antelación, así que la suya será {{minutes}} min después del aterrizaje.',
-    unfollowed: {
-      UNKNOWN:
-        'No encontramos el vuelo {{number}} ese día. Revise el número y el día, o indique usted la hora.',
-      ELSEWHERE:
-        'El vuelo {{number}} aterriza en {{elsewhere}}, no en {{airport}}. Cambie la recogida o indique usted la hora.',
-      UNAVAILABLE: 'Ahora no podemos consultar vuelos. Indique usted la hora; la central recibirá el número.',
-      CANCELLED: 'Este vuelo está cancelado. Escriba otro o indique usted la hora.',
-      DIVERTED: 'Este vuelo se ha desviado. Escriba otro o indique usted la hora.',
-      LANDED: 'Este vuelo aterrizó hace horas. Revise el día o indique usted la hora.',
+    troubles: {
+      UNKNOWN: 'No encontramos el vuelo {{number}} ese día.',
+      ELSEWHERE: 'El vuelo {{number}} aterriza en {{elsewhere}}, no en {{airport}}.',
+      UNAVAILABLE: 'Ahora no podemos consultar vuelos.',
+      CANCELLED: 'Este vuelo está cancelado.',
+      DIVERTED: 'Este vuelo se ha desviado.',
+      LANDED: 'Este vuelo aterrizó hace horas.',
+    },
+    remedies: {
+      UNKNOWN: 'Revise el número y el día, o indique usted la hora.',
+      ELSEWHERE: 'Cambie la recogida o indique usted la hora.',
+      UNAVAILABLE: 'Indique usted la hora; la central recibirá el número.',
+      CANCELLED: 'Escriba otro o indique usted la hora.',
+      DIVERTED: 'Escriba otro o indique usted la hora.',
+      LANDED: 'Revise el día o indique usted la hora.',
     },
     disrupted: {
       CANCELLED: 'El vuelo {{number}} está cancelado. Su viaje sigue reservado y puede cancelarlo gratis.',
@@ -44,6 +58,7 @@ export const airports = {
   },
   meeting: {
     title: 'Punto de encuentro',
+    noTerminal: 'Terminal sin determinar',
     sign: 'Nombre en el cartel',
     freeUntil: 'Fin de la espera gratuita: {{time}}',
     freeEnded: 'La espera gratuita ya terminó ({{time}})',

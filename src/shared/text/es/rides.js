@@ -162,6 +162,7 @@ export const rides = {
     title: 'Hora de recogida',
     zoneNote: 'Las fechas y horas se indican en {{zone}}.',
     time: 'Hora',
+    setTime: 'Indicar la hora',
     timeLabel: 'Hora, {{time}}',
     previousMonth: 'Mes anterior',
     nextMonth: 'Mes siguiente',
@@ -189,6 +190,8 @@ export const rides = {
       'Cancele gratis hasta que se asigne un chófer. Después, o si no se presenta, el cargo es de {{fee}}.',
     cancelLater:
       'Cancele gratis hasta 60 minutos antes de la recogida. Después, o si no se presenta, el cargo es de {{fee}}.',
+    cancelFlight:
+      'Cancele gratis hasta 60 minutos antes de la recogida o, si es más tarde, hasta que aterrice su vuelo. Después, o si no se presenta, el cargo es de {{fee}}.',
     heldNow: 'El total se retiene ahora en su tarjeta y se cobra después del viaje.',
     heldLater:
       'Su tarjeta se verifica ahora. El total se retiene el {{day}}, un día antes de la recogida, y se cobra después del viaje.',

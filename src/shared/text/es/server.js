@@ -151,6 +151,7 @@ export const server = {
     calendar: 'Coche a {{place}}',
     localTime: '{{time}}, hora local',
     minutes: '{{minutes}} minutos',
+    notKnown: 'Sin determinar',
     meeting: 'Punto de encuentro',
     ride: {
       reference: 'Referencia de la reserva',
@@ -173,6 +174,10 @@ export const server = {
       price: 'El precio fijo es de {{total}} y se cobra después del viaje.',
       free: 'Puede cancelar gratis hasta el {{time}}, hora local.',
       follows: 'Seguimos el vuelo {{flight}} y la recogida se ajusta a él sin cargo.',
+      unfollowed:
+        'No estamos siguiendo el vuelo {{flight}}, así que la recogida se mantiene a esta hora salvo que lo encontremos. La espera no le cuesta nada.',
+      CANCELLED: 'El vuelo {{flight}} figura como cancelado. Puede cancelar este viaje sin cargo.',
+      DIVERTED: 'El vuelo {{flight}} ha sido desviado. Puede cancelar este viaje sin cargo.',
     },
     edited: { title: 'Su viaje se ha modificado' },
     receipt: { title: 'Su recibo', text: 'Hemos cobrado {{amount}} a su {{brand}} terminada en {{last4}}.' },
@@ -188,6 +193,10 @@ export const server = {
       title: 'Su vuelo figura como cancelado',
       text: 'El vuelo {{flight}} figura como cancelado. Su viaje sigue reservado y puede cancelarlo sin cargo.',
     },
+    flightBack: {
+      title: 'Su vuelo finalmente llegará',
+      text: 'El vuelo {{flight}} vuelve a estar previsto y la recogida es el {{time}}, hora local. Cancelar sigue siendo gratis.',
+    },
     flightDiverted: {
       title: 'Su vuelo ha sido desviado',
       text: 'El vuelo {{flight}} ha sido desviado. Su viaje sigue reservado y puede cancelarlo sin cargo.',
@@ -195,7 +204,6 @@ export const server = {
     terminal: {
       title: 'Su punto de encuentro ha cambiado',
       text: 'El vuelo {{flight}} llega a {{place}} y su chófer le esperará allí.',
-      named: 'Terminal {{code}}',
     },
     confirmed: {
       title: 'Su viaje está confirmado',

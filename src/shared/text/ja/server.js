@@ -154,6 +154,7 @@ export const server = {
     calendar: '{{place}}への送迎',
     localTime: '{{time}}（現地時間）',
     minutes: '{{minutes}}分',
+    notKnown: '未定',
     meeting: '待ち合わせ',
     ride: {
       reference: '予約番号',
@@ -176,6 +177,10 @@ export const server = {
       price: '料金は定額の{{total}}で、乗車後に請求します。',
       free: '{{time}}（現地時間）まで無料でキャンセルできます。',
       follows: '{{flight}}便の運航状況に合わせて、追加料金なしでお迎え時刻を調整します。',
+      unfollowed:
+        '{{flight}}便の運航状況は追跡していません。便が見つかるまで、お迎え時刻は変わりません。到着までの待機は無料です。',
+      CANCELLED: '{{flight}}便は欠航と発表されています。このご予約は無料でキャンセルできます。',
+      DIVERTED: '{{flight}}便は目的地が変更されています。このご予約は無料でキャンセルできます。',
     },
     edited: { title: 'ご予約を変更しました' },
     receipt: { title: '領収書', text: '{{amount}}を{{brand}}（末尾{{last4}}）に請求しました。' },
@@ -191,6 +196,10 @@ export const server = {
       title: 'ご搭乗便が欠航と報告されています',
       text: '{{flight}}便は欠航と報告されています。ご予約はそのまま残っており、無料でキャンセルできます。',
     },
+    flightBack: {
+      title: 'ご搭乗便が運航されることになりました',
+      text: '{{flight}}便は再び到着予定となり、お迎えは{{time}}（現地時間）です。キャンセルは引き続き無料です。',
+    },
     flightDiverted: {
       title: 'ご搭乗便の目的地が変更されました',
       text: '{{flight}}便の目的地が変更されました。ご予約はそのまま残っており、無料でキャンセルできます。',
@@ -198,7 +207,6 @@ export const server = {
     terminal: {
       title: '待ち合わせ場所が変わりました',
       text: '{{flight}}便は{{place}}に到着します。ドライバーもそちらでお待ちします。',
-      named: 'ターミナル{{code}}',
     },
     confirmed: {
       title: '予約が確定しました',

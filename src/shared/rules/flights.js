@@ -1,0 +1,23 @@
+/** @import { Flight } from './types.js' */
+import { MINUTE } from './limits.js';
+
+/** Enough for passport control and bags at most airports. */
+export const USUAL_MINUTES_AFTER_LANDING = 45;
+
+/**
+ * Why a flight is not coming, if so.
+ * @param {Pick<Flight, 'state'> | null | undefined} flight
+ */
+export const disruptionOf = (flight) =>
+  flight?.state === 'CANCELLED' || flight?.state === 'DIVERTED' ? flight.state : null;
+
+/** @param {Pick<Flight, 'arrivalAt'> & { minutesAfterLanding: number }} landing */
+export const pickupAfter = ({ arrivalAt, minutesAfterLanding }) =>
+  new Date(Date.parse(arrivalAt) + minutesAfterLanding * MINUTE).toISOString();
+
+/**
+ * A rider who has named a flight may be in the air until it is known to have landed.
+ * @param {{ flightNumber: string | null, flight: Pick<Flight, 'state'> | null }} ride
+ */
+export const mayBeInTheAir = ({ flightNumber, flight }) =>
+  flightNumber !== null && flight?.state !== 'LANDED';
