@@ -6,7 +6,6 @@ import { NIL } from 'uuid';
 import { DAY } from '../../../src/shared/rules/limits.js';
 import { dayAt } from '../../../src/shared/rules/localTime.js';
 import { iso } from '../../platform/time.js';
-import { wasTooSoon } from '../../services/aeroApi/client.js';
 import { timesOf } from '../../services/aeroApi/times.js';
 import { callsFor } from './calls.js';
 import { apart, REPLACED_WITHIN } from './matching.js';
@@ -83,7 +82,8 @@ export async function addAlert(context, row) {
   const set = (changes) => updateFlight(context.db, row.id).set(changes).execute();
   await set({ alertTries: row.alertTries + 1 });
   const { id, refusal } = await askForAlert(context, row).catch(async (error) => {
-    if (wasTooSoon(error)) await set({ alertTries: row.alertTries, failures: 1 });
+    // So the next try waits until a reading has shown that AeroAPI is there.
+    await set({ failures: 1 });
     throw error;
   });
   if (refusal) context.log.warn({ airport: row.airport, refusal }, 'flight alert refused');

@@ -172,6 +172,8 @@ export async function refresh(context, row) {
     await updateFlight(trx, id)
       .set({
         failures: 0,
+        // An outage has ended, which may be why it has no alert.
+        ...(row.failures > 1 && { alertTries: 0 }),
         urgency: sql`case when "hasNews" then "urgency" else 0 end`,
         ...(!row.facts && { miss: missOf(row, legs) }),
       })

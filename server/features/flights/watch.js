@@ -38,7 +38,7 @@ const reschedule = (context, id) =>
     const next = isAwaited ? nextReadAt(row) : Infinity;
     const isOver = next === Infinity;
     if (isAwaited && isOver) await loseTrackOf({ trx, jobs }, row);
-    const at = row && row.alertTries === 0 && wantsAlert(context, row) ? 0 : next;
+    const at = row && wantsAlert(context, row) ? 0 : next;
     await updateFlight(trx, id)
       .set(isOver ? { dueAt: null, alertId: null } : { dueAt: iso(Math.max(at, context.now())) })
       .execute();

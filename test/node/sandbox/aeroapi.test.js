@@ -3,7 +3,12 @@ import { test } from 'node:test';
 import Fastify from 'fastify';
 import { openSandbox, temporaryFolder, until } from './support.js';
 
-const EVENTS = { departure: true, arrival: true, cancelled: true, diverted: true };
+const NO_EVENTS = Object.fromEntries(
+  'arrival cancelled departure diverted filed out off on in hold_start hold_end'
+    .split(' ')
+    .map((name) => [name, false]),
+);
+const EVENTS = { ...NO_EVENTS, departure: true, arrival: true, cancelled: true, diverted: true };
 const BA178 = { ident: 'BA178', destination: 'LHR', scheduledIn: '2031-03-11T07:30:00Z' };
 const TONIGHT = 'ident_type=designator&start=2031-03-10T12:00:00Z&end=2031-03-11T12:00:00Z';
 
@@ -140,7 +145,7 @@ test('alerts tell of the flights and events that they ask for, until deleted', a
   };
   for (const changes of [
     { target_url: url },
-    { events: { cancelled: true } },
+    { events: { ...NO_EVENTS, cancelled: true } },
     { start: '2031-03-11', end: '2031-03-11' },
     { destination: 'LGW' },
     { ident: 'ZZ1' },

@@ -53,6 +53,17 @@ describe('when word of a flight is missing or wrong', () => {
     assert.equal((await now()).flight.isCurrent, true);
   });
 
+  test('a flight gets its alert once an outage at booking has ended', async () => {
+    const flight = await aFlight(DAY);
+    await flight.lookUp(await stack.signUp({ nonce: null }));
+    await stack.fault(DOWN);
+    const { now } = await meeting(flight);
+    await stack.heal();
+    await stack.advance(MINUTE);
+    await flight.change({ late: 40 });
+    assert.equal((await now()).pickupAt, flight.at(70));
+  });
+
   test('without gate times, the runway times and the taxi move the pickup and start the wait', async () => {
     const flight = await aFlight(2 * HOUR, { gateTimes: false });
     const { ride, now } = await meeting(flight);

@@ -140,7 +140,7 @@ describe('monthly statements', () => {
         ...repaidAnotherWay(withGoodwill(priced(dollars, 'USD'), 550), Date.now()),
         details: { ...dollars.details, passengerName: '@Grace; "G"' },
       },
-      metAt(priced(yen, 'JPY'), null, { ...yen.itinerary.pickup, address: '東京駅, 千代田区' }),
+      metAt(priced(yen, 'JPY'), { pickup: { ...yen.itinerary.pickup, address: '東京駅, 千代田区' } }),
     ]);
     await ok(rider.api('PATCH', `/reservations/${yen.id}/receipt`, { expenseReference: '=1+1' }));
 
