@@ -22,6 +22,7 @@ import { sharePdf } from '../shared/device/sharePdf';
 import { useLocale } from '../shared/hooks/useLocale.js';
 import { receiptHtml } from '../shared/receipt/receiptHtml.js';
 import { receiptOf } from '../shared/text/receiptOf.js';
+import { cancelReasonText } from '../shared/text/rideText.js';
 import { needsAnotherCard } from '../shared/rides.js';
 import { isOpen } from '../shared/rules/status.js';
 import { AfterRideContact } from './common/AfterRideContact.js';
@@ -88,7 +89,7 @@ function Receipt({ ride }) {
         </Text>
       </View>
       <PaymentAlert ride={ride} disabled={!online} onPress={() => setPaying(true)} />
-      {ride.cancelReason && <Text>{t(`cancelReasons.${ride.cancelReason}`)}</Text>}
+      {ride.cancelReason && <Text>{cancelReasonText(locale, ride)}</Text>}
       <Notice tone="accent" message={ride.cancelNote && t('ride.cancelNote', { note: ride.cancelNote })} />
       <Section title={t('receipt.charges')}>
         <Facts facts={receipt.lines} total={receipt.total} />

@@ -49,7 +49,10 @@ export function arrivalText(locale, flight, timezone, pickupAt) {
   const span =
     minutes < 2 * 60
       ? t('flight.minutes', { minutes })
-      : t('flight.hours', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
+      : t(minutes % 60 ? 'flight.hours' : 'flight.wholeHours', {
+          hours: Math.floor(minutes / 60),
+          minutes: minutes % 60,
+        });
   return inOneLine([
     t(state === 'LANDED' ? 'flight.landed' : 'flight.lands', { time }),
     minutes >= ON_TIME_MINUTES && t(delay > 0 ? 'flight.late' : 'flight.early', { span }),

@@ -1,6 +1,7 @@
 /** @import { ClassCode, MarketFacts, Place, Point, Reservation } from './rules/types.js' */
 /** @import { ChosenPlace, FlightTrouble, Landing, Stop, Trip } from './types.js' */
 import { airportAt, meetingPlace } from './rules/airports.js';
+import { terminalOf } from './rules/flights.js';
 import { flightField } from './rules/inputs.js';
 import { instantsAt, timezoneNamed, wallClockAt } from './rules/localTime.js';
 import { marketAt } from './rules/markets.js';
@@ -15,6 +16,7 @@ import { distanceKm, distanceProblem, pickupTimeProblem } from './rules/trip.js'
  * @property {When | null} when Null for a ride now.
  * @property {ClassCode} classCode
  * @property {Place} [flightPickup] The flight's terminal, to be shown in the pickup's place. It is worked out, and never chosen.
+ * @property {string | null} [droppedFlight] The number of one that the pickup has left behind. Worked out too.
  *
  * @typedef {object} When A time and the flight that it is for are one value, so that neither outlasts the other.
  * @property {string} instant
@@ -65,7 +67,8 @@ export function withFlightInPlace(markets, draft) {
   const airport = airportAt(markets, flight.pickup);
   const stays =
     pickup && (airport ? airportAt(markets, pickup) === airport : distanceKm(pickup, flight.pickup) === 0);
-  if (!stays) return { ...draft, when: { ...when, flight: null } };
+  if (!stays)
+    return { ...draft, when: { ...when, flight: null }, droppedFlight: flightNumberOf(flight.typed) };
   const place = airport && meetingPlace(airport, pickup, flight.landing?.terminal ?? null).pickup;
   return place && place !== pickup ? { ...draft, flightPickup: place } : draft;
 }
@@ -123,7 +126,10 @@ export const tripOf = ({ pickup, dropoff, when }) =>
 export function draftOf(ride) {
   const { dropoff, classCode, type, pickupAt: instant, pickupTimezone: timezone, flightNumber } = ride;
   const pickup = ownPickupOf(ride);
-  const flight = flightNumber ? { typed: flightNumber, pickup, landing: ride.flight, trouble: null } : null;
+  // A flight that was lost before it was booked has not moved the pickup.
+  const terminal = ride.meeting?.terminalFrom === 'FLIGHT' ? ride.flight?.terminal : terminalOf(ride.flight);
+  const landing = ride.flight && { ...ride.flight, terminal: terminal ?? null };
+  const flight = flightNumber ? { typed: flightNumber, pickup, landing, trouble: null } : null;
   return { pickup, dropoff, classCode, when: type === 'ON_DEMAND' ? null : { instant, timezone, flight } };
 }
 

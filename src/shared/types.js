@@ -8,7 +8,7 @@
  * @typedef {Point & { address: string }} Stop
  * @typedef {{ pickup: Stop, dropoff: Stop, pickupAt: string | null }} Trip What a price is asked for.
  * @typedef {Place & Partial<SavedPlace>} ChosenPlace
- * @typedef {Flight & { minutesAfterLanding: number, isCurrent?: boolean }} Landing A leg, and how long after it the pickup is.
+ * @typedef {Flight & { minutesAfterLanding: number, isCurrent?: boolean, freeToCancel?: boolean }} Landing A leg, and how long after it the pickup is.
  * @typedef {{ reason: keyof typeof en.flight.troubles, airport?: string, elsewhere?: string }} FlightTrouble
  * @typedef {{ trip: Trip, quote: Quote, route: Route }} QuotedTrip
  * @typedef {import('./rules/rideDetails.js').RideDetails} RideDetails

@@ -26,11 +26,11 @@ import { findRideRow, withRides } from '../rides/store.js';
 import { reservationOf } from '../rides/view.js';
 import { checkedDetails } from './details.js';
 import { withNumberFromId } from './flightChoice.js';
-import { editedMeetingPlan } from './meetingPlan.js';
+import { replan } from './replan.js';
 
 /**
  * @typedef {{ quoteId?: string, paymentMethodId?: string } & import('./flightChoice.js').FlightWish & Partial<RideDetails>} Changes
- * @typedef {{ quote?: StoredQuote, card: Card, details: RideDetails, plan: import('./meetingPlan.js').Replan | null }} Edit
+ * @typedef {{ quote?: StoredQuote, card: Card, details: RideDetails, plan: import('./replan.js').Replan | null }} Edit
  */
 
 /** @param {Ride} ride */
@@ -43,6 +43,7 @@ const stale = (ride) => new Problem('VERSION_STALE', { reservation: reservationO
 const haveSameChoices = (one, other) =>
   one.schedule.replans === other.schedule.replans &&
   one.schedule.toldPickupAt === other.schedule.toldPickupAt &&
+  one.schedule.followed?.flight.state === other.schedule.followed?.flight.state &&
   one.itinerary.meeting?.terminal === other.itinerary.meeting?.terminal &&
   one.payment.methodId === other.payment.methodId &&
   haveSameDetails(one.details, other.details);
@@ -107,7 +108,7 @@ async function readEdit(context, ride, changes) {
   const given = detailsOf(ride.details, withNumberFromId(changes, ride.schedule.followed?.flight.id));
   const details = checkedDetails(markets, given, quote?.trip.pickup ?? pickup, { ...ride.details, pickup });
   const { flightNumber } = details;
-  const plan = await editedMeetingPlan(context, ride, { flightNumber, flightId, minutesAfterLanding }, quote);
+  const plan = await replan(context, ride, { flightNumber, flightId, minutesAfterLanding }, quote);
   return { card, quote, details, plan };
 }
 

@@ -1,14 +1,14 @@
 // The leg that a booking or an edit names. No fault of AeroAPI's stops either.
 /** @import { Context } from '../../context.js' */
 /** @import { Awaited, Schedule } from '../rides/record.js' */
-import { HOUR, SECOND } from '../../../src/shared/rules/limits.js';
+import { SECOND } from '../../../src/shared/rules/limits.js';
 import { Problem } from '../../platform/problem.js';
 import { atMost } from '../../platform/time.js';
-import { MOST_LATE } from '../../services/aeroApi/times.js';
-import { chooseLeg, dayOf, fitOf, startFollowing } from '../flights/choosing.js';
-import { legNamedBy } from '../rides/legId.js';
+import { chooseLeg, dayOf } from '../flights/choosing.js';
 import { searchFor } from '../flights/search.js';
 import { legsAround } from '../flights/store.js';
+import { isNear, startFollowing } from '../flights/timing.js';
+import { legNamedBy } from '../rides/legId.js';
 
 /**
  * @typedef {{ flightId?: string | null, minutesAfterLanding?: number | null }} FlightWish What a request says besides the number.
@@ -42,19 +42,11 @@ export function withNumberFromId(request, followedId) {
 }
 
 /**
- * A pickup that is given in minutes moves with the flight, so it may be by an estimate that has changed since.
  * @param {Awaited} awaited
- * @param {import('../../../src/shared/rules/types.js').Flight} [flight]
+ * @param {import('../../../src/shared/rules/types.js').Flight} flight The one that it names.
  */
 export function refuseIfFarFromLeg(awaited, flight) {
-  if (!awaited.flightId) return;
-  const due = flight ? Date.parse(flight.scheduledAt) : legNamedBy(awaited.flightId).due;
-  const after = Date.parse(awaited.pickupAt) - due;
-  const isNear =
-    flight && awaited.minutesAfterLanding === null
-      ? fitOf(flight, awaited) !== null
-      : after > -12 * HOUR && after < MOST_LATE + 6 * HOUR;
-  if (!isNear) throw wrongLeg('names a flight that lands nowhere near the pickup time');
+  if (!isNear(flight, awaited)) throw wrongLeg('names a flight that lands nowhere near the pickup time');
 }
 
 /**
@@ -74,10 +66,10 @@ export async function chooseFlight(context, { userId, ...wanted }, awaited) {
   const stored = named ? await legsAround(context.db, key, { numbers: [named.number] }) : [];
   const known = stored.find(({ leg }) => leg === flightId);
   if (known && !known.aliases.includes(key.number)) throw wrongLeg('names a flight with another number');
-  if (!known) refuseIfFarFromLeg(awaited);
   const found = known ? null : await atMost(BOOKING_WAITS, searchFor(context, key));
-  const leg = known ?? (found?.search.miss ? chooseLeg(found.legs, awaited) : undefined);
+  const legs = found?.search.miss ? found.legs : [];
+  const leg = known ?? legs.find((each) => each.leg === flightId) ?? chooseLeg(legs, awaited);
   if (!leg) return { ...NO_FLIGHT, awaited };
-  refuseIfFarFromLeg(awaited, leg.facts);
+  if (flightId) refuseIfFarFromLeg(awaited, leg.facts);
   return { flightRowId: leg.id, awaited: null, followed: startFollowing(leg, awaited) };
 }

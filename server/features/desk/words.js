@@ -1,9 +1,11 @@
 // How the desk writes things. It is in English, with each ride's times in its pickup's zone.
 /** @import { Ride } from '../rides/record.js' */
+import { hasWaitingDeadline } from '../../../src/shared/rules/flights.js';
 import { wallClockAt } from '../../../src/shared/rules/localTime.js';
 import { formatMoney, zoneName } from '../../../src/shared/text/format.js';
 import { builtOnce, localeFor } from '../../../src/shared/text/locale.js';
 import { documentFacts } from '../../../src/shared/text/receiptOf.js';
+import { cancelReasonText } from '../../../src/shared/text/rideText.js';
 import { fullNameOf } from '../riders/riders.js';
 import { chargeOf } from '../rides/bill/charge.js';
 import { referenceOf } from '../rides/reference.js';
@@ -77,6 +79,8 @@ export const HELPERS = {
   time,
   nameOf,
   referenceOf,
+  hasWaitingDeadline,
+  cancelReasonText: cancelReasonText.bind(null, ENGLISH),
   documentFacts: documentFacts.bind(null, ENGLISH),
   zoneName: nameOfZone,
 };

@@ -1,13 +1,12 @@
 // Dispatch changing who comes, or when. Neither makes a cancellation that is free at that moment cost money.
 /** @import { Status } from '../../../src/shared/rules/types.js' */
-/** @import { Followed, Ride, Stage } from '../rides/record.js' */
+/** @import { Ride, Stage } from '../rides/record.js' */
 /** @import { DispatchEvent } from './schema.js' */
-import { disruptionOf } from '../../../src/shared/rules/flights.js';
-import { LIMITS, MINUTE } from '../../../src/shared/rules/limits.js';
 import { isBeforeBoarding } from '../../../src/shared/rules/status.js';
 import { MAX_LEAD } from '../../../src/shared/rules/trip.js';
 import { Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
+import { retimed } from '../flights/timing.js';
 import { withChauffeur, withChauffeurTakenBack, withMoveSeen } from '../rides/dispatchState.js';
 import { movedByDispatch, withArrival, withLatenessKept, withMoveTold } from '../rides/schedule.js';
 
@@ -52,31 +51,13 @@ export function withAssignment(ride, { assignment, sequence }, now) {
 }
 
 /**
- * A pickup that follows a flight keeps its new distance from the landing. But dispatch may know of a delay that
- * we do not, which must not be added a second time when we hear of it.
- * @param {Followed} followed
- * @param {string} pickupAt
- * @returns {Followed}
- */
-function followingFrom(followed, pickupAt) {
-  const gap = Date.parse(pickupAt) - Date.parse(followed.flight.arrivalAt);
-  const isInDoubt =
-    !followed.isCurrent ||
-    disruptionOf(followed.flight) !== null ||
-    gap > LIMITS.minutesAfterLanding * MINUTE;
-  return isInDoubt && gap > followed.gap
-    ? { ...followed, notBefore: pickupAt }
-    : { ...followed, gap, notBefore: null };
-}
-
-/**
  * @param {Ride} ride
  * @param {DispatchEvent} event
  * @param {number} now
  * @returns {Ride}
  */
 export function withPickupTime(ride, { pickupAt: given, sequence, occurredAt }, now) {
-  const { followed, awaited, toldPickupAt } = ride.schedule;
+  const { followed, toldPickupAt } = ride.schedule;
   const isOvertaken = [ride.quoteId !== ride.id && ride.quotedAt, followed?.movedAt].some(
     (changedAt) => changedAt && Date.parse(occurredAt) < Date.parse(changedAt),
   );
@@ -91,7 +72,6 @@ export function withPickupTime(ride, { pickupAt: given, sequence, occurredAt }, 
     });
   }
   return withArrival(withMoveSeen(withMoveTold(movedByDispatch(ride, pickupAt, now), 'DISPATCH'), sequence), {
-    followed: followed && followingFrom(followed, pickupAt),
-    awaited: awaited && { ...awaited, minutesAfterLanding: null },
+    followed: followed && retimed(followed, { pickupAt, minutesAfterLanding: null }),
   });
 }

@@ -3,7 +3,7 @@
 /** @import { FlightRow } from './store.js' */
 import { sql } from 'kysely';
 import { NIL } from 'uuid';
-import { DAY } from '../../../src/shared/rules/limits.js';
+import { DAY, SECOND } from '../../../src/shared/rules/limits.js';
 import { dayAt } from '../../../src/shared/rules/localTime.js';
 import { iso } from '../../platform/time.js';
 import { timesOf } from '../../services/aeroApi/times.js';
@@ -13,7 +13,8 @@ import { urgencyOf } from './pace.js';
 import { noonOf, selectFlight, updateFlight } from './store.js';
 
 export const ALERTS_PATH = '/flights/alerts';
-const MOST_TRIES = 2;
+const MOST_TRIES = 5;
+const FIRST_PAUSE = 30 * SECOND;
 
 /**
  * @param {Context} context
@@ -50,11 +51,14 @@ function alertFor(row) {
 }
 
 /**
+ * When to ask for the row's alert. Not while its readings fail.
  * @param {Context} context
  * @param {FlightRow} row
  */
-export const wantsAlert = ({ publicUrl }, row) =>
-  publicUrl() !== null && !row.alertId && row.failures === 0 && row.alertTries < MOST_TRIES;
+export function nextAlertTryAt({ publicUrl }, { alertId, alertTries, alertRetryAt, failures }) {
+  if (publicUrl() === null || alertId || failures > 0 || alertTries >= MOST_TRIES) return Infinity;
+  return alertRetryAt ? Date.parse(alertRetryAt) : 0;
+}
 
 /**
  * AeroAPI refuses every alert until the account has an endpoint. That is the whole account's, so one is
@@ -80,13 +84,12 @@ async function askForAlert(context, row) {
 export async function addAlert(context, row) {
   /** @param {Partial<FlightRow>} changes */
   const set = (changes) => updateFlight(context.db, row.id).set(changes).execute();
-  await set({ alertTries: row.alertTries + 1 });
-  const { id, refusal } = await askForAlert(context, row).catch(async (error) => {
-    // So the next try waits until a reading has shown that AeroAPI is there.
-    await set({ failures: 1 });
-    throw error;
-  });
+  const pause = FIRST_PAUSE * 4 ** row.alertTries;
+  await set({ alertTries: row.alertTries + 1, alertRetryAt: iso(context.now() + pause) });
+  const { id, refusal } = await askForAlert(context, row);
   if (refusal) context.log.warn({ airport: row.airport, refusal }, 'flight alert refused');
   // What changed between the last reading and now brought no alert.
-  await set(id ? { alertId: id, alertTries: 0, hasNews: true } : { alertTries: MOST_TRIES });
+  await set(
+    id ? { alertId: id, alertTries: 0, alertRetryAt: null, hasNews: true } : { alertTries: MOST_TRIES },
+  );
 }

@@ -12,7 +12,7 @@ import { lapsesCountFrom } from '../rides/deadlines.js';
 import { metAt } from '../rides/itinerary.js';
 import { whereToMeet } from '../rides/meeting.js';
 import { withArrival, withLatenessKept, withMoveTold, withTime } from '../rides/schedule.js';
-import { startFollowing } from './choosing.js';
+import { pickupTimeOf, retimed, startFollowing } from './timing.js';
 
 const WORTH_TELLING = 10 * MINUTE;
 /** After a pickup is brought forward, for dispatch to find a chauffeur and the rider another card. */
@@ -45,8 +45,7 @@ function informed(known, { facts: flight, isCurrent }, now) {
 function withLanding(before, followed, now) {
   const { pickupAt: former, toldPickupAt } = before.schedule;
   const soonest = Math.min(Math.ceil(now / MINUTE) * MINUTE, Date.parse(former));
-  const wanted = Date.parse(followed.flight.arrivalAt) + followed.gap;
-  const pickupAt = iso(Math.max(wanted, soonest, Date.parse(followed.notBefore ?? '') || 0));
+  const pickupAt = iso(Math.max(pickupTimeOf(followed), soonest));
   // Until the landing no car is late for anyone, whatever time an estimate gave it.
   const wasLanded = before.schedule.followed?.flight.state === 'LANDED';
   const ride = wasLanded && pickupAt !== former ? withLatenessKept(before, now) : before;
@@ -73,6 +72,19 @@ function withTerminal(ride, code, markets) {
 }
 
 /**
+ * @param {Ride} ride Whose leg has just been found.
+ * @param {{ facts: Flight, isCurrent: boolean }} leg
+ */
+function firstFollowed({ schedule: { awaited, pickupAt } }, leg) {
+  const own = { pickupAt, minutesAfterLanding: null };
+  const followed = startFollowing(leg, awaited ?? own);
+  // Dispatch has moved it meanwhile, while the flight was unread.
+  return awaited && awaited.pickupAt !== pickupAt
+    ? retimed({ ...followed, isCurrent: false }, own)
+    : followed;
+}
+
+/**
  * Gives the very ride if the leg holds no news for it.
  * @param {Ride} ride Before boarding.
  * @param {{ id: string, facts: Flight, isCurrent: boolean }} leg
@@ -80,11 +92,7 @@ function withTerminal(ride, code, markets) {
  * @returns {Ride}
  */
 export function withFlight(ride, leg, { markets, now }) {
-  const { pickupAt, awaited } = ride.schedule;
-  const known =
-    ride.schedule.followed ??
-    startFollowing(leg, { pickupAt, minutesAfterLanding: awaited?.minutesAfterLanding ?? null });
-  const followed = informed(known, leg, now);
+  const followed = informed(ride.schedule.followed ?? firstFollowed(ride, leg), leg, now);
   const listening = withArrival(ride, { flightRowId: leg.id, awaited: null });
   const after = disruptionOf(leg.facts)
     ? withArrival(listening, { followed })

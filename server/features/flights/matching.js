@@ -7,6 +7,7 @@ import { HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
 
 /** A record that is due further from a leg's own time is another day's flight. */
 export const REPLACED_WITHIN = 12 * HOUR;
+const REPLACED_AT_MOST_EARLY = 2 * HOUR;
 const DUPLICATE_WITHIN = 30 * MINUTE;
 
 /** @type {(one: Pick<Flight, 'scheduledAt'>, other: Pick<Flight, 'scheduledAt'>) => number} */
@@ -49,6 +50,7 @@ const couldReplace = (lost, other) =>
   disruptionOf(lost.flight) !== null &&
   disruptionOf(other.flight) === null &&
   other.isTracked &&
+  Date.parse(other.flight.scheduledAt) >= Date.parse(lost.flight.scheduledAt) - REPLACED_AT_MOST_EARLY &&
   apart(lost.flight, other.flight) <= REPLACED_WITHIN;
 
 /**

@@ -86,7 +86,7 @@ export function nextReadAt(flight) {
     withinBudget(flight, Math.max(checkpoint ?? Infinity, spread), KEPT.checkpoint),
     hasNews ? withinBudget(flight, 0, KEPT.alert[urgency]) : Infinity,
     failures > 0
-      ? withinBudget(flight, retryAt(flight), urgency > 0 ? KEPT.alert[1] : KEPT.lookup)
+      ? withinBudget(flight, retryAt(flight), urgency > 0 ? KEPT.alert[urgency] : KEPT.lookup)
       : Infinity,
   );
 }
@@ -99,18 +99,18 @@ export function nextReadAt(flight) {
  */
 export function isStale(search, legs, now) {
   const { triedAt, failures } = search;
-  if (triedAt === null && legs.length === 0) return true;
+  if (triedAt === null) return true;
   const life = Math.max(
     legs.length > 0 ? 10 * MINUTE : MINUTE,
     (Date.parse(search.expectedAt) - now - DAY) / 20,
   );
-  const wanted = failures > 0 ? retryAt(search) : triedAt === null ? 0 : Date.parse(triedAt) + life;
-  if (legs.length === 0) return withinBudget(search, wanted, KEPT.lookup) <= now;
+  const wanted = failures > 0 ? retryAt(search) : Date.parse(triedAt) + life;
+  if (legs.length === 0 || search.miss === null) return withinBudget(search, wanted, KEPT.lookup) <= now;
   const [forNear] = KEPT.lookup;
   const coming = legs.filter(({ isAtGate }) => !isAtGate);
   return (
     search.calls < search.mostCalls &&
-    (coming.length > 0 || triedAt === null) &&
+    coming.length > 0 &&
     coming.every((leg) => withinBudget(leg, wanted, leg.dueAt ? [forNear, forNear] : KEPT.lookup) <= now)
   );
 }

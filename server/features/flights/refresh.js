@@ -26,7 +26,8 @@ import { legsAround, noonOf, tellRides, updateFlight } from './store.js';
  */
 function factsOf(leg, known) {
   const { flight } = leg;
-  const keepsEstimate = !leg.isEstimated && known?.scheduledAt === flight.scheduledAt;
+  const isStillTaxiing = known?.state === 'LANDED' && !leg.isAtGate && flight.arrivalAt < known.arrivalAt;
+  const keepsEstimate = (!leg.isEstimated || isStillTaxiing) && known?.scheduledAt === flight.scheduledAt;
   return {
     id: known?.id ?? legIdOf(flight),
     ...flight,
@@ -80,7 +81,7 @@ function missOf(search, legs) {
 }
 
 /**
- * A leg that was once known is never forgotten for an empty answer.
+ * A leg that was once known is never forgotten for an empty answer, but is no longer said to be followed.
  * @param {{ trx: Database, jobs: Job[] }} transaction
  * @param {FlightRow} asked
  * @param {Leg[]} records
@@ -92,7 +93,9 @@ async function storeLegs({ trx, jobs }, asked, records, readAt) {
     numbers: records.flatMap(({ numbers }) => numbers),
     lock: true,
   });
-  for (const { row, leg } of pairUp(rows, records)) {
+  const pairs = pairUp(rows, records);
+  if (!pairs.some(({ row }) => row?.id === asked.id)) await loseTrackOf({ trx, jobs }, asked);
+  for (const { row, leg } of pairs) {
     const aliases = [
       ...new Set([...(row?.aliases ?? []), ...leg.numbers, ...(asked.facts ? [] : [asked.number])]),
     ];
@@ -172,8 +175,6 @@ export async function refresh(context, row) {
     await updateFlight(trx, id)
       .set({
         failures: 0,
-        // An outage has ended, which may be why it has no alert.
-        ...(row.failures > 1 && { alertTries: 0 }),
         urgency: sql`case when "hasNews" then "urgency" else 0 end`,
         ...(!row.facts && { miss: missOf(row, legs) }),
       })

@@ -25,6 +25,7 @@ import { iso } from '../../platform/time.js';
  * @property {string | null} trackingId
  * @property {string | null} alertId
  * @property {Generated<number>} alertTries
+ * @property {string | null} alertRetryAt
  * @property {Generated<boolean>} isAtGate
  * @property {Generated<boolean>} isCurrent False while it cannot be read.
  * @property {Generated<boolean>} hasNews There is word of a change since the last reading began.
@@ -42,8 +43,8 @@ import { iso } from '../../platform/time.js';
  */
 
 const COLUMNS = /** @type {(keyof FlightRow)[]} */ (
-  `id airport day timezone number leg aliases facts miss expectedAt trackingId alertId alertTries isAtGate isCurrent
-   hasNews urgency calls mostCalls failures triedAt readAt dueAt`.split(/\s+/)
+  `id airport day timezone number leg aliases facts miss expectedAt trackingId alertId alertTries alertRetryAt isAtGate
+   isCurrent hasNews urgency calls mostCalls failures triedAt readAt dueAt`.split(/\s+/)
 );
 
 /** @param {Pick<FlightKey, 'day' | 'timezone'>} key */

@@ -4,7 +4,7 @@
 import { sql } from 'kysely';
 import { DAY, SECOND } from '../../../src/shared/rules/limits.js';
 import { iso } from '../../platform/time.js';
-import { addAlert, wantsAlert } from './alerts.js';
+import { addAlert, nextAlertTryAt } from './alerts.js';
 import { callsFor, inTurn } from './calls.js';
 import { nextReadAt } from './pace.js';
 import { loseTrackOf, refresh } from './refresh.js';
@@ -38,7 +38,7 @@ const reschedule = (context, id) =>
     const next = isAwaited ? nextReadAt(row) : Infinity;
     const isOver = next === Infinity;
     if (isAwaited && isOver) await loseTrackOf({ trx, jobs }, row);
-    const at = row && wantsAlert(context, row) ? 0 : next;
+    const at = Math.min(next, row ? nextAlertTryAt(context, row) : Infinity);
     await updateFlight(trx, id)
       .set(isOver ? { dueAt: null, alertId: null } : { dueAt: iso(Math.max(at, context.now())) })
       .execute();
@@ -55,7 +55,7 @@ export const attendFlight = (context, id) =>
     /** @param {unknown} error */
     const warn = (error) => log.warn({ error }, 'flight not followed');
     if (nextReadAt(row) < Infinity && (await ridesOn(db, id)).length > 0) {
-      if (wantsAlert(context, row)) await addAlert(context, row).catch(warn);
+      if (nextAlertTryAt(context, row) <= now()) await addAlert(context, row).catch(warn);
       const current = await selectFlight(db, id).executeTakeFirstOrThrow();
       if (nextReadAt(current) <= now()) await refresh(context, current).catch(warn);
     }

@@ -5,11 +5,13 @@
 import { disruptionOf } from '../../../src/shared/rules/flights.js';
 import { isOpen } from '../../../src/shared/rules/status.js';
 import { addressLines, formatInstant, formatMoney } from '../../../src/shared/text/format.js';
+import { cancelReasonText } from '../../../src/shared/text/rideText.js';
 import { iso } from '../../platform/time.js';
 import { balanceOf, feeOf } from '../rides/bill/balance.js';
 import { paymentStatusOf } from '../rides/bill/charge.js';
 import { areAllExtras, commonTo, totalOf } from '../rides/bill/parts.js';
 import { cardDueAt, cardExpiresFirst, deadlinesOf, hasChauffeur } from '../rides/deadlines.js';
+import { reservationOf } from '../rides/view.js';
 
 /** @typedef {(locale: Locale, ride: Ride, money?: Movement) => { title: string, sentences: string[] } | null} Wording */
 
@@ -60,7 +62,13 @@ function booking(locale, ride, name) {
       t('notices.booked.price', {
         total: formatMoney(locale, ride.bill.fare.total, ride.bill.fare.currency),
       }),
-      ...(changeUntil ? [t('notices.booked.free', { time: timeOf(locale, ride, changeUntil) })] : []),
+      ...(changeUntil && !ride.schedule.followed?.freeToCancel
+        ? [
+            t(flight ? 'notices.booked.freeToLanding' : 'notices.booked.free', {
+              time: timeOf(locale, ride, changeUntil),
+            }),
+          ]
+        : []),
       ...(flight ? [t(`notices.booked.${following(ride)}`, { flight })] : []),
     ],
   };
@@ -137,7 +145,11 @@ function ending(locale, ride) {
   return cancelReason
     ? {
         title: t('notices.cancelled.title'),
-        sentences: [t(`cancelReasons.${cancelReason}`), ...(cancelNote ? [cancelNote] : []), cost],
+        sentences: [
+          String(cancelReasonText(locale, reservationOf(ride))),
+          ...(cancelNote ? [cancelNote] : []),
+          cost,
+        ],
       }
     : { title: t('notices.noShow.title'), sentences: [t('notices.noShow.text'), cost] };
 }

@@ -74,7 +74,7 @@
  * @property {Flight} flight
  * @property {boolean} isCurrent
  * @property {number} gap From the gate arrival to the pickup.
- * @property {string | null} notBefore A time that dispatch set, which may allow for a delay that we had not heard of.
+ * @property {string | null} notBefore A time that dispatch or the rider set, which may allow for a delay that we had not heard of.
  * @property {boolean} freeToCancel Stays so once the flight has been cancelled or diverted.
  * @property {string | null} movedAt When dispatch was last told of a move that the flight made.
  * @property {string | null} graceUntil Nothing lapses before it, since the pickup was brought forward.

@@ -72,12 +72,21 @@ export function withLatenessKept(ride, now) {
 export const withTime = (ride, pickupAt) =>
   withSchedule(ride, { pickupAt, pickupLocal: wallClockAt(pickupAt, ride.schedule.timezone) });
 
-/** @type {(ride: Ride, pickupAt: string, now: number) => Ride} What was free by the former time stays so. */
-export const movedByDispatch = (ride, pickupAt, now) =>
-  withSchedule(withTime(withLatenessKept(ride, now), pickupAt), {
-    waitsFrom: [ride.schedule.waitsFrom, ride.schedule.pickupAt, pickupAt].sort()[2],
+/**
+ * What was free by the former time stays so, unless that came from an estimate that dispatch has now contradicted.
+ * @param {Ride} ride
+ * @param {string} pickupAt
+ * @param {number} now
+ */
+export function movedByDispatch(ride, pickupAt, now) {
+  const { waitsFrom, followed, pickupAt: former } = ride.schedule;
+  const moved = withTime(withLatenessKept(ride, now), pickupAt);
+  if (followed && pickupAt < followed.flight.arrivalAt) return moved;
+  return withSchedule(moved, {
+    waitsFrom: [waitsFrom, former, pickupAt].sort()[2],
     freeUntil: deadlinesOf(ride).changeUntil,
   });
+}
 
 /**
  * The rider and dispatch are both given the pickup's time as it now is.

@@ -19,10 +19,14 @@ const relayOf = ({ closedAt, thread, dispatch: { relay } }) => ({
 });
 
 /** @param {Ride} ride */
-const flightOf = ({ schedule: { followed } }) =>
+const flightOf = ({ schedule: { followed, pickupAt } }) =>
   followed && {
     ...followed.flight,
-    minutesAfterLanding: Math.round(followed.gap / MINUTE),
+    minutesAfterLanding: Math.round(
+      (pickupAt === followed.notBefore
+        ? Date.parse(pickupAt) - Date.parse(followed.flight.arrivalAt)
+        : followed.gap) / MINUTE,
+    ),
     freeToCancel: followed.freeToCancel,
     isCurrent: followed.isCurrent,
   };

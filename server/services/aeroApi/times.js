@@ -6,16 +6,13 @@ import { iso } from '../../platform/time.js';
 export const MOST_EARLY = 3 * HOUR;
 export const MOST_LATE = 48 * HOUR;
 const USUAL_TAXI = 10 * MINUTE;
-const LONGEST_TAXI = 90 * MINUTE;
+const LONGEST_PLANNED_TAXI = 90 * MINUTE;
 
 /**
  * Estimates waver by seconds, which must not change a ride.
  * @param {number} time
  */
 const toMinute = (time) => iso(Math.round(time / MINUTE) * MINUTE);
-
-/** @param {number} span */
-const isTaxi = (span) => span >= 0 && span <= LONGEST_TAXI;
 
 /**
  * @param {Record<string, unknown>} entry
@@ -40,7 +37,7 @@ export function timesOf(entry) {
     return typeof value === 'string' && /^\d{4}-/.test(value) ? Date.parse(value) : NaN;
   }
   const plannedTaxi = time('scheduled_in') - time('scheduled_on');
-  const taxi = isTaxi(plannedTaxi) ? plannedTaxi : USUAL_TAXI;
+  const taxi = plannedTaxi >= 0 && plannedTaxi <= LONGEST_PLANNED_TAXI ? plannedTaxi : USUAL_TAXI;
   const due = time('scheduled_in') || time('scheduled_on') + taxi;
   if (!due) return null;
 
@@ -48,7 +45,7 @@ export function timesOf(entry) {
   const believed = (...arrivals) => arrivals.find((at) => at >= due - MOST_EARLY && at <= due + MOST_LATE);
   const [departs, touchdown, estimate] = ['scheduled_out', 'actual_on', 'estimated_in'].map(time);
   const atGate = believed(time('actual_in'));
-  const landed = atGate ?? believed(isTaxi(estimate - touchdown) ? estimate : NaN, touchdown + taxi);
+  const landed = atGate ?? believed(estimate >= touchdown ? estimate : NaN, touchdown + taxi);
   const lateOut = (time('actual_out') || time('estimated_out')) - departs;
   const arrival =
     landed ?? believed(estimate, time('estimated_on') + taxi, lateOut > 0 ? due + lateOut : NaN);

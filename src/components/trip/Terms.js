@@ -20,15 +20,20 @@ export function PaymentTerms({ when, card, freeMinutes, now }) {
   );
 }
 
+/** @param {Draft['when']} when */
+function cancellationTermsFor(when) {
+  if (!when) return 'terms.cancelNow';
+  if (when.flight?.landing?.freeToCancel) return 'terms.cancelFree';
+  return when.flight?.typed ? 'terms.cancelFlight' : 'terms.cancelLater';
+}
+
 /** @param {{ when: Draft['when'], fare: Fare }} props */
 export function CancellationTerms({ when, fare }) {
   const { t } = useTranslation();
   const locale = useLocale();
   return (
     <Text variant="small" tone="muted">
-      {t(when ? (when.flight?.typed ? 'terms.cancelFlight' : 'terms.cancelLater') : 'terms.cancelNow', {
-        fee: formatMoney(locale, fare.baseFare, fare.currency),
-      })}
+      {t(cancellationTermsFor(when), { fee: formatMoney(locale, fare.baseFare, fare.currency) })}
     </Text>
   );
 }

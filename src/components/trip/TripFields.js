@@ -30,6 +30,10 @@ export function TripFields({ draft, locating, pickupNote, onChooseEnd, onSwap, o
     dropoff: t('trip.chooseDropoff'),
   };
   const ends = { pickup: draft.flightPickup ?? draft.pickup, dropoff: draft.dropoff };
+  const note =
+    (draft.flightPickup && t('flight.arrivesHere', { number: draft.when?.flight?.typed })) ||
+    (draft.droppedFlight && t('flight.dropped', { number: draft.droppedFlight })) ||
+    pickupNote;
   const field = [layout.row, layout.ruleBelow, styles.field];
   return (
     <View>
@@ -50,9 +54,9 @@ export function TripFields({ draft, locating, pickupNote, onChooseEnd, onSwap, o
                     <Text tone={address ? 'text' : 'muted'} numberOfLines={2}>
                       {address ? addressLines(address).name : prompts[end]}
                     </Text>
-                    {end === 'pickup' && pickupNote && (
+                    {end === 'pickup' && note && (
                       <Text variant="small" tone="muted">
-                        {pickupNote}
+                        {note}
                       </Text>
                     )}
                   </View>

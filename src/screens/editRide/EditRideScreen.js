@@ -27,6 +27,7 @@ import { isCardRefusal } from '../../shared/problem.js';
 import { formatMoney } from '../../shared/text/format.js';
 import { layout, space } from '../../shared/theme.js';
 import { showMessage } from '../../shared/toast.js';
+import { draftOf } from '../../shared/trips.js';
 import { PassengerField } from '../common/passenger/PassengerField.js';
 import { useLiveRide } from '../common/useLiveRide.js';
 import { useRideEdit } from './useRideEdit.js';
@@ -43,6 +44,11 @@ function EditRide({ ride, navigation }) {
   const { market, pricing, retry, change, swap, chooseEnd, chooseTime } = edit.planner;
   // A flight that is followed sets the time, so the two are chosen together.
   const flightSetsTime = market?.followsFlights;
+  function schedule() {
+    // Now, tapped by mistake, loses neither the booked time nor its flight.
+    if (!draft.when) change({ when: draftOf(ride).when });
+    chooseTime();
+  }
   const idle = action.phase === 'idle';
   const previous = formatMoney(locale, edit.ride.fare.total, edit.ride.fare.currency);
   const total = edit.fare && formatMoney(locale, edit.fare.total, edit.fare.currency);
@@ -98,7 +104,7 @@ function EditRide({ ride, navigation }) {
           <WhenToggle
             scheduled={draft.when !== null}
             onNow={() => change({ when: null })}
-            onSchedule={chooseTime}
+            onSchedule={schedule}
           />
         </View>
         <TripFields draft={draft} onChooseEnd={chooseEnd} onSwap={swap} onChooseTime={chooseTime} />

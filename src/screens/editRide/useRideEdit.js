@@ -121,7 +121,10 @@ export function useRideEdit(liveRide, onSaved) {
       ...newFlight,
       ...(newCard && { paymentMethodId: newCard.id }),
     };
-    action.run(editRide(opened, changes, requoting ? quoted : null, bank.ask), {
+    // An edit that has gone along with the flight's move does not undo it.
+    const hasFollowed = ride.flight && ride.movedBy !== 'DISPATCH' && when?.instant === ride.pickupAt;
+    const seen = hasFollowed ? { ...opened, pickupAt: ride.pickupAt } : opened;
+    action.run(editRide(seen, changes, requoting ? quoted : null, bank.ask), {
       onDone: onSaved,
       onRefused: ({ reservation }) => reservation && setOpened(reservation),
     });

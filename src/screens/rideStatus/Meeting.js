@@ -5,7 +5,7 @@ import { Text } from '../../components/Text.js';
 import { TripLine } from '../../components/trip/TripLine.js';
 import { useNow } from '../../redux/hooks/useNow.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
-import { disruptionOf, mayBeInTheAir } from '../../shared/rules/flights.js';
+import { hasWaitingDeadline, mayBeInTheAir } from '../../shared/rules/flights.js';
 import { SECOND } from '../../shared/rules/limits.js';
 import { isBeforeBoarding } from '../../shared/rules/status.js';
 import { timeBeside } from '../../shared/text/format.js';
@@ -13,11 +13,11 @@ import { colors, layout, size, space } from '../../shared/theme.js';
 
 /** @param {{ ride: Reservation }} props */
 function FreeWaiting({ ride }) {
-  const { deadlines, flight, status, pickupAt, pickupTimezone } = ride;
+  const { deadlines, status, pickupAt, pickupTimezone } = ride;
   const locale = useLocale();
   const now = useNow(5 * SECOND);
   const until = deadlines.freeWaitingUntil;
-  if (!until || disruptionOf(flight)) return null;
+  if (!until || !hasWaitingDeadline(ride)) return null;
   const isPast = now > Date.parse(until);
   // It cannot run out before both the car and the flight are there.
   if (isPast && (status !== 'ARRIVED' || mayBeInTheAir(ride))) return null;

@@ -17,6 +17,7 @@ import { colors, layout, space } from '../../shared/theme.js';
 /** @param {{ arrival: ReturnType<typeof useArrival>, timezone: string }} props */
 function LegChoice({ arrival: { legs, flight, setLegId }, timezone }) {
   const locale = useLocale();
+  const hasTwoOrigins = legs.some(({ origin }) => origin.code !== legs[0].origin.code);
   const question = locale.t('flight.whichLeg');
   return (
     <Section title={question}>
@@ -26,7 +27,9 @@ function LegChoice({ arrival: { legs, flight, setLegId }, timezone }) {
             key={leg.id}
             style={styles.leg}
             role="radio"
-            title={legText(locale, leg, timezone)}
+            title={[legText(locale, leg, timezone), hasTwoOrigins && leg.origin.code]
+              .filter(Boolean)
+              .join(' · ')}
             chosen={leg === flight}
             aria-checked={leg === flight}
             onPress={() => setLegId(leg.id)}
@@ -65,9 +68,10 @@ function MinutesChoice({ chosen, least, onChoose }) {
 /**
  * The flight's field, and under it what was found or why the rider must set the time. That would
  * be under the keyboard or the footer, so `onAnswer` is told once it has been laid out.
- * @param {{ arrival: ReturnType<typeof useArrival>, timezone: string, rideNow: NoticeAction | false, onAnswer: () => void }} props
+ * @param {{ arrival: ReturnType<typeof useArrival>, timezone: string, rideNow: NoticeAction | false,
+ *   pickUpThere: NoticeAction | null, onAnswer: () => void }} props
  */
-export function Arrival({ arrival, timezone, rideNow, onAnswer }) {
+export function Arrival({ arrival, timezone, rideNow, pickUpThere, onAnswer }) {
   const locale = useLocale();
   const { t } = locale;
   const { field, lookup, legs, flight, landing, trouble, movedPickup } = arrival;
@@ -76,7 +80,10 @@ export function Arrival({ arrival, timezone, rideNow, onAnswer }) {
   const lands = flight && arrivalText(locale, flight, timezone);
   const leaves = flight && overnightText(locale, flight, timezone);
   return (
-    <View style={layout.stack} onLayout={() => (legs.length > 0 || trouble) && onAnswer()}>
+    <View
+      style={layout.stack}
+      onLayout={() => (legs.length > 0 || trouble || field.props?.error) && onAnswer()}
+    >
       <TextField {...field.props} onSubmitEditing={lookup.submit} />
       {lookup.looking && (
         <View style={layout.row}>
@@ -108,7 +115,10 @@ export function Arrival({ arrival, timezone, rideNow, onAnswer }) {
           trouble &&
           twoSentences(locale, troubleText(locale, number, trouble), t(`flight.remedies.${trouble.reason}`))
         }
-        action={trouble?.reason === 'UNAVAILABLE' && { title: t('common.retry'), onPress: lookup.retry }}
+        action={
+          pickUpThere ??
+          (trouble?.reason === 'UNAVAILABLE' && { title: t('common.retry'), onPress: lookup.retry })
+        }
       />
       {landing && (
         <MinutesChoice

@@ -83,7 +83,13 @@ export function ScheduleScreen({ navigation, route: { params } }) {
       </View>
       {!arrival.canFollow && clockFields}
       <DatePicker value={clock.date} {...schedule.days} onChange={pickDay} />
-      <Arrival arrival={arrival} timezone={timezone} rideNow={rideNow} onAnswer={showFlight} />
+      <Arrival
+        arrival={arrival}
+        timezone={timezone}
+        rideNow={rideNow}
+        pickUpThere={schedule.pickUpThere}
+        onAnswer={showFlight}
+      />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectAirportAt, selectMarketAt } from '../../redux/selectors.js';
 import { leastMinutesAfter, whyUnfollowed } from '../../shared/flights.js';
-import { meetingPlace } from '../../shared/rules/airports.js';
+import { meetingPlace, placeAtAirport } from '../../shared/rules/airports.js';
 import { pickupAfter, USUAL_MINUTES_AFTER_LANDING } from '../../shared/rules/flights.js';
 import { useFlightField } from '../common/useFlightField.js';
 import { useFlightLookup } from './useFlightLookup.js';
@@ -46,6 +46,7 @@ export function useArrival({ pickup, when }, date, now) {
   const isUnchanged =
     flight === known && landing !== null && landing.minutesAfterLanding === known?.minutesAfterLanding;
   const place = airport && pickup && landing && meetingPlace(airport, pickup, landing.terminal).pickup;
+  const otherAirport = market?.airports.find(({ code }) => code === problem?.airport);
 
   return {
     field,
@@ -60,7 +61,8 @@ export function useArrival({ pickup, when }, date, now) {
     isPutBack: landing !== null && leastMinutes > wantedMinutes,
     isUnchanged: isUnchanged && number === when?.flight?.typed,
     pickupAt: landing && (isUnchanged ? when?.instant : pickupAfter(landing)),
-    movedPickup: place !== pickup ? place : null,
+    movedPickup: place !== pickup && !isUnchanged ? place : null,
+    otherPickup: market && otherAirport ? placeAtAirport(market, otherAirport) : null,
     setLegId,
     setMinutes,
   };

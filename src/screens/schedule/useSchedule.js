@@ -39,7 +39,7 @@ export function useSchedule(params, onChosen) {
   const [hasOwnTime, setHasOwnTime] = useState(when !== null && !isByFlight);
   const setting = useClockChoice(when?.instant, params, now);
   const arrival = useArrival(draft, landingDay ?? setting.date, now);
-  const { field, landing, trouble, mustChoose } = arrival;
+  const { field, landing, trouble, mustChoose, otherPickup } = arrival;
   const date = (field.number && landingDay) || setting.date;
 
   const clock = {
@@ -88,6 +88,10 @@ export function useSchedule(params, onChosen) {
     refusal: missing || problemText(pickupTimeProblem(instant, now)),
     question: isAmbiguous && t('schedule.repeated', { time: formatClock(locale, clock.time) }),
     confirm,
+    pickUpThere: otherPickup && {
+      title: t('flight.pickUpAt', { airport: trouble?.elsewhere }),
+      onPress: () => dispatch(draftChanged({ draft: name, pickup: otherPickup })),
+    },
     rideNow: market?.onDemand !== false && { title: t('schedule.now'), onPress: () => choose(null) },
   };
 }

@@ -11,6 +11,12 @@ export const USUAL_MINUTES_AFTER_LANDING = 45;
 export const disruptionOf = (flight) =>
   flight?.state === 'CANCELLED' || flight?.state === 'DIVERTED' ? flight.state : null;
 
+/**
+ * A flight that is not coming sends nobody to its terminal.
+ * @param {Flight | null | undefined} flight
+ */
+export const terminalOf = (flight) => (flight && !disruptionOf(flight) ? flight.terminal : null);
+
 /** @param {Pick<Flight, 'arrivalAt'> & { minutesAfterLanding: number }} landing */
 export const pickupAfter = ({ arrivalAt, minutesAfterLanding }) =>
   new Date(Date.parse(arrivalAt) + minutesAfterLanding * MINUTE).toISOString();
@@ -21,3 +27,11 @@ export const pickupAfter = ({ arrivalAt, minutesAfterLanding }) =>
  */
 export const mayBeInTheAir = ({ flightNumber, flight }) =>
   flightNumber !== null && flight?.state !== 'LANDED';
+
+/**
+ * Free waiting has no end that can be named while a flight is lost, or not followed.
+ * @param {Pick<import('./types.js').Reservation, 'deadlines' | 'flightNumber' | 'flight'>} ride
+ */
+export const hasWaitingDeadline = ({ deadlines, flightNumber, flight }) =>
+  deadlines.freeWaitingUntil !== null &&
+  (flightNumber === null || (Boolean(flight?.isCurrent) && !disruptionOf(flight)));

@@ -1,5 +1,6 @@
 /** @import { Locale } from './locale.js' */
 /** @import { CardFace, Reservation } from '../rules/types.js' */
+import { disruptionOf } from '../rules/flights.js';
 import { DAY } from '../rules/limits.js';
 import { isAssignmentPending } from '../rules/status.js';
 import { formatInstant, formatMoney, twoSentences } from './format.js';
@@ -10,9 +11,9 @@ import { formatInstant, formatMoney, twoSentences } from './format.js';
  * @param {Reservation} ride
  */
 export function statusExplanation(locale, ride) {
-  const { status, cancelReason, charge } = ride;
+  const { status, charge } = ride;
   if (isAssignmentPending(ride)) return locale.t('ride.pendingHint');
-  const hint = locale.t(cancelReason ? `cancelReasons.${cancelReason}` : `ride.hints.${status}`);
+  const hint = cancelReasonText(locale, ride) ?? locale.t(`ride.hints.${status}`);
   if (status !== 'CANCELLED' && status !== 'NO_SHOW') return hint;
   // The total is what is left of the fee, should the operator have waived it.
   const fee = formatMoney(locale, charge.total, charge.currency);
@@ -43,4 +44,15 @@ export function holdText(locale, when, card, now) {
   if (!when || Date.parse(when.instant) + DAY <= now + holdLife(card)) return locale.t('terms.heldNow');
   const day = formatInstant(locale, Date.parse(when.instant) - DAY, when.timezone, 'day');
   return locale.t('terms.heldLater', { day });
+}
+
+/**
+ * Nobody is to blame for not bringing a car to a flight that did not come.
+ * @param {Locale} locale
+ * @param {Pick<Reservation, 'cancelReason' | 'flight'>} ride
+ */
+export function cancelReasonText({ t }, { cancelReason, flight }) {
+  const hasLapsed = cancelReason === 'NO_CHAUFFEUR' || cancelReason === 'NO_WORD';
+  if (hasLapsed && disruptionOf(flight)) return t('flight.rideClosed');
+  return cancelReason && t(`cancelReasons.${cancelReason}`);
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { startFollowing } from '../../../server/features/flights/choosing.js';
+import { startFollowing } from '../../../server/features/flights/timing.js';
 import { withFlight } from '../../../server/features/flights/following.js';
 import { nextReadAt } from '../../../server/features/flights/pace.js';
 import { deadlinesOf, feeToCancel, nextDeadline } from '../../../server/features/rides/deadlines.js';

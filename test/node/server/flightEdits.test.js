@@ -118,6 +118,35 @@ describe('a ride that has a flight', () => {
     assert.equal((await now()).pickupAt, flight.at(350));
   });
 
+  test('nor for one that dispatch knew of while the flight was unfound, or the rider while it was cancelled', async () => {
+    const [unfound, cancelled] = [await aFlight(), await aFlight()];
+    const edited = await meeting(cancelled, ACCEPTED);
+    await cancelled.change({ cancelled: true });
+    await ok(edited.edit({ quoteId: await edited.quoteId({ pickupAt: cancelled.at(150) }) }));
+    const afresh = await meeting(cancelled, { minutes: 150 });
+    await stack.fault({ service: 'aeroapi', mode: 'refuse' });
+    const moved = await meeting(unfound, ACCEPTED);
+    await refused(moved.edit({ flightNumber: unfound.ident, minutesAfterLanding: 90 }), 422, 'QUOTE_NEEDED');
+    await stack.drive(moved.ride, { pickupAt: unfound.at(150) });
+    await stack.heal();
+    await stack.advance(10 * 60_000);
+    for (const flight of [unfound, cancelled]) await flight.change({ late: 100 });
+    assert.deepEqual(
+      await Promise.all([edited, afresh, moved].map(async ({ now }) => (await now()).pickupAt)),
+      [cancelled.at(150), cancelled.at(150), unfound.at(150)],
+    );
+  });
+
+  test('is as it was booked when dispatch undoes a wrong estimate before AeroAPI does', async () => {
+    const flight = await aFlight(3 * HOUR);
+    const { ride, now } = await meeting(flight);
+    await flight.change({ late: 360 });
+    await stack.drive(ride, { pickupAt: flight.at(30) });
+    await flight.change();
+    const { pickupAt, deadlines } = await now();
+    assert.deepEqual([pickupAt, deadlines], [ride.pickupAt, ride.deadlines]);
+  });
+
   test('follows nothing as a ride now, and goes with the pickup', async () => {
     const flight = await aFlight(5 * HOUR, { terminal: '8' });
     const { edit, quoteId } = await meeting(flight, ACCEPTED);

@@ -89,6 +89,7 @@ describe("a ride's leg", () => {
       [30, { flightId: id.replace('JFK', 'LHR') }],
       [30, { flightId: id, flightNumber: other.ident }],
       [24 * 60, { flightId: id }],
+      [24 * 60 + 30, { flightId: id, minutesAfterLanding: 30 }],
     ]) {
       const quote = await rider.quote({ pickup: JFK, dropoff: PLAZA, pickupAt: flight.at(minutes) });
       assert.equal((await refused(rider.confirm(quote, details), 422, 'INVALID')).field, 'flightId');
@@ -137,6 +138,25 @@ describe("a ride's leg", () => {
       ['EXPECTED', true, flight.at(270), 'EXPECTED'],
     );
     assert.deepEqual([(await mails(/cancelled/)).length, (await mails(/after all|moved/)).length], [1, 1]);
+  });
+
+  test("is the next day's when a client without ids names that, though its own is later still", async () => {
+    const flight = await nightly();
+    const { edit, quoteId } = await meeting(flight, { events: ['CONFIRMED'] });
+    await flight.change({ late: 26 * 60 });
+    const changes = { quoteId: await quoteId({ pickupAt: flight.at(1470) }), flightNumber: flight.ident };
+    const edited = await ok(edit({ ...changes, minutesAfterLanding: 30 }));
+    assert.deepEqual([edited.flight.scheduledAt, edited.pickupAt], [flight.at(1440), flight.at(1470)]);
+  });
+
+  test('that is cancelled is not replaced by one that lands hours before it', async () => {
+    const first = await aFlight(until(1, '06:00'));
+    await first.change({ replacement: true, due: 600, late: 600, cancelled: true });
+    const found = await first.lookUp(await stack.signUp({ nonce: null }));
+    assert.deepEqual(
+      [found, ...found.others].map(({ state }) => state),
+      ['EXPECTED', 'CANCELLED'],
+    );
   });
 
   test('leaves from a named zone however far ahead it is', async () => {

@@ -80,6 +80,23 @@ describe('when word of a flight is missing or wrong', () => {
     );
   });
 
+  test('a long wait for a gate is waited for', async () => {
+    const flight = await aFlight(2 * HOUR);
+    const { now } = await meeting(flight);
+    await stack.travelTo(flight.at(-5));
+    await flight.change({ late: 100, fields: { actual_on: flight.at(-12) } });
+    await flight.change({ late: 100, fields: { actual_on: flight.at(-12), estimated_in: null } });
+    assert.deepEqual([(await now()).flight.state, (await now()).pickupAt], ['LANDED', flight.at(130)]);
+  });
+
+  test('a leg that AeroAPI no longer has is not said to be followed', async () => {
+    const flight = await aFlight();
+    const { now } = await meeting(flight);
+    await stack.fault({ ...DOWN, operation: 'flights', status: 404 });
+    await flight.change({ late: 200 });
+    assert.equal((await now()).flight.isCurrent, false);
+  });
+
   test('a corrected estimate leaves nothing behind', async () => {
     const flight = await aFlight(3 * HOUR);
     const { now } = await meeting(flight, { events: ['CONFIRMED'] });
@@ -112,6 +129,7 @@ describe('when word of a flight is missing or wrong', () => {
     const flight = await aFlight(DAY + 6 * HOUR);
     const { now } = await meeting(flight);
     for (let update = 1; update <= 25; update += 1) await flight.change({ late: update % 2 ? 70 : 5 });
+    await stack.fault({ ...DOWN, operation: 'flights', status: 429, times: 1 });
     await flight.change({ cancelled: true });
     assert.equal((await now()).flight.state, 'CANCELLED');
     assert.ok((await flight.calls()).length <= 30);
@@ -126,6 +144,14 @@ describe('when word of a flight is missing or wrong', () => {
     assert.match(page, /is cancelled, and nobody has boarded[^]*Cancel free[^]*Close as completed/);
     assert.doesNotMatch(page, /should have ended/);
     assert.match(await atDesk('/?only=FLIGHT_LOST'), RegExp(ride.reference));
+  });
+
+  test('a flight that was cancelled already names no terminal, and its ride ends without blame', async () => {
+    const flight = await aFlight(2 * HOUR, { cancelled: true, terminal: '8' });
+    const { ride, mails } = await meeting(flight, { events: ['CONFIRMED'] });
+    assert.deepEqual([ride.flight.state, ride.meeting.terminal], ['CANCELLED', null]);
+    await stack.travelTo(flight.at(50));
+    assert.match((await mails(/cancelled/)).at(-1).text, /closed because its flight was cancelled/);
   });
 
   test('a malformed alert is taken like any other', async () => {

@@ -5,6 +5,7 @@ const FLIGHTS = `
   alter table "flights"
     add "leg" text not null default '',
     add "readAt" timestamptz,
+    add "alertRetryAt" timestamptz,
     add "isCurrent" boolean not null default true,
     add "urgency" smallint not null default 0,
     add "mostCalls" integer not null default 30,

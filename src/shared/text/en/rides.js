@@ -191,6 +191,7 @@ export const rides = {
       'Cancel free until 60 minutes before pickup. After that, or for a no-show, the fee is {{fee}}.',
     cancelFlight:
       'Cancel free until 60 minutes before pickup or, if later, until your flight has landed. After that, or for a no-show, the fee is {{fee}}.',
+    cancelFree: 'Cancelling is free, since your flight was cancelled or diverted.',
     heldNow: 'The total is held on your card now and charged after the ride.',
     heldLater:
       'Your card is checked now. The total is held on {{day}}, a day before pickup, and charged after the ride.',

@@ -63,6 +63,8 @@ export const server = {
       title: 'Your ride is booked',
       price: 'The fixed price is {{total}}, charged after the ride.',
       free: 'You can cancel free until {{time}} local time.',
+      freeToLanding:
+        'You can cancel free until {{time}} local time or, if later, until your flight has landed.',
       follows: 'We follow flight {{flight}}, and the pickup moves with it at no cost.',
       unfollowed:
         'We are not following flight {{flight}}, so the pickup stays at this time unless we find it. Waiting for it costs you nothing.',

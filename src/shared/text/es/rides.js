@@ -192,6 +192,7 @@ export const rides = {
       'Cancele gratis hasta 60 minutos antes de la recogida. Después, o si no se presenta, el cargo es de {{fee}}.',
     cancelFlight:
       'Cancele gratis hasta 60 minutos antes de la recogida o, si es más tarde, hasta que aterrice su vuelo. Después, o si no se presenta, el cargo es de {{fee}}.',
+    cancelFree: 'Cancelar es gratis, ya que su vuelo fue cancelado o desviado.',
     heldNow: 'El total se retiene ahora en su tarjeta y se cobra después del viaje.',
     heldLater:
       'Su tarjeta se verifica ahora. El total se retiene el {{day}}, un día antes de la recogida, y se cobra después del viaje.',

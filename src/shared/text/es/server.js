@@ -173,6 +173,8 @@ export const server = {
       title: 'Su viaje está reservado',
       price: 'El precio fijo es de {{total}} y se cobra después del viaje.',
       free: 'Puede cancelar gratis hasta el {{time}}, hora local.',
+      freeToLanding:
+        'Puede cancelar gratis hasta el {{time}}, hora local, o hasta que aterrice su vuelo si es más tarde.',
       follows: 'Seguimos el vuelo {{flight}} y la recogida se ajusta a él sin cargo.',
       unfollowed:
         'No estamos siguiendo el vuelo {{flight}}, así que la recogida se mantiene a esta hora salvo que lo encontremos. La espera no le cuesta nada.',

@@ -24,10 +24,16 @@ export const airports = {
     afterLanding: '到着から乗車まで',
     minutes: '{{minutes}}分',
     hours: '{{hours}}時間{{minutes}}分',
+    wholeHours: '{{hours}}時間',
+    pickUpAt: '乗車地を{{airport}}に変更',
+    arrivesHere: '{{number}}便の到着ターミナル',
+    dropped: '乗車地が変わったため、{{number}}便の指定は外れています',
+    rideClosed: 'ご搭乗便の欠航または到着地変更のため、この予約は終了しました。',
     leavesBefore: '到着の{{hours}}時間前に出発します。航空券の到着日がこの日かご確認ください。',
     whichLeg: 'この日は同じ便名の到着が複数あります。どちらですか？',
     wasDue: '{{time}}（定刻 {{due}}）',
-    notFollowed: 'この便の運航状況は追跡していないため、乗車時刻は変わりません。到着までの待機は無料です。',
+    notFollowed:
+      'この便の運航状況は追跡していないため、現時点では乗車時刻は変わりません。到着までの待機は無料です。',
     stale:
       'ただいまこの便の最新情報を取得できず、時刻が変わっている場合があります。到着までの待機は無料です。',
     follows: '便の到着に合わせて、到着の{{minutes}}分後にお迎えします。',
