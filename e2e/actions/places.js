@@ -25,7 +25,7 @@ export const PLACE_ACTIONS = {
       await openPlaces(phone);
       await phone.tap('Add place');
       await phone.search('LGA');
-      await phone.tap(/^LaGuardia/);
+      await phone.tap(/^LaGuardia Airport/);
       await phone.type('Name', 'Shuttle');
     },
     button: 'Save',

@@ -121,7 +121,9 @@ export async function openPhone(browser, stack, options) {
       await phone.tap(new RegExp(`^${end}[:：]`));
       await phone.search(name);
       await phone.isOn(t('search.results'));
-      await phone.tap(new RegExp(`^${name}`));
+      await find('button', new RegExp(`^${name}`))
+        .first()
+        .tap();
       await find('button', new RegExp(`^${end}[:：] ?${name}`)).waitFor();
     },
 

@@ -67,14 +67,11 @@ export function AddressSearchScreen({ navigation, route: { params } }) {
     setAsked(null);
   }
 
-  /**
-   * @param {ChosenPlace | null} place Null leaves a new ride's pickup to follow the rider.
-   * @param {boolean} [isAirport] It was suggested as one.
-   */
-  function pick(place, isAirport = false) {
+  /** @param {ChosenPlace | null} place Null leaves a new ride's pickup to follow the rider. */
+  function pick(place) {
     if (!params) return setSaving(place);
     dispatch(draftChanged({ draft: params.draft, [params.end]: place }));
-    leave(isAirport ? place : null);
+    leave(place);
   }
 
   return (

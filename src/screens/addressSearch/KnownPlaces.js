@@ -30,7 +30,7 @@ export function useKnownPlaces(typed, end, near) {
   return { saved, recent, airports };
 }
 
-/** @param {ReturnType<typeof useKnownPlaces> & { onPick: (place: ChosenPlace, isAirport?: boolean) => void }} props */
+/** @param {ReturnType<typeof useKnownPlaces> & { onPick: (place: ChosenPlace) => void }} props */
 export function KnownPlaces({ saved, recent, airports, onPick }) {
   const { t } = useLocale();
   return (
@@ -71,7 +71,7 @@ export function KnownPlaces({ saved, recent, airports, onPick }) {
               key={place.address}
               icon="airplane-outline"
               title={place.address}
-              onPress={() => onPick(place, true)}
+              onPress={() => onPick(place)}
             />
           ))}
         </Section>

@@ -10,7 +10,7 @@ import { timezoneOf } from '../../shared/trips.js';
  * Leaves the search once a place is picked. A pickup at an airport where the rider is not is for a
  * flight still to land, so it leads on through what that booking lacks: the drop-off, then the time.
  * @param {Routes['AddressSearch']} params
- * @returns {(suggestedAirport: Place | null) => void}
+ * @returns {(picked: Place | null) => void}
  */
 export function useWayOn(params) {
   const navigation = useNavigation();
@@ -18,10 +18,11 @@ export function useWayOn(params) {
   const { pickup, dropoff, when } = useAppSelector((state) => selectDraft(state, 'booking'));
   const airportHere = useAppSelector((state) => selectAirportAt(state, state.whereabouts.here));
 
-  return (suggestedAirport) => {
+  return (picked) => {
     const choosesPickup = params?.end === 'pickup';
-    const isArrival = suggestedAirport && airportAt(markets, suggestedAirport) !== airportHere;
-    const timezone = timezoneOf(choosesPickup ? suggestedAirport : pickup);
+    const airport = picked && airportAt(markets, picked);
+    const isArrival = airport && airport !== airportHere;
+    const timezone = timezoneOf(choosesPickup ? picked : pickup);
     if (!params?.onward || when || !timezone || (choosesPickup && !isArrival)) return navigation.goBack();
     const onward = { draft: 'booking', onward: true };
     navigation.dispatch(
