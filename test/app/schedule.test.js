@@ -22,6 +22,12 @@ test('a Tokyo pickup from a New York phone is sent in UTC and shown in Tokyo tim
   expectText('Friday, February 12 at 8:00 AM, Tokyo time');
 });
 
+test("the phone's today cannot be chosen once it is over at the pickup", async () => {
+  await openSchedule('東京駅');
+  expect(button(/ January 5,/)).toBeDisabled();
+  expect(button(/ January 6,/)).toBeEnabled();
+});
+
 test('moving the pickup to another zone keeps the time on the clock', async () => {
   const api = await openSchedule();
   await pickDay('January 12', 0);

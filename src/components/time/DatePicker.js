@@ -1,7 +1,7 @@
 /** @import { DateData } from 'react-native-calendars' */
 /** @import { DayProps } from 'react-native-calendars/src/calendar/day' */
 /** @import { CalendarHeaderProps } from 'react-native-calendars/src/calendar/header' */
-import { useState } from 'react';
+import { createContext, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 // The package's main entry would bundle its agenda, timeline and list views too.
@@ -15,6 +15,9 @@ import { Text } from '../Text.js';
 import { firstWeekday } from './firstWeekday.js';
 
 const THEME = { calendarBackground: colors.ground, weekVerticalMargin: 0 };
+
+// The calendar's own `state` never disables the phone's today, which may be over at the pickup.
+const Range = createContext({ earliest: '', latest: '' });
 
 /**
  * 1 January 2023 was a Sunday.
@@ -64,10 +67,11 @@ function MonthHeader({ month, addMonth, disableArrowLeft, disableArrowRight }) {
 }
 
 /** @param {Omit<DayProps, 'date'> & { date?: DateData }} props */
-function Day({ date, state, marking, onPress }) {
+function Day({ date, marking, onPress }) {
   const locale = useLocale();
   const selected = Boolean(marking?.selected);
-  const disabled = state === 'disabled';
+  const { earliest, latest } = useContext(Range);
+  const disabled = !date || date.dateString < earliest || date.dateString > latest;
   return (
     <Tappable
       label={formatWallClock(locale, `${date?.dateString}T00:00`, 'date')}
@@ -92,22 +96,22 @@ export function DatePicker({ value, earliest, latest, onChange }) {
   const locale = useLocale();
   const [month, setMonth] = useState(value.slice(0, 7));
   return (
-    <Calendar
-      current={value}
-      firstDay={firstWeekday(locale.tag)}
-      minDate={earliest}
-      maxDate={latest}
-      markedDates={{ [value]: { selected: true } }}
-      disableArrowLeft={month <= earliest.slice(0, 7)}
-      disableArrowRight={month >= latest.slice(0, 7)}
-      onMonthChange={({ dateString }) => setMonth(dateString.slice(0, 7))}
-      onDayPress={({ dateString }) => onChange(dateString)}
-      hideExtraDays
-      customHeader={MonthHeader}
-      dayComponent={Day}
-      theme={THEME}
-      style={styles.calendar}
-    />
+    <Range value={{ earliest, latest }}>
+      <Calendar
+        current={value}
+        firstDay={firstWeekday(locale.tag)}
+        markedDates={{ [value]: { selected: true } }}
+        disableArrowLeft={month <= earliest.slice(0, 7)}
+        disableArrowRight={month >= latest.slice(0, 7)}
+        onMonthChange={({ dateString }) => setMonth(dateString.slice(0, 7))}
+        onDayPress={({ dateString }) => onChange(dateString)}
+        hideExtraDays
+        customHeader={MonthHeader}
+        dayComponent={Day}
+        theme={THEME}
+        style={styles.calendar}
+      />
+    </Range>
   );
 }
 
