@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe } from 'node:test';
 import { fileURLToPath } from 'node:url';
-import { HOUR } from '../src/shared/rules/limits.js';
+import { DAY, HOUR } from '../src/shared/rules/limits.js';
 import { eventually } from '../test/support/clients.js';
 import { HANEDA, TOKYO_STATION } from '../test/support/places.js';
-import { OFFLINE_BANNER, upcoming } from './support/expected.js';
+import { OFFLINE_BANNER, upcoming, wallClock } from './support/expected.js';
 import { catchPrint, printAndRead } from './support/pdf.js';
 import { returningRider } from './support/phone.js';
 import { atDispatch, GRACE } from './support/riding.js';
@@ -95,6 +95,8 @@ describe('guests and flights', () => {
       await phone.tap('Continue');
       await phone.sees('Enter a flight number such as BA117');
       await phone.type('Flight number', 'ＢＡ 0117');
+      await phone.sees(/^BA117 lands at JFK, not LGA/);
+      await phone.pickTime({ day: wallClock(Date.now() + 2 * DAY).day, time: '12:00' });
       await phone.tap('Continue');
       await phone.sees('Flight BA117');
       await phone.tap('Confirm');
@@ -103,7 +105,7 @@ describe('guests and flights', () => {
       assert.equal((await sentToDispatch(ride)).flightNumber, 'BA117');
 
       await phone.tap('Edit');
-      await phone.tap('Flight BA117');
+      await phone.tap(/^Flight BA117/);
       await phone.type('Flight number', 'u2 8001');
       await phone.tap('Confirm time');
       await phone.tap('Save');

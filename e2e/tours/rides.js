@@ -254,7 +254,7 @@ async function fromTheAirport(tour) {
   await pickDay(phone, tomorrowInLondon(stack));
   await look('schedule-arrival');
   await phone.type(t('flight.field'), 'EK15');
-  await phone.sees(like('flight.troubles.ELSEWHERE'));
+  await phone.seesEnabled(like('flight.pickUpAt'));
   await look('schedule-elsewhere');
   await phone.type(t('flight.field'), 'AA6140');
   await phone.sees(like('flight.pickupMoves'));

@@ -13,7 +13,7 @@ import {
   type,
   wait,
 } from './support/app.js';
-import { AIRPORT, AMEX, FARE, PLAZA, VISA } from './support/examples.js';
+import { AIRPORT, AMEX, FARE, VISA } from './support/examples.js';
 import { never, noReply, refusal } from './support/replies.js';
 import { mockPhone } from './support/phone.js';
 
@@ -53,7 +53,7 @@ describe('a returning rider', () => {
     await tap('Confirm');
     mockPhone.permission = null;
     await restart();
-    expect(button(`Pickup: ${PLAZA.address}`)).toBeOnTheScreen();
+    expect(button('Pickup: The Plaza, Last pickup, 768 5th Avenue, New York')).toBeOnTheScreen();
     expectText('Last pickup');
   });
 

@@ -123,7 +123,7 @@ test('Home says when location is off, and notices when it comes on without askin
   mockPhone.position = fixAt(PLAZA, 2000);
   await wait(2000);
   expectNoText(/^Location is off/);
-  expect(button(`Pickup: ${PLAZA.address}`)).toBeOnTheScreen();
+  expect(button('Pickup: The Plaza, Approximate, 768 5th Avenue, New York')).toBeOnTheScreen();
   expectText('Approximate');
   expect(mockPhone.locationConfiguration.locationProvider).toBe('playServices');
   if (Platform.OS === 'android')

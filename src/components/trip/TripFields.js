@@ -42,21 +42,25 @@ export function TripFields({ draft, locating, pickupNote, onChooseEnd, onSwap, o
           {
             /** @type {const} */ (['pickup', 'dropoff']).map((end) => {
               const address = ends[end]?.address;
+              const { name, area } = addressLines(address ?? prompts[end]);
+              const remark = end === 'pickup' && note;
+              // Voice control finds a button by the words on it, so those stay together.
+              const spoken = [name, remark, area].filter(Boolean).join(', ');
               return (
                 <Tappable
                   key={end}
-                  label={t(`trip.labels.${end}`, { address: address ?? prompts[end] })}
+                  label={t(`trip.labels.${end}`, { address: spoken })}
                   onPress={() => onChooseEnd(end)}
                   style={[layout.row, end === 'pickup' && layout.ruleBelow, styles.field]}
                 >
                   <StopMark end={end} />
                   <View style={[layout.fill, layout.spread]}>
                     <Text tone={address ? 'text' : 'muted'} numberOfLines={2}>
-                      {address ? addressLines(address).name : prompts[end]}
+                      {address ? name : prompts[end]}
                     </Text>
-                    {end === 'pickup' && note && (
+                    {remark && (
                       <Text variant="small" tone="muted">
-                        {note}
+                        {remark}
                       </Text>
                     )}
                   </View>
