@@ -17,7 +17,9 @@ import { legsAround, noonOf, searchOf, updateFlight } from './store.js';
  * @param {FlightKey} key
  */
 async function storedFor(db, key) {
-  const [search, legs] = await Promise.all([searchOf(db, key), legsAround(db, key)]);
+  // In this order, or a search that is answered meanwhile would seem to have found nothing.
+  const search = await searchOf(db, key);
+  const legs = await legsAround(db, key);
   return { search, legs, own: legs.filter(({ day }) => day === key.day) };
 }
 
