@@ -28,7 +28,7 @@ describe("the operator's rates and dispatch's changes", () => {
     await phone.tap('Choose a time');
     await phone.tap('Confirm time');
     await phone.sees('This trip is longer than we drive from this pickup');
-    await phone.choose('Drop-off', "O'Hare");
+    await phone.choose('Drop-off', "O'Hare International Airport");
     await phone.sees('That class is not offered at this pickup. Choose another');
     await phone.seesNo('Stretch');
     await phone.tap(/^SUV/, 'radio');

@@ -121,9 +121,7 @@ export async function openPhone(browser, stack, options) {
       await phone.tap(new RegExp(`^${end}[:：]`));
       await phone.search(name);
       await phone.isOn(t('search.results'));
-      await find('button', new RegExp(`^${name}`))
-        .first()
-        .tap();
+      await phone.tap(new RegExp(`^${name}`));
       await find('button', new RegExp(`^${end}[:：] ?${name}`)).waitFor();
     },
 

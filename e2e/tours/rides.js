@@ -254,6 +254,8 @@ async function fromTheAirport(tour) {
   await pickDay(phone, tomorrowInLondon(stack));
   await look('schedule-arrival');
   await phone.type(t('flight.field'), 'EK15');
+  const elsewhere = { number: 'EK15', airport: 'LHR', elsewhere: 'LGW' };
+  await phone.sees(starting(t('flight.troubles.ELSEWHERE', elsewhere)));
   await phone.seesEnabled(like('flight.pickUpAt'));
   await look('schedule-elsewhere');
   await phone.type(t('flight.field'), 'AA6140');
