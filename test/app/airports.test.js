@@ -45,6 +45,28 @@ async function openRideTo(destination, ride) {
   return api;
 }
 
+test('the second tap of a double tap chooses neither a drop-off nor a day', async () => {
+  await launchSignedIn({ markets });
+  await tap(/^Pickup:/);
+  await tap('LaGuardia (LGA)');
+  expect(button(/^Airport/)).toBeDisabled();
+  await tap(/^Airport/);
+  expect(button(/ January 21,/)).toBeDisabled();
+  await wait(500);
+  expect(button(/ January 21,/)).toBeEnabled();
+});
+
+test('an airport pickup that was the drop-off asks for a new drop-off', async () => {
+  await launchSignedIn({ markets });
+  for (const end of [/^Drop-off:/, /^Pickup:/]) {
+    await tap(end);
+    await type('Address or place', 'lga');
+    await tap('LaGuardia (LGA)');
+  }
+  await tap(/^Airport/);
+  expectText('LaGuardia (LGA) to JFK Airport');
+});
+
 test.each([
   ['', 'en', ['LaGuardia (LGA)', 'Kennedy (JFK)']],
   ['k', 'en', ['Kennedy (JFK)', 'Kennedy Terminal 5 (JFK)', 'Kennedy Terminal 8 (JFK)']],
@@ -100,6 +122,9 @@ describe('a flight on Schedule', () => {
     await tap('Back');
     await tap('Swap pickup and drop-off');
     expectText(/^Without flight BA117/);
+    await tap(/^Book for /);
+    expect(button('Confirm')).toBeOnTheScreen();
+    expectText('This ride no longer follows a flight. Check its time.');
   });
 
   test('whose origin has no known zone asks the rider to check their ticket', async () => {

@@ -7,6 +7,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { object } from 'yup';
+import { useGuard } from '../../components/actions/useGuard.js';
 import { FormField } from '../../components/FormField.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Notice } from '../../components/Notice.js';
@@ -52,6 +53,9 @@ export function AddressSearchScreen({ navigation, route: { params } }) {
     defaultValues: { q: '' },
   });
   const leave = useWayOn(params);
+  const wasLedHere = params?.onward && params.end === 'dropoff';
+  // Its list appears under the finger that chose the pickup.
+  const guarded = useGuard(wasLedHere ? [] : undefined);
   const forBooking = params?.draft === 'booking';
   const typed = useWatch({ control, name: 'q' });
   const known = useKnownPlaces(typed, params?.end, near);
@@ -76,9 +80,7 @@ export function AddressSearchScreen({ navigation, route: { params } }) {
 
   return (
     <Screen title={t(params ? `trip.${params.end}` : 'places.add')} onBack={navigation.goBack}>
-      {params?.onward && params.end === 'dropoff' && near && (
-        <Text tone="muted">{t('trip.labels.pickup', { address: near.address })}</Text>
-      )}
+      {wasLedHere && near && <Text tone="muted">{t('trip.labels.pickup', { address: near.address })}</Text>}
       <FormField
         control={control}
         name="q"
@@ -115,7 +117,7 @@ export function AddressSearchScreen({ navigation, route: { params } }) {
         <CurrentLocation exactOnly={!forBooking} onPick={(here) => pick(forBooking ? null : here)} />
       )}
       {/* A recent place came from a search, so it would be among the results twice. */}
-      <KnownPlaces {...known} recent={hasFound ? [] : known.recent} onPick={pick} />
+      <KnownPlaces {...known} recent={hasFound ? [] : known.recent} guarded={guarded} onPick={pick} />
       {(!asked || failure) && known.saved.length + known.recent.length === 0 && (
         <Text tone="muted">{t('search.hint')}</Text>
       )}

@@ -30,8 +30,8 @@ export function useKnownPlaces(typed, end, near) {
   return { saved, recent, airports };
 }
 
-/** @param {ReturnType<typeof useKnownPlaces> & { onPick: (place: ChosenPlace) => void }} props */
-export function KnownPlaces({ saved, recent, airports, onPick }) {
+/** @param {ReturnType<typeof useKnownPlaces> & { guarded: boolean, onPick: (place: ChosenPlace) => void }} props */
+export function KnownPlaces({ saved, recent, airports, guarded, onPick }) {
   const { t } = useLocale();
   return (
     <>
@@ -43,6 +43,7 @@ export function KnownPlaces({ saved, recent, airports, onPick }) {
               icon="bookmark-outline"
               title={place.label}
               detail={place.address}
+              guarded={guarded}
               onPress={() => onPick(place)}
             />
           ))}
@@ -58,6 +59,7 @@ export function KnownPlaces({ saved, recent, airports, onPick }) {
                 icon="time-outline"
                 title={name}
                 detail={area}
+                guarded={guarded}
                 onPress={() => onPick(place)}
               />
             );
@@ -71,6 +73,7 @@ export function KnownPlaces({ saved, recent, airports, onPick }) {
               key={place.address}
               icon="airplane-outline"
               title={place.address}
+              guarded={guarded}
               onPress={() => onPick(place)}
             />
           ))}

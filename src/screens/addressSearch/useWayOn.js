@@ -4,6 +4,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectAirportAt, selectDraft, selectMarkets } from '../../redux/selectors.js';
 import { airportAt } from '../../shared/rules/airports.js';
+import { distanceProblem } from '../../shared/rules/trip.js';
 import { timezoneOf } from '../../shared/trips.js';
 
 /**
@@ -26,7 +27,7 @@ export function useWayOn(params) {
     if (!params?.onward || when || !timezone || (choosesPickup && !isArrival)) return navigation.goBack();
     const onward = { draft: 'booking', onward: true };
     navigation.dispatch(
-      choosesPickup && !dropoff
+      choosesPickup && (!dropoff || (picked && distanceProblem(picked, dropoff)))
         ? StackActions.replace('AddressSearch', { ...onward, end: 'dropoff' })
         : StackActions.replace('Schedule', { ...onward, timezone }),
     );

@@ -53,6 +53,7 @@ function ConfirmFooter({ booking }) {
         message={idle && expires && t('confirm.cardExpires', { card: cardName(locale, card) })}
         action={!action.problem && changeCard}
       />
+      <Notice tone="accent" message={idle && draft.droppedFlight && t('flight.noLongerFollowed')} />
       <Notice tone="accent" message={booking.clash} />
       <Submit
         title={t('confirm.submit')}

@@ -3,6 +3,7 @@
 import { StackActions } from '@react-navigation/native';
 import { useRef } from 'react';
 import { View } from 'react-native';
+import { useGuard } from '../../components/actions/useGuard.js';
 import { Button } from '../../components/Button.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
@@ -28,6 +29,8 @@ export function ScheduleScreen({ navigation, route: { params } }) {
   );
   const { clock, arrival, instant, refusal, rideNow } = schedule;
   const { pickup, dropoff } = schedule.draft;
+  // The calendar appears under the finger that chose a place.
+  const guarded = useGuard(onward ? [] : undefined);
   const scroller = useRef(/** @type {KeyboardAwareScrollViewRef | null} */ (null));
   const clockFields = schedule.byClock && <ClockFields clock={clock} />;
   const showFlight = () => scroller.current?.scrollToEnd();
@@ -82,7 +85,7 @@ export function ScheduleScreen({ navigation, route: { params } }) {
         </Text>
       </View>
       {!arrival.canFollow && clockFields}
-      <DatePicker value={clock.date} {...schedule.days} onChange={pickDay} />
+      <DatePicker value={clock.date} {...schedule.days} guarded={guarded} onChange={pickDay} />
       <Arrival
         arrival={arrival}
         timezone={timezone}

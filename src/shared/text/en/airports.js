@@ -28,6 +28,7 @@ export const airports = {
     wholeHours: '{{hours}}\u00a0h',
     pickUpAt: 'Pick up at {{airport}}',
     arrivesHere: 'Where flight {{number}} arrives',
+    noLongerFollowed: 'This ride no longer follows a flight. Check its time.',
     dropped: 'Without flight {{number}}, which was for another pickup',
     rideClosed: 'This ride was closed because its flight was cancelled or diverted.',
     leavesBefore: 'Leaves {{hours}} h earlier. Check that your ticket lands on this day.',

@@ -27,6 +27,7 @@ export const airports = {
     wholeHours: '{{hours}}\u00a0h',
     pickUpAt: 'Recoger en {{airport}}',
     arrivesHere: 'Adonde llega el vuelo {{number}}',
+    noLongerFollowed: 'Este viaje ya no sigue ningún vuelo. Compruebe la hora.',
     dropped: 'Sin el vuelo {{number}}, que era para otra recogida',
     rideClosed: 'Este viaje se cerró porque su vuelo fue cancelado o desviado.',
     leavesBefore: 'Sale {{hours}} h antes. Compruebe en su billete que aterriza este día.',

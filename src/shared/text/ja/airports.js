@@ -27,6 +27,7 @@ export const airports = {
     wholeHours: '{{hours}}時間',
     pickUpAt: '乗車地を{{airport}}に変更',
     arrivesHere: '{{number}}便の到着ターミナル',
+    noLongerFollowed: 'この予約は便の到着に連動しなくなりました。時刻をご確認ください。',
     dropped: '乗車地が変わったため、{{number}}便の指定は外れています',
     rideClosed: 'ご搭乗便の欠航または到着地変更のため、この予約は終了しました。',
     leavesBefore: '到着の{{hours}}時間前に出発します。航空券の到着日がこの日かご確認ください。',
