@@ -1,13 +1,7 @@
 /** @import { PoolConfig } from 'pg' */
 import { Migrator } from 'kysely';
+import { readdir } from 'node:fs/promises';
 import { Problem, SetupError } from '../problem.js';
-import * as firstRelease from './migrations/0001-first-release.js';
-import * as severalServers from './migrations/0002-several-servers.js';
-import * as ridersAndGuests from './migrations/0003-riders-and-guests.js';
-import * as theDesk from './migrations/0004-the-desk.js';
-import * as airportPickups from './migrations/0005-airport-pickups.js';
-import * as oneBill from './migrations/0006-one-bill.js';
-import * as flightLegs from './migrations/0007-flight-legs.js';
 import { connect } from './pool.js';
 
 /**
@@ -23,21 +17,19 @@ import { connect } from './pool.js';
  * @property {() => Promise<void>} close
  */
 
-const MIGRATIONS = {
-  '0001-first-release': firstRelease,
-  '0002-several-servers': severalServers,
-  '0003-riders-and-guests': ridersAndGuests,
-  '0004-the-desk': theDesk,
-  '0005-airport-pickups': airportPickups,
-  '0006-one-bill': oneBill,
-  '0007-flight-legs': flightLegs,
-};
+const MIGRATIONS = new URL('migrations/', import.meta.url);
+
+async function getMigrations() {
+  const files = (await readdir(MIGRATIONS)).filter((file) => /^\d{4}-[\w-]+\.js$/.test(file));
+  const named = files.map(async (file) => [file.slice(0, -3), await import(new URL(file, MIGRATIONS).href)]);
+  return Object.fromEntries(await Promise.all(named));
+}
 
 /** @param {Engine} engine */
 async function migrate({ poolConfig, beforeCheckout }) {
   const db = connect(poolConfig, beforeCheckout);
   try {
-    const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+    const migrator = new Migrator({ db, provider: { getMigrations } });
     // During a rolling upgrade an older server may restart on a newer schema, which Kysely would refuse.
     if ((await migrator.getMigrations()).every(({ executedAt }) => executedAt)) return;
     const { error } = await migrator.migrateToLatest();

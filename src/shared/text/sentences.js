@@ -1,31 +1,17 @@
 /**
- * Joins one language's parts. Several parts name problems, and actions: what a screen says while one is under way.
- * @template {Record<'common' | 'account' | 'rides' | 'server', { problems: object }>
- *   & Record<'account' | 'rides' | 'sharing', { actions: object }>
- *   & Record<'airports' | 'paperwork' | 'cardPage' | 'countries', object>} Parts
- * @param {Parts} parts
- * @returns {Parts['common'] & Parts['account'] & Parts['rides'] & Parts['airports'] & Parts['paperwork'] & Parts['sharing'] & Parts['cardPage'] & Parts['server'] & Pick<Parts, 'countries'>}
+ * @template Union
+ * @typedef {(Union extends unknown ? (each: Union) => void : never) extends (all: infer All) => void ? All : never} AllOf
  */
-export const sentencesOf = ({
-  common,
-  account,
-  rides,
-  airports,
-  paperwork,
-  sharing,
-  cardPage,
-  server,
-  countries,
-}) => ({
-  ...common,
-  ...account,
-  ...rides,
-  ...airports,
-  ...paperwork,
-  ...sharing,
-  ...cardPage,
-  ...server,
-  problems: { ...server.problems, ...common.problems, ...account.problems, ...rides.problems },
-  actions: { ...account.actions, ...rides.actions, ...sharing.actions },
-  countries,
-});
+
+/**
+ * Joins one language's parts. Several parts name problems, and actions: what a screen says while one is under way.
+ * @template {Record<string, object> & { countries: object }} Parts
+ * @param {Parts} parts
+ * @returns {AllOf<Parts[Exclude<keyof Parts, 'countries'>]> & Pick<Parts, 'countries'>}
+ */
+export function sentencesOf({ countries, ...parts }) {
+  const all = Object.values(parts);
+  /** @param {string} name */
+  const joined = (name) => Object.assign({}, ...all.map((part) => Object(part)[name]));
+  return Object.assign({}, ...all, { problems: joined('problems'), actions: joined('actions'), countries });
+}

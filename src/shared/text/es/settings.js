@@ -1,0 +1,32 @@
+export const settings = {
+  language: {
+    title: 'Idioma',
+    name: 'Español',
+    hint: 'Los correos, las notificaciones y los recibos también usan este idioma. La hora, las fechas, los números y las distancias siguen la región de su teléfono.',
+  },
+  help: {
+    title: 'Ayuda',
+    signedOut:
+      '¿Olvidó algo en el vehículo o tiene dudas sobre un cobro? Inicie sesión y abra ese viaje, o contáctenos con el código de reserva.',
+    recent: 'Sobre un viaje reciente',
+    kinds: { LOST_ITEM: 'Olvidé algo', CHARGE: 'Consultar este cobro' },
+    fields: { LOST_ITEM: '¿Qué olvidó?', CHARGE: '¿Qué no le cuadra?' },
+    topics: { LOST_ITEM: 'Objeto olvidado', CHARGE: 'Cobro' },
+    messageChauffeur: 'Escribir a su chófer',
+    answeredAt: 'Nuestro equipo le responderá por correo a {{email}}.',
+    offline: 'Envíela cuando vuelva a tener conexión, o cierre y llámenos',
+    send: 'Enviar a nuestro equipo',
+    sent: 'Recibimos su consulta',
+    asked: 'Sus consultas',
+    waiting: 'Pendiente de respuesta',
+    answer: 'Nuestra respuesta',
+    notListed: 'No se pudieron cargar sus consultas anteriores',
+    call: 'Llámenos',
+    email: 'Escríbanos',
+    subject: 'Reserva {{reference}}',
+    noContact: 'Puede consultarnos sobre cualquier viaje desde la pantalla de ese viaje.',
+    terms: 'Condiciones del servicio',
+    privacy: 'Política de privacidad',
+    unopened: 'Este dispositivo no pudo abrir {{address}}',
+  },
+};

@@ -1,0 +1,32 @@
+export const settings = {
+  language: {
+    title: '言語',
+    name: '日本語',
+    hint: 'メール、通知、領収書にもこの言語が使われます。時刻、日付、数値、距離の表記は端末の地域設定に従います。',
+  },
+  help: {
+    title: 'ヘルプ',
+    signedOut:
+      'お忘れ物やご請求についてのお問い合わせは、ログインして該当の乗車を開くか、予約番号を添えてご連絡ください。',
+    recent: '最近の乗車について',
+    kinds: { LOST_ITEM: '忘れ物をした', CHARGE: '請求について問い合わせる' },
+    fields: { LOST_ITEM: 'お忘れ物の内容', CHARGE: 'ご不明な点' },
+    topics: { LOST_ITEM: 'お忘れ物', CHARGE: 'ご請求' },
+    messageChauffeur: 'ドライバーに連絡',
+    answeredAt: '担当者より {{email}} 宛てにメールで回答します。',
+    offline: 'オンラインに戻ってから送信するか、この画面を閉じてお電話ください',
+    send: '担当者に送信',
+    sent: 'お問い合わせを受け付けました',
+    asked: 'お問い合わせ履歴',
+    waiting: '回答をお待ちください',
+    answer: '回答',
+    notListed: 'お問い合わせ履歴を読み込めませんでした',
+    call: '電話で問い合わせる',
+    email: 'メールで問い合わせる',
+    subject: '予約番号 {{reference}}',
+    noContact: '各乗車の画面からお問い合わせいただけます。',
+    terms: '利用規約',
+    privacy: 'プライバシーポリシー',
+    unopened: 'この端末では {{address}} を開けませんでした',
+  },
+};
