@@ -33,7 +33,7 @@ const SAVE = {
   operationId: 'updateUser',
   body: Type.Object({
     ...profileFields,
-    language: Type.Optional(oneOf(LANGUAGES)),
+    language: Type.Optional(orNull(oneOf(LANGUAGES))),
     phoneLocale: Type.Optional(matching(PHONE_LOCALE)),
   }),
   response: { 200: userShape },
@@ -68,7 +68,7 @@ export function accountRoutes(api, context) {
   api.patch('/me', { schema: SAVE }, ({ userId, body: { language, ...rest } }) =>
     context.jobs.commitWith(async (trx, jobs) => {
       const rider = await lockRider(trx, userId);
-      const wanted = { ...rest, ...(language && { chosenLanguage: language }) };
+      const wanted = { ...rest, ...(language !== undefined && { chosenLanguage: language }) };
       const changed = Object.keys(wanted).filter(
         (field) => Reflect.get(rider, field) !== Reflect.get(wanted, field),
       );

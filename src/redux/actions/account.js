@@ -58,7 +58,7 @@ export const saveProfile = (changes) => ({
 });
 
 /**
- * @param {Language} language
+ * @param {Language | null} language Null follows the phone.
  * @returns {Action<User>}
  */
 export const chooseLanguage = (language) => ({

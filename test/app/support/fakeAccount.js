@@ -16,8 +16,12 @@ export const accountRoutes = (api) => ({
     body.code === '123456' ? { token: `token-${api.user.id}`, user: api.user } : refusal(422, 'CODE_WRONG'),
   'DELETE /auth/token': () => reply(204),
   'GET /me': () => api.user,
-  'PATCH /me': ({ body }) =>
-    (api.user = { ...api.user, ...body, ...(body.language && { hasChosenLanguage: true }) }),
+  'PATCH /me': ({ body: { language, ...changes } }) => {
+    api.user = { ...api.user, ...changes };
+    if (language === undefined) return api.user;
+    const spoken = language ?? api.user.phoneLocale.slice(0, 2);
+    return (api.user = { ...api.user, language: spoken, hasChosenLanguage: language !== null });
+  },
   'POST /me/email': ({ body }) => {
     api.newEmail = body.email;
     return reply(204);

@@ -168,6 +168,15 @@ describe('an account', () => {
       ]);
     });
 
+    test("is the phone's again once the rider takes their choice back, in emails too", async () => {
+      const { rider, ride } = await stack.booked({ lead: 5 * HOUR, events: [] });
+      await ok(rider.api('PATCH', '/me', { language: 'es', phoneLocale: 'ja-JP' }));
+      const { language, hasChosenLanguage } = await ok(rider.api('PATCH', '/me', { language: null }));
+      assert.deepEqual([language, hasChosenLanguage], ['ja', false]);
+      await stack.drive(ride, 'CANCELLED');
+      assert.equal((await stack.mail(rider.email)).at(-1).subject, '予約がキャンセルされました');
+    });
+
     test("words a ride's email, with the phone's clock, and leaves dispatch alone", async () => {
       const { rider, ride } = await stack.booked({ lead: 5 * HOUR, events: [] });
       await ok(rider.api('PATCH', '/me', { language: 'ja', phoneLocale: 'en-US' }));
