@@ -151,6 +151,7 @@ const link = optionalText.test(
 
 export const marketSchema = group({
   id: text('new-york'),
+  name: optionalText,
   timezone: text('Europe/London')
     .transform((name) => (typeof name === 'string' && timezoneNamed(name)) || name)
     .test(
