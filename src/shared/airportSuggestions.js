@@ -2,11 +2,15 @@
 /** @import { Locale } from './text/locale.js' */
 import { placeAtAirport } from './rules/airports.js';
 import { marketAt } from './rules/markets.js';
+import { READERS, translated } from './rules/translations.js';
 import { distanceKm } from './rules/trip.js';
 import { AIRPORT_ALIASES } from './text/airportAliases.js';
 import { matchesStarts } from './text/matches.js';
 
 const MOST_SUGGESTIONS = 8;
+
+/** @param {{ name: string }} named In every language, since a ticket or a sign may be in another than the rider's. */
+const namesOf = (named) => READERS.map((reader) => translated(reader, named).name).join(' ');
 
 /**
  * The airports and terminals that begin as the rider has typed, nearest first, from the phone's own copy
@@ -27,7 +31,7 @@ export function suggestAirports({ t }, markets, typed, near) {
         market,
         airport,
         words: [
-          airport.name,
+          namesOf(airport),
           airport.code,
           AIRPORT_ALIASES[airport.code],
           market.id,
@@ -36,13 +40,20 @@ export function suggestAirports({ t }, markets, typed, near) {
         distance: near ? distanceKm(near, airport.area) : 0,
       })),
     )
+    // Neighbouring markets may share an airport.
+    .filter(
+      ({ airport }, index, all) => all.findIndex((each) => each.airport.code === airport.code) === index,
+    )
     .sort((one, other) => one.distance - other.distance);
 
   /** @param {(typeof candidates)[number]} candidate */
   const terminalsOf = ({ market, airport, words }) =>
     airport.terminals
-      .filter(({ code, name }) =>
-        matchesStarts(`${words} ${name} ${t('airports.terminalWords', { code })}`, typed),
+      .filter((terminal) =>
+        matchesStarts(
+          `${words} ${namesOf(terminal)} ${t('airports.terminalWords', { code: terminal.code })}`,
+          typed,
+        ),
       )
       .map((terminal) => placeAtAirport(market, airport, terminal));
 

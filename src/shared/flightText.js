@@ -4,7 +4,7 @@ import { rideDisruption } from './flights.js';
 import { disruptionOf } from './rules/flights.js';
 import { HOUR, MINUTE } from './rules/limits.js';
 import { dayAt } from './rules/localTime.js';
-import { formatInstant, localTime, timeBeside } from './text/format.js';
+import { cityName, formatInstant, localTime, timeBeside } from './text/format.js';
 
 /** A flight this close to its timetable is on time. */
 const ON_TIME_MINUTES = 5;
@@ -18,9 +18,10 @@ const inOneLine = (facts) => facts.filter(Boolean).join(' · ');
  * @param {Flight} flight
  * @param {string} number As the rider knows it, which for a codeshare is not the flight's own.
  */
-export function flightFacts({ t }, flight, number) {
+export function flightFacts(locale, flight, number) {
+  const { t } = locale;
   const { airline, terminal } = flight;
-  const origin = flight.origin.name ?? flight.origin.code;
+  const origin = flight.origin.name ? cityName(locale, flight.origin.name) : flight.origin.code;
   const route = inOneLine([
     origin && t('flight.from', { origin }),
     terminal && t('flight.terminal', { terminal }),

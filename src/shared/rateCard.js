@@ -4,11 +4,13 @@ import { CLASS_CODES } from './rules/vehicleClasses.js';
 /** @typedef {MarketFacts['classes']} Classes */
 
 /**
+ * The class with the cars that the market names for it, if any.
  * @param {MarketFacts | undefined} market
- * @param {ClassCode} classCode
+ * @param {ClassCode} code
+ * @returns {Classes[number]}
  */
-export const modelsOf = (market, classCode) =>
-  market?.classes.find(({ code }) => code === classCode)?.models ?? null;
+export const modelsOf = (market, code) =>
+  market?.classes.find((each) => each.code === code) ?? { code, models: null };
 
 /**
  * The classes to choose from. Prices are the API's latest word, where the phone's copy of the market may be old.
@@ -19,8 +21,5 @@ export const modelsOf = (market, classCode) =>
 export function classesOf(market, priced) {
   const offered =
     priced?.map(({ classCode }) => classCode) ?? market?.classes.map(({ code }) => code) ?? CLASS_CODES;
-  return CLASS_CODES.filter((code) => offered.includes(code)).map((code) => ({
-    code,
-    models: modelsOf(market, code),
-  }));
+  return CLASS_CODES.filter((code) => offered.includes(code)).map((code) => modelsOf(market, code));
 }

@@ -2,7 +2,7 @@
 /** @import { Context } from '../../context.js' */
 /** @import { Ride } from '../rides/record.js' */
 import { isOpen } from '../../../src/shared/rules/status.js';
-import { cardName, formatMoney, pickupTime } from '../../../src/shared/text/format.js';
+import { addressOf, cardName, formatMoney, pickupTime } from '../../../src/shared/text/format.js';
 import { isCancellable } from '../booking/cancel.js';
 import { balanceOf } from '../rides/bill/balance.js';
 import { feeToCancel } from '../rides/deadlines.js';
@@ -28,7 +28,7 @@ export async function consequencesFor({ db, now }, locale, userId) {
   /** @type {(ride: Ride, consequence: string) => object} */
   const row = (ride, consequence) => ({
     time: pickupTime(locale, reservationOf(ride)),
-    dropoff: ride.itinerary.dropoff.address,
+    dropoff: addressOf(locale, ride.itinerary.dropoff),
     consequence,
   });
   /** @type {(ride: Ride, amount: number) => string} */

@@ -1,5 +1,6 @@
 /** @import { Place } from '../../../src/shared/rules/types.js' */
 /** @import { Market } from './load.js' */
+import { withAirportName } from '../../../src/shared/rules/airports.js';
 import { marketAt } from '../../../src/shared/rules/markets.js';
 import { CLASS_CODES } from '../../../src/shared/rules/vehicleClasses.js';
 
@@ -20,17 +21,21 @@ export const inMarket = (place, market) =>
  */
 export function withCoverage(markets, place) {
   const market = marketAt(markets, place);
-  return { ...inMarket(place, market), served: market !== undefined };
+  return { ...inMarket(withAirportName(markets, place), market), served: market !== undefined };
 }
 
 /**
  * What a ride keeps of its market, so that its receipt and its payments outlast a change to the file.
  * @param {Market} market
  */
-export const keptOf = ({ id, merchantAccountId, operator: { name, address, taxId, licence } }) => ({
+export const keptOf = ({
   id,
   merchantAccountId,
-  operator: { name, address, taxId, licence },
+  operator: { name, address, taxId, licence, translations },
+}) => ({
+  id,
+  merchantAccountId,
+  operator: { name, address, taxId, licence, ...(translations && { translations }) },
 });
 
 /** @param {Market} market */

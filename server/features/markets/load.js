@@ -1,49 +1,31 @@
 import { ValidationError } from 'yup';
-import { isWithin } from '../../../src/shared/rules/markets.js';
-import { CLASS_CODES } from '../../../src/shared/rules/vehicleClasses.js';
 import { SetupError } from '../../platform/problem.js';
+import { airportFaults, flatFareFaults } from './geography.js';
 import { readYaml } from './readYaml.js';
 import { marketSchema } from './schema.js';
+import { withWordsApart } from './words.js';
 
-/** @typedef {import('yup').InferType<typeof marketSchema>} Market */
+/** @typedef {ReturnType<typeof withWordsApart>} Market */
 
 /**
  * @param {unknown} entry
  * @param {number} index
  * @param {string[]} faults
+ * @param {(keys: string[]) => number} lineOf
  */
-function readMarket(entry, index, faults) {
+function readMarket(entry, index, faults, lineOf) {
   try {
-    return [marketSchema.validateSync(entry, { abortEarly: false })];
+    return [withWordsApart(marketSchema.validateSync(entry, { abortEarly: false }))];
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     const market = Reflect.get(Object(entry), 'id') ?? `number ${index + 1}`;
-    for (const { path, message } of error.inner) faults.push(`market ${market}: ${path || 'it'} ${message}`);
+    for (const { path, message } of error.inner) {
+      const line = lineOf([String(index), ...(path?.match(/\w+/g) ?? [])]);
+      faults.push(`market ${market}: ${path || 'it'} ${message} (line ${line})`);
+    }
     return [];
   }
 }
-
-/** @param {Market} market */
-const flatFareFaults = ({ flatFares, airports, rates }) =>
-  flatFares.flatMap(({ between, prices }, index) => [
-    ...between
-      .filter((end) => typeof end === 'string' && !airports.some(({ code }) => code === end))
-      .map((code) => `flatFares[${index}].between names ${code}, which is not among its airports`),
-    ...CLASS_CODES.filter((code) => prices[code] && !rates[code]).map(
-      (code) => `flatFares[${index}].prices names ${code}, which has no rates`,
-    ),
-  ]);
-
-/** @param {Market} market */
-const terminalFaults = ({ airports }) =>
-  airports.flatMap(({ code, area, terminals }) =>
-    terminals.flatMap((terminal) => [
-      ...(isWithin(area, terminal) ? [] : [`${terminal.name} lies outside the area of ${code}`]),
-      ...(terminals.find((other) => other.code === terminal.code) === terminal
-        ? []
-        : [`${code} has two terminals with the code ${terminal.code}`]),
-    ]),
-  );
 
 /** @param {string} path */
 function readEntries(path) {
@@ -59,17 +41,17 @@ function readEntries(path) {
  * @returns {Market[]}
  */
 export function loadMarkets(path) {
-  const entries = readEntries(path);
+  const { contents: entries, lineOf } = readEntries(path);
   if (!Array.isArray(entries) || entries.length === 0) {
     throw new SetupError(`MARKETS_FILE ${path} must be a list of markets, saved as UTF-8`);
   }
   /** @type {string[]} */
   const faults = [];
-  const markets = entries.flatMap((entry, index) => readMarket(entry, index, faults));
+  const markets = entries.flatMap((entry, index) => readMarket(entry, index, faults, lineOf));
   for (const market of markets) {
     if (markets.find(({ id }) => id === market.id) !== market)
       faults.push(`market ${market.id}: id is used twice`);
-    for (const fault of [...flatFareFaults(market), ...terminalFaults(market)])
+    for (const fault of [...airportFaults(market, markets), ...flatFareFaults(market)])
       faults.push(`market ${market.id}: ${fault}`);
     // The gateway takes the currency from the account, so a mix-up would charge 18,500 yen as dollars.
     const sharer = markets.find(({ merchantAccountId }) => merchantAccountId === market.merchantAccountId);

@@ -1,10 +1,20 @@
 import { isUtf8 } from 'node:buffer';
 import { readFileSync } from 'node:fs';
-import { parseDocument, visit } from 'yaml';
+import { isNode, isScalar, parseDocument, visit } from 'yaml';
+import { LANGUAGES } from '../../../src/shared/rules/languages.js';
 
-const WORDED = new Set(['name', 'address', 'models', 'taxName', 'taxId', 'licence']);
-/** A comment begins with a space and a word. "#400" is a suite. */
-const CUT_OFF = /^[ \t]+#(\S|[ \t]+\d)/;
+/** By field, what follows text that a # has cut. A comment begins with a space and a word. "#400" is a suite. */
+const CUT_OFF = new Map(
+  ['name', 'address', 'models', 'taxName', 'taxId', 'licence'].map((field) => [
+    field,
+    /^[ \t]+#(\S|[ \t]+\d)/,
+  ]),
+).set('meetingInstructions', /^[ \t]+#[ \t]*\d/);
+const ODD_SPACES = [
+  { name: 'a no-break space', pattern: /[\u00a0\u2007\u202f]/ },
+  { name: 'a full-width space', pattern: /\u3000/ },
+  { name: 'a tab', pattern: /\t/ },
+];
 /** The parser's default refuses a hundred markets that share an anchor. */
 const MOST_ALIASES = 100_000;
 
@@ -20,18 +30,56 @@ function decoded(bytes) {
 }
 
 /**
+ * The name of a space in the text that looks like plain ones, and is not.
+ * @param {string} text
+ */
+export const oddSpaceIn = (text) => ODD_SPACES.find(({ pattern }) => pattern.test(text))?.name;
+
+/** @type {(source: string, offset: number) => number} */
+const lineAt = (source, offset) => source.slice(0, offset).split('\n').length;
+
+/**
+ * @param {string} source
+ * @param {number[]} lines Where to look, the likeliest first.
+ */
+function refuseOddSpace(source, lines) {
+  const all = source.split('\n');
+  for (const line of lines) {
+    const space = oddSpaceIn(all[line - 1] ?? '');
+    if (space) throw new Error(`line ${line} has ${space}; type plain spaces in its place`);
+  }
+}
+
+/**
+ * Slips that are still YAML, and would be read as something else.
  * @param {string} source
  * @param {import('yaml').Document} document
  */
-function refuseCutText(source, document) {
+function refuseMisreadings(source, document) {
   visit(document, {
-    Pair(_index, { key, value }) {
-      const { type, range } = Object(value);
-      if (!WORDED.has(String(key)) || type !== 'PLAIN' || !CUT_OFF.test(source.slice(range[1]))) return;
-      const line = source.slice(0, range[1]).split('\n').length;
-      throw new Error(
-        `on line ${line}, # starts a comment and would cut the ${key} short; put the whole ${key} in quotes`,
-      );
+    Pair(_index, { key, value }, path) {
+      if (!isScalar(key) || !key.range) return;
+      const [name, [start, end]] = [String(key), key.range];
+      if (oddSpaceIn(name)) refuseOddSpace(source, [lineAt(source, start), lineAt(source, end)]);
+
+      const split =
+        value === null && /^\d/.test(name) && /[\d.,]*\d,$/.exec(source.slice(0, start).slice(-20));
+      if (split) {
+        throw new Error(
+          `on line ${lineAt(source, start)}, ${split[0]}${name} has a comma; write a plain number such as 12.5 or 6000`,
+        );
+      }
+
+      const field = LANGUAGES.some((language) => language === name) ? String(Object(path.at(-2)).key) : name;
+      if (
+        isScalar(value) &&
+        value.type === 'PLAIN' &&
+        CUT_OFF.get(field)?.test(source.slice(value.range?.[1]))
+      ) {
+        throw new Error(
+          `on line ${lineAt(source, start)}, # starts a comment and would cut the ${field} short; put the whole ${field} in quotes`,
+        );
+      }
     },
   });
 }
@@ -39,12 +87,28 @@ function refuseCutText(source, document) {
 /**
  * Every value is read as the text it was typed as, so that 16.000 is not 16 before it is checked.
  * @param {string | URL} path
- * @returns {unknown}
  */
 export function readYaml(path) {
   const source = decoded(readFileSync(path)).replace(/\r\n?/g, '\n');
   const document = parseDocument(source, { schema: 'failsafe', customTags: ['null'], merge: true });
-  refuseCutText(source, document);
-  if (document.errors.length > 0) throw document.errors[0];
-  return document.toJS({ maxAliasCount: MOST_ALIASES });
+  const [error] = document.errors;
+  if (error) {
+    // The parser may notice a line early or late.
+    const [first, last] = error.pos.map((offset) => lineAt(source, offset));
+    const isJson = Object(document.contents).flow === true;
+    refuseOddSpace(isJson ? source.replaceAll('\t', ' ') : source, [first, last, first + 1, first - 1]);
+  }
+  refuseMisreadings(source, document);
+  if (error) throw error;
+
+  /**
+   * The line of the value at these keys or, if it is missing, of the nearest group that is there.
+   * @param {string[]} keys
+   * @returns {number}
+   */
+  function lineOf(keys) {
+    const node = document.getIn(keys, true);
+    return isNode(node) && node.range ? lineAt(source, node.range[0]) : lineOf(keys.slice(0, -1));
+  }
+  return { contents: /** @type {unknown} */ (document.toJS({ maxAliasCount: MOST_ALIASES })), lineOf };
 }

@@ -18,7 +18,7 @@ const LIST = {
  */
 function factsOf(market, followsFlights) {
   const { id, operator, timezone, countryCode, areas, airports, onDemand, rates } = market;
-  const classes = classesOf(market).map((code) => ({ code, models: rates[code]?.models ?? null }));
+  const classes = classesOf(market).map((code) => ({ code, models: null, ...rates[code] }));
   return { id, ...operator, timezone, countryCode, followsFlights, areas, airports, onDemand, classes };
 }
 

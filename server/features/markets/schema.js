@@ -2,12 +2,24 @@ import { array, boolean, lazy, number, object, string } from 'yup';
 import { plainTerminalCode } from '../../../src/shared/rules/airports.js';
 import { FREE_WAITING_MINUTES } from '../../../src/shared/rules/changes.js';
 import { emailField, toE164 } from '../../../src/shared/rules/inputs.js';
+import { LANGUAGES } from '../../../src/shared/rules/languages.js';
 import { timezoneNamed } from '../../../src/shared/rules/localTime.js';
 import { minorDigits } from '../../../src/shared/rules/money.js';
 import { CLASS_CODES } from '../../../src/shared/rules/vehicleClasses.js';
+import { oddSpaceIn } from './readYaml.js';
 
 const MISSING = 'is missing';
 const UNKNOWN = 'has a field that is not known: ${properties}';
+
+/** The zone database has these too, but a place's clocks leave most of them for half the year. */
+const PLACELESS_ZONE = /^([A-Z]{2}T(\d.*)?|(Etc\/|GMT).*|UTC|Greenwich|Universal|Zulu)$/;
+
+/** @param {unknown} given */
+function quoted(given) {
+  if (typeof given !== 'string') return '';
+  const space = oddSpaceIn(given.trim());
+  return `, and is "${given}"${space ? `, which has ${space}` : ''}`;
+}
 
 /** @param {string} [example] */
 const text = (example) =>
@@ -26,7 +38,10 @@ const decimal = (least, most) =>
     .transform((_coerced, given) =>
       typeof given === 'string' && /^\s*-?\d+(\.\d+)?(e[+-]?\d+)?\s*$/i.test(given) ? Number(given) : given,
     )
-    .typeError('must be a plain number such as 12.5, with no comma or symbol')
+    .typeError(
+      ({ originalValue }) =>
+        `must be a plain number such as 12.5, with no comma or symbol${quoted(originalValue)}`,
+    )
     .required(MISSING)
     .min(least, 'must be at least ${min}')
     .max(most, 'must be at most ${max}');
@@ -58,6 +73,26 @@ const optionalText = text()
   .nullable()
   .default(null)
   .transform((given) => given || null);
+
+/**
+ * What riders read: one text for all of them, or one for each language, of which only English is required.
+ * @template {import('yup').StringSchema<any, any, any, any>} Field
+ * @param {Field} field
+ * @param {number} [longest]
+ */
+function wording(field, longest = Infinity) {
+  /** @type {<Text extends import('yup').StringSchema<any, any, any, any>>(one: Text) => Text} */
+  const limited = (one) => one.max(longest, 'can have up to ${max} characters');
+  const others = Object.fromEntries(LANGUAGES.map((language) => [language, limited(optionalText)]));
+  const byLanguage = group({ ...others, en: limited(text()) }).exact(
+    `has \${properties} among its languages, which can be ${LANGUAGES.join(', ')}; inside { }, put text that has a comma in quotes`,
+  );
+  return lazy((given) => (isPlainObject(given) ? byLanguage : limited(field)));
+}
+
+/** @param {unknown} given */
+const isPlainObject = (given) => given?.constructor === Object;
+
 const price = wholeAmount.test('positive', 'must be more than 0', (value) => value !== 0);
 
 /**
@@ -72,7 +107,7 @@ const byClass = (field) =>
   );
 
 const rate = group({
-  models: optionalText,
+  models: wording(optionalText),
   base: price,
   perKm: amount.optional(),
   perMile: amount.optional(),
@@ -97,17 +132,17 @@ const phone = string()
   .transform((given) => (typeof given === 'string' && toE164(given)) || given)
   .test(
     'phone',
-    'must be a phone number with its country code, such as +1 212 555 0100',
+    ({ value }) => `must be a phone number with its country code, such as +1 212 555 0100${quoted(value)}`,
     (given) => given == null || toE164(given) !== null,
   )
   .nullable()
   .default(null);
 
-const instructions = optionalText.max(500, 'can have up to ${max} characters');
+const instructions = wording(optionalText, 500);
 
 const terminal = group({
   code: text('5').transform((code) => (typeof code === 'string' ? plainTerminalCode(code) : code)),
-  name: text('Terminal 5'),
+  name: wording(text('Terminal 5')),
   lat: circle.lat,
   lng: circle.lng,
   meetingInstructions: instructions,
@@ -117,7 +152,7 @@ const airport = group({
   code: text('LHR')
     .uppercase()
     .matches(/^[A-Z]{3}$/, 'must be three letters, such as LHR'),
-  name: text(),
+  name: wording(text()),
   area: group(circle),
   freeWaitingMinutes: decimal(FREE_WAITING_MINUTES, 240)
     .integer('must be a whole number')
@@ -135,7 +170,9 @@ const flatFare = group({
 });
 
 const fees = lazy((given) =>
-  Array.isArray(given) ? array(group({ name: text(), amount: wholeAmount })).required() : wholeAmount,
+  Array.isArray(given)
+    ? array(group({ name: wording(text()), amount: wholeAmount })).required()
+    : wholeAmount,
 );
 
 const email = optionalText.test(
@@ -158,6 +195,11 @@ export const marketSchema = group({
       'zone',
       'must be an IANA zone such as Europe/London',
       (name) => !name || timezoneNamed(name) !== null,
+    )
+    .test(
+      'place',
+      "is ${value}, an abbreviation or a fixed offset; name a place's zone, such as America/New_York, whose clocks change when the market's do",
+      (name) => !PLACELESS_ZONE.test(timezoneNamed(name ?? '') ?? ''),
     ),
   countryCode: text('US')
     .lowercase()
@@ -168,23 +210,23 @@ export const marketSchema = group({
   merchantAccountId: text(),
   threeDSecure: yesOrNo.default(false),
   operator: group({
-    name: text(),
-    address: text(),
+    name: wording(text()),
+    address: wording(text()),
     phone,
     email,
     termsUrl: link,
     privacyUrl: link,
     taxId: optionalText,
-    licence: optionalText,
+    licence: wording(optionalText),
   }),
-  areas: array(group({ name: text(), ...circle }))
+  areas: array(group({ name: wording(text()), ...circle }))
     .typeError('must be a list')
     .required(MISSING)
     .min(1, 'needs at least one circle'),
   airports: array(airport).typeError('must be a list').default([]),
   onDemand: yesOrNo.default(true),
   longestTripKm: decimal(1, 20_000).default(500),
-  taxName: optionalText,
+  taxName: wording(optionalText),
   taxPercent: percent,
   fees,
   extrasLimit: wholeAmount.optional(),

@@ -2,6 +2,7 @@
 /** @import { Context } from '../../context.js' */
 /** @import { TaxedFare } from './pricing.js' */
 /** @import { Trip } from './store.js' */
+import { withAirportName } from '../../../src/shared/rules/airports.js';
 import { marketAt } from '../../../src/shared/rules/markets.js';
 import { distanceProblem, pickupTimeProblem } from '../../../src/shared/rules/trip.js';
 import { Problem, refuseIf } from '../../platform/problem.js';
@@ -34,8 +35,8 @@ export async function priceTrip({ markets, roads, now }, wanted, beforeRouting) 
     });
   return {
     trip: {
-      pickup: inMarket(pickup, market),
-      dropoff: inMarket(dropoff, marketAt(markets, dropoff)),
+      pickup: inMarket(withAirportName(markets, pickup), market),
+      dropoff: inMarket(withAirportName(markets, dropoff), marketAt(markets, dropoff)),
       pickupAt,
       pickupTimezone: market.timezone,
       route,

@@ -64,15 +64,15 @@ function journeyFare({ currency }, { base, perKm = 0, perMile, minimum = 0 }, di
  * @param {Market} market
  * @param {number} tax
  */
-function taxLinesOf({ currency, taxName, taxPercent, fees }, tax) {
+function taxLinesOf({ currency, taxLine, fees }, tax) {
   const named = [
-    ...(taxName ? [{ name: `${taxName} ${taxPercent}%`, amount: tax }] : []),
-    ...(Array.isArray(fees) ? fees : []).map(({ name, amount }) => ({
-      name,
-      amount: fromDecimal(amount, currency),
+    ...(taxLine ? [{ ...taxLine, amount: tax }] : []),
+    ...(Array.isArray(fees) ? fees : []).map((fee) => ({
+      ...fee,
+      amount: fromDecimal(fee.amount, currency),
     })),
   ];
-  const rest = (taxName ? 0 : tax) + (Array.isArray(fees) ? 0 : fromDecimal(fees, currency));
+  const rest = (taxLine ? 0 : tax) + (Array.isArray(fees) ? 0 : fromDecimal(fees, currency));
   return rest > 0 ? [{ name: null, amount: rest }, ...named] : named;
 }
 

@@ -3,6 +3,7 @@
 import { fareLines } from '../../../src/shared/rules/lines.js';
 import { detailsOf } from '../../../src/shared/rules/rideDetails.js';
 import { isOpen } from '../../../src/shared/rules/status.js';
+import { inEnglishOnly } from '../../../src/shared/rules/translations.js';
 import { deadlinesOf } from './deadlines.js';
 import { meetingOf } from './meeting.js';
 import { referenceOf } from './reference.js';
@@ -19,6 +20,7 @@ const stopOf = ({ address, lat, lng }) => ({ address, lat, lng });
 export function rideForDispatch(ride, booker, publicUrl) {
   const { details, itinerary, schedule, shareToken } = ride;
   const { fare } = ride.bill;
+  const meeting = meetingOf(ride);
   const forGuest = details.passengerName !== null;
   return {
     reference: referenceOf(ride.id),
@@ -37,12 +39,12 @@ export function rideForDispatch(ride, booker, publicUrl) {
     booker,
     shareUrl: forGuest && publicUrl !== null && shareToken ? shareUrlOf(publicUrl, shareToken) : null,
     flight: schedule.followed?.flight ?? null,
-    meeting: meetingOf(ride),
+    meeting: meeting && inEnglishOnly(meeting),
     freeWaitingMinutes: schedule.freeWaitingMinutes,
     freeWaitingUntil: deadlinesOf(ride).freeWaitingUntil,
     distanceMeters: itinerary.route?.distanceMeters ?? null,
     currency: fare.currency,
-    fare: { lines: fareLines(fare), total: fare.total },
+    fare: { lines: fareLines(fare).map(inEnglishOnly), total: fare.total },
   };
 }
 

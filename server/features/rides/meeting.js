@@ -1,11 +1,18 @@
 // Where a rider is met at an airport.
+/** @import { Reader } from '../../../src/shared/rules/translations.js' */
 /** @import { Place } from '../../../src/shared/rules/types.js' */
 /** @import { Market } from '../markets/load.js' */
 /** @import { Itinerary, Ride } from './record.js' */
-import { airportAt, meetingPlace } from '../../../src/shared/rules/airports.js';
+import { airportAt, meetingPlace, plainTerminalCode } from '../../../src/shared/rules/airports.js';
 import { FREE_WAITING_MINUTES } from '../../../src/shared/rules/changes.js';
+import { inEveryLanguage, translated } from '../../../src/shared/rules/translations.js';
+import { i18n } from '../../../src/shared/text/i18n.js';
 
 /** @typedef {Pick<Itinerary, 'pickup' | 'chosenPickup' | 'meeting'>} Where */
+
+/** @type {(reader: Reader, code: string | null) => string | null} One that a flight names, and the markets file lacks. */
+const unlistedTerminal = ({ language }, code) =>
+  code && i18n.t('meeting.terminal', { lng: language, code: plainTerminalCode(code) });
 
 /**
  * @param {Market[]} markets
@@ -17,15 +24,17 @@ export function whereToMeet(markets, chosen, flightTerminal) {
   const airport = airportAt(markets, chosen);
   if (!airport) return { pickup: chosen, chosenPickup: null, meeting: null };
   const { pickup, terminal, from } = meetingPlace(airport, chosen, flightTerminal);
+  const words = inEveryLanguage((reader) => {
+    const listed = translated(reader, terminal);
+    return {
+      terminal: listed?.name ?? unlistedTerminal(reader, flightTerminal),
+      instructions: listed?.meetingInstructions ?? translated(reader, airport).meetingInstructions,
+    };
+  });
   return {
     pickup,
     chosenPickup: pickup === chosen ? null : chosen,
-    meeting: {
-      airport: airport.code,
-      terminal: terminal?.name ?? null,
-      terminalFrom: from,
-      instructions: terminal?.meetingInstructions ?? airport.meetingInstructions,
-    },
+    meeting: { airport: airport.code, terminalFrom: from, ...words },
   };
 }
 

@@ -4,7 +4,8 @@
 /** @import { PublicView } from './publicView.js' */
 import { readFileSync } from 'node:fs';
 import { LANGUAGES } from '../../../src/shared/rules/languages.js';
-import { capitalised, formatInstant, localTime } from '../../../src/shared/text/format.js';
+import { translated } from '../../../src/shared/rules/translations.js';
+import { capitalised, carName, formatInstant, localTime } from '../../../src/shared/text/format.js';
 import { asProblem } from '../../platform/http/errors.js';
 import { networkOf } from '../../platform/limits.js';
 import { Problem } from '../../platform/problem.js';
@@ -14,7 +15,16 @@ import { planOf } from './plan.js';
 import { markOf } from './publicView.js';
 
 const OPEN = { config: { public: true } };
-const HELPERS = { capitalised, formatInstant, localTime, planOf, markOf, languages: LANGUAGES };
+const HELPERS = {
+  capitalised,
+  carName,
+  formatInstant,
+  localTime,
+  translated,
+  planOf,
+  markOf,
+  languages: LANGUAGES,
+};
 const SCRIPT = readFileSync(new URL('browser/follow.js', import.meta.url));
 /** A timer can fire a moment early, and would then find that nothing had changed yet. */
 const TIMER_SLACK = 10;

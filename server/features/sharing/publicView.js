@@ -4,6 +4,7 @@
 import { hash } from 'node:crypto';
 import { minutesToGo, nextStopOf, STALE_AFTER } from '../../../src/shared/rules/approach.js';
 import { isAssignmentPending, isBeforeBoarding, isOpen } from '../../../src/shared/rules/status.js';
+import { inEveryLanguage, translated } from '../../../src/shared/rules/translations.js';
 
 /**
  * @typedef {ReturnType<typeof publicViewOf>['view']} PublicView
@@ -49,17 +50,19 @@ export function publicViewOf(ride, position, now) {
     timezone: ride.schedule.timezone,
     pickup: open
       ? {
-          address: ride.itinerary.pickup.address,
-          terminal: meeting?.terminal ?? null,
           lacksTerminal: meeting?.terminal === null,
-          instructions: meeting?.instructions ?? null,
+          ...inEveryLanguage((reader) => ({
+            address: translated(reader, ride.itinerary.pickup).address,
+            terminal: translated(reader, meeting)?.terminal ?? null,
+            instructions: translated(reader, meeting)?.instructions ?? null,
+          })),
         }
       : null,
     chauffeur: assignment && {
       name: assignment.chauffeurFirstName,
-      color: assignment.vehicleColor,
-      make: assignment.vehicleMake,
-      model: assignment.vehicleModel,
+      vehicleColor: assignment.vehicleColor,
+      vehicleMake: assignment.vehicleMake,
+      vehicleModel: assignment.vehicleModel,
       plate: assignment.plate,
     },
     car: shown && carOf(ride, shown, now >= staleAt),

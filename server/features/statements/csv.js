@@ -4,6 +4,7 @@ import { stringify } from 'csv-stringify/sync';
 import { setImmediate as otherRequests } from 'node:timers/promises';
 import { toDecimal } from '../../../src/shared/rules/money.js';
 import { AMOUNTS } from '../../../src/shared/rules/statement.js';
+import { translated } from '../../../src/shared/rules/translations.js';
 import { cardName } from '../../../src/shared/text/format.js';
 import { builtOnce } from '../../../src/shared/text/locale.js';
 import { amountCell, SPREADSHEET } from '../../platform/csv.js';
@@ -33,7 +34,7 @@ function wordColumns(locale) {
     [t('trip.pickup'), (ride) => ride.pickup],
     [t('trip.dropoff'), (ride) => ride.dropoff],
     [t('trip.vehicleClass'), (ride) => word(`classes.${ride.classCode}`)],
-    [t('statements.columns.operator'), (ride) => ride.operator.name],
+    [t('statements.columns.operator'), (ride) => translated(locale, ride.operator).name],
     [t('statements.columns.taxId'), (ride) => ride.operator.taxId],
     [t('statements.columns.card'), (ride) => ride.cards.map(nameOfCard).join(' / ')],
   ];
@@ -63,7 +64,7 @@ export async function* statementCsv(locale, { rides, totals }) {
   ];
   yield stringify([headings], { ...options, bom: true });
   for (let from = 0; from < rides.length; from += BATCH) {
-    const batch = rides.slice(from, from + BATCH);
+    const batch = rides.slice(from, from + BATCH).map((ride) => translated(locale, ride));
     yield stringify(
       batch.map((ride) => [...columns.map(([, cell]) => cell(ride)), ...figures(ride)]),
       options,

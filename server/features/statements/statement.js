@@ -4,6 +4,7 @@
 /** @import { Rider } from '../riders/riders.js' */
 /** @import { Ride } from '../rides/record.js' */
 import { AMOUNTS } from '../../../src/shared/rules/statement.js';
+import { inEveryLanguage, translated } from '../../../src/shared/rules/translations.js';
 import { customerOf } from '../riders/riders.js';
 import { balanceOf } from '../rides/bill/balance.js';
 import { chargeOf } from '../rides/bill/charge.js';
@@ -65,8 +66,10 @@ export function statementRideOf(ride) {
     status: ride.status,
     pickupLocal: ride.schedule.pickupLocal,
     pickupTimezone: ride.schedule.timezone,
-    pickup: ride.itinerary.pickup.address,
-    dropoff: ride.itinerary.dropoff.address,
+    ...inEveryLanguage((reader) => ({
+      pickup: translated(reader, ride.itinerary.pickup).address,
+      dropoff: translated(reader, ride.itinerary.dropoff).address,
+    })),
     classCode: ride.classCode,
     passengerName: ride.details.passengerName,
     operator: charge.operator,

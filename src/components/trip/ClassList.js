@@ -3,6 +3,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../shared/hooks/useLocale.js';
+import { translated } from '../../shared/rules/translations.js';
 import { formatMoney } from '../../shared/text/format.js';
 import { CAPACITY } from '../../shared/rules/vehicleClasses.js';
 import { colors, layout, space } from '../../shared/theme.js';
@@ -25,7 +26,8 @@ export function ClassList({ classes, selected, fares, pricing, onSelect }) {
   const locale = useLocale();
   return (
     <View role="radiogroup" aria-label={t('trip.vehicleClass')} style={styles.list}>
-      {classes.map(({ code, models }) => {
+      {classes.map((offered) => {
+        const { code, models } = translated(locale, offered);
         const fare = fares?.find(({ classCode }) => classCode === code);
         const name = t(`classes.${code}`);
         const capacity = [

@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../shared/hooks/useLocale.js';
-import { addressLines, capitalised, pickupTime } from '../../shared/text/format.js';
+import { capitalised, pickupTime, placeName } from '../../shared/text/format.js';
 import { layout, space } from '../../shared/theme.js';
 import { Text } from '../Text.js';
 
@@ -17,7 +17,7 @@ export function RideLine({ ride, consequence }) {
     <View accessible style={[layout.ruleBelow, styles.line]}>
       <Text figures>{capitalised(pickupTime(locale, ride))}</Text>
       <Text variant="small" tone="muted">
-        {t('reservations.to', { place: addressLines(ride.dropoff.address).name })}
+        {t('reservations.to', { place: placeName(locale, ride.dropoff) })}
       </Text>
       {ride.passengerName !== null && (
         <Text variant="small" tone="muted">

@@ -1,14 +1,16 @@
 /** @import { Stop, TripEnd } from '../../shared/types.js' */
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { addressLines } from '../../shared/text/format.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
+import { addressLines, addressOf } from '../../shared/text/format.js';
 import { colors, layout, space } from '../../shared/theme.js';
 import { Text } from '../Text.js';
 import { STOP_MARK_SIZE, StopMark } from './StopMark.js';
 
-/** @param {{ end: TripEnd, address: string }} props */
-function StopLine({ end, address }) {
-  const { t } = useTranslation();
+/** @param {{ end: TripEnd, place: Stop }} props */
+function StopLine({ end, place }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const address = addressOf(locale, place);
   const { name, area } = addressLines(address);
   return (
     <View accessible role="group" aria-label={t(`trip.labels.${end}`, { address })} style={styles.stop}>
@@ -35,8 +37,8 @@ function StopLine({ end, address }) {
 export function Stops({ pickup, dropoff }) {
   return (
     <View>
-      <StopLine end="pickup" address={pickup.address} />
-      <StopLine end="dropoff" address={dropoff.address} />
+      <StopLine end="pickup" place={pickup} />
+      <StopLine end="dropoff" place={dropoff} />
     </View>
   );
 }

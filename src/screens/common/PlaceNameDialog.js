@@ -3,14 +3,15 @@
 /** @import { ChosenPlace } from '../../shared/types.js' */
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { Submit } from '../../components/actions/Submit.js';
 import { Dialog } from '../../components/Dialog.js';
 import { FormField } from '../../components/FormField.js';
 import { Text } from '../../components/Text.js';
 import { useAction } from '../../redux/hooks/useAction.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { labelField } from '../../shared/rules/inputs.js';
+import { addressOf } from '../../shared/text/format.js';
 import { showMessage } from '../../shared/toast.js';
 
 const schema = object({ label: labelField });
@@ -25,7 +26,8 @@ const schema = object({ label: labelField });
  * @param {() => void} props.onClose
  */
 export function PlaceNameDialog({ title, place, save, onSaved, onClose }) {
-  const { t } = useTranslation();
+  const locale = useLocale();
+  const { t } = locale;
   const action = useAction();
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(schema),
@@ -41,7 +43,7 @@ export function PlaceNameDialog({ title, place, save, onSaved, onClose }) {
   );
   return (
     <Dialog title={title} action={action} onClose={onClose}>
-      <Text tone="muted">{place.address}</Text>
+      <Text tone="muted">{addressOf(locale, place)}</Text>
       <FormField
         control={control}
         name="label"

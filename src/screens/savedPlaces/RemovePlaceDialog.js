@@ -1,19 +1,21 @@
 /** @import { SavedPlace } from '../../shared/rules/types.js' */
-import { useTranslation } from 'react-i18next';
 import { Submit } from '../../components/actions/Submit.js';
 import { Button } from '../../components/Button.js';
 import { Dialog } from '../../components/Dialog.js';
 import { Text } from '../../components/Text.js';
 import { removePlace } from '../../redux/actions/places.js';
 import { useAction } from '../../redux/hooks/useAction.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
+import { addressOf } from '../../shared/text/format.js';
 
 /** @param {{ place: SavedPlace, onClose: () => void }} props */
 export function RemovePlaceDialog({ place, onClose }) {
-  const { t } = useTranslation();
+  const locale = useLocale();
+  const { t } = locale;
   const action = useAction();
   return (
     <Dialog title={t('places.removeTitle', { label: place.label })} action={action} onClose={onClose}>
-      <Text tone="muted">{place.address}</Text>
+      <Text tone="muted">{addressOf(locale, place)}</Text>
       <Submit
         kind="danger"
         title={t('common.remove')}

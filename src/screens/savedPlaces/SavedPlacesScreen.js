@@ -1,7 +1,6 @@
 /** @import { SavedPlace } from '../../shared/rules/types.js' */
 /** @import { ScreenProps } from '../../shared/types.js' */
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
@@ -14,14 +13,17 @@ import { renamePlace } from '../../redux/actions/places.js';
 import { placesApi } from '../../redux/api/placesApi.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectOnline, selectPlaces } from '../../redux/selectors.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { problemText } from '../../shared/problem.js';
 import { LIMITS } from '../../shared/rules/limits.js';
+import { addressOf } from '../../shared/text/format.js';
 import { PlaceNameDialog } from '../common/PlaceNameDialog.js';
 import { RemovePlaceDialog } from './RemovePlaceDialog.js';
 
 /** @param {ScreenProps<'SavedPlaces'>} props */
 export function SavedPlacesScreen({ navigation }) {
-  const { t } = useTranslation();
+  const locale = useLocale();
+  const { t } = locale;
   const online = useAppSelector(selectOnline);
   const places = useAppSelector(selectPlaces);
   const { error, refetch } = placesApi.useSavedPlacesQuery(undefined, { refetchOnMountOrArgChange: true });
@@ -53,7 +55,7 @@ export function SavedPlacesScreen({ navigation }) {
             key={place.id}
             icon="bookmark-outline"
             title={place.label}
-            detail={place.address}
+            detail={addressOf(locale, place)}
             accessory={
               <IconButton
                 icon="trash-outline"

@@ -1,5 +1,6 @@
 /** @import { Statement, StatementRide } from '../rules/statement.js' */
 /** @import { Locale } from '../text/locale.js' */
+import { translated } from '../rules/translations.js';
 import { addressLines, formatMoney, formatWallClock } from '../text/format.js';
 import { customerFacts } from '../text/receiptOf.js';
 import { currencySummary, monthName, settlementFacts } from '../text/statementText.js';
@@ -11,7 +12,7 @@ import { entry, printedPage, rows, section, sum } from './printedPage.js';
  */
 function rideEntry(locale, ride) {
   const { t } = locale;
-  const { pickupLocal, status } = ride;
+  const { pickupLocal, status, pickup, dropoff } = translated(locale, ride);
   const particulars = [
     `${t('receipt.title')} ${ride.receiptNumber}`,
     status === 'COMPLETED' ? t(`classes.${ride.classCode}`) : t(`statuses.${status}`),
@@ -21,7 +22,7 @@ function rideEntry(locale, ride) {
   const day = locale.dates({ month: 'short', day: 'numeric' }).format(new Date(`${pickupLocal}Z`));
   return entry({
     when: [day, formatWallClock(locale, pickupLocal, 'clock')],
-    stops: [ride.pickup, ride.dropoff].map((address) => addressLines(address).name),
+    stops: [pickup, dropoff].map((address) => addressLines(address).name),
     particulars: particulars.filter((text) => text !== null),
     amount: [
       formatMoney(locale, ride.total, ride.currency),
@@ -36,10 +37,12 @@ function rideEntry(locale, ride) {
  * @param {StatementRide[]} rides
  */
 function issuersOf(locale, rides) {
-  const operators = new Map(rides.map(({ operator }) => [JSON.stringify(operator), operator]));
-  return [...operators.values()].map(({ name, taxId }) => ({
-    name,
-    details: taxId ? [locale.t('receipt.taxId', { taxId })] : [],
+  const operators = new Map(
+    rides.map(({ operator }) => [JSON.stringify([operator.name, operator.taxId]), operator]),
+  );
+  return [...operators.values()].map((operator) => ({
+    name: translated(locale, operator).name,
+    details: operator.taxId ? [locale.t('receipt.taxId', { taxId: operator.taxId })] : [],
   }));
 }
 

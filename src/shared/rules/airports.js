@@ -1,5 +1,6 @@
 /** @import { Airport, Meeting, Place, Point, Terminal } from './types.js' */
 import { isWithin } from './markets.js';
+import { inEveryLanguage, READERS, translated } from './translations.js';
 import { distanceKm } from './trip.js';
 
 /**
@@ -32,10 +33,13 @@ const terminalNamed = ({ terminals }, code) =>
  * @param {Terminal} [terminal]
  * @returns {Place}
  */
-export function placeAtAirport({ timezone, countryCode }, { code, name, area }, terminal) {
-  const { lat, lng } = terminal ?? area;
+export function placeAtAirport({ timezone, countryCode }, airport, terminal) {
+  const { lat, lng } = terminal ?? airport.area;
+  const named = terminal ? [airport, terminal] : [airport];
   return {
-    address: `${name}${terminal ? ` ${terminal.name}` : ''} (${code})`,
+    ...inEveryLanguage((reader) => ({
+      address: `${named.map((each) => translated(reader, each).name).join(' ')} (${airport.code})`,
+    })),
     lat,
     lng,
     timezone,
@@ -44,13 +48,30 @@ export function placeAtAirport({ timezone, countryCode }, { code, name, area }, 
 }
 
 /**
- * Its words, with a space before and after each.
+ * A place that is named as `placeAtAirport` would name it, in any language, gets that name in every language.
+ * @template {Place} P
+ * @param {{ airports: Airport[] }[]} markets
+ * @param {P} place
+ * @returns {P}
+ */
+export function withAirportName(markets, place) {
+  const airport = place.address.endsWith(')') && airportAt(markets, place);
+  if (!airport) return place;
+  const own = [undefined, ...airport.terminals]
+    .map((terminal) => placeAtAirport(place, airport, terminal))
+    .find((each) => READERS.some((reader) => translated(reader, each).address === place.address));
+  return own ? { ...place, ...own, lat: place.lat, lng: place.lng } : place;
+}
+
+/**
+ * Its words, with a space before and after each. Japanese has no spaces, so each of its characters counts as one.
  * @param {string} text
  */
 const spaced = (text) =>
   ` ${text
     .normalize('NFKC')
     .toUpperCase()
+    .replace(/[\u3040-\u30ff\u4e00-\u9fff]/g, ' $& ')
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim()} `;
 
@@ -62,10 +83,15 @@ const spaced = (text) =>
  */
 function terminalChosen({ terminals, area }, place) {
   const placeName = spaced(place.address.split(',')[0]);
+  /** @param {Terminal} terminal */
+  const namesOf = (terminal) => [
+    ...READERS.map((reader) => translated(reader, terminal).name),
+    `Terminal ${terminal.code}`,
+    `T${terminal.code}`,
+  ];
   return (
-    terminals.find(({ code, name }) =>
-      [name, `Terminal ${code}`, `T${code}`].some((words) => placeName.includes(spaced(words))),
-    ) ?? terminals.find((terminal) => distanceKm(terminal, place) === 0 && distanceKm(area, place) > 0)
+    terminals.find((terminal) => namesOf(terminal).some((name) => placeName.includes(spaced(name)))) ??
+    terminals.find((terminal) => distanceKm(terminal, place) === 0 && distanceKm(area, place) > 0)
   );
 }
 
@@ -75,7 +101,7 @@ function terminalChosen({ terminals, area }, place) {
  * @param {Airport} airport
  * @param {Chosen} chosen
  * @param {string | null} code The flight's terminal, which the markets file may lack.
- * @returns {{ pickup: Chosen | Place, terminal: Pick<Terminal, 'name' | 'meetingInstructions'> | undefined, from: Meeting['terminalFrom'] }}
+ * @returns {{ pickup: Chosen | Place, terminal: Terminal | undefined, from: Meeting['terminalFrom'] }}
  */
 export function meetingPlace(airport, chosen, code) {
   const own = terminalChosen(airport, chosen);
@@ -83,7 +109,7 @@ export function meetingPlace(airport, chosen, code) {
   const listed = terminalNamed(airport, code);
   return {
     pickup: listed === own ? chosen : placeAtAirport(chosen, airport, listed),
-    terminal: listed ?? { name: `Terminal ${plainTerminalCode(code)}`, meetingInstructions: null },
+    terminal: listed,
     from: 'FLIGHT',
   };
 }

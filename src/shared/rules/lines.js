@@ -9,11 +9,17 @@ export const isExtra = (kind) => EXTRA_KINDS.some((extra) => extra === kind);
 /**
  * @param {LineKind} kind
  * @param {number} amount
- * @param {string | null} [name] The operator's own words for it.
  * @returns {ChargeLine}
  */
-export const chargeLine = (kind, amount, name) =>
-  name ? { kind, label: name, name, amount } : { kind, label: LINE_LABELS[kind], amount };
+export const chargeLine = (kind, amount) => ({ kind, label: LINE_LABELS[kind], amount });
+
+/**
+ * In the operator's own words, if it has any for it.
+ * @param {NonNullable<Fare['taxLines']>[number]} line
+ * @returns {ChargeLine}
+ */
+const taxLine = ({ name, ...line }) =>
+  name ? { kind: 'TAXES_FEES', label: name, name, ...line } : chargeLine('TAXES_FEES', line.amount);
 
 /** @param {Fare} fare */
 function journeyLines({ basis, baseFare, distanceFare }) {
@@ -25,7 +31,5 @@ function journeyLines({ basis, baseFare, distanceFare }) {
 export const fareLines = (fare) => [
   ...journeyLines(fare),
   chargeLine('GRATUITY', fare.gratuity),
-  ...(fare.taxLines ?? [{ name: null, amount: fare.taxesFees }]).map(({ name, amount }) =>
-    chargeLine('TAXES_FEES', amount, name),
-  ),
+  ...(fare.taxLines ?? [{ name: null, amount: fare.taxesFees }]).map(taxLine),
 ];

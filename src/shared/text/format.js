@@ -1,8 +1,10 @@
 /** @import { Locale } from './locale.js' */
-/** @import { CardFace, PaymentMethod, Reservation, Route } from '../rules/types.js' */
+/** @import { Assignment, CardFace, PaymentMethod, Reservation, Route } from '../rules/types.js' */
 import { dayAt, wallClockAt } from '../rules/localTime.js';
 import { minorDigits } from '../rules/money.js';
 import { isAssignmentPending } from '../rules/status.js';
+import { translated } from '../rules/translations.js';
+import { colorName } from './carColors.js';
 
 export const METRES_IN = { metres: 1, kilometres: 1000, feet: 0.3048, miles: 1609.344 };
 
@@ -35,14 +37,20 @@ export function formatMoney(locale, amount, currency) {
 }
 
 /**
+ * @param {Locale} locale
+ * @param {string} city In English. One that has no name of its own in the language stays so.
+ */
+export const cityName = (locale, city) =>
+  locale.t(`time.cities.${city.replace(/\W/g, '_')}`, { defaultValue: '{{city}}', city });
+
+/**
  * "Tokyo time"
  * @param {Locale} locale
  * @param {string} timezone
  */
 export function zoneName(locale, timezone) {
   const name = timezone.slice(timezone.lastIndexOf('/') + 1);
-  const city = locale.t(`time.cities.${name}`, { defaultValue: name.replaceAll('_', ' ') });
-  return locale.t('time.zone', { city });
+  return locale.t('time.zone', { city: cityName(locale, name.replaceAll('_', ' ')) });
 }
 
 /**
@@ -156,6 +164,14 @@ export const cardExpiry = (locale, { expMonth, expYear }) =>
   locale.t('cards.expires', { month: String(expMonth).padStart(2, '0'), year: expYear });
 
 /**
+ * "Black Cadillac Escalade"
+ * @param {Locale} locale
+ * @param {Pick<Assignment, 'vehicleColor' | 'vehicleMake' | 'vehicleModel'>} car
+ */
+export const carName = (locale, { vehicleColor, vehicleMake: make, vehicleModel: model }) =>
+  locale.t('ride.vehicle', { color: colorName(locale.language, vehicleColor), make, model });
+
+/**
  * @param {Locale} locale
  * @param {Route} route
  */
@@ -176,3 +192,13 @@ export function addressLines(address) {
   const count = /^[\d\s-]+$/.test(parts[0]) ? 2 : 1;
   return { name: parts.slice(0, count).join(', '), area: parts.slice(count).join(', ') };
 }
+
+/**
+ * An airport's is the operator's, and so comes in each language. Any other stays as it was found.
+ * @param {Locale} locale
+ * @param {{ address: string }} place
+ */
+export const addressOf = (locale, place) => translated(locale, place).address;
+
+/** @type {(locale: Locale, place: { address: string }) => string} */
+export const placeName = (locale, place) => addressLines(addressOf(locale, place)).name;

@@ -1,7 +1,16 @@
 /** @import { Locale } from './locale.js' */
 /** @import { ChargeLine, Reservation } from '../rules/types.js' */
 import { isExtra } from '../rules/lines.js';
-import { capitalised, cardName, formatInstant, formatMoney, formatWallClock, zoneName } from './format.js';
+import { translated } from '../rules/translations.js';
+import {
+  addressOf,
+  capitalised,
+  cardName,
+  formatInstant,
+  formatMoney,
+  formatWallClock,
+  zoneName,
+} from './format.js';
 import { amountDue } from './rideText.js';
 
 /** @typedef {{ label: string, value: string, detail?: string }} Fact `detail` goes in small print under the label. */
@@ -30,9 +39,9 @@ export const customerFacts = (locale, { name, billingDetails }) => [
  * @returns {Fact[]}
  */
 export const chargeFacts = (locale, lines, currency) =>
-  lines.map(({ kind, name, amount }) => ({
-    label: name ?? locale.t(`lines.${kind}`),
-    value: formatMoney(locale, amount, currency),
+  lines.map((line) => ({
+    label: translated(locale, line).name ?? locale.t(`lines.${line.kind}`),
+    value: formatMoney(locale, line.amount, currency),
   }));
 
 /**
@@ -115,7 +124,7 @@ export function receiptOf(locale, ride) {
           },
         ]
       : [];
-  const { name, address, taxId, licence } = charge.operator;
+  const { name, address, taxId, licence } = translated(locale, charge.operator);
   const outstanding =
     charge.due > 0
       ? [
@@ -151,8 +160,8 @@ export function receiptOf(locale, ride) {
     chargeNote: charge.extrasInReview ? locale.t('receipt.extrasInReview') : null,
     paymentNote: charge.refundPending > 0 ? locale.t('receipt.refundPendingNote') : null,
     stops: [
-      { label: locale.t('trip.pickup'), value: ride.pickup.address },
-      { label: locale.t('trip.dropoff'), value: ride.dropoff.address },
+      { label: locale.t('trip.pickup'), value: addressOf(locale, ride.pickup) },
+      { label: locale.t('trip.dropoff'), value: addressOf(locale, ride.dropoff) },
     ],
     trip: tripFacts(locale, ride),
     zoneNote: locale.t('receipt.timesIn', { zone: zoneName(locale, ride.pickupTimezone) }),

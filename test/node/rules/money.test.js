@@ -72,7 +72,7 @@ test('under any rate card the lines are whole, sum to the total, and a minimum o
       minimum: cents(20_000),
       gratuityPercent: cents(2500),
     }),
-    taxName: fc.constantFrom(null, 'VAT'),
+    taxLine: fc.constantFrom(null, { name: 'VAT' }),
     taxPercent: cents(2500),
     fees: fc.oneof(
       cents(900),

@@ -52,6 +52,47 @@ describe('the markets file', () => {
     );
   });
 
+  test('as 0.2.0 shipped it, still loads, and so does whatever else was right in it', () => {
+    const older = readFileSync(new URL('../../fixtures/0.2.0/markets.yaml', import.meta.url), 'utf8');
+    assert.deepEqual(load(older)[3].taxLine, { name: 'VAT 20%' });
+    for (const [from, to] of [
+      ['America/New_York', 'US/Eastern'],
+      ['Asia/Tokyo', 'Japan'],
+      ['York LLC', 'York\u00a0LLC'],
+      ['taxPercent: 20', 'taxPercent:\t20'],
+      // A flat fare out of town, to Milwaukee.
+      ['lat: 41.8857, lng: -87.6278', 'lat: 43.0389, lng: -87.9065'],
+    ])
+      assert.equal(load(older.replace(from, to)).length, 5, to);
+  });
+
+  test('gives a language that is left out, or blank, the English', () => {
+    const { taxLine } = load(example.replace('es: IVA', 'es: '))[3];
+    assert.deepEqual(taxLine, { name: 'VAT 20%', translations: { ja: { name: '付加価値税 20%' } } });
+  });
+
+  test('names a tab or a no-break space with its line, wherever it breaks the file', () => {
+    const lines = example
+      .slice(example.indexOf('- id: los-angeles'), example.indexOf('- id: chicago'))
+      .split('\n');
+    const slips = [
+      [/^ +/, '\t', 'a tab'],
+      [/^ {2}/, '\u00a0\u00a0', 'a no-break space'],
+      [/: /, ':\u00a0', 'a no-break space'],
+      [/- /, '-\u00a0', 'a no-break space'],
+    ];
+    for (const [index, line] of lines.entries()) {
+      for (const [from, to, name] of slips.filter(([from]) => from.test(line))) {
+        const text = lines.with(index, line.replace(from, to)).join('\n');
+        assert.throws(
+          () => load(text),
+          RegExp(`line ${index + 1} has ${name}`),
+          JSON.stringify(line.replace(from, to)),
+        );
+      }
+    }
+  });
+
   test('names the line that is not UTF-8', () => {
     const text = fixture.replace('Premium Car Illinois LLC', 'Société Générale');
     assert.throws(
@@ -89,9 +130,35 @@ describe('the markets file', () => {
   });
 
   for (const [from, to, message] of [
-    ['perKm: 2.4,', 'perKm: 2,40,', /market london: rates\.SEDAN has a field that is not known: 40/],
+    ['perKm: 2.4,', 'perKm: 2,40,', /on line \d+, 2,40 has a comma/],
+    ['base: 16000,', 'base: 16,000,', /on line \d+, 16,000 has a comma/],
+    ['amount: 2.75', 'amount: 5,25', /fees\[0\]\.amount must be a plain number.*"5,25" \(line \d+\)/],
+    ['base: 16000,', 'base: 16\u00a0000,', /STRETCH\.base must be.*which has a no-break space \(line \d+\)/],
+    ['lng: -73.872,', 'lng: 73.872,', /new-york: airport LGA at 40.7745, 73.872 lies outside every area/],
+    [
+      'lng: -87.6278,',
+      'lng: 87.6278,',
+      /chicago: flatFares\[0\]\.between has an end at 41.8857, 87.6278, outside/,
+    ],
+    [
+      '[ORD, { lat: 41.8857',
+      '[{ lat: 43, lng: -88, radiusKm: 3 }, { lat: 43.1',
+      /outside every area at both ends/,
+    ],
+    ['code: LGA', 'code: jfk', /market new-york: has two airports with the code JFK/],
+    ['code: BUR', 'code: LGA', /market los-angeles: LGA is also the code of another airport, in new-york/],
+    ...['EST', 'est', 'CET', 'EST5EDT', 'UTC', 'GMT', 'Etc/GMT+5'].map((zone) => [
+      'America/New_York',
+      zone,
+      /market new-york: timezone is \S+, an abbreviation or a fixed offset/,
+    ]),
+    ['{ en: VAT, es', '{ es', /market london: taxName\.en is missing/],
+    ['es: IVA', 'fr: TVA', /market london: taxName has fr among its languages, which can be en, es, ja/],
+    ['es: IVA', 'es: IVA, general', /taxName has general among.*put text that has a comma in quotes/],
+    ['encuentro sur.', 'encuentro #2', /# starts a comment.*put the whole meetingInstructions in quotes/],
+    ['encuentro sur.', 'x'.repeat(500), /terminals\[3\]\.meetingInstructions\.es can have up to 500/],
     ['lat: 51.4723', 'lat: 52.4723', /market london: Terminal 5 lies outside the area of LHR/],
-    ['code: S,', 'code: N,', /LGW has two terminals with the code N/],
+    ['code: S\n', 'code: N\n', /LGW has two terminals with the code N/],
     ['freeWaitingMinutes: 60', 'freeWaitingMinutes: 1h', /freeWaitingMinutes must be a plain number/],
     ['fees: 0', 'fees: 2,75', /market london: fees must be a plain number/],
     ['base: 6000,', 'base: ¥6000,', /market tokyo: rates\.SEDAN\.base must be a plain number/],
@@ -104,7 +171,11 @@ describe('the markets file', () => {
     ['currency: JPY', 'currency: YEN', /market tokyo: currency must be an ISO 4217 code/],
     ['lat: 35.772,', 'lat: 140.39,', /market tokyo: areas\[1\]\.lat must be at most 90/],
     ['perKm: 3.6, ', '', /market london: rates\.VAN needs either perKm or perMile/],
-    ['perMile: 4,', 'perMile: 4, perKm: 2,', /market chicago: rates\.SEDAN needs either perKm or perMile/],
+    [
+      'perMile: 4\n',
+      'perMile: 4\n      perKm: 2\n',
+      /market chicago: rates\.SEDAN needs either perKm or perMile/,
+    ],
     ['between: [ORD', 'between: [JFK', /market chicago: flatFares\[0\]\.between names JFK/],
     ['SUV: 125', 'STRETCH: 125', /market chicago: flatFares\[0\]\.prices names STRETCH, which has no rates/],
     [
@@ -130,7 +201,7 @@ describe('the markets file', () => {
     ['  fees: 0\n', '  fees: 4\n  fees: 5\n', /unique at line \d+/],
     [example, '', /must be a list of markets/],
   ]) {
-    test(`names the fault in ${JSON.stringify(to)}`, () =>
+    test(`names the fault in ${JSON.stringify(to.slice(0, 40))}`, () =>
       assert.throws(() => load(example.replace(from, to)), message));
   }
 });

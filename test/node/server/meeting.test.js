@@ -33,7 +33,9 @@ describe('at the kerb', () => {
     );
     assert.match(meeting.instructions, /Meeting Point South/);
     const { ride } = await ok(stack.sandbox('GET', `/dispatch/${rides[0].id}`));
-    assert.deepEqual([ride.meeting, ride.freeWaitingMinutes, ride.freeWaitingUntil], [meeting, 60, at(60)]);
+    const { translations, ...english } = meeting;
+    assert.deepEqual([ride.meeting, ride.freeWaitingMinutes, ride.freeWaitingUntil], [english, 60, at(60)]);
+    assert.equal(translations.ja.terminal, 'ターミナル5');
   });
 
   test('a Japanese name is on the sign with the family name first', async () => {

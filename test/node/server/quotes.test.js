@@ -196,7 +196,11 @@ describe('places and quotes', () => {
       /500 km/,
     );
     const { markets } = await ok(stack.api('GET', '/markets'));
-    assert.deepEqual(markets[2].classes[0], { code: 'SEDAN', models: 'E-Class or similar' });
+    assert.deepEqual(markets[2].classes[0], {
+      code: 'SEDAN',
+      models: 'E-Class or similar',
+      translations: { es: { models: 'Clase E o similar' }, ja: { models: 'Eクラスまたは同等車' } },
+    });
   });
 
   test('each broken rule is named', async () => {

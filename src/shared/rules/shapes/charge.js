@@ -2,6 +2,7 @@ import Type from 'typebox';
 import { EXTRA_KINDS } from '../lines.js';
 import { cardFaceShape } from './cards.js';
 import { described, flag, instant, integer, oneOf, orNull, shape, text } from './parts.js';
+import { translationsOf } from './translations.js';
 
 export const extraKindShape = oneOf(EXTRA_KINDS);
 
@@ -24,12 +25,19 @@ export const chargeLineShape = shape(
     label: text,
     amount: integer,
     name: Type.Optional(described(text, "The operator's own.")),
+    translations: translationsOf('name'),
   },
   { title: 'ChargeLine' },
 );
 
 export const operatorShape = shape(
-  { name: text, address: text, taxId: orNull(text), licence: orNull(text) },
+  {
+    name: text,
+    address: text,
+    taxId: orNull(text),
+    licence: orNull(text),
+    translations: translationsOf('name', 'address', 'licence'),
+  },
   { title: 'Operator' },
 );
 

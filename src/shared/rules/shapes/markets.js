@@ -2,12 +2,14 @@ import Type from 'typebox';
 import { described, flag, integer, orNull, shape, text } from './parts.js';
 import { areaShape, pointShape } from './places.js';
 import { classCodeShape } from './quotes.js';
+import { translationsOf } from './translations.js';
 
 export const terminalShape = shape({
   code: text,
   name: text,
   ...pointShape.properties,
   meetingInstructions: orNull(text),
+  translations: translationsOf('name', 'meetingInstructions'),
 });
 
 export const airportShape = shape(
@@ -18,6 +20,7 @@ export const airportShape = shape(
     freeWaitingMinutes: integer,
     meetingInstructions: orNull(text),
     terminals: Type.Array(terminalShape),
+    translations: translationsOf('name', 'meetingInstructions'),
   },
   { title: 'Airport' },
 );
@@ -37,7 +40,10 @@ export const marketFactsShape = shape(
     areas: Type.Array(areaShape),
     airports: Type.Array(airportShape),
     onDemand: flag,
-    classes: Type.Array(shape({ code: classCodeShape, models: orNull(text) })),
+    classes: Type.Array(
+      shape({ code: classCodeShape, models: orNull(text), translations: translationsOf('models') }),
+    ),
+    translations: translationsOf('name'),
   },
   { title: 'MarketFacts' },
 );

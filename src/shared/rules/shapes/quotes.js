@@ -2,6 +2,7 @@ import Type from 'typebox';
 import { CLASS_CODES } from '../vehicleClasses.js';
 import { described, instant, integer, oneOf, orNull, shape, text } from './parts.js';
 import { placeShape } from './places.js';
+import { translationsOf } from './translations.js';
 
 export const classCodeShape = oneOf(CLASS_CODES);
 
@@ -25,7 +26,7 @@ export const fareShape = shape(
       ),
     ),
     taxLines: Type.Optional(
-      Type.Array(shape({ name: orNull(text), amount: integer }), {
+      Type.Array(shape({ name: orNull(text), amount: integer, translations: translationsOf('name') }), {
         description: 'The parts of `taxesFees`, where the market names any.',
       }),
     ),

@@ -21,6 +21,7 @@ import {
 } from './parts.js';
 import { placeShape, pointShape } from './places.js';
 import { classCodeShape, fareShape, routeShape } from './quotes.js';
+import { translationsOf } from './translations.js';
 
 export const rideTypeShape = oneOf(['ON_DEMAND', 'PRE_ARRANGED']);
 
@@ -58,6 +59,7 @@ export const meetingShape = shape(
     terminalFrom: described(orNull(oneOf(['FLIGHT', 'RIDER'])), 'Who named it.'),
     instructions: orNull(text),
     signName: orNull(text),
+    translations: translationsOf('terminal', 'instructions'),
   },
   { title: 'Meeting' },
 );

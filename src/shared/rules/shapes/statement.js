@@ -5,6 +5,7 @@ import { customerShape } from './charge.js';
 import { described, fieldsNamed, integer, orNull, shape, text } from './parts.js';
 import { classCodeShape } from './quotes.js';
 import { statusShape } from './reservation.js';
+import { translationsOf } from './translations.js';
 
 export const amountsShape = shape({ currency: text, ...fieldsNamed(AMOUNTS, integer) });
 
@@ -21,9 +22,10 @@ export const statementRideShape = shape(
     dropoff: text,
     classCode: classCodeShape,
     passengerName: orNull(text),
-    operator: shape({ name: text, taxId: orNull(text) }),
+    operator: shape({ name: text, taxId: orNull(text), translations: translationsOf('name') }),
     cards: Type.Array(cardFaceShape, { description: 'Those that were charged.' }),
     ...amountsShape.properties,
+    translations: translationsOf('pickup', 'dropoff'),
   },
   { title: 'StatementRide' },
 );

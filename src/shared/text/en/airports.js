@@ -65,6 +65,7 @@ export const airports = {
   },
   meeting: {
     title: 'Where to meet',
+    terminal: 'Terminal {{code}}',
     noTerminal: 'Terminal not known',
     sign: 'Name on the sign',
     freeUntil: 'Free waiting until {{time}}',

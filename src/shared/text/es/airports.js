@@ -64,6 +64,7 @@ export const airports = {
   },
   meeting: {
     title: 'Punto de encuentro',
+    terminal: 'Terminal {{code}}',
     noTerminal: 'Terminal sin determinar',
     sign: 'Nombre en el cartel',
     freeUntil: 'Fin de la espera gratuita: {{time}}',

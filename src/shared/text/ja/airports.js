@@ -64,6 +64,7 @@ export const airports = {
   },
   meeting: {
     title: '待ち合わせ場所',
+    terminal: 'ターミナル{{code}}',
     noTerminal: 'ターミナル未定',
     sign: 'ボードのお名前',
     freeUntil: '{{time}}まで待機無料',
