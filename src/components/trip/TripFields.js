@@ -3,7 +3,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../shared/hooks/useLocale.js';
-import { addressLines, localTime } from '../../shared/text/format.js';
+import { addressLines, addressOf, localTime } from '../../shared/text/format.js';
 import { layout, space } from '../../shared/theme.js';
 import { IconButton } from '../IconButton.js';
 import { Tappable } from '../Tappable.js';
@@ -41,7 +41,8 @@ export function TripFields({ draft, locating, pickupNote, onChooseEnd, onSwap, o
         <View style={layout.fill}>
           {
             /** @type {const} */ (['pickup', 'dropoff']).map((end) => {
-              const address = ends[end]?.address;
+              const place = ends[end];
+              const address = place && addressOf(locale, place);
               const { name, area } = addressLines(address ?? prompts[end]);
               const remark = end === 'pickup' && note;
               // Voice control finds a button by the words on it, so those stay together.

@@ -4,7 +4,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { object } from 'yup';
 import { useGuard } from '../../components/actions/useGuard.js';
@@ -20,8 +19,10 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectDraft } from '../../redux/selectors.js';
 import { draftChanged } from '../../redux/slices/drafts.js';
 import { placeUsed } from '../../redux/slices/saved.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { problemText } from '../../shared/problem.js';
 import { searchField } from '../../shared/rules/inputs.js';
+import { addressOf } from '../../shared/text/format.js';
 import { layout, size } from '../../shared/theme.js';
 import { PlaceNameDialog } from '../common/PlaceNameDialog.js';
 import { CurrentLocation } from './CurrentLocation.js';
@@ -36,7 +37,8 @@ const schema = object({ q: searchField });
  * @param {ScreenProps<'AddressSearch'>} props
  */
 export function AddressSearchScreen({ navigation, route: { params } }) {
-  const { t } = useTranslation();
+  const locale = useLocale();
+  const { t } = locale;
   const dispatch = useAppDispatch();
   const near = useAppSelector((state) => selectDraft(state, params?.draft ?? 'booking').pickup);
   const [asked, setAsked] = useState(/** @type {{ q: string } & Partial<Point> | null} */ (null));
@@ -80,7 +82,9 @@ export function AddressSearchScreen({ navigation, route: { params } }) {
 
   return (
     <Screen title={t(params ? `trip.${params.end}` : 'places.add')} onBack={navigation.goBack}>
-      {wasLedHere && near && <Text tone="muted">{t('trip.labels.pickup', { address: near.address })}</Text>}
+      {wasLedHere && near && (
+        <Text tone="muted">{t('trip.labels.pickup', { address: addressOf(locale, near) })}</Text>
+      )}
       <FormField
         control={control}
         name="q"

@@ -7,7 +7,7 @@ import { selectMarkets, selectPlaces } from '../../redux/selectors.js';
 import { suggestAirports } from '../../shared/airportSuggestions.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { airportAt } from '../../shared/rules/airports.js';
-import { addressLines } from '../../shared/text/format.js';
+import { addressLines, addressOf } from '../../shared/text/format.js';
 import { matches } from '../../shared/text/matches.js';
 
 /**
@@ -23,16 +23,20 @@ export function useKnownPlaces(typed, end, near) {
   const unasked = typed === '' && end === 'dropoff' && near && airportAt(markets, near);
   const airports = unasked ? [] : suggestAirports(locale, markets, typed, near);
   const allSaved = useAppSelector(selectPlaces) ?? [];
-  const saved = end ? allSaved.filter(({ label, address }) => matches(`${label} ${address}`, typed)) : [];
+  const saved = end
+    ? allSaved.filter((place) => matches(`${place.label} ${addressOf(locale, place)}`, typed))
+    : [];
   const recent = useAppSelector((state) => state.saved.recentPlaces).filter(
-    ({ address }) => matches(address, typed) && !allSaved.some((place) => place.address === address),
+    (place) =>
+      matches(addressOf(locale, place), typed) && !allSaved.some(({ address }) => address === place.address),
   );
   return { saved, recent, airports };
 }
 
 /** @param {ReturnType<typeof useKnownPlaces> & { guarded: boolean, onPick: (place: ChosenPlace) => void }} props */
 export function KnownPlaces({ saved, recent, airports, guarded, onPick }) {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   return (
     <>
       {saved.length > 0 && (
@@ -42,7 +46,7 @@ export function KnownPlaces({ saved, recent, airports, guarded, onPick }) {
               key={place.id}
               icon="bookmark-outline"
               title={place.label}
-              detail={place.address}
+              detail={addressOf(locale, place)}
               guarded={guarded}
               onPress={() => onPick(place)}
             />
@@ -52,7 +56,7 @@ export function KnownPlaces({ saved, recent, airports, guarded, onPick }) {
       {recent.length > 0 && (
         <Section title={t('search.recent')}>
           {recent.map((place) => {
-            const { name, area } = addressLines(place.address);
+            const { name, area } = addressLines(addressOf(locale, place));
             return (
               <Row
                 key={place.address}
@@ -72,7 +76,7 @@ export function KnownPlaces({ saved, recent, airports, guarded, onPick }) {
             <Row
               key={place.address}
               icon="airplane-outline"
-              title={place.address}
+              title={addressOf(locale, place)}
               guarded={guarded}
               onPress={() => onPick(place)}
             />

@@ -1,13 +1,13 @@
 /** @import { ChosenPlace } from '../../shared/types.js' */
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFreshPosition } from '../../redux/hooks/useFreshPosition.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectPickupDoubt, selectPickupFollows } from '../../redux/selectors.js';
 import { useHasLasted } from '../../shared/hooks/useHasLasted.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { SECOND } from '../../shared/rules/limits.js';
-import { addressLines } from '../../shared/text/format.js';
+import { placeName } from '../../shared/text/format.js';
 
 const LONGEST_WAIT = 2 * SECOND;
 
@@ -19,7 +19,8 @@ const LONGEST_WAIT = 2 * SECOND;
  * @param {boolean} sending
  */
 export function usePickupCheck(pickup, guest, sending) {
-  const { t } = useTranslation();
+  const locale = useLocale();
+  const { t } = locale;
   const follows = useAppSelector(selectPickupFollows);
   const doubt = useAppSelector(selectPickupDoubt);
   const coming = useFreshPosition(useIsFocused() && follows && !sending);
@@ -29,7 +30,7 @@ export function usePickupCheck(pickup, guest, sending) {
   function warning() {
     if (!follows) return null;
     if (!pickup) return t('trip.locating');
-    const place = addressLines(pickup.address).name;
+    const place = placeName(locale, pickup);
     if (guest) return t(`pickup.forGuest.${doubt === 'LAST' ? doubt : 'HERE'}`, { place, name: guest });
     const moved = pickup.address !== firstAddress && 'MOVED';
     const reason = doubt ?? (slow ? 'COMING' : moved);

@@ -1,7 +1,7 @@
 /** @import { Reservation } from '../../shared/rules/types.js' */
 /** @import { Stop } from '../../shared/types.js' */
-import { useTranslation } from 'react-i18next';
-import { addressLines } from '../../shared/text/format.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
+import { placeName } from '../../shared/text/format.js';
 import { ownPickupOf } from '../../shared/trips.js';
 
 /**
@@ -11,7 +11,8 @@ import { ownPickupOf } from '../../shared/trips.js';
  * @param {string | null} newGuest
  */
 export function useGuestPickupWarning(ride, pickup, newGuest) {
-  const { t } = useTranslation();
+  const locale = useLocale();
+  const { t } = locale;
   if (!newGuest || pickup?.address !== ownPickupOf(ride).address) return null;
-  return t('pickup.forGuest.KEPT', { place: addressLines(pickup.address).name, name: newGuest });
+  return t('pickup.forGuest.KEPT', { place: placeName(locale, pickup), name: newGuest });
 }

@@ -1,7 +1,6 @@
 /** @import { State } from '../../redux/store.js' */
 /** @import { Reservation } from '../../shared/rules/types.js' */
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useGuard } from '../../components/actions/useGuard.js';
 import { Notice } from '../../components/Notice.js';
@@ -13,7 +12,9 @@ import { ridesApi } from '../../redux/api/ridesApi.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectMarkets } from '../../redux/selectors.js';
 import { dial } from '../../shared/device/dialler.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
 import { marketAt } from '../../shared/rules/markets.js';
+import { translated } from '../../shared/rules/translations.js';
 import { formatPhone } from '../../shared/text/formatPhone.js';
 
 /**
@@ -36,7 +37,8 @@ function selectLikeliestMarket(state, ride) {
  * @param {{ ride: Reservation | undefined }} props
  */
 export function OperatorLinks({ ride }) {
-  const { t } = useTranslation();
+  const locale = useLocale();
+  const { t } = locale;
   const market = useAppSelector((state) => selectLikeliestMarket(state, ride));
   const { error, refetch } = ridesApi.useMarketsQuery();
   const [unopened, setUnopened] = useState(/** @type {string | null} */ (null));
@@ -44,7 +46,7 @@ export function OperatorLinks({ ride }) {
   const guarded = useGuard([]);
   if (!market) return <Pending error={error} onRetry={refetch} />;
 
-  const { name, phone, email, termsUrl, privacyUrl } = market;
+  const { name, phone, email, termsUrl, privacyUrl } = translated(locale, market);
   const subject = ride?.reference
     ? `?subject=${encodeURIComponent(t('help.subject', { reference: ride.reference }))}`
     : '';

@@ -4,7 +4,7 @@ import { Section } from '../../components/Section.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectPastRides } from '../../redux/selectors.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
-import { addressLines, capitalised, pickupTime } from '../../shared/text/format.js';
+import { capitalised, pickupTime, placeName } from '../../shared/text/format.js';
 
 /** Older ones have Help on their own screens. */
 const SHOWN = 3;
@@ -22,7 +22,7 @@ export function RecentRides() {
           <Row
             key={ride.id}
             icon="car-outline"
-            title={t('reservations.to', { place: addressLines(ride.dropoff.address).name })}
+            title={t('reservations.to', { place: placeName(locale, ride.dropoff) })}
             detail={capitalised(pickupTime(locale, ride))}
             onPress={() => navigation.dispatch(StackActions.push('Help', { id: ride.id }))}
           />

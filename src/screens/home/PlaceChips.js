@@ -1,11 +1,12 @@
 /** @import { SavedPlace } from '../../shared/rules/types.js' */
 /** @import { ChosenPlace } from '../../shared/types.js' */
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip, Chips } from '../../components/Chips.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectPlaces } from '../../redux/selectors.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
+import { addressOf } from '../../shared/text/format.js';
 import { space } from '../../shared/theme.js';
 
 /**
@@ -13,7 +14,8 @@ import { space } from '../../shared/theme.js';
  * @param {{ dropoff: ChosenPlace | null, onPick: (place: SavedPlace) => void }} props
  */
 export function PlaceChips({ dropoff, onPick }) {
-  const { t } = useTranslation();
+  const locale = useLocale();
+  const { t } = locale;
   const navigation = useNavigation();
   const places = useAppSelector(selectPlaces) ?? [];
   return (
@@ -22,7 +24,7 @@ export function PlaceChips({ dropoff, onPick }) {
         <Chip
           key={place.id}
           title={place.label}
-          accessibilityHint={place.address}
+          accessibilityHint={addressOf(locale, place)}
           chosen={place.address === dropoff?.address}
           onPress={() => onPick(place)}
         />

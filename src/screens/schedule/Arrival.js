@@ -11,7 +11,7 @@ import { TextField } from '../../components/TextField.js';
 import { MINUTES_AFTER_LANDING } from '../../shared/flights.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { arrivalText, flightFacts, legText, overnightText, troubleText } from '../../shared/flightText.js';
-import { twoSentences } from '../../shared/text/format.js';
+import { addressOf, twoSentences } from '../../shared/text/format.js';
 import { colors, layout, space } from '../../shared/theme.js';
 
 /** @param {{ arrival: ReturnType<typeof useArrival>, timezone: string }} props */
@@ -134,7 +134,7 @@ export function Arrival({ arrival, timezone, rideNow, pickUpThere, onAnswer }) {
       />
       <Notice
         tone="accent"
-        message={movedPickup && t('flight.pickupMoves', { place: movedPickup.address })}
+        message={movedPickup && t('flight.pickupMoves', { place: addressOf(locale, movedPickup) })}
       />
     </View>
   );

@@ -11,7 +11,7 @@ import { Text } from '../../components/Text.js';
 import { DatePicker } from '../../components/time/DatePicker.js';
 import { Title } from '../../components/Title.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
-import { addressLines, capitalised, localTime, zoneName } from '../../shared/text/format.js';
+import { capitalised, localTime, placeName, zoneName } from '../../shared/text/format.js';
 import { layout } from '../../shared/theme.js';
 import { useWayToConfirm } from '../common/useWayToConfirm.js';
 import { Arrival } from './Arrival.js';
@@ -73,8 +73,8 @@ export function ScheduleScreen({ navigation, route: { params } }) {
         {onward && pickup && dropoff && (
           <Text>
             {t('schedule.trip', {
-              from: addressLines(pickup.address).name,
-              to: addressLines(dropoff.address).name,
+              from: placeName(locale, pickup),
+              to: placeName(locale, dropoff),
             })}
           </Text>
         )}
