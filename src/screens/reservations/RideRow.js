@@ -10,7 +10,7 @@ import { GuestLine } from '../../components/trip/TripLine.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { needsAnotherCard, screenFor } from '../../shared/rides.js';
 import { isOpen } from '../../shared/rules/status.js';
-import { addressLines, capitalised, formatMoney, pickupTime, statusName } from '../../shared/text/format.js';
+import { capitalised, formatMoney, pickupTime, placeName, statusName } from '../../shared/text/format.js';
 import { layout, space } from '../../shared/theme.js';
 import { listedDay, pickupDay } from './days.js';
 
@@ -52,7 +52,7 @@ function Ride({ ride, day }) {
           <View key={end} style={[layout.row, styles.stop]}>
             <StopMark end={end} />
             <Text numberOfLines={2} style={layout.fill}>
-              {addressLines(ride[end].address).name}
+              {placeName(locale, ride[end])}
             </Text>
           </View>
         ))}

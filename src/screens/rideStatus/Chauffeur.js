@@ -1,14 +1,16 @@
 /** @import { Assignment } from '../../shared/rules/types.js' */
 import { Image } from 'expo-image';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
+import { useLocale } from '../../shared/hooks/useLocale.js';
+import { carName } from '../../shared/text/format.js';
 import { colors, layout, size, space } from '../../shared/theme.js';
 
 /** @param {{ assignment: Assignment }} props */
 export function Chauffeur({ assignment }) {
-  const { t } = useTranslation();
+  const locale = useLocale();
+  const { t } = locale;
   const { chauffeurFirstName: name, chauffeurPhotoUrl: photo } = assignment;
   return (
     <View style={[layout.ruleAbove, layout.ruleBelow, layout.stack, styles.chauffeur]}>
@@ -34,13 +36,7 @@ export function Chauffeur({ assignment }) {
         </View>
       </View>
       <View style={[layout.spread, styles.car]}>
-        <Text style={layout.shrink}>
-          {t('ride.vehicle', {
-            color: assignment.vehicleColor,
-            make: assignment.vehicleMake,
-            model: assignment.vehicleModel,
-          })}
-        </Text>
+        <Text style={layout.shrink}>{carName(locale, assignment)}</Text>
         <Text variant="action" tone="ground" figures style={styles.plate}>
           {assignment.plate}
         </Text>

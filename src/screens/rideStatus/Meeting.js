@@ -8,6 +8,7 @@ import { useLocale } from '../../shared/hooks/useLocale.js';
 import { hasWaitingDeadline, mayBeInTheAir } from '../../shared/rules/flights.js';
 import { SECOND } from '../../shared/rules/limits.js';
 import { isBeforeBoarding } from '../../shared/rules/status.js';
+import { translated } from '../../shared/rules/translations.js';
 import { timeBeside } from '../../shared/text/format.js';
 import { colors, layout, size, space } from '../../shared/theme.js';
 
@@ -36,8 +37,10 @@ function FreeWaiting({ ride }) {
  * @param {{ ride: Reservation }} props
  */
 export function Meeting({ ride }) {
-  const { t } = useLocale();
-  const { meeting, status } = ride;
+  const locale = useLocale();
+  const { t } = locale;
+  const { status } = ride;
+  const meeting = translated(locale, ride.meeting);
   if (!isBeforeBoarding(status)) return null;
   if (!meeting) return status === 'ARRIVED' && <FreeWaiting ride={ride} />;
   return (

@@ -88,7 +88,7 @@ export const rides = {
     lastUpdated: 'Última actualización: {{time}}',
     photo: 'Foto de {{name}}',
     verified: 'Antecedentes verificados',
-    vehicle: '{{make}} {{model}} ({{color}})',
+    vehicle: '{{make}} {{model}} de color {{color}}',
     reference: 'Código de reserva',
     referenceLabel: 'Código de reserva: {{spelled}}',
     moved: 'La central cambió la hora de esta recogida (antes: {{time}}). El precio es el mismo.',
