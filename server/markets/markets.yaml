@@ -282,6 +282,7 @@
     name: { en: Premium Car Tokyo K.K., ja: プレミアムカー東京株式会社 }
     address:
       en: '1-1 Example, Chiyoda, Tokyo 100-0005'
+      es: '1-1 Example, Chiyoda, Tokio 100-0005'
       ja: 〒100-0005 東京都千代田区見本1-1
     phone: +81 3 5555 0100
     taxId: T0000000000001

@@ -29,15 +29,27 @@ const text = (example) =>
     .required(MISSING);
 
 /**
+ * A Japanese keyboard gives full-width letters and digits, which stand for the plain ones.
+ * @param {unknown} given
+ */
+const narrowed = (given) => (typeof given === 'string' ? given.normalize('NFKC') : given);
+
+/** @param {string} [example] */
+const code = (example) => text(example).transform(narrowed);
+
+/**
  * "3,10" is refused rather than guessed at: it could be three or three hundred.
  * @param {number} least
  * @param {number} most
  */
 const decimal = (least, most) =>
   number()
-    .transform((_coerced, given) =>
-      typeof given === 'string' && /^\s*-?\d+(\.\d+)?(e[+-]?\d+)?\s*$/i.test(given) ? Number(given) : given,
-    )
+    .transform((_coerced, given) => {
+      const plain = narrowed(given);
+      return typeof plain === 'string' && /^\s*-?\d+(\.\d+)?(e[+-]?\d+)?\s*$/i.test(plain)
+        ? Number(plain)
+        : given;
+    })
     .typeError(
       ({ originalValue }) =>
         `must be a plain number such as 12.5, with no comma or symbol${quoted(originalValue)}`,
@@ -53,7 +65,8 @@ const percent = decimal(0, 100);
 const amount = decimal(0, 10_000_000).test(
   'thousands',
   '${originalValue} could be thousands or a fraction; write it without the point',
-  (_value, field) => digitsOfMarket(field) > 0 || !/^[1-9]\d{0,2}\.\d{3}$/.test(field.originalValue),
+  (_value, field) =>
+    digitsOfMarket(field) > 0 || !/^[1-9]\d{0,2}\.\d{3}$/.test(String(narrowed(field.originalValue))),
 );
 const wholeAmount = amount.test(
   'minor-units',
@@ -141,7 +154,7 @@ const phone = string()
 const instructions = wording(optionalText, 500);
 
 const terminal = group({
-  code: text('5').transform((code) => (typeof code === 'string' ? plainTerminalCode(code) : code)),
+  code: code('5').transform((given) => (typeof given === 'string' ? plainTerminalCode(given) : given)),
   name: wording(text('Terminal 5')),
   lat: circle.lat,
   lng: circle.lng,
@@ -149,7 +162,7 @@ const terminal = group({
 });
 
 const airport = group({
-  code: text('LHR')
+  code: code('LHR')
     .uppercase()
     .matches(/^[A-Z]{3}$/, 'must be three letters, such as LHR'),
   name: wording(text()),
@@ -162,7 +175,7 @@ const airport = group({
 });
 
 /** An airport's code, or a circle. */
-const flatEnd = lazy((given) => (typeof given === 'string' ? text().uppercase() : group(circle)));
+const flatEnd = lazy((given) => (typeof given === 'string' ? code().uppercase() : group(circle)));
 
 const flatFare = group({
   between: array(flatEnd).typeError('must be a list').required(MISSING).length(2, 'needs two areas'),
@@ -188,8 +201,8 @@ const link = optionalText.test(
 
 export const marketSchema = group({
   id: text('new-york'),
-  name: optionalText,
-  timezone: text('Europe/London')
+  name: wording(optionalText),
+  timezone: code('Europe/London')
     .transform((name) => (typeof name === 'string' && timezoneNamed(name)) || name)
     .test(
       'zone',
@@ -201,10 +214,10 @@ export const marketSchema = group({
       "is ${value}, an abbreviation or a fixed offset; name a place's zone, such as America/New_York, whose clocks change when the market's do",
       (name) => !PLACELESS_ZONE.test(timezoneNamed(name ?? '') ?? ''),
     ),
-  countryCode: text('US')
+  countryCode: code('US')
     .lowercase()
     .matches(/^[a-z]{2}$/, 'must be two letters, such as US'),
-  currency: text('USD')
+  currency: code('USD')
     .uppercase()
     .oneOf(Intl.supportedValuesOf('currency'), 'must be an ISO 4217 code such as USD'),
   merchantAccountId: text(),

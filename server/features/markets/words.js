@@ -32,7 +32,7 @@ export function withWordsApart({ operator, areas, airports, taxName, fees, rates
     rates[code] ? { code, rate: worded(rates[code], 'models') } : [],
   );
   return {
-    ...market,
+    ...worded(market, 'name'),
     operator: worded(operator, 'name', 'address', 'licence'),
     areas: areas.map((area) => worded(area, 'name')),
     airports: airports.map(({ terminals, ...airport }) => ({

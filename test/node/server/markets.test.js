@@ -38,6 +38,10 @@ describe('the markets file', () => {
         .replace('+44 20 7946 0100', '0044 (0)20-7946-0100')
         .replace('LHR', 'lhr'),
     ],
+    [
+      'with full-width letters and digits',
+      example.replace('JPY', 'ＪＰＹ').replace('HND', 'ＨＮＤ').replace('base: 6000', 'base: ６０００'),
+    ],
     ['with the line ends of an old Mac', example.replaceAll('\n', '\r')],
     ['with a zone in another case', example.replace('Asia/Tokyo', 'asia/tokyo')],
   ]) {
