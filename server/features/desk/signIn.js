@@ -18,7 +18,7 @@ const emailIn = parserFor(Type.Object({ email: typed(TEXT_RULES.email) }));
 const proofIn = parserFor(Type.Object({ email: typed(TEXT_RULES.email), code: typed(TEXT_RULES.code) }));
 
 /** @param {FastifyRequest} request */
-const tokenHashOf = ({ cookies }) => hashToken(cookies[COOKIE] ?? '');
+export const tokenHashOf = ({ cookies }) => hashToken(cookies[COOKIE] ?? '');
 
 /**
  * Someone who is taken off the list is out with the next request.

@@ -42,6 +42,7 @@
  * @property {{ issuer: string, series: string | null, invoices: number, creditNotes: number }} sequences
  * @property {import('../../features/account/debts.js').Debt} debts
  * @property {{ tokenHash: string, email: string, expiresAt: string }} deskSessions
+ * @property {{ id: string, tokenHash: string, path: string, step: object }} deskSteps
  * @property {{ id: string, at: string, staff: string, act: string, amount: number | null, currency: string | null,
  *   reason: string, userId: string | null, rideId: string | null }} audit
  * @property {{ name: string, failures: number, failingSince: string | null, failedAt: string | null,
