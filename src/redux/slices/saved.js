@@ -1,6 +1,7 @@
 /** @import { PayloadAction } from '@reduxjs/toolkit' */
 /** @import { Guest, MarketFacts, PaymentMethod, Place, Reservation, SavedPlace, User } from '../../shared/rules/types.js' */
 /** @import { ChosenPlace } from '../../shared/types.js' */
+/** @import { Cancellations } from './cancellations.js' */
 /** @import { HeldThread, Unsent } from './messages.js' */
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { ownPickupOf } from '../../shared/trips.js';
@@ -12,6 +13,7 @@ import { paperworkApi } from '../api/paperworkApi.js';
 import { placesApi } from '../api/placesApi.js';
 import { ridesApi } from '../api/ridesApi.js';
 import { confirmFailed, confirmSent, deletionRefused, deletionSent, signedIn, signedOut } from '../events.js';
+import { followCancellations } from './cancellations.js';
 import { followMessages, messageReducers } from './messages.js';
 
 /**
@@ -30,6 +32,7 @@ import { followMessages, messageReducers } from './messages.js';
  * @property {Place | null} lastPickup
  * @property {string | null} lastDay The day last chosen for a new ride, as `YYYY-MM-DD`.
  * @property {string | null} pendingQuoteId The quote of a Confirm whose outcome is not known yet.
+ * @property {Cancellations} cancellations
  * @property {boolean} deletionPending A request for deletion was sent, and its outcome is not known yet.
  * @property {string[]} seenCancellations The rides that were cancelled for the rider, and that they have opened since.
  */
@@ -50,6 +53,7 @@ const initialState = {
   lastPickup: null,
   lastDay: null,
   pendingQuoteId: null,
+  cancellations: {},
   deletionPending: false,
   seenCancellations: [],
 };
@@ -206,6 +210,7 @@ export const saved = createSlice({
       .addMatcher(isRefusal, (state, { payload }) =>
         mergeRides(state, [payload.reservation, ...(payload.reservations ?? [])]),
       );
+    followCancellations(builder);
     followMessages(builder);
   },
 });
