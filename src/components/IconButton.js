@@ -6,7 +6,7 @@ import { useLocked } from './actions/actionContext.js';
 import { Icon } from './Icon.js';
 import { Tappable } from './Tappable.js';
 
-/** @param {{ icon: IconName, label: string, onPress: () => unknown, disabled?: boolean, leaves?: boolean, style?: StyleProp<ViewStyle> }} props */
+/** @param {{ icon: IconName, label: string, onPress: () => unknown, disabled?: boolean, leaves?: boolean, repeats?: boolean, style?: StyleProp<ViewStyle> }} props */
 export function IconButton({ icon, style, ...rest }) {
   const dimmed = useLocked(rest.leaves) || rest.disabled;
   return (

@@ -3,7 +3,8 @@
 import { airportAt, meetingPlace } from './rules/airports.js';
 import { terminalOf } from './rules/flights.js';
 import { flightField } from './rules/inputs.js';
-import { instantsAt, timezoneNamed, wallClockAt } from './rules/localTime.js';
+import { HOUR } from './rules/limits.js';
+import { dayAt, instantsAt, timezoneNamed, wallClockAt } from './rules/localTime.js';
 import { marketAt } from './rules/markets.js';
 import { distanceKm, distanceProblem, pickupTimeProblem } from './rules/trip.js';
 
@@ -12,11 +13,14 @@ import { distanceKm, distanceProblem, pickupTimeProblem } from './rules/trip.js'
  *
  * @typedef {object} Draft
  * @property {ChosenPlace | null} pickup As the rider gave it, which is what a price is asked for.
- * @property {ChosenPlace | null} dropoff
+ * @property {(ChosenPlace & { unchosen?: Unchosen }) | null} dropoff
  * @property {When | null} when Null for a ride now.
  * @property {ClassCode} classCode
  * @property {Place} [flightPickup] The flight's terminal, to be shown in the pickup's place. It is worked out, and never chosen.
  * @property {string | null} [droppedFlight] The number of one that the pickup has left behind. Worked out too.
+ *
+ * @typedef {object} Unchosen Marks a drop-off that the app gave as the pickup, before a swap.
+ * @property {'ROUGH' | 'OLD' | 'LAST' | null} doubt Why it may not be where the rider is.
  *
  * @typedef {object} When A time and the flight that it is for are one value, so that neither outlasts the other.
  * @property {string} instant
@@ -107,6 +111,32 @@ export const ownPickupOf = ({ chosenPickup, pickup }) => chosenPickup ?? pickup;
 export const reversed = (markets, { pickup, dropoff }) => ({
   pickup: { ...dropoff, timezone: dropoff.timezone ?? marketAt(markets, dropoff)?.timezone ?? null },
   dropoff: pickup,
+});
+
+const USUAL_STAY = 4 * HOUR;
+
+/**
+ * A first guess at a return's time: some hours after the ride out, and on the same day.
+ * @param {string} outAt
+ * @param {string} timezone
+ */
+export function returnTime(outAt, timezone) {
+  const [endOfDay] = instantsAt(`${dayAt(outAt, timezone)}T23:45`, timezone);
+  const afterStay = new Date(Date.parse(outAt) + USUAL_STAY).toISOString();
+  return endOfDay < afterStay ? endOfDay : afterStay;
+}
+
+/**
+ * The ends exchanged. A place that the rider left to the app stays marked as such, and follows them again once it is
+ * the pickup.
+ * @param {MarketFacts[]} markets
+ * @param {{ pickup: ChosenPlace, dropoff: NonNullable<Draft['dropoff']> }} ends
+ * @param {Unchosen | null} unchosen Given if the pickup is left to the app.
+ * @returns {Pick<Draft, 'pickup' | 'dropoff'>}
+ */
+export const swapped = (markets, { pickup, dropoff }, unchosen) => ({
+  pickup: dropoff.unchosen ? null : reversed(markets, { pickup, dropoff }).pickup,
+  dropoff: unchosen ? { ...pickup, unchosen } : pickup,
 });
 
 /** @param {Stop} place */

@@ -13,8 +13,9 @@ import {
   tap,
   wait,
 } from './support/app.js';
-import { aLaterRide, PLAZA, WALL_STREET } from './support/examples.js';
+import { aLaterRide, GRACE, PLAZA, WALL_STREET } from './support/examples.js';
 import { deliverPosition, fixAt, geolocation, mockPhone, setAppState } from './support/phone.js';
+import { refusal } from './support/replies.js';
 
 const bookedPickups = (api) => api.rides.map(({ pickup }) => pickup.address);
 
@@ -163,4 +164,109 @@ test.each([
   expect(screen.queryByTestId('route-line', { includeHiddenElements: true }) !== null).toBe(routes);
   await tap('Book Now');
   expectText(routes ? '14.8 mi · 33 min' : '14.8 mi · 33 min · Google Maps');
+});
+
+describe('a warning travels with its place through a swap', () => {
+  const swap = () => tap('Swap pickup and drop-off');
+
+  test.each([
+    [
+      'rough',
+      { position: fixAt(PLAZA, 3000) },
+      'Approximate',
+      /so this drop-off may be/,
+      /so this pickup may be/,
+    ],
+    ['old', { fixAge: 10 * 60_000 }, 'Last known', /^This drop-off is where/, /^This pickup is where/],
+  ])('when it is %s', async (_, phone, note, ofDropoff, ofPickup) => {
+    Object.assign(mockPhone, phone);
+    await launchSignedIn();
+    await tap('Airport');
+    await swap();
+    expect(button(`Drop-off: The Plaza, ${note}, 768 5th Avenue, New York`)).toBeOnTheScreen();
+    await tap('Book Now');
+    expectText(ofDropoff);
+    await tap('Back');
+    await swap();
+    expect(button(`Pickup: The Plaza, ${note}, 768 5th Avenue, New York`)).toBeOnTheScreen();
+    await tap('Book Now');
+    expectText(ofPickup);
+  });
+
+  test('and goes when that place is replaced', async () => {
+    mockPhone.position = fixAt(PLAZA, 3000);
+    await launchSignedIn();
+    await tap('Airport');
+    await swap();
+    await tap('Book Now');
+    await tap('Change drop-off');
+    await choosePlace(null, '11 Wall Street');
+    expect(button('Confirm')).toBeOnTheScreen();
+    expectNoText(/only approximate/);
+  });
+
+  test("so an exact position is still the rider's own, and follows them", async () => {
+    await launchSignedIn({ guests: [GRACE] });
+    await tap('Airport');
+    await swap();
+    await swap();
+    mockPhone.position = fixAt(WALL_STREET);
+    await tap('Book Now');
+    await tap('Passenger: Me');
+    await tap(/^Grace Hopper/, 'radio');
+    expectText(/^The pickup is your own location, 11 Wall Street/);
+  });
+});
+
+test.each([
+  ['search is down', refusal(503, 'SEARCH_UNAVAILABLE'), /^We cannot look up addresses just now/],
+  ['the spot has no address', { place: null }, /^We found no address where you are/],
+])('location is not blamed when %s', async (_, answer, reason) => {
+  const api = await launchSignedIn({ routes: { 'GET /places/reverse': () => answer } });
+  expectText(reason);
+  expectNoText(/Check that it is on/);
+  await tap(/^Pickup:/);
+  expect(button(/^Current location/)).toHaveTextContent(new RegExp(reason.source.slice(1)));
+  await tap('Back');
+  api.routes = api.usual;
+  await wait(15_000);
+  expect(button(`Pickup: ${PLAZA.address}`)).toBeOnTheScreen();
+  expectNoText(reason);
+});
+
+describe("a change of language renames the rider's position", () => {
+  const reverse = ({ language }) => ({
+    place: language.startsWith('ja') ? { ...PLAZA, address: 'プラザホテル, ニューヨーク' } : PLAZA,
+  });
+
+  async function switchPhoneToJapanese() {
+    act(() => setAppState('background'));
+    mockPhone.languages = ['ja-JP'];
+    act(() => setAppState('active'));
+    await wait();
+  }
+
+  test('on Home, and keeps the old name until the new one can be had', async () => {
+    const api = await launchSignedIn({ routes: { 'GET /places/reverse': reverse } });
+    await tap('Profile');
+    await tap(/^Language/);
+    api.routes['GET /places/reverse'] = () => refusal(503, 'SEARCH_UNAVAILABLE');
+    await tap('日本語', 'radio');
+    await tap('戻る');
+    await tap('戻る');
+    expectText('The Plaza');
+    api.routes['GET /places/reverse'] = reverse;
+    await wait(15_000);
+    expectText('プラザホテル');
+    const asked = api.callsTo('GET /places/reverse').length;
+    await wait(30_000);
+    expect(api.callsTo('GET /places/reverse')).toHaveLength(asked);
+  });
+
+  test('on Confirm, which does not take it for a move', async () => {
+    await reachConfirm({ routes: { 'GET /places/reverse': reverse } });
+    await switchPhoneToJapanese();
+    expectText('プラザホテル');
+    expectNoText(/^移動されたため/);
+  });
 });

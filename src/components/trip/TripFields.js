@@ -30,10 +30,14 @@ export function TripFields({ draft, locating, pickupNote, onChooseEnd, onSwap, o
     dropoff: t('trip.chooseDropoff'),
   };
   const ends = { pickup: draft.flightPickup ?? draft.pickup, dropoff: draft.dropoff };
-  const note =
-    (draft.flightPickup && t('flight.arrivesHere', { number: draft.when?.flight?.typed })) ||
-    (draft.droppedFlight && t('flight.dropped', { number: draft.droppedFlight })) ||
-    pickupNote;
+  const dropoffDoubt = draft.dropoff?.unchosen?.doubt;
+  const remarks = {
+    dropoff: dropoffDoubt && t(`pickup.notes.${dropoffDoubt}`),
+    pickup:
+      (draft.flightPickup && t('flight.arrivesHere', { number: draft.when?.flight?.typed })) ||
+      (draft.droppedFlight && t('flight.dropped', { number: draft.droppedFlight })) ||
+      pickupNote,
+  };
   const field = [layout.row, layout.ruleBelow, styles.field];
   return (
     <View>
@@ -44,7 +48,7 @@ export function TripFields({ draft, locating, pickupNote, onChooseEnd, onSwap, o
               const place = ends[end];
               const address = place && addressOf(locale, place);
               const { name, area } = addressLines(address ?? prompts[end]);
-              const remark = end === 'pickup' && note;
+              const remark = remarks[end];
               // Voice control finds a button by the words on it, so those stay together.
               const spoken = [name, remark, area].filter(Boolean).join(', ');
               return (
@@ -70,7 +74,9 @@ export function TripFields({ draft, locating, pickupNote, onChooseEnd, onSwap, o
             })
           }
         </View>
-        {onSwap && <IconButton icon="swap-vertical-outline" label={t('trip.swap')} onPress={onSwap} />}
+        {onSwap && (
+          <IconButton icon="swap-vertical-outline" label={t('trip.swap')} repeats onPress={onSwap} />
+        )}
       </View>
       {time && (
         <Tappable label={t('trip.changeTime', { time })} onPress={onChooseTime} style={field}>

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useForeground } from '../../shared/hooks/useForeground.js';
 import { SECOND } from '../../shared/rules/limits.js';
 import { AFRESH } from '../api/baseApi.js';
@@ -23,6 +24,7 @@ export function useFreshPosition(wanted) {
   const dispatch = useAppDispatch();
   const online = useAppSelector(selectOnline);
   const foreground = useForeground();
+  const { language } = useTranslation().i18n;
   const [read, setRead] = useState(false);
 
   useEffect(() => {
@@ -36,7 +38,7 @@ export function useFreshPosition(wanted) {
       stop();
       setRead(false);
     };
-  }, [dispatch, wanted, foreground, online]);
+  }, [dispatch, wanted, foreground, online, language]);
 
   return wanted && !read;
 }

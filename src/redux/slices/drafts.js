@@ -56,8 +56,8 @@ export const drafts = createSlice({
       Object.assign(state[draft], changes);
       state.news = null;
     },
-    detailsChanged(state, /** @type {PayloadAction<RideDetails>} */ { payload }) {
-      state.details = payload;
+    detailsChanged(state, /** @type {PayloadAction<Partial<RideDetails>>} */ { payload }) {
+      Object.assign(state.details, payload);
     },
     cardChosen(state, /** @type {PayloadAction<{ purpose: CardPurpose, id?: string }>} */ { payload }) {
       state.cards[payload.purpose] = payload.id;
@@ -73,6 +73,7 @@ export const drafts = createSlice({
       state.details = payload.details;
       state.cards.booking = payload.cardId;
     },
+    bookingDropped: clearBooking,
     editStarted(state, /** @type {PayloadAction<string>} */ { payload }) {
       state.editedId = payload;
       state.edit = {};
@@ -109,5 +110,12 @@ export const drafts = createSlice({
       }),
 });
 
-export const { bookingRepeated, cardChosen, confirmGivenUp, detailsChanged, draftChanged, editStarted } =
-  drafts.actions;
+export const {
+  bookingDropped,
+  bookingRepeated,
+  cardChosen,
+  confirmGivenUp,
+  detailsChanged,
+  draftChanged,
+  editStarted,
+} = drafts.actions;

@@ -7,8 +7,10 @@ import { riderMoved, signedOut } from '../events.js';
 
 /**
  * @typedef {object} Sighting
- * @property {'finding' | 'found' | NoFix} location How the last look for the rider ended.
+ * @property {'finding' | 'found' | NoFix | 'unnamed' | 'nowhere'} location How the last look for the rider ended.
+ *   The last two have a position, whose address could not be looked up, or which has none.
  * @property {FoundPlace | null} here Their address.
+ * @property {string} [namedIn] Its language.
  * @property {'ROUGH' | 'OLD' | null} doubt Why they may not be there.
  */
 

@@ -7,14 +7,21 @@ import { useTranslation } from 'react-i18next';
 import { ridesApi } from '../../redux/api/ridesApi.js';
 import { useNow } from '../../redux/hooks/useNow.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks/useStore.js';
-import { selectDraft, selectMarketAt, selectMarkets, selectOnline } from '../../redux/selectors.js';
+import {
+  selectDraft,
+  selectMarketAt,
+  selectMarkets,
+  selectOnline,
+  selectPickupDoubt,
+  selectPickupFollows,
+} from '../../redux/selectors.js';
 import { draftChanged } from '../../redux/slices/drafts.js';
 import { asProblem } from '../../shared/problem.js';
 import { classesOf } from '../../shared/rateCard.js';
 import { MINUTE, SECOND } from '../../shared/rules/limits.js';
 import { QUOTE_LIFE } from '../../shared/rules/trip.js';
 import { showMessage } from '../../shared/toast.js';
-import { draftProblem, reversed, timezoneOf, tripOf } from '../../shared/trips.js';
+import { draftProblem, swapped, timezoneOf, tripOf } from '../../shared/trips.js';
 
 const PASSING_FAULTS = ['OFFLINE', 'ROUTES_UNAVAILABLE', 'RATE_LIMITED', 'INTERNAL'];
 
@@ -30,6 +37,8 @@ export function useTripPlanner(name) {
   const draft = useAppSelector((state) => selectDraft(state, name));
   const market = useAppSelector((state) => selectMarketAt(state, draft.pickup));
   const markets = useAppSelector(selectMarkets);
+  const follows = useAppSelector(selectPickupFollows) && name === 'booking';
+  const doubt = useAppSelector(selectPickupDoubt);
   const refusal = draftProblem(draft, market, useNow(15 * SECOND));
   const trip = useMemo(() => (refusal ? null : tripOf(draft)), [refusal, draft]);
   const { currentData, error, isFetching, refetch } = ridesApi.useQuotesQuery(trip ?? skipToken, {
@@ -60,7 +69,10 @@ export function useTripPlanner(name) {
     navigation.navigate('AddressSearch', { draft: name, end, ...(onward && { onward }) });
 
   const { pickup, dropoff } = draft;
-  const swap = pickup && dropoff ? () => change(reversed(markets, { pickup, dropoff })) : undefined;
+  const swap =
+    pickup && dropoff
+      ? () => change(swapped(markets, { pickup, dropoff }, follows ? { doubt } : null))
+      : undefined;
 
   function chooseTime() {
     const timezone = timezoneOf(draft.pickup);

@@ -7,6 +7,7 @@ import { selectPickupDoubt, selectPickupFollows } from '../../redux/selectors.js
 import { useHasLasted } from '../../shared/hooks/useHasLasted.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { SECOND } from '../../shared/rules/limits.js';
+import { distanceKm } from '../../shared/rules/trip.js';
 import { placeName } from '../../shared/text/format.js';
 
 const LONGEST_WAIT = 2 * SECOND;
@@ -25,15 +26,16 @@ export function usePickupCheck(pickup, guest, sending) {
   const doubt = useAppSelector(selectPickupDoubt);
   const coming = useFreshPosition(useIsFocused() && follows && !sending);
   const slow = useHasLasted(coming || null, LONGEST_WAIT);
-  const [firstAddress] = useState(pickup?.address);
+  const [first] = useState(pickup);
 
   function warning() {
     if (!follows) return null;
     if (!pickup) return t('trip.locating');
     const place = placeName(locale, pickup);
     if (guest) return t(`pickup.forGuest.${doubt === 'LAST' ? doubt : 'HERE'}`, { place, name: guest });
-    const moved = pickup.address !== firstAddress && 'MOVED';
-    const reason = doubt ?? (slow ? 'COMING' : moved);
+    // A change of language changes the address too, but not its point.
+    const hasMoved = !first || (pickup.address !== first.address && distanceKm(pickup, first) > 0);
+    const reason = doubt ?? (slow ? 'COMING' : hasMoved && 'MOVED');
     return reason && t(`pickup.doubts.${reason}`, { place });
   }
 

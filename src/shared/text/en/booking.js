@@ -42,6 +42,8 @@ export const booking = {
     read: 'Read',
     cancelled: 'Your ride of {{time}} was cancelled',
     placeGone: '“{{label}}” is no longer a saved place. Choose another',
+    forGuest: 'This ride is for {{name}}.',
+    forMe: 'For me instead',
     openRide: 'Open ride',
     checking: 'Checking whether your last booking went through…',
     found: 'Your booking went through',
@@ -63,9 +65,19 @@ export const booking = {
     unlocated: {
       off: 'Location is off. Turn it on, or enter the address.',
       lost: 'Your location could not be found. Check that it is on, or enter the address.',
+      unnamed: 'We cannot look up addresses just now. Choose a saved place or an airport, or wait a moment.',
+      nowhere: 'We found no address where you are. Enter one nearby.',
     },
     tooRough: 'Your location is not exact enough. Enter the address.',
     change: 'Change pickup',
+  },
+  dropoff: {
+    doubts: {
+      LAST: 'This drop-off is your last pickup, which may not be where you are now.',
+      ROUGH: 'Your location is only approximate, so this drop-off may be wrong.',
+      OLD: 'This drop-off is where you were a while ago.',
+    },
+    change: 'Change drop-off',
   },
   trip: {
     pickup: 'Pickup',
@@ -83,6 +95,7 @@ export const booking = {
     summary: '{{distance}} · {{minutes}} min',
     routeCredit: '{{summary}} · Google Maps',
     swap: 'Swap pickup and drop-off',
+    tooClose: 'Pickup and drop-off must be at least {{distance}} apart',
     changeClass: 'Change class',
     chooseTime: 'Choose a time',
     vehicleClass: 'Vehicle class',

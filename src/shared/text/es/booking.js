@@ -42,6 +42,8 @@ export const booking = {
     read: 'Leer',
     cancelled: 'Se canceló su viaje del {{time}}',
     placeGone: '«{{label}}» ya no es un lugar guardado. Elija otro',
+    forGuest: 'Este viaje es para {{name}}.',
+    forMe: 'Reservar para mí',
     openRide: 'Abrir viaje',
     checking: 'Comprobando si se realizó su última reserva…',
     found: 'Su reserva se realizó',
@@ -63,9 +65,20 @@ export const booking = {
     unlocated: {
       off: 'La ubicación está desactivada. Actívela o escriba la dirección.',
       lost: 'No se encontró su ubicación. Compruebe que está activada o escriba la dirección.',
+      unnamed:
+        'Ahora no podemos consultar direcciones. Elija un lugar guardado o un aeropuerto, o espere un momento.',
+      nowhere: 'No encontramos ninguna dirección donde está. Escriba una cercana.',
     },
     tooRough: 'Su ubicación no es lo bastante exacta. Escriba la dirección.',
     change: 'Cambiar recogida',
+  },
+  dropoff: {
+    doubts: {
+      LAST: 'Este destino es su última recogida; puede que ahora esté en otro lugar.',
+      ROUGH: 'Su ubicación es solo aproximada, así que el destino puede ser incorrecto.',
+      OLD: 'Este destino es donde estaba hace un rato.',
+    },
+    change: 'Cambiar destino',
   },
   trip: {
     pickup: 'Recogida',
@@ -83,6 +96,7 @@ export const booking = {
     summary: '{{distance}} · {{minutes}} min',
     routeCredit: '{{summary}} · Google Maps',
     swap: 'Intercambiar recogida y destino',
+    tooClose: 'La recogida y el destino deben estar al menos a {{distance}}',
     changeClass: 'Cambiar clase',
     chooseTime: 'Elegir una hora',
     vehicleClass: 'Clase de vehículo',

@@ -42,6 +42,8 @@ export const booking = {
     read: '読む',
     cancelled: '{{time}}の予約はキャンセルされました',
     placeGone: '「{{label}}」は保存した場所から削除されています。別の場所を選んでください',
+    forGuest: '{{name}}様のご乗車として予約します。',
+    forMe: '自分の予約にする',
     openRide: '予約を開く',
     checking: '前回の予約が成立したか確認しています…',
     found: '予約は成立しています',
@@ -63,9 +65,19 @@ export const booking = {
     unlocated: {
       off: '位置情報がオフです。オンにするか、住所を入力してください。',
       lost: '現在地を取得できませんでした。位置情報の設定を確認するか、住所を入力してください。',
+      unnamed: 'ただいま住所を検索できません。保存した場所か空港を選ぶか、しばらくお待ちください。',
+      nowhere: '現在地の住所が見つかりませんでした。近くの住所を入力してください。',
     },
     tooRough: '現在地の精度が足りません。住所を入力してください。',
     change: '乗車地を変更',
+  },
+  dropoff: {
+    doubts: {
+      LAST: 'この降車地は前回の乗車地です。現在地とは異なる場合があります。',
+      ROUGH: '現在地の精度が低いため、降車地がずれている場合があります。',
+      OLD: 'この降車地は少し前にいた場所です。',
+    },
+    change: '降車地を変更',
   },
   trip: {
     pickup: '乗車地',
@@ -83,6 +95,7 @@ export const booking = {
     summary: '{{distance}} · {{minutes}}分',
     routeCredit: '{{summary}} · Google Maps',
     swap: '乗車地と降車地を入れ替える',
+    tooClose: '乗車地と降車地は{{distance}}以上離れている必要があります',
     changeClass: '車種を変更',
     chooseTime: '日時を選ぶ',
     vehicleClass: '車種',
