@@ -1,19 +1,26 @@
-/** @import { QuotedTrip } from '../../shared/types.js' */
+/** @import { ActionState, QuotedTrip } from '../../shared/types.js' */
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { formatMoney } from '../../shared/text/format.js';
 
 /**
- * Says so when the price of the same trip changes before the rider's eyes.
+ * Says so once the price of the same trip has changed before the rider's eyes: in place of the refusal if that
+ * was for the price, and otherwise as news of its own, which no other trouble may hide.
  * @param {QuotedTrip | null} quoted
+ * @param {ActionState} action
  */
-export function usePriceNotice(quoted) {
-  const { t } = useTranslation();
+export function usePriceNotice(quoted, { phase, problem }) {
   const locale = useLocale();
   const trip = quoted && JSON.stringify([quoted.trip, quoted.quote.classCode]);
-  const [first, setFirst] = useState({ trip, total: quoted?.quote.total });
-  if (quoted && trip !== first.trip) setFirst({ trip, total: quoted.quote.total });
-  if (!quoted || trip !== first.trip || quoted.quote.total === first.total) return null;
-  return t('confirm.repriced', { total: formatMoney(locale, quoted.quote.total, quoted.quote.currency) });
+  const total = quoted?.quote.total;
+  const [shown, setShown] = useState({ trip, total, hasChanged: false });
+  if (quoted && (trip !== shown.trip || total !== shown.total))
+    setShown({ trip, total, hasChanged: trip === shown.trip });
+  const text =
+    quoted && shown.hasChanged && phase === 'idle'
+      ? locale.t('confirm.repriced', {
+          total: formatMoney(locale, quoted.quote.total, quoted.quote.currency),
+        })
+      : null;
+  return problem?.code === 'PRICE_CHANGED' ? { asRefusal: text } : { asNews: text };
 }

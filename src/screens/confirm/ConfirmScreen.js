@@ -40,13 +40,18 @@ function ConfirmFooter({ booking }) {
       onPress: planner.chooseTime,
     }) ||
     (unmet === 'CLASS_NOT_OFFERED' && { title: t('trip.changeClass'), onPress: navigation.goBack });
-  const refusalIsPrice = action.problem?.code === 'PRICE_CHANGED';
+  const dropoffDoubt = draft.dropoff?.unchosen?.doubt;
   return (
     <>
       <Notice
         tone="accent"
         message={idle && booking.pickupWarning}
         action={{ title: t('pickup.change'), onPress: () => planner.chooseEnd('pickup') }}
+      />
+      <Notice
+        tone="accent"
+        message={idle && dropoffDoubt && t(`dropoff.doubts.${dropoffDoubt}`)}
+        action={{ title: t('dropoff.change'), onPress: () => planner.chooseEnd('dropoff') }}
       />
       <Notice
         tone="accent"
@@ -65,13 +70,14 @@ function ConfirmFooter({ booking }) {
           booking.guest,
           booking.clash,
         ]}
-        notice={booking.notice ?? ((!action.problem || refusalIsPrice) && repriced)}
+        notice={booking.notice ?? repriced.asRefusal}
         remedy={
           planner.retry ?? (meetMarket || ((picker.isGone || isCardRefusal(action.problem)) && changeCard))
         }
         disabled={!booking.canConfirm}
         onPress={booking.confirm}
       >
+        <Notice message={repriced.asNews} />
         <Total
           label={t('common.total')}
           value={quoted ? formatMoney(locale, quoted.quote.total, quoted.quote.currency) : '–'}

@@ -59,9 +59,9 @@ export function useBooking(onBooked) {
   };
   const { draft, quoted, card, guest } = useHeld(live, !focused || sending);
   const pickup = usePickupCheck(draft.pickup, guest, sending);
-  const clash = useClashWarning(details, draft.when, quoted?.route);
+  const clash = useClashWarning(details, draft, quoted?.route);
   const flight = flightFieldsOf(draft);
-  const repriced = usePriceNotice(quoted);
+  const repriced = usePriceNotice(quoted, action);
   const obstacle = planner.problem ?? partyProblem(draft.classCode, details);
 
   const confirm = handleSubmit((values) => {

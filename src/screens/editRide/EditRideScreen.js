@@ -87,6 +87,7 @@ function EditRide({ ride, navigation }) {
             disabled={!edit.canSave}
             onPress={edit.save}
           >
+            <Notice message={edit.priceNews} />
             {total && (
               <Text aria-live="polite" variant="small" tone={repriced ? 'accent' : 'muted'} figures centred>
                 {repriced ? t('edit.newPrice', { total, previous }) : t('edit.samePrice', { total })}

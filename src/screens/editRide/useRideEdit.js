@@ -95,7 +95,7 @@ export function useRideEdit(liveRide, onSaved) {
     newCard !== undefined ||
     picker.isGone ||
     touched.length > 0;
-  const repriced = usePriceNotice(requoting ? quoted : null);
+  const repriced = usePriceNotice(requoting ? quoted : null, action);
 
   // The ride as it was when the rider began, or as a conflict last showed it to them.
   const [opened, setOpened] = useState(ride);
@@ -110,7 +110,7 @@ export function useRideEdit(liveRide, onSaved) {
   const fare = requoting ? quoted?.quote : ride.fare;
 
   const route = requoting ? quoted?.route : ride.route;
-  const clash = useClashWarning({ passengerName, passengerPhone }, draft.when, route, ride.id);
+  const clash = useClashWarning({ passengerName, passengerPhone }, draft, route, ride.id);
   const pickupWarning = useGuestPickupWarning(ride, draft.pickup, isNewPassenger ? passengerName : null);
 
   const save = handleSubmit((details) => {
@@ -154,7 +154,8 @@ export function useRideEdit(liveRide, onSaved) {
     notice:
       obstacle ??
       conflictText(locale, action.problem, touched.includes('note') ? note : ride.note) ??
-      (action.problem?.code === 'PRICE_CHANGED' && repriced),
+      repriced.asRefusal,
+    priceNews: repriced.asNews,
     canSave: changed && !obstacle && fare !== undefined,
   };
 }

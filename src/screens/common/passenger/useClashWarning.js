@@ -7,23 +7,27 @@ import { selectUpcomingRides } from '../../../redux/selectors.js';
 import { useLocale } from '../../../shared/hooks/useLocale.js';
 import { clashingRide } from '../../../shared/passengers.js';
 import { MINUTE } from '../../../shared/rules/limits.js';
-import { formatWallClock } from '../../../shared/text/format.js';
+import { formatWallClock, pickupTime } from '../../../shared/text/format.js';
+import { timezoneOf } from '../../../shared/trips.js';
 
 /**
  * Says so when the passenger has another ride at the same time. It stops nothing: a party may need two cars.
  * @param {Passenger} passenger
- * @param {Draft['when']} when
+ * @param {Draft} draft
  * @param {Route | null | undefined} route
  * @param {string} [id] The ride that is being edited.
  */
-export function useClashWarning(passenger, when, route, id) {
+export function useClashWarning(passenger, { pickup, when }, route, id) {
   const locale = useLocale();
   const planned = { ...passenger, id, pickupAt: when?.instant ?? null, route };
   const other = clashingRide(useAppSelector(selectUpcomingRides), planned, useNow(MINUTE));
   if (!other) return null;
   const name = other.passengerName;
+  const isElsewhere = other.pickupTimezone !== timezoneOf(pickup);
   return locale.t(name ? 'passenger.guestClash' : 'passenger.ownClash', {
     name,
-    time: formatWallClock(locale, other.pickupLocal, 'clock'),
+    time: isElsewhere
+      ? pickupTime(locale, other, 'clock')
+      : formatWallClock(locale, other.pickupLocal, 'clock'),
   });
 }
