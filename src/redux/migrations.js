@@ -95,7 +95,11 @@ export const MIGRATIONS = {
     });
   },
   3(stored) {
-    const { rides = {} } = /** @type {Partial<Saved>} */ (stored);
-    return /** @type {PersistedState} */ ({ ...stored, rides: upgradedRides(rides, withLaterFields) });
+    const {
+      rides = {},
+      lastDay: _dropped,
+      ...kept
+    } = /** @type {PersistedState & Partial<Saved> & { lastDay?: string }} */ (stored);
+    return /** @type {PersistedState} */ ({ ...kept, rides: upgradedRides(rides, withLaterFields) });
   },
 };

@@ -69,6 +69,7 @@ async function schedule(said, isAtAirport, { day: picked, number: typed, leavesB
   const keepsTime = said && !picked && !number;
   if (!FLIGHTS[number] && !keepsTime) await pickTime('18:00');
   await tap(leavesBy);
+  if (screen.queryByText('Discard your changes?')) await tap('Discard');
   if (leavesBy === 'Back') return said;
   return keepsTime ? { pickupAt: said.pickupAt, number: null, day } : chosen(day, number);
 }

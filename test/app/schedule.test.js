@@ -1,4 +1,17 @@
-import { button, choosePlace, expectText, launchSignedIn, pickDay, pickTime, tap } from './support/app.js';
+import {
+  button,
+  choosePlace,
+  expectNoText,
+  expectText,
+  launchSignedIn,
+  openRide,
+  openWith,
+  pickDay,
+  pickTime,
+  tap,
+} from './support/app.js';
+import { aLaterRide, WALL_STREET } from './support/examples.js';
+import { aFlight, enterFlight, found, scheduleArrival } from './support/flights.js';
 
 async function openSchedule(pickup, state) {
   const api = await launchSignedIn(state);
@@ -47,9 +60,12 @@ test("a time under an hour ahead by the API's clock is refused, whatever the pho
   expect(button('Confirm time')).toBeEnabled();
 });
 
-test('a time beyond 365 days is refused', async () => {
+test('the last day opens on a time that can be booked, and one beyond 365 days is refused', async () => {
   await openSchedule();
   await pickDay('January 5', 12);
+  expectText(/January 5, 2028 at 10:00 AM/);
+  expect(button('Confirm time')).toBeEnabled();
+  await pickTime('10:30');
   expectText('Choose a time within the next 365 days');
   expect(button('Confirm time')).toBeDisabled();
   expect(button('Next month')).toBeDisabled();
@@ -92,4 +108,74 @@ test.each([
   await pickTime('09:00');
   await tap('Confirm time');
   expect(button(`Book for Sunday, ${day} at 9:00 AM`)).toBeEnabled();
+});
+
+describe('the calendar opens', () => {
+  const DAYS = 24 * 60;
+
+  test("on today after a far ride is booked, and for a return on that ride's own day", async () => {
+    await launchSignedIn({ rides: [aLaterRide(3 * DAYS, { dropoff: WALL_STREET })] });
+    await tap('Airport');
+    await tap('Schedule', 'radio');
+    await pickDay('November 9', 10);
+    await tap('Confirm time');
+    await tap(/^Book for /);
+    await tap('Confirm');
+    await tap('Back');
+    await tap('Schedule', 'radio');
+    expectText(/^Tuesday, January 5 at 11:30 AM/);
+    await tap('Back');
+    await openRide('Upcoming', '11 Wall Street');
+    await tap('Book the return');
+    expectText(/^Friday, January 8 at 2:00 PM/);
+  });
+
+  test.each([
+    ['late in the evening', 3 * DAYS + 12 * 60, /^Friday, January 8 at 11:45 PM/],
+    ['on the last day', 365 * DAYS - 60, /January 5, 2028 at 10:00 AM/],
+  ])('on the day of a ride %s, for its return', async (_, minutes, suggested) => {
+    await openWith(aLaterRide(minutes));
+    await tap('Book the return');
+    expectText(suggested);
+  });
+
+  test("with a suggested time that moves on when today's has passed", async () => {
+    await openWith(aLaterRide(3 * DAYS - 6 * 60));
+    await tap('Book the return');
+    expectText(/^Friday, January 8 at 8:00 AM/);
+    await pickDay('January 5', 0);
+    expectText(/^Tuesday, January 5 at 11:30 AM/);
+  });
+});
+
+describe('Back from Schedule', () => {
+  test.each([
+    ['day', () => pickDay('January 12', 0)],
+    ['time', () => pickTime('18:00')],
+    ['flight', () => enterFlight('BA117')],
+  ])('asks before it loses a %s', async (_, enter) => {
+    await scheduleArrival(() => found(aFlight(300)));
+    await enter();
+    await tap('Back');
+    await tap('Keep editing');
+    expect(button('Continue')).toBeEnabled();
+    await tap('Back');
+    await tap('Discard');
+    expect(button('Book Now')).toBeOnTheScreen();
+  });
+
+  test('asks nothing when nothing was entered', async () => {
+    await openSchedule();
+    await tap('Back');
+    expectNoText('Discard your changes?');
+    expect(button('Book Now')).toBeOnTheScreen();
+  });
+});
+
+test("at an airport the button leads to the flight's field before it can pass it by", async () => {
+  await scheduleArrival(() => found(aFlight(300)));
+  expectNoText('Continue');
+  await tap('Add your flight');
+  await tap('Continue');
+  expect(button('Confirm')).toBeOnTheScreen();
 });

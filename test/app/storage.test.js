@@ -52,7 +52,8 @@ test('what 0.2.0 stored opens whole, without the API', async () => {
   mockPhone.keychain.set('session-token', 'token');
   const store = await launch();
 
-  const { _persist, ...written } = JSON.parse(storedLater['persist:saved']);
+  const { _persist, lastDay, ...written } = JSON.parse(storedLater['persist:saved']);
+  expect(store.getState().saved).not.toHaveProperty('lastDay');
   const fields = Object.entries(written).map(([key, value]) => [key, JSON.parse(value)]);
   expect(store.getState().saved).toMatchObject(Object.fromEntries(fields));
   await openRide('Upcoming', 'The Savoy');

@@ -17,7 +17,7 @@ import { firstWeekday } from './firstWeekday.js';
 const THEME = { calendarBackground: colors.ground, weekVerticalMargin: 0 };
 
 // The calendar's own `state` never disables the phone's today, which may be over at the pickup.
-const Range = createContext({ earliest: '', latest: '', guarded: false });
+const Range = createContext({ earliest: '', latest: '' });
 
 /**
  * 1 January 2023 was a Sunday.
@@ -38,12 +38,14 @@ function MonthHeader({ month, addMonth, disableArrowLeft, disableArrowRight }) {
         <IconButton
           icon="chevron-back-outline"
           label={t('schedule.previousMonth')}
+          repeats
           disabled={disableArrowLeft}
           onPress={() => addMonth?.(-1)}
         />
         <IconButton
           icon="chevron-forward-outline"
           label={t('schedule.nextMonth')}
+          repeats
           disabled={disableArrowRight}
           onPress={() => addMonth?.(1)}
         />
@@ -70,14 +72,14 @@ function MonthHeader({ month, addMonth, disableArrowLeft, disableArrowRight }) {
 function Day({ date, marking, onPress }) {
   const locale = useLocale();
   const selected = Boolean(marking?.selected);
-  const { earliest, latest, guarded } = useContext(Range);
+  const { earliest, latest } = useContext(Range);
   const disabled = !date || date.dateString < earliest || date.dateString > latest;
   return (
     <Tappable
       label={formatWallClock(locale, `${date?.dateString}T00:00`, 'date')}
       aria-pressed={selected}
       accessibilityState={{ selected }}
-      disabled={disabled || guarded}
+      disabled={disabled}
       onPress={() => onPress?.(date)}
       style={[layout.target, styles.day, selected && styles.selected, disabled && styles.disabled]}
     >
@@ -90,13 +92,13 @@ function Day({ date, marking, onPress }) {
 
 /**
  * Dates are `YYYY-MM-DD`. It runs nearly edge to edge, so that seven thumb-sized days fit a small phone.
- * @param {{ value: string, earliest: string, latest: string, guarded: boolean, onChange: (value: string) => void }} props
+ * @param {{ value: string, earliest: string, latest: string, onChange: (value: string) => void }} props
  */
-export function DatePicker({ value, earliest, latest, guarded, onChange }) {
+export function DatePicker({ value, earliest, latest, onChange }) {
   const locale = useLocale();
   const [month, setMonth] = useState(value.slice(0, 7));
   return (
-    <Range value={{ earliest, latest, guarded }}>
+    <Range value={{ earliest, latest }}>
       <Calendar
         current={value}
         firstDay={firstWeekday(locale.tag)}

@@ -30,7 +30,6 @@ import { followMessages, messageReducers } from './messages.js';
  * @property {Unsent[]} outbox Oldest first.
  * @property {ChosenPlace[]} recentPlaces
  * @property {Place | null} lastPickup
- * @property {string | null} lastDay The day last chosen for a new ride, as `YYYY-MM-DD`.
  * @property {string | null} pendingQuoteId The quote of a Confirm whose outcome is not known yet.
  * @property {Cancellations} cancellations
  * @property {boolean} deletionPending A request for deletion was sent, and its outcome is not known yet.
@@ -51,7 +50,6 @@ const initialState = {
   outbox: [],
   recentPlaces: [],
   lastPickup: null,
-  lastDay: null,
   pendingQuoteId: null,
   cancellations: {},
   deletionPending: false,
@@ -113,9 +111,6 @@ export const saved = createSlice({
     placeUsed(state, /** @type {PayloadAction<ChosenPlace>} */ { payload }) {
       const others = state.recentPlaces.filter(({ address }) => address !== payload.address);
       state.recentPlaces = [payload, ...others].slice(0, RECENT_PLACES);
-    },
-    dayChosen(state, /** @type {PayloadAction<string>} */ { payload }) {
-      state.lastDay = payload;
     },
     cancellationSeen(state, /** @type {PayloadAction<string>} */ { payload }) {
       const others = state.seenCancellations.filter((id) => id !== payload && id in state.rides);
@@ -215,12 +210,5 @@ export const saved = createSlice({
   },
 });
 
-export const {
-  cancellationSeen,
-  dayChosen,
-  messageDiscarded,
-  messageQueued,
-  messageRefused,
-  placeUsed,
-  repliesRead,
-} = saved.actions;
+export const { cancellationSeen, messageDiscarded, messageQueued, messageRefused, placeUsed, repliesRead } =
+  saved.actions;

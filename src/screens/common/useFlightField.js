@@ -41,6 +41,7 @@ export function useFlightField(pickup, typed, onChange) {
   return {
     props: airport ? props : null,
     number,
+    focus: () => ref.current?.focus(),
     /** Whether the form may go on. If not, the field says why. */
     check() {
       setRefused(number === undefined);

@@ -1,9 +1,8 @@
 /** @import { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller' */
 /** @import { ScreenProps } from '../../shared/types.js' */
-import { StackActions } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
-import { useGuard } from '../../components/actions/useGuard.js';
+import { DiscardGuard } from '../../components/actions/DiscardGuard.js';
 import { Button } from '../../components/Button.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
@@ -11,6 +10,7 @@ import { Text } from '../../components/Text.js';
 import { DatePicker } from '../../components/time/DatePicker.js';
 import { Title } from '../../components/Title.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
+import { showAboveHome } from '../../shared/rides.js';
 import { capitalised, localTime, placeName, zoneName } from '../../shared/text/format.js';
 import { layout } from '../../shared/theme.js';
 import { useWayToConfirm } from '../common/useWayToConfirm.js';
@@ -23,22 +23,33 @@ export function ScheduleScreen({ navigation, route: { params } }) {
   const { timezone, onward } = params;
   const locale = useLocale();
   const { t } = locale;
-  const toConfirm = useWayToConfirm();
+  const [name, confirmParams] = useWayToConfirm();
   const schedule = useSchedule(params, () =>
-    onward ? navigation.dispatch(StackActions.replace(...toConfirm)) : navigation.goBack(),
+    onward
+      ? navigation.dispatch(showAboveHome([{ name, params: confirmParams ?? {} }]))
+      : navigation.goBack(),
   );
   const { clock, arrival, instant, refusal, rideNow } = schedule;
   const { pickup, dropoff } = schedule.draft;
-  // The calendar appears under the finger that chose a place.
-  const guarded = useGuard(onward ? [] : undefined);
   const scroller = useRef(/** @type {KeyboardAwareScrollViewRef | null} */ (null));
   const clockFields = schedule.byClock && <ClockFields clock={clock} />;
-  const showFlight = () => scroller.current?.scrollToEnd();
+  const [hasShownFlight, setHasShownFlight] = useState(false);
+  // On most phones the flight's field starts out of sight, and the suggested time would pass it by.
+  const leadsToFlight = arrival.canFollow && !schedule.draft.when && !schedule.isUnsaved && !hasShownFlight;
+
+  function showFlight() {
+    setHasShownFlight(true);
+    scroller.current?.scrollToEnd();
+  }
+
+  function askForFlight() {
+    showFlight();
+    arrival.field.focus();
+  }
 
   /** @param {string} date */
   function pickDay(date) {
     clock.setDate(date);
-    // On a small phone the next step is out of sight, and Continue would pass it by.
     if (arrival.canFollow) showFlight();
   }
 
@@ -57,11 +68,15 @@ export function ScheduleScreen({ navigation, route: { params } }) {
               {capitalised(localTime(locale, instant, timezone))}
             </Text>
           )}
-          <Button
-            title={t(onward ? 'schedule.continue' : 'schedule.confirm')}
-            disabled={!instant || Boolean(refusal)}
-            onPress={schedule.confirm}
-          />
+          {leadsToFlight ? (
+            <Button title={t('flight.add')} onPress={askForFlight} />
+          ) : (
+            <Button
+              title={t(onward ? 'schedule.continue' : 'schedule.confirm')}
+              disabled={!instant || Boolean(refusal)}
+              onPress={schedule.confirm}
+            />
+          )}
         </>
       }
     >
@@ -85,7 +100,7 @@ export function ScheduleScreen({ navigation, route: { params } }) {
         </Text>
       </View>
       {!arrival.canFollow && clockFields}
-      <DatePicker value={clock.date} {...schedule.days} guarded={guarded} onChange={pickDay} />
+      <DatePicker value={clock.date} {...schedule.days} onChange={pickDay} />
       <Arrival
         arrival={arrival}
         timezone={timezone}
@@ -93,6 +108,7 @@ export function ScheduleScreen({ navigation, route: { params } }) {
         pickUpThere={schedule.pickUpThere}
         onAnswer={showFlight}
       />
+      <DiscardGuard when={schedule.isUnsaved} />
     </Screen>
   );
 }

@@ -22,9 +22,11 @@ export function useArrival({ pickup, when }, date, now) {
   const market = useAppSelector((state) => selectMarketAt(state, pickup));
   const airport = useAppSelector((state) => selectAirportAt(state, pickup));
   const known = when?.flight?.landing ?? null;
-  const [typed, setTyped] = useState(when?.flight?.typed ?? '');
+  const knownNumber = when?.flight?.typed ?? '';
+  const [typed, setTyped] = useState(knownNumber);
   const [legId, setLegId] = useState(known?.id);
-  const [wantedMinutes, setMinutes] = useState(known?.minutesAfterLanding ?? USUAL_MINUTES_AFTER_LANDING);
+  const knownMinutes = known?.minutesAfterLanding ?? USUAL_MINUTES_AFTER_LANDING;
+  const [wantedMinutes, setMinutes] = useState(knownMinutes);
   const field = useFlightField(pickup, typed, setTyped);
   const { number } = field;
   const canFollow = Boolean(airport && market?.followsFlights);
@@ -59,6 +61,7 @@ export function useArrival({ pickup, when }, date, now) {
     landing,
     leastMinutes,
     isPutBack: landing !== null && leastMinutes > wantedMinutes,
+    isEntered: typed !== knownNumber || legId !== known?.id || wantedMinutes !== knownMinutes,
     isUnchanged: isUnchanged && number === when?.flight?.typed,
     pickupAt: landing && (isUnchanged ? when?.instant : pickupAfter(landing)),
     movedPickup: place !== pickup && !isUnchanged ? place : null,

@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { MINUTE } from '../../shared/rules/limits.js';
 import { instantsAt, wallClockAt } from '../../shared/rules/localTime.js';
-import { MIN_LEAD } from '../../shared/rules/trip.js';
+import { MAX_LEAD, MIN_LEAD } from '../../shared/rules/trip.js';
 
 const QUARTER_HOUR = 15 * MINUTE;
 
@@ -10,30 +9,33 @@ const QUARTER_HOUR = 15 * MINUTE;
 const roundedUp = (time) => Math.ceil(time / QUARTER_HOUR) * QUARTER_HOUR;
 
 /**
- * A round time far enough ahead that it is still allowed when the rider comes to confirm, on the day
- * that they last chose if that is later.
- * @param {{ timezone: string, opensAt?: string }} opening
- * @param {string | null} lastDay
+ * The nearest time to `wallClock` that is still allowed when the rider comes to confirm.
+ * @param {string} wallClock
+ * @param {string} timezone
  * @param {number} now
  */
-function suggestedWallClock({ timezone, opensAt }, lastDay, now) {
-  const earliest = Math.max(now + MIN_LEAD + QUARTER_HOUR, opensAt ? Date.parse(opensAt) : 0);
-  const [date, time] = wallClockAt(roundedUp(earliest), timezone).split('T');
-  return `${lastDay && lastDay > date ? lastDay : date}T${time}`;
+function nearestBookable(wallClock, timezone, now) {
+  const first = wallClockAt(roundedUp(now + MIN_LEAD + QUARTER_HOUR), timezone);
+  const last = wallClockAt(Math.floor((now + MAX_LEAD) / QUARTER_HOUR) * QUARTER_HOUR, timezone);
+  if (wallClock < first) return first;
+  return wallClock > last ? last : wallClock;
 }
 
 /**
- * The day and time as the rider sets them, and the instants that they could mean.
+ * The day and time as the rider sets them, and the instants that they could mean. Until they give a time, one
+ * is suggested that can be booked on the day.
  * @param {string | undefined} current
  * @param {{ timezone: string, opensAt?: string }} opening
  * @param {number} now
  */
-export function useClockChoice(current, opening, now) {
-  const { timezone } = opening;
-  const lastDay = useAppSelector((state) => state.saved.lastDay);
-  const [wallClock, setWallClock] = useState(() =>
-    current ? wallClockAt(current, timezone) : suggestedWallClock(opening, lastDay, now),
+export function useClockChoice(current, { timezone, opensAt }, now) {
+  const [opening] = useState(() =>
+    current
+      ? wallClockAt(current, timezone)
+      : nearestBookable(wallClockAt(roundedUp(opensAt ? Date.parse(opensAt) : now), timezone), timezone, now),
   );
+  const [wallClock, setWallClock] = useState(opening);
+  const [isSuggested, setSuggested] = useState(!current);
   const [chosen, setChosen] = useState(current);
   const [date, time] = wallClock.split('T');
   const instants = time ? instantsAt(wallClock, timezone) : [];
@@ -42,8 +44,15 @@ export function useClockChoice(current, opening, now) {
     time,
     instants,
     instant: instants.length === 1 ? instants[0] : instants.find((each) => each === chosen),
-    setDate: (/** @type {string} */ picked) => setWallClock(`${picked}T${time}`),
-    setTime: (/** @type {string} */ picked, day = date) => setWallClock(`${day}T${picked}`),
+    isChanged: wallClock !== opening,
+    setDate(/** @type {string} */ picked) {
+      const bookable = nearestBookable(`${picked}T${time}`, timezone, now);
+      setWallClock(isSuggested && bookable.startsWith(picked) ? bookable : `${picked}T${time}`);
+    },
+    setTime(/** @type {string} */ picked, day = date) {
+      setWallClock(`${day}T${picked}`);
+      setSuggested(false);
+    },
     setInstant: setChosen,
   };
 }

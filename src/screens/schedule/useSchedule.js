@@ -1,11 +1,10 @@
 /** @import { When } from '../../shared/trips.js' */
 /** @import { Routes } from '../../shared/types.js' */
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useNow } from '../../redux/hooks/useNow.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectDraft, selectMarketAt } from '../../redux/selectors.js';
 import { draftChanged } from '../../redux/slices/drafts.js';
-import { dayChosen } from '../../redux/slices/saved.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { problemText } from '../../shared/problem.js';
 import { disruptionOf } from '../../shared/rules/flights.js';
@@ -64,12 +63,18 @@ export function useSchedule(params, onChosen) {
     byClock && clock.instants.length === 0 && t(clock.time ? 'schedule.skipped' : 'schedule.incomplete');
   const isAmbiguous = byClock && clock.instants.length > 1 && !instant;
 
+  // Only once the screen has been drawn with nothing left to lose does it let itself be left.
+  const [isChosen, setChosen] = useState(false);
+  const leave = useEffectEvent(onChosen);
+  useEffect(() => {
+    if (isChosen) leave();
+  }, [isChosen]);
+
   /** @param {When | null} chosen */
   function choose(chosen) {
     // Left alone, an edit's time goes on following the flight.
     if (!(chosen && arrival.isUnchanged)) dispatch(draftChanged({ draft: name, when: chosen }));
-    if (chosen && name === 'booking') dispatch(dayChosen(date));
-    onChosen();
+    setChosen(true);
   }
 
   function confirm() {
@@ -84,6 +89,7 @@ export function useSchedule(params, onChosen) {
     arrival,
     byClock,
     instant,
+    isUnsaved: !isChosen && (setting.isChanged || arrival.isEntered),
     days: { earliest: dayAt(now, timezone), latest: dayAt(now + MAX_LEAD, timezone) },
     refusal: missing || problemText(pickupTimeProblem(instant, now)),
     question: isAmbiguous && t('schedule.repeated', { time: formatClock(locale, clock.time) }),

@@ -36,7 +36,7 @@ const resolver = (values, _context, options) => validate(values, { country: valu
 export function GuestForm({ typed, onDone }) {
   const { t } = useTranslation();
   const ownNumber = useAppSelector((state) => state.saved.owner?.phoneE164 ?? '');
-  const { control, getValues, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus, subscribe } = useForm({
     resolver,
     defaultValues: typed.current ?? {
       passengerName: '',
@@ -45,7 +45,14 @@ export function GuestForm({ typed, onDone }) {
     },
   });
   const { field: country } = useController({ control, name: 'country' });
-  useEffect(() => () => void (typed.current = getValues()), [typed, getValues]);
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => void (typed.current = { ...values }),
+      }),
+    [typed, subscribe],
+  );
   const submit = handleSubmit(onDone);
 
   return (

@@ -24,6 +24,7 @@ export function PassengerField({ control }) {
   function pick({ passengerName, passengerPhone }) {
     name.onChange(passengerName);
     phone.onChange(passengerPhone);
+    typed.current = null;
     setOpen(false);
   }
 
