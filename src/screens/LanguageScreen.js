@@ -9,15 +9,16 @@ import { Text } from '../components/Text.js';
 import { chooseLanguage } from '../redux/actions/account.js';
 import { useAction } from '../redux/hooks/useAction.js';
 import { useAppSelector } from '../redux/hooks/useStore.js';
-import { LANGUAGES } from '../shared/rules/languages.js';
+import { phoneTag } from '../shared/device/phoneLocale.js';
+import { languageOf, LANGUAGES } from '../shared/rules/languages.js';
 
 /** @param {ScreenProps<'Language'>} props */
 export function LanguageScreen({ navigation }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const action = useAction();
-  const chosen = useAppSelector(({ saved: { owner } }) => owner?.hasChosenLanguage && owner.language);
+  const chosen = useAppSelector(({ saved: { owner } }) => (owner?.hasChosenLanguage ? owner.language : null));
 
-  /** @param {Language} language */
+  /** @param {Language | null} language */
   function choose(language) {
     if (language !== chosen) action.run(chooseLanguage(language));
   }
@@ -25,12 +26,19 @@ export function LanguageScreen({ navigation }) {
   return (
     <Screen title={t('language.title')} action={action} onBack={navigation.goBack}>
       <View role="radiogroup" aria-label={t('language.title')}>
+        <Row
+          title={t('language.phone')}
+          detail={t('language.name', { lng: languageOf(phoneTag()) })}
+          checked={chosen === null}
+          disabled={!action.online}
+          onPress={() => choose(null)}
+        />
         {LANGUAGES.map((language) => (
           <Row
             key={language}
             title={t('language.name', { lng: language })}
             language={language}
-            checked={language === i18n.language}
+            checked={language === chosen}
             disabled={!action.online}
             onPress={() => choose(language)}
           />

@@ -1,5 +1,5 @@
 /** @import { State } from '../../redux/store.js' */
-/** @import { Reservation } from '../../shared/rules/types.js' */
+/** @import { MarketFacts, Reservation } from '../../shared/rules/types.js' */
 import { useState } from 'react';
 import { Linking } from 'react-native';
 import { useGuard } from '../../components/actions/useGuard.js';
@@ -12,13 +12,29 @@ import { ridesApi } from '../../redux/api/ridesApi.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectMarkets } from '../../redux/selectors.js';
 import { dial } from '../../shared/device/dialler.js';
+import { phoneZone } from '../../shared/device/phoneLocale.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
+import { timezoneNamed, wallClockAt } from '../../shared/rules/localTime.js';
 import { marketAt } from '../../shared/rules/markets.js';
 import { translated } from '../../shared/rules/translations.js';
 import { formatPhone } from '../../shared/text/formatPhone.js';
 
 /**
- * The ride's market; else where the rider is, or was last picked up; else the first.
+ * The market in the phone's zone, or else the one whose clocks are nearest to the phone's.
+ * @param {MarketFacts[]} markets
+ */
+function marketByZone(markets) {
+  const zone = timezoneNamed(phoneZone() ?? '');
+  if (!zone) return markets.at(0);
+  const now = Date.now();
+  const clockIn = (/** @type {string} */ timezone) => Date.parse(`${wallClockAt(now, timezone)}Z`);
+  const gap = (/** @type {MarketFacts} */ { timezone }) =>
+    timezone === zone ? -1 : Math.abs(clockIn(timezone) - clockIn(zone));
+  return [...markets].sort((one, other) => gap(one) - gap(other)).at(0);
+}
+
+/**
+ * The ride's market; else where the rider is, or was last picked up; else the one that the phone's zone suggests.
  * @param {State} state
  * @param {Reservation | undefined} ride
  */
@@ -28,7 +44,7 @@ function selectLikeliestMarket(state, ride) {
   return (
     markets.find(({ id }) => id === ride?.marketId) ??
     places.map((place) => place && marketAt(markets, place)).find(Boolean) ??
-    markets.at(0)
+    marketByZone(markets)
   );
 }
 

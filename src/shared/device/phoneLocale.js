@@ -26,6 +26,8 @@ export const phoneTag = () => (held ??= readTag());
 
 export const phoneRegion = () => /-([A-Z]{2}|\d{3})\b/.exec(phoneTag())?.[1];
 
+export const phoneZone = () => getCalendars()[0].timeZone;
+
 /** For when the rider may have been to the phone's settings. */
 export function rereadPhoneTag() {
   held = undefined;

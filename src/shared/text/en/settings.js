@@ -3,6 +3,7 @@ export const settings = {
     title: 'Language',
     /** This language's own name. */
     name: 'English',
+    phone: 'Same as the phone',
     hint: 'Emails, notifications and receipts use this language too. The clock, dates, numbers and distances follow your phone’s region.',
   },
   help: {

@@ -2,6 +2,7 @@ export const settings = {
   language: {
     title: 'Idioma',
     name: 'Español',
+    phone: 'Igual que el teléfono',
     hint: 'Los correos, las notificaciones y los recibos también usan este idioma. La hora, las fechas, los números y las distancias siguen la región de su teléfono.',
   },
   help: {

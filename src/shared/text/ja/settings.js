@@ -2,6 +2,7 @@ export const settings = {
   language: {
     title: '言語',
     name: '日本語',
+    phone: '端末の設定に合わせる',
     hint: 'メール、通知、領収書にもこの言語が使われます。時刻、日付、数値、距離の表記は端末の地域設定に従います。',
   },
   help: {
