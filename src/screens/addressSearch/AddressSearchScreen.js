@@ -6,7 +6,6 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { object } from 'yup';
-import { useGuard } from '../../components/actions/useGuard.js';
 import { FormField } from '../../components/FormField.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Notice } from '../../components/Notice.js';
@@ -56,11 +55,9 @@ export function AddressSearchScreen({ navigation, route: { params } }) {
   });
   const leave = useWayOn(params);
   const wasLedHere = params?.onward && params.end === 'dropoff';
-  // Its list appears under the finger that chose the pickup.
-  const guarded = useGuard(wasLedHere ? [] : undefined);
   const forBooking = params?.draft === 'booking';
   const typed = useWatch({ control, name: 'q' });
-  const known = useKnownPlaces(typed, params?.end, near);
+  const known = useKnownPlaces(typed, params?.end, near, data?.places ?? []);
   const hasFound = data && data.places.length + data.tooBroad.length > 0;
   const submit = handleSubmit(({ q }) =>
     q === asked?.q ? refetch() : setAsked({ q, lat: near?.lat, lng: near?.lng }),
@@ -121,7 +118,7 @@ export function AddressSearchScreen({ navigation, route: { params } }) {
         <CurrentLocation exactOnly={!forBooking} onPick={(here) => pick(forBooking ? null : here)} />
       )}
       {/* A recent place came from a search, so it would be among the results twice. */}
-      <KnownPlaces {...known} recent={hasFound ? [] : known.recent} guarded={guarded} onPick={pick} />
+      <KnownPlaces {...known} recent={hasFound ? [] : known.recent} onPick={pick} />
       {(!asked || failure) && known.saved.length + known.recent.length === 0 && (
         <Text tone="muted">{t('search.hint')}</Text>
       )}

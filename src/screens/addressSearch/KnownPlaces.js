@@ -1,4 +1,4 @@
-/** @import { Point } from '../../shared/rules/types.js' */
+/** @import { Place, Point } from '../../shared/rules/types.js' */
 /** @import { ChosenPlace, TripEnd } from '../../shared/types.js' */
 import { Row } from '../../components/Row.js';
 import { Section } from '../../components/Section.js';
@@ -9,19 +9,23 @@ import { useLocale } from '../../shared/hooks/useLocale.js';
 import { airportAt } from '../../shared/rules/airports.js';
 import { addressLines, addressOf } from '../../shared/text/format.js';
 import { matches } from '../../shared/text/matches.js';
+import { unlisted } from './unlisted.js';
 
 /**
- * Places that need no search, narrowed as the rider types.
+ * Places that need no search, narrowed as the rider types, and without those that a search has found.
  * @param {string} typed
  * @param {TripEnd | undefined} end
  * @param {Point | null} near
+ * @param {Place[]} results
  */
-export function useKnownPlaces(typed, end, near) {
+export function useKnownPlaces(typed, end, near, results) {
   const locale = useLocale();
   const markets = useAppSelector(selectMarkets);
   // Few ride from one airport to another.
   const unasked = typed === '' && end === 'dropoff' && near && airportAt(markets, near);
-  const airports = unasked ? [] : suggestAirports(locale, markets, typed, near);
+  const airports = unasked
+    ? []
+    : unlisted(locale, markets, suggestAirports(locale, markets, typed, near), results);
   const allSaved = useAppSelector(selectPlaces) ?? [];
   const saved = end
     ? allSaved.filter((place) => matches(`${place.label} ${addressOf(locale, place)}`, typed))
@@ -33,8 +37,8 @@ export function useKnownPlaces(typed, end, near) {
   return { saved, recent, airports };
 }
 
-/** @param {ReturnType<typeof useKnownPlaces> & { guarded: boolean, onPick: (place: ChosenPlace) => void }} props */
-export function KnownPlaces({ saved, recent, airports, guarded, onPick }) {
+/** @param {ReturnType<typeof useKnownPlaces> & { onPick: (place: ChosenPlace) => void }} props */
+export function KnownPlaces({ saved, recent, airports, onPick }) {
   const locale = useLocale();
   const { t } = locale;
   return (
@@ -47,7 +51,6 @@ export function KnownPlaces({ saved, recent, airports, guarded, onPick }) {
               icon="bookmark-outline"
               title={place.label}
               detail={addressOf(locale, place)}
-              guarded={guarded}
               onPress={() => onPick(place)}
             />
           ))}
@@ -63,7 +66,6 @@ export function KnownPlaces({ saved, recent, airports, guarded, onPick }) {
                 icon="time-outline"
                 title={name}
                 detail={area}
-                guarded={guarded}
                 onPress={() => onPick(place)}
               />
             );
@@ -77,7 +79,6 @@ export function KnownPlaces({ saved, recent, airports, guarded, onPick }) {
               key={place.address}
               icon="airplane-outline"
               title={addressOf(locale, place)}
-              guarded={guarded}
               onPress={() => onPick(place)}
             />
           ))}
