@@ -8,6 +8,7 @@ import { colors, layout, size, space } from '../shared/theme.js';
 import { Icon } from './Icon.js';
 import { LiveRegion } from './LiveRegion.js';
 import { Notice } from './Notice.js';
+import { TapShield } from './TapShield.js';
 import { Text } from './Text.js';
 
 /** @param {ToastConfigParams<unknown>} params */
@@ -52,6 +53,7 @@ export function AppFrame({ offline, sandbox, children }) {
           <Toast config={TOASTS} topOffset={0} swipeable={false} />
         </View>
       </View>
+      <TapShield />
     </View>
   );
 }

@@ -81,7 +81,7 @@ describe('a trip that breaks a rule', () => {
   test('is refused by name without asking the API', async () => {
     const api = await launchSignedIn();
     await choosePlace('Drop-off', 'The Plaza');
-    expectText(/at least 0\.3 km apart/);
+    expectText(/at least 0\.2 mi apart/);
     await choosePlace('Pickup', 'برج خليفة');
     expectText('Service not available at this pickup');
     expect(button('Book Now')).toBeDisabled();

@@ -1,7 +1,7 @@
 /** @import { Point } from './types.js' */
 import { DAY, MINUTE } from './limits.js';
 
-const MIN_TRIP_KM = 0.3;
+export const MIN_TRIP_KM = 0.3;
 export const MIN_LEAD = 60 * MINUTE;
 export const MAX_LEAD = 365 * DAY;
 export const QUOTE_LIFE = 10 * MINUTE;
