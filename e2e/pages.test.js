@@ -51,7 +51,9 @@ describe('deletion on the web', () => {
           locale: `${language}-US`,
           viewport: { width: 320, height: 568 },
         });
-        await page.goto(`${stack.apiUrl}/delete-account`);
+        await page.goto(`${stack.apiUrl}/delete-account/nowhere`);
+        await sees(t('deletionPage.noSuchPage'));
+        await look('no-page');
         await press(t('signIn.send'));
         await sees(t('problems.EMAIL_INVALID'));
         await look('email');
@@ -161,6 +163,15 @@ for (const width of [1280, 320]) {
       await look('refund-confirmation');
       await page.getByRole('button', { name: 'Refund $20.00' }).dblclick();
       await sees('Done: Refund, $20.00');
+      await page.goBack();
+      await sees('Done: Refund, $20.00');
+      await look('refund-done');
+      for (let steps = 0; steps < 2; steps += 1) {
+        await page.goBack();
+        await sees('This form is out of date');
+      }
+      await look('refund-outdated');
+      await follow('Open the ride again');
       assert.deepEqual((await stack.money(rides.asked)).slice(2), ['refunded 20.00']);
       await follow('Answer by email');
       await type('Answer', 'We are sorry, and have refunded $20.');
@@ -216,6 +227,9 @@ for (const width of [1280, 320]) {
 
       await page.goto(`${stack.apiUrl}/desk/rides/${crypto.randomUUID()}`);
       await look('missing');
+      await page.goto(`${stack.apiUrl}/desk/nowhere`);
+      await sees('There is no such page');
+      await look('no-page');
       await press('Sign out');
       await sees('Send code');
     });

@@ -31,10 +31,13 @@ const parseProof = parserFor(Type.Object({ email: typed(TEXT_RULES.email), code:
  * @param {Locale} locale
  * @param {Problem} problem
  */
-const wording = ({ t, language }, { code, details }) =>
-  code === 'RATE_LIMITED'
-    ? t('pages.tooMany', { when: formatWait(language, Number(details.retryAfter)) })
-    : t(`problems.${code}`);
+function wording({ t, language }, { code, details }) {
+  if (code === 'RATE_LIMITED')
+    return t('pages.tooMany', { when: formatWait(language, Number(details.retryAfter)) });
+  return t(details.field === 'path' ? 'deletionPage.noSuchPage' : `problems.${code}`);
+}
+
+const noSuchPage = () => Promise.reject(new Problem('NOT_FOUND', { field: 'path' }));
 
 /**
  * A route that shows what `act` gives or, if it is refused, `instead` with the reason. Without a live code, it starts again.
@@ -121,5 +124,7 @@ export function deletionPageRoutes(api, context) {
       step(prove, async () => ({ step: 'code' })),
     );
     pages.post('/delete-account/confirm', open, step(confirm, review));
+    for (const method of ['GET', 'POST'])
+      pages.route({ method, url: '/delete-account/*', ...open, handler: step(noSuchPage) });
   });
 }

@@ -1,22 +1,20 @@
 // Every act takes the same three steps: a form with a reason, a confirmation, and one commit with its audit record.
-/** @import { Api, FastifyReply, FastifyRequest } from 'fastify' */
+/** @import { Api, FastifyRequest } from 'fastify' */
 /** @import { Context } from '../../context.js' */
 /** @import { Database, Tables } from '../../platform/database/tables.js' */
 /** @import { Ride } from '../rides/record.js' */
 /** @import { Act, Field } from './acts/act.js' */
-import { v7 as newId } from 'uuid';
 import { emailField } from '../../../src/shared/rules/inputs.js';
-import { UUID } from '../../platform/ids.js';
 import { found, Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
 import { repayDebt } from '../account/debts.js';
-import { formOf } from '../pages/page.js';
 import { isInDoubt, readSnapshot } from '../payments/calls.js';
 import { questionsOf } from '../questions/questions.js';
 import { riderWithEmail } from '../riders/riders.js';
 import { findRideAndRider, withRides } from '../rides/store.js';
 import { ACTS } from './acts/all.js';
-import { answerIn, idIn, messageOf, reasonIn, refusal } from './typed.js';
+import { showStep, takeStep } from './steps.js';
+import { answerIn, idIn, reasonIn, refusal } from './typed.js';
 import { money, summaryOf } from './words.js';
 
 /**
@@ -30,6 +28,7 @@ import { money, summaryOf } from './words.js';
  * @property {(Field & { isLong?: boolean })[]} fields
  * @property {object} [ride]
  * @property {string} [quote]
+ * @property {boolean} [isOutdated] What its form was opened on has changed since.
  * @property {() => { button: string, effect: string, amount?: number, basis?: string }} preview Refuses a form that will not do.
  * @property {(record: Recorder) => Promise<unknown>} commit
  */
@@ -63,8 +62,11 @@ async function rideTask(context, request, form) {
    * `seen` counts the desk's acts as of the page that this one began on, so two people cannot both act on what they saw.
    * @param {Ride} ride
    */
+  const isOvertaken = (ride) => form.seen !== String(ride.deskActs) || !act.isOffered(ride, context.now());
+
+  /** @param {Ride} ride */
   function planFor(ride) {
-    if (form.seen !== String(ride.deskActs) || !act.isOffered(ride, context.now())) throw overtaken();
+    if (isOvertaken(ride)) throw overtaken();
     return { ...act.plan(ride, form, context.now()), reason: reasonIn(form) };
   }
 
@@ -72,6 +74,7 @@ async function rideTask(context, request, form) {
     title: act.title,
     back: `/desk/rides/${id}`,
     ride: summaryOf(row),
+    isOutdated: isOvertaken(row.record),
     fields: [...(act.fields?.(row.record) ?? []), REASON],
     preview: () => planFor(row.record),
     commit: (record) =>
@@ -169,6 +172,7 @@ async function debtTask({ db, now }, request, form) {
     new Problem('VERSION_STALE', { message: 'Nothing was done: this has been repaid already' });
   return {
     title: 'Mark as repaid another way',
+    isOutdated: !debt,
     back: '/desk/audit',
     fields: [REASON],
     preview() {
@@ -217,53 +221,6 @@ async function liftTask({ db, limits }, _request, form) {
 }
 
 /**
- * @param {Context} context
- * @param {(context: Context, request: FastifyRequest, form: Form) => Promise<Task>} taskFor
- * @returns {(request: FastifyRequest, reply: FastifyReply) => Promise<unknown>}
- */
-const inThreeSteps = (context, taskFor) => async (request, reply) => {
-  const form = formOf(request);
-  const task = await taskFor(context, request, form);
-  const fields = task.fields.map((field) => ({ ...field, value: form[field.name] ?? field.value }));
-  /** @param {string[]} names */
-  const given = (names) =>
-    Object.fromEntries(names.flatMap((name) => (name in form ? [[name, form[name]]] : [])));
-  const carried = given(['seen', 'question']);
-  /** @param {object} [more] */
-  const show = (more) =>
-    reply.view('desk/views/act', { ...task, fields, carried, path: request.url.split('?')[0], ...more });
-  if (request.method !== 'POST' || 'change' in form) return show();
-
-  const { confirmation: id = '' } = form;
-  try {
-    if (!UUID.test(id)) {
-      const { button, effect, amount = 0, basis = '' } = task.preview();
-      const typed = given(fields.map(({ name }) => name));
-      return show({
-        confirm: { button, effect, fields: { ...typed, confirmation: newId(), agreed: amount, basis } },
-      });
-    }
-    await task.commit(async (trx, particulars) => {
-      const entry = { id, at: iso(context.now()), staff: request.staff, act: task.title, ...particulars };
-      const added = trx
-        .insertInto('audit')
-        .values(entry)
-        .onConflict((conflict) => conflict.doNothing());
-      return (await added.returning('id').executeTakeFirst()) !== undefined;
-    });
-    return reply.redirect(`${task.back}?done=${id}`, 303);
-  } catch (error) {
-    if (!(error instanceof Problem) || error.status >= 500) throw error;
-    reply.code(error.status);
-    return show({
-      problem: messageOf(error),
-      faulty: error.details.field,
-      isOvertaken: error.status === 409,
-    });
-  }
-};
-
-/**
  * @param {Api} desk
  * @param {Context} context
  */
@@ -275,7 +232,7 @@ export function actRoutes(desk, context) {
     '/sign-in-limit': liftTask,
   };
   for (const [url, taskFor] of Object.entries(tasks)) {
-    for (const method of ['GET', 'POST'])
-      desk.route({ method, url, config: { desk: true }, handler: inThreeSteps(context, taskFor) });
+    desk.get(url, { config: { desk: true } }, showStep(context, taskFor));
+    desk.post(url, { config: { desk: true } }, takeStep(context, taskFor));
   }
 }

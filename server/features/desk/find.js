@@ -4,21 +4,20 @@
 /** @import { Condition } from './meanings.js' */
 import { sql } from 'kysely';
 import { searchField } from '../../../src/shared/rules/inputs.js';
-import { wallClockAt } from '../../../src/shared/rules/localTime.js';
 import { anyOf } from '../../platform/database/batched.js';
 import { found } from '../../platform/problem.js';
 import { formOf } from '../pages/page.js';
 import { selectRider } from '../riders/riders.js';
-import { dayIn, endOf, startOf } from './days.js';
 import { meaningsOf } from './meanings.js';
 import { idIn } from './typed.js';
 import { summaryOf } from './words.js';
 
 export const RIDE_ROW = /** @type {const} */ (['record', 'firstName', 'lastName', 'email']);
-const [MOST_FOUND, MOST_LISTED] = [20, 500];
+export const MOST_LISTED = 500;
+const MOST_FOUND = 20;
 
 /** @param {Database} db */
-const rideRows = (db) =>
+export const rideRows = (db) =>
   db.selectFrom('rides').innerJoin('users', 'users.id', 'rides.userId').select(RIDE_ROW);
 
 /**
@@ -78,7 +77,7 @@ async function ridesOf(db, userId, limit) {
  * @param {Api} desk
  * @param {Context} context
  */
-export function findRoutes(desk, { db, markets, now }) {
+export function findRoutes(desk, { db }) {
   const forStaff = { config: { desk: true } };
 
   desk.get('/find', forStaff, async (request, reply) => {
@@ -96,30 +95,6 @@ export function findRoutes(desk, { db, markets, now }) {
     return reply.view('desk/views/rider', {
       rider,
       rides: await ridesOf(db, id, MOST_LISTED),
-      most: MOST_LISTED,
-    });
-  });
-
-  desk.get('/today', forStaff, async (request, reply) => {
-    const form = formOf(request);
-    const market = markets.find(({ id }) => id === form.market) ?? markets[0];
-    const { timezone } = market;
-    const day = dayIn(form.day) ?? wallClockAt(now(), timezone).slice(0, 10);
-    const [from, to] = [startOf(day, timezone), endOf(day, timezone)];
-    const rows = await rideRows(db)
-      // Open and closed rides each have an index of their own.
-      .where(
-        sql`("open" and "pickupAt" >= ${from} and "pickupAt" < ${to} or not "open" and "pickupAt" >= ${from} and "pickupAt" < ${to})`.$castTo(),
-      )
-      .where(sql`"record" -> 'market' ->> 'id'`, '=', market.id)
-      .orderBy('pickupAt')
-      .limit(MOST_LISTED)
-      .execute();
-    return reply.view('desk/views/today', {
-      markets,
-      market,
-      day,
-      rides: rows.map((row) => summaryOf(row)),
       most: MOST_LISTED,
     });
   });

@@ -7,6 +7,7 @@ import { formOf } from '../pages/page.js';
 import { questionsOf } from '../questions/questions.js';
 import { balanceOf, liveExtrasOf } from '../rides/bill/balance.js';
 import { concernsOf } from '../rides/concerns.js';
+import { marketOfRide } from '../rides/market.js';
 import { isRefundRefused } from '../rides/plan.js';
 import { findRideAndRider } from '../rides/store.js';
 import { reservationOf } from '../rides/view.js';
@@ -35,7 +36,7 @@ function refundNews(ride) {
  * @param {Api} desk
  * @param {Context} context
  */
-export function ridePageRoutes(desk, { db, now }) {
+export function ridePageRoutes(desk, { db, markets, now }) {
   desk.get('/rides/:id', { config: { desk: true } }, async (request, reply) => {
     const id = idIn(request.params);
     const { record, ...rider } = found(await findRideAndRider(db, id));
@@ -54,6 +55,7 @@ export function ridePageRoutes(desk, { db, now }) {
     return reply.view('desk/views/ride', {
       ride: reservationOf(record),
       rider,
+      market: marketOfRide(markets, record) ?? record.market,
       flight: flightOf(record),
       paid: balanceOf(record).paid,
       claims: liveExtrasOf(record).filter(({ claim, amount }) => claim > amount),

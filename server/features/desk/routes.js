@@ -3,6 +3,7 @@
 import cookie from '@fastify/cookie';
 import csrf from '@fastify/csrf-protection';
 import { asProblem } from '../../platform/http/errors.js';
+import { Problem } from '../../platform/problem.js';
 import { usePages } from '../pages/page.js';
 import { actRoutes } from './acting.js';
 import { attentionRoutes } from './attention.js';
@@ -11,6 +12,7 @@ import { exportRoutes } from './export.js';
 import { findRoutes } from './find.js';
 import { ridePageRoutes } from './ridePage.js';
 import { signInRoutes, staffOf } from './signIn.js';
+import { todayRoutes } from './today.js';
 import { messageOf } from './typed.js';
 import { HELPERS } from './words.js';
 
@@ -18,11 +20,16 @@ const PAGES = [
   signInRoutes,
   attentionRoutes,
   findRoutes,
+  todayRoutes,
   ridePageRoutes,
   actRoutes,
   exportRoutes,
   auditRoutes,
 ];
+
+function noSuchPage() {
+  throw new Problem('NOT_FOUND', { message: 'There is no such page' });
+}
 
 /**
  * @param {Api} api
@@ -70,6 +77,9 @@ export function deskRoutes(api, context) {
       });
 
       for (const addRoutes of PAGES) addRoutes(desk, context);
+      // A not-found handler would lose to the browser app's own wildcard.
+      for (const method of ['GET', 'POST'])
+        desk.route({ method, url: '/*', config: { desk: true }, handler: noSuchPage });
     },
     { prefix: '/desk' },
   );

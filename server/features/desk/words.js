@@ -16,6 +16,7 @@ const ENGLISH = localeFor('en', 'en-US');
 const DATES = localeFor('en', 'en-GB');
 const nameOfZone = builtOnce((/** @type {string} */ timezone) => zoneName(ENGLISH, timezone));
 const nameOfStatus = builtOnce((/** @type {Ride['status']} */ status) => ENGLISH.t(`statuses.${status}`));
+const nameOfClass = builtOnce((/** @type {Ride['classCode']} */ code) => ENGLISH.t(`classes.${code}`));
 
 /**
  * @param {number} amount
@@ -52,6 +53,24 @@ export function flightOf({ details: { flightNumber }, schedule: { followed } }) 
 }
 
 /**
+ * Without a name in the file, "new-york" is "New York".
+ * @param {{ id: string, name?: string | null }} market
+ */
+export const marketName = ({ id, name }) =>
+  name ?? id.replace(/[-_]+/g, ' ').replace(/(?<=^| )\p{Ll}/gu, (initial) => initial.toUpperCase());
+
+/**
+ * "SUV · Rafael, T167994C"
+ * @param {Ride} ride
+ */
+function carOf(ride) {
+  const { assignment } = ride.dispatch;
+  const awaited = ride.closedAt ? null : 'No chauffeur yet';
+  const chauffeur = assignment ? `${assignment.chauffeurFirstName}, ${assignment.plate}` : awaited;
+  return [nameOfClass(ride.classCode), chauffeur].filter(Boolean).join(' · ');
+}
+
+/**
  * A ride as a line of a list.
  * @param {RideRow} row
  * @param {string} [note]
@@ -65,6 +84,7 @@ export function summaryOf(row, note) {
     when: `${time(ride.schedule.pickupAt, ride.schedule.timezone)}, ${nameOfZone(ride.schedule.timezone)}`,
     who: ride.details.passengerName ? `${ride.details.passengerName}, booked by ${nameOf(row)}` : nameOf(row),
     flight: flightOf(ride),
+    car: carOf(ride),
     from: ride.itinerary.pickup.address,
     to: ride.itinerary.dropoff.address,
     status: nameOfStatus(ride.status),
@@ -78,6 +98,7 @@ export const HELPERS = {
   money,
   time,
   nameOf,
+  marketName,
   referenceOf,
   hasWaitingDeadline,
   cancelReasonText: cancelReasonText.bind(null, ENGLISH),

@@ -4,7 +4,7 @@ import { DAY, HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
 import { wallClockAt } from '../../../src/shared/rules/localTime.js';
 import { ok } from '../../support/clients.js';
 import { deskBrowser, signInAtDesk, STAFF } from '../../support/desk.js';
-import { HANEDA, TOKYO_STATION } from '../../support/places.js';
+import { HANEDA, JFK, PLAZA, TOKYO_STATION } from '../../support/places.js';
 import { seedPastRides } from '../../support/seed.js';
 import { useStack } from '../../support/useStack.js';
 
@@ -152,6 +152,76 @@ describe("the desk's pages", () => {
     await ok(rider.cancel(last));
     const { text } = await (await signInAtDesk(stack)).open(`/desk/today?market=tokyo&day=${tomorrow}`);
     assert.match(text, new RegExp(`2 rides ${first.reference}.*${last.reference}.*Cancelled`));
+  });
+
+  test("a day's rides show class, chauffeur and flight, and stay when their market is renamed or closed", async (t) => {
+    const rider = await stack.signUp();
+    const pickupAt = stack.ahead(5 * DAY);
+    const [renamed, closed] = [
+      await rider.book(
+        { pickup: JFK, dropoff: PLAZA, pickupAt, classCode: 'SUV' },
+        { flightNumber: 'ZZ999' },
+      ),
+      await rider.book({ ...TOKYO, pickupAt }),
+    ];
+    await stack.drive(renamed, {
+      status: 'ASSIGNED',
+      assignment: { chauffeurFirstName: 'Rafael', plate: 'T167994C' },
+    });
+    const desk = await signInAtDesk(stack);
+    const today = async (market) =>
+      (await desk.open(`/desk/today?market=${market}&day=${renamed.pickupLocal.slice(0, 10)}`)).text;
+    const text = await today('new-york');
+    assert.match(text, /New York Los Angeles .*1 ride .*ZZ999.*SUV · Rafael, T167994C/);
+    assert.match((await desk.open(`/desk/rides/${renamed.id}`)).text, /Market New York/);
+
+    const { markets } = stack.context;
+    const original = [...markets];
+    t.after(() => markets.splice(0, Infinity, ...original));
+    const [newYork, losAngeles] = original;
+    markets.splice(0, Infinity, losAngeles, { ...newYork, id: 'nyc', name: 'Greater New York' });
+    assert.match(await today('nyc'), new RegExp(`Greater New York .*1 ride ${renamed.reference}`));
+    const day = wallClockAt(pickupAt, losAngeles.timezone).slice(0, 10);
+    const first = await desk.open(`/desk/today?day=${day}`);
+    assert.match(first.text, new RegExp(`1 ride ${closed.reference}`));
+  });
+
+  test('every step of an act has an address, which says what is so when Back leads to it', async () => {
+    const { ride } = await stack.booked();
+    const [desk, colleague] = [await signInAtDesk(stack), await signInAtDesk(stack, STAFF[1])];
+    const form = await desk.open(`/desk/rides/${ride.id}/cancel?seen=0`);
+    const refused = await desk.submit(form, { reason: '' });
+    const confirmation = await desk.submit(refused, { reason: 'The rider rang' });
+    assert.equal((await desk.open(refused.url)).status, 422);
+    const again = await desk.open(confirmation.url);
+    assert.deepEqual(
+      [again.text, again.fields.confirmation],
+      [confirmation.text, confirmation.fields.confirmation],
+    );
+    assert.doesNotMatch((await colleague.open(confirmation.url)).text, /The rider rang/);
+
+    await desk.submit(confirmation);
+    const back = [await desk.open(confirmation.url), await desk.open(refused.url), await desk.open(form.url)];
+    assert.match(back[0].text, /Done: Cancel free/);
+    for (const page of back.slice(1)) assert.match(page.text, /This form is out of date/);
+    for (const page of back) assert.deepEqual(page.fields, {});
+    assert.deepEqual(
+      await stack.db.selectFrom('deskSteps').select('id').where('path', 'like', `%${ride.id}%`).execute(),
+      [],
+    );
+  });
+
+  test('an unknown address under the desk or the deletion page gets a page', async () => {
+    const [desk, stranger] = [await signInAtDesk(stack), deskBrowser(stack)];
+    for (const path of ['/desk/nowhere', '/desk/today/', '/desk/rides/x/y/z', '/desk/sign-out']) {
+      const { status, text } = await desk.open(path);
+      assert.deepEqual([status, /There is no such page.*Back to the desk/.test(text)], [404, true], path);
+      assert.equal((await stranger.open(path)).url, '/desk/sign-in');
+    }
+    for (const [path, form] of [['/delete-account/'], ['/delete-account/code'], ['/delete-account/x', {}]]) {
+      const { status, text } = await stranger.open(`${path}?language=es`, form);
+      assert.deepEqual([status, /Esa página no existe.*Enviar/.test(text)], [404, true], text);
+    }
   });
 
   test("a ride's page has its timeline, messages and gateway calls, with everyone's words as text", async () => {

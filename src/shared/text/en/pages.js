@@ -8,6 +8,7 @@ export const pages = {
     title: 'Delete your account',
     intro:
       'You do not need the app. We email you a code, and show you what deleting means before anything changes.',
+    noSuchPage: 'That page does not exist. To delete your account, start here.',
     continue: 'Continue',
     otherAddress: 'Use another address',
     noAccountTitle: 'No account here',

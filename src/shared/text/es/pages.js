@@ -8,6 +8,7 @@ export const pages = {
     title: 'Elimine su cuenta',
     intro:
       'No necesita la aplicación. Le enviamos un código por correo y le mostramos qué supone la eliminación antes de cambiar nada.',
+    noSuchPage: 'Esa página no existe. Para eliminar su cuenta, empiece aquí.',
     continue: 'Continuar',
     otherAddress: 'Usar otra dirección',
     noAccountTitle: 'No hay ninguna cuenta',

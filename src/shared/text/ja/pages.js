@@ -7,6 +7,7 @@ export const pages = {
   deletionPage: {
     title: 'アカウントの削除',
     intro: 'アプリは必要ありません。メールでコードをお送りし、削除の影響をご確認いただいてから手続きします。',
+    noSuchPage: 'そのページはありません。アカウントの削除は、こちらから始めてください。',
     continue: '次へ',
     otherAddress: '別のアドレスを使う',
     noAccountTitle: 'アカウントがありません',
