@@ -10,6 +10,7 @@ import { colors, layout, size, space } from '../shared/theme.js';
 import { holdsRider, NO_ACTION, useActionScope } from './actions/actionContext.js';
 import { ActionScope } from './actions/ActionScope.js';
 import { IconButton } from './IconButton.js';
+import { TapShield } from './TapShield.js';
 import { Text } from './Text.js';
 
 /**
@@ -54,6 +55,7 @@ export function Dialog({ title, onClose, action = NO_ACTION, tall, children }) {
           </View>
         </KeyboardAvoidingView>
       </ActionScope>
+      <TapShield />
     </Modal>
   );
 }

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { i18n } from '../shared/text/i18n.js';
 import { colors, size } from '../shared/theme.js';
 import { useLocked } from './actions/actionContext.js';
+import { shieldSpot } from './TapShield.js';
 
 /**
  * The base of everything that can be tapped: thumb-sized and visibly pressed. Without a `label`, screen
@@ -10,14 +11,16 @@ import { useLocked } from './actions/actionContext.js';
  * @param {Omit<PressableProps, 'style' | 'onPress'> & {
  *   label?: string,
  *   leaves?: boolean,
+ *   repeats?: boolean,
  *   onPress: () => unknown,
  *   style?: StyleProp<ViewStyle>,
  *   pressedStyle?: StyleProp<ViewStyle>,
- * }} props
+ * }} props One that `repeats` stays in place, and each of several quick taps counts.
  */
 export function Tappable({
   label,
   leaves,
+  repeats,
   disabled,
   onPress,
   style,
@@ -31,7 +34,10 @@ export function Tappable({
       aria-label={label}
       accessibilityLanguage={i18n.language}
       disabled={disabled || locked}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        if (!repeats) shieldSpot(event?.nativeEvent);
+        onPress();
+      }}
       style={({ pressed }) => [styles.target, style, pressed && pressedStyle]}
       {...rest}
     />

@@ -1,5 +1,8 @@
 /** @import { Problem } from './types.js' */
+import { currentLocale } from './hooks/useLocale.js';
+import { MIN_TRIP_KM } from './rules/trip.js';
 import { en } from './text/en.js';
+import { formatDistance, METRES_IN } from './text/format.js';
 import { i18n } from './text/i18n.js';
 
 /**
@@ -49,6 +52,13 @@ function waitText(seconds) {
   return i18n.t('wait.hours', { count: Math.ceil(minutes / 60) });
 }
 
+function tooCloseText() {
+  const locale = currentLocale();
+  const unit = locale.usesMiles ? 'miles' : 'kilometres';
+  const least = (MIN_TRIP_KM * METRES_IN.kilometres) / METRES_IN[unit];
+  return locale.t('trip.tooClose', { distance: formatDistance(locale, least, unit) });
+}
+
 /**
  * The sentence for a failed call or a rule's code, and nothing when there is no problem.
  * @param {{ code?: string } | string | null | undefined} problem
@@ -56,5 +66,6 @@ function waitText(seconds) {
 export function problemText(problem) {
   if (!problem) return undefined;
   const { code, retryAfter } = asProblem(typeof problem === 'string' ? { code: problem } : problem);
+  if (code === 'TOO_CLOSE') return tooCloseText();
   return code === 'RATE_LIMITED' && retryAfter ? waitText(retryAfter) : i18n.t(`problems.${code}`);
 }

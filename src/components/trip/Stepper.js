@@ -19,6 +19,7 @@ export function Stepper({ name, value, least, most, onChange }) {
         <IconButton
           icon="remove-outline"
           label={t(`trip.fewer.${name}`)}
+          repeats
           disabled={value <= least}
           onPress={() => onChange(value - 1)}
           style={styles.step}
@@ -29,6 +30,7 @@ export function Stepper({ name, value, least, most, onChange }) {
         <IconButton
           icon="add-outline"
           label={t(`trip.more.${name}`)}
+          repeats
           disabled={value >= most}
           onPress={() => onChange(value + 1)}
           style={styles.step}

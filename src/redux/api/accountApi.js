@@ -13,7 +13,7 @@ export const accountApi = baseApi.injectEndpoints({
     redeemCode: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/token', data }) }),
     /** @type {Query<void, User>} */
     profile: build.query({ query: () => ({ url: '/me' }) }),
-    /** @type {Mutation<ProfileChanges | Pick<User, 'billingDetails'> | { language: User['language'] | null }, User>} */
+    /** @type {Mutation<ProfileChanges | Partial<Pick<User, 'billingDetails'>> | { language: User['language'] | null }, User>} */
     saveProfile: build.mutation({ query: (data) => ({ method: 'PATCH', url: '/me', data }) }),
     /**
      * Its reply is left unused: it goes beside the rider's own changes, and could overtake one.
