@@ -1,5 +1,6 @@
 /** @import { Context } from './context.js' */
 import { loadMarkets } from './features/markets/load.js';
+import { TOPICS } from './features/notices/topics.js';
 import { NEWS_CHANNEL } from './features/rides/store.js';
 import { upgradeOnRead } from './features/rides/upgrade.js';
 import { createWatchers } from './features/tracking/watchers.js';
@@ -50,12 +51,13 @@ export async function assemble(
     leases,
     limits,
     markets,
+    topics: TOPICS,
     watchers,
     jobs: await openJobs(db, leases, log),
     stopwatches: createStopwatches(steadyNow),
     uptime: createUptime(db, now),
     health,
-    ...connectServices(settings, { http, limits, log, health }),
+    ...connectServices(settings, { http, limits, health }),
   };
   return {
     context,

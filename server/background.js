@@ -9,13 +9,11 @@ import { deliver, passOnProfile } from './features/dispatch/deliver.js';
 import { followFlight } from './features/flights/follow.js';
 import { attendFlight, queueDueFlights, sweepFlights } from './features/flights/watch.js';
 import { relayMessages } from './features/messages/relay.js';
-import { sendNotice } from './features/notices/mail.js';
-import { sendPush } from './features/notices/push.js';
+import { sendWaitingEmail } from './features/notices/mail.js';
+import { sendWaitingPushes } from './features/notices/push.js';
 import { queueDuePayments } from './features/payments/due.js';
 import { reconcileIfDue } from './features/payments/reconcile.js';
 import { settleRide } from './features/payments/settle.js';
-import { sendAnswer } from './features/questions/questions.js';
-import { sendLetter } from './features/riders/letters.js';
 import { sweepPositions } from './features/tracking/positions.js';
 import { watchLapses, watchServices } from './features/monitoring/alerts.js';
 import { repeat } from './platform/repeat.js';
@@ -87,14 +85,11 @@ export async function startBackgroundWork(context, stopping) {
     redispatch: ({ userId }) => passOnProfile(context, userId),
     settle,
     resettle: settle,
-    notice: (job) => sendNotice(context, job),
-    push: (job) => sendPush(context, job),
+    notice: ({ event }) => sendWaitingEmail(context, event),
+    push: (job) => sendWaitingPushes(context, job),
     relay: ({ rideId }) => relayMessages(context, rideId),
     flight: ({ id }) => attendFlight(context, id),
     follow: ({ rideId }) => followFlight(context, rideId),
-    letter: ({ id }) => sendLetter(context, id),
-    answer: (job) => sendAnswer(context, job),
-    alert: (message) => context.mailer.sendUnlessRefused(message),
     unvault: ({ token }) => unvault(context, token),
     erase: ({ userId }) => eraseRider(context, userId),
   });

@@ -21,6 +21,7 @@
  * @property {import('./services/mailer.js').Mailer} mailer
  * @property {import('./services/openCage.js').Geocoder} geocoder
  * @property {import('./features/markets/load.js').Market[]} markets
+ * @property {import('./features/notices/topic.js').Topics} topics
  * @property {import('./features/tracking/watchers.js').Watchers} watchers
  */
 

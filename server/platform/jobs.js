@@ -1,5 +1,5 @@
 /** @import { Logger } from 'pino' */
-/** @import { CancelReason, Status } from '../../src/shared/rules/types.js' */
+/** @import { CancelReason } from '../../src/shared/rules/types.js' */
 /** @import { Database } from './database/tables.js' */
 /** @import { Writes } from './database/writes.js' */
 import { CompiledQuery, sql } from 'kysely';
@@ -17,21 +17,14 @@ import { Problem } from './problem.js';
  * @property {{ userId: string }} redispatch
  * @property {{ rideId: string }} settle
  * @property {{ rideId: string }} resettle
- * @property {{ rideId: string, about: MailTopic, id?: string, money?: Movement, hasCalendar?: boolean }} notice Those that 0.1.0 queued have no id.
- * @property {{ rideId: string, about: PushTopic, status: Status, at: number, message?: number, device?: string, tries?: number }} push
+ * @property {{ event: string, rideId?: string }} notice An email in the outbox.
+ * @property {{ event: string, rideId?: string, tries?: number }} push
  * @property {{ rideId: string }} relay
  * @property {{ id: string }} flight
  * @property {{ rideId: string }} follow
- * @property {{ id: string }} letter
- * @property {{ rideId: string, id: string }} answer
- * @property {{ to: string, subject: string, text: string }} alert Names services and booking references, and no rider.
  * @property {{ token: string }} unvault
  * @property {{ userId: string }} erase
  *
- * @typedef {'ending' | 'card' | 'expiry' | 'moved' | 'flightMoved' | 'flightLost' | 'flightBack' | 'terminal'} CommonTopic
- * @typedef {CommonTopic | 'booked' | 'edited' | 'cancelled' | 'receipt' | 'refund' | 'voided' | 'waived'} MailTopic
- * @typedef {CommonTopic | 'confirmed' | 'assigned' | 'unassigned' | 'enRoute' | 'arrived' | 'waiting' | 'completed' | 'message'} PushTopic
- * @typedef {{ transactionId: string, amount: number }} Movement
  * @typedef {keyof JobData} JobName
  * @typedef {{ [N in JobName]: { name: N, data: JobData[N], startAfter?: string, id?: string, singletonKey?: string } }[JobName]} Job
  * @typedef {{ [N in JobName]: (data: JobData[N]) => Promise<unknown> }} JobHandlers
@@ -59,9 +52,6 @@ const QUEUES = {
   relay: { workers: 4, batchSize: 20, retryDelay: 2, expireInSeconds: 30 },
   flight: { workers: 3, batchSize: 2, retryLimit: 0, expireInSeconds: 90, policy: 'short' },
   follow: { workers: 2, batchSize: 8, retryDelay: 2, expireInSeconds: 30 },
-  letter: { workers: 1, batchSize: 8, retryDelay: 20, expireInSeconds: 60 },
-  answer: { workers: 1, batchSize: 8, retryDelay: 20, expireInSeconds: 60 },
-  alert: { workers: 1, batchSize: 1, retryDelay: 20, expireInSeconds: 60 },
   unvault: { workers: 1, batchSize: 8, retryDelay: 30, expireInSeconds: 150 },
   erase: { workers: 1, batchSize: 4, retryDelay: 30, expireInSeconds: 150 },
 };

@@ -15,11 +15,10 @@ const isGatewayDown = (outcome) => outcome?.is === 'unknown' || outcome?.reason 
  * @param {{
  *   http: import('./httpClient.js').HttpClient,
  *   limits: import('../platform/limits.js').Limits,
- *   log: import('pino').Logger,
  *   health: import('../platform/health.js').Health,
  * }} platform
  */
-export const connectServices = (settings, { http, limits, log, health: { watched } }) => ({
+export const connectServices = (settings, { http, limits, health: { watched } }) => ({
   gateway: watched(
     'braintree',
     createGateway(settings.braintree),
@@ -50,5 +49,5 @@ export const connectServices = (settings, { http, limits, log, health: { watched
     : null,
   roads: watched('routes', createRoads(settings.routes, http, limits), ['between']),
   geocoder: watched('opencage', createGeocoder(settings.opencage, http, limits), ['search', 'placeAt']),
-  mailer: watched('mail', createMailer(settings, log), ['send', 'sendUnlessRefused']),
+  mailer: watched('mail', createMailer(settings), ['send']),
 });

@@ -10,11 +10,8 @@ import { coded, Problem } from '../platform/problem.js';
 
 const TIMEOUT_MS = 8000;
 
-/**
- * @param {import('../platform/settings/read.js').Settings} settings
- * @param {import('pino').Logger} log
- */
-export function createMailer({ mail, production }, log) {
+/** @param {import('../platform/settings/read.js').Settings} settings */
+export function createMailer({ mail, production }) {
   const url = new URL(mail.url);
   for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
     url.searchParams.set(option, String(TIMEOUT_MS));
@@ -36,18 +33,5 @@ export function createMailer({ mail, production }, log) {
     });
   }
 
-  return {
-    sender,
-    send,
-
-    /**
-     * For mail that is retried until it goes: an address that is refused for good ends the retries.
-     * @param {Message} message
-     */
-    sendUnlessRefused: (message) =>
-      send(message).catch((error) => {
-        if (error.code !== 'EMAIL_REFUSED') throw error;
-        log.warn({ code: error.cause.code }, 'mail refused for good');
-      }),
-  };
+  return { sender, send };
 }

@@ -60,6 +60,7 @@ const withAddedFields = (ride) => ({
 const withLaterFields = (ride) => ({
   ...ride,
   chosenPickup: null,
+  chauffeurChanges: [],
   movedBy: ride.movedFrom === null ? null : ride.flight ? 'FLIGHT' : 'DISPATCH',
   flight: ride.flight && { ...ride.flight, id: '', isCurrent: true },
   meeting: ride.meeting && { ...ride.meeting, terminalFrom: null },

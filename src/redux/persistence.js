@@ -2,6 +2,7 @@
 /** @import { Saved } from './slices/saved.js' */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createMigrate, createTransform, persistReducer } from 'redux-persist';
+import { needsAnotherCard } from '../shared/rides.js';
 import { isRelayOpen } from '../shared/rules/relay.js';
 import { MIGRATIONS } from './migrations.js';
 import { pastOf, upcomingOf } from './rideOrder.js';
@@ -19,10 +20,10 @@ const withoutLine = (ride) => ({ ...ride, route: ride.route && { ...ride.route, 
 /** @param {Saved['rides']} rides */
 const ridesWorthStoring = (rides) =>
   Object.fromEntries(
-    [...upcomingOf(rides), ...pastOf(rides).slice(0, STORED_PAST_RIDES)].map((ride) => [
-      ride.id,
-      withoutLine(ride),
-    ]),
+    [
+      ...upcomingOf(rides),
+      ...pastOf(rides).filter((ride, place) => place < STORED_PAST_RIDES || needsAnotherCard(ride)),
+    ].map((ride) => [ride.id, withoutLine(ride)]),
   );
 
 /**

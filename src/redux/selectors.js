@@ -4,7 +4,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { rideDisruption } from '../shared/flights.js';
 import { classesOf } from '../shared/rateCard.js';
-import { needsAnotherCard, wasCancelledForRider } from '../shared/rides.js';
+import { endedWithoutRider, needsAnotherCard } from '../shared/rides.js';
 import { airportAt } from '../shared/rules/airports.js';
 import { LIMITS } from '../shared/rules/limits.js';
 import { marketAt } from '../shared/rules/markets.js';
@@ -65,10 +65,10 @@ export const selectRideWithoutFlight = createSelector([selectUpcomingRides], (ri
   rides.find(rideDisruption),
 );
 
-/** The rides that were cancelled for the rider, and that they have not opened since. */
+/** The rides that ended without the rider, who has yet to be shown so. */
 export const selectUnseenCancellations = createSelector(
   [selectPastRides, (/** @type {State} */ state) => state.saved.seenCancellations],
-  (rides, seen) => rides.filter((ride) => wasCancelledForRider(ride) && !seen.includes(ride.id)),
+  (rides, seen) => rides.filter((ride) => endedWithoutRider(ride) && !seen.includes(ride.id)),
 );
 
 /**

@@ -10,8 +10,8 @@ export const hasReceipt = (ride) => !isOpen(ride.status) && ride.charge.total > 
 export const needsAnotherCard = (ride) => ride.charge.paymentStatus === 'FAILED';
 
 /** @param {Reservation} ride */
-export const wasCancelledForRider = ({ status, cancelReason }) =>
-  status === 'CANCELLED' && cancelReason !== 'RIDER';
+export const endedWithoutRider = ({ status, cancelReason }) =>
+  status === 'NO_SHOW' || (status === 'CANCELLED' && cancelReason !== 'RIDER');
 
 /** @param {Reservation} ride */
 export const hasThread = ({ relay }) => relay.takesMessages || relay.lastReply > 0;

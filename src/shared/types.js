@@ -56,7 +56,7 @@
 
 /**
  * @typedef {'on' | 'off' | 'unavailable'} PushPermission
- * @typedef {{ rideId: string, title?: string, body?: string }} Push
+ * @typedef {{ rideId: string, opensHelp: boolean, title?: string, body?: string }} Push
  */
 
 /**

@@ -121,7 +121,8 @@ describe('what dispatch changes', () => {
     const api = await openWith(aRide({ status: 'EN_ROUTE', assignment: CHAUFFEUR }), { position });
     expect(screen.getByLabelText('Your car')).toBeOnTheScreen();
     expectNoText(/ min$|To pickup/);
-    api.change('ride', { status: 'CONFIRMED', assignment: null }, null);
+    const chauffeurChanges = [{ kind: 'CHAUFFEUR', chauffeurFirstName: null, at: minutesFromNow(0) }];
+    api.change('ride', { status: 'CONFIRMED', assignment: null, chauffeurChanges }, null);
     await wait();
     expectText('Your chauffeur is changing. Your ride is still booked.');
     expectNoText(CHAUFFEUR.plate);

@@ -7,7 +7,9 @@ import { adopt } from '../../server/features/payments/adopt.js';
 import { EFFECTS } from '../../server/features/payments/effects.js';
 import { newOrderId } from '../../server/features/payments/orders.js';
 import { numbered } from '../../server/features/rides/bill/facts.js';
-import { droppedHold, jobsAfter, withConsequences } from '../../server/features/rides/consequences.js';
+import { TOPICS } from '../../server/features/notices/topics.js';
+import { noticesAfter } from '../../server/features/rides/news.js';
+import { droppedHold, withConsequences } from '../../server/features/rides/consequences.js';
 import { withoutHold } from '../../server/features/rides/payment.js';
 import { nextPaymentStep } from '../../server/features/rides/plan.js';
 import { Problem } from '../../server/platform/problem.js';
@@ -46,7 +48,7 @@ export function paperRide() {
     });
     const dropped = droppedHold(before, self.ride);
     if (dropped) find(dropped.transactionId).state = 'voided';
-    mails.push(...jobsAfter(before, self.ride, now).flatMap(({ data }) => (data.money ? data : [])));
+    mails.push(...noticesAfter(TOPICS, before, self.ride, now));
   }
 
   /** What the gateway does with a step. */

@@ -22,7 +22,7 @@ const LONGEST_WAIT = 29 * DAY;
  */
 async function erasable({ db, uptime, now }, userId) {
   const hasBusiness = sql`(
-    exists (select from "letters" where "userId" = "users"."id")
+    exists (select from "outbox" where "recipient" = "users"."id"::text)
     or ${hasChargeableRide('users.id', extrasOpenSince(await uptime.beat(), now()))}
     or exists (select from "gatewayCalls" where "userId" = "users"."id" and "dueAt" is not null)
   )`;
@@ -111,6 +111,7 @@ export const eraseRider = (context, userId) =>
       // Who did what, and for how much, is the operator's own record. A reason may name the rider.
       await trx.updateTable('audit').set({ reason: '' }).where('userId', '=', userId).execute();
       await replaceRidesWithRecords(trx, userId, context.now());
+      await trx.deleteFrom('outbox').where('recipient', '=', userId).execute();
       await trx.deleteFrom('challenges').where('userId', '=', userId).execute();
       await trx.deleteFrom('quotes').where('userId', '=', userId).execute();
       await trx.deleteFrom('gatewayCalls').where('userId', '=', userId).execute();

@@ -7,6 +7,7 @@ import { MIN_LEAD } from '../../../src/shared/rules/trip.js';
 import { isReconciled } from '../../platform/database/continuity.js';
 import { iso } from '../../platform/time.js';
 import { CATCH_UP, isCatchingUp } from '../../platform/uptime.js';
+import { queueNotices } from '../mail/outbox.js';
 import { inUtc, toStaff } from '../mail/staff.js';
 import { withReminders, withReviewDropped } from '../rides/bill/facts.js';
 import { nextDeadline, remindersDue, REVIEW_LIFE } from '../rides/deadlines.js';
@@ -32,8 +33,8 @@ async function reviewed(context, { trx, jobs }, ride) {
   const deadline = nextDeadline(ride);
   if (!deadline || deadline.at > now) return ride;
   const reference = referenceOf(ride.id);
-  /** @type {(subject: string, text: string) => void} */
-  const tellStaff = (subject, text) => void jobs.push(...toStaff(context, subject, [text]));
+  /** @type {(subject: string, text: string) => Promise<void>} */
+  const tellStaff = (subject, text) => queueNotices(trx, jobs, toStaff(context, subject, [text]));
 
   switch (deadline.to) {
     case 'remindOfCard':
@@ -46,7 +47,7 @@ async function reviewed(context, { trx, jobs }, ride) {
     case 'mailReceipt':
       return ride;
     case 'handCardToDesk':
-      tellStaff(
+      await tellStaff(
         `Ride ${reference} has a chauffeur, and its card was declined`,
         'The rider has been asked for another. The ride goes ahead unpaid unless you cancel it at the desk.',
       );
@@ -55,7 +56,7 @@ async function reviewed(context, { trx, jobs }, ride) {
       const since = String(ride.bill.review?.since);
       const endsAt = Date.parse(since) + REVIEW_LIFE;
       if (now < endsAt) {
-        tellStaff(
+        await tellStaff(
           `Extras or other charges on ride ${reference} wait for review`,
           `Approve or correct them at the desk by ${inUtc(iso(endsAt))}, or they are dropped.`,
         );
@@ -63,7 +64,7 @@ async function reviewed(context, { trx, jobs }, ride) {
       return withReminders(ride, remindersDue(since, now));
     }
     case 'dropReview':
-      tellStaff(
+      await tellStaff(
         `Extras or other charges on ride ${reference} were dropped`,
         'Nobody reviewed them in time, so they can no longer be charged.',
       );

@@ -9,12 +9,12 @@ import { found, Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
 import { repayDebt } from '../account/debts.js';
 import { isInDoubt, readSnapshot } from '../payments/calls.js';
-import { questionsOf } from '../questions/questions.js';
 import { riderWithEmail } from '../riders/riders.js';
 import { findRideAndRider, withRides } from '../rides/store.js';
 import { ACTS } from './acts/all.js';
+import { answerTask, toldTask } from './answering.js';
 import { showStep, takeStep } from './steps.js';
-import { answerIn, idIn, reasonIn, refusal } from './typed.js';
+import { idIn, REASON, reasonIn, refusal } from './typed.js';
 import { money, summaryOf } from './words.js';
 
 /**
@@ -32,13 +32,6 @@ import { money, summaryOf } from './words.js';
  * @property {() => { button: string, effect: string, amount?: number, basis?: string }} preview Refuses a form that will not do.
  * @property {(record: Recorder) => Promise<unknown>} commit
  */
-
-const REASON = {
-  name: 'reason',
-  label: 'Reason',
-  value: '',
-  hint: 'For the audit record. The rider does not see it.',
-};
 
 const overtaken = () =>
   new Problem('VERSION_STALE', {
@@ -104,53 +97,6 @@ async function rideTask(context, request, form) {
           });
         }
         await save(ride, { ...plan.after, deskActs: ride.deskActs + 1 });
-      }),
-  };
-}
-
-/**
- * @param {Context} context
- * @param {FastifyRequest} request
- * @param {Form} form
- * @returns {Promise<Task>}
- */
-async function answerTask({ db, jobs, now }, request, form) {
-  const rideId = idIn(request.params);
-  const id = idIn({ id: form.question });
-  const row = found(await findRideAndRider(db, rideId));
-  const question = found(await questionsOf(db, rideId).where('id', '=', id).executeTakeFirst());
-  const answered = () =>
-    new Problem('VERSION_STALE', { message: 'Nothing was sent: a colleague has answered this already' });
-  return {
-    title: 'Answer by email',
-    back: `/desk/rides/${rideId}`,
-    ride: summaryOf(row),
-    quote: question.text,
-    fields: [
-      {
-        name: 'answer',
-        label: 'Answer',
-        value: '',
-        isLong: true,
-        hint: 'Sent as you write it, and shown in the app.',
-      },
-    ],
-    preview() {
-      if (question.answer !== null) throw answered();
-      answerIn(form);
-      return { button: 'Send the answer', effect: `This goes to ${row.email}. No money moves.` };
-    },
-    commit: (record) =>
-      jobs.commitWith(async (trx, queued) => {
-        const answer = answerIn(form);
-        if (!(await record(trx, { reason: answer, userId: row.record.userId, rideId }))) return;
-        const open = trx
-          .updateTable('questions')
-          .set({ answer, answeredAt: iso(now()) })
-          .where('rideId', '=', rideId)
-          .where('id', '=', id);
-        if (!(await open.where('answer', 'is', null).returning('id').executeTakeFirst())) throw answered();
-        queued.push({ name: 'answer', data: { rideId, id } });
       }),
   };
 }
@@ -227,6 +173,7 @@ async function liftTask({ db, limits }, _request, form) {
 export function actRoutes(desk, context) {
   const tasks = {
     '/rides/:id/answer': answerTask,
+    '/rides/:id/told': toldTask,
     '/rides/:id/:act': rideTask,
     '/debts/:id/repaid': debtTask,
     '/sign-in-limit': liftTask,

@@ -9,6 +9,7 @@ import { isBeforeBoarding, isOpen } from '../../../src/shared/rules/status.js';
 import { SERVICES } from '../../platform/health.js';
 import { formOf } from '../pages/page.js';
 import { DIFFERENCES } from '../payments/reconcile.js';
+import { NEEDS_ANSWER } from '../questions/questions.js';
 import { balanceOf, liveExtrasOf } from '../rides/bill/balance.js';
 import { chauffeurDueAt, hasChauffeur, REVIEW_LIFE } from '../rides/deadlines.js';
 import { referenceOf } from '../rides/reference.js';
@@ -142,12 +143,14 @@ async function itemsOf(context, matter, limit) {
       .selectFrom('questions')
       .innerJoin('rides', 'rides.id', 'questions.rideId')
       .innerJoin('users', 'users.id', 'rides.userId')
-      .select([...RIDE_ROW, 'text'])
-      .where('answer', 'is', null)
+      .select([...RIDE_ROW, 'text', 'bouncedAt'])
+      .where(NEEDS_ANSWER)
       .orderBy('at')
       .limit(limit)
       .execute();
-    return { rides: rows.map((row) => summaryOf(row, `“${row.text}”`)) };
+    return {
+      rides: rows.map((row) => summaryOf(row, `“${row.text}”${row.bouncedAt ? ' The answer bounced.' : ''}`)),
+    };
   }
   const rows = await ridesWith(context, [matter])
     .innerJoin('users', 'users.id', 'rides.userId')

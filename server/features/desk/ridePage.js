@@ -42,7 +42,7 @@ export function ridePageRoutes(desk, { db, markets, now }) {
     const { record, ...rider } = found(await findRideAndRider(db, id));
     const [messages, questions, calls, audit] = await Promise.all([
       messagesOf(db, id).execute(),
-      questionsOf(db, id).execute(),
+      questionsOf(db, id).select('bouncedAt').execute(),
       db
         .selectFrom('gatewayCalls')
         .select(['kind', 'state', 'request', 'transactionId', 'code', 'createdAt'])

@@ -53,3 +53,10 @@ export function answerIn({ answer }) {
     throw refusal(`Write an answer, in up to ${LIMITS.questionLength} characters`, 'answer');
   return questionField.cast(text);
 }
+
+export const REASON = {
+  name: 'reason',
+  label: 'Reason',
+  value: '',
+  hint: 'For the audit record. The rider does not see it.',
+};

@@ -25,6 +25,15 @@ export const messagesOf = (db, rideId) =>
 /**
  * @param {Database} db
  * @param {string} rideId
+ * @param {{ message?: number }} which
+ */
+export const textOfMessage = async (db, rideId, { message = 0 }) => ({
+  text: (await messagesOf(db, rideId).where('number', '=', message).executeTakeFirst())?.text,
+});
+
+/**
+ * @param {Database} db
+ * @param {string} rideId
  * @param {number} revision Read first, so that it never claims more than the messages show.
  * @returns {Promise<Thread>}
  */

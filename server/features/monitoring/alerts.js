@@ -1,11 +1,12 @@
 // Emails the staff once when something goes wrong, and once when it is right again. The row that changes
-// commits with the mail's job, so it is once however many servers there are.
+// commits with the mail, so it is once however many servers there are.
 /** @import { Context } from '../../context.js' */
 /** @import { Service } from '../../platform/health.js' */
 import { sql } from 'kysely';
 import { SECOND } from '../../../src/shared/rules/limits.js';
 import { SERVICES } from '../../platform/health.js';
 import { iso } from '../../platform/time.js';
+import { queueNotices } from '../mail/outbox.js';
 import { inUtc, toStaff } from '../mail/staff.js';
 import { referenceOf } from '../rides/reference.js';
 import { ridesWith } from './attention.js';
@@ -49,15 +50,17 @@ export async function watchServices(context) {
       .execute();
     for (const { name, isDown, failingSince } of changed) {
       const [service, since] = [SERVICES[/** @type {Service} */ (name)], inUtc(String(failingSince))];
-      jobs.push(
-        ...(isDown
+      await queueNotices(
+        trx,
+        jobs,
+        isDown
           ? toStaff(context, `${service} is down`, [
               `Calls to ${service} have failed since ${since}.`,
               "The desk's first page shows what needs attention.",
             ])
           : toStaff(context, `${service} is working again`, [
               `Calls to ${service} work again. They had failed since ${since}.`,
-            ])),
+            ]),
       );
     }
   });
@@ -91,11 +94,17 @@ export const watchLapses = (context) =>
     if (warned.length > 0) {
       const lead =
         'Unless dispatch accepts them and assigns a verified chauffeur in time, these are cancelled:';
-      jobs.push(...toStaff(context, `${rides(warned.length)} about to lapse`, [lead, '', ...listed(warned)]));
+      await queueNotices(
+        trx,
+        jobs,
+        toStaff(context, `${rides(warned.length)} about to lapse`, [lead, '', ...listed(warned)]),
+      );
     }
     if (saved.length > 0)
-      jobs.push(
-        ...toStaff(context, `${rides(saved.length)} no longer about to lapse`, [
+      await queueNotices(
+        trx,
+        jobs,
+        toStaff(context, `${rides(saved.length)} no longer about to lapse`, [
           'These are in hand again:',
           '',
           ...listed(saved),

@@ -3,6 +3,7 @@
 /** @import { Concern } from '../rides/concerns.js' */
 import { sql } from 'kysely';
 import { iso } from '../../platform/time.js';
+import { NEEDS_ANSWER } from '../questions/questions.js';
 import { CONCERNS } from '../rides/concerns.js';
 
 /** @typedef {Concern | 'DEBT' | 'DIFFERENCE' | 'QUESTION' | 'SERVICE_DOWN'} Matter */
@@ -26,7 +27,7 @@ export async function countMatters(context) {
     ) as count from unnest(${CONCERNS}::text[]) matter
     union all select 'DIFFERENCE', count(*)::integer from "differences" where "kind" <> 'REFUND_REFUSED'
     union all select 'DEBT', count(*)::integer from "debts"
-    union all select 'QUESTION', count(*)::integer from "questions" where "answer" is null
+    union all select 'QUESTION', count(*)::integer from "questions" where ${NEEDS_ANSWER}
     union all select 'SERVICE_DOWN', count(*)::integer from "services" where "isDown"`;
   const { rows } = await query.execute(context.db);
   return /** @type {Record<Matter, number>} */ (

@@ -1,3 +1,4 @@
+/** @import { ICalEventData } from 'ical-generator' */
 /** @import { Locale } from '../../../src/shared/text/locale.js' */
 /** @import { Ride } from '../rides/record.js' */
 import ical, {
@@ -8,32 +9,63 @@ import ical, {
 } from 'ical-generator';
 import { MINUTE, SECOND } from '../../../src/shared/rules/limits.js';
 import { addressLines } from '../../../src/shared/text/format.js';
-import { headline } from './wording.js';
+import { namingGuest } from '../../../src/shared/text/newsText.js';
 
 const SHORTEST = 15 * MINUTE;
+
+/** @typedef {{ organizer: string, attendee: string }} Parties */
+
+/** @param {Ride} ride */
+export const belongsInCalendar = ({ status, type }) => status !== 'CANCELLED' && type === 'PRE_ARRANGED';
+
+/**
+ * A name stands between double quotes, where the format has no escapes, though the library writes some.
+ * @param {string} name
+ */
+const quotable = (name) =>
+  name
+    .replace(/"([^"]*)"/g, '“$1”')
+    .replaceAll('"', '”')
+    .replaceAll('\\', '/')
+    .replace(/\s+/g, ' ');
 
 /**
  * A ride has one entry, whose sequence is the ride's version, so a calendar keeps the latest in whatever
  * order the emails come. Calendars act on a change only in an invitation, so it is one, already accepted.
- * @param {Locale} locale
  * @param {Ride} ride
- * @param {{ organizer: string, attendee: string, description: string }} mail
+ * @param {Parties} parties
+ * @param {Partial<ICalEventData>} shown
  */
-export function calendarOf(locale, ride, { organizer, attendee, description }) {
-  const isGone = ride.status === 'CANCELLED' || ride.type === 'ON_DEMAND';
-  const method = isGone ? ICalCalendarMethod.CANCEL : ICalCalendarMethod.REQUEST;
+function invitation(ride, { organizer, attendee }, shown) {
+  const belongs = belongsInCalendar(ride);
+  const method = belongs ? ICalCalendarMethod.REQUEST : ICalCalendarMethod.CANCEL;
   const start = Date.parse(ride.schedule.pickupAt);
   const calendar = ical({ method, prodId: { company: 'Premium Car', product: 'Booking', language: 'EN' } });
   calendar.createEvent({
     id: ride.id,
     sequence: ride.version - 1,
     stamp: new Date(ride.updatedAt),
-    status: isGone ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+    status: belongs ? ICalEventStatus.CONFIRMED : ICalEventStatus.CANCELLED,
     start: new Date(start),
     end: new Date(start + Math.max(SHORTEST, (ride.itinerary.route?.durationSeconds ?? 0) * SECOND)),
-    summary: headline(
+    organizer: { name: quotable(ride.market.operator.name), email: organizer },
+    attendees: [{ email: attendee, status: ICalAttendeeStatus.ACCEPTED, rsvp: false }],
+    ...shown,
+  });
+  return { method, content: calendar.toString() };
+}
+
+/**
+ * The entry as it now stands, or its cancellation.
+ * @param {Locale} locale
+ * @param {Ride} ride
+ * @param {Parties & { description: string }} mail
+ */
+export const entryOf = (locale, ride, { description, ...parties }) =>
+  invitation(ride, parties, {
+    summary: namingGuest(
       locale,
-      ride,
+      ride.details,
       locale.t('mail.calendar', { place: addressLines(ride.itinerary.dropoff.address).name }),
     ),
     location: ride.itinerary.pickup.address,
@@ -42,8 +74,11 @@ export function calendarOf(locale, ride, { organizer, attendee, description }) {
     transparency: ride.details.passengerName
       ? ICalEventTransparency.TRANSPARENT
       : ICalEventTransparency.OPAQUE,
-    organizer: { name: ride.market.operator.name, email: organizer },
-    attendees: [{ email: attendee, status: ICalAttendeeStatus.ACCEPTED, rsvp: false }],
   });
-  return { method, content: calendar.toString() };
-}
+
+/**
+ * A cancellation that names no place and no passenger.
+ * @param {Ride} ride
+ * @param {Parties & { summary: string }} mail
+ */
+export const removalOf = (ride, { summary, ...parties }) => invitation(ride, parties, { summary });

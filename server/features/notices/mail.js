@@ -1,64 +1,121 @@
+// Turns a row of the outbox into its email, worded for the ride as it is by then.
+/** @import { Locale } from '../../../src/shared/text/locale.js' */
 /** @import { Context } from '../../context.js' */
-/** @import { JobData, MailTopic } from '../../platform/jobs.js' */
-import { sql } from 'kysely';
-import { compose, textOf } from '../mail/compose.js';
-import { localeOf } from '../riders/riders.js';
+/** @import { Notice } from '../mail/outbox.js' */
+/** @import { Email } from '../mail/send.js' */
+/** @import { Ride } from '../rides/record.js' */
+import { v5 as idFrom } from 'uuid';
+import { localeFor } from '../../../src/shared/text/locale.js';
+import { iso } from '../../platform/time.js';
+import { textOf } from '../mail/compose.js';
+import { findWaiting, strikeOff } from '../mail/outbox.js';
+import { sendEmail } from '../mail/send.js';
+import { localeOf, selectRider } from '../riders/riders.js';
 import { findRideAndRider } from '../rides/store.js';
-import { calendarOf } from './calendar.js';
-import { receiptDetails, rideDetails } from './sections.js';
-import { headline, WORDINGS } from './wording.js';
-
-/** @type {MailTopic[]} The others are about money. */
-const CAN_BE_SWITCHED_OFF = [
-  'booked',
-  'edited',
-  'cancelled',
-  'moved',
-  'flightMoved',
-  'flightLost',
-  'flightBack',
-  'terminal',
-];
+import { belongsInCalendar, entryOf, removalOf } from './calendar.js';
+import { addressesHolding, forgetEntry, noteEntry } from './calendarEntries.js';
+import { rideDetails } from './sections.js';
+import { entryRemoved, wordsFor } from './wording.js';
 
 /**
- * Mails the rider about a ride, unless a job that was cut off has done so already.
+ * Gives false if the address is refused for good. Any other failure is thrown, and the job tries again.
  * @param {Context} context
- * @param {JobData['notice']} notice
+ * @param {Email} email
  */
-export async function sendNotice({ db, mailer, markets }, { rideId, about, id, money, hasCalendar }) {
-  const row = await findRideAndRider(db, rideId);
-  const isReceipt = money !== undefined;
-  if (!row || (row.deletionRequestedAt && !isReceipt)) return;
-  if (row.switchedOff.includes('bookingEmails') && CAN_BE_SWITCHED_OFF.includes(about)) return;
-  const ride = row.record;
-  const locale = localeOf(row);
-  const notice = WORDINGS[about](locale, ride, money);
-  const sent = id && db.selectFrom('mailed').select('id').where('rideId', '=', rideId).where('id', '=', id);
-  if (!notice || (sent && (await sent.executeTakeFirst()))) return;
+const deliver = (context, email) =>
+  sendEmail(context, email).then(
+    () => true,
+    (error) => {
+      if (error.code !== 'EMAIL_REFUSED') throw error;
+      context.log.warn({ code: error.cause.code }, 'mail refused for good');
+      return false;
+    },
+  );
 
-  const details = (isReceipt ? receiptDetails : rideDetails)(locale, ride);
-  const content = compose({
-    language: locale.language,
-    subject: headline(locale, ride, notice.title),
-    paragraphs: notice.sentences,
-    ...details,
+/**
+ * @param {Context} context
+ * @param {Notice} notice
+ */
+async function sendLetter(context, { event, recipient, topic, facts }) {
+  const rider = facts.to ? await selectRider(context.db, recipient).executeTakeFirst() : undefined;
+  const locale = rider ? localeOf(rider) : localeFor('en', null);
+  const words = context.topics[topic].letter?.(locale, { ...facts, email: rider?.email });
+  if (words) await deliver(context, { id: event, to: facts.to ?? recipient, locale, words });
+}
+
+/**
+ * Takes a ride out of a calendar whose owner gets no email about it: confirmations are off, the account is being
+ * deleted, or it has another address by now. So it says little more than the reference.
+ * @param {Context} context
+ * @param {{ event: string, locale: Locale, ride: Ride, address: string }} entry
+ */
+async function removeEntry(context, { event, locale, ride, address }) {
+  const words = entryRemoved(locale, ride);
+  await deliver(context, {
+    id: idFrom(address, event),
+    to: address,
+    locale,
+    words,
+    footer: [ride.market.operator.name],
+    calendar: removalOf(ride, { organizer: context.mailer.sender, attendee: address, summary: words.title }),
   });
-  await mailer.sendUnlessRefused({
-    ...content,
-    id,
-    to: row.email,
+  await forgetEntry(context.db, ride.id, address);
+}
+
+/**
+ * @param {Context} context
+ * @param {Notice} notice
+ * @param {string} rideId
+ * @returns {Promise<unknown>}
+ */
+async function sendAboutRide(context, notice, rideId) {
+  const { db, mailer, markets, now } = context;
+  const { event, facts } = notice;
+  const topic = context.topics[notice.topic];
+  const rider = await findRideAndRider(db, rideId);
+  if (!rider) return;
+  const { record: ride, email: to } = rider;
+  const locale = localeOf(rider);
+  const wantsConfirmations = !rider.switchedOff.includes('bookingEmails');
+  const isWanted =
+    (topic.email === 'always' || wantsConfirmations) && (!rider.deletionRequestedAt || topic.outlastsAccount);
+  const words = isWanted ? await wordsFor(db, topic, locale, ride, facts) : null;
+
+  const changesCalendar = topic.changesCalendar && ride.status !== 'NO_SHOW';
+  const holders = changesCalendar ? await addressesHolding(db, rideId) : [];
+  const belongs = belongsInCalendar(ride);
+  // Older news of a cancelled ride leaves the removal to the news of its cancellation.
+  const removes = !belongs && (topic.isCancellation || ride.type === 'ON_DEMAND');
+  for (const address of removes ? holders : [])
+    if (!words || address !== to) await removeEntry(context, { event, locale, ride, address });
+  if (!words) return;
+
+  const hasEntry = holders.includes(to) || (changesCalendar && belongs && wantsConfirmations);
+  if (hasEntry && belongs && !(await noteEntry(db, ride, to))) return sendAboutRide(context, notice, rideId);
+  const details = (topic.details ?? rideDetails)(locale, ride);
+  const description = textOf({ language: locale.language, ...details });
+  const isTaken = await deliver(context, {
+    id: event,
+    to,
     replyTo: markets.find((market) => market.id === ride.market.id)?.operator.email ?? undefined,
-    calendar: hasCalendar
-      ? calendarOf(locale, ride, {
-          organizer: mailer.sender,
-          attendee: row.email,
-          description: textOf({ language: locale.language, ...details }),
-        })
+    locale,
+    words,
+    ...details,
+    calendar: hasEntry
+      ? entryOf(locale, ride, { organizer: mailer.sender, attendee: to, description })
       : undefined,
   });
-  if (id) {
-    await sql`insert into "mailed" select "id", ${id} from "rides" where "id" = ${rideId} on conflict do nothing`.execute(
-      db,
-    );
+  if (hasEntry && !belongs) await forgetEntry(db, rideId, to);
+  if (!isTaken) await topic.onRefusal?.(db, rideId, facts, iso(now()));
+}
+
+/**
+ * @param {Context} context
+ * @param {string} event
+ */
+export async function sendWaitingEmail(context, event) {
+  for (const notice of await findWaiting(context.db, { event, channel: 'email' })) {
+    await (notice.rideId ? sendAboutRide(context, notice, notice.rideId) : sendLetter(context, notice));
+    await strikeOff(context.db, notice);
   }
 }

@@ -1,112 +1,85 @@
-/** @import { PushKind } from '../../../src/shared/rules/push.js' */
 /** @import { Context } from '../../context.js' */
-/** @import { JobData, PushTopic } from '../../platform/jobs.js' */
+/** @import { JobData } from '../../platform/jobs.js' */
 /** @import { Push } from '../../services/fcm.js' */
-import { sql } from 'kysely';
+/** @import { Notice } from '../mail/outbox.js' */
 import { HOUR, MINUTE, SECOND } from '../../../src/shared/rules/limits.js';
-import { batchedById } from '../../platform/database/batched.js';
-import { messagesOf } from '../messages/thread.js';
+import { anyOf, batchedById } from '../../platform/database/batched.js';
+import { findWaiting, strikeOff } from '../mail/outbox.js';
 import { localeOf } from '../riders/riders.js';
 import { findRideAndRider } from '../rides/store.js';
-import { headline, WORDINGS } from './wording.js';
-
-/** @typedef {{ token: string, tokenHash: string, expiresAt: string }} Device */
+import { wordsFor } from './wording.js';
 
 /** After this a push is no longer news. What needs the rider is also mailed. */
 const PUSH_LIFE = HOUR;
 const FIRST_PAUSE = 2 * SECOND;
 
-/** @type {Record<PushTopic, PushKind>} */
-const KINDS = {
-  confirmed: 'confirmed',
-  assigned: 'assigned',
-  unassigned: 'assigned',
-  moved: 'confirmed',
-  flightMoved: 'flight',
-  flightLost: 'flight',
-  flightBack: 'flight',
-  terminal: 'flight',
-  enRoute: 'enRoute',
-  waiting: 'arrived',
-  arrived: 'arrived',
-  completed: 'completed',
-  ending: 'cancelled',
-  message: 'message',
-  card: 'payment',
-  expiry: 'payment',
-};
-
-const findAudience = batchedById(async (db, ids) => {
-  /** @type {import('kysely').RawBuilder<{ id: string, switchedOff: PushKind[], devices: Device[] }>} */
-  const query = sql`
-    select "rides"."id", "switchedOff", (
-      select coalesce(json_agg(own), '[]') from (
-        select "token", "tokenHash", "expiresAt" from "sessions" join "devices" using ("tokenHash")
-        where "sessions"."userId" = "users"."id"
-      ) own
-    ) as "devices"
-    from "rides" join "users" on "users"."id" = "rides"."userId" where "rides"."id" = any(${ids})`;
-  return (await query.execute(db)).rows;
-});
+const findPhone = batchedById((db, hashes) =>
+  db
+    .selectFrom('devices')
+    .innerJoin('sessions', 'sessions.tokenHash', 'devices.tokenHash')
+    .select(['devices.tokenHash as id', 'token', 'expiresAt'])
+    .where('devices.tokenHash', '=', anyOf(hashes))
+    .execute(),
+);
 
 /**
- * Null if the news has been overtaken.
+ * Null if it is switched off, or the news has been overtaken.
  * @param {Context} context
- * @param {JobData['push']} job
+ * @param {Notice} notice
  * @returns {Promise<Push | null>}
  */
-async function pushFor({ db, now }, { rideId, about, status, at, message = 0 }) {
-  const row = await findRideAndRider(db, rideId);
-  const lifeMs = at + PUSH_LIFE - now();
-  const kind = KINDS[about];
-  const isOfStatus = kind !== 'message' && kind !== 'payment' && kind !== 'flight' && about !== 'moved';
-  if (!row || lifeMs <= 0 || (isOfStatus && row.record.status !== status)) return null;
-  const ride = row.record;
-  const locale = localeOf(row);
-  const said = about === 'message' && (await messagesOf(db, rideId).where('number', '=', message).execute());
-  const notice =
-    about === 'message'
-      ? { title: locale.t('notices.message.title'), sentences: (said || []).map(({ text }) => text) }
-      : WORDINGS[about](locale, ride);
+async function pushFor({ db, now, topics }, { rideId, topic: name, facts }) {
+  const topic = topics[name];
+  const rider = await findRideAndRider(db, String(rideId));
+  const lifeMs = (facts.at ?? 0) + PUSH_LIFE - now();
+  if (!rider || lifeMs <= 0 || rider.switchedOff.some((kind) => kind === topic.push)) return null;
+  const { record: ride } = rider;
+  if (topic.isOfStatus && ride.status !== facts.status) return null;
+  const words = await wordsFor(db, topic, localeOf(rider), ride, facts);
   return (
-    notice && {
-      title: headline(locale, ride, notice.title),
-      body: notice.sentences.join('\n'),
-      data: { reservationId: rideId, status: ride.status },
-      // The news that a flight is coming after all takes the place of the news that it was not.
-      slot: isOfStatus ? rideId : `${rideId} ${about === 'flightBack' ? 'flightLost' : about} ${message}`,
+    words && {
+      title: words.title,
+      body: words.sentences.join('\n'),
+      data: { reservationId: ride.id, status: ride.status, ...(topic.opens && { opens: topic.opens }) },
+      slot: `${ride.id} ${topic.slot ?? name}${facts.message ?? ''}`,
       lifeMs,
     }
   );
 }
 
 /**
- * Sends a push to each of the rider's phones. A phone that must be tried again gets a job of its own,
- * so that the others are not told twice.
+ * Gives how long Firebase wants us to wait, or null if there is no more to do for this phone.
+ * @param {Context} context
+ * @param {Notice} notice
+ */
+async function handOver(context, notice) {
+  const { db, fcm, log, now } = context;
+  const [phone, push] = await Promise.all([findPhone(db, notice.recipient), pushFor(context, notice)]);
+  if (!fcm || !push || !phone || Date.parse(phone.expiresAt) <= now()) return null;
+  const handover = await fcm.send(phone.token, push);
+  if (handover.is === 'gone') await db.deleteFrom('devices').where('token', '=', phone.token).execute();
+  else if (handover.is !== 'sent') log.warn({ rideId: notice.rideId, code: handover.code }, 'push not taken');
+  return handover.is === 'later' ? handover.waitMs : null;
+}
+
+/**
+ * Sends an event to each of the rider's phones that has not had it.
  * @param {Context} context
  * @param {JobData['push']} job
  */
-export async function sendPush(context, job) {
-  const { db, fcm, jobs, log, now } = context;
-  const audience = fcm && (await findAudience(db, job.rideId));
-  if (!audience || audience.switchedOff.includes(KINDS[job.about])) return;
-  const devices = audience.devices.filter(
-    ({ tokenHash, expiresAt }) => Date.parse(expiresAt) > now() && tokenHash === (job.device ?? tokenHash),
-  );
-  const push = devices.length > 0 && (await pushFor(context, job));
-  if (!push) return;
-
-  const { tries = 0 } = job;
+export async function sendWaitingPushes(context, job) {
+  const { db, jobs } = context;
+  const { event, tries = 0 } = job;
+  /** @type {number[]} */
+  const waits = [];
   await Promise.all(
-    devices.map(async ({ token, tokenHash }) => {
-      const handover = await fcm.send(token, push);
-      if (handover.is === 'sent') return;
-      if (handover.is === 'gone') return db.deleteFrom('devices').where('token', '=', token).execute();
-      log.warn({ rideId: job.rideId, code: handover.code }, 'push not taken');
-      if (handover.is === 'refused') return;
-      const pause = Math.max(handover.waitMs, Math.min(FIRST_PAUSE * 2 ** tries, MINUTE));
-      const data = { ...job, device: tokenHash, tries: tries + 1 };
-      await jobs.add([{ name: 'push', data, startAfter: `${Math.min(pause, PUSH_LIFE)} milliseconds` }]);
+    (await findWaiting(db, { event, channel: 'push' })).map(async (notice) => {
+      const waitMs = await handOver(context, notice);
+      if (waitMs === null) await strikeOff(db, notice);
+      else waits.push(waitMs);
     }),
   );
+  if (waits.length === 0) return;
+  const pause = Math.min(Math.max(...waits, Math.min(FIRST_PAUSE * 2 ** tries, MINUTE)), PUSH_LIFE);
+  await jobs.add([{ name: 'push', data: { ...job, tries: tries + 1 }, startAfter: `${pause} milliseconds` }]);
 }

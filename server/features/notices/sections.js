@@ -1,15 +1,13 @@
 // What an email shows of a ride, below its news.
 /** @import { Locale } from '../../../src/shared/text/locale.js' */
-/** @import { Content, Fact } from '../mail/compose.js' */
-/** @import { Ride } from '../rides/record.js' */
+/** @import { Fact } from '../mail/compose.js' */
+/** @import { Details } from './topic.js' */
 import { isOpen } from '../../../src/shared/rules/status.js';
 import { formatInstant } from '../../../src/shared/text/format.js';
 import { receiptOf } from '../../../src/shared/text/receiptOf.js';
 import { meetingOf } from '../rides/meeting.js';
 import { referenceOf } from '../rides/reference.js';
 import { reservationOf } from '../rides/view.js';
-
-/** @typedef {(locale: Locale, ride: Ride) => Required<Pick<Content, 'sections' | 'footer'>>} Details */
 
 /**
  * @param {Locale} locale
@@ -18,6 +16,9 @@ import { reservationOf } from '../rides/view.js';
  */
 const factsOf = ({ t }, values) =>
   Object.entries(values).flatMap(([name, value]) => (value ? { label: t(`mail.ride.${name}`), value } : []));
+
+/** @type {Details} */
+export const noDetails = () => ({});
 
 /** @type {Details} */
 export function rideDetails(locale, ride) {

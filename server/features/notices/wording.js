@@ -1,19 +1,20 @@
 // What a rider is told of a ride, by push or by email. Each gives null once it is no longer so.
 /** @import { Locale } from '../../../src/shared/text/locale.js' */
-/** @import { MailTopic, Movement, PushTopic } from '../../platform/jobs.js' */
+/** @import { Database } from '../../platform/database/tables.js' */
 /** @import { Ride } from '../rides/record.js' */
+/** @import { Facts, Topic, Wording, Words } from './topic.js' */
 import { disruptionOf } from '../../../src/shared/rules/flights.js';
-import { isOpen } from '../../../src/shared/rules/status.js';
+import { isBeforeBoarding, isOpen } from '../../../src/shared/rules/status.js';
 import { addressLines, formatInstant, formatMoney } from '../../../src/shared/text/format.js';
+import { namingGuest } from '../../../src/shared/text/newsText.js';
 import { cancelReasonText } from '../../../src/shared/text/rideText.js';
 import { iso } from '../../platform/time.js';
 import { balanceOf, feeOf } from '../rides/bill/balance.js';
 import { paymentStatusOf } from '../rides/bill/charge.js';
 import { areAllExtras, commonTo, totalOf } from '../rides/bill/parts.js';
 import { cardDueAt, cardExpiresFirst, deadlinesOf, hasChauffeur } from '../rides/deadlines.js';
+import { referenceOf } from '../rides/reference.js';
 import { reservationOf } from '../rides/view.js';
-
-/** @typedef {(locale: Locale, ride: Ride, money?: Movement) => { title: string, sentences: string[] } | null} Wording */
 
 /**
  * @param {Locale} locale
@@ -43,7 +44,8 @@ const timeOf = (locale, ride, instant = ride.schedule.pickupAt) =>
   formatInstant(locale, instant, ride.schedule.timezone, 'dayAndClock');
 
 /** @type {(wording: Wording) => Wording} */
-const whileOpen = (wording) => (locale, ride) => (isOpen(ride.status) ? wording(locale, ride) : null);
+const whileOpen = (wording) => (locale, ride, facts) =>
+  isOpen(ride.status) ? wording(locale, ride, facts) : null;
 
 /** @param {Ride} ride */
 function following({ schedule: { followed } }) {
@@ -75,26 +77,24 @@ function booking(locale, ride, name) {
 }
 
 /** @type {Wording} */
-function waiting(locale, ride) {
+export function waiting(locale, ride) {
   const until = deadlinesOf(ride).freeWaitingUntil;
   if (!until || until !== ride.schedule.warnedOfWaiting) return null;
   return notice(locale, 'waiting', { time: formatInstant(locale, until, ride.schedule.timezone, 'clock') });
 }
 
-/** @type {Wording} */
-function flightLost(locale, { schedule: { followed }, details: { flightNumber } }) {
+export const flightLost = whileOpen((locale, { schedule: { followed }, details: { flightNumber } }) => {
   const loss = disruptionOf(followed?.flight);
   return (
     loss &&
     notice(locale, loss === 'CANCELLED' ? 'flightCancelled' : 'flightDiverted', { flight: flightNumber })
   );
-}
+});
 
-/** @type {Wording} */
-function flightBack(locale, ride) {
+export const flightBack = whileOpen((locale, ride) => {
   if (following(ride) !== 'follows') return null;
   return notice(locale, 'flightBack', { flight: ride.details.flightNumber, time: timeOf(locale, ride) });
-}
+});
 
 /** @type {(mover: Ride['schedule']['movedBy'], name: string) => Wording} */
 const movedBy = (mover, name) => (locale, ride) =>
@@ -102,18 +102,17 @@ const movedBy = (mover, name) => (locale, ride) =>
     ? notice(locale, name, { flight: ride.details.flightNumber, time: timeOf(locale, ride) })
     : null;
 
-/** @type {Wording} */
-function terminal(locale, { itinerary: { meeting }, details: { flightNumber: flight } }) {
+export const terminal = whileOpen((locale, { itinerary: { meeting }, details: { flightNumber: flight } }) => {
   if (meeting?.terminalFrom !== 'FLIGHT') return null;
   const { title, sentences } = notice(locale, 'terminal', { flight, place: meeting.terminal });
   return { title, sentences: [...sentences, ...(meeting.instructions ? [meeting.instructions] : [])] };
-}
+});
 
 /** @type {Wording} */
-function receipt(locale, { bill }, money) {
-  const sale = bill.sales.find(({ transactionId }) => transactionId === money?.transactionId);
-  if (!sale || !money) return null;
-  const values = { ...sale.card, amount: formatMoney(locale, money.amount, bill.fare.currency) };
+export function receipt(locale, { bill }, money) {
+  const sale = bill.sales.find(({ transactionId }) => transactionId === money.transactionId);
+  if (!sale) return null;
+  const values = { ...sale.card, amount: formatMoney(locale, money.amount ?? 0, bill.fare.currency) };
   if (!areAllExtras(sale.parts)) return notice(locale, 'receipt', values);
   const previous = bill.sales[bill.sales.indexOf(sale) - 1];
   const isInItsPlace =
@@ -122,7 +121,7 @@ function receipt(locale, { bill }, money) {
 }
 
 /** @type {Wording} */
-function confirmed(locale, ride) {
+export function confirmed(locale, ride) {
   return notice(
     locale,
     'confirmed',
@@ -132,7 +131,7 @@ function confirmed(locale, ride) {
 }
 
 /** @type {Wording} */
-function ending(locale, ride) {
+export function ending(locale, ride) {
   const { cancelReason, cancelNote, bill } = ride;
   const fee = feeOf(ride);
   const { t } = locale;
@@ -155,7 +154,7 @@ function ending(locale, ride) {
 }
 
 /** @type {Wording} */
-function card(locale, ride) {
+export function card(locale, ride) {
   if (paymentStatusOf(ride) !== 'FAILED') return null;
   const { status, payment, schedule, bill } = ride;
   const lapses = isOpen(status) && !hasChauffeur(ride);
@@ -174,49 +173,81 @@ function card(locale, ride) {
 }
 
 /** @type {Wording} */
-function refund(locale, { bill }, money) {
-  const made = bill.refunds.find(({ transactionId }) => transactionId === money?.transactionId);
+export function refund(locale, { bill }, money) {
+  const made = bill.refunds.find(({ transactionId }) => transactionId === money.transactionId);
   const sale = bill.sales.find(({ transactionId }) => transactionId === made?.saleId);
   if (!made || !sale) return null;
   const values = { ...sale.card, amount: formatMoney(locale, made.amount, bill.fare.currency) };
   return notice(locale, 'refund', values, made.via === 'OTHER' ? 'anotherWay' : 'text');
 }
 
-/** @type {Record<Exclude<PushTopic | MailTopic, 'message'>, Wording>} */
-export const WORDINGS = {
-  confirmed,
-  assigned: (locale, { dispatch: { assignment } }) =>
-    assignment && notice(locale, 'assigned', carOf(assignment)),
-  enRoute: (locale, ride) => notice(locale, 'enRoute', { place: placeOf(ride) }),
-  // A car whose chauffeur is not verified is not one to send a rider to.
-  arrived: (locale, { dispatch: { assignment } }) =>
-    assignment && notice(locale, 'arrived', carOf(assignment)),
-  completed: (locale) => notice(locale, 'completed'),
-  unassigned: (locale, { dispatch: { assignment } }) => (assignment ? null : notice(locale, 'unassigned')),
-  waiting,
-  moved: whileOpen(movedBy('DISPATCH', 'moved')),
-  flightMoved: whileOpen(movedBy('FLIGHT', 'flightMoved')),
-  flightLost: whileOpen(flightLost),
-  flightBack: whileOpen(flightBack),
-  terminal: whileOpen(terminal),
-  booked: whileOpen((locale, ride) => booking(locale, ride, 'booked')),
-  edited: whileOpen((locale, ride) => booking(locale, ride, 'edited')),
-  cancelled: ending,
-  receipt,
-  voided: (locale, { bill: { fare } }, money) =>
-    notice(locale, 'voided', { amount: formatMoney(locale, money?.amount ?? 0, fare.currency) }),
-  waived: (locale) => notice(locale, 'waived'),
-  refund,
-  ending,
-  card,
-  expiry: (locale, ride) => (cardExpiresFirst(ride) ? notice(locale, 'expiry', ride.payment.card) : null),
-};
+export const booked = whileOpen((locale, ride) => booking(locale, ride, 'booked'));
+export const edited = whileOpen((locale, ride) => booking(locale, ride, 'edited'));
+export const moved = whileOpen(movedBy('DISPATCH', 'moved'));
+export const flightMoved = whileOpen(movedBy('FLIGHT', 'flightMoved'));
+
+/** @type {(name: string) => Wording} A car whose chauffeur is not verified is not one to send a rider to. */
+const ofCar =
+  (name) =>
+  (locale, { status, dispatch: { assignment } }) =>
+    assignment && isBeforeBoarding(status) ? notice(locale, name, carOf(assignment)) : null;
+
+export const assigned = ofCar('assigned');
+export const arrived = ofCar('arrived');
+
+/** @type {Wording} */
+export const reassigned = (locale, ride, facts) =>
+  ofCar(ride.dispatch.changes.at(-1)?.kind === 'CAR' ? 'newCar' : 'newChauffeur')(locale, ride, facts);
+
+/** @type {Wording} */
+export const unassigned = (locale, { status, dispatch }) =>
+  dispatch.assignment || !isBeforeBoarding(status) ? null : notice(locale, 'unassigned');
+
+/** @type {Wording} */
+export const enRoute = (locale, ride) => notice(locale, 'enRoute', { place: placeOf(ride) });
+
+/** @type {Wording} */
+export const completed = (locale) => notice(locale, 'completed');
+
+/** @type {Wording} */
+export const voided = (locale, { bill: { fare } }, { amount = 0 }) =>
+  notice(locale, 'voided', { amount: formatMoney(locale, amount, fare.currency) });
+
+/** @type {Wording} */
+export const waived = (locale) => notice(locale, 'waived');
+
+/** @type {Wording} */
+export const expiry = (locale, ride) =>
+  cardExpiresFirst(ride) ? notice(locale, 'expiry', ride.payment.card) : null;
+
+/** @type {Wording} */
+export const message = ({ t }, _ride, { text }) =>
+  text ? { title: t('notices.message.title'), sentences: [text] } : null;
+
+/** @type {Wording} A whole answer may not fit in a push. */
+export function answer({ t }, { id, market }, { text, question = '' }) {
+  if (!text) return null;
+  return {
+    title: t('mail.answer.subject', { reference: referenceOf(id) }),
+    sentences: [t('mail.answer.push')],
+    inEmail: [text, market.operator.name, `${t('mail.answer.asked')}\n${question.replace(/^/gm, '> ')}`],
+  };
+}
+
+/** @type {(locale: Locale, ride: Ride) => Words} */
+export const entryRemoved = ({ t }, { id }) => ({
+  title: t('mail.entryRemoved.subject', { reference: referenceOf(id) }),
+  sentences: [t('mail.entryRemoved.text')],
+});
 
 /**
- * Says whose ride it is, since an assistant has several at once.
+ * @param {Database} db
+ * @param {Topic} topic
  * @param {Locale} locale
  * @param {Ride} ride
- * @param {string} title
+ * @param {Facts} facts
  */
-export const headline = ({ t }, { details: { passengerName: name } }, title) =>
-  name === null ? title : t('notices.forGuest', { name, title });
+export async function wordsFor(db, { lookUp, wording }, locale, ride, facts) {
+  const words = wording?.(locale, ride, { ...facts, ...(await lookUp?.(db, ride.id, facts)) });
+  return words ? { ...words, title: namingGuest(locale, ride.details, words.title) } : null;
+}

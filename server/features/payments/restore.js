@@ -3,6 +3,7 @@
 import { sql } from 'kysely';
 import { clearMark } from '../../platform/database/continuity.js';
 import { iso } from '../../platform/time.js';
+import { queueNotices } from '../mail/outbox.js';
 import { toStaff } from '../mail/staff.js';
 import { SESSION_LIFE } from '../riders/sessions.js';
 import { startNewSeries } from '../rides/bill/documents.js';
@@ -26,8 +27,10 @@ export const noteRestore = (context) =>
       .execute();
     await startNewSeries(trx);
     await clearMark(trx);
-    jobs.push(
-      ...toStaff(context, 'The database has been restored', [
+    await queueNotices(
+      trx,
+      jobs,
+      toStaff(context, 'The database has been restored', [
         'Rides that had ended are charged nothing more until the desk approves it.',
         'Sign-ins and share links that were ended after the backup work again until "premium-car-booking reconcile" is run.',
       ]),

@@ -1,11 +1,10 @@
-/** @import { Context } from '../../context.js' */
 /** @import { Database } from '../../platform/database/tables.js' */
-import { compose } from '../mail/compose.js';
-import { localeOf } from '../riders/riders.js';
-import { referenceOf } from '../rides/reference.js';
-import { findRideAndRider } from '../rides/store.js';
+import { sql } from 'kysely';
 
-export const QUESTION_COLUMNS = /** @type {const} */ (['id', 'kind', 'text', 'at', 'answer', 'answeredAt']);
+const COLUMNS = /** @type {const} */ (['id', 'kind', 'text', 'at', 'answer', 'answeredAt']);
+
+/** @type {import('kysely').RawBuilder<boolean>} An answer that bounced has not reached the rider. */
+export const NEEDS_ANSWER = sql`("answer" is null or "bouncedAt" is not null)`;
 
 /**
  * Oldest first.
@@ -13,31 +12,28 @@ export const QUESTION_COLUMNS = /** @type {const} */ (['id', 'kind', 'text', 'at
  * @param {string} rideId
  */
 export const questionsOf = (db, rideId) =>
-  db
-    .selectFrom('questions')
-    .select(QUESTION_COLUMNS)
-    .where('rideId', '=', rideId)
-    .orderBy('at')
-    .orderBy('id');
+  db.selectFrom('questions').select(COLUMNS).where('rideId', '=', rideId).orderBy('at').orderBy('id');
 
 /**
- * @param {Context} context
- * @param {{ rideId: string, id: string }} job
+ * @param {Database} db
+ * @param {string} rideId
+ * @param {{ questionId?: string }} which
  */
-export async function sendAnswer({ db, mailer, markets }, { rideId, id }) {
-  const row = await findRideAndRider(db, rideId);
-  const question = await questionsOf(db, rideId).where('id', '=', id).executeTakeFirst();
-  if (!row || !question?.answer) return;
-  const { t, language } = localeOf(row);
-  const { market } = row.record;
-  const quoted = question.text.replace(/^/gm, '> ');
-  await mailer.sendUnlessRefused({
-    to: row.email,
-    replyTo: markets.find((each) => each.id === market.id)?.operator.email ?? undefined,
-    ...compose({
-      language,
-      subject: t('mail.answer.subject', { reference: referenceOf(rideId) }),
-      paragraphs: [question.answer, market.operator.name, `${t('mail.answer.asked')}\n${quoted}`],
-    }),
-  });
+export async function answerOf(db, rideId, { questionId }) {
+  const asked = await questionsOf(db, rideId).where('id', '=', String(questionId)).executeTakeFirst();
+  return { question: asked?.text, text: asked?.answer ?? undefined };
 }
+
+/**
+ * @param {Database} db
+ * @param {string} rideId
+ * @param {{ questionId?: string }} which
+ * @param {string} bouncedAt
+ */
+export const noteBounce = (db, rideId, { questionId }, bouncedAt) =>
+  db
+    .updateTable('questions')
+    .set({ bouncedAt })
+    .where('rideId', '=', rideId)
+    .where('id', '=', String(questionId))
+    .execute();

@@ -6,12 +6,12 @@ import { sql } from 'kysely';
 import { createHmac, randomInt } from 'node:crypto';
 import { v7 as newId } from 'uuid';
 import { LIMITS, MINUTE } from '../../../src/shared/rules/limits.js';
-import { i18n } from '../../../src/shared/text/i18n.js';
+import { localeFor } from '../../../src/shared/text/locale.js';
 import { anyOf } from '../../platform/database/batched.js';
 import { networkOf } from '../../platform/limits.js';
 import { Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
-import { compose } from '../mail/compose.js';
+import { sendEmail } from '../mail/send.js';
 
 /**
  * @typedef {object} Claim
@@ -52,10 +52,10 @@ const refusal = (code) => new Problem(code, { field: 'code' });
  * @param {Context} context
  * @param {Claim} claim
  * @param {Caller} caller
- * @param {string} language
+ * @param {import('../../../src/shared/rules/languages.js').Language} language
  */
 export async function sendCode(context, claim, { ip }, language) {
-  const { db, limits, mailer, now } = context;
+  const { db, limits, now, topics } = context;
   const { email, purpose } = claim;
   const network = networkOf(ip);
   const pair = keyed(context, email, network);
@@ -72,19 +72,10 @@ export async function sendCode(context, claim, { ip }, language) {
     .insertInto('codes')
     .values({ id, ...claim, codeHash: keyed(context, email, code), askedFrom: pair, expiresAt })
     .execute();
-  const t = i18n.getFixedT(language);
+  const locale = localeFor(language, null);
+  const words = topics.code.letter(locale, { purpose, code, minutes: CODE_MINUTES });
   try {
-    await mailer.send({
-      to: email,
-      ...compose({
-        language,
-        subject: t(`mail.codes.${purpose}.subject`),
-        paragraphs: [
-          t(`mail.codes.${purpose}.lead`, { code }),
-          t('mail.codes.terms', { minutes: CODE_MINUTES }),
-        ],
-      }),
-    });
+    await sendEmail(context, { id, to: email, locale, words });
   } catch (error) {
     await db.deleteFrom('codes').where('id', '=', id).execute();
     await tab.giveBack();

@@ -10,8 +10,7 @@ import { withReviewTimed, withSalesExplained } from './bill/facts.js';
 import { withReceiptsQueued } from './bill/receipts.js';
 import { concernsOf } from './concerns.js';
 import { awaitsEta, nextDeadline } from './deadlines.js';
-import { withSequenceDerived } from './dispatchState.js';
-import { newsJobs } from './news.js';
+import { withChangesNoted, withSequenceDerived } from './dispatchState.js';
 import { withTriesTimed } from './payment.js';
 import { isSettled, nextPaymentStep } from './plan.js';
 
@@ -26,7 +25,7 @@ export const LOOK_AGAIN = 5 * SECOND;
  */
 export function withConsequences(before, changed, now) {
   const billed = withReceiptsQueued(withReviewTimed(before, withSalesExplained(changed), now), now);
-  return withSequenceDerived(before, withTriesTimed(before, billed, now));
+  return withSequenceDerived(before, withChangesNoted(before, withTriesTimed(before, billed, now), now));
 }
 
 /**
@@ -62,7 +61,7 @@ export function jobsAfter(before, after, now) {
   if (isReplanned && after.details.flightNumber !== null) jobs.push({ name: 'follow', data: { rideId } });
   if (before && after.thread.fromRider > before.thread.fromRider)
     jobs.push({ name: 'relay', data: { rideId } });
-  return [...jobs, ...newsJobs(before, after, now)];
+  return jobs;
 }
 
 /**

@@ -1,8 +1,11 @@
 // The one module that writes what has passed between a ride and dispatch. What is not news gives the very ride.
 /** @import { Booker, Dispatch, Ride, Stage } from './record.js' */
+import { isBeforeBoarding } from '../../../src/shared/rules/status.js';
 import { iso } from '../../platform/time.js';
 import { fullNameOf } from '../riders/riders.js';
 import { isNewsToDispatch } from './dispatchView.js';
+
+const CHANGES_KEPT = 10;
 
 /** @type {(ride: Ride, changes: Partial<Dispatch>) => Ride} */
 const withDispatch = (ride, changes) => ({ ...ride, dispatch: { ...ride.dispatch, ...changes } });
@@ -23,7 +26,26 @@ export const newDispatchState = (booker, createdAt) => ({
   relay: { phone: null, takesMessages: false, sequence: 0 },
   stages: {},
   takenBack: null,
+  changes: [],
 });
+
+/**
+ * Records that someone else is coming than the rider was shown, or in another car.
+ * @type {(before: Ride, after: Ride, now: number) => Ride}
+ */
+export function withChangesNoted({ dispatch: { assignment: was } }, after, now) {
+  const { assignment: is, changes } = after.dispatch;
+  const isSamePerson = was?.chauffeurFirstName === is?.chauffeurFirstName;
+  const isFirst = !was && changes.length === 0;
+  if (isFirst || (isSamePerson && was?.plate === is?.plate) || !isBeforeBoarding(after.status)) return after;
+  /** @type {Dispatch['changes'][number]} */
+  const change = {
+    kind: isSamePerson ? 'CAR' : 'CHAUFFEUR',
+    chauffeurFirstName: is?.chauffeurFirstName ?? null,
+    at: iso(now),
+  };
+  return withDispatch(after, { changes: [...changes, change].slice(-CHANGES_KEPT) });
+}
 
 /** @type {(before: Ride, after: Ride) => Ride} A higher sequence sends the ride to dispatch again. */
 export const withSequenceDerived = (before, after) =>

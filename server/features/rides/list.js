@@ -2,6 +2,8 @@
 import { sql } from 'kysely';
 import { ID_PATTERN } from '../../platform/ids.js';
 import { iso } from '../../platform/time.js';
+import { paymentStatusOf } from './bill/charge.js';
+import { unsettledRidesOf } from './store.js';
 import { reservationOf } from './view.js';
 
 const PAGE_SIZE = 30;
@@ -39,5 +41,18 @@ export async function listRides(db, userId, { scope, cursor, guest, own }) {
   return {
     reservations: rows.slice(0, PAGE_SIZE).map(({ record }) => reservationOf(record)),
     nextCursor: last && `${Date.parse(String(last[time]))}_${last.id}`,
+  };
+}
+
+/**
+ * The rides that have ended and whose payment has failed, however long ago, on one page.
+ * @param {Database} db
+ * @param {string} userId
+ */
+export async function listUnpaidRides(db, userId) {
+  const ended = await unsettledRidesOf(db, userId, { hasEnded: true });
+  return {
+    reservations: ended.filter((ride) => paymentStatusOf(ride) === 'FAILED').map(reservationOf),
+    nextCursor: null,
   };
 }

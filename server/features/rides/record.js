@@ -1,4 +1,4 @@
-/** @import { Assignment, CancelReason, CardFace, ClassCode, Flight, Meeting, Operator, Place, RideType, Route, Status, Timeline } from '../../../src/shared/rules/types.js' */
+/** @import { Assignment, CancelReason, CardFace, ClassCode, Flight, Meeting, Operator, Place, Reservation, RideType, Route, Status, Timeline } from '../../../src/shared/rules/types.js' */
 
 /**
  * A ride as it is stored. A change to this shape raises `FORMAT`, and adds a step to `upgrade.js`.
@@ -96,6 +96,7 @@
  * @property {{ phone: string | null, takesMessages: boolean, sequence: number }} relay As the event with this sequence stated it.
  * @property {Partial<Record<Stage, { sequence: number, at: string }>>} stages The latest event that stated each.
  * @property {{ sequence: number, at: string } | null} takenBack The event that last took the assignment back.
+ * @property {Reservation['chauffeurChanges']} changes
  *
  * @typedef {{ name: string | null, phone: string | null }} Booker
  * @typedef {'ASSIGNED' | 'EN_ROUTE' | 'ARRIVED'} Stage A status that belongs to one chauffeur.

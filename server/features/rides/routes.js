@@ -7,14 +7,14 @@ import { reservationShape } from '../../../src/shared/rules/shapes/reservation.j
 import { flagInQuery, idInPath, matching } from '../../platform/http/fields.js';
 import { ownedBy } from '../../platform/problem.js';
 import { madeOutTo } from './bill/facts.js';
-import { CURSOR, listRides } from './list.js';
+import { CURSOR, listRides, listUnpaidRides } from './list.js';
 import { changeRide, findRide } from './store.js';
 import { reservationOf } from './view.js';
 
 const LIST = {
   operationId: 'listReservations',
   querystring: Type.Object({
-    scope: oneOf(['upcoming', 'past']),
+    scope: oneOf(['upcoming', 'past', 'unpaid']),
     cursor: Type.Optional(matching(CURSOR)),
     guest: Type.Optional(orNull(typed(TEXT_RULES.guestName))),
     own: Type.Optional(flagInQuery),
@@ -38,7 +38,9 @@ const RECEIPT = {
  */
 export function rideRoutes(api, context) {
   const { db } = context;
-  api.get('/reservations', { schema: LIST }, ({ userId, query }) => listRides(db, userId, query));
+  api.get('/reservations', { schema: LIST }, ({ userId, query: { scope, ...query } }) =>
+    scope === 'unpaid' ? listUnpaidRides(db, userId) : listRides(db, userId, { scope, ...query }),
+  );
 
   api.get('/reservations/:id', { schema: READ }, async ({ userId, params }) =>
     reservationOf(ownedBy(await findRide(db, params.id), userId)),

@@ -8,9 +8,11 @@ import { anyOf, batchedById } from '../../platform/database/batched.js';
 import { statement } from '../../platform/database/statement.js';
 import { found } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
+import { outboxJobs, outboxRows } from '../mail/outbox.js';
 import { withDocumentsIssued } from './bill/documents.js';
 import { keepEntries } from './bill/entries.js';
 import { droppedHold, jobsAfter, rowFor, withConsequences } from './consequences.js';
+import { noticesAfter } from './news.js';
 import { reservationOf } from './view.js';
 
 /**
@@ -48,11 +50,13 @@ export const openRidesOf = (db, userId) =>
  * Those that are open, or have money still to move. Soonest first.
  * @param {Database} db
  * @param {string} userId
+ * @param {{ hasEnded?: boolean }} [only]
  */
-export async function unsettledRidesOf(db, userId) {
+export async function unsettledRidesOf(db, userId, { hasEnded = false } = {}) {
   const rows = await rideRecords(db)
     .where('userId', '=', userId)
     .where(({ not }) => not('settled'))
+    .$if(hasEnded, (all) => all.where('closedAt', 'is not', null))
     .orderBy('pickupAt')
     .execute();
   return rows.map(({ record }) => record);
@@ -131,7 +135,9 @@ export const withRides = (context, work, options) =>
       if (before) keepEntries(write, before, after);
       const dropped = droppedHold(before, after);
       if (dropped) queueVoid(after, dropped.transactionId);
-      jobs.push(...jobsAfter(before, after, now));
+      const notices = noticesAfter(context.topics, before, after, now);
+      if (notices.length > 0) write(outboxRows(notices));
+      jobs.push(...jobsAfter(before, after, now), ...outboxJobs(notices));
       return after;
     }
 

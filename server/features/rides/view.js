@@ -74,6 +74,7 @@ export function reservationOf(ride) {
     closedAt: ride.closedAt,
     deadlines: deadlinesOf(ride),
     assignment: assignment && { reservationId: ride.id, ...assignment },
+    chauffeurChanges: ride.dispatch.changes,
     relay: relayOf(ride),
     charge: chargeOf(ride),
     createdAt: ride.createdAt,

@@ -19,7 +19,6 @@
  *   codeHash: string, askedFrom: string, tries: Generated<Record<string, number>>, expiresAt: string }} codes
  * @property {Passkey & { userId: string, credentialId: string, publicKey: string, counter: number }} passkeys
  * @property {{ id: string, userId: string | null, expiresAt: string }} challenges
- * @property {{ id: string, userId: string, about: 'passkeyAdded' | 'emailChanged' | 'farewell', to: string }} letters
  * @property {{ token: string, tokenHash: string, platform: 'ios' | 'android' }} devices
  * @property {Guest & { userId: string, usedAt: string }} guests
  * @property {Message & { rideId: string }} messages
@@ -35,9 +34,10 @@
  *   billedMonth: string | null, progress: Progress,
  *   concern: import('../../features/rides/concerns.js').Concern | null, concernAt: string | null,
  *   flightId: string | null, shareToken: string | null, record: Ride }} rides
- * @property {{ rideId: string, id: string }} mailed
+ * @property {import('../../features/mail/outbox.js').Notice} outbox
+ * @property {{ rideId: string, address: string }} calendarEntries
  * @property {import('../../features/flights/store.js').FlightTable} flights
- * @property {Question & { rideId: string }} questions
+ * @property {Question & { rideId: string, bouncedAt: string | null }} questions
  * @property {import('../../features/rides/bill/entries.js').Entry} entries
  * @property {{ issuer: string, series: string | null, invoices: number, creditNotes: number }} sequences
  * @property {import('../../features/account/debts.js').Debt} debts

@@ -7,12 +7,13 @@ import { isOpen } from '../../shared/rules/status.js';
 import { callApi } from '../http.js';
 
 /**
- * Every upcoming ride, and the fate of each stored ride that has left that list or awaits payment.
+ * Every ride that is upcoming or unpaid, and the fate of each stored ride that has left those lists.
  * @param {BaseQueryApi} context
  * @returns {Promise<{ data: { reservations: Reservation[], goneIds: string[] } } | { error: Problem }>}
  */
 export async function fetchUpcomingRides(context) {
   const { saved } = /** @type {{ saved: { rides: Record<string, Reservation> } }} */ (context.getState());
+  const unpaid = callApi({ url: '/reservations', params: { scope: 'unpaid' } }, context);
   /** @type {Reservation[]} */
   const reservations = [];
   /** @type {string | null} */
@@ -24,6 +25,10 @@ export async function fetchUpcomingRides(context) {
     reservations.push(...page.reservations);
     cursor = page.nextCursor;
   } while (cursor);
+
+  // The upcoming rides are worth having even if this list fails, which the next poll asks for again.
+  const owing = /** @type {RidePage | undefined} */ ((await unpaid).data);
+  reservations.push(...(owing?.reservations ?? []));
 
   const listed = new Set(reservations.map(({ id }) => id));
   const goneIds = [];

@@ -21,7 +21,7 @@ export function useAccountSync() {
   accountApi.useProfileQuery(undefined, inBackground);
   placesApi.useSavedPlacesQuery(undefined, inBackground);
   cardsApi.useCardsQuery(undefined, inBackground);
-  // A payment can fail days after its ride, so past rides are watched too.
+  // A ride that was booked and ended elsewhere, or got extras, is in no other list.
   ridesApi.usePastRidesQuery(null, watching);
   ridesApi.useUpcomingRidesQuery(undefined, watching);
   cardsApi.usePaymentsStatusQuery(undefined, {

@@ -6,9 +6,8 @@ import { ridesApi } from '../../redux/api/ridesApi.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks/useStore.js';
 import { abortWith, repeat } from '../../redux/repeat.js';
 import { selectOnline } from '../../redux/selectors.js';
-import { cancellationSeen } from '../../redux/slices/saved.js';
 import { useForeground } from '../../shared/hooks/useForeground.js';
-import { hasThread, wasCancelledForRider } from '../../shared/rides.js';
+import { hasThread } from '../../shared/rides.js';
 import { SECOND } from '../../shared/rules/limits.js';
 
 const RETRY_DELAY = 3 * SECOND;
@@ -44,11 +43,6 @@ export function useLiveRide(id) {
       return null;
     });
   }, [store, dispatch, id, online, watching]);
-
-  const showsCancellation = watching && ride !== undefined && wasCancelledForRider(ride);
-  useEffect(() => {
-    if (showsCancellation) dispatch(cancellationSeen(id));
-  }, [dispatch, id, showsCancellation]);
 
   // A link can name a ride that the phone does not hold yet.
   return { ride: /** @type {typeof ride | undefined} */ (ride), loading: online && !refused };

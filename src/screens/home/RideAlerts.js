@@ -1,6 +1,5 @@
 /** @import { Reservation } from '../../shared/rules/types.js' */
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice.js';
 import { useNow } from '../../redux/hooks/useNow.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
@@ -15,50 +14,64 @@ import { useLocale } from '../../shared/hooks/useLocale.js';
 import { screenFor } from '../../shared/rides.js';
 import { DAY, HOUR } from '../../shared/rules/limits.js';
 import { pickupTime } from '../../shared/text/format.js';
+import { namingGuest } from '../../shared/text/newsText.js';
 import { amountDue } from '../../shared/text/rideText.js';
 
-/** @param {{ ride: Reservation, message: string | null }} props */
-function RideAlert({ ride, message }) {
-  const { t } = useTranslation();
+/**
+ * @param {object} props
+ * @param {Reservation} props.ride
+ * @param {string} props.message
+ * @param {'RideStatus' | 'Receipt' | 'Messages'} props.leadsTo
+ */
+function RideAlert({ ride, message, leadsTo }) {
+  const locale = useLocale();
   const navigation = useNavigation();
-  const open = () => navigation.navigate(screenFor(ride), { id: ride.id });
-  return <Notice message={message} action={{ title: t('home.openRide'), onPress: open }} />;
+  const isMessage = leadsTo === 'Messages';
+  return (
+    <Notice
+      tone={isMessage ? 'accent' : 'danger'}
+      message={namingGuest(locale, ride, message)}
+      action={{
+        title: locale.t(isMessage ? 'home.read' : 'home.openRide'),
+        onPress: () => navigation.navigate(leadsTo, { id: ride.id }),
+      }}
+    />
+  );
 }
 
 /**
- * A chauffeur's message, until it is read; a lost flight, while its ride stands; a failed payment, until it is paid; a ride that was cancelled
- * for the rider, until it is opened or long past.
+ * A chauffeur's message, until it is read; a lost flight, while its ride stands; a failed payment, until it is paid;
+ * a ride that ended without the rider, until they have been shown why or it is long past.
  */
 export function RideAlerts() {
-  const { t } = useTranslation();
   const locale = useLocale();
+  const { t } = locale;
   const now = useNow(HOUR);
   const unpaid = useAppSelector(selectUnpaidRide);
-  const navigation = useNavigation();
   const replied = useAppSelector(selectRideWithUnread);
   const stranded = useAppSelector(selectRideWithoutFlight);
-  const cancelled = useAppSelector(selectUnseenCancellations).find(
+  const ended = useAppSelector(selectUnseenCancellations).find(
     ({ pickupAt }) => Date.parse(pickupAt) + DAY > now,
   );
   return (
     <>
-      {replied && (
-        <Notice
-          tone="accent"
-          message={t('home.replied')}
-          action={{
-            title: t('home.read'),
-            onPress: () => navigation.navigate('Messages', { id: replied.id }),
-          }}
-        />
+      {replied && <RideAlert ride={replied} leadsTo="Messages" message={t('home.replied')} />}
+      {stranded && (
+        <RideAlert ride={stranded} leadsTo="RideStatus" message={String(disruptionText(locale, stranded))} />
       )}
-      {stranded && <RideAlert ride={stranded} message={disruptionText(locale, stranded)} />}
-      {cancelled && (
-        <RideAlert ride={cancelled} message={t('home.cancelled', { time: pickupTime(locale, cancelled) })} />
+      {ended && (
+        <RideAlert
+          ride={ended}
+          leadsTo="RideStatus"
+          message={t(ended.status === 'NO_SHOW' ? 'home.noShow' : 'home.cancelled', {
+            time: pickupTime(locale, ended),
+          })}
+        />
       )}
       {unpaid && (
         <RideAlert
           ride={unpaid}
+          leadsTo={screenFor(unpaid)}
           message={t(unpaid.charge.needsAuthentication ? 'home.bankAsks' : 'home.paymentNeeded', {
             amount: amountDue(locale, unpaid),
           })}

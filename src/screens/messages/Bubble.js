@@ -1,4 +1,3 @@
-/** @import { Unsent } from '../../redux/slices/messages.js' */
 /** @import { Line } from './useThread.js' */
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +9,7 @@ import { colors, layout, size, space } from '../../shared/theme.js';
 
 /**
  * One message and, if it is the rider's, how far it has come.
- * @param {{ line: Line, time: string, onRetry?: (unsent: Unsent) => void, onDiscard: (unsent: Unsent) => void }} props
+ * @param {{ line: Line, time: string, onRetry?: () => void, onDiscard: () => void }} props
  */
 export function Bubble({ line: { from, text, state, unsent }, time, onRetry, onDiscard }) {
   const { t } = useTranslation();
@@ -35,20 +34,17 @@ export function Bubble({ line: { from, text, state, unsent }, time, onRetry, onD
         {own ? `${time} · ${progress}` : time}
       </Text>
       {unsent?.refusal && (
-        <>
-          <Text variant="small" tone="danger" style={styles.right}>
-            {problemText(unsent.refusal)}
-          </Text>
-          <View style={[layout.row, styles.remedies]}>
-            <ActionButton
-              kind="link"
-              title={t('messages.discard')}
-              terms={[]}
-              onPress={() => onDiscard(unsent)}
-            />
-            {onRetry && <Button kind="link" title={t('common.retry')} onPress={() => onRetry(unsent)} />}
-          </View>
-        </>
+        <Text variant="small" tone="danger" style={styles.right}>
+          {problemText(unsent.refusal)}
+        </Text>
+      )}
+      {(unsent?.refusal || onRetry) && (
+        <View style={[layout.row, styles.remedies]}>
+          {unsent && (
+            <ActionButton kind="link" title={t('messages.discard')} terms={[]} onPress={onDiscard} />
+          )}
+          {onRetry && <Button kind="link" title={t('common.retry')} onPress={onRetry} />}
+        </View>
       )}
     </View>
   );

@@ -11,6 +11,7 @@ import { LIMITS } from '../../shared/rules/limits.js';
 import { capitalised, formatInstant } from '../../shared/text/format.js';
 import { layout, space } from '../../shared/theme.js';
 import { Bubble } from './Bubble.js';
+import { withRideEvents } from './rideEvents.js';
 
 const STATED_LIMITS = {
   length: LIMITS.messageLength,
@@ -29,12 +30,14 @@ const Aside = ({ children }) => (
  * The thread, kept scrolled to its newest message.
  * @param {{ ride: Reservation, thread: ThreadView }} props
  */
-export function MessageList({ ride: { relay, pickupTimezone }, thread }) {
+export function MessageList({ ride, thread }) {
+  const { relay, pickupTimezone } = ride;
   const locale = useLocale();
   const { t } = locale;
   const list = useRef(/** @type {ScrollView | null} */ (null));
   const showNewest = () => list.current?.scrollToEnd({ animated: false });
-  const { lines, missing, obstacle } = thread;
+  const { missing, obstacle } = thread;
+  const lines = withRideEvents(locale, ride, thread.lines);
   const days = lines.map(({ at }) => capitalised(formatInstant(locale, at, pickupTimezone, 'day')));
 
   return (
@@ -61,13 +64,19 @@ export function MessageList({ ride: { relay, pickupTimezone }, thread }) {
       <LiveRegion role="log" message={thread.lastReply?.text ?? ''} style={layout.stack}>
         {lines.flatMap((line, index) => [
           days[index] !== days[index - 1] && <Aside key={`day-${line.id}`}>{days[index]}</Aside>,
-          <Bubble
-            key={line.id}
-            line={line}
-            time={formatInstant(locale, line.at, pickupTimezone, 'clock')}
-            onRetry={obstacle ? undefined : thread.retry}
-            onDiscard={thread.discard}
-          />,
+          'news' in line ? (
+            <Text key={line.id} variant="small" tone="accent" centred>
+              {line.news}
+            </Text>
+          ) : (
+            <Bubble
+              key={line.id}
+              line={line}
+              time={formatInstant(locale, line.at, pickupTimezone, 'clock')}
+              onRetry={thread.retryFor(line)}
+              onDiscard={() => thread.discard(line)}
+            />
+          ),
         ])}
       </LiveRegion>
       {missing && <Pending error={thread.online ? undefined : { code: 'OFFLINE' }} />}

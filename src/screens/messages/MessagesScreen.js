@@ -21,7 +21,7 @@ function Messages({ ride, onBack }) {
   const { t } = useTranslation();
   const thread = useThread(ride);
   const call = useCall(ride);
-  const { assignment } = ride;
+  const { assignment, passengerName } = ride;
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={layout.screen}>
       <View style={[layout.row, layout.ruleBelow, styles.header]}>
@@ -30,6 +30,11 @@ function Messages({ ride, onBack }) {
           <Text role="heading" aria-level={1} variant="heading">
             {t('messages.title')}
           </Text>
+          {passengerName !== null && (
+            <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {t('messages.forGuest', { name: passengerName })}
+            </Text>
+          )}
           {assignment && (
             <Text variant="small" tone="muted" figures maxFontSizeMultiplier={1.3}>
               {`${assignment.chauffeurFirstName} · ${assignment.plate}`}

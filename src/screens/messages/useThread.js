@@ -65,6 +65,21 @@ export function useThread(ride) {
   ];
   const written = lines.filter(({ from }) => from === 'RIDER').length;
 
+  const obstacle = obstacleOf(ride, written, now);
+  const send = (/** @type {string} */ text) => dispatch(writeMessage(ride.id, text, now));
+
+  /**
+   * A message that dispatch refused stays in the thread as it is, and its words go again as a new one.
+   * @param {Line} line
+   */
+  function retryFor(line) {
+    const { state, text, unsent } = line;
+    if (obstacle || state !== 'FAILED') return undefined;
+    if (unsent) return () => dispatch(messageQueued(unsent));
+    const latest = lines.filter((other) => other.from === 'RIDER' && other.text === text).at(-1);
+    return latest === line ? () => send(text) : undefined;
+  }
+
   return {
     lines,
     written,
@@ -72,9 +87,9 @@ export function useThread(ride) {
     /** The ride tells of a reply that the phone does not hold. */
     missing: ride.relay.lastReply > upTo,
     online,
-    obstacle: obstacleOf(ride, written, now),
-    send: (/** @type {string} */ text) => dispatch(writeMessage(ride.id, text, now)),
-    retry: (/** @type {Unsent} */ unsent) => dispatch(messageQueued(unsent)),
-    discard: (/** @type {Unsent} */ { id }) => dispatch(messageDiscarded(id)),
+    obstacle,
+    send,
+    retryFor,
+    discard: (/** @type {Line} */ { id }) => dispatch(messageDiscarded(id)),
   };
 }

@@ -68,6 +68,9 @@ export function NotificationsScreen({ navigation }) {
           <PermissionNotice />
           <Section title={t('notifications.when')}>
             {PUSH_KINDS.map((kind) => switchFor(kind, t(`notifications.kinds.${kind}`)))}
+            <Text variant="small" tone="muted" style={styles.hint}>
+              {t('notifications.alwaysPushed')}
+            </Text>
           </Section>
         </>
       ) : (

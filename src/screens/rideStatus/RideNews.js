@@ -1,10 +1,11 @@
 /** @import { Reservation } from '../../shared/rules/types.js' */
-import { useState } from 'react';
 import { Notice } from '../../components/Notice.js';
 import { disruptionText } from '../../shared/flightText.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { isBeforeBoarding } from '../../shared/rules/status.js';
 import { timeBeside } from '../../shared/text/format.js';
+import { chauffeurChangeText } from '../../shared/text/newsText.js';
+import { useEndingSeen } from './useEndingSeen.js';
 
 /**
  * What dispatch or the flight has changed, which the rest of the screen would leave unexplained.
@@ -13,9 +14,9 @@ import { timeBeside } from '../../shared/text/format.js';
 export function RideNews({ ride }) {
   const locale = useLocale();
   const { t } = locale;
-  const { status, assignment, cancelNote, movedFrom, movedBy, pickupAt } = ride;
-  const [hadChauffeur, setHadChauffeur] = useState(false);
-  if (assignment && !hadChauffeur) setHadChauffeur(true);
+  const { status, cancelNote, movedFrom, movedBy, pickupAt } = ride;
+  useEndingSeen(ride);
+  const change = isBeforeBoarding(status) && ride.chauffeurChanges.at(-1);
 
   const disruption = disruptionText(locale, ride);
   const time =
@@ -25,10 +26,7 @@ export function RideNews({ ride }) {
     timeBeside(locale, movedFrom, ride.pickupTimezone, pickupAt);
   return (
     <>
-      <Notice
-        tone="accent"
-        message={hadChauffeur && status === 'CONFIRMED' && !assignment && t('ride.takenBack')}
-      />
+      <Notice tone="accent" message={change && chauffeurChangeText(locale, change)} />
       <Notice message={disruption} />
       <Notice
         tone="accent"

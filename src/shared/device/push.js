@@ -65,7 +65,8 @@ export const onPushTokenChange = (listener) => onTokenRefresh(getMessaging(), li
 const aboutRides = (listener) => (message) => {
   const rideId = message?.data?.reservationId;
   // An id goes into the path of a call, so a push may not make more of it than an id.
-  if (typeof rideId === 'string' && /^[\w-]+$/.test(rideId)) listener({ rideId, ...message?.notification });
+  if (typeof rideId === 'string' && /^[\w-]+$/.test(rideId))
+    listener({ rideId, opensHelp: message?.data?.opens === 'HELP', ...message?.notification });
 };
 
 /**

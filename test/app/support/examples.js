@@ -169,6 +169,7 @@ export function aRide({ charge, ...changes } = {}) {
     movedFrom: null,
     movedBy: null,
     chosenPickup: null,
+    chauffeurChanges: [],
     timeline: { REQUESTED: NOW },
     closedAt: changes.timeline?.[changes.status] ?? null,
     assignment: null,

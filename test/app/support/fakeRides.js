@@ -91,6 +91,7 @@ export function rideRoutes(api) {
     'GET /reservations': ({ params: { scope, cursor, guest, own } }) => {
       const rides = api.rides
         .filter(({ status }) => isOpen(status) === (scope === 'upcoming'))
+        .filter(({ charge }) => scope !== 'unpaid' || charge.paymentStatus === 'FAILED')
         .filter(({ passengerName }) => (own ? passengerName === null : !guest || passengerName === guest));
       const end = Number(cursor ?? 0) + PAGE;
       return {

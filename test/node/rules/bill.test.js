@@ -73,7 +73,7 @@ function play(paper, moves) {
 
 function assertAtRest(paper, amount) {
   const mailed = (topic) =>
-    sum(paper.mails.filter(({ about }) => about === topic).map(({ money }) => money.amount));
+    sum(paper.mails.filter((mail) => mail.topic === topic).map(({ facts }) => facts.amount));
   const bounced = paper.ride.bill.sales.filter(
     ({ undone, mail }) => undone?.why === 'BOUNCED' && mail === 'QUEUED',
   );

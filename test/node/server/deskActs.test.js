@@ -256,6 +256,31 @@ describe('acts of the desk', () => {
     );
   });
 
+  test('an answer is pushed, and one that bounces needs attention until it is sent again or told another way', async () => {
+    const { rider, ride, desk } = await scene({ settles: false });
+    await ok(rider.api('POST', '/me/devices', { token: rider.email, platform: 'ios' }));
+    const question = { id: crypto.randomUUID(), kind: 'LOST_ITEM', text: 'A red scarf' };
+    await ok(rider.api('POST', `/reservations/${ride.id}/questions`, question));
+    const attention = async () => (await stack.drain().then(() => desk.open('/desk?only=QUESTION'))).text;
+    async function bounce() {
+      await stack.fault({ service: 'smtp', mode: 'refuse', status: 550, times: 1 });
+      await desk.act(ride, 'answer', { answer: 'We have it' });
+      assert.match(await attention(), /A red scarf” The answer bounced/);
+    }
+
+    await stack.drain();
+    await bounce();
+    const [{ title, data }] = await ok(stack.sandbox('GET', `/pushes?token=${rider.email}`));
+    assert.deepEqual([title, data.opens], [`Your question about ride ${ride.reference}`, 'HELP']);
+    await bounce();
+    const [again, told] = [
+      await desk.review(ride, 'answer', { answer: 'Here' }),
+      await desk.review(ride, 'told'),
+    ];
+    assert.deepEqual([(await desk.submit(told)).status, (await desk.submit(again)).status], [200, 409]);
+    assert.doesNotMatch(await attention(), /scarf/);
+  });
+
   test('lifting a sign-in limit frees that address, and no other', async () => {
     const ask = (email) => stack.api('POST', '/auth/code', { body: { email } });
     for (const email of ['locked@example.com', 'other@example.com'])

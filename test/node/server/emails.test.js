@@ -1,10 +1,14 @@
 import ICAL from 'ical.js';
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { sendNotice } from '../../../server/features/notices/mail.js';
+import { queueNotices } from '../../../server/features/mail/outbox.js';
+import { toStaff } from '../../../server/features/mail/staff.js';
+import { removalOf } from '../../../server/features/notices/calendar.js';
+import { sendWaitingEmail } from '../../../server/features/notices/mail.js';
 import { DAY, HOUR } from '../../../src/shared/rules/limits.js';
 import { ok, refused } from '../../support/clients.js';
 import { PLAZA } from '../../support/places.js';
+import { bookedRide } from '../../support/seed.js';
 import { dollars, useStack } from '../../support/useStack.js';
 
 function entryIn({ attachments }) {
@@ -55,6 +59,88 @@ describe('emails', () => {
       assert.ok(body.includes(ride.reference) && body.includes(`$${dollars(ride.fare.total)}`), body);
   });
 
+  describe('remove a calendar entry that was sent', () => {
+    const switchOff = (rider) => ok(rider.api('PATCH', '/me/notifications', { bookingEmails: false }));
+    const methodsAt = async (email) =>
+      (await inbox({ email }))
+        .filter(({ attachments }) => attachments.length > 0)
+        .map((mail) => entryIn(mail).method);
+    async function scheduled() {
+      const rider = await stack.signUp();
+      const ride = await rider.book({ pickupAt: stack.ahead(DAY) });
+      await stack.drain();
+      return { rider, ride };
+    }
+
+    for (const [how, end] of Object.entries({
+      'with confirmations off': (rider, ride) => switchOff(rider).then(() => ok(rider.cancel(ride))),
+      'by a deletion': (rider) => ok(rider.api('POST', '/me/deletion')),
+      'when it becomes a ride now, with confirmations off': async (rider, ride) => {
+        await switchOff(rider);
+        await ok(rider.edit(ride, { quoteId: (await rider.quote({ pickupAt: null })).id }));
+      },
+    })) {
+      test(how, async () => {
+        const { rider, ride } = await scheduled();
+        await end(rider, ride);
+        assert.deepEqual(await methodsAt(rider.email), ['REQUEST', 'CANCEL']);
+      });
+    }
+
+    test('from an address that the account has left, which is told no place', async () => {
+      const { rider, ride } = await scheduled();
+      const email = `new.${rider.email}`;
+      await ok(rider.api('POST', '/me/email', { email }));
+      await ok(rider.api('POST', '/me/email/confirm', { code: await stack.lastCode(email) }));
+      await stack.drive(ride, 'CANCELLED');
+      assert.deepEqual([await methodsAt(rider.email), await methodsAt(email)], [['REQUEST', 'CANCEL'], []]);
+      const removal = (await inbox(rider)).find(({ subject }) => /out of your calendar/.test(subject));
+      assert.deepEqual([entryIn(removal).uid, /Plaza/.test(JSON.stringify(removal))], [ride.id, false]);
+    });
+
+    test('and none that was not: with confirmations off, a move is mailed without an entry', async () => {
+      const rider = await stack.signUp();
+      await switchOff(rider);
+      const ride = await rider.book({ pickupAt: stack.ahead(DAY) });
+      await stack.drive(ride, { pickupAt: stack.ahead(2 * DAY) });
+      await ok(rider.cancel(ride));
+      assert.deepEqual(
+        [await subjects(rider), await methodsAt(rider.email)],
+        [['Your pickup time has changed'], []],
+      );
+    });
+
+    test('once, when mail was down from the booking to the cancellation', async () => {
+      const rider = await stack.signUp();
+      await stack.fault({ service: 'smtp', mode: 'refuse' });
+      await ok(rider.cancel(await rider.book({ pickupAt: stack.ahead(DAY) })));
+      await stack.heal();
+      assert.deepEqual(await subjects(rider), ['Your ride was cancelled']);
+    });
+  });
+
+  test("keep an operator's name whole in a calendar entry, whatever it holds", () => {
+    const ride = bookedRide({ bookedAt: 0 });
+    for (const [name, shown] of [
+      ['The "Star" Cars, LLC', 'The “Star” Cars, LLC'],
+      ['A;B: 6" \\ C\nD', 'A;B: 6” / C D'],
+    ]) {
+      const named = { ...ride, market: { ...ride.market, operator: { name } } };
+      const { content } = removalOf(named, {
+        organizer: 'cars@example.com',
+        attendee: 'a@example.com',
+        summary: 'Ride',
+      });
+      const organizer = new ICAL.Component(ICAL.parse(content))
+        .getFirstSubcomponent('vevent')
+        .getFirstProperty('organizer');
+      assert.deepEqual(
+        [organizer.getParameter('cn'), organizer.getFirstValue()],
+        [shown, 'mailto:cars@example.com'],
+      );
+    }
+  });
+
   test("are in the rider's language, and keep what people typed as text", async () => {
     const address = '<img src=x> Gate; 1, "A" \\n END:VEVENT';
     for (const [language, subject] of [
@@ -83,7 +169,7 @@ describe('emails', () => {
     );
     const ride = await rider.book({ pickupAt: stack.ahead(2 * HOUR) });
     await ok(rider.api('PATCH', `/reservations/${ride.id}/receipt`, { expenseReference: 'PO 4711' }));
-    await stack.drive(ride, { pickupAt: stack.ahead(3 * HOUR) }, 'ASSIGNED', 'COMPLETED');
+    await stack.drive(ride, 'ASSIGNED', 'COMPLETED');
     await stack.drive(ride, { extras: [{ kind: 'TOLL', amount: 650 }] });
     await stack.drive(ride, { extras: [{ kind: 'TOLL', amount: 500 }] });
     await stack.advance(2 * HOUR);
@@ -120,10 +206,22 @@ describe('emails', () => {
   test('go once, through an outage of the mail server and a job that runs again', async () => {
     const rider = await stack.signUp();
     await stack.fault({ service: 'smtp', mode: 'refuse', times: 2 });
-    const ride = await rider.book({ pickupAt: stack.ahead(DAY) });
+    await rider.book({ pickupAt: stack.ahead(DAY) });
     const [{ messageId }] = await inbox(rider);
-    await sendNotice(stack.context, { rideId: ride.id, about: 'booked', id: messageId.match(/<(.*)@/)[1] });
+    await sendWaitingEmail(stack.context, messageId.match(/<(.*)@/)[1]);
     assert.deepEqual(await subjects(rider), ['Your ride is booked']);
+  });
+
+  test('to the staff and about an account keep their Message-ID when a lost reply makes them go again', async () => {
+    const rider = await stack.signUp();
+    const staff = { ...stack.context, settings: { deskStaff: ['night@example.com'] } };
+    await stack.fault({ service: 'smtp', mode: 'lose', times: 2 });
+    await stack.context.jobs.commitWith((trx, jobs) =>
+      queueNotices(trx, jobs, toStaff(staff, 'Look', ['Now'])),
+    );
+    await ok(rider.api('POST', '/me/deletion'));
+    for (const mails of [await inbox(rider), await stack.mail('night@example.com')])
+      assert.deepEqual([mails.length, new Set(mails.map(({ messageId }) => messageId)).size], [2, 1]);
   });
 
   test('a receipt keeps the customer of its day, and only its rider can change it', async () => {

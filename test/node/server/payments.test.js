@@ -145,12 +145,16 @@ describe('payments', () => {
       [await stack.money(ride), await statusOf(rider, ride)],
       [[`voided ${total}`, `voided ${total}`], 'FAILED'],
     );
+    const unpaid = async (who) =>
+      (await ok(who.api('GET', '/reservations?scope=unpaid'))).reservations.map(({ id }) => id);
+    assert.deepEqual([await unpaid(rider), await unpaid(await stack.signIn())], [[ride.id], []]);
     await stack.heal();
     await stack.advance(11 * MINUTE);
     assert.deepEqual(
       [await captures(ride), await statusOf(rider, ride)],
       [[`captured ${total}`], 'CAPTURED'],
     );
+    assert.deepEqual(await unpaid(rider), []);
   });
 
   test('a hold that has lapsed is replaced', async () => {

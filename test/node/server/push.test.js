@@ -59,6 +59,30 @@ describe('push', () => {
     );
   });
 
+  test('tells of another chauffeur or car, and records it on the ride, also while the car arrives', async () => {
+    const { rider, ride, token } = await scene();
+    const car = (chauffeurFirstName, plate) => ({ assignment: { chauffeurFirstName, plate } });
+    await stack.drive(ride, { status: 'ASSIGNED', ...car('Ana', 'A1') });
+    await ok(rider.api('PATCH', '/me/notifications', { assigned: false, arrived: false }));
+    await stepThrough(ride, car('Ana', 'A1'), car('Ana', 'A2'), { assignment: null });
+    await stack.drive(ride, { status: 'ARRIVED', ...car('Ben', 'B1') });
+    assert.deepEqual(
+      (await pushesTo(token)).map(({ title }) => title),
+      [
+        'Your chauffeur is assigned',
+        'Your car has changed',
+        'Your chauffeur is changing',
+        'Your chauffeur has changed',
+      ],
+    );
+    assert.deepEqual(
+      (await rider.ride(ride)).chauffeurChanges.map(
+        ({ kind, chauffeurFirstName }) => `${kind} ${chauffeurFirstName}`,
+      ),
+      ['CAR Ana', 'CHAUFFEUR null', 'CHAUFFEUR Ben'],
+    );
+  });
+
   test('says nothing of a chauffeur until they are verified', async () => {
     const { ride, token } = await scene();
     await stepThrough(ride, { status: 'ASSIGNED', backgroundCheckVerified: false }, 'ARRIVED');

@@ -128,7 +128,17 @@ test("0.1.0's loose holds are voided, whether it knew them or had lost their rep
 
 test('a database and a markets file written by 0.2.0 open whole, and its waiting jobs run', async (t) => {
   const taken = JSON.parse(fixture('replies.json', '0.2.0'));
-  const { env, remove } = await restore(fixture('database.sql', '0.2.0'));
+  const [rideId, letterId, questionId] = [taken.undeliveredRideId, crypto.randomUUID(), crypto.randomUUID()];
+  const waiting = Object.entries({
+    letter: { id: letterId },
+    answer: { rideId, id: questionId },
+    alert: { to: 'night@example.com', subject: 'Mail is down', text: 'Since noon.\n' },
+    push: { rideId, about: 'confirmed', status: 'REQUESTED', at: Date.parse(taken.takenAt) },
+  }).map(([name, data]) => `('${name}', '${JSON.stringify(data)}')`);
+  const { env, remove } = await restore(`${fixture('database.sql', '0.2.0')}
+    insert into public.letters values ('${letterId}', '${taken.replies['/me'].id}', 'passkeyAdded', 'old@example.com');
+    insert into public.questions values ('${rideId}', '${questionId}', 'CHARGE', 'Why?', now(), 'Because.', now());
+    insert into pgboss.job (name, data) values ${waiting.join(', ')};`);
   const stack = await startStack({
     env: { ...env, MARKETS_FILE: pathOf('0.2.0', 'markets.yaml') },
     startAt: taken.takenAt,
@@ -145,10 +155,21 @@ test('a database and a markets file written by 0.2.0 open whole, and its waiting
     (await ok(stack.sandbox('GET', `/dispatch/${taken.undeliveredRideId}`))).ride.passengerName,
     'Eleanor Vance',
   );
-  assert.deepEqual(
-    (await stack.mail('rider@example.com')).map(({ subject }) => subject),
-    ['Your ride is booked'],
+  const subjectsAt = async (address) => (await stack.mail(address)).map(({ subject }) => subject).sort();
+  assert.match(
+    String(await subjectsAt('rider@example.com')),
+    /^Your question about ride \S+,Your ride is booked$/,
   );
+  assert.match(String(await subjectsAt('old@example.com')), /^A passkey was added[^,]*$/);
+  assert.deepEqual(await subjectsAt('night@example.com'), ['Mail is down']);
+  assert.equal((await ok(stack.sandbox('GET', '/pushes')))[0].title, 'Your ride is confirmed');
+
+  // 0.2.0 kept no list of the calendar entries that it had sent.
+  const rider = stack.asRider({ token: taken.token });
+  const mailed = taken.replies['/reservations?scope=upcoming'].reservations.find(({ flight }) => flight);
+  await ok(rider.cancel(mailed));
+  await stack.drain();
+  assert.match((await stack.mail('rider@example.com')).at(-1).attachments[0].content, /METHOD:CANCEL/);
 });
 
 test("a ride that the next release wrote goes through its whole life here, and keeps that release's fields", async (t) => {

@@ -103,6 +103,7 @@ export function fromFormat1(old) {
       relay: old.relay ?? { phone: null, takesMessages: false, sequence: 0 },
       stages: old.stages ?? {},
       takenBack: old.takenBack ?? null,
+      changes: [],
     },
     bill: newBill(old.fare, old.customer ?? { name: null, billingDetails: null }),
     payment: {

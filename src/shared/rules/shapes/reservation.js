@@ -87,6 +87,12 @@ export const assignmentShape = shape(
   { title: 'Assignment' },
 );
 
+const chauffeurChangeShape = shape({
+  kind: described(oneOf(['CHAUFFEUR', 'CAR']), 'With `CAR` the chauffeur stays.'),
+  chauffeurFirstName: described(orNull(text), 'Who comes from then on. Null if nobody does yet.'),
+  at: instant,
+});
+
 export const relayShape = shape(
   {
     phone: orNull(text),
@@ -142,6 +148,7 @@ export const reservationShape = shape(
     closedAt: described(orNull(instant), 'When it was closed, even if nobody saw it end.'),
     deadlines: deadlinesShape,
     assignment: described(orNull(assignmentShape), 'Null until a verified chauffeur is assigned.'),
+    chauffeurChanges: described(Type.Array(chauffeurChangeShape), 'The latest ten, oldest first.'),
     relay: relayShape,
     charge: chargeShape,
     createdAt: instant,

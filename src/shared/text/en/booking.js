@@ -41,6 +41,7 @@ export const booking = {
     replied: 'You have a message from your chauffeur',
     read: 'Read',
     cancelled: 'Your ride of {{time}} was cancelled',
+    noShow: 'Your ride of {{time}} was closed as a no-show',
     placeGone: '“{{label}}” is no longer a saved place. Choose another',
     forGuest: 'This ride is for {{name}}.',
     forMe: 'For me instead',

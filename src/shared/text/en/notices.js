@@ -9,7 +9,9 @@ export const notices = {
     email: 'Email',
     bookingEmails: 'Confirmations and changes',
     alwaysMailed:
-      'These put the ride in your calendar. We always email about money, such as receipts and refunds, and if we cancel a ride.',
+      'These include your flight’s news, and put the ride in your calendar. We always email about money, and if we move or cancel a ride.',
+    alwaysPushed:
+      'We always tell you if we move a pickup or change the chauffeur, and before waiting or a no-show is charged.',
     when: 'Tell me when',
     kinds: {
       confirmed: 'A ride is confirmed',
@@ -23,9 +25,15 @@ export const notices = {
       payment: 'A payment needs me',
     },
   },
+  chauffeurChanges: {
+    NOBODY: 'Your chauffeur is changing. Your ride is still booked.',
+    CHAUFFEUR: 'Your chauffeur has changed. {{name}} is coming now.',
+    CAR: 'Your car has changed. {{name}} is still your chauffeur.',
+  },
   messages: {
     title: 'Messages',
     empty: 'No messages yet',
+    forGuest: 'For {{name}}',
     emptyHint: 'Dispatch passes messages between you and your chauffeur.',
     field: 'Your message',
     send: 'Send',
@@ -49,7 +57,15 @@ export const notices = {
     },
   },
   mail: {
-    answer: { subject: 'Your question about ride {{reference}}', asked: 'You wrote:' },
+    answer: {
+      subject: 'Your question about ride {{reference}}',
+      asked: 'You wrote:',
+      push: 'We have answered. Open it to read what we wrote.',
+    },
+    entryRemoved: {
+      subject: 'Ride {{reference}} is out of your calendar',
+      text: 'This email removes the calendar entry that we sent to this address.',
+    },
     codes: {
       desk: { subject: 'Your Premium Car desk sign-in code', lead: 'Your code for the desk is {{code}}.' },
       signIn: {
@@ -151,6 +167,14 @@ export const notices = {
     assigned: {
       title: 'Your chauffeur is assigned',
       text: '{{chauffeur}} is your chauffeur. {{color}} {{make}} {{model}}, plate {{plate}}.',
+    },
+    newChauffeur: {
+      title: 'Your chauffeur has changed',
+      text: '{{chauffeur}} is your chauffeur now. {{color}} {{make}} {{model}}, plate {{plate}}.',
+    },
+    newCar: {
+      title: 'Your car has changed',
+      text: '{{chauffeur}} comes in another car. {{color}} {{make}} {{model}}, plate {{plate}}.',
     },
     enRoute: {
       title: 'Your chauffeur is on the way',

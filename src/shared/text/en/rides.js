@@ -92,7 +92,6 @@ export const rides = {
     reference: 'Booking reference',
     referenceLabel: 'Booking reference: {{spelled}}',
     moved: 'Dispatch has moved this pickup from {{time}}. The price is the same.',
-    takenBack: 'Your chauffeur is changing. Your ride is still booked.',
     cancelNote: 'Dispatch says: “{{note}}”',
     progress: 'Progress',
     trip: 'Trip',

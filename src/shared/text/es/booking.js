@@ -41,6 +41,7 @@ export const booking = {
     replied: 'Tiene un mensaje de su chófer',
     read: 'Leer',
     cancelled: 'Se canceló su viaje del {{time}}',
+    noShow: 'Su viaje del {{time}} se cerró por no presentación',
     placeGone: '«{{label}}» ya no es un lugar guardado. Elija otro',
     forGuest: 'Este viaje es para {{name}}.',
     forMe: 'Reservar para mí',

@@ -10,7 +10,9 @@ export const notices = {
     email: 'Por correo',
     bookingEmails: 'Confirmaciones y cambios',
     alwaysMailed:
-      'Incluyen el evento de calendario del viaje. Los correos sobre dinero, como recibos y reembolsos, llegan siempre, igual que el aviso si cancelamos un viaje.',
+      'Incluyen las novedades de su vuelo y el evento de calendario del viaje. Los correos sobre dinero llegan siempre, igual que el aviso si movemos o cancelamos un viaje.',
+    alwaysPushed:
+      'Siempre le avisamos si movemos una recogida o cambiamos de chófer, y antes de cobrar una espera o una no presentación.',
     when: 'Avisarme cuando',
     kinds: {
       confirmed: 'Se confirme un viaje',
@@ -24,9 +26,15 @@ export const notices = {
       payment: 'Un pago requiera mi atención',
     },
   },
+  chauffeurChanges: {
+    NOBODY: 'Va a cambiar su chófer. Su viaje sigue reservado.',
+    CHAUFFEUR: 'Su chófer ha cambiado. Ahora irá {{name}}.',
+    CAR: 'Su coche ha cambiado. {{name}} sigue siendo su chófer.',
+  },
   messages: {
     title: 'Mensajes',
     empty: 'Aún no hay mensajes',
+    forGuest: 'Para {{name}}',
     emptyHint: 'La central transmite los mensajes entre usted y su chófer.',
     field: 'Su mensaje',
     send: 'Enviar',
@@ -51,7 +59,15 @@ export const notices = {
     },
   },
   mail: {
-    answer: { subject: 'Su consulta sobre el viaje {{reference}}', asked: 'Usted escribió:' },
+    answer: {
+      subject: 'Su consulta sobre el viaje {{reference}}',
+      asked: 'Usted escribió:',
+      push: 'Le hemos respondido. Abra el aviso para leer la respuesta.',
+    },
+    entryRemoved: {
+      subject: 'El viaje {{reference}} ya no está en su calendario',
+      text: 'Este correo elimina el evento de calendario que enviamos a esta dirección.',
+    },
     codes: {
       desk: {
         subject: 'Su código para el panel de Premium Car',
@@ -153,6 +169,14 @@ export const notices = {
     assigned: {
       title: 'Su chófer está asignado',
       text: '{{chauffeur}} es su chófer. {{make}} {{model}} ({{color}}), matrícula {{plate}}.',
+    },
+    newChauffeur: {
+      title: 'Su chófer ha cambiado',
+      text: 'Ahora su chófer es {{chauffeur}}. {{make}} {{model}} ({{color}}), matrícula {{plate}}.',
+    },
+    newCar: {
+      title: 'Su coche ha cambiado',
+      text: '{{chauffeur}} irá en otro coche. {{make}} {{model}} ({{color}}), matrícula {{plate}}.',
     },
     enRoute: {
       title: 'Su chófer está en camino',

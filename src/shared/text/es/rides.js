@@ -92,7 +92,6 @@ export const rides = {
     reference: 'Código de reserva',
     referenceLabel: 'Código de reserva: {{spelled}}',
     moved: 'La central cambió la hora de esta recogida (antes: {{time}}). El precio es el mismo.',
-    takenBack: 'Va a cambiar su chófer. Su viaje sigue reservado.',
     cancelNote: 'La central indica: «{{note}}»',
     progress: 'Progreso',
     trip: 'Trayecto',

@@ -41,6 +41,7 @@ export const booking = {
     replied: 'ドライバーからメッセージが届いています',
     read: '読む',
     cancelled: '{{time}}の予約はキャンセルされました',
+    noShow: '{{time}}の予約は、ご乗車がなかったため終了しました',
     placeGone: '「{{label}}」は保存した場所から削除されています。別の場所を選んでください',
     forGuest: '{{name}}様のご乗車として予約します。',
     forMe: '自分の予約にする',

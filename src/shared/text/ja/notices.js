@@ -9,7 +9,9 @@ export const notices = {
     email: 'メール',
     bookingEmails: '予約の確認と変更',
     alwaysMailed:
-      'カレンダーの予定が添付されます。領収書や返金などお支払いに関するメールと、当社によるキャンセルのお知らせは常にお送りします。',
+      'フライトのお知らせを含み、カレンダーの予定が添付されます。お支払いに関するメールと、当社による時刻変更やキャンセルのお知らせは常にお送りします。',
+    alwaysPushed:
+      '当社によるお迎え時刻やドライバーの変更、待機料金や無断キャンセル料の発生は、常にお知らせします。',
     when: '通知するタイミング',
     kinds: {
       confirmed: '予約の確定',
@@ -23,9 +25,15 @@ export const notices = {
       payment: '対応が必要なお支払い',
     },
   },
+  chauffeurChanges: {
+    NOBODY: 'ドライバーが交代します。予約はそのまま有効です。',
+    CHAUFFEUR: 'ドライバーが交代しました。{{name}}が伺います。',
+    CAR: '車両が変更になりました。担当は引き続き{{name}}です。',
+  },
   messages: {
     title: 'メッセージ',
     empty: 'メッセージはまだありません',
+    forGuest: '{{name}}様のご予約',
     emptyHint: 'ドライバーとのメッセージは、配車センターが中継します。',
     field: 'メッセージを入力',
     send: '送信',
@@ -49,7 +57,15 @@ export const notices = {
     },
   },
   mail: {
-    answer: { subject: '予約 {{reference}} に関するお問い合わせ', asked: 'お問い合わせ内容：' },
+    answer: {
+      subject: '予約 {{reference}} に関するお問い合わせ',
+      asked: 'お問い合わせ内容：',
+      push: '回答をお送りしました。開いてご確認ください。',
+    },
+    entryRemoved: {
+      subject: '予約 {{reference}} をカレンダーから削除しました',
+      text: 'このメールにより、このアドレスにお送りしたカレンダーの予定が削除されます。',
+    },
     codes: {
       desk: {
         subject: 'Premium Car デスクのログインコード',
@@ -151,6 +167,14 @@ export const notices = {
     assigned: {
       title: 'ドライバーが決まりました',
       text: '担当は{{chauffeur}}です。車両は{{make}} {{model}}（{{color}}）、ナンバーは{{plate}}です。',
+    },
+    newChauffeur: {
+      title: 'ドライバーが変更になりました',
+      text: '新しい担当は{{chauffeur}}です。車両は{{make}} {{model}}（{{color}}）、ナンバーは{{plate}}です。',
+    },
+    newCar: {
+      title: '車両が変更になりました',
+      text: '{{chauffeur}}が別の車両で伺います。車両は{{make}} {{model}}（{{color}}）、ナンバーは{{plate}}です。',
     },
     enRoute: {
       title: 'ドライバーが向かっています',

@@ -92,7 +92,6 @@ export const rides = {
     reference: '予約番号',
     referenceLabel: '予約番号：{{spelled}}',
     moved: '配車センターが乗車時刻を{{time}}から変更しました。料金は変わりません。',
-    takenBack: 'ドライバーが交代します。予約はそのまま有効です。',
     cancelNote: '配車センターより：「{{note}}」',
     progress: '進行状況',
     trip: '乗車内容',

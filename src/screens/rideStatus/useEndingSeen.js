@@ -1,0 +1,20 @@
+/** @import { Reservation } from '../../shared/rules/types.js' */
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useAppDispatch } from '../../redux/hooks/useStore.js';
+import { cancellationSeen } from '../../redux/slices/saved.js';
+import { useForeground } from '../../shared/hooks/useForeground.js';
+import { endedWithoutRider } from '../../shared/rides.js';
+
+/**
+ * Clears Home's alert. Only for the screen whose headline says that the ride has ended, and why.
+ * @param {Reservation} ride
+ */
+export function useEndingSeen(ride) {
+  const dispatch = useAppDispatch();
+  const focused = useIsFocused();
+  const isShown = useForeground() && focused && endedWithoutRider(ride);
+  useEffect(() => {
+    if (isShown) dispatch(cancellationSeen(ride.id));
+  }, [dispatch, ride.id, isShown]);
+}
