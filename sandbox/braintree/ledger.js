@@ -145,7 +145,8 @@ export function openLedger({ store, now }, vault, nonces) {
    * @param {Omit<Transaction, 'id' | 'createdAt' | 'updatedAt'>} fields
    */
   function create(fields) {
-    const id = randomUUID().replaceAll('-', '').slice(0, 12);
+    // Like nearly all of Braintree's, it cannot be taken for a number.
+    const id = `t${randomUUID().replaceAll('-', '').slice(0, 11)}`;
     const transaction = transactions.set(id, { ...fields, id, createdAt: now(), updatedAt: now() });
     index(transaction);
     if (fields.processorResponseCode === APPROVED.processorResponseCode) return describe(transaction);

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { Readable } from 'node:stream';
 import { wallClockAt } from '../../../src/shared/rules/localTime.js';
 import { toDecimal } from '../../../src/shared/rules/money.js';
-import { amountCell, SPREADSHEET } from '../../platform/csv.js';
+import { SPREADSHEET, valueCell } from '../../platform/csv.js';
 import { iso } from '../../platform/time.js';
 import { formOf } from '../pages/page.js';
 import { fullNameOf } from '../riders/riders.js';
@@ -88,7 +88,7 @@ async function* csvOf(db, period) {
       .execute();
     const records = rows.map((row) => [
       ...(period.hasEveryDocument ? [row.number ?? row.receiptNumber, row.cites] : []),
-      wallClockAt(row.at, period.zone).replace('T', ' '),
+      valueCell(wallClockAt(row.at, period.zone).replace('T', ' ')),
       row.currency,
       row.market,
       row.rideId && referenceOf(row.rideId),
@@ -97,7 +97,7 @@ async function* csvOf(db, period) {
       fullNameOf(row),
       row.guest,
       ...[row.sale, row.gratuity, row.taxesFees, row.tax, row.refund].map((amount) =>
-        amount === null ? '' : amountCell(toDecimal(amount, row.currency)),
+        amount === null ? '' : valueCell(toDecimal(amount, row.currency)),
       ),
     ]);
     yield stringify(records, SPREADSHEET);

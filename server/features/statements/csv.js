@@ -7,14 +7,14 @@ import { AMOUNTS } from '../../../src/shared/rules/statement.js';
 import { translated } from '../../../src/shared/rules/translations.js';
 import { cardName } from '../../../src/shared/text/format.js';
 import { builtOnce } from '../../../src/shared/text/locale.js';
-import { amountCell, SPREADSHEET } from '../../platform/csv.js';
+import { SPREADSHEET, valueCell } from '../../platform/csv.js';
 
 const BATCH = 200;
 
 /**
  * Each column of words: its heading, and what a ride has in it.
  * @param {Locale} locale
- * @returns {[string, (ride: StatementRide) => string | null][]}
+ * @returns {[string, (ride: StatementRide) => string | object | null][]}
  */
 function wordColumns(locale) {
   const { t } = locale;
@@ -23,8 +23,8 @@ function wordColumns(locale) {
     cardName(locale, card),
   );
   return [
-    [t('statements.columns.date'), (ride) => ride.pickupLocal.slice(0, 10)],
-    [t('statements.columns.time'), (ride) => ride.pickupLocal.slice(11)],
+    [t('statements.columns.date'), (ride) => valueCell(ride.pickupLocal.slice(0, 10))],
+    [t('statements.columns.time'), (ride) => valueCell(ride.pickupLocal.slice(11))],
     [t('statements.columns.timezone'), (ride) => ride.pickupTimezone],
     [t('receipt.title'), (ride) => ride.receiptNumber],
     [t('ride.reference'), (ride) => ride.reference],
@@ -54,7 +54,7 @@ export async function* statementCsv(locale, { rides, totals }) {
   /** @param {Amounts} amounts */
   const figures = (amounts) => [
     amounts.currency,
-    ...AMOUNTS.map((name) => amountCell(toDecimal(amounts[name], amounts.currency).replace('.', mark))),
+    ...AMOUNTS.map((name) => valueCell(toDecimal(amounts[name], amounts.currency).replace('.', mark))),
   ];
 
   const headings = [

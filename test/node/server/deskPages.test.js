@@ -17,7 +17,10 @@ describe("the desk's pages", () => {
   test('the export equals the ledger in each currency, through voids, refunds and erasure, and holds no formula', async () => {
     const hostile = await stack.signUp({ profile: { firstName: '=HYPERLINK("x")', lastName: null } });
     const guest = { passengerName: '＠me;=1+1', passengerPhone: '+447400123456' };
-    const [toll, yen] = [await hostile.book({}, guest), await hostile.book(TOKYO)];
+    const [toll, yen] = [
+      await hostile.book({}, guest),
+      await hostile.book(TOKYO, { ...guest, passengerName: '007' }),
+    ];
     await stack.drive(toll, { status: 'COMPLETED', extras: [{ kind: 'TOLL', amount: 900 }] });
     await stack.drive(toll, { extras: [{ kind: 'TOLL', amount: 600 }] });
     await stack.drive(yen, 'COMPLETED');
@@ -55,6 +58,7 @@ describe("the desk's pages", () => {
       (amount / 100).toFixed(2),
     );
     assert.ok(html.includes(`,"'=HYPERLINK(""x"")","'＠me;=1+1",${amounts.join()}\r\n`), html);
+    assert.match(html, /\r\n\d{4}-\d\d-\d\d \d\d:\d\d,JPY,tokyo,.*,'007,/);
     assert.match((await desk.open(`/desk/export?${period}`)).text, /JPY.*Refunds ¥1,000.*USD/);
     assert.match(
       (await desk.open(`/desk/export?from=${day(-9 * DAY)}&to=${day(-8 * DAY)}`)).text,
@@ -71,7 +75,7 @@ describe("the desk's pages", () => {
       .trim()
       .split('\r\n')
       .slice(1)
-      .map((line) => line.split(',')[5]);
+      .map((line) => line.split(',')[5].replace(/^'/, ''));
     const entries = await stack.db
       .selectFrom('entries')
       .select('transactionId')

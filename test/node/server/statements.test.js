@@ -143,6 +143,7 @@ describe('monthly statements', () => {
       metAt(priced(yen, 'JPY'), { pickup: { ...yen.itinerary.pickup, address: '東京駅, 千代田区' } }),
     ]);
     await ok(rider.api('PATCH', `/reservations/${yen.id}/receipt`, { expenseReference: '=1+1' }));
+    await ok(rider.api('PATCH', `/reservations/${dollars.id}/receipt`, { expenseReference: '004217' }));
 
     const [headings, first, second, ...totals] = await csvOf(rider, '2025-06');
     assert.match(headings, /^\ufeffDate,Time,.*,Refunds,Not yet refunded,Unpaid,Paid$/);
@@ -150,6 +151,7 @@ describe('monthly statements', () => {
       first,
       /^2025-06-02,09:00,America\/New_York,.*,"'@Grace; ""G""",.*,USD,100.50,.*,-5.50,0.00,0.00,95.00$/,
     );
+    assert.match(first, /,'004217,Completed,/);
     assert.match(second, /^2025-06-03,09:30,Asia\/Tokyo,.*,'=1\+1,Completed,,"東京駅, 千代田区",/);
     assert.deepEqual(totals, [
       'Total,,,,,,,,,,,,,,JPY,10050,0,0,0,0,0,10050,0,0,0,10050',
