@@ -10,6 +10,8 @@ export const cards = {
     methodLabel: 'Payment method: {{card}}',
     name: '{{brand}} ••••\u00a0{{last4}}',
     expires: 'Expires {{month}}/{{year}}',
+    expired: 'Expired {{month}}/{{year}}',
+    nameWithExpiry: '{{card}} ({{month}}/{{year}})',
     default: 'Default',
     makeDefault: 'Make default',
     makeDefaultLabel: 'Make default: {{card}}',

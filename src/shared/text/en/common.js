@@ -1,5 +1,6 @@
 export const common = {
   problems: {
+    TRY_AGAIN: 'We could not finish that. You can try again now',
     OFFLINE: 'We could not reach the service. Check your connection and try again',
     ABORTED: 'That was interrupted. Try again',
     OUTCOME_UNKNOWN: 'We could not tell yet whether that went through',
@@ -13,6 +14,7 @@ export const common = {
     hours_other: 'Too many tries. Try again in {{count}} hours',
   },
   unknown: {
+    leave: 'Close for now',
     checking: 'Checking whether that went through…',
     overdue:
       'We cannot tell yet whether that went through, and are still trying. If you leave, check it once you are back online.',

@@ -123,6 +123,7 @@ export const rides = {
         button: 'Pay {{amount}}',
         submit: 'Pay {{amount}} with {{card}}',
         done: '{{amount}} is charged to {{card}}',
+        held: '{{amount}} is held on {{card}}, and has not been taken yet',
       },
     },
     bankAsks: {
@@ -143,12 +144,24 @@ export const rides = {
   },
   cancel: {
     title: 'Cancel this ride?',
+    titleFor: 'Cancel the ride for {{name}}?',
     free: 'Cancelling now is free.',
     charged: 'The base fare will be charged to {{card}}.',
     fee: 'Cancellation fee',
     confirmFree: 'Cancel ride',
     confirmCharged: 'Cancel and pay {{fee}}',
     keep: 'Keep ride',
+    unconfirmed: 'Cancellation unconfirmed',
+    UNKNOWN: {
+      here: 'We cannot tell yet whether this ride was cancelled. We will say so here as soon as we know.',
+      own: 'We cannot tell yet whether the ride of {{time}} was cancelled',
+      guest: 'We cannot tell yet whether the ride for {{name}} on {{time}} was cancelled',
+    },
+    MISSED: {
+      here: 'This ride was not cancelled, and is still booked.',
+      own: 'The ride of {{time}} was not cancelled, and is still booked',
+      guest: 'The ride for {{name}} on {{time}} was not cancelled, and is still booked',
+    },
   },
   reservations: {
     title: 'Reservations',

@@ -10,6 +10,8 @@ export const cards = {
     methodLabel: 'Método de pago: {{card}}',
     name: '{{brand}} ••••\u00a0{{last4}}',
     expires: 'Vence: {{month}}/{{year}}',
+    expired: 'Venció: {{month}}/{{year}}',
+    nameWithExpiry: '{{card}} ({{month}}/{{year}})',
     default: 'Predeterminada',
     makeDefault: 'Usar como predeterminada',
     makeDefaultLabel: 'Usar como predeterminada: {{card}}',

@@ -1,5 +1,6 @@
 export const common = {
   problems: {
+    TRY_AGAIN: 'No pudimos completarlo. Ya puede intentarlo de nuevo',
     OFFLINE: 'No pudimos conectar con el servicio. Compruebe su conexión y vuelva a intentarlo',
     ABORTED: 'Se interrumpió. Vuelva a intentarlo',
     OUTCOME_UNKNOWN: 'Aún no sabemos si se completó',
@@ -13,6 +14,7 @@ export const common = {
     hours_other: 'Demasiados intentos. Vuelva a intentarlo en {{count}} horas',
   },
   unknown: {
+    leave: 'Cerrar por ahora',
     checking: 'Comprobando si se completó…',
     overdue:
       'Aún no sabemos si se completó y seguimos intentándolo. Si sale, compruébelo cuando vuelva a tener conexión.',

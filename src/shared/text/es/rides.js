@@ -123,6 +123,7 @@ export const rides = {
         button: 'Pagar {{amount}}',
         submit: 'Pagar {{amount}} con {{card}}',
         done: 'Importe de {{amount}} cobrado a {{card}}',
+        held: 'Importe de {{amount}} retenido en {{card}}; aún no se ha cobrado',
       },
     },
     bankAsks: {
@@ -143,12 +144,24 @@ export const rides = {
   },
   cancel: {
     title: '¿Cancelar este viaje?',
+    titleFor: '¿Cancelar el viaje de {{name}}?',
     free: 'Cancelar ahora es gratis.',
     charged: 'La tarifa base se cobrará a {{card}}.',
     fee: 'Cargo por cancelación',
     confirmFree: 'Cancelar viaje',
     confirmCharged: 'Cancelar y pagar {{fee}}',
     keep: 'Mantener viaje',
+    unconfirmed: 'Cancelación sin confirmar',
+    UNKNOWN: {
+      here: 'Aún no sabemos si este viaje se canceló. Se lo diremos aquí en cuanto lo sepamos.',
+      own: 'Aún no sabemos si se canceló el viaje del {{time}}',
+      guest: 'Aún no sabemos si se canceló el viaje de {{name}} del {{time}}',
+    },
+    MISSED: {
+      here: 'Este viaje no se canceló y sigue reservado.',
+      own: 'No se canceló y sigue reservado el viaje del {{time}}',
+      guest: 'No se canceló y sigue reservado el viaje de {{name}} del {{time}}',
+    },
   },
   reservations: {
     title: 'Reservas',

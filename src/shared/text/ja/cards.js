@@ -10,6 +10,8 @@ export const cards = {
     methodLabel: 'お支払い方法：{{card}}',
     name: '{{brand}} ••••\u00a0{{last4}}',
     expires: '有効期限 {{year}}年{{month}}月',
+    expired: '有効期限切れ（{{year}}年{{month}}月）',
+    nameWithExpiry: '{{card}}（{{year}}年{{month}}月まで）',
     default: 'メイン',
     makeDefault: 'メインにする',
     makeDefaultLabel: 'メインにする：{{card}}',

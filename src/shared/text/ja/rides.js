@@ -124,6 +124,7 @@ export const rides = {
         button: '{{amount}}を支払う',
         submit: '{{card}}で{{amount}}を支払う',
         done: '{{card}}で{{amount}}を支払いました',
+        held: '{{card}}で{{amount}}を仮押さえしました。お支払いはまだ完了していません',
       },
     },
     bankAsks: {
@@ -144,12 +145,24 @@ export const rides = {
   },
   cancel: {
     title: '予約をキャンセルしますか？',
+    titleFor: '{{name}}様の予約をキャンセルしますか？',
     free: '今ならキャンセルは無料です。',
     charged: '基本料金を{{card}}に請求します。',
     fee: 'キャンセル料',
     confirmFree: '予約をキャンセル',
     confirmCharged: '{{fee}}を支払ってキャンセル',
     keep: '予約を残す',
+    unconfirmed: 'キャンセルを確認中',
+    UNKNOWN: {
+      here: 'この予約がキャンセルされたかどうか、まだ確認できていません。わかり次第こちらでお知らせします。',
+      own: '{{time}}の予約がキャンセルされたかどうか、まだ確認できていません',
+      guest: '{{name}}様の{{time}}の予約がキャンセルされたかどうか、まだ確認できていません',
+    },
+    MISSED: {
+      here: 'この予約はキャンセルされておらず、引き続き有効です。',
+      own: '{{time}}の予約はキャンセルされておらず、引き続き有効です',
+      guest: '{{name}}様の{{time}}の予約はキャンセルされておらず、引き続き有効です',
+    },
   },
   reservations: {
     title: '予約一覧',
