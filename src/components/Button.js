@@ -1,7 +1,8 @@
 /** @import { StyleProp, ViewStyle } from 'react-native' */
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, layout, size, space } from '../shared/theme.js';
-import { useLocked } from './actions/actionContext.js';
+import { isInDoubt, useActionScope, useLocked } from './actions/actionContext.js';
 import { Tappable } from './Tappable.js';
 import { Text } from './Text.js';
 
@@ -16,27 +17,21 @@ const TONES = /** @type {const} */ ({ primary: 'ground', quiet: 'text', danger: 
  * @property {boolean} [disabled]
  * @property {boolean} [busy]
  * @property {boolean} [guarded] Disabled for a moment only, so it keeps its colours.
- * @property {boolean} [leaves] It only leaves its dialog.
+ * @property {boolean} [leaves] It only leaves its dialog. While the action is in doubt it says just that, since a
+ *   title such as Keep would be a promise.
  * @property {StyleProp<ViewStyle>} [style]
  */
 
 /** @param {ButtonProps} props */
-export function Button({
-  title,
-  onPress,
-  kind = 'primary',
-  label = title,
-  disabled,
-  busy,
-  guarded,
-  leaves,
-  style,
-}) {
+export function Button({ title, onPress, kind = 'primary', label, disabled, busy, guarded, leaves, style }) {
+  const { t } = useTranslation();
+  const { action } = useActionScope();
+  const words = leaves && isInDoubt(action) ? t('unknown.leave') : title;
   const dimmed = (useLocked(leaves) || disabled) && !busy;
   const tone = dimmed ? 'muted' : TONES[kind];
   return (
     <Tappable
-      label={label}
+      label={label ?? words}
       onPress={onPress}
       leaves={leaves}
       disabled={Boolean(disabled || busy || guarded)}
@@ -52,7 +47,7 @@ export function Button({
     >
       {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}
       <Text variant={kind === 'link' ? 'small' : 'action'} tone={tone} centred figures style={layout.shrink}>
-        {title}
+        {words}
       </Text>
     </Tappable>
   );

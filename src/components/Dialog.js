@@ -1,6 +1,6 @@
 /** @import { ReactNode } from 'react' */
 /** @import { ActionState } from '../shared/types.js' */
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -10,6 +10,7 @@ import { colors, layout, size, space } from '../shared/theme.js';
 import { holdsRider, NO_ACTION, useActionScope } from './actions/actionContext.js';
 import { ActionScope } from './actions/ActionScope.js';
 import { IconButton } from './IconButton.js';
+import { RevealContext, useRevealing } from './reveal.js';
 import { TapShield } from './TapShield.js';
 import { Text } from './Text.js';
 
@@ -22,6 +23,8 @@ export function Dialog({ title, onClose, action = NO_ACTION, tall, children }) {
   const { t } = useTranslation();
   const paddingTop = useSafeAreaInsets().top + space.xl;
   const paddingBottom = useBottomPadding();
+  const scroller = useRef(/** @type {ScrollView | null} */ (null));
+  const revealing = useRevealing(scroller);
   const { setCovered } = useActionScope();
   useEffect(() => {
     setCovered(true);
@@ -49,8 +52,10 @@ export function Dialog({ title, onClose, action = NO_ACTION, tall, children }) {
               </Text>
               <IconButton leaves icon="close-outline" label={t('common.close')} onPress={onClose} />
             </View>
-            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
-              <View style={[layout.gutters, styles.content, { paddingBottom }]}>{children}</View>
+            <ScrollView ref={scroller} {...revealing.props} tabIndex={0} keyboardShouldPersistTaps="handled">
+              <View ref={revealing.content} style={[layout.gutters, styles.content, { paddingBottom }]}>
+                <RevealContext value={revealing.reveal}>{children}</RevealContext>
+              </View>
             </ScrollView>
           </View>
         </KeyboardAvoidingView>

@@ -1,3 +1,4 @@
+/** @import { Ref } from 'react' */
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, space } from '../shared/theme.js';
 import { Button } from './Button.js';
@@ -12,11 +13,12 @@ import { Text } from './Text.js';
  * @param {string | null | undefined | false} props.message
  * @param {'danger' | 'accent'} [props.tone]
  * @param {NoticeAction | false} [props.action]
+ * @param {Ref<View>} [props.ref]
  */
-export function Notice({ message, tone = 'danger', action }) {
+export function Notice({ message, tone = 'danger', action, ref }) {
   if (!message) return null;
   return (
-    <View style={[layout.spread, styles.notice, { borderLeftColor: colors[tone] }]}>
+    <View ref={ref} style={[layout.spread, styles.notice, { borderLeftColor: colors[tone] }]}>
       <LiveRegion role="alert" message={message} style={styles.message}>
         <Text variant="small" tone={tone === 'danger' ? 'danger' : 'text'}>
           {message}

@@ -2,7 +2,7 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { i18n } from '../shared/text/i18n.js';
 import { colors, size } from '../shared/theme.js';
-import { useLocked } from './actions/actionContext.js';
+import { useActionScope, useLocked } from './actions/actionContext.js';
 import { shieldSpot } from './TapShield.js';
 
 /**
@@ -28,6 +28,7 @@ export function Tappable({
   ...rest
 }) {
   const locked = useLocked(leaves);
+  const { onInput } = useActionScope();
   return (
     <Pressable
       role="button"
@@ -36,6 +37,7 @@ export function Tappable({
       disabled={disabled || locked}
       onPress={(event) => {
         if (!repeats) shieldSpot(event?.nativeEvent);
+        if (rest['aria-checked'] !== undefined) onInput();
         onPress();
       }}
       style={({ pressed }) => [styles.target, style, pressed && pressedStyle]}

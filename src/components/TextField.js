@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { i18n } from '../shared/text/i18n.js';
 import { colors, layout, space, type } from '../shared/theme.js';
-import { useLocked } from './actions/actionContext.js';
+import { useActionScope, useLocked } from './actions/actionContext.js';
 import { Notice } from './Notice.js';
 import { Text } from './Text.js';
 
@@ -20,9 +20,10 @@ import { Text } from './Text.js';
  */
 
 /** @param {TextFieldProps} props */
-export function TextField({ label, error, counter, before, after, onBlur, ...rest }) {
+export function TextField({ label, error, counter, before, after, onBlur, onChangeText, ...rest }) {
   const [focused, setFocused] = useState(false);
   const locked = useLocked();
+  const { onInput } = useActionScope();
   return (
     <View style={styles.field}>
       <View style={layout.spread}>
@@ -46,6 +47,10 @@ export function TextField({ label, error, counter, before, after, onBlur, ...res
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
+          onChangeText={(text) => {
+            onInput();
+            onChangeText?.(text);
+          }}
           onFocus={() => setFocused(true)}
           onBlur={(event) => {
             setFocused(false);

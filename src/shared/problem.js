@@ -42,6 +42,13 @@ export const isCardRefusal = (problem) =>
   ].includes(problem?.code ?? '') || isCardMissing(problem);
 
 /**
+ * No typing cures a card's decline, and a conflict is there to be read while the form is put right.
+ * @param {Problem} problem
+ */
+export const outlastsInput = (problem) =>
+  (isCardRefusal(problem) && problem.code !== 'CARD_GONE') || problem.code === 'VERSION_STALE';
+
+/**
  * Rounds up, so that a rider who waits as long as they are told is let in.
  * @param {number} seconds
  */

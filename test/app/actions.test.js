@@ -55,7 +55,7 @@ describe('a button that spends money', () => {
   });
 });
 
-test('while an action is sent, fields are locked and no way back works, and then its refusal stays', async () => {
+test('while an action is sent, fields are locked and no way back works, and then a word of its refusal stays', async () => {
   let answer;
   await reachConfirm({ routes: { [BOOK]: () => new Promise((resolve) => (answer = resolve)) } });
   await tap('Confirm');
@@ -66,9 +66,11 @@ test('while an action is sent, fields are locked and no way back works, and then
   await wait(30_000);
 
   answer(refusal(503, 'PAYMENTS_UNAVAILABLE'));
-  await wait(10_000);
-  await wait(500);
+  await wait();
   expectText(/Payments are unavailable/);
+  await wait(10_000);
+  await wait(5000);
+  expectText('We could not finish that. You can try again now');
   expect(button('Confirm')).toBeEnabled();
 });
 
@@ -78,7 +80,7 @@ describe('an outcome that stays unknown', () => {
     await tap('Cancel');
     await tap('Cancel ride');
     expectText('Checking whether that went through…');
-    expect(button('Keep ride')).toBeDisabled();
+    expect(button('Close for now')).toBeDisabled();
     await wait(15_000);
     expectText(/cannot tell yet/);
     return api;
@@ -86,7 +88,7 @@ describe('an outcome that stays unknown', () => {
 
   test('lets the rider leave, after which nothing more is sent', async () => {
     const api = await cancelUnanswered();
-    await tap('Keep ride');
+    await tap('Close for now');
     const sent = api.callsTo(CANCEL).length;
     expect(sent).toBeLessThan(10);
     await wait(60_000);

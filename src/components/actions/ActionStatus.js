@@ -2,7 +2,8 @@
 import { useTranslation } from 'react-i18next';
 import { problemText } from '../../shared/problem.js';
 import { Notice } from '../Notice.js';
-import { useActionScope } from './actionContext.js';
+import { useReveal } from '../reveal.js';
+import { isInDoubt, useActionScope } from './actionContext.js';
 
 /**
  * @typedef {object} StatusProps
@@ -16,8 +17,13 @@ import { useActionScope } from './actionContext.js';
  */
 export function ActionStatus({ notice, remedy }) {
   const { t } = useTranslation();
-  const { phase, name, problem } = useActionScope().action;
-  if (phase === 'idle' || !name) return <Notice message={notice || problemText(problem)} action={remedy} />;
-  const inDoubt = phase === 'checking' || phase === 'overdue';
-  return <Notice tone="accent" message={t(inDoubt ? `unknown.${phase}` : `actions.${name}`)} />;
+  const { action } = useActionScope();
+  const { phase, name, problem } = action;
+  const ref = useReveal(phase === 'idle' ? problem && 'refused' : phase);
+  if (phase === 'idle' || !name) {
+    const tone = !notice && problem?.code === 'TRY_AGAIN' ? 'accent' : 'danger';
+    return <Notice ref={ref} tone={tone} message={notice || problemText(problem)} action={remedy} />;
+  }
+  const doubt = phase === 'overdue' ? 'unknown.overdue' : 'unknown.checking';
+  return <Notice ref={ref} tone="accent" message={t(isInDoubt(action) ? doubt : `actions.${name}`)} />;
 }

@@ -1,12 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, space } from '../../shared/theme.js';
+import { useActionScope } from '../actions/actionContext.js';
 import { IconButton } from '../IconButton.js';
 import { Text } from '../Text.js';
 
 /** @param {{ name: 'passengers' | 'bags', value: number, least: number, most: number, onChange: (value: number) => void }} props */
 export function Stepper({ name, value, least, most, onChange }) {
   const { t } = useTranslation();
+  const { onInput } = useActionScope();
+  /** @param {number} by */
+  function step(by) {
+    onInput();
+    onChange(value + by);
+  }
   return (
     <View style={[layout.spread, layout.ruleBelow, styles.stepper]}>
       <View>
@@ -21,7 +28,7 @@ export function Stepper({ name, value, least, most, onChange }) {
           label={t(`trip.fewer.${name}`)}
           repeats
           disabled={value <= least}
-          onPress={() => onChange(value - 1)}
+          onPress={() => step(-1)}
           style={styles.step}
         />
         <Text aria-live="polite" figures centred style={styles.value}>
@@ -32,7 +39,7 @@ export function Stepper({ name, value, least, most, onChange }) {
           label={t(`trip.more.${name}`)}
           repeats
           disabled={value >= most}
-          onPress={() => onChange(value + 1)}
+          onPress={() => step(1)}
           style={styles.step}
         />
       </View>

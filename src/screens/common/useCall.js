@@ -20,7 +20,10 @@ export function useCall(ride) {
   if (!number) return null;
   return {
     title: t(number === ride.relay.phone ? 'contact.call' : 'contact.callDispatch'),
-    start: () => dial(number).catch(() => setFailed(true)),
+    start() {
+      setFailed(false);
+      return dial(number).catch(() => setFailed(true));
+    },
     failure: failed && t('contact.cannotCall', { number: formatPhone(number) }),
   };
 }

@@ -1,5 +1,7 @@
+/** @import { Problem } from '../../shared/types.js' */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStandingProblem } from '../../redux/hooks/useStandingProblem.js';
 import { asProblem, problemText } from '../../shared/problem.js';
 
 /** @typedef {'pdf' | 'csv'} Format */
@@ -10,7 +12,9 @@ const FAILURES = /** @type {const} */ ({ pdf: 'receipt.shareFailed', csv: 'state
 export function useFileSharing() {
   const { t } = useTranslation();
   const [making, setMaking] = useState(/** @type {Format | null} */ (null));
-  const [failure, setFailure] = useState(/** @type {string | undefined} */ (undefined));
+  const [failed, setFailed] = useState(/** @type {{ format: Format, problem: Problem } | null} */ (null));
+  const problem = useStandingProblem(failed?.problem);
+  const failure = failed?.problem.code === 'INTERNAL' ? t(FAILURES[failed.format]) : problemText(problem);
 
   /**
    * @param {Format} format
@@ -18,12 +22,11 @@ export function useFileSharing() {
    */
   async function share(format, makeAndShare) {
     setMaking(format);
-    setFailure(undefined);
+    setFailed(null);
     try {
       await makeAndShare();
     } catch (error) {
-      const problem = asProblem(Object(error));
-      setFailure(problem.code === 'INTERNAL' ? t(FAILURES[format]) : problemText(problem));
+      setFailed({ format, problem: asProblem(Object(error)) });
     }
     setMaking(null);
   }
