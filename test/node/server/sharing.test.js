@@ -4,7 +4,7 @@ import { describe, test } from 'node:test';
 import { planOf } from '../../../server/features/sharing/plan.js';
 import { POLL_LIMITS, VIEWER_LIMITS } from '../../../server/features/tracking/watchers.js';
 import { networkOf, PACES } from '../../../server/platform/limits.js';
-import { STALE_AFTER } from '../../../src/shared/rules/approach.js';
+import { ETA_LIFE, STALE_AFTER } from '../../../src/shared/rules/approach.js';
 import { HOUR, SECOND } from '../../../src/shared/rules/limits.js';
 import { localeFor } from '../../../src/shared/text/locale.js';
 import { call, eventually, fromNewNetwork, ok, refused } from '../../support/clients.js';
@@ -116,7 +116,7 @@ describe('a shared ride', () => {
     assertHides(await view(url), 'Rafael', 'Plaza', '<svg', 'Card trouble');
   });
 
-  test('a poll waits through private changes, and answers when the car moves or its position goes stale', async () => {
+  test('a poll waits through private changes, and answers when the car moves, its position goes stale or its ETA is too old', async () => {
     stack.setClock(stack.now(), true);
     const { rider, ride, url } = await sharedRide({ trip: { pickupAt: stack.ahead(5 * HOUR) } });
     const first = await follow(url, ride);
@@ -138,7 +138,13 @@ describe('a shared ride', () => {
     stack.setClock(seenAt + STALE_AFTER - SECOND, true);
     const third = await follow(url);
     stack.setClock(seenAt + STALE_AFTER - SECOND);
-    assertShows(await third.reply, 'Last updated');
+    assertShows(await third.reply, 'Last updated', '8 min');
+
+    stack.setClock(seenAt + ETA_LIFE - SECOND, true);
+    const fourth = await follow(url);
+    stack.setClock(seenAt + ETA_LIFE - SECOND);
+    assertShows(await fourth.reply, 'Last updated');
+    assertHides(await fourth.reply, '8 min');
   });
 
   test('a link that was stopped, has lapsed or never was gives the same page', async () => {

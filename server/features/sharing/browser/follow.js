@@ -37,6 +37,12 @@ function show(html) {
     after.car?.animate([{ transform: before.translate }, { transform: after.translate }], GLIDE_TIME);
 }
 
+/** An ETA would stand still, and go on looking right. */
+function fallBehind() {
+  behind.hidden = false;
+  main.querySelector('[data-part="eta"]')?.replaceChildren();
+}
+
 /** Gives how long to leave before asking again, or null once the link has ended. */
 async function ask() {
   // An answer that waits for news would keep saying that the page is behind.
@@ -47,7 +53,8 @@ async function ask() {
   });
   const { ok, status, headers } = response;
   if (status === 200 || status === 404) show(await response.text());
-  behind.hidden = ok || status === 404;
+  if (ok || status === 404) behind.hidden = true;
+  else fallBehind();
   if (status === 404) return null;
   return Number(headers.get('retry-after')) * SECOND || (ok ? 0 : AFTER_FAILURE);
 }
@@ -58,7 +65,7 @@ async function follow() {
       await new Promise((resolve) => document.addEventListener('visibilitychange', resolve, { once: true }));
     const paced = pause(SHORTEST_GAP);
     const wait = await ask().catch(() => {
-      behind.hidden = false;
+      fallBehind();
       return AFTER_FAILURE;
     });
     if (wait === null) return;
