@@ -17,6 +17,7 @@ import { MissingRide } from '../components/trip/MissingRide.js';
 import { Reference } from '../components/trip/Reference.js';
 import { Stops } from '../components/trip/Stops.js';
 import { useAppSelector } from '../redux/hooks/useStore.js';
+import { useRideCard } from '../redux/hooks/useWallet.js';
 import { selectOnline } from '../redux/selectors.js';
 import { sharePdf } from '../shared/device/sharePdf';
 import { useLocale } from '../shared/hooks/useLocale.js';
@@ -56,6 +57,7 @@ function Receipt({ ride }) {
   const { t } = useTranslation();
   const locale = useLocale();
   const online = useAppSelector(selectOnline);
+  const card = useRideCard(ride);
   const [paying, setPaying] = useState(false);
   const { making, failure, share } = useFileSharing();
   const receipt = receiptOf(locale, ride);
@@ -88,7 +90,7 @@ function Receipt({ ride }) {
           {receipt.summary}
         </Text>
       </View>
-      <PaymentAlert ride={ride} disabled={!online} onPress={() => setPaying(true)} />
+      <PaymentAlert ride={ride} card={card} disabled={!online} onPress={() => setPaying(true)} />
       {ride.cancelReason && <Text>{cancelReasonText(locale, ride)}</Text>}
       <Notice tone="accent" message={ride.cancelNote && t('ride.cancelNote', { note: ride.cancelNote })} />
       <Section title={t('receipt.charges')}>

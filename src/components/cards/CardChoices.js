@@ -1,10 +1,11 @@
-/** @import { PaymentMethod } from '../../shared/rules/types.js' */
+/** @import { WalletCard } from '../../shared/wallet.js' */
 import { View } from 'react-native';
 import { useLocale } from '../../shared/hooks/useLocale.js';
-import { cardExpiry, cardName } from '../../shared/text/format.js';
+import { cardName } from '../../shared/text/format.js';
+import { validity } from '../../shared/wallet.js';
 import { Row } from '../Row.js';
 
-/** @param {{ label: string, cards: PaymentMethod[], selectedId: string | undefined, onPick: (card: PaymentMethod) => void }} props */
+/** @param {{ label: string, cards: WalletCard[], selectedId: string | undefined, onPick: (card: WalletCard) => void }} props */
 export function CardChoices({ label, cards, selectedId, onPick }) {
   const locale = useLocale();
   return (
@@ -14,7 +15,8 @@ export function CardChoices({ label, cards, selectedId, onPick }) {
           key={card.id}
           icon="card-outline"
           title={cardName(locale, card)}
-          detail={cardExpiry(locale, card)}
+          detail={validity(locale, card)}
+          disabled={card.isExpired}
           checked={card.id === selectedId}
           onPress={() => onPick(card)}
         />

@@ -1,4 +1,4 @@
-/** @import { PaymentMethod } from '../../shared/rules/types.js' */
+/** @import { WalletCard } from '../../shared/wallet.js' */
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button.js';
 import { Dialog } from '../Dialog.js';
@@ -7,9 +7,9 @@ import { CardChoices } from './CardChoices.js';
 /**
  * @param {object} props
  * @param {boolean} props.visible
- * @param {PaymentMethod[]} props.cards
+ * @param {WalletCard[]} props.cards
  * @param {string | undefined} props.selectedId
- * @param {(card: PaymentMethod) => void} props.onPick
+ * @param {(card: WalletCard) => void} props.onPick
  * @param {() => void} props.onAdd
  * @param {() => void} props.onClose
  */

@@ -3,6 +3,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { capitalised } from '../../shared/text/format.js';
+import { formatPhone } from '../../shared/text/formatPhone.js';
 import { layout, space } from '../../shared/theme.js';
 import { Icon } from '../Icon.js';
 import { Text } from '../Text.js';
@@ -31,10 +32,19 @@ export function TripLine({ icon, text, children }) {
 /** @param {{ time: string }} props */
 export const PickupTime = ({ time }) => <TripLine icon="time-outline" text={capitalised(time)} />;
 
-/** @param {{ name: string | null }} props */
-export function GuestLine({ name }) {
+/** @param {{ name: string | null, phone?: string | null }} props */
+export function GuestLine({ name, phone }) {
   const { t } = useTranslation();
-  return name ? <TripLine icon="person-outline" text={t('passenger.for', { name })} /> : null;
+  if (!name) return null;
+  return (
+    <TripLine icon="person-outline" text={t('passenger.for', { name })}>
+      {phone && (
+        <Text selectable variant="small" tone="muted" figures>
+          {formatPhone(phone)}
+        </Text>
+      )}
+    </TripLine>
+  );
 }
 
 const styles = StyleSheet.create({

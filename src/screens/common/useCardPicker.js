@@ -3,12 +3,13 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks/useStore.js';
-import { selectCards } from '../../redux/selectors.js';
+import { useWallet } from '../../redux/hooks/useWallet.js';
 import { cardChosen } from '../../redux/slices/drafts.js';
+import { usableFor } from '../../shared/wallet.js';
 
 /**
- * The card chosen for a purpose, from the list or by adding one. If that card is removed, `card` is
- * undefined until the rider chooses again.
+ * The card chosen for a purpose, from the list or by adding one. If that card is removed, or has expired with
+ * no reissue, `card` is undefined until the rider chooses again.
  * @param {CardPurpose} purpose
  * @param {string | undefined} usualId Until they choose.
  * @param {() => void} onChosen
@@ -16,10 +17,11 @@ import { cardChosen } from '../../redux/slices/drafts.js';
 export function useCardChoice(purpose, usualId, onChosen) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const cards = useAppSelector(selectCards) ?? [];
+  const cards = useWallet() ?? [];
   const chosenId = useAppSelector((state) => state.drafts.cards[purpose]);
-  const selectedId = chosenId ?? usualId;
-  const card = cards.find(({ id }) => id === selectedId);
+  const named = cards.find(({ id }) => id === (chosenId ?? usualId));
+  // An edit shows the card that its ride is on, and changes nothing unasked.
+  const card = purpose === 'edit' ? named : usableFor(cards, named);
 
   const chosen = useEffectEvent(onChosen);
   const usableId = card && chosenId;
@@ -29,10 +31,10 @@ export function useCardChoice(purpose, usualId, onChosen) {
 
   return {
     card,
-    isGone: chosenId !== undefined && !card,
+    isGone: chosenId !== undefined && !named,
     choices: {
       cards,
-      selectedId,
+      selectedId: card?.id,
       onPick: (/** @type {PaymentMethod} */ { id }) => dispatch(cardChosen({ purpose, id })),
     },
     /** @param {string} [rideId] The booked ride that the card is for. */

@@ -1,5 +1,5 @@
-/** @import { PaymentMethod } from '../../shared/rules/types.js' */
 /** @import { ScreenProps } from '../../shared/types.js' */
+/** @import { WalletCard } from '../../shared/wallet.js' */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,10 +15,12 @@ import { makeDefaultCard } from '../../redux/actions/cards.js';
 import { cardsApi } from '../../redux/api/cardsApi.js';
 import { useAction } from '../../redux/hooks/useAction.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
-import { selectCards, selectCardsAreFull } from '../../redux/selectors.js';
+import { useWallet } from '../../redux/hooks/useWallet.js';
+import { selectCardsAreFull } from '../../redux/selectors.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { problemText } from '../../shared/problem.js';
-import { cardExpiry, cardName } from '../../shared/text/format.js';
+import { cardName } from '../../shared/text/format.js';
+import { distinctName, validity } from '../../shared/wallet.js';
 import { RemoveCardDialog } from './RemoveCardDialog.js';
 
 /** @param {ScreenProps<'PaymentMethods'>} props */
@@ -28,9 +30,9 @@ export function PaymentMethodsScreen({ navigation }) {
   const action = useAction();
   const { online } = action;
   const full = useAppSelector(selectCardsAreFull);
-  const cards = useAppSelector(selectCards);
+  const cards = useWallet();
   const { error, refetch } = cardsApi.useCardsQuery(undefined, { refetchOnMountOrArgChange: true });
-  const [removing, setRemoving] = useState(/** @type {PaymentMethod | null} */ (null));
+  const [removing, setRemoving] = useState(/** @type {WalletCard | null} */ (null));
   const addCard = () => navigation.navigate('AddCard');
 
   return (
@@ -55,25 +57,28 @@ export function PaymentMethodsScreen({ navigation }) {
             key={card.id}
             icon="card-outline"
             title={cardName(locale, card)}
+            tone={card.isExpired ? 'danger' : undefined}
             detail={
-              card.isDefault
-                ? `${t('cards.default')} · ${cardExpiry(locale, card)}`
-                : cardExpiry(locale, card)
+              card.isDefault ? `${t('cards.default')} · ${validity(locale, card)}` : validity(locale, card)
             }
             accessory={
               <IconButton
                 icon="trash-outline"
-                label={t('cards.removeLabel', { card: cardName(locale, card) })}
+                label={t('cards.removeLabel', { card: distinctName(locale, card) })}
                 disabled={!online}
-                onPress={() => setRemoving(card)}
+                onPress={() => {
+                  action.dismiss();
+                  setRemoving(card);
+                }}
               />
             }
             below={
-              !card.isDefault && (
+              !card.isDefault &&
+              !card.isExpired && (
                 <ActionButton
                   kind="link"
                   title={t('cards.makeDefault')}
-                  label={t('cards.makeDefaultLabel', { card: cardName(locale, card) })}
+                  label={t('cards.makeDefaultLabel', { card: distinctName(locale, card) })}
                   terms={[]}
                   onPress={() => action.run(makeDefaultCard(card.id))}
                 />

@@ -1,4 +1,5 @@
-/** @import { PaymentMethod, Reservation } from '../../shared/rules/types.js' */
+/** @import { Reservation } from '../../shared/rules/types.js' */
+/** @import { WalletCard } from '../../shared/wallet.js' */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,11 +14,11 @@ import { RideLine } from '../../components/trip/RideLine.js';
 import { removeCard } from '../../redux/actions/removeCard.js';
 import { useAction } from '../../redux/hooks/useAction.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
-import { cardName } from '../../shared/text/format.js';
 import { showMessage } from '../../shared/toast.js';
+import { distinctName } from '../../shared/wallet.js';
 import { useBankSheet } from '../common/useBankSheet.js';
 
-/** @param {{ card: PaymentMethod, others: PaymentMethod[], onAdd: () => void, onClose: () => void }} props */
+/** @param {{ card: WalletCard, others: WalletCard[], onAdd: () => void, onClose: () => void }} props */
 export function RemoveCardDialog({ card, others, onAdd, onClose }) {
   const { t } = useTranslation();
   const locale = useLocale();
@@ -26,16 +27,17 @@ export function RemoveCardDialog({ card, others, onAdd, onClose }) {
   const [rides, setRides] = useState(/** @type {Reservation[]} */ ([]));
   const [pickedId, setPickedId] = useState(/** @type {string | null} */ (null));
   const [moved, setMoved] = useState(0);
-  // The API makes the replacement the default and, given none, the newest card.
-  const heir =
-    others.find(({ id }) => id === pickedId) ?? others.find(({ isDefault }) => isDefault) ?? others.at(-1);
   const inUse = rides.length > 0;
+  // The API makes the replacement the default and, given none, the newest card.
+  const heirs = inUse ? others.filter(({ isExpired }) => !isExpired) : others;
+  const heir =
+    heirs.find(({ id }) => id === pickedId) ?? heirs.find(({ isDefault }) => isDefault) ?? heirs.at(-1);
 
   const remove = () =>
     action.run(removeCard({ id: card.id, replacementId: inUse ? heir?.id : undefined }, bank.ask), {
       onDone({ paymentMethods }) {
         const successor = card.isDefault && paymentMethods.find(({ isDefault }) => isDefault);
-        if (successor) showMessage(t('cards.nowDefault', { card: cardName(locale, successor) }));
+        if (successor) showMessage(t('cards.nowDefault', { card: distinctName(locale, successor) }));
         onClose();
       },
       onRefused({ code, reservations, moved: more = 0 }) {
@@ -48,7 +50,7 @@ export function RemoveCardDialog({ card, others, onAdd, onClose }) {
 
   return (
     <Dialog
-      title={t('cards.removeTitle', { card: cardName(locale, card) })}
+      title={t('cards.removeTitle', { card: distinctName(locale, card) })}
       action={action}
       onClose={onClose}
     >
@@ -64,13 +66,16 @@ export function RemoveCardDialog({ card, others, onAdd, onClose }) {
               label={t('cards.replacement')}
               cards={others}
               selectedId={heir.id}
-              onPick={({ id }) => setPickedId(id)}
+              onPick={({ id }) => {
+                action.dismiss();
+                setPickedId(id);
+              }}
             />
           )}
         </View>
       )}
       {card.isDefault && heir && (
-        <Text tone="muted">{t('cards.heir', { card: cardName(locale, heir) })}</Text>
+        <Text tone="muted">{t('cards.heir', { card: distinctName(locale, heir) })}</Text>
       )}
       {inUse && !heir ? (
         <Button kind="quiet" title={t('cards.add')} onPress={onAdd} />

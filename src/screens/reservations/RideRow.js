@@ -10,8 +10,9 @@ import { GuestLine } from '../../components/trip/TripLine.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { needsAnotherCard, screenFor } from '../../shared/rides.js';
 import { isOpen } from '../../shared/rules/status.js';
-import { capitalised, formatMoney, pickupTime, placeName, statusName } from '../../shared/text/format.js';
+import { capitalised, formatMoney, pickupTime, placeName } from '../../shared/text/format.js';
 import { layout, space } from '../../shared/theme.js';
+import { useStatusName } from '../common/useStatusName.js';
 import { listedDay, pickupDay } from './days.js';
 
 const ENDS = /** @type {const} */ (['pickup', 'dropoff']);
@@ -28,7 +29,8 @@ function Ride({ ride, day }) {
     ? 'reservations.bankAsks'
     : 'receipt.paymentStatuses.FAILED';
   const refunded = ride.charge.paymentStatus === 'REFUNDED' && t('receipt.paymentStatuses.REFUNDED');
-  const status = unpaid ? t(trouble) : statusName(locale, ride);
+  const statusName = useStatusName(ride);
+  const status = unpaid ? t(trouble) : statusName;
   const summary = [
     t(`classes.${ride.classCode}`),
     total > 0 && formatMoney(locale, total, currency),

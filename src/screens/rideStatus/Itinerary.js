@@ -26,7 +26,7 @@ export function Itinerary({ ride }) {
         {capitalised(pickupTime(locale, ride)).replace(zone, unbroken)}
       </Text>
       <View style={layout.stack}>
-        <GuestLine name={ride.passengerName} />
+        <GuestLine name={ride.passengerName} phone={ride.passengerPhone} />
         <FlightLine
           number={ride.flightNumber}
           when={isBeforeBoarding(ride.status) ? draftOf(ride).when : null}

@@ -16,6 +16,7 @@ import { ClassSummary } from '../../components/trip/ClassSummary.js';
 import { MissingRide } from '../../components/trip/MissingRide.js';
 import { Reference } from '../../components/trip/Reference.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
+import { useRideCard } from '../../redux/hooks/useWallet.js';
 import { selectMarketAt, selectOnline } from '../../redux/selectors.js';
 import { rideDisruption } from '../../shared/flights.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
@@ -35,6 +36,7 @@ import { CancelDialog } from './CancelDialog.js';
 import { Chauffeur } from './Chauffeur.js';
 import { Itinerary } from './Itinerary.js';
 import { Meeting } from './Meeting.js';
+import { MissedCancellation } from './MissedCancellation.js';
 import { RideActions } from './RideActions.js';
 import { RideNews } from './RideNews.js';
 import { ShareRow } from './ShareRow.js';
@@ -73,7 +75,8 @@ function RideStatus({ ride, navigation }) {
   const online = useAppSelector(selectOnline);
   const [dialog, setDialog] = useState(/** @type {'cancel' | 'card' | null} */ (null));
   const close = () => setDialog(null);
-  const changeCard = { disabled: !online, onPress: () => setDialog('card') };
+  const card = useRideCard(ride);
+  const changeCard = { card, disabled: !online, onPress: () => setDialog('card') };
   const { id } = ride;
   const open = isOpen(ride.status);
 
@@ -94,6 +97,7 @@ function RideStatus({ ride, navigation }) {
   return (
     <Screen header={<TrackingMap ride={ride} />} footer={open ? whileOpen : receipt}>
       <StatusHeadline ride={ride} />
+      <MissedCancellation ride={ride} />
       <RideNews ride={ride} />
       <PaymentAlert ride={ride} {...changeCard} />
       {open && ride.assignment && <Chauffeur assignment={ride.assignment} />}
@@ -120,7 +124,7 @@ function RideStatus({ ride, navigation }) {
                 },
               ]}
             />
-            <CardRow card={ride.card} {...changeCard} />
+            <CardRow {...changeCard} />
           </>
         )}
         {contactLeads && <View style={layout.stack}>{actions}</View>}

@@ -17,7 +17,7 @@ import { showMessage } from '../../shared/toast.js';
  */
 export function ShareDialog({ ride, onClose }) {
   const { t } = useTranslation();
-  const action = useAction();
+  const action = useAction(({ saved }) => saved.rides[ride.id]?.status);
   const [link, setLink] = useState(
     /** @type {{ url: string, how: 'copied' | 'copyByHand' } | null} */ (null),
   );

@@ -35,7 +35,20 @@ export function addMessage(api, rideId, message) {
   return added;
 }
 
+/** Takes what a closed ride owes from its card. */
+export function takePayment(api, rideId) {
+  const { card, charge } = api.rides.find(({ id }) => id === rideId);
+  const payments = [...charge.payments, { ...card, amount: charge.due, paidFor: [] }];
+  api.change(rideId, { charge: { ...charge, paymentStatus: 'CAPTURED', due: 0, payments } });
+}
+
+export function declinePayment(api, rideId) {
+  const { charge } = api.rides.find(({ id }) => id === rideId);
+  api.change(rideId, { charge: { ...charge, paymentStatus: 'FAILED', due: charge.total } });
+}
+
 export function rideRoutes(api) {
+  api.capture ??= (id) => takePayment(api, id);
   api.guests ??= [];
   api.thread ??= { messages: [], revision: 0 };
   const rideOf = (id) => api.rides.find((ride) => ride.id === id);
@@ -106,12 +119,16 @@ export function rideRoutes(api) {
     }) => {
       const ride = rideOf(id);
       if (version !== ride.version) return refusal(409, 'VERSION_STALE', { reservation: ride });
-      const paymentStatus = isOpen(ride.status) ? 'AUTHORIZED' : 'CAPTURED';
+      const card = api.cards.find((each) => each.id === changes.paymentMethodId);
+      // The reply follows the hold. What a closed ride owes is captured afterwards.
+      const due = isOpen(ride.status) ? 0 : ride.charge.due;
+      if (card && due > 0) Promise.resolve().then(() => api.capture(id));
       return api.change(id, {
         ...changes,
         ...(changes.quoteId && termsOf(changes.quoteId)),
-        ...(changes.paymentMethodId && {
-          charge: { ...ride.charge, paymentStatus, due: 0, needsAuthentication: false },
+        ...(card && {
+          card: { brand: card.brand, last4: card.last4 },
+          charge: { ...ride.charge, paymentStatus: 'AUTHORIZED', due, needsAuthentication: false },
         }),
       });
     },
