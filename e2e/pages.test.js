@@ -294,6 +294,7 @@ describe('a shared ride', () => {
     await page.route('**/live?*', (route) => route.abort());
     await stack.drive(ride, { position: position(40.669, 11) });
     await sees('This page is not up to date');
+    assert.equal(await page.getByText(/^\d+ min$/).count(), 0);
     await stack.drive(ride, { position: position(40.668, 10) });
     await page.unroute('**/live?*');
     await sees('10 min');

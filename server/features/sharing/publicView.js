@@ -2,7 +2,7 @@
 /** @import { Point, VehiclePosition } from '../../../src/shared/rules/types.js' */
 /** @import { Ride } from '../rides/record.js' */
 import { hash } from 'node:crypto';
-import { minutesToGo, nextStopOf, STALE_AFTER } from '../../../src/shared/rules/approach.js';
+import { ETA_LIFE, minutesToGo, nextStopOf, STALE_AFTER } from '../../../src/shared/rules/approach.js';
 import { isAssignmentPending, isBeforeBoarding, isOpen } from '../../../src/shared/rules/status.js';
 import { inEveryLanguage, translated } from '../../../src/shared/rules/translations.js';
 
@@ -17,14 +17,14 @@ const pointOf = ({ lat, lng }) => ({ lat, lng });
 /**
  * @param {Ride} ride
  * @param {VehiclePosition} position
- * @param {boolean} isStale
+ * @param {number} now
  */
-const carOf = ({ status, itinerary: { pickup, dropoff } }, position, isStale) => ({
+const carOf = ({ status, itinerary: { pickup, dropoff } }, position, now) => ({
   at: pointOf(position),
   heading: position.heading,
   seenAt: position.at,
-  isStale,
-  minutes: minutesToGo(status, position),
+  isStale: now >= Date.parse(position.at) + STALE_AFTER,
+  minutes: minutesToGo(status, position, now),
   nextStop: nextStopOf(status),
   pickup: pointOf(pickup),
   dropoff: status === 'ON_BOARD' ? pointOf(dropoff) : null,
@@ -42,7 +42,7 @@ export function publicViewOf(ride, position, now) {
   const open = isOpen(status);
   const assignment = open ? ride.dispatch.assignment : null;
   const shown = assignment && position;
-  const staleAt = shown ? Date.parse(shown.at) + STALE_AFTER : Infinity;
+  const changes = shown ? [STALE_AFTER, ETA_LIFE].map((age) => Date.parse(shown.at) + age) : [];
   const view = {
     status,
     isPending: isAssignmentPending({ status, assignment }),
@@ -65,9 +65,9 @@ export function publicViewOf(ride, position, now) {
       vehicleModel: assignment.vehicleModel,
       plate: assignment.plate,
     },
-    car: shown && carOf(ride, shown, now >= staleAt),
+    car: shown && carOf(ride, shown, now),
   };
-  return { view, staleAt: staleAt > now ? staleAt : Infinity };
+  return { view, staleAt: changes.find((at) => at > now) ?? Infinity };
 }
 
 /**

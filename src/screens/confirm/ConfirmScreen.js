@@ -18,7 +18,8 @@ import { chargeFacts } from '../../shared/text/receiptOf.js';
 import { showBookedRide } from '../../shared/rides.js';
 import { expiresBefore } from '../../shared/rules/cards.js';
 import { fareLines } from '../../shared/rules/lines.js';
-import { cardName, formatMoney } from '../../shared/text/format.js';
+import { formatMoney } from '../../shared/text/format.js';
+import { distinctName } from '../../shared/wallet.js';
 import { PassengerField } from '../common/passenger/PassengerField.js';
 import { TripSummary } from './TripSummary.js';
 import { useBooking } from './useBooking.js';
@@ -55,7 +56,7 @@ function ConfirmFooter({ booking }) {
       />
       <Notice
         tone="accent"
-        message={idle && expires && t('confirm.cardExpires', { card: cardName(locale, card) })}
+        message={idle && expires && t('confirm.cardExpires', { card: distinctName(locale, card) })}
         action={!action.problem && changeCard}
       />
       <Notice tone="accent" message={idle && draft.droppedFlight && t('flight.noLongerFollowed')} />

@@ -148,7 +148,7 @@ export function useRideEdit(liveRide, onSaved) {
     flightNumber: flight.number ?? null,
     pickupWarning,
     clash: (requoting || isNewPassenger) && clash,
-    card: picker.isGone ? undefined : (newCard ?? ride.card),
+    card: picker.isGone ? undefined : (picker.card ?? ride.card),
     fares: [...booked, ...(quotes ?? [])],
     classes: classesOf(market, [...booked, ...planner.classes.map(({ code }) => ({ classCode: code }))]),
     notice:

@@ -20,6 +20,7 @@ import { colors, layout } from '../../shared/theme.js';
 import { useTripPlanner } from '../common/useTripPlanner.js';
 import { useWayToConfirm } from '../common/useWayToConfirm.js';
 import { BookingChecks } from './BookingChecks.js';
+import { CancellationAlerts } from './CancellationAlerts.js';
 import { DraftNotices } from './DraftNotices.js';
 import { MapWithPanel } from './MapWithPanel.js';
 import { PlaceChips } from './PlaceChips.js';
@@ -79,6 +80,7 @@ export function HomeScreen({ navigation }) {
     <View style={layout.screen}>
       {panel}
       <Footer style={styles.footer}>
+        <CancellationAlerts />
         <RideAlerts />
         <DraftNotices />
         <Notice

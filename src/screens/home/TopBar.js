@@ -10,18 +10,20 @@ import { ridesApi } from '../../redux/api/ridesApi.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectPastRides, selectUpcomingRides } from '../../redux/selectors.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
-import { capitalised, pickupTime, statusName } from '../../shared/text/format.js';
+import { capitalised, pickupTime } from '../../shared/text/format.js';
 import { colors, layout, size, space } from '../../shared/theme.js';
+import { useStatusName } from '../common/useStatusName.js';
 
 function useNextRideText() {
   const { t } = useTranslation();
   const locale = useLocale();
   const next = useAppSelector((state) => selectUpcomingRides(state).at(0));
+  const status = useStatusName(next);
   const hasPast = useAppSelector((state) => selectPastRides(state).length > 0);
   const loaded = useAppSelector((state) => Boolean(ridesApi.endpoints.upcomingRides.select()(state).data));
   if (next)
     return {
-      label: t('home.nextRide', { status: statusName(locale, next) }),
+      label: t('home.nextRide', { status }),
       summary: [next.passengerName, capitalised(pickupTime(locale, next))].filter(Boolean).join(' · '),
     };
   const summary = hasPast ? t('home.noUpcoming') : t(loaded ? 'reservations.empty' : 'home.yourRides');
