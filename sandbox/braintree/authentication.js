@@ -22,6 +22,7 @@ const STATUSES = {
   authenticate_failed: NOT_PASSED,
   lookup_not_enrolled: { ...NOT_POSSIBLE, enrolled: 'N' },
   authentication_unavailable: { ...NOT_POSSIBLE, enrolled: 'U' },
+  lookup_error: { ...NOT_POSSIBLE, enrolled: null },
 };
 
 /** @param {Authentication | undefined} authentication */

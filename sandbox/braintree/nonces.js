@@ -28,6 +28,8 @@ const FAKE_RESULTS = new Map([
   ['fake-three-d-secure-visa-failed-authentication-nonce', 'authenticate_failed'],
   ['fake-three-d-secure-visa-not-enrolled-nonce', 'lookup_not_enrolled'],
   ['fake-three-d-secure-visa-unavailable-nonce', 'authentication_unavailable'],
+  ['fake-three-d-secure-visa-authentication-unavailable-nonce', 'authentication_unavailable'],
+  ['fake-three-d-secure-two-visa-error-on-lookup-nonce', 'lookup_error'],
 ]);
 
 /**

@@ -8,9 +8,10 @@
  * @property {string} expirationYear
  * @property {'verification' | 'sale'} [fails]
  * @property {boolean} [isAlwaysChallenged] Its bank insists on 3-D Secure.
+ * @property {'authentication_unavailable' | 'lookup_error'} [lookupEndsIn] 3-D Secure never reaches its owner.
  */
 
-/** @type {({ number: string, nonce: string } & Pick<Card, 'cardType' | 'fails' | 'isAlwaysChallenged'>)[]} */
+/** @type {({ number: string, nonce: string } & Pick<Card, 'cardType' | 'fails' | 'isAlwaysChallenged' | 'lookupEndsIn'>)[]} */
 const TEST_CARDS = [
   { number: '4111111111111111', nonce: 'fake-valid-nonce', cardType: 'Visa' },
   { number: '5555555555554444', nonce: 'fake-valid-mastercard-nonce', cardType: 'MasterCard' },
@@ -23,6 +24,18 @@ const TEST_CARDS = [
   },
   { number: '4000000000000002', nonce: 'fake-declines-on-sale-nonce', cardType: 'Visa', fails: 'sale' },
   { number: '4000000000001091', nonce: 'fake-challenge-nonce', cardType: 'Visa', isAlwaysChallenged: true },
+  {
+    number: '4000000000001059',
+    nonce: 'fake-bank-unavailable-nonce',
+    cardType: 'Visa',
+    lookupEndsIn: 'authentication_unavailable',
+  },
+  {
+    number: '4000000000001067',
+    nonce: 'fake-lookup-error-nonce',
+    cardType: 'Visa',
+    lookupEndsIn: 'lookup_error',
+  },
 ];
 
 /**
@@ -42,6 +55,7 @@ export function findTestCard(key, value) {
       expirationYear: String(new Date().getUTCFullYear() + 3),
       fails: card.fails,
       isAlwaysChallenged: card.isAlwaysChallenged,
+      lookupEndsIn: card.lookupEndsIn,
     }
   );
 }

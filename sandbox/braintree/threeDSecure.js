@@ -14,10 +14,15 @@ import { fromPage, THREE_D_SECURE_PATH } from './clientApi.js';
  * @property {string} amount
  * @property {'none' | 'sale' | 'vault'} [challenge] Whether the merchant asks for one, and what for.
  * @property {string} [merchantAccountId]
+ * @property {Partial<Record<'email' | 'givenName' | 'surname', string | null>>} [cardholder]
  */
 
 const BANK_PATH = '/bank';
 const NO_SUCH_NONCE = { message: 'The nonce is unknown, spent or expired.' };
+const NOT_ASCII = { message: "The cardholder's name and email must be printable ASCII." };
+
+/** @param {Lookup} lookup */
+const isAscii = ({ cardholder = {} }) => /^[ -~]*$/.test(Object.values(cardholder).join(''));
 
 const CONTROL_SCHEMA = {
   type: 'object',
@@ -28,6 +33,7 @@ const CONTROL_SCHEMA = {
     challenge: { enum: ['none', 'sale', 'vault'] },
     outcome: { enum: ['approve', 'reject'] },
     clientToken: { type: 'string' },
+    cardholder: { type: 'object' },
   },
 };
 
@@ -38,16 +44,21 @@ const CONTROL_SCHEMA = {
  * @param {ReturnType<typeof openNonces>} nonces
  */
 export function serveThreeDSecure(app, { faults }, nonces) {
+  /** @type {object[]} */
+  const lookups = [];
+
   /**
-   * Spends the nonce, and gives one that has passed or awaits its challenge.
+   * Spends the nonce, and gives one that has its result or awaits its challenge.
    * @param {Lookup} lookup
    */
-  function lookUp({ nonce, amount, challenge = 'none', merchantAccountId }) {
+  function lookUp({ nonce, amount, challenge = 'none', merchantAccountId, cardholder }) {
     const payment = nonces.find(nonce);
     if (!payment) return undefined;
     nonces.spend(nonce);
+    lookups.push({ last4: payment.card.last4, amount, challenge, ...cardholder });
     const isChallenged = payment.card.isAlwaysChallenged || challenge !== 'none';
-    const status = isChallenged ? 'challenge_required' : 'authenticate_successful';
+    const status =
+      payment.card.lookupEndsIn ?? (isChallenged ? 'challenge_required' : 'authenticate_successful');
     const isForVault = challenge === 'vault';
     return nonces.issue({ ...payment, authentication: { status, amount, merchantAccountId, isForVault } });
   }
@@ -60,7 +71,8 @@ export function serveThreeDSecure(app, { faults }, nonces) {
     const payment = nonces.find(nonce);
     if (!payment?.authentication) return undefined;
     nonces.spend(nonce);
-    const status = isApproved ? 'authenticate_successful' : 'authenticate_failed';
+    const status =
+      payment.card.lookupEndsIn ?? (isApproved ? 'authenticate_successful' : 'authenticate_failed');
     return nonces.issue({ ...payment, authentication: { ...payment.authentication, status } });
   }
 
@@ -69,6 +81,7 @@ export function serveThreeDSecure(app, { faults }, nonces) {
     faults.guard(
       { service: 'braintree', operation: 'threeDSecure' },
       fromPage((/** @type {Lookup} */ lookup) => {
+        if (!isAscii(lookup)) return [422, NOT_ASCII];
         const paymentMethod = lookUp(lookup);
         if (!paymentMethod) return [404, NO_SUCH_NONCE];
         const isChallenged = paymentMethod.threeDSecureInfo?.status === 'challenge_required';
@@ -96,8 +109,11 @@ export function serveThreeDSecure(app, { faults }, nonces) {
     return readFile(new URL('./browser/bank.html', import.meta.url));
   });
 
+  app.get('/three-d-secure', () => lookups);
+
   app.post('/three-d-secure', { schema: { body: CONTROL_SCHEMA } }, async ({ body }, reply) => {
     const { outcome, clientToken, ...lookup } = /** @type {Lookup & Record<string, string>} */ (body);
+    if (!isAscii(lookup)) return reply.code(422).send(NOT_ASCII);
     const found = lookUp({ ...lookup, ...(clientToken && readClientToken(clientToken)) });
     if (!found) return reply.code(404).send(NO_SUCH_NONCE);
     return { nonce: conclude(found.nonce, outcome !== 'reject')?.nonce };

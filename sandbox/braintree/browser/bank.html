@@ -36,6 +36,10 @@
         font: inherit;
         cursor: pointer;
       }
+      a {
+        padding: 11px 0;
+        color: #14457b;
+      }
       button[value='approve'] {
         background: #14457b;
         color: #fff;
@@ -49,6 +53,8 @@
       <button value="approve">Approve</button>
       <button value="reject">Reject</button>
       <button value="cancel">Cancel</button>
+      <a href="sandboxbank://approve">Open the bank's app</a>
+      <a href="/bank" target="_blank">Open in a new window</a>
     </section>
     <script>
       for (const button of document.querySelectorAll('button'))

@@ -10,7 +10,15 @@
    * @property {string} amount
    * @property {boolean} [challengeRequested]
    * @property {boolean} [cardAddChallengeRequested]
+   * @property {string} [email]
+   * @property {{ givenName?: string, surname?: string }} [billingAddress]
    */
+
+  /** @type {Record<number, string | undefined>} */
+  const LOOKUP_ERRORS = {
+    404: 'THREEDS_LOOKUP_TOKENIZED_CARD_NOT_FOUND_ERROR',
+    422: 'THREEDS_LOOKUP_VALIDATION_ERROR',
+  };
 
   /** @param {string} code */
   const failure = (code) => Object.assign(new Error(code), { code });
@@ -83,14 +91,13 @@
 
       /** @param {Options} options */
       async verifyCard(options) {
-        const { nonce, bin, amount } = options;
+        const { nonce, bin, amount, email, billingAddress: { givenName, surname } = {} } = options;
         if (!nonce || !bin || Number.isNaN(parseFloat(amount)) || !listeners.has('lookup-complete'))
           throw failure('THREEDS_MISSING_VERIFY_CARD_OPTION');
         const { paymentMethod, lookup } = await post(
           'lookup',
-          { nonce, amount, challenge: challengeAskedFor(options) },
-          (status) =>
-            status === 404 ? 'THREEDS_LOOKUP_TOKENIZED_CARD_NOT_FOUND_ERROR' : 'THREEDS_LOOKUP_ERROR',
+          { nonce, amount, challenge: challengeAskedFor(options), cardholder: { email, givenName, surname } },
+          (status) => LOOKUP_ERRORS[Number(status)] ?? 'THREEDS_LOOKUP_ERROR',
         );
         const requiresUserAuthentication = Boolean(lookup.acsUrl);
         await askPage('lookup-complete', { paymentMethod, lookup, requiresUserAuthentication });

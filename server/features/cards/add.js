@@ -42,7 +42,8 @@ const isSameCard = (own, added) =>
 async function vaultCard(context, payer, { nonce, market }) {
   const { gateway, jobs, settings } = context;
   const authentication = await gateway.authenticationOf(nonce);
-  if (authentication === 'untried' && market.threeDSecure) throw await askBankOfNewCard(context, market);
+  if (authentication === 'untried' && market.threeDSecure)
+    throw await askBankOfNewCard(context, payer.userId, market);
   if (authentication === 'failed' || authentication === 'unknown') {
     await payer.noteDecline();
     throw new Problem(authentication === 'failed' ? 'AUTHENTICATION_FAILED' : 'CARD_NOT_ACCEPTED');
@@ -57,7 +58,7 @@ async function vaultCard(context, payer, { nonce, market }) {
   const vaulted = await gateway.vault({ customerId, token, nonce, merchantAccountId, deviceData });
   if (vaulted.card) return { token, card: vaulted.card, hasMandate: authentication === 'passed' };
   if (vaulted.refusal.reason === 'authenticate' && authentication === 'untried')
-    throw await askBankOfNewCard(context, market);
+    throw await askBankOfNewCard(context, payer.userId, market);
   await payer.noteDecline();
   throw cardProblem(vaulted.refusal, 'CARD_NOT_ACCEPTED');
 }

@@ -9,6 +9,7 @@ import { sql } from 'kysely';
 import { marketAt } from '../../../src/shared/rules/markets.js';
 import { toDecimal } from '../../../src/shared/rules/money.js';
 import { coded, Problem } from '../../platform/problem.js';
+import { cardholderOf } from './cardholder.js';
 
 /** @param {Verification} verification */
 const required = (verification) => new Problem('AUTHENTICATION_REQUIRED', { verification });
@@ -35,9 +36,10 @@ export async function marketForCard({ db, markets }, userId, near) {
 
 /**
  * @param {Context} context
+ * @param {string} userId
  * @param {Market} market
  */
-export const askBankOfNewCard = async ({ gateway }, { merchantAccountId, currency }) =>
+export const askBankOfNewCard = async ({ db, gateway }, userId, { merchantAccountId, currency }) =>
   required({
     clientToken: await gateway.clientToken(merchantAccountId),
     nonce: null,
@@ -45,6 +47,7 @@ export const askBankOfNewCard = async ({ gateway }, { merchantAccountId, currenc
     amount: toDecimal(0, currency),
     challenge: 'vault',
     reservationId: null,
+    cardholder: await cardholderOf(db, userId),
   });
 
 /**
@@ -53,16 +56,18 @@ export const askBankOfNewCard = async ({ gateway }, { merchantAccountId, currenc
  * @param {{ card: Card, merchantAccountId: string, amount: string, reservationId: string | null }} hold
  * @param {boolean} hasBankAsked
  */
-export async function askBankOfHold({ gateway }, { card, merchantAccountId, ...hold }, hasBankAsked) {
-  const [clientToken, vaulted] = await Promise.all([
+export async function askBankOfHold({ db, gateway }, { card, merchantAccountId, ...hold }, hasBankAsked) {
+  const [clientToken, vaulted, cardholder] = await Promise.all([
     gateway.clientToken(merchantAccountId),
     gateway.nonceFor(card.processorToken),
+    cardholderOf(db, card.userId),
   ]);
   if (!vaulted) return new Problem('CARD_DECLINED', {}, coded('NOT_IN_VAULT'));
   return required({
     clientToken,
     ...vaulted,
     ...hold,
+    cardholder,
     challenge: hasBankAsked || !card.hasMandate ? 'sale' : 'none',
   });
 }

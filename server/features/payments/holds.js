@@ -10,6 +10,7 @@ import { LEASE_LIFE, waitTurn } from '../../platform/leases.js';
 import { coded, Problem } from '../../platform/problem.js';
 import { askBankOfHold, cardProblem } from '../cards/authentication.js';
 import { noteMandate } from '../cards/cards.js';
+import { marketOfRide } from '../rides/market.js';
 import { withRides } from '../rides/store.js';
 import { isInDoubt, makeCall, readSnapshot, recordResult, takeOver } from './calls.js';
 import { carryOn, conclude } from './conclude.js';
@@ -18,7 +19,7 @@ import { asHold, newOrderId } from './orders.js';
 
 /**
  * @typedef {object} HoldRequest
- * @property {Pick<Ride, 'id' | 'userId' | 'market'>} ride
+ * @property {Pick<Ride, 'id' | 'userId' | 'market' | 'itinerary'>} ride
  * @property {Card} card
  * @property {number} amount
  * @property {string} currency
@@ -103,7 +104,7 @@ export async function holdForRider(context, request, attach) {
       },
       asked,
     );
-  const isRequired = hasBankAsked || context.markets.find(({ id }) => id === ride.market.id)?.threeDSecure;
+  const isRequired = hasBankAsked || marketOfRide(context.markets, ride)?.threeDSecure;
   if (isRequired && !payer.verifiedNonce) throw await askBank(hasBankAsked);
 
   /** @type {(call: Call, outcome: Outcome) => Promise<T>} */
@@ -120,7 +121,7 @@ export async function holdForRider(context, request, attach) {
       await payer.noteDecline();
       throw new Problem('AUTHENTICATION_FAILED', {}, coded('ANOTHER_CARD'));
     }
-    if (payer.verifiedNonce && !card.hasMandate) await noteMandate(context.db, card);
+    if (sale.isAuthenticated && !card.hasMandate) await noteMandate(context.db, card);
     if (sale.currency !== currency) {
       throw new Problem('PAYMENTS_UNAVAILABLE', {}, coded(`WRONG_CURRENCY for market ${ride.market.id}`));
     }

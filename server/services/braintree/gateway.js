@@ -172,16 +172,18 @@ export function createGateway(settings) {
     },
 
     /**
-     * What 3-D Secure made of a new card's nonce. A card whose bank takes no part in it has passed.
+     * What 3-D Secure made of a new card's nonce. It is skipped when the bank takes no part in it or cannot be reached:
+     * the card may be used, but nobody was authenticated.
      * @param {string} nonce
-     * @returns {Promise<'unknown' | 'untried' | 'passed' | 'failed'>}
+     * @returns {Promise<'unknown' | 'untried' | 'skipped' | 'passed' | 'failed'>}
      */
     async authenticationOf(nonce) {
       const known = await sdk.paymentMethodNonce.find(nonce).catch(unlessMissing);
       if (!known) return 'unknown';
       if (!known.threeDSecureInfo) return 'untried';
       const { liabilityShifted, liabilityShiftPossible } = known.threeDSecureInfo;
-      return liabilityShifted || !liabilityShiftPossible ? 'passed' : 'failed';
+      if (liabilityShifted) return 'passed';
+      return liabilityShiftPossible ? 'failed' : 'skipped';
     },
 
     /**

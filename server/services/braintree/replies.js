@@ -12,6 +12,7 @@
  * @property {string} merchantAccountId
  * @property {{ brand: string, last4: string }} card
  * @property {string | undefined} cardToken
+ * @property {boolean} isAuthenticated The bank vouched for the cardholder, which trying 3-D Secure does not ensure.
  * @property {string | null} refundedId The sale that a credit refunds.
  * @property {string[]} refundIds
  * @property {string} createdAt
@@ -108,6 +109,7 @@ export const summarize = (transaction) => ({
   merchantAccountId: transaction.merchantAccountId ?? '',
   card: { brand: transaction.creditCard?.cardType ?? '', last4: transaction.creditCard?.last4 ?? '' },
   cardToken: transaction.creditCard?.token,
+  isAuthenticated: transaction.threeDSecureInfo?.liabilityShifted === true,
   refundedId: transaction.refundedTransactionId ?? null,
   refundIds: transaction.refundIds ?? [],
   createdAt: transaction.createdAt,

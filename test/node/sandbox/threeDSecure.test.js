@@ -111,6 +111,8 @@ test("Braintree's fake nonces carry their results, any number of times", async (
     [Nonces.ThreeDSecureVisaFailedAuthentication, false, true, 'three_d_secure'],
     [Nonces.ThreeDSecureVisaNoteEnrolled, false, false, 'approved'],
     [Nonces.ThreeDSecureVisaUnavailable, false, false, 'approved'],
+    [Nonces.ThreeDSecureVisaAuthenticationUnavailable, false, false, 'approved'],
+    [Nonces.ThreeDSecureTwoVisaErrorOnLookup, false, false, 'approved'],
   ]) {
     const outcome = outcomeOf(await charge({ paymentMethodNonce: nonce }));
     const { threeDSecureInfo: info } = await gateway.paymentMethodNonce.find(nonce);
@@ -118,6 +120,22 @@ test("Braintree's fake nonces carry their results, any number of times", async (
   }
   assert.equal((await gateway.paymentMethodNonce.find(Nonces.Transactable)).threeDSecureInfo, null);
   await assert.rejects(gateway.paymentMethodNonce.find('unheard-of'), { type: 'notFoundError' });
+});
+
+test('a lookup takes a name only in ASCII, and with some cards authenticates nobody', async (t) => {
+  const { gateway, call, read, verify } = await openBank(t);
+  const lookup = { nonce: 'fake-valid-nonce', amount: '1.00', cardholder: { surname: 'Núñez' } };
+  assert.equal((await call('POST', '/three-d-secure', lookup)).status, 422);
+  assert.deepEqual(await read('/three-d-secure'), []);
+  for (const [card, status] of [
+    ['fake-bank-unavailable-nonce', 'authentication_unavailable'],
+    ['fake-lookup-error-nonce', 'lookup_error'],
+  ]) {
+    const { threeDSecureInfo: info } = await gateway.paymentMethodNonce.find(
+      await verify(card, { challenge: 'sale' }),
+    );
+    assert.deepEqual([info.status, info.liabilityShifted], [status, false]);
+  }
 });
 
 test('a bank that insists takes nothing unauthenticated but later holds under a mandate', async (t) => {

@@ -137,6 +137,50 @@ describe('3-D Secure', () => {
     await asked(addCard(rider, { nonce: 'fake-valid-mastercard-nonce' }));
   });
 
+  test('a check that authenticated nobody lets the card and the ride through, but is no mandate', async () => {
+    for (const nonce of ['fake-bank-unavailable-nonce', 'fake-lookup-error-nonce']) {
+      const rider = await stack.signUp({ nonce: null });
+      const nextChallenge = async () => (await asked(rider.confirm(await rider.quote(LONDON)))).challenge;
+      rider.card = await rider.addCard(nonce, SAVOY);
+      assert.equal(await nextChallenge(), 'sale', `${nonce}, once added`);
+      await rider.book(LONDON);
+      assert.equal(await nextChallenge(), 'sale', `${nonce}, after a ride`);
+    }
+  });
+
+  test("the bank is given the cardholder's email, and as much of their name as ASCII can spell", async () => {
+    const rider = await stack.signUp();
+    const quote = await rider.quote(LONDON);
+    for (const [firstName, lastName, givenName, surname] of [
+      ['Michał José', 'O’Weiß-Núñez', 'Michal Jose', "O'Weiss-Nunez"],
+      [null, 'Sukarno', null, 'Sukarno'],
+      ['太郎', '見本', null, null],
+      ['Ｔａｒｏ 🚗', 'Ivanов', 'Taro', null],
+      ['A'.repeat(60), '...', 'A'.repeat(50), null],
+    ]) {
+      await stack.db
+        .updateTable('users')
+        .set({ firstName, lastName })
+        .where('id', '=', rider.user.id)
+        .execute();
+      for (const request of [
+        rider.confirm(quote),
+        addCard(rider, { nonce: 'fake-valid-amex-nonce', near: SAVOY }),
+      ])
+        assert.deepEqual((await asked(request)).cardholder, { email: rider.email, givenName, surname });
+    }
+  });
+
+  test('a market that is renamed still requires it of its rides', async (t) => {
+    const rider = await stack.signUp();
+    const ride = await rider.book({ ...LONDON, pickupAt: stack.ahead(5 * HOUR) });
+    const other = await rider.addCard('fake-valid-mastercard-nonce');
+    const london = stack.context.markets.find(({ id }) => id === 'london');
+    london.id = 'greater-london';
+    t.after(() => (london.id = 'london'));
+    await asked(rider.edit(ride, { paymentMethodId: other.id }));
+  });
+
   test("a new card's bank may ask anywhere", async () => {
     const rider = await stack.signUp({ nonce: null });
     await asked(addCard(rider, { nonce: 'fake-challenge-nonce' }));

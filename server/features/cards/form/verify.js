@@ -9,6 +9,7 @@ import { collectDeviceData, element, fromApp, globals, tellApp } from './page.js
  * @property {string} bin
  * @property {string} amount
  * @property {'none' | 'sale' | 'vault'} challenge
+ * @property {{ email: string, givenName: string | null, surname: string | null }} [cardholder]
  */
 
 /** If Cardinal's script fails to start, braintree-web never shows a challenge and never gives up. */
@@ -16,7 +17,7 @@ const PATIENCE_MS = 45_000;
 const FULL_PAGE = '05';
 
 /**
- * A card whose bank takes no part in 3-D Secure has not failed it.
+ * A card whose bank takes no part in 3-D Secure, or cannot be reached, has not failed it.
  * @param {ThreeDSecureInfo} info
  */
 const hasFailed = ({ status, liabilityShifted, liabilityShiftPossible }) =>
@@ -38,7 +39,7 @@ function showChallenge(challenge) {
 /** @param {() => void} onChallenge */
 async function verify(onChallenge) {
   /** @type {Verification} */
-  const { clientToken, nonce, bin, amount, challenge } = JSON.parse(fromApp());
+  const { clientToken, nonce, bin, amount, challenge, cardholder } = JSON.parse(fromApp());
   const { braintree } = globals;
   const client = await braintree.client.create({ authorization: clientToken });
   const deviceData = collectDeviceData(client);
@@ -58,6 +59,11 @@ async function verify(onChallenge) {
       nonce,
       bin,
       amount,
+      email: cardholder?.email,
+      billingAddress: {
+        givenName: cardholder?.givenName ?? undefined,
+        surname: cardholder?.surname ?? undefined,
+      },
       challengeRequested: challenge === 'sale',
       cardAddChallengeRequested: challenge === 'vault',
       // The screen's size and the like, which let a bank ask less often.

@@ -29,6 +29,12 @@ export const verificationShape = shape(
       'What to ask the bank to challenge. It may do so unasked.',
     ),
     reservationId: orNull(text),
+    cardholder: Type.Optional(
+      described(
+        shape({ email: text, givenName: orNull(text), surname: orNull(text) }),
+        'In ASCII. A name that it cannot spell is null.',
+      ),
+    ),
   },
   { title: 'Verification' },
 );
