@@ -8,7 +8,8 @@ import ical, {
   ICalEventTransparency,
 } from 'ical-generator';
 import { MINUTE, SECOND } from '../../../src/shared/rules/limits.js';
-import { addressLines } from '../../../src/shared/text/format.js';
+import { translated } from '../../../src/shared/rules/translations.js';
+import { addressOf, placeName } from '../../../src/shared/text/format.js';
 import { namingGuest } from '../../../src/shared/text/newsText.js';
 
 const SHORTEST = 15 * MINUTE;
@@ -32,11 +33,12 @@ const quotable = (name) =>
 /**
  * A ride has one entry, whose sequence is the ride's version, so a calendar keeps the latest in whatever
  * order the emails come. Calendars act on a change only in an invitation, so it is one, already accepted.
+ * @param {Locale} locale
  * @param {Ride} ride
  * @param {Parties} parties
  * @param {Partial<ICalEventData>} shown
  */
-function invitation(ride, { organizer, attendee }, shown) {
+function invitation(locale, ride, { organizer, attendee }, shown) {
   const belongs = belongsInCalendar(ride);
   const method = belongs ? ICalCalendarMethod.REQUEST : ICalCalendarMethod.CANCEL;
   const start = Date.parse(ride.schedule.pickupAt);
@@ -48,7 +50,7 @@ function invitation(ride, { organizer, attendee }, shown) {
     status: belongs ? ICalEventStatus.CONFIRMED : ICalEventStatus.CANCELLED,
     start: new Date(start),
     end: new Date(start + Math.max(SHORTEST, (ride.itinerary.route?.durationSeconds ?? 0) * SECOND)),
-    organizer: { name: quotable(ride.market.operator.name), email: organizer },
+    organizer: { name: quotable(translated(locale, ride.market.operator).name), email: organizer },
     attendees: [{ email: attendee, status: ICalAttendeeStatus.ACCEPTED, rsvp: false }],
     ...shown,
   });
@@ -62,13 +64,13 @@ function invitation(ride, { organizer, attendee }, shown) {
  * @param {Parties & { description: string }} mail
  */
 export const entryOf = (locale, ride, { description, ...parties }) =>
-  invitation(ride, parties, {
+  invitation(locale, ride, parties, {
     summary: namingGuest(
       locale,
       ride.details,
-      locale.t('mail.calendar', { place: addressLines(ride.itinerary.dropoff.address).name }),
+      locale.t('mail.calendar', { place: placeName(locale, ride.itinerary.dropoff) }),
     ),
-    location: ride.itinerary.pickup.address,
+    location: addressOf(locale, ride.itinerary.pickup),
     description,
     // A guest's ride does not take the booker's time.
     transparency: ride.details.passengerName
@@ -78,7 +80,9 @@ export const entryOf = (locale, ride, { description, ...parties }) =>
 
 /**
  * A cancellation that names no place and no passenger.
+ * @param {Locale} locale
  * @param {Ride} ride
  * @param {Parties & { summary: string }} mail
  */
-export const removalOf = (ride, { summary, ...parties }) => invitation(ride, parties, { summary });
+export const removalOf = (locale, ride, { summary, ...parties }) =>
+  invitation(locale, ride, parties, { summary });

@@ -5,6 +5,7 @@
 /** @import { Email } from '../mail/send.js' */
 /** @import { Ride } from '../rides/record.js' */
 import { v5 as idFrom } from 'uuid';
+import { translated } from '../../../src/shared/rules/translations.js';
 import { localeFor } from '../../../src/shared/text/locale.js';
 import { iso } from '../../platform/time.js';
 import { textOf } from '../mail/compose.js';
@@ -56,8 +57,12 @@ async function removeEntry(context, { event, locale, ride, address }) {
     to: address,
     locale,
     words,
-    footer: [ride.market.operator.name],
-    calendar: removalOf(ride, { organizer: context.mailer.sender, attendee: address, summary: words.title }),
+    footer: [translated(locale, ride.market.operator).name],
+    calendar: removalOf(locale, ride, {
+      organizer: context.mailer.sender,
+      attendee: address,
+      summary: words.title,
+    }),
   });
   await forgetEntry(context.db, ride.id, address);
 }

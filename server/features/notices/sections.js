@@ -3,7 +3,8 @@
 /** @import { Fact } from '../mail/compose.js' */
 /** @import { Details } from './topic.js' */
 import { isOpen } from '../../../src/shared/rules/status.js';
-import { formatInstant } from '../../../src/shared/text/format.js';
+import { translated } from '../../../src/shared/rules/translations.js';
+import { addressOf, formatInstant } from '../../../src/shared/text/format.js';
 import { receiptOf } from '../../../src/shared/text/receiptOf.js';
 import { meetingOf } from '../rides/meeting.js';
 import { referenceOf } from '../rides/reference.js';
@@ -23,13 +24,13 @@ export const noDetails = () => ({});
 /** @type {Details} */
 export function rideDetails(locale, ride) {
   const { t } = locale;
-  const meeting = isOpen(ride.status) ? meetingOf(ride) : null;
+  const meeting = isOpen(ride.status) ? translated(locale, meetingOf(ride)) : null;
   const trip = factsOf(locale, {
     time: t('mail.localTime', {
       time: formatInstant(locale, ride.schedule.pickupAt, ride.schedule.timezone, 'dateAndClock'),
     }),
-    pickup: ride.itinerary.pickup.address,
-    dropoff: ride.itinerary.dropoff.address,
+    pickup: addressOf(locale, ride.itinerary.pickup),
+    dropoff: addressOf(locale, ride.itinerary.dropoff),
     passenger: ride.details.passengerName,
     flight: ride.details.flightNumber,
     vehicle: t(`classes.${ride.classCode}`),
@@ -42,7 +43,7 @@ export function rideDetails(locale, ride) {
   });
   return {
     sections: [{ facts: trip }, { title: t('mail.meeting'), facts: where, note: meeting?.instructions }],
-    footer: [ride.market.operator.name],
+    footer: [translated(locale, ride.market.operator).name],
   };
 }
 

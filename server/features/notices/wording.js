@@ -5,7 +5,8 @@
 /** @import { Facts, Topic, Wording, Words } from './topic.js' */
 import { disruptionOf } from '../../../src/shared/rules/flights.js';
 import { isBeforeBoarding, isOpen } from '../../../src/shared/rules/status.js';
-import { addressLines, formatInstant, formatMoney } from '../../../src/shared/text/format.js';
+import { translated } from '../../../src/shared/rules/translations.js';
+import { carName, formatInstant, formatMoney, placeName } from '../../../src/shared/text/format.js';
 import { namingGuest } from '../../../src/shared/text/newsText.js';
 import { cancelReasonText } from '../../../src/shared/text/rideText.js';
 import { iso } from '../../platform/time.js';
@@ -27,16 +28,11 @@ const notice = ({ t }, name, values, variant = 'text') => ({
   sentences: [t(`notices.${name}.${variant}`, { replace: values })],
 });
 
-/** @param {Ride} ride */
-const placeOf = ({ itinerary }) => addressLines(itinerary.pickup.address).name;
-
-/** @param {NonNullable<Ride['dispatch']['assignment']>} assignment */
-const carOf = ({ chauffeurFirstName, vehicleColor, vehicleMake, vehicleModel, plate }) => ({
-  chauffeur: chauffeurFirstName,
-  color: vehicleColor,
-  make: vehicleMake,
-  model: vehicleModel,
-  plate,
+/** @type {(locale: Locale, assignment: NonNullable<Ride['dispatch']['assignment']>) => Record<string, string>} */
+const carOf = (locale, assignment) => ({
+  chauffeur: assignment.chauffeurFirstName,
+  car: carName(locale, assignment),
+  plate: assignment.plate,
 });
 
 /** @type {(locale: Locale, ride: Ride, instant?: string) => string} */
@@ -102,7 +98,8 @@ const movedBy = (mover, name) => (locale, ride) =>
     ? notice(locale, name, { flight: ride.details.flightNumber, time: timeOf(locale, ride) })
     : null;
 
-export const terminal = whileOpen((locale, { itinerary: { meeting }, details: { flightNumber: flight } }) => {
+export const terminal = whileOpen((locale, { itinerary, details: { flightNumber: flight } }) => {
+  const meeting = translated(locale, itinerary.meeting);
   if (meeting?.terminalFrom !== 'FLIGHT') return null;
   const { title, sentences } = notice(locale, 'terminal', { flight, place: meeting.terminal });
   return { title, sentences: [...sentences, ...(meeting.instructions ? [meeting.instructions] : [])] };
@@ -125,7 +122,7 @@ export function confirmed(locale, ride) {
   return notice(
     locale,
     'confirmed',
-    { time: timeOf(locale, ride), place: placeOf(ride) },
+    { time: timeOf(locale, ride), place: placeName(locale, ride.itinerary.pickup) },
     ride.type === 'ON_DEMAND' ? 'soon' : 'text',
   );
 }
@@ -190,7 +187,7 @@ export const flightMoved = whileOpen(movedBy('FLIGHT', 'flightMoved'));
 const ofCar =
   (name) =>
   (locale, { status, dispatch: { assignment } }) =>
-    assignment && isBeforeBoarding(status) ? notice(locale, name, carOf(assignment)) : null;
+    assignment && isBeforeBoarding(status) ? notice(locale, name, carOf(locale, assignment)) : null;
 
 export const assigned = ofCar('assigned');
 export const arrived = ofCar('arrived');
@@ -204,7 +201,8 @@ export const unassigned = (locale, { status, dispatch }) =>
   dispatch.assignment || !isBeforeBoarding(status) ? null : notice(locale, 'unassigned');
 
 /** @type {Wording} */
-export const enRoute = (locale, ride) => notice(locale, 'enRoute', { place: placeOf(ride) });
+export const enRoute = (locale, ride) =>
+  notice(locale, 'enRoute', { place: placeName(locale, ride.itinerary.pickup) });
 
 /** @type {Wording} */
 export const completed = (locale) => notice(locale, 'completed');
@@ -225,12 +223,17 @@ export const message = ({ t }, _ride, { text }) =>
   text ? { title: t('notices.message.title'), sentences: [text] } : null;
 
 /** @type {Wording} A whole answer may not fit in a push. */
-export function answer({ t }, { id, market }, { text, question = '' }) {
+export function answer(locale, { id, market }, { text, question = '' }) {
+  const { t } = locale;
   if (!text) return null;
   return {
     title: t('mail.answer.subject', { reference: referenceOf(id) }),
     sentences: [t('mail.answer.push')],
-    inEmail: [text, market.operator.name, `${t('mail.answer.asked')}\n${question.replace(/^/gm, '> ')}`],
+    inEmail: [
+      text,
+      translated(locale, market.operator).name,
+      `${t('mail.answer.asked')}\n${question.replace(/^/gm, '> ')}`,
+    ],
   };
 }
 

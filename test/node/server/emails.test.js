@@ -6,6 +6,7 @@ import { toStaff } from '../../../server/features/mail/staff.js';
 import { removalOf } from '../../../server/features/notices/calendar.js';
 import { sendWaitingEmail } from '../../../server/features/notices/mail.js';
 import { DAY, HOUR } from '../../../src/shared/rules/limits.js';
+import { localeFor } from '../../../src/shared/text/locale.js';
 import { ok, refused } from '../../support/clients.js';
 import { PLAZA } from '../../support/places.js';
 import { bookedRide } from '../../support/seed.js';
@@ -126,7 +127,7 @@ describe('emails', () => {
       ['A;B: 6" \\ C\nD', 'A;B: 6” / C D'],
     ]) {
       const named = { ...ride, market: { ...ride.market, operator: { name } } };
-      const { content } = removalOf(named, {
+      const { content } = removalOf(localeFor('en', null), named, {
         organizer: 'cars@example.com',
         attendee: 'a@example.com',
         summary: 'Ride',

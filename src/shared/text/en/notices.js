@@ -166,15 +166,15 @@ export const notices = {
     },
     assigned: {
       title: 'Your chauffeur is assigned',
-      text: '{{chauffeur}} is your chauffeur. {{color}} {{make}} {{model}}, plate {{plate}}.',
+      text: '{{chauffeur}} is your chauffeur. {{car}}, plate {{plate}}.',
     },
     newChauffeur: {
       title: 'Your chauffeur has changed',
-      text: '{{chauffeur}} is your chauffeur now. {{color}} {{make}} {{model}}, plate {{plate}}.',
+      text: '{{chauffeur}} is your chauffeur now. {{car}}, plate {{plate}}.',
     },
     newCar: {
       title: 'Your car has changed',
-      text: '{{chauffeur}} comes in another car. {{color}} {{make}} {{model}}, plate {{plate}}.',
+      text: '{{chauffeur}} comes in another car. {{car}}, plate {{plate}}.',
     },
     enRoute: {
       title: 'Your chauffeur is on the way',
@@ -182,7 +182,7 @@ export const notices = {
     },
     arrived: {
       title: 'Your chauffeur has arrived',
-      text: '{{chauffeur}} is waiting. {{color}} {{make}} {{model}}, plate {{plate}}.',
+      text: '{{chauffeur}} is waiting. {{car}}, plate {{plate}}.',
     },
     completed: {
       title: 'Your ride is complete',

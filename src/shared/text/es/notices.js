@@ -168,15 +168,15 @@ export const notices = {
     },
     assigned: {
       title: 'Su chófer está asignado',
-      text: '{{chauffeur}} es su chófer. {{make}} {{model}} ({{color}}), matrícula {{plate}}.',
+      text: '{{chauffeur}} es su chófer. {{car}}, matrícula {{plate}}.',
     },
     newChauffeur: {
       title: 'Su chófer ha cambiado',
-      text: 'Ahora su chófer es {{chauffeur}}. {{make}} {{model}} ({{color}}), matrícula {{plate}}.',
+      text: 'Ahora su chófer es {{chauffeur}}. {{car}}, matrícula {{plate}}.',
     },
     newCar: {
       title: 'Su coche ha cambiado',
-      text: '{{chauffeur}} irá en otro coche. {{make}} {{model}} ({{color}}), matrícula {{plate}}.',
+      text: '{{chauffeur}} irá en otro coche. {{car}}, matrícula {{plate}}.',
     },
     enRoute: {
       title: 'Su chófer está en camino',
@@ -184,7 +184,7 @@ export const notices = {
     },
     arrived: {
       title: 'Su chófer ha llegado',
-      text: '{{chauffeur}} le espera. {{make}} {{model}} ({{color}}), matrícula {{plate}}.',
+      text: '{{chauffeur}} le espera. {{car}}, matrícula {{plate}}.',
     },
     completed: {
       title: 'Su viaje ha finalizado',

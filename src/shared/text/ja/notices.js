@@ -166,15 +166,15 @@ export const notices = {
     },
     assigned: {
       title: 'ドライバーが決まりました',
-      text: '担当は{{chauffeur}}です。車両は{{make}} {{model}}（{{color}}）、ナンバーは{{plate}}です。',
+      text: '担当は{{chauffeur}}です。車両は{{car}}、ナンバーは{{plate}}です。',
     },
     newChauffeur: {
       title: 'ドライバーが変更になりました',
-      text: '新しい担当は{{chauffeur}}です。車両は{{make}} {{model}}（{{color}}）、ナンバーは{{plate}}です。',
+      text: '新しい担当は{{chauffeur}}です。車両は{{car}}、ナンバーは{{plate}}です。',
     },
     newCar: {
       title: '車両が変更になりました',
-      text: '{{chauffeur}}が別の車両で伺います。車両は{{make}} {{model}}（{{color}}）、ナンバーは{{plate}}です。',
+      text: '{{chauffeur}}が別の車両で伺います。車両は{{car}}、ナンバーは{{plate}}です。',
     },
     enRoute: {
       title: 'ドライバーが向かっています',
@@ -182,7 +182,7 @@ export const notices = {
     },
     arrived: {
       title: 'ドライバーが到着しました',
-      text: '{{chauffeur}}がお待ちしています。車両は{{make}} {{model}}（{{color}}）、ナンバーは{{plate}}です。',
+      text: '{{chauffeur}}がお待ちしています。車両は{{car}}、ナンバーは{{plate}}です。',
     },
     completed: {
       title: '乗車が完了しました',
