@@ -13,8 +13,46 @@ const WALL_STREET = { lat: 40.7069, lng: -74.0113 };
 
 const GUARD_TIME = 500;
 
+/** Runs in the page: two clicks at one spot, of which the second lands on whatever is there by then. */
+async function doubleClick(control) {
+  const { x, y, width, height } = control.getBoundingClientRect();
+  const spot = { clientX: x + width / 2, clientY: y + height / 2 };
+  const click = () =>
+    document
+      .elementFromPoint(spot.clientX, spot.clientY)
+      .dispatchEvent(new MouseEvent('click', { bubbles: true, ...spot }));
+  const gap = new Promise((resolve) => setTimeout(resolve, 300));
+  click();
+  await gap;
+  click();
+}
+
 describe('a hurried rider', () => {
   const { stack, check } = useApp();
+
+  check('picks nothing on the next screen or dialog with a double tap', async ({ signInAs }) => {
+    // Wider than the app's column, where the page and the app do not share an origin.
+    const phone = await signInAs(await returningRider(stack), { width: 600 });
+    async function doubleTap(name) {
+      await phone.find('button', name).tap({ trial: true });
+      await phone.find('button', name).evaluate(doubleClick);
+    }
+    await phone.tap(/^Drop-off:/);
+    await phone.search('Airport');
+    await phone.isOn('Results');
+    await doubleTap(/^Midway International Airport/);
+    await phone.startBooking();
+    assert.equal(await phone.text('Sedan').count(), 1);
+
+    await phone.tap('Passenger: Me');
+    await doubleTap('New guest');
+    await phone.sees('Use this guest');
+    assert.equal(await phone.text(/^A guest needs both/).count(), 0);
+    await phone.tap('Close');
+    await doubleTap('Back');
+    await phone.isOn('Where to?');
+    assert.equal(new URL(phone.page.url()).pathname, '/');
+  });
 
   check('books nothing by tapping Book Now twice', async ({ signInAs }) => {
     const rider = await returningRider(stack);
