@@ -83,3 +83,19 @@ export async function audit(page, atEachSize) {
   }
   return [...problems, ...(await violations(page))];
 }
+
+/** Runs in the page: what it shows, and what it reads aloud. */
+function findWords() {
+  const spoken = [...document.querySelectorAll('[aria-label], [placeholder], [alt], [title]')]
+    .filter((element) => element.checkVisibility())
+    .flatMap((element) =>
+      ['aria-label', 'placeholder', 'alt', 'title'].map((name) => element.getAttribute(name) ?? ''),
+    );
+  return [document.title, document.body.innerText, ...spoken].join('\n');
+}
+
+/** The words of the screen and of our own pages in it. A bank's page is the bank's to translate. */
+export async function wordsOn(page) {
+  const frames = page.frames().filter((frame) => frame.url().startsWith(new URL(page.url()).origin));
+  return (await Promise.all(frames.map((frame) => frame.evaluate(findWords)))).join('\n');
+}

@@ -17,6 +17,8 @@ export function wordsFor(tag) {
     },
     /** Matches an address at this place of the sandbox's. One that was stored in English stays so. */
     place: (name) => new RegExp(`^(${escaped(translate(name, locale.language))}|${escaped(name)})`),
+    /** One of the markets file's texts. */
+    worded: (wording) => wording[locale.language] ?? wording.en,
     /** Matches whatever begins with these words. */
     starting: (words) => new RegExp(`^${escaped(words)}`),
   };

@@ -212,7 +212,7 @@ async function withRateCard(tour) {
   await stack.drive(moved, 'CONFIRMED', { pickupAt: stack.ahead(3 * HOUR) });
   const ended = await rider.book({ pickup: SAVOY, dropoff: HEATHROW });
   await stack.drive(ended, 'ON_BOARD', { status: 'COMPLETED', extras: [{ kind: 'TOLL', amount: 69400 }] });
-  const { phone, t, like, place, look, back } = await start(tour, rider);
+  const { phone, t, like, place, worded, look, back } = await start(tour, rider);
 
   await phone.tap(like('trip.labels.dropoff'));
   await phone.search('ORD');
@@ -225,7 +225,7 @@ async function withRateCard(tour) {
   await phone.seesEnabled(like('home.bookFor'));
   await look('home-models');
   await phone.tap(like('home.bookFor'));
-  await phone.sees('Booking fee');
+  await phone.sees(worded({ en: 'Booking fee', es: 'Cargo por reserva', ja: '予約手数料' }));
   await look('confirm-flat-fare');
   await back();
 
@@ -242,12 +242,12 @@ async function withRateCard(tour) {
 async function fromTheAirport(tour) {
   const { stack } = tour;
   const rider = await londonRider(stack);
-  const { phone, t, like, starting, place, look } = await start(tour, rider);
+  const { phone, t, like, starting, place, worded, look } = await start(tour, rider);
   await phone.tap(like('trip.labels.pickup'));
   await phone.type(t('search.field'), 'hea');
-  await phone.sees('Heathrow Terminal 5 (LHR)');
+  await phone.sees(worded({ en: 'Heathrow Terminal 5 (LHR)', ja: 'ヒースロー空港 ターミナル5 (LHR)' }));
   await look('search-airports');
-  await phone.tap('Heathrow (LHR)');
+  await phone.tap(worded({ en: 'Heathrow (LHR)', ja: 'ヒースロー空港 (LHR)' }));
   await phone.isOn(t('trip.dropoff'));
   await phone.search('The Savoy');
   await phone.tap(place('The Savoy'));
