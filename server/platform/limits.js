@@ -14,6 +14,7 @@ import { formatWait, iso } from './time.js';
  * @typedef {ReturnType<typeof createLimits>} Limits
  * @typedef {keyof typeof QUOTAS} Quota
  * @typedef {string | [owner: string, ...rest: string[]]} Subject The counters of one owner can be lifted together.
+ * @typedef {ReturnType<Limits['openTab']>} Tab
  * @typedef {{ key: string, cost: number, per: number }} Use
  */
 
@@ -37,11 +38,16 @@ export const QUOTAS = {
   codesPerPair: { most: 5, per: 15 * MINUTE },
   codesPerPairDaily: { most: 20, per: DAY },
   guessesPerPairDaily: { most: 50, per: DAY },
-  // What all pairs share. A pair's first of the day has a reserve, which a few addresses cannot drain.
+  // The pairs of one email and one site together.
+  codesPerSiteDaily: { most: 30, per: DAY },
+  guessesPerSiteDaily: { most: 75, per: DAY },
+  // What all sites share. A site's first of the day has a reserve, which a few of them cannot drain.
   firstCodesPerEmail: { most: 100, per: DAY },
   laterCodesPerEmail: { most: 50, per: DAY },
-  firstGuessesPerEmail: { most: 124, per: DAY },
-  laterGuessesPerEmail: { most: 125, per: DAY },
+  firstGuessesPerEmail: { most: 110, per: DAY },
+  laterGuessesPerEmail: { most: 110, per: DAY },
+  // What the devices that have signed in before share.
+  knownGuessesPerEmail: { most: 25, per: DAY },
   addressChangesPerRider: { most: 20, per: DAY },
   passkeysPerRider: { most: 30, per: DAY },
   questionsPerRider: { most: 10, per: DAY },
@@ -65,6 +71,27 @@ export function networkOf(ip) {
   if (!ip.includes(':') || !ipaddr.IPv6.isValid(ip)) return ip;
   const address = ipaddr.process(ip);
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+}
+
+/**
+ * An IPv6 subscriber can be given up to a /48. An IPv4 address is a site of its own.
+ * @param {string} network
+ */
+export const siteOf = (network) => network.replace(/(\d+:\d+:\d+):\d+$/, '$1');
+
+/** A /48 may also be thousands of a carrier's phones, so it has more than one network's share. */
+const SHARES_PER_SITE = 10;
+
+/**
+ * A limit by address counts for the network and then for its site, so that one network cannot spend its site's.
+ * @template {Subject} Counted
+ * @param {string} name
+ * @param {Counted} subject
+ * @returns {{ subject: Counted | string, shares: number }[]}
+ */
+function countersOf(name, subject) {
+  const site = name.endsWith('PerAddress') ? siteOf(String(subject)) : subject;
+  return [{ subject, shares: 1 }, ...(site === subject ? [] : [{ subject: site, shares: SHARES_PER_SITE }])];
 }
 
 /** @param {number} ms */
@@ -116,10 +143,12 @@ const count = batched(async ({ db, now }, uses) => {
 export function createLimits(db, now, secret) {
   const owner = { db, now };
   const limiters = Object.fromEntries(
-    Object.entries(PACES).map(([name, { most, per }]) => [
-      name,
-      new RateLimiterMemory({ points: most, duration: per / SECOND }),
-    ]),
+    Object.entries(PACES).flatMap(([name, { most, per }]) =>
+      [1, SHARES_PER_SITE].map((shares) => [
+        `${name} ${shares}`,
+        new RateLimiterMemory({ points: most * shares, duration: per / SECOND }),
+      ]),
+    ),
   );
 
   /** @param {string} text Counters outlive the erasure of a rider, so their keys are hashed. */
@@ -133,15 +162,26 @@ export function createLimits(db, now, secret) {
   const use = (name, subject, cost) =>
     count(owner, { key: keyOf(name, subject), cost, per: QUOTAS[name].per });
 
+  /** @type {(name: Quota, counter: ReturnType<typeof countersOf>[0], cost: number) => Promise<number>} */
+  async function spendFrom(name, { subject, shares }, cost) {
+    const { used, resetAt } = await use(name, subject, cost);
+    if (used + Math.max(cost, 1) > QUOTAS[name].most * shares) throw tooSoon(resetAt - now());
+    return used;
+  }
+
   /**
    * Counts a use, and refuses it if the quota has no room. Gives how much had been used before.
    * @param {Quota} name
    * @param {Subject} subject
+   * @param {Parameters<typeof use>[]} [spent] Gains what is counted.
    */
-  async function spend(name, subject, cost = 1) {
-    const { used, resetAt } = await use(name, subject, cost);
-    if (used + Math.max(cost, 1) > QUOTAS[name].most) throw tooSoon(resetAt - now());
-    return used;
+  async function spend(name, subject, cost = 1, spent = []) {
+    const used = [];
+    for (const counter of countersOf(name, subject)) {
+      spent.push([name, counter.subject, cost]);
+      used.push(await spendFrom(name, counter, cost));
+    }
+    return used[0];
   }
 
   /** For an attempt that draws on several quotas, and costs none of them anything if one refuses it. */
@@ -160,14 +200,12 @@ export function createLimits(db, now, secret) {
       );
     return {
       giveBack,
-      /** @type {typeof spend} */
-      spend(name, subject, cost = 1) {
-        spent.push([name, subject, cost]);
-        return spend(name, subject, cost).catch(async (error) => {
+      /** @type {(name: Quota, subject: Subject, cost?: number) => Promise<number>} */
+      spend: (name, subject, cost = 1) =>
+        spend(name, subject, cost, spent).catch(async (error) => {
           await giveBack();
           throw error;
-        });
-      },
+        }),
     };
   }
 
@@ -176,19 +214,24 @@ export function createLimits(db, now, secret) {
      * @param {keyof typeof PACES} name
      * @param {string} subject
      */
-    pace: (name, subject) =>
-      limiters[name].consume(subject).catch(({ msBeforeNext }) => {
-        throw tooSoon(msBeforeNext);
-      }),
+    async pace(name, subject) {
+      for (const counter of countersOf(name, subject)) {
+        await limiters[`${name} ${counter.shares}`].consume(counter.subject).catch(({ msBeforeNext }) => {
+          throw tooSoon(msBeforeNext);
+        });
+      }
+    },
 
     spend,
     openTab,
 
     /** @type {(name: Quota, subject: Subject) => Promise<unknown>} Refuses if the quota is used up, without counting. */
-    check: (name, subject) => spend(name, subject, 0),
+    check: (name, subject) =>
+      Promise.all(countersOf(name, subject).map((counter) => spendFrom(name, counter, 0))),
 
     /** @type {(name: Quota, subject: Subject) => Promise<unknown>} Counts without refusing. */
-    note: (name, subject) => use(name, subject, 1),
+    note: (name, subject) =>
+      Promise.all(countersOf(name, subject).map((counter) => use(name, counter.subject, 1))),
 
     /** @type {(name: Quota, subject: Subject) => Promise<unknown>} */
     forget: (name, subject) => db.deleteFrom('limits').where('key', '=', keyOf(name, subject)).execute(),

@@ -76,3 +76,10 @@ export async function addPasskey(stack, rider, authenticator, name) {
     name,
   });
 }
+
+/** Gives the rider that the passkey signs in. `more` goes in the body. */
+export async function signInWithPasskey(stack, authenticator, more) {
+  const { options } = await ok(stack.api('POST', '/auth/passkey/options'));
+  const credential = authenticator.get(options, originOf(stack));
+  return stack.asRider(await ok(stack.api('POST', '/auth/passkey', { body: { credential, ...more } })));
+}

@@ -2,10 +2,13 @@
 /** @import { Context } from '../../context.js' */
 import { found, Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
+import { keepOnlyPasskeys } from '../passkeys/removal.js';
 import { redeemCode, sendCode } from '../riders/codes.js';
+import { moveDevices } from '../riders/knownDevices.js';
 import { queueLetter } from '../riders/letters.js';
-import { lockRider, selectRider, userOf } from '../riders/riders.js';
-import { endSessions, tokenHashOf } from '../riders/sessions.js';
+import { selectRider, userOf } from '../riders/riders.js';
+import { lockSession, signOutElsewhere } from '../riders/sessions.js';
+import { freeIfAbandoned, lockWithHolder } from './abandoned.js';
 
 const UNIQUE_VIOLATION = '23505';
 
@@ -32,10 +35,11 @@ export async function askToChangeEmail(context, request, email) {
 
 /**
  * @param {Context} context
- * @param {FastifyRequest & { body: { code: string } }} request
+ * @param {FastifyRequest & { body: { code: string, keepPasskeys?: string[] } }} request
  */
 export async function confirmEmail(context, request) {
   const { userId } = request;
+  const { keepPasskeys } = request.body;
   const asked = await context.db
     .selectFrom('codes')
     .select('email')
@@ -47,7 +51,9 @@ export async function confirmEmail(context, request) {
   const { email } = asked;
 
   return redeemCode(context, { email, purpose: 'email', userId }, request, async (trx, jobs) => {
-    const rider = await lockRider(trx, userId);
+    const locked = await lockWithHolder(trx, userId, email);
+    const { rider, session } = await lockSession(trx, request);
+    await freeIfAbandoned(trx, { claimant: rider, email, locked }, context.now());
     await trx
       .updateTable('users')
       .set({ email })
@@ -56,7 +62,17 @@ export async function confirmEmail(context, request) {
       .catch((error) => {
         throw error.code === UNIQUE_VIOLATION ? new Problem('EMAIL_TAKEN', { field: 'email' }) : error;
       });
-    await endSessions(trx, 'userId', userId).where('tokenHash', '<>', tokenHashOf(request)).execute();
+    await signOutElsewhere(trx, session);
+    await moveDevices(trx, userId, email);
+    // This sign-in has just proved the address, and so outlasts the passkey that opened it.
+    if (session.passkeyId && keepPasskeys?.includes(session.passkeyId) === false) {
+      await trx
+        .updateTable('sessions')
+        .set({ openedBy: 'CODE', passkeyId: null })
+        .where('tokenHash', '=', session.tokenHash)
+        .execute();
+    }
+    await keepOnlyPasskeys(trx, session, keepPasskeys);
     await queueLetter(trx, jobs, rider, 'emailChanged');
     return userOf({ ...rider, email });
   });

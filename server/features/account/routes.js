@@ -7,13 +7,16 @@ import { LIMITS } from '../../../src/shared/rules/limits.js';
 import { integer, oneOf, orNull, typed } from '../../../src/shared/rules/shapes/parts.js';
 import { userShape } from '../../../src/shared/rules/shapes/riders.js';
 import { matching, noBody, withDefault } from '../../platform/http/fields.js';
-import { found } from '../../platform/problem.js';
-import { lockRider, selectRider, userOf } from '../riders/riders.js';
+import { UUID } from '../../platform/ids.js';
+import { found, Problem } from '../../platform/problem.js';
+import { keepOnlyPasskeys } from '../passkeys/removal.js';
+import { fullNameOf, lockRider, selectRider, userOf } from '../riders/riders.js';
+import { lockSession, sessionOf, signOutElsewhere } from '../riders/sessions.js';
 import { askToChangeEmail, confirmEmail } from './changeEmail.js';
 import { requestDeletion } from './deletion.js';
 
 const profileFields = {
-  firstName: Type.Optional(typed(TEXT_RULES.firstName)),
+  firstName: Type.Optional(orNull(typed(TEXT_RULES.firstName))),
   lastName: Type.Optional(orNull(typed(TEXT_RULES.lastName))),
   phoneE164: Type.Optional(typed(TEXT_RULES.phone)),
   billingDetails: Type.Optional(orNull(typed(TEXT_RULES.billing))),
@@ -27,6 +30,13 @@ const feesByRide = Type.Unsafe({
   tidy: (/** @type {unknown} */ given) => (Array.isArray(given) ? { ...given } : given),
   check: (/** @type {object} */ fees) => (Object.values(fees).every(Number.isSafeInteger) ? null : 'INVALID'),
 });
+
+const keepPasskeys = Type.Optional(
+  Type.Array(matching(UUID), {
+    maxItems: LIMITS.passkeys,
+    description: 'The ids of the passkeys to keep; any others are removed. Without it, all are kept.',
+  }),
+);
 
 const READ = { operationId: 'getUser', response: { 200: userShape } };
 const SAVE = {
@@ -45,8 +55,13 @@ const NEW_EMAIL = {
 };
 const CONFIRM_EMAIL = {
   operationId: 'confirmEmail',
-  body: Type.Object({ code: typed(TEXT_RULES.code) }),
+  body: Type.Object({ code: typed(TEXT_RULES.code), keepPasskeys }),
   response: { 200: userShape },
+};
+const SIGN_OUT_ELSEWHERE = {
+  operationId: 'signOutElsewhere',
+  body: Type.Object({ keepPasskeys }),
+  response: { 204: noBody },
 };
 const DELETE = {
   operationId: 'requestDeletion',
@@ -69,6 +84,9 @@ export function accountRoutes(api, context) {
     context.jobs.commitWith(async (trx, jobs) => {
       const rider = await lockRider(trx, userId);
       const wanted = { ...rest, ...(language !== undefined && { chosenLanguage: language }) };
+      // Either name will do. A profile can be filled in piece by piece, but not lose its last.
+      if (!fullNameOf({ ...rider, ...wanted }) && (rest.firstName === null || fullNameOf(rider)))
+        throw new Problem('NAME_REQUIRED', { field: 'firstName' in rest ? 'firstName' : 'lastName' });
       const changed = Object.keys(wanted).filter(
         (field) => Reflect.get(rider, field) !== Reflect.get(wanted, field),
       );
@@ -86,12 +104,19 @@ export function accountRoutes(api, context) {
 
   api.post('/me/email/confirm', { schema: CONFIRM_EMAIL }, (request) => confirmEmail(context, request));
 
-  api.post(
-    '/me/deletion',
-    { schema: DELETE, bodyLimit: DELETION_BODY_LIMIT },
-    async ({ userId, body }, reply) => {
-      await requestDeletion(context, userId, body.expectedFees);
-      reply.code(202).send();
-    },
-  );
+  api.post('/me/sign-out-elsewhere', { schema: SIGN_OUT_ELSEWHERE }, async (request, reply) => {
+    await context.db.transaction().execute(async (trx) => {
+      const { session } = await lockSession(trx, request);
+      await signOutElsewhere(trx, session);
+      await keepOnlyPasskeys(trx, session, request.body.keepPasskeys);
+    });
+    reply.code(204);
+  });
+
+  api.post('/me/deletion', { schema: DELETE, bodyLimit: DELETION_BODY_LIMIT }, async (request, reply) => {
+    // The token may have been revoked while the body was on its way.
+    if (!(await sessionOf(context, request))) throw new Problem('UNAUTHENTICATED');
+    await requestDeletion(context, request.userId, request.body.expectedFees);
+    reply.code(202).send();
+  });
 }

@@ -22,7 +22,7 @@ import { checkedDetails } from './details.js';
 import { meetingPlanFor } from './meetingPlan.js';
 
 /**
- * @typedef {Pick<Rider, 'firstName' | 'lastName' | 'billingDetails' | 'phoneE164'> & { upcoming: number }} BookingRider
+ * @typedef {Pick<Rider, 'firstName' | 'lastName' | 'billingDetails' | 'phoneE164' | 'isForReview'> & { upcoming: number }} BookingRider
  * @typedef {{ quote: StoredQuote | null, card: Card | null, rider: BookingRider | null }} Booking
  */
 
@@ -35,7 +35,7 @@ const readBooking = batched((db, wanted) =>
         (select row_to_json(quote) from (select ${QUOTE_COLUMNS} from "quotes" where "id" = "quoteId") quote) as "quote",
         (select row_to_json(card) from (select ${CARD_COLUMNS} from "cards" where "id" = "cardId") card) as "card",
         (select row_to_json(rider) from (
-          select "firstName", "lastName", "billingDetails", "phoneE164",
+          select "firstName", "lastName", "billingDetails", "phoneE164", "isForReview",
                  (select count(*) from "rides" where "userId" = "users"."id" and "open") as "upcoming"
           from "users" where "id" = wanted."userId"
         ) rider) as "rider"
@@ -96,7 +96,16 @@ export const bookRide = (
       return save(
         null,
         newRide(
-          { quote, card, details, hold, plan, customer: customerOf(booker), booker: bookerOf(booker) },
+          {
+            quote,
+            card,
+            details,
+            hold,
+            plan,
+            customer: customerOf(booker),
+            booker: bookerOf(booker),
+            isForReview: booker.isForReview,
+          },
           now(),
         ),
       );

@@ -8,17 +8,23 @@ import { parserFor } from '../../platform/http/validation.js';
 import { Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
 import { formOf } from '../pages/page.js';
-import { redeemCode, sendCode } from '../riders/codes.js';
-import { hashToken, newToken } from '../riders/sessions.js';
+import { redeemCode, sendCodeDiscreetly } from '../riders/codes.js';
+import { DEVICE_LIFE, rememberDevice } from '../riders/knownDevices.js';
+import { hashToken, newToken } from '../riders/tokens.js';
 import { messageOf } from './typed.js';
 
 const COOKIE = 'desk';
+/** It stays after signing out. */
+const DEVICE_COOKIE = 'desk-device';
 const WORKING_DAY = 12 * HOUR;
 const emailIn = parserFor(Type.Object({ email: typed(TEXT_RULES.email) }));
 const proofIn = parserFor(Type.Object({ email: typed(TEXT_RULES.email), code: typed(TEXT_RULES.code) }));
 
 /** @param {FastifyRequest} request */
 export const tokenHashOf = ({ cookies }) => hashToken(cookies[COOKIE] ?? '');
+
+/** @param {FastifyRequest} request */
+const callerOf = ({ ip, cookies }) => ({ ip, deviceKey: cookies[DEVICE_COOKIE] });
 
 /**
  * Someone who is taken off the list is out with the next request.
@@ -47,14 +53,27 @@ export function signInRoutes(desk, context) {
    * @param {FastifyRequest} request
    * @param {Record<string, string | undefined>} form
    */
-  async function openSession({ ip }, form) {
+  async function openSession(request, form) {
     const { email, code } = proofIn(form);
-    const token = newToken();
+    const [caller, token] = [callerOf(request), newToken()];
     const session = { tokenHash: hashToken(token), email, expiresAt: iso(now() + WORKING_DAY) };
-    await redeemCode(context, { email, purpose: 'desk' }, { ip, body: { code } }, (trx) =>
-      trx.insertInto('deskSessions').values(session).execute(),
-    );
-    return token;
+    return redeemCode(context, { email, purpose: 'desk' }, { ...caller, body: { code } }, async (trx) => {
+      await trx.insertInto('deskSessions').values(session).execute();
+      return {
+        token,
+        deviceKey: await rememberDevice(trx, { email, door: 'desk' }, caller.deviceKey, now()),
+      };
+    });
+  }
+
+  /** Said to all alike, since how one address's mail fared would show that it is on the list. */
+  async function mailTrouble() {
+    const mail = await db
+      .selectFrom('services')
+      .select('isDown')
+      .where('name', '=', 'mail')
+      .executeTakeFirst();
+    return mail?.isDown ? 'Mail is down, so no code may arrive. Ask again once it is back' : undefined;
   }
 
   desk.get('/sign-in', open, (_request, reply) => reply.view('desk/views/signIn', { email: '' }));
@@ -64,13 +83,15 @@ export function signInRoutes(desk, context) {
     const hasCode = form.code !== undefined;
     try {
       if (hasCode) {
-        reply.setCookie(COOKIE, await openSession(request, form), { maxAge: WORKING_DAY / SECOND });
+        const { token, deviceKey } = await openSession(request, form);
+        reply.setCookie(COOKIE, token, { maxAge: WORKING_DAY / SECOND });
+        reply.setCookie(DEVICE_COOKIE, deviceKey, { maxAge: DEVICE_LIFE / SECOND });
         return reply.redirect('/desk', 303);
       }
       const { email } = emailIn(form);
-      if (settings.deskStaff.includes(email))
-        await sendCode(context, { email, purpose: 'desk' }, request, 'en');
-      return reply.view('desk/views/signIn', { email, asksCode: true });
+      const isStaff = settings.deskStaff.includes(email);
+      await sendCodeDiscreetly(context, { email, purpose: 'desk' }, callerOf(request), isStaff);
+      return reply.view('desk/views/signIn', { email, asksCode: true, problem: await mailTrouble() });
     } catch (error) {
       if (!(error instanceof Problem)) throw error;
       const asksCode = hasCode && error.code !== 'CODE_EXPIRED';

@@ -58,15 +58,17 @@ export async function listOpenRides({ db, publicUrl }, cursor) {
     .orderBy('rides.id')
     .execute();
   return {
-    rides: rows.map((row) => {
-      const { id, dispatch, status } = row.record;
-      return {
-        reservationId: id,
-        sequence: dispatch.sequence,
-        status,
-        ride: rideForDispatch(row.record, bookerOf(row), publicUrl()),
-      };
-    }),
+    rides: rows
+      .filter(({ record }) => !record.isForReview)
+      .map((row) => {
+        const { id, dispatch, status } = row.record;
+        return {
+          reservationId: id,
+          sequence: dispatch.sequence,
+          status,
+          ride: rideForDispatch(row.record, bookerOf(row), publicUrl()),
+        };
+      }),
     nextCursor: rows.length === PAGE_SIZE ? rows[PAGE_SIZE - 1].record.id : null,
   };
 }

@@ -6,7 +6,7 @@ import { integer, oneOf, orNull, shape, text } from '../../../src/shared/rules/s
 import { statusShape } from '../../../src/shared/rules/shapes/reservation.js';
 import { matching } from '../../platform/http/fields.js';
 import { UUID } from '../../platform/ids.js';
-import { found } from '../../platform/problem.js';
+import { found, Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
 import { takeFromChauffeur } from '../messages/thread.js';
 import { extrasOpenSince } from '../rides/deadlines.js';
@@ -50,6 +50,7 @@ async function record(context, event) {
   const now = context.now();
   const openSince = event.extras ? extrasOpenSince(await context.uptime.beat(), now) : now;
   return changeRide(context, event.reservationId, (ride) => {
+    if (ride.isForReview) throw new Problem('NOT_FOUND');
     const extrasLimit = context.markets.find(({ id }) => id === ride.market.id)?.extrasLimit;
     return applyEvent(ride, event, { now, extrasOpenSince: openSince, extrasLimit });
   });

@@ -9,14 +9,15 @@ import {
   verifyRegistrationResponse,
 } from '@simplewebauthn/server';
 import { decodeClientDataJSON, isoBase64URL } from '@simplewebauthn/server/helpers';
+import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { LIMITS, MINUTE } from '../../../src/shared/rules/limits.js';
 import { LEASE_LIFE, waitTurn } from '../../platform/leases.js';
 import { found, outage, Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
 import { queueLetter } from '../riders/letters.js';
-import { fullNameOf, localeOf, lockRider, selectRider } from '../riders/riders.js';
-import { openSession } from '../riders/sessions.js';
+import { fullNameOf, localeOf, selectRider } from '../riders/riders.js';
+import { lockSession, openSession, tokenHashOf } from '../riders/sessions.js';
 import { originsFor } from './origins.js';
 
 const CHALLENGE_LIFE = 5 * MINUTE;
@@ -31,8 +32,20 @@ const domainOf = ({ settings }) => found(settings.passkeys.domain || null);
  * @param {Database} db
  * @param {string} userId
  */
-export const passkeysOf = (db, userId) =>
+const passkeysOf = (db, userId) =>
   db.selectFrom('passkeys').select(SHOWN).where('userId', '=', userId).orderBy('id');
+
+/**
+ * As the sign-in that is asking sees them.
+ * @param {Database} db
+ * @param {FastifyRequest} request
+ */
+export const passkeysFor = (db, request) =>
+  passkeysOf(db, request.userId).select(
+    /** @type {import('kysely').RawBuilder<boolean>} */ (
+      sql`exists (select from "sessions" where "tokenHash" = ${tokenHashOf(request)} and "passkeyId" = "passkeys"."id")`
+    ).as('signedInHere'),
+  );
 
 /**
  * @template {{ challenge: string }} Options
@@ -107,7 +120,9 @@ export async function optionsToAdd(context, userId) {
 async function register(context, request, { credential, name }) {
   const { db, jobs, limits, now } = context;
   const { userId } = request;
-  const repeated = await passkeysOf(db, userId).where('credentialId', '=', credential.id).executeTakeFirst();
+  const repeated = await passkeysFor(db, request)
+    .where('credentialId', '=', credential.id)
+    .executeTakeFirst();
   if (repeated) return repeated;
   const expected = await expectations(context, request, credential);
   const { registrationInfo } = await verifyRegistrationResponse({ response: credential, ...expected }).catch(
@@ -118,7 +133,7 @@ async function register(context, request, { credential, name }) {
 
   const { id: credentialId, publicKey, counter } = registrationInfo.credential;
   return jobs.commitWith(async (trx, queued) => {
-    const rider = await lockRider(trx, userId);
+    const { rider } = await lockSession(trx, request);
     if ((await passkeysOf(trx, userId).execute()).length >= LIMITS.passkeys)
       throw new Problem('TOO_MANY_PASSKEYS');
     const key = { credentialId, publicKey: isoBase64URL.fromBuffer(publicKey), counter };
@@ -130,7 +145,7 @@ async function register(context, request, { credential, name }) {
       .executeTakeFirst();
     if (!added) throw new Problem('PASSKEY_REFUSED');
     await queueLetter(trx, queued, rider, 'passkeyAdded');
-    return added;
+    return { ...added, signedInHere: false };
   });
 }
 
@@ -158,9 +173,9 @@ export const optionsToSignIn = async (context) =>
 /**
  * @param {Context} context
  * @param {FastifyRequest} request
- * @param {AuthenticationResponseJSON} credential
+ * @param {{ credential: AuthenticationResponseJSON, deviceKey?: string }} proof
  */
-export async function signInWithPasskey(context, request, credential) {
+export async function signInWithPasskey(context, request, { credential, deviceKey }) {
   const { db, now } = context;
   const expected = await expectations(context, request, credential);
   const passkey = await db
@@ -190,6 +205,6 @@ export async function signInWithPasskey(context, request, credential) {
       .returning('id')
       .executeTakeFirst();
     if (!rider || !used) throw new Problem('PASSKEY_UNKNOWN');
-    return openSession(trx, rider, now());
+    return openSession(trx, rider, { passkeyId: passkey.id, deviceKey }, now());
   });
 }

@@ -7,8 +7,10 @@ import { orNull, shape, typed } from '../../../src/shared/rules/shapes/parts.js'
 import { passkeyShape, sessionShape } from '../../../src/shared/rules/shapes/riders.js';
 import { idInPath, noBody, withDefault } from '../../platform/http/fields.js';
 import { networkOf } from '../../platform/limits.js';
-import { found } from '../../platform/problem.js';
-import { addPasskey, optionsToAdd, optionsToSignIn, passkeysOf, signInWithPasskey } from './ceremonies.js';
+import { deviceKeyInput } from '../riders/fields.js';
+import { lockSession } from '../riders/sessions.js';
+import { addPasskey, optionsToAdd, optionsToSignIn, passkeysFor, signInWithPasskey } from './ceremonies.js';
+import { removePasskey } from './removal.js';
 
 const WEBAUTHN = { type: 'object', additionalProperties: true, description: "In WebAuthn's JSON form" };
 
@@ -26,7 +28,7 @@ const optionsReply = { 200: shape({ options: Type.Unsafe(WEBAUTHN) }) };
 const SIGN_IN_OPTIONS = { operationId: 'getPasskeySignInOptions', response: optionsReply };
 const SIGN_IN = {
   operationId: 'signInWithPasskey',
-  body: Type.Object({ credential }),
+  body: Type.Object({ credential, deviceKey: deviceKeyInput }),
   response: { 200: sessionShape },
 };
 const ADD_OPTIONS = { operationId: 'getPasskeyCreationOptions', response: optionsReply };
@@ -58,26 +60,22 @@ export function passkeyRoutes(api, context) {
   );
 
   api.post('/auth/passkey', { schema: SIGN_IN, ...forAnyone }, (request) =>
-    signInWithPasskey(context, request, request.body.credential),
+    signInWithPasskey(context, request, request.body),
   );
 
   api.post('/me/passkeys/options', { schema: ADD_OPTIONS }, ({ userId }) => optionsToAdd(context, userId));
 
   api.post('/me/passkeys', { schema: ADD }, (request) => addPasskey(context, request, request.body));
 
-  api.get('/me/passkeys', { schema: LIST }, async ({ userId }) => ({
-    passkeys: await passkeysOf(db, userId).execute(),
+  api.get('/me/passkeys', { schema: LIST }, async (request) => ({
+    passkeys: await passkeysFor(db, request).execute(),
   }));
 
-  api.delete('/me/passkeys/:id', { schema: REMOVE }, async ({ userId, params }, reply) => {
-    found(
-      await db
-        .deleteFrom('passkeys')
-        .where('id', '=', params.id)
-        .where('userId', '=', userId)
-        .returning('id')
-        .executeTakeFirst(),
-    );
+  api.delete('/me/passkeys/:id', { schema: REMOVE }, async (request, reply) => {
+    await db.transaction().execute(async (trx) => {
+      const { session } = await lockSession(trx, request);
+      await removePasskey(trx, session, request.params.id);
+    });
     reply.code(204);
   });
 }

@@ -1,10 +1,11 @@
 /** @import { User } from '../../../src/shared/rules/types.js' */
 /** @import { Database, Tables } from '../../platform/database/tables.js' */
 import { languageOf } from '../../../src/shared/rules/languages.js';
+import { fullNameOf } from '../../../src/shared/rules/names.js';
 import { localeFor } from '../../../src/shared/text/locale.js';
 import { Problem } from '../../platform/problem.js';
 
-/** @typedef {Pick<Tables['users'], (typeof USER_COLUMNS)[number]>} Rider */
+/** @typedef {Pick<import('kysely').Selectable<Tables['users']>, (typeof USER_COLUMNS)[number]>} Rider */
 
 export const USER_COLUMNS = /** @type {const} */ ([
   'id',
@@ -17,6 +18,7 @@ export const USER_COLUMNS = /** @type {const} */ ([
   'billingDetails',
   'defaultPaymentMethodId',
   'deletionRequestedAt',
+  'isForReview',
   'createdAt',
 ]);
 
@@ -24,23 +26,13 @@ export const USER_COLUMNS = /** @type {const} */ ([
  * @param {Rider} rider
  * @returns {User}
  */
-export const userOf = ({ chosenLanguage, ...rider }) => ({
+export const userOf = ({ chosenLanguage, isForReview, ...rider }) => ({
   ...rider,
   language: languageOf(chosenLanguage, rider.phoneLocale),
   hasChosenLanguage: chosenLanguage !== null,
 });
 
-/** Kanji, hiragana and hangul. A name in katakana is a foreign one, and keeps its order. */
-const FAMILY_NAME_FIRST = /[\u3041-\u3096\u4e00-\u9fff\uac00-\ud7a3]/;
-
-/**
- * Empty until the profile is filled in.
- * @param {Pick<Rider, 'firstName' | 'lastName'>} rider
- */
-export const fullNameOf = ({ firstName, lastName }) =>
-  (FAMILY_NAME_FIRST.test(lastName ?? '') ? [lastName, firstName] : [firstName, lastName])
-    .filter(Boolean)
-    .join(' ');
+export { fullNameOf };
 
 /**
  * Whom a receipt is made out to.

@@ -63,7 +63,11 @@ export function concernsOf(ride) {
       'PAYMENT_FAILED',
       changed,
     ],
-    [status === 'REQUESTED', 'UNACCEPTED', Date.parse(ride.schedule.acceptBy) - WARN_AHEAD[ride.type]],
+    [
+      status === 'REQUESTED' && !ride.isForReview,
+      'UNACCEPTED',
+      Date.parse(ride.schedule.acceptBy) - WARN_AHEAD[ride.type],
+    ],
     [
       isBeforeBoarding(status) && status !== 'REQUESTED' && !assignment,
       'UNASSIGNED',

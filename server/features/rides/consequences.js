@@ -48,7 +48,7 @@ export function jobsAfter(before, after, now) {
   const rideId = after.id;
   /** @type {Job[]} */
   const jobs = [];
-  if (after.dispatch.sequence !== before?.dispatch.sequence) {
+  if (after.dispatch.sequence !== before?.dispatch.sequence && !after.isForReview) {
     jobs.push({
       name: 'dispatch',
       data: { rideId, sequence: after.dispatch.sequence, reason: after.cancelReason },

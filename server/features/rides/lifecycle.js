@@ -26,16 +26,20 @@ const quotedFields = ({ id, trip, classCode, expiresAt }) => ({
 });
 
 /**
- * @param {{ quote: StoredQuote, card: Card, hold: Hold, details: RideDetails, plan: { where: Where, arrival: Arrival }, customer: Customer, booker: Booker }} booking
+ * @param {{ quote: StoredQuote, card: Card, hold: Hold, details: RideDetails, plan: { where: Where, arrival: Arrival }, customer: Customer, booker: Booker, isForReview?: boolean }} booking
  * @param {number} now
  * @returns {Ride}
  */
-export function newRide({ quote, card, hold, details, plan: { where, arrival }, customer, booker }, now) {
+export function newRide(
+  { quote, card, hold, details, plan: { where, arrival }, customer, booker, isForReview = false },
+  now,
+) {
   const createdAt = iso(now);
   return {
     format: FORMAT,
     id: quote.id,
     userId: quote.userId,
+    isForReview,
     version: 1,
     status: 'REQUESTED',
     timeline: { REQUESTED: createdAt },

@@ -7,6 +7,7 @@
  * @property {number} format
  * @property {string} id
  * @property {string} userId
+ * @property {boolean} isForReview Booked by a store's reviewer, and so never known to dispatch.
  * @property {number} version Rises whenever what the rider sees changes.
  * @property {RideType} type
  * @property {Status} status

@@ -14,15 +14,19 @@
  * @property {{ id: string, email: string, firstName: string | null, lastName: string | null, phoneE164: string | null,
  *   defaultPaymentMethodId: string | null, deletionRequestedAt: string | null, chosenLanguage: Language | null,
  *   phoneLocale: string | null, switchedOff: Generated<Switch[]>, billingDetails: string | null,
- *   createdAt: string }} users
+ *   isForReview: Generated<boolean>, createdAt: string }} users
  * @property {{ id: string, email: string, purpose: 'signIn' | 'email' | 'deletion' | 'desk', userId: string | null,
- *   codeHash: string, askedFrom: string, tries: Generated<Record<string, number>>, expiresAt: string }} codes
- * @property {Passkey & { userId: string, credentialId: string, publicKey: string, counter: number }} passkeys
+ *   codeHash: string, askedFrom: string, tries: Generated<Record<string, number>>, isFixed: Generated<boolean>,
+ *   expiresAt: string }} codes
+ * @property {Omit<Passkey, 'signedInHere'> & { userId: string, credentialId: string, publicKey: string, counter: number }} passkeys
  * @property {{ id: string, userId: string | null, expiresAt: string }} challenges
  * @property {{ token: string, tokenHash: string, platform: 'ios' | 'android' }} devices
  * @property {Guest & { userId: string, usedAt: string }} guests
  * @property {Message & { rideId: string }} messages
- * @property {{ tokenHash: string, userId: string, expiresAt: string }} sessions
+ * @property {{ tokenHash: string, userId: string, openedBy: 'CODE' | 'PASSKEY' | null, passkeyId: string | null,
+ *   deviceHash: string | null, expiresAt: string }} sessions
+ * @property {{ email: string, door: 'app' | 'desk', keyHash: string, userId: string | null, passkeyId: string | null,
+ *   expiresAt: string }} knownDevices
  * @property {Place & { id: string, userId: string, label: string }} savedPlaces
  * @property {{ id: string, userId: string, processorToken: string, brand: string, last4: string, expMonth: number,
  *   expYear: number, fingerprint: string | null, nonceHash: string | null, removedAt: string | null,

@@ -19,6 +19,9 @@ function isDatabaseLinkPrivate(databaseUrl) {
   return isLocal || /^(require|verify-ca|verify-full)$/.test(url?.searchParams.get('sslmode') ?? '');
 }
 
+/** @param {string} code A run of digits, or a few of them repeated. */
+const isObvious = (code) => /^(\d{1,3})\1+$/.test(code) || '01234567890 09876543210'.includes(code);
+
 /**
  * What is fine in the sandbox and unsafe with real riders.
  * @param {(name: string) => string | undefined} setting
@@ -41,5 +44,7 @@ export function productionFaults(setting) {
   if (!setting('TLS_CERT_FILE') && !setting('TRUSTED_PROXY')) {
     faults.push('Set TLS_CERT_FILE and TLS_KEY_FILE, or TRUSTED_PROXY if a proxy serves TLS');
   }
+  const reviewCode = setting('STORE_REVIEW_CODE');
+  if (reviewCode && isObvious(reviewCode)) faults.push('STORE_REVIEW_CODE is too easy to guess');
   return faults;
 }

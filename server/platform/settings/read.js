@@ -2,6 +2,7 @@ import ipaddr from 'ipaddr.js';
 import { createPrivateKey } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 import { emailField } from '../../../src/shared/rules/inputs.js';
+import { LIMITS } from '../../../src/shared/rules/limits.js';
 import { SetupError } from '../problem.js';
 import { isLoopback, productionFaults } from './production.js';
 
@@ -123,6 +124,17 @@ export function readSettings(env) {
         '',
       ),
     ).map((email) => emailField.cast(email, { assert: false })),
+    storeReview: anyOf('STORE_REVIEW_EMAIL', 'STORE_REVIEW_CODE') && {
+      email: emailField.cast(
+        checked('STORE_REVIEW_EMAIL', 'an email address', (value) => emailField.isValidSync(value)),
+        { assert: false },
+      ),
+      code: checked(
+        'STORE_REVIEW_CODE',
+        `${LIMITS.codeLength} digits`,
+        (value) => /^\d+$/.test(value) && value.length === LIMITS.codeLength,
+      ),
+    },
     dataDir: optional('DATA_DIR'),
     databaseUrl: url('DATABASE_URL', ['postgres', 'postgresql'], outsideProduction('')),
     marketsFile: text('MARKETS_FILE', outsideProduction(EXAMPLE_MARKETS)),
@@ -229,6 +241,8 @@ export function readSettings(env) {
   };
 
   if (gatewayStandIn && !isLoopback(gatewayStandIn)) faults.push('BRAINTREE_URL must be on this machine');
+  if (settings.storeReview && settings.deskStaff.includes(settings.storeReview.email))
+    faults.push('STORE_REVIEW_EMAIL must not be in DESK_STAFF');
   if (production) faults.push(...productionFaults(optional));
   else if (settings.braintree.live) {
     faults.push(

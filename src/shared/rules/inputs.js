@@ -208,8 +208,8 @@ export const TEXT_RULES = {
   email: formed(tidyEmail, (text) => text.length <= LIMITS.emailLength && EMAIL.test(text), 'EMAIL_INVALID'),
   code: formed(codeIn, (text) => WHOLE_CODE.test(text), 'CODE_INVALID'),
   name,
-  firstName: personalName,
-  // Many people have one name only.
+  // Many people have one name only, and it may be either.
+  firstName: emptyAsNull(personalName),
   lastName: emptyAsNull(personalName),
   phone,
   guestName: emptyAsNull(personalName),
@@ -263,7 +263,7 @@ export const searchField = requiredFieldFor(TEXT_RULES.search);
 
 /** Each may be left out. */
 export const profileFields = {
-  firstName: fieldFor(TEXT_RULES.firstName),
+  firstName: fieldFor(TEXT_RULES.firstName).nullable(),
   lastName: fieldFor(TEXT_RULES.lastName).nullable(),
   phoneE164: fieldFor(TEXT_RULES.phone),
 };

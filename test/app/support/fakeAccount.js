@@ -4,6 +4,12 @@ import { refusal, reply } from './replies.js';
 /** Each is new, so that a test can tell which one a credential answers. */
 const challenge = (api) => ({ options: { challenge: `challenge-${api.calls.length}` } });
 
+const session = ({ user }) => ({ token: `token-${user.id}`, user, deviceKey: 'device-key' });
+
+function keepPasskeys(api, ids) {
+  api.passkeys = api.passkeys.filter(({ id }) => !ids || ids.includes(id));
+}
+
 export const accountRoutes = (api) => ({
   'GET /health': () => ({
     status: 'ok',
@@ -12,9 +18,12 @@ export const accountRoutes = (api) => ({
     passkeyDomain: api.passkeyDomain,
   }),
   'POST /auth/code': () => reply(204),
-  'POST /auth/token': ({ body }) =>
-    body.code === '123456' ? { token: `token-${api.user.id}`, user: api.user } : refusal(422, 'CODE_WRONG'),
+  'POST /auth/token': ({ body }) => (body.code === '123456' ? session(api) : refusal(422, 'CODE_WRONG')),
   'DELETE /auth/token': () => reply(204),
+  'POST /me/sign-out-elsewhere': ({ body }) => {
+    keepPasskeys(api, body.keepPasskeys);
+    return reply(204);
+  },
   'GET /me': () => api.user,
   'PATCH /me': ({ body: { language, ...changes } }) => {
     api.user = { ...api.user, ...changes };
@@ -30,16 +39,17 @@ export const accountRoutes = (api) => ({
     if (!api.newEmail) return refusal(422, 'CODE_EXPIRED');
     if (body.code !== '123456') return refusal(422, 'CODE_WRONG');
     Object.assign(api, { user: { ...api.user, email: api.newEmail }, newEmail: null });
+    keepPasskeys(api, body.keepPasskeys);
     return api.user;
   },
   'POST /auth/passkey/options': () => challenge(api),
-  'POST /auth/passkey': () => ({ token: `token-${api.user.id}`, user: api.user }),
+  'POST /auth/passkey': () => session(api),
   'GET /me/passkeys': () => ({ passkeys: api.passkeys }),
   'POST /me/passkeys/options': () => challenge(api),
   'POST /me/passkeys': ({ body: { name = null } }) => {
     api.passkeys = [
       ...api.passkeys,
-      { id: `passkey-${api.passkeys.length}`, name, createdAt: NOW, lastUsedAt: null },
+      { id: `passkey-${api.passkeys.length}`, name, createdAt: NOW, lastUsedAt: null, signedInHere: false },
     ];
     return api.passkeys.at(-1);
   },

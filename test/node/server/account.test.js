@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
 import { addPasskey, createAuthenticator, originOf } from '../../support/authenticator.js';
 import { call, fromNewNetwork, ok, refused } from '../../support/clients.js';
+import { PLAZA } from '../../support/places.js';
 import { useStack } from '../../support/useStack.js';
 
 const SIGNING_KEY = Buffer.alloc(32, 0xab);
@@ -142,11 +144,71 @@ describe('an account', () => {
     });
 
     test('learns that an address is taken only by proving it', async () => {
-      const [rider, owner] = [await stack.signIn(), await stack.signIn()];
+      const [rider, owner] = [await stack.signIn(), await stack.signUp({ nonce: null })];
       const code = await ask(rider, owner.email);
       await refused(confirm(rider, code === '000000' ? '000001' : '000000'), 422, 'CODE_WRONG');
       await refused(confirm(rider, code), 409, 'EMAIL_TAKEN');
       assert.equal((await ok(rider.api('GET', '/me'))).email, rider.email);
+    });
+
+    const move = async (rider, email) => confirm(rider, await ask(rider, email));
+    const signOut = (rider) => ok(rider.api('DELETE', '/auth/token'));
+
+    test('takes an address that was signed in with and abandoned, whose empty account is erased', async () => {
+      const rider = await stack.signUp();
+      const [unfinished, left] = [await stack.signIn(), await stack.signUp({ nonce: null })];
+      await signOut(left);
+      for (const { email } of [unfinished, left]) {
+        assert.equal((await ok(move(rider, email))).email, email);
+        assert.equal((await stack.signIn(email)).user.id, rider.user.id);
+      }
+      await refused(unfinished.api('GET', '/me'), 401, 'UNAUTHENTICATED');
+      assert.doesNotMatch((await subjects(left.email)).join(), /delet/i);
+      const ids = [unfinished.user.id, left.user.id];
+      assert.deepEqual(await stack.db.selectFrom('users').select('id').where('id', 'in', ids).execute(), []);
+    });
+
+    test('takes none whose account holds anything', async () => {
+      const rider = await stack.signUp({ nonce: null });
+      for (const furnish of [
+        (owner) => owner.addCard(),
+        (owner) => ok(owner.api('POST', '/me/places', { ...PLAZA, label: 'Home' })),
+        (owner) => ok(addPasskey(stack, owner, createAuthenticator())),
+        (owner) => ok(owner.api('PATCH', '/me', { billingDetails: 'Example Ltd' })),
+        (owner) => ok(owner.api('PATCH', '/me', { lastName: 'Hopper' })),
+        (owner) => ok(owner.api('PATCH', '/me', { phoneE164: '+12125550199' })),
+        async (owner) => {
+          owner.card = await owner.addCard();
+          await ok(owner.cancel(await owner.book()));
+          await stack.drain();
+          await ok(owner.api('DELETE', `/me/payment-methods/${owner.card.id}`));
+          await stack.drain();
+        },
+      ]) {
+        const owner = await stack.signIn();
+        await furnish(owner);
+        await signOut(owner);
+        await refused(move(rider, owner.email), 409, 'EMAIL_TAKEN');
+      }
+    });
+
+    test('never loses what the other account saves at the same moment', async () => {
+      for (let round = 0; round < 6; round += 1) {
+        const [rider, other] = [await stack.signIn(), await stack.signIn()];
+        const code = await ask(rider, other.email);
+        const [moved, saved] = await Promise.all([
+          confirm(rider, code),
+          sleep(round * 6).then(() => other.api('POST', '/me/places', { ...PLAZA, label: 'Home' })),
+        ]);
+        assert.ok(['200,401', '409,200'].includes(`${moved.status},${saved.status}`), JSON.stringify(saved));
+      }
+    });
+
+    test("leaves one account when two empty ones take each other's address at once", async () => {
+      const pair = [await stack.signIn(), await stack.signIn()];
+      const codes = [await ask(pair[0], pair[1].email), await ask(pair[1], pair[0].email)];
+      const replies = await Promise.all(pair.map((rider, place) => confirm(rider, codes[place])));
+      assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 401]);
     });
   });
 

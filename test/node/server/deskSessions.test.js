@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { HOUR } from '../../../src/shared/rules/limits.js';
+import { DAY, HOUR } from '../../../src/shared/rules/limits.js';
 import { startSandbox } from '../../../sandbox/start.js';
+import { ok } from '../../support/clients.js';
 import { scratchDatabase } from '../../support/database.js';
 import { deskBrowser, signInAtDesk, STAFF } from '../../support/desk.js';
 import { scratchDataDir } from '../../support/embedded.js';
 import { startStack } from '../../support/stack.js';
+import { spendAllOf } from '../../support/strangers.js';
 import { useStack } from '../../support/useStack.js';
 
 const SIGN_IN = '/desk/sign-in';
@@ -29,6 +31,96 @@ describe('a sign-in at the desk', () => {
 
     stack.setClock(expiry - 1, true);
     assert.equal(await landsOn(desk, '/desk'), '/desk');
+  });
+
+  /** What a stranger reads on asking for codes and guessing at them until refused, less the address itself. */
+  async function probe(email) {
+    const desk = deskBrowser(stack);
+    const form = await desk.open(SIGN_IN);
+    const pages = [await desk.submit(form, { email, code: '000000' })];
+    for (let round = 0; round < 6; round += 1) {
+      pages.push(await desk.submit(form, { email }));
+      for (let guess = 0; guess < (round === 0 ? 6 : 1); guess += 1)
+        pages.push(await desk.submit(form, { email, code: '000000' }));
+    }
+    return pages.map(({ status, text }) => `${status} ${text.replace(email, '')}`);
+  }
+
+  for (const [when, fault] of [
+    ['mail works', null],
+    ['mail is down', { mode: 'refuse' }],
+    ['the address is refused', { mode: 'refuse', status: 550 }],
+  ]) {
+    test(`reads the same for staff and for anyone else while ${when}`, async () => {
+      // With the clock stopped, mail cannot come to count as down between the two.
+      stack.setClock(stack.now(), true);
+      if (fault) await stack.fault({ service: 'smtp', ...fault });
+      const [ofStaff, ofOther] = [await probe(STAFF[1]), await probe('visitor@example.com')];
+      assert.deepEqual(ofOther, ofStaff);
+      assert.match(ofOther.join('\n'), /^422 .*not right[^]*^429 /m);
+      assert.deepEqual(await stack.mail('visitor@example.com'), []);
+      await stack.heal();
+      await stack.advance(DAY + 1);
+    });
+  }
+
+  test('tells everyone alike that mail is down', async () => {
+    await stack.fault({ service: 'smtp', mode: 'refuse' });
+    const desk = deskBrowser(stack);
+    const ask = async (email) => (await desk.submit(await desk.open(SIGN_IN), { email })).text;
+    for (let tries = 0; tries < 3; tries += 1) await ask(STAFF[1]);
+    await stack.runTimers();
+    stack.setClock(stack.now() + 11_000);
+    await stack.runTimers();
+    for (const email of [STAFF[1], 'visitor@example.com']) assert.match(await ask(email), /Mail is down/);
+  });
+
+  test('takes as long for anyone else as mail has been taking', async () => {
+    await stack.fault({ service: 'smtp', mode: 'stall', ms: 300 });
+    await Promise.all(Array.from({ length: 8 }, () => stack.signIn()));
+    const desk = deskBrowser(stack);
+    const form = await desk.open(SIGN_IN);
+    const askedAt = performance.now();
+    await desk.submit(form, { email: 'visitor@example.com' });
+    assert.ok(performance.now() - askedAt >= 300);
+  });
+
+  test("is not held up by what strangers spend at the rider's sign-in, nor the other way round", async () => {
+    const email = STAFF[0];
+    const post = (path, body) => (headers) => stack.api('POST', path, { body, headers });
+    await ok(post('/auth/code', { email })());
+    await spendAllOf(post('/auth/token', { email, code: '000000' }));
+    await signInAtDesk(stack, email);
+    await stack.advance(DAY + 1);
+
+    await besiege(email);
+    await stack.signIn(email);
+    await stack.advance(DAY + 1);
+  });
+
+  /** Spends every guess that strangers have at the desk. */
+  async function besiege(email) {
+    async function post(form) {
+      const desk = deskBrowser(stack);
+      return desk.submit(await desk.open(SIGN_IN), form);
+    }
+    await post({ email });
+    await spendAllOf(() => post({ email, code: '000000' }));
+  }
+
+  test('is open to a browser that has signed in before, whatever strangers have spent', async () => {
+    const [email, colleague] = STAFF;
+    const desk = await signInAtDesk(stack, email);
+    async function signInAgain(browser, who) {
+      const { _csrf } = (await browser.open(SIGN_IN)).fields;
+      await browser.open('/desk/sign-out', { _csrf });
+      const asked = await browser.submit(await browser.open(SIGN_IN), { email: who });
+      return (await browser.submit(asked, { code: await stack.lastCode(who) })).url;
+    }
+    assert.equal(await signInAgain(desk, colleague), '/desk');
+    await besiege(email);
+    assert.equal(await signInAgain(deskBrowser(stack), email), SIGN_IN);
+    assert.equal(await signInAgain(desk, email), '/desk');
   });
 });
 

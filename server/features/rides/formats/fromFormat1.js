@@ -51,6 +51,7 @@ export function fromFormat1(old) {
     format: 2,
     id: old.id,
     userId: old.userId,
+    isForReview: false,
     version: old.version,
     type: old.type,
     status,

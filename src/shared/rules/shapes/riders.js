@@ -19,11 +19,27 @@ export const userShape = shape(
   { title: 'User' },
 );
 
-export const sessionShape = shape({ token: text, user: userShape }, { title: 'Session' });
+export const sessionShape = shape(
+  {
+    token: text,
+    user: userShape,
+    deviceKey: described(
+      text,
+      'Keep it after signing out, and send it with the next sign-in. It opens nothing.',
+    ),
+  },
+  { title: 'Session' },
+);
 
 export const guestShape = shape({ id: text, name: text, phone: text }, { title: 'Guest' });
 
 export const passkeyShape = shape(
-  { id: text, name: orNull(text), createdAt: instant, lastUsedAt: orNull(instant) },
+  {
+    id: text,
+    name: orNull(text),
+    createdAt: instant,
+    lastUsedAt: orNull(instant),
+    signedInHere: described(flag, 'It opened the sign-in that is asking, which ends if it is removed.'),
+  },
   { title: 'Passkey' },
 );

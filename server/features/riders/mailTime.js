@@ -1,0 +1,17 @@
+// How long codes have been taking to mail from this server, so that a reply which mails none can take as long.
+import { randomInt } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const REMEMBERED = 8;
+/** In milliseconds. It starts with a guess. */
+const latest = [250];
+
+/** @param {Promise<unknown>} sending */
+export function timeMail(sending) {
+  const startedAt = performance.now();
+  return sending.finally(() => {
+    if (latest.push(performance.now() - startedAt) > REMEMBERED) latest.shift();
+  });
+}
+
+export const asLongAsMail = () => sleep(latest[randomInt(latest.length)], undefined, { ref: false });
