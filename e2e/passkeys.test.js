@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { describe } from 'node:test';
+import { addPasskey as plant, createAuthenticator } from '../test/support/authenticator.js';
 import { eventually, ok, refused } from '../test/support/clients.js';
 import { addPasskey, signOut } from './support/passkeys.js';
 import { returningRider } from './support/phone.js';
@@ -75,6 +76,31 @@ describe('passkeys', () => {
     // The same reply brings this mark and the domain.
     await phone.sees('Sandbox');
     assert.equal(await phone.find('button', SIGN_IN).count(), 0);
+  });
+
+  check('a change of email renames those that are kept, and removes the rest', async ({ signInAs }) => {
+    const rider = await returningRider(stack);
+    const phone = await signInAs(rider, { passkeys: true });
+    await addPasskey(phone);
+    await ok(plant(stack, rider, createAuthenticator(), 'Stranger'));
+    const email = `new.${rider.email}`;
+    await phone.tap('Back');
+    await phone.tap(/^Email/);
+    await phone.tap(/^Stranger/, 'switch');
+    await phone.type('New email', email);
+    await phone.tap('Send code');
+    await phone.isOn('Check your email');
+    await phone.page.reload();
+    await phone.enterCode(email);
+    await phone.tap('Passkeys');
+    await phone.sees(/Not used yet$/);
+    await phone.seesNo('Stranger');
+    await eventually(async () =>
+      assert.deepEqual(
+        (await phone.authenticator.credentials()).map(({ userName }) => userName),
+        [email],
+      ),
+    );
   });
 
   check('a sign-in that is replayed is refused', async ({ signInAs }) => {

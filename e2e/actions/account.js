@@ -85,6 +85,22 @@ export const ACCOUNT_ACTIONS = {
     },
   },
 
+  signOutElsewhere: {
+    request: 'POST /me/sign-out-elsewhere',
+    async reach({ phone }) {
+      await phone.tap('Profile');
+      await phone.tap('Sign out everywhere else');
+    },
+    button: 'Sign out other devices',
+    meanwhile: ({ rider }) => ok(rider.api('POST', '/me/sign-out-elsewhere')),
+    afterChange: ({ phone }) => phone.sees(/^You have been signed out/),
+    showsDone: ({ phone }) => phone.sees('Your other devices are signed out'),
+    async isDoneOnce({ stack, phone, rider }) {
+      await refused(rider.api('GET', '/me'), 401, 'UNAUTHENTICATED');
+      await ok(stack.api('GET', '/me', { token: await phone.token() }));
+    },
+  },
+
   saveProfile: {
     request: 'PATCH /me',
     async reach({ phone }) {

@@ -139,6 +139,12 @@ async function inSettings({ stack, signInAs, inspect }) {
   await phone.find('dialog').waitFor();
   await look('remove-passkey-dialog');
   await phone.tap(t('common.keep'));
+  await back();
+  await phone.tap(t('signOut.elsewhere'));
+  await phone.sees(t('passkeys.keepHint'));
+  await look('sign-out-elsewhere-dialog');
+  await phone.tap(t('common.close'));
+  await phone.tap(t('passkeys.title'));
   await signOut(phone);
   await look('sign-in-passkey');
 }

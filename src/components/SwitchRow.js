@@ -5,19 +5,26 @@ import { Text } from './Text.js';
 
 /**
  * A setting that is on or off. The whole row is the switch.
- * @param {{ title: string, on: boolean, disabled?: boolean, onChange: (on: boolean) => unknown }} props
+ * @param {{ title: string, detail?: string, on: boolean, disabled?: boolean, onChange: (on: boolean) => unknown }} props
  */
-export function SwitchRow({ title, on, disabled, onChange }) {
+export function SwitchRow({ title, detail, on, disabled, onChange }) {
   return (
     <Tappable
       role="switch"
-      label={title}
+      label={detail ? `${title}\n${detail}` : title}
       aria-checked={on}
       disabled={disabled}
       onPress={() => onChange(!on)}
       style={[layout.row, layout.ruleBelow, styles.row]}
     >
-      <Text style={layout.fill}>{title}</Text>
+      <View style={layout.fill}>
+        <Text>{title}</Text>
+        {Boolean(detail) && (
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        )}
+      </View>
       <View style={[styles.track, on && styles.trackOn]}>
         <View style={[styles.thumb, on && styles.thumbOn]} />
       </View>

@@ -12,6 +12,7 @@ import { useConnectionWatch } from '../redux/hooks/useConnectionWatch.js';
 import { useRevocation } from '../redux/hooks/useRevocation.js';
 import { useAppSelector } from '../redux/hooks/useStore.js';
 import { selectOnline } from '../redux/selectors.js';
+import { fullNameOf } from '../shared/rules/names.js';
 import { colors, layout } from '../shared/theme.js';
 import { linking } from './linking.js';
 import { SCREEN_NAMES, SCREENS } from './screens.js';
@@ -31,7 +32,7 @@ const SCREEN_OPTIONS = { headerShown: false, cardStyle: layout.screen };
 function selectStage({ session, saved: { owner } }) {
   if (!session.restored) return 'starting';
   if (!session.token) return 'signedOut';
-  return owner?.firstName && owner.phoneE164 ? 'ready' : 'setup';
+  return owner?.phoneE164 && fullNameOf(owner) ? 'ready' : 'setup';
 }
 
 /** @param {{ children: ReactNode }} props */

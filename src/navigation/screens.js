@@ -16,7 +16,7 @@ import { MessagesScreen } from '../screens/messages/MessagesScreen.js';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen.js';
 import { PasskeysScreen } from '../screens/passkeys/PasskeysScreen.js';
 import { PaymentMethodsScreen } from '../screens/paymentMethods/PaymentMethodsScreen.js';
-import { ProfileScreen } from '../screens/ProfileScreen.js';
+import { ProfileScreen } from '../screens/profile/ProfileScreen.js';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen.js';
 import { ReceiptScreen } from '../screens/ReceiptScreen.js';
 import { RideStatusScreen } from '../screens/rideStatus/RideStatusScreen.js';

@@ -1,7 +1,7 @@
 /** @import { User } from '../shared/rules/types.js' */
 /** @import { Farewell } from './events.js' */
 /** @import { Thunk } from './store.js' */
-import { clearToken, readToken, retireToken, writeToken } from '../shared/tokens.js';
+import { clearToken, readToken, retireToken, writeDeviceKey, writeToken } from '../shared/tokens.js';
 import { baseApi } from './api/baseApi.js';
 import { keychainUnreadable, signedIn, signedOut } from './events.js';
 
@@ -37,14 +37,17 @@ export const revokeAndSignOut = () => async (dispatch, getState) => {
 };
 
 /**
- * @param {{ token: string, user: User }} session
+ * @param {{ token: string, user: User, deviceKey?: string }} session
  * @returns {Thunk<void>}
  */
-export const startSession = (session) => async (dispatch, _getState, disk) => {
-  await writeToken(session.token);
-  dispatch(signedIn(session));
-  await disk.flush();
-};
+export const startSession =
+  ({ deviceKey, ...session }) =>
+  async (dispatch, _getState, disk) => {
+    await writeToken(session.token);
+    if (deviceKey) await writeDeviceKey(deviceKey);
+    dispatch(signedIn(session));
+    await disk.flush();
+  };
 
 /**
  * The iOS keychain outlives an uninstall, so a token counts only beside its owner's record on disk.

@@ -1,8 +1,9 @@
-// What the keychain holds: the rider's token, and tokens that the API has yet to revoke.
+// What the keychain holds: the rider's token, tokens that the API has yet to revoke, and this device's key.
 import { clearSecret, readSecret, writeSecret } from './device/keychain';
 
 const TOKEN = 'rider-token';
 const RETIRED = 'retired-tokens';
+const DEVICE_KEY = 'device-key';
 
 /** 0.1.0's item cannot be read on a locked phone, and writing over an item does not change that. */
 const FIRST_RELEASE_TOKEN = 'session-token';
@@ -36,3 +37,12 @@ export const retireToken = async (token) => writeRetiredTokens([...(await readRe
 /** @param {string} token */
 export const forgetRetiredToken = async (token) =>
   writeRetiredTokens((await readRetiredTokens()).filter((other) => other !== token));
+
+/**
+ * The key shows the API that this device has signed in before, and so stays after signing out. It opens nothing, and
+ * signing in works without it.
+ */
+export const readDeviceKey = async () => (await readSecret(DEVICE_KEY).catch(() => null)) ?? undefined;
+
+/** @param {string} key */
+export const writeDeviceKey = (key) => writeSecret(DEVICE_KEY, key).catch(() => {});

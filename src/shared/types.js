@@ -13,7 +13,7 @@
  * @typedef {{ trip: Trip, quote: Quote, route: Route }} QuotedTrip
  * @typedef {import('./rules/rideDetails.js').RideDetails} RideDetails
  * @typedef {{ firstName: string, lastName: string, phoneE164: string, country: import('libphonenumber-js/max').CountryCode }} ProfileValues
- * @typedef {{ firstName?: string, lastName?: string | null, phoneE164?: string }} ProfileChanges
+ * @typedef {{ firstName?: string | null, lastName?: string | null, phoneE164?: string }} ProfileChanges
  * @typedef {'booking' | 'edit'} DraftName
  * @typedef {DraftName | 'ride'} CardPurpose `ride` is a booked ride's own change of card.
  * @typedef {'pickup' | 'dropoff'} TripEnd
@@ -86,7 +86,7 @@
  *   Notifications: undefined,
  *   Language: undefined,
  *   ChangeEmail: undefined,
- *   ConfirmEmail: { email: string },
+ *   ConfirmEmail: { email: string, keep?: string },
  *   Passkeys: undefined,
  *   Help: { id: string } | undefined,
  *   DataDeletion: undefined,

@@ -1,5 +1,7 @@
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import {
+  button,
   expectNoText,
   expectText,
   launch,
@@ -8,6 +10,7 @@ import {
   restart,
   signIn,
   tap,
+  type,
   wait,
 } from './support/app.js';
 import { NOW, RIDER } from './support/examples.js';
@@ -19,7 +22,14 @@ import { refusal } from './support/replies.js';
 const passkeyDomain = 'api.example.com';
 const SIGN_IN = 'Sign in with a passkey';
 const OFFER = 'Sign in faster next time';
-const LAPTOP = { id: 'laptop', name: 'Mac', createdAt: '2027-01-01T02:00:00.000Z', lastUsedAt: NOW };
+const LAPTOP = {
+  id: 'laptop',
+  name: 'Mac',
+  createdAt: '2027-01-01T02:00:00.000Z',
+  lastUsedAt: NOW,
+  signedInHere: false,
+};
+const PHONE = { ...LAPTOP, id: 'phone', name: 'Pixel', signedInHere: true };
 
 const challengesAnswered = () => Passkey.get.mock.calls.map(([{ challenge }]) => challenge);
 
@@ -101,6 +111,94 @@ test('Profile lists, adds and removes them', async () => {
   await tap(/^Remove$/);
   expectNoText('Mac');
   expect(api.passkeys.map(({ name }) => name)).toEqual([Platform.OS === 'ios' ? 'iPhone' : 'Pixel']);
+});
+
+test('the button and the row are there when the app opens on a sign-in that has ended', async () => {
+  const api = await launchSignedIn({ passkeyDomain });
+  api.routes['GET /me'] = () => refusal(401, 'UNAUTHENTICATED');
+  api.routes['GET /health'] = () =>
+    new Promise((resolve) => setTimeout(resolve, 500, api.usual['GET /health']()));
+  await restart();
+  await wait(1000);
+  expectText(/You have been signed out/);
+  api.routes = api.usual;
+  await tap(SIGN_IN);
+  await tap('Profile');
+  expectText('Passkeys');
+});
+
+describe('putting someone out', () => {
+  async function openProfile(state) {
+    const api = await launchSignedIn({ passkeyDomain, passkeys: [LAPTOP, PHONE], ...state });
+    await tap('Profile');
+    return api;
+  }
+
+  test('removing a passkey shows one that was added meanwhile', async () => {
+    const api = await openProfile();
+    await tap('Passkeys');
+    await tap('Remove Mac');
+    expectText(/signs out every device that it signed in/);
+    api.passkeys.push({ ...LAPTOP, id: 'spare', name: 'Windows' });
+    await tap(/^Remove$/);
+    expectText('Windows');
+  });
+
+  test('removing the one that signed this phone in says so first, and signs out', async () => {
+    await openProfile();
+    await tap('Passkeys');
+    await tap('Remove Pixel');
+    expectText(/you will be signed out too/);
+    await tap(/^Remove$/);
+    expectText(/You have been signed out/);
+  });
+
+  test('signing out everywhere else asks which passkeys to keep, and keeps the one in use', async () => {
+    const api = await openProfile();
+    await tap('Sign out everywhere else');
+    expect(button(/^Pixel/, 'switch')).toBeDisabled();
+    await tap(/^Mac/, 'switch');
+    await tap('Sign out other devices');
+    expect(api.callsTo('POST /me/sign-out-elsewhere').map(({ body }) => body)).toEqual([
+      { keepPasskeys: ['phone'] },
+    ]);
+    expectText('Your other devices are signed out');
+    expectText('Account');
+  });
+
+  test('with passkeys off there is nothing to choose', async () => {
+    const api = await openProfile({ passkeyDomain: null });
+    await tap('Sign out everywhere else');
+    expect(screen.queryByRole('switch')).toBeNull();
+    await tap('Sign out other devices');
+    expect(api.callsTo('POST /me/sign-out-elsewhere')[0].body).toEqual({});
+  });
+
+  test.each([
+    [[/^Mac/], ['phone']],
+    [[/^Mac/, /^Pixel/], []],
+  ])('a change of email keeps only the passkeys that were shown and left on', async (off, kept) => {
+    const api = await openProfile();
+    await tap('Email');
+    expectText(/may go on listing them under your old address/);
+    for (const name of off) await tap(name, 'switch');
+    await type('New email', 'moved@example.com');
+    await tap('Send code');
+    api.passkeys.push({ ...LAPTOP, id: 'spare' });
+    await type('Code', '123456');
+    expect([api.user.email, api.passkeys.map(({ id }) => id)]).toEqual(['moved@example.com', kept]);
+  });
+
+  test('a change of email waits until it can ask', async () => {
+    const api = await openProfile({ routes: { 'GET /me/passkeys': () => refusal(429, 'RATE_LIMITED') } });
+    await tap('Email');
+    await type('New email', 'moved@example.com');
+    expect(button('Send code')).toBeDisabled();
+    api.routes = api.usual;
+    await tap('Try again');
+    await tap('Send code');
+    expectText('Check your email');
+  });
 });
 
 describe('the offer', () => {

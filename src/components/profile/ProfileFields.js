@@ -5,14 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { FormField } from '../FormField.js';
 import { CountryPicker } from './CountryPicker.js';
 
-/** Japanese forms ask for the family name first. */
-const NAMES = /** @type {const} */ (['firstName', 'lastName']);
+/**
+ * Japanese forms ask for the family name first.
+ * @param {string} language
+ * @returns {('firstName' | 'lastName')[]}
+ */
+export const nameOrderIn = (language) =>
+  language === 'ja' ? ['lastName', 'firstName'] : ['firstName', 'lastName'];
 
 /** @param {{ form: UseFormReturn<ProfileValues, unknown, ProfileChanges>, onSubmit: () => void }} props */
 export function ProfileFields({ form, onSubmit }) {
   const { t, i18n } = useTranslation();
   const { field: country } = useController({ control: form.control, name: 'country' });
-  const order = i18n.language === 'ja' ? [...NAMES].reverse() : NAMES;
+  const order = nameOrderIn(i18n.language);
   return (
     <>
       {order.map((name, index) => (
@@ -21,7 +26,8 @@ export function ProfileFields({ form, onSubmit }) {
           control={form.control}
           name={name}
           label={t(`profile.${name}`)}
-          placeholder={name === 'lastName' ? t('common.optional') : undefined}
+          deps={order}
+          placeholder={index > 0 ? t('common.optional') : undefined}
           autoComplete={name === 'lastName' ? 'family-name' : 'given-name'}
           autoCapitalize="words"
           autoCorrect={false}

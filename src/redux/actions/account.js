@@ -2,6 +2,8 @@
 /** @import { User } from '../../shared/rules/types.js' */
 /** @import { ProfileChanges } from '../../shared/types.js' */
 /** @import { Action, Outcome, Tools } from './perform.js' */
+import { renamePasskeys } from '../../shared/device/passkeys';
+import { readDeviceKey } from '../../shared/tokens.js';
 import { accountApi } from '../api/accountApi.js';
 import { deletionRefused, deletionSent } from '../events.js';
 import { revokeAndSignOut, signOut, startSession } from '../session.js';
@@ -14,12 +16,15 @@ const api = accountApi.endpoints;
  * @param {string} email
  * @returns {Action<null>}
  */
-export const sendCode = (email) => ({ name: 'sendCode', send: ({ once }) => once(api.sendCode, { email }) });
+export const sendCode = (email) => ({
+  name: 'sendCode',
+  send: async ({ once }) => once(api.sendCode, { email, deviceKey: await readDeviceKey() }),
+});
 
 /**
  * The last step of any sign-in.
  * @param {Tools['dispatch']} dispatch
- * @param {{ token: string, user: User }} session
+ * @param {Parameters<typeof startSession>[0]} session
  * @returns {Promise<Outcome<void>>}
  */
 export const keepSession = (dispatch, session) =>
@@ -36,7 +41,7 @@ export const keepSession = (dispatch, session) =>
 export const signIn = (proof) => ({
   name: 'signIn',
   async send({ once, dispatch }) {
-    const { result, problem } = await once(api.redeemCode, proof);
+    const { result, problem } = await once(api.redeemCode, { ...proof, deviceKey: await readDeviceKey() });
     return problem ? { problem } : keepSession(dispatch, result);
   },
 });
@@ -46,6 +51,15 @@ export const leave = () => ({
   name: 'signOut',
   worksOffline: true,
   send: async ({ dispatch }) => ({ result: await dispatch(revokeAndSignOut()) }),
+});
+
+/**
+ * @param {string[] | undefined} keepPasskeys
+ * @returns {Action<null>}
+ */
+export const signOutElsewhere = (keepPasskeys) => ({
+  name: 'signOutElsewhere',
+  send: ({ untilAnswered }) => untilAnswered(api.signOutElsewhere, { keepPasskeys }),
 });
 
 /**
@@ -77,17 +91,20 @@ export const sendEmailCode = (email) => ({
 });
 
 /**
- * @param {{ email: string, code: string }} proof
+ * @param {{ email: string, code: string, keepPasskeys?: string[] }} change
  * @returns {Action<User>}
  */
-export const changeEmail = ({ email, code }) => ({
+export const changeEmail = ({ email, ...proof }) => ({
   name: 'changeEmail',
-  async send({ untilAnswered }) {
-    const outcome = await untilAnswered(api.confirmEmail, { code });
-    if (outcome.problem?.code !== 'CODE_EXPIRED') return outcome;
-    // The code may have been used up by this very change, in a call whose reply was lost.
-    const { result } = await untilAnswered(api.profile, undefined);
-    return result?.email === email ? { result } : outcome;
+  async send({ untilAnswered, getState }) {
+    let outcome = await untilAnswered(api.confirmEmail, proof);
+    if (outcome.problem?.code === 'CODE_EXPIRED') {
+      // The code may have been used up by this very change, in a call whose reply was lost.
+      const { result } = await untilAnswered(api.profile, undefined);
+      if (result?.email === email) outcome = { result };
+    }
+    if (outcome.result) renamePasskeys(getState().connection.passkeyDomain ?? '', outcome.result);
+    return outcome;
   },
 });
 

@@ -2,8 +2,17 @@
 /** @import { Challenge } from '../api/passkeysApi.js' */
 /** @import { State } from '../store.js' */
 /** @import { Action } from './perform.js' */
-import { createPasskey, deviceName, disownPasskey, presentPasskey } from '../../shared/device/passkeys';
+import {
+  createPasskey,
+  deviceName,
+  disownPasskey,
+  presentPasskey,
+  renamePasskeys,
+} from '../../shared/device/passkeys';
+import { readDeviceKey } from '../../shared/tokens.js';
+import { AFRESH } from '../api/baseApi.js';
 import { passkeysApi } from '../api/passkeysApi.js';
+import { signOut } from '../session.js';
 import { keepSession } from './account.js';
 import { refused } from './perform.js';
 
@@ -33,9 +42,15 @@ export const signInWithPasskey = (ready) => ({
     if (!challenge.result) return { problem: challenge.problem };
     const { credential, failure } = await presentPasskey(challenge.result.options);
     if (!credential) return refused(failure === 'cancelled' ? 'PASSKEY_NOT_USED' : 'PASSKEY_REFUSED');
-    const { result, problem } = await once(api.redeemPasskey, { credential });
+    const { result, problem } = await once(api.redeemPasskey, {
+      credential,
+      deviceKey: await readDeviceKey(),
+    });
     if (problem?.code === 'PASSKEY_UNKNOWN') disown(getState(), credential);
-    return problem ? { problem } : keepSession(dispatch, result);
+    if (problem) return { problem };
+    // The address may have been changed on a device that could not tell this password manager.
+    renamePasskeys(getState().connection.passkeyDomain ?? '', result.user);
+    return keepSession(dispatch, result);
   },
 });
 
@@ -54,13 +69,18 @@ export const addPasskey = () => ({
 });
 
 /**
- * @param {string} id
+ * @param {Passkey} passkey
  * @returns {Action<unknown>}
  */
-export const removePasskey = (id) => ({
+export const removePasskey = ({ id, signedInHere }) => ({
   name: 'removePasskey',
-  async send({ untilAnswered }) {
+  async send({ untilAnswered, dispatch }) {
     const outcome = await untilAnswered(api.removePasskey, id);
-    return outcome.problem?.code === 'NOT_FOUND' ? untilAnswered(api.passkeys, undefined) : outcome;
+    if (outcome.problem?.code === 'NOT_FOUND') return untilAnswered(api.passkeys, undefined);
+    if (outcome.problem) return outcome;
+    if (signedInHere) await dispatch(signOut('EXPIRED'));
+    // Whoever it let in may have added another.
+    else dispatch(api.passkeys.initiate(undefined, AFRESH));
+    return outcome;
   },
 });

@@ -13,7 +13,7 @@ export const passkeysApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     /** @type {Query<void, Challenge>} */
     signInChallenge: build.query({ query: askFor('/auth/passkey/options') }),
-    /** @type {Mutation<{ credential: object }, { token: string, user: User }>} */
+    /** @type {Mutation<{ credential: object, deviceKey?: string }, { token: string, user: User, deviceKey: string }>} */
     redeemPasskey: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/passkey', data }) }),
     /** @type {Query<void, { passkeys: Passkey[] }>} */
     passkeys: build.query({ query: () => ({ url: PASSKEYS }) }),

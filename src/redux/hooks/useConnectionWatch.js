@@ -17,6 +17,8 @@ export function useConnectionWatch() {
   const dispatch = useAppDispatch();
   const online = useAppSelector(selectOnline);
   const foreground = useForeground();
+  // Signing out aborts every call, and a launch's first question may be among them.
+  const isSignedIn = useAppSelector((state) => state.session.token !== null);
   const outages = useAppSelector((state) => state.connection.outages);
 
   useEffect(() => {
@@ -29,7 +31,7 @@ export function useConnectionWatch() {
       clearInterval(timer);
       stopListening();
     };
-  }, [dispatch, online, foreground]);
+  }, [dispatch, online, foreground, isSignedIn]);
 
   // These events are what `refetchOnReconnect` and `refetchOnFocus` answer to.
   useEffect(() => {

@@ -3,6 +3,7 @@
 /** @import { PushPermission } from '../../shared/types.js' */
 /** @import { Switches } from '../api/pushApi.js' */
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { accountApi } from '../api/accountApi.js';
 import { passkeysApi } from '../api/passkeysApi.js';
 import { pushApi } from '../api/pushApi.js';
 import { signedOut } from '../events.js';
@@ -11,6 +12,7 @@ import { signedOut } from '../events.js';
 const initialState = { passkeys: null, notifications: null, pushPermission: null };
 
 const { passkeys, addPasskey, removePasskey } = passkeysApi.endpoints;
+const { confirmEmail, signOutElsewhere } = accountApi.endpoints;
 const { notifications, saveNotifications } = pushApi.endpoints;
 
 /** What only Profile's screens show, and so is not stored. Each is null until first read. */
@@ -33,6 +35,9 @@ export const settings = createSlice({
       })
       .addMatcher(removePasskey.matchFulfilled, (state, { meta }) => {
         state.passkeys = (state.passkeys ?? []).filter(({ id }) => id !== meta.arg.originalArgs);
+      })
+      .addMatcher(isAnyOf(confirmEmail.matchFulfilled, signOutElsewhere.matchFulfilled), (state) => {
+        state.passkeys = null;
       })
       .addMatcher(
         isAnyOf(notifications.matchFulfilled, saveNotifications.matchFulfilled),

@@ -7,11 +7,13 @@ import { CodeForm } from '../common/CodeForm.js';
 /** @param {ScreenProps<'ConfirmEmail'>} props */
 export function ConfirmEmailScreen({ navigation, route }) {
   const { t } = useTranslation();
+  // It is text, so that a browser's reload keeps it.
+  const keepPasskeys = route.params.keep?.split(',').filter(Boolean);
   return (
     <CodeForm
       email={route.params.email}
       submitTitle={t('changeEmail.submit')}
-      prove={changeEmail}
+      prove={(proof) => changeEmail({ ...proof, keepPasskeys })}
       resend={sendEmailCode}
       onBack={navigation.goBack}
       onProved={({ email }) => {

@@ -7,11 +7,13 @@ import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-j
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
+import { nameOrderIn } from '../../components/profile/ProfileFields.js';
 import { saveProfile } from '../../redux/actions/account.js';
 import { useAction } from '../../redux/hooks/useAction.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { phoneRegion } from '../../shared/device/phoneLocale.js';
 import { profileFields } from '../../shared/rules/inputs.js';
+import { i18n } from '../../shared/text/i18n.js';
 
 /** @returns {CountryCode} */
 function phoneCountry() {
@@ -42,9 +44,12 @@ function valuesOf(user) {
 function schemaFor(values, opened) {
   const changed = (/** @type {keyof ProfileValues} */ name) => values[name] !== opened[name];
   const { firstName, lastName, phoneE164 } = profileFields;
+  const names = nameOrderIn(i18n.language);
+  const hasName = names.some((name) => profileFields[name].cast(values[name]));
   return object({
-    ...((changed('firstName') || !opened.firstName) && { firstName }),
+    ...(changed('firstName') && { firstName }),
     ...(changed('lastName') && { lastName }),
+    ...(!hasName && { [names[0]]: profileFields[names[0]].required('NAME_REQUIRED') }),
     ...((changed('phoneE164') || changed('country') || !opened.phoneE164) && { phoneE164 }),
   });
 }

@@ -1,5 +1,4 @@
 /** @import { Passkey } from '../../shared/rules/types.js' */
-/** @import { Locale } from '../../shared/text/locale.js' */
 /** @import { ScreenProps } from '../../shared/types.js' */
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -16,33 +15,11 @@ import { useAction } from '../../redux/hooks/useAction.js';
 import { usePasskeysWork } from '../../redux/hooks/usePasskeysWork.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
+import { passkeyHistory, passkeyName } from '../../shared/passkeyText.js';
 import { problemText } from '../../shared/problem.js';
-import { LIMITS, MINUTE } from '../../shared/rules/limits.js';
+import { LIMITS } from '../../shared/rules/limits.js';
 import { showMessage } from '../../shared/toast.js';
 import { RemovePasskeyDialog } from './RemovePasskeyDialog.js';
-
-/**
- * The day as it was on this phone's clock.
- * @param {Locale} locale
- * @param {string} instant
- */
-function dayOf(locale, instant) {
-  const time = new Date(instant);
-  const wallClock = time.getTime() - time.getTimezoneOffset() * MINUTE;
-  return locale.dates({ day: 'numeric', month: 'short', year: 'numeric' }).format(wallClock);
-}
-
-/**
- * @param {Locale} locale
- * @param {Passkey} passkey
- */
-const historyOf = (locale, { createdAt, lastUsedAt }) =>
-  [
-    locale.t('passkeys.addedOn', { date: dayOf(locale, createdAt) }),
-    lastUsedAt
-      ? locale.t('passkeys.usedOn', { date: dayOf(locale, lastUsedAt) })
-      : locale.t('passkeys.unused'),
-  ].join('\n');
 
 /** @param {ScreenProps<'Passkeys'>} props */
 export function PasskeysScreen({ navigation }) {
@@ -53,7 +30,6 @@ export function PasskeysScreen({ navigation }) {
   const passkeys = useAppSelector((state) => state.settings.passkeys);
   const { error, refetch } = passkeysApi.usePasskeysQuery(undefined, { refetchOnMountOrArgChange: true });
   const [removing, setRemoving] = useState(/** @type {Passkey | null} */ (null));
-  const nameOf = (/** @type {Passkey} */ { name }) => name ?? t('passkeys.unnamed');
   const full = (passkeys?.length ?? 0) >= LIMITS.passkeys;
   const hindrance = workHere ? full && problemText('TOO_MANY_PASSKEYS') : t('passkeys.notHere');
 
@@ -82,12 +58,12 @@ export function PasskeysScreen({ navigation }) {
           <Row
             key={passkey.id}
             icon="key-outline"
-            title={nameOf(passkey)}
-            detail={historyOf(locale, passkey)}
+            title={passkeyName(locale, passkey)}
+            detail={passkeyHistory(locale, passkey)}
             accessory={
               <IconButton
                 icon="trash-outline"
-                label={t('passkeys.removeLabel', { name: nameOf(passkey) })}
+                label={t('passkeys.removeLabel', { name: passkeyName(locale, passkey) })}
                 disabled={!action.online}
                 onPress={() => {
                   action.dismiss();
@@ -98,9 +74,7 @@ export function PasskeysScreen({ navigation }) {
           />
         ))}
       </View>
-      {removing && (
-        <RemovePasskeyDialog id={removing.id} name={nameOf(removing)} onClose={() => setRemoving(null)} />
-      )}
+      {removing && <RemovePasskeyDialog passkey={removing} onClose={() => setRemoving(null)} />}
     </Screen>
   );
 }

@@ -44,4 +44,10 @@ export function disownPasskey(rpId, credentialId) {
   Passkey.signalUnknownCredential({ rpId, credentialId }).catch(() => {});
 }
 
+/** react-native-passkey has no `signalCurrentUserDetails`, the one way to rename a passkey without making it anew. */
+export const canRenamePasskeys = () => false;
+
+/** @type {(rpId: string, rider: import('../rules/types.js').User) => void} */
+export const renamePasskeys = () => {};
+
 export const deviceName = () => (Platform.OS === 'android' ? Platform.constants.Model : 'iPhone');

@@ -1,6 +1,12 @@
 /** @import { PublicKeyCredentialCreationOptionsJSON, PublicKeyCredentialRequestOptionsJSON } from '@simplewebauthn/browser' */
 /** @import { PasskeyAnswer } from '../types.js' */
-import { browserSupportsWebAuthn, startAuthentication, startRegistration } from '@simplewebauthn/browser';
+import {
+  browserSupportsWebAuthn,
+  bufferToBase64URLString,
+  startAuthentication,
+  startRegistration,
+} from '@simplewebauthn/browser';
+import { fullNameOf } from '../rules/names.js';
 
 /**
  * A browser does not tell having no passkey from declining to use one.
@@ -41,6 +47,23 @@ export const presentPasskey = (options) =>
  */
 export function disownPasskey(rpId, credentialId) {
   PublicKeyCredential.signalUnknownCredential?.({ rpId, credentialId }).catch(() => {});
+}
+
+export const canRenamePasskeys = () => Boolean(globalThis.PublicKeyCredential?.signalCurrentUserDetails);
+
+/**
+ * Asks this browser's password manager to list the rider's passkeys under their present address and name.
+ * @param {string} rpId
+ * @param {import('../rules/types.js').User} rider
+ */
+export function renamePasskeys(rpId, rider) {
+  if (!canRenamePasskeys()) return;
+  PublicKeyCredential.signalCurrentUserDetails({
+    rpId,
+    userId: bufferToBase64URLString(new TextEncoder().encode(rider.id).buffer),
+    name: rider.email,
+    displayName: fullNameOf(rider),
+  }).catch(() => {});
 }
 
 // Android's browsers also say Linux, and iPhones' also say Mac.

@@ -12,6 +12,7 @@ export const account = {
     sendCode: 'Sending your code…',
     signIn: 'Signing you in…',
     signOut: 'Signing you out…',
+    signOutElsewhere: 'Signing your other devices out…',
     saveProfile: 'Saving your profile…',
     saveBilling: 'Saving your billing details…',
     changeReceipt: 'Updating the receipt…',
@@ -63,6 +64,18 @@ export const account = {
     signOut: 'Sign out',
     requestDeletion: 'Request data deletion',
   },
+  signOut: {
+    title: 'Sign out?',
+    unsent_one: 'A message to your chauffeur has not been sent. Signing out deletes it.',
+    unsent_other: '{{count}} messages to your chauffeur have not been sent. Signing out deletes them.',
+    anyway: 'Sign out anyway',
+    stay: 'Stay signed in',
+    elsewhere: 'Sign out everywhere else',
+    elsewhereTitle: 'Sign out everywhere else?',
+    elsewhereBody: 'Every other phone and browser is signed out, and you stay signed in here.',
+    elsewhereSubmit: 'Sign out other devices',
+    elsewhereDone: 'Your other devices are signed out',
+  },
   changeEmail: {
     title: 'Change email',
     current: 'You now sign in with {{email}}.',
@@ -70,6 +83,8 @@ export const account = {
     consequences:
       'A code to the new address confirms it. We then tell your old address and sign out your other devices. Your rides and receipts stay.',
     submit: 'Change email',
+    notRenamed:
+      'Your password manager may go on listing them under your old address. They work all the same.',
     changed: 'Your email is now {{email}}',
   },
   passkeys: {
@@ -88,7 +103,13 @@ export const account = {
     unused: 'Not used yet',
     removeLabel: 'Remove {{name}}',
     removeTitle: 'Remove “{{name}}”?',
-    removeBody: 'This passkey will no longer sign you in. An email code always will.',
+    removeBody:
+      'Removing it signs out every device that it signed in. An email code will always sign you in.',
+    removeOwn: 'It signed you in here, so you will be signed out too.',
+    signedInHere: 'Signed you in here',
+    keepTitle: 'Passkeys to keep',
+    keepHint:
+      'A passkey that you keep can still sign in. Switch off any that you do not recognise, and it is removed.',
   },
   deletion: {
     title: 'Data deletion',

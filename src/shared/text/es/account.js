@@ -14,6 +14,7 @@ export const account = {
     sendCode: 'Enviando su código…',
     signIn: 'Iniciando sesión…',
     signOut: 'Cerrando sesión…',
+    signOutElsewhere: 'Cerrando la sesión en sus otros dispositivos…',
     saveProfile: 'Guardando su perfil…',
     saveBilling: 'Guardando sus datos de facturación…',
     changeReceipt: 'Actualizando el recibo…',
@@ -68,6 +69,18 @@ export const account = {
     signOut: 'Cerrar sesión',
     requestDeletion: 'Solicitar la eliminación de datos',
   },
+  signOut: {
+    title: '¿Cerrar sesión?',
+    unsent_one: 'Hay un mensaje para su chófer sin enviar. Si cierra sesión, se borrará.',
+    unsent_other: 'Hay {{count}} mensajes para su chófer sin enviar. Si cierra sesión, se borrarán.',
+    anyway: 'Cerrar sesión igualmente',
+    stay: 'Mantener la sesión',
+    elsewhere: 'Cerrar las demás sesiones',
+    elsewhereTitle: '¿Cerrar las demás sesiones?',
+    elsewhereBody: 'Se cerrará su sesión en todos los demás teléfonos y navegadores. Aquí seguirá abierta.',
+    elsewhereSubmit: 'Cerrar esas sesiones',
+    elsewhereDone: 'Se cerró la sesión en sus otros dispositivos',
+  },
   changeEmail: {
     title: 'Cambiar correo',
     current: 'Ahora inicia sesión con {{email}}.',
@@ -75,6 +88,8 @@ export const account = {
     consequences:
       'Se confirma con un código enviado a la nueva dirección. Después avisamos a la anterior y cerramos la sesión en sus otros dispositivos. Conserva sus viajes y recibos.',
     submit: 'Cambiar correo',
+    notRenamed:
+      'Puede que su gestor de contraseñas las siga mostrando con la dirección anterior. Funcionan igual.',
     changed: 'Su correo ahora es {{email}}',
   },
   passkeys: {
@@ -94,7 +109,12 @@ export const account = {
     removeLabel: 'Eliminar {{name}}',
     removeTitle: '¿Eliminar «{{name}}»?',
     removeBody:
-      'Esta llave de acceso ya no servirá para iniciar sesión. Siempre podrá usar un código por correo.',
+      'Al eliminarla se cierran todas las sesiones que se iniciaron con ella. Siempre podrá usar un código por correo.',
+    removeOwn: 'Aquí inició sesión con ella, así que esta sesión también se cerrará.',
+    signedInHere: 'Con ella inició esta sesión',
+    keepTitle: 'Llaves de acceso que conserva',
+    keepHint:
+      'Las que conserve seguirán sirviendo para entrar. Desactive las que no reconozca y se eliminarán.',
   },
   deletion: {
     title: 'Eliminación de datos',

@@ -13,6 +13,7 @@ export const account = {
     sendCode: 'コードを送信しています…',
     signIn: 'ログインしています…',
     signOut: 'ログアウトしています…',
+    signOutElsewhere: 'ほかの端末をログアウトしています…',
     saveProfile: 'プロフィールを保存しています…',
     saveBilling: '請求先情報を保存しています…',
     changeReceipt: '領収書を更新しています…',
@@ -65,6 +66,17 @@ export const account = {
     signOut: 'ログアウト',
     requestDeletion: 'データの削除をリクエスト',
   },
+  signOut: {
+    title: 'ログアウトしますか？',
+    unsent_other: 'ドライバーへの未送信のメッセージが{{count}}件あります。ログアウトすると削除されます。',
+    anyway: 'ログアウトする',
+    stay: 'ログインしたままにする',
+    elsewhere: 'ほかの端末からログアウト',
+    elsewhereTitle: 'ほかの端末からログアウトしますか？',
+    elsewhereBody: 'ほかのすべての端末とブラウザからログアウトします。この端末はログインしたままです。',
+    elsewhereSubmit: 'ほかの端末をログアウト',
+    elsewhereDone: 'ほかの端末からログアウトしました',
+  },
   changeEmail: {
     title: 'メールアドレスの変更',
     current: '現在のアドレスは {{email}} です。',
@@ -72,6 +84,8 @@ export const account = {
     consequences:
       '新しいアドレスに届くコードで確認します。変更後は以前のアドレスにお知らせし、ほかの端末はログアウトされます。予約と領収書はそのまま残ります。',
     submit: 'アドレスを変更',
+    notRenamed:
+      'パスワードマネージャーには以前のアドレスのまま表示されることがありますが、そのままご利用いただけます。',
     changed: 'メールアドレスを {{email}} に変更しました',
   },
   passkeys: {
@@ -90,7 +104,13 @@ export const account = {
     unused: '未使用',
     removeLabel: '{{name}}を削除',
     removeTitle: '「{{name}}」を削除しますか？',
-    removeBody: 'このパスキーではログインできなくなります。メールのコードは引き続きご利用いただけます。',
+    removeBody:
+      '削除すると、このパスキーでログインした端末はすべてログアウトされます。メールのコードは引き続きご利用いただけます。',
+    removeOwn: 'この端末もこのパスキーでログインしているため、ログアウトされます。',
+    signedInHere: 'この端末のログインに使用',
+    keepTitle: '残すパスキー',
+    keepHint:
+      '残したパスキーでは引き続きログインできます。お心当たりのないものは、オフにすると削除されます。',
   },
   deletion: {
     title: 'データの削除',
