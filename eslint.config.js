@@ -150,13 +150,7 @@ export default [
   },
   { files: ['test/app/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
-    files: [
-      '**/*.web.js',
-      'server/features/cards/form/**',
-      '{sandbox,server}/**/browser/**',
-      'e2e/**',
-      'bench/app/**',
-    ],
+    files: ['**/*.web.js', '{sandbox,server}/**/browser/**', 'e2e/**', 'bench/app/**'],
     languageOptions: { globals: globals.browser },
   },
 ];

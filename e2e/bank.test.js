@@ -56,10 +56,11 @@ describe('3-D Secure', () => {
       const phone = await signInAs(rider);
       await phone.tap('Airport');
       await phone.tap('Book Now');
-      await (await phone.fillCard(CHALLENGED_CARD)).tap();
+      const addCard = await phone.fillCard(CHALLENGED_CARD);
+      await addCard.tap();
       await bankButton(phone, 'Reject').tap();
       await phone.sees(/^Your bank did not confirm this/);
-      await (await phone.fillCard(CHALLENGED_CARD)).tap();
+      await addCard.tap();
       await bankButton(phone, 'Approve').tap();
 
       await phone.type('Note to the chauffeur', 'Side door');

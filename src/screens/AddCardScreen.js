@@ -28,8 +28,8 @@ import { layout } from '../shared/theme.js';
 import { showMessage } from '../shared/toast.js';
 import { useBankSheet } from './common/useBankSheet.js';
 
-/** @param {{ attempt: number, near: Point | undefined, onCard: (card: TypedCard) => void }} props A new `attempt` is an empty form. */
-function Form({ attempt, near, onCard }) {
+/** @param {{ refusals: number, near: Point | undefined, onCard: (card: TypedCard) => void }} props */
+function Form({ refusals, near, onCard }) {
   const { t, language } = useLocale();
   const paddingBottom = useBottomPadding();
   // A new token on reconnecting would reload the page, and lose what was typed.
@@ -52,9 +52,9 @@ function Form({ attempt, near, onCard }) {
   return (
     <View style={[layout.fill, { paddingBottom }]}>
       <CardPage
-        key={attempt}
         title={t('cards.form')}
         address={cardFormAddress(language, token.data.clientToken)}
+        refusals={refusals}
         onMessage={(message) => message.type === 'nonce' && onCard(message)}
         onFailure={() => setPageFailed(true)}
       />
@@ -73,7 +73,7 @@ export function AddCardScreen({ navigation, route: { params } }) {
   const action = useAction();
   const declined = useAppSelector((state) => state.drafts.declined);
   const full = useHeld(useAppSelector(selectCardsAreFull), action.phase !== 'idle');
-  const [attempt, setAttempt] = useState(0);
+  const [refusals, setRefusals] = useState(0);
   const bank = useBankSheet();
   // Another place would need another token, and the form would lose what was typed.
   const [place] = useState(useAppSelector((state) => selectPlaceOfUse(state, params)));
@@ -89,8 +89,7 @@ export function AddCardScreen({ navigation, route: { params } }) {
         if (params?.first) navigation.replace('Confirm');
         else navigation.goBack();
       },
-      // A nonce is good once, so a refused card needs a fresh form.
-      onRefused: () => setAttempt(attempt + 1),
+      onRefused: () => setRefusals((count) => count + 1),
     });
 
   return (
@@ -101,7 +100,7 @@ export function AddCardScreen({ navigation, route: { params } }) {
           <Title>{t('cards.add')}</Title>
           <ActionStatus notice={full && problemText('TOO_MANY_CARDS')} />
         </View>
-        {!full && <Form attempt={attempt} near={near} onCard={save} />}
+        {!full && <Form refusals={refusals} near={near} onCard={save} />}
         <BankSheet {...bank.props} />
       </KeyboardAvoidingView>
     </ActionScope>

@@ -59,6 +59,7 @@
     const fill = {
       width: '100%',
       height: '100%',
+      'min-height': '0',
       padding: '0',
       border: '0',
       outline: '0',

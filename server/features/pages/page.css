@@ -2,6 +2,7 @@
 :root {
   --ground: #0d0d0e;
   --surface: #171718;
+  --raised: #232324;
   --line: #333231;
   --edge: #6b6761;
   --text: #f4efe6;

@@ -1,4 +1,4 @@
-// What the pages that this server renders have in common. Each works without a script.
+// What the pages that this server renders have in common. All but the card pages work without a script.
 /** @import { Api, FastifyRequest } from 'fastify' */
 import formBody from '@fastify/formbody';
 import helmet from '@fastify/helmet';
@@ -27,13 +27,14 @@ const WITH_SCRIPT = { ...POLICY, scriptSrc: SELF, connectSrc: SELF };
  * Lets a scope read forms and render templates, which are named from the features' folder and escape every value.
  * @param {Api} scope
  * @param {Record<string, unknown>} [helpers] For every template.
- * @param {{ runsScript?: boolean }} [options]
+ * @param {{ runsScript?: boolean, headers?: object }} [options] `headers` are helmet's options, in place of the usual ones.
  */
-export async function usePages(scope, helpers, { runsScript = false } = {}) {
+export async function usePages(scope, helpers, { runsScript = false, headers } = {}) {
   await scope.register(formBody, { bodyLimit: 64 * 1024 });
   await scope.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: runsScript ? WITH_SCRIPT : POLICY },
     strictTransportSecurity: false,
+    ...headers,
   });
   await scope.register(view, {
     engine: { eta: new Eta() },
@@ -68,6 +69,7 @@ export function localeOf(request) {
 export function pageAssetRoutes(api) {
   const assets = {
     'page.css': ['text/css; charset=utf-8', new URL('page.css', import.meta.url)],
+    'card.css': ['text/css; charset=utf-8', new URL('card.css', import.meta.url)],
     'desk.css': ['text/css; charset=utf-8', new URL('desk.css', import.meta.url)],
     'shared.css': ['text/css; charset=utf-8', new URL('shared.css', import.meta.url)],
     'jost.woff2': [

@@ -1,22 +1,50 @@
 /** @import { CardPageProps } from './cardPages.js' */
+import { useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { layout } from '../../shared/theme.js';
-import { messageIn } from './cardPages.js';
+import { addressOutside, isForFrame } from './bankLinks.js';
+import { isOwn, messageIn, REFUSED } from './cardPages.js';
 
-/** A bank's frames can come from anywhere. Other schemes go to the phone, which may open the bank's app. */
-const FRAME_SOURCES = ['https://*', 'http://*', 'about:*', 'blob:*', 'data:*'];
+/** The web view would judge any other address by itself, and it drops the schemes that the app has not declared. */
+const EVERY_ADDRESS = ['*'];
 
 /**
  * The card's number and the bank's challenge stay inside the page; only a nonce comes out.
  * @param {CardPageProps} props
  */
-export function CardPage({ title, address, onMessage, onFailure }) {
+export function CardPage({ title, address, refusals = 0, onMessage, onFailure, onLink }) {
+  const view = useRef(/** @type {WebView | null} */ (null));
+
+  useEffect(() => {
+    if (refusals > 0)
+      view.current?.injectJavaScript(`window.postMessage("${REFUSED}", location.origin); true;`);
+  }, [refusals]);
+
+  /** @param {string} url */
+  function leaveFor(url) {
+    const outside = addressOutside(url);
+    if (outside) onLink?.(outside);
+  }
+
+  /** @param {{ url: string, isTopFrame: boolean }} request */
+  function mayLoad({ url, isTopFrame }) {
+    // The check would be lost with its page. Android cannot tell, since it calls every frame the top one.
+    const replacesPage = Platform.OS === 'ios' && isTopFrame && /^http/i.test(url) && !isOwn(url);
+    if (isForFrame(url) && !replacesPage) return true;
+    leaveFor(url);
+    return false;
+  }
+
   return (
     <WebView
+      ref={view}
       aria-label={title}
       source={{ uri: address }}
-      originWhitelist={FRAME_SOURCES}
+      originWhitelist={EVERY_ADDRESS}
       style={layout.screen}
+      onShouldStartLoadWithRequest={mayLoad}
+      onOpenWindow={({ nativeEvent }) => leaveFor(nativeEvent.targetUrl)}
       onError={onFailure}
       onHttpError={onFailure}
       onMessage={({ nativeEvent: { url, data } }) => {

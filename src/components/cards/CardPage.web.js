@@ -1,9 +1,9 @@
 /** @import { CardPageProps } from './cardPages.js' */
 import { useEffect, useRef } from 'react';
-import { messageIn } from './cardPages.js';
+import { messageIn, REFUSED } from './cardPages.js';
 
 /** @param {CardPageProps} props */
-export function CardPage({ title, address, onMessage }) {
+export function CardPage({ title, address, refusals = 0, onMessage }) {
   const frame = useRef(/** @type {HTMLIFrameElement | null} */ (null));
 
   useEffect(() => {
@@ -15,6 +15,10 @@ export function CardPage({ title, address, onMessage }) {
     window.addEventListener('message', receive);
     return () => window.removeEventListener('message', receive);
   }, [onMessage]);
+
+  useEffect(() => {
+    if (refusals > 0) frame.current?.contentWindow?.postMessage(REFUSED, window.location.origin);
+  }, [refusals]);
 
   return <iframe ref={frame} title={title} src={address} style={{ flex: 1, border: 0 }} />;
 }

@@ -8,9 +8,14 @@ import { API_ADDRESS } from '../../shared/device/apiAddress';
  * @typedef {object} CardPageProps
  * @property {string} title
  * @property {string} address
+ * @property {number} [refusals] With each, the form can be sent again, as it was typed.
  * @property {(message: PageMessage) => void} onMessage
  * @property {() => void} onFailure The page itself could not be loaded.
+ * @property {(address: string) => void} [onLink] The page wants another app or a new window. A browser sees to that itself.
  */
+
+/** All that the app ever says to a page. */
+export const REFUSED = 'refused';
 
 /**
  * The secret travels in the fragment, which is never sent to a server or written to its logs.
@@ -34,6 +39,9 @@ export const cardFormAddress = (language, clientToken) => addressOf('/card-form'
 export const bankCheckAddress = (language, verification) =>
   addressOf('/card-form/verify', language, JSON.stringify(verification));
 
+/** @param {string} address */
+export const isOwn = (address) => `${address}/`.toLowerCase().startsWith(`${new URL(API_ADDRESS).origin}/`);
+
 /**
  * What the API's own page has said, if anything. Braintree's and the bank's frames can post messages too.
  * @param {string} sender An address or an origin.
@@ -42,7 +50,7 @@ export const bankCheckAddress = (language, verification) =>
  */
 export function messageIn(sender, text) {
   try {
-    if (new URL(sender).origin !== new URL(API_ADDRESS).origin) return null;
+    if (!isOwn(sender)) return null;
     const message = JSON.parse(text);
     const hasNonce = ['nonce', 'verified'].includes(message.type) && typeof message.nonce === 'string';
     return hasNonce || ['failed', 'cancelled', 'unavailable'].includes(message.type) ? message : null;

@@ -18,6 +18,8 @@ export const cardPage = {
     notSent: 'The card could not be sent. Check your connection and try again.',
     notAdded: 'This card could not be added. Check its details, or use another.',
     bankTitle: 'Your bank’s security check',
+    notOpened:
+      'That could not be opened. If your bank has an app, open it yourself, and then come back here.',
     checking: 'Checking with your bank…',
   },
 };

@@ -18,6 +18,7 @@ export const cardPage = {
     notSent: 'No se pudo enviar la tarjeta. Revise su conexión e inténtelo de nuevo.',
     notAdded: 'No se pudo añadir esta tarjeta. Revise sus datos o use otra.',
     bankTitle: 'Control de seguridad de su banco',
+    notOpened: 'No se pudo abrir. Si su banco tiene una aplicación, ábrala usted y vuelva después aquí.',
     checking: 'Consultando con su banco…',
   },
 };

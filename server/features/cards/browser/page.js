@@ -53,6 +53,12 @@ export function tellApp(message) {
   else window.parent.postMessage(text, window.location.origin);
 }
 
+/** @param {() => void} listener The app could not add the card that it was last told of. */
+export const whenRefused = (listener) =>
+  window.addEventListener('message', ({ origin, data }) => {
+    if (origin === window.location.origin && data === 'refused') listener();
+  });
+
 /**
  * Starts the fraud tools' collector, where the operator has turned them on, and gives the way to ask for its data.
  * A payment goes ahead without it: content blockers stop its script.

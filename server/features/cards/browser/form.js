@@ -1,6 +1,6 @@
 // Card details go from Braintree's Hosted Fields straight to Braintree. This page sees only the nonce.
 /** @import { BraintreeError, HostedFields } from './page.js' */
-import { collectDeviceData, element, fromApp, globals, tellApp } from './page.js';
+import { collectDeviceData, element, fromApp, globals, tellApp, whenRefused } from './page.js';
 
 /** @typedef {{ hostedFields: HostedFields, deviceData: ReturnType<typeof collectDeviceData> }} Form */
 
@@ -38,7 +38,7 @@ async function submit({ hostedFields, deviceData }) {
     // A nonce is good once, and a bank may ask for 3-D Secure only after the API has tried the first.
     const tokenize = () => hostedFields.tokenize({ fieldsToTokenize });
     const [{ nonce, details }, spare] = await Promise.all([tokenize(), tokenize()]);
-    // The page stays busy after this: the app closes it, or reloads it if the card is refused.
+    // The page stays busy after this: the app closes it, or says that the card was refused.
     tellApp({
       type: 'nonce',
       nonce,
@@ -101,6 +101,7 @@ function enableForm(form) {
     event.preventDefault();
     void submit(form);
   });
+  whenRefused(() => setBusy(false));
   setBusy(false);
 }
 

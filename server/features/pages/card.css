@@ -1,26 +1,4 @@
-/* This page is served apart from the app, so it repeats the colours of src/shared/theme.js. */
-:root {
-  --ground: #0d0d0e;
-  --surface: #171718;
-  --raised: #232324;
-  --edge: #6b6761;
-  --text: #f4efe6;
-  --muted: #a8a298;
-  --accent: #cdb07a;
-  --danger: #f0978a;
-}
-
-@font-face {
-  font-family: Jost;
-  src: url('/card-form/jost.woff2');
-  font-weight: 100 900;
-  font-display: swap;
-}
-
-* {
-  box-sizing: border-box;
-}
-
+/* What the card pages add to page.css: they fill a sheet of the app, and look like its forms. */
 [hidden] {
   display: none !important;
 }
@@ -30,14 +8,9 @@
 }
 
 body {
-  margin: 0;
-  background: var(--ground);
-  color: var(--text);
-  font:
-    1.0625rem/1.35 Jost,
-    'Avenir Next',
-    system-ui,
-    sans-serif;
+  max-width: none;
+  padding: 0;
+  line-height: 1.35;
 }
 
 form {
@@ -64,9 +37,7 @@ p {
 }
 
 label {
-  display: block;
-  margin-bottom: 8px;
-  color: var(--muted);
+  margin: 0 0 8px;
   font-size: 0.75rem;
   letter-spacing: 0.12em;
   text-transform: uppercase;
@@ -99,15 +70,8 @@ label {
 button {
   position: sticky;
   bottom: 0;
-  min-height: 56px;
   margin-top: auto;
   border: 0;
-  border-radius: 4px;
-  background: var(--accent);
-  color: var(--ground);
-  font: inherit;
-  font-weight: 500;
-  cursor: pointer;
 }
 
 button:active {
@@ -115,8 +79,7 @@ button:active {
 }
 
 button:focus-visible {
-  outline: 2px solid var(--text);
-  outline-offset: 2px;
+  outline-color: var(--text);
 }
 
 button:disabled {
