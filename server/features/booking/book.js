@@ -79,7 +79,7 @@ export const bookRide = (
       minutesAfterLanding,
     });
 
-    const ride = { id: quoteId, userId, market: quote.trip.market };
+    const ride = { id: quoteId, userId, market: quote.trip.market, itinerary: { pickup } };
     const request = {
       ride,
       card,

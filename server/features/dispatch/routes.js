@@ -10,6 +10,7 @@ import { found, Problem } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
 import { takeFromChauffeur } from '../messages/thread.js';
 import { extrasOpenSince } from '../rides/deadlines.js';
+import { marketOfRide } from '../rides/market.js';
 import { changeRide } from '../rides/store.js';
 import { findTrack, notePosition } from '../tracking/positions.js';
 import { applyEvent, timeOf } from './applyEvent.js';
@@ -51,7 +52,7 @@ async function record(context, event) {
   const openSince = event.extras ? extrasOpenSince(await context.uptime.beat(), now) : now;
   return changeRide(context, event.reservationId, (ride) => {
     if (ride.isForReview) throw new Problem('NOT_FOUND');
-    const extrasLimit = context.markets.find(({ id }) => id === ride.market.id)?.extrasLimit;
+    const extrasLimit = marketOfRide(context.markets, ride)?.extrasLimit;
     return applyEvent(ride, event, { now, extrasOpenSince: openSince, extrasLimit });
   });
 }

@@ -12,6 +12,7 @@ import { textOf } from '../mail/compose.js';
 import { findWaiting, strikeOff } from '../mail/outbox.js';
 import { sendEmail } from '../mail/send.js';
 import { localeOf, selectRider } from '../riders/riders.js';
+import { marketOfRide } from '../rides/market.js';
 import { findRideAndRider } from '../rides/store.js';
 import { belongsInCalendar, entryOf, removalOf } from './calendar.js';
 import { addressesHolding, forgetEntry, noteEntry } from './calendarEntries.js';
@@ -102,7 +103,7 @@ async function sendAboutRide(context, notice, rideId) {
   const isTaken = await deliver(context, {
     id: event,
     to,
-    replyTo: markets.find((market) => market.id === ride.market.id)?.operator.email ?? undefined,
+    replyTo: marketOfRide(markets, ride)?.operator.email ?? undefined,
     locale,
     words,
     ...details,

@@ -2,6 +2,7 @@
 /** @import { Outcome } from '../../services/braintree/replies.js' */
 /** @import { Card } from '../cards/cards.js' */
 /** @import { Payer } from '../cards/payer.js' */
+/** @import { Placed } from '../rides/market.js' */
 /** @import { Hold, Ride } from '../rides/record.js' */
 /** @import { RideTransaction } from '../rides/store.js' */
 /** @import { Call } from './calls.js' */
@@ -19,7 +20,7 @@ import { asHold, newOrderId } from './orders.js';
 
 /**
  * @typedef {object} HoldRequest
- * @property {Pick<Ride, 'id' | 'userId' | 'market' | 'itinerary'>} ride
+ * @property {Pick<Ride, 'id' | 'userId'> & Placed} ride
  * @property {Card} card
  * @property {number} amount
  * @property {string} currency

@@ -175,10 +175,12 @@ describe('3-D Secure', () => {
     const rider = await stack.signUp();
     const ride = await rider.book({ ...LONDON, pickupAt: stack.ahead(5 * HOUR) });
     const other = await rider.addCard('fake-valid-mastercard-nonce');
+    const quote = await rider.quote(LONDON);
     const london = stack.context.markets.find(({ id }) => id === 'london');
     london.id = 'greater-london';
     t.after(() => (london.id = 'london'));
     await asked(rider.edit(ride, { paymentMethodId: other.id }));
+    await asked(rider.confirm(quote));
   });
 
   test("a new card's bank may ask anywhere", async () => {
