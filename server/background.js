@@ -24,7 +24,13 @@ const WORKER_PATIENCE = SECOND;
 
 /** @param {Context} context */
 async function sweepExpired({ db, limits, now }) {
-  for (const table of /** @type {const} */ (['codes', 'challenges', 'sessions', 'deskSessions']))
+  for (const table of /** @type {const} */ ([
+    'codes',
+    'challenges',
+    'sessions',
+    'deskSessions',
+    'knownDevices',
+  ]))
     await db.deleteFrom(table).where('expiresAt', '<', iso(now())).execute();
   // Kept a while, so that a late Confirm is told "expired" rather than "not found".
   await db

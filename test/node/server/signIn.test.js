@@ -129,6 +129,10 @@ describe('signing in', () => {
     for (const table of ['sessions', 'codes', 'quotes']) {
       assert.deepEqual(await stack.db.selectFrom(table).selectAll().execute(), [], table);
     }
+    const devices = () => stack.db.selectFrom('knownDevices').selectAll().execute();
+    assert.notDeepEqual(await devices(), []);
+    await stack.advance(220 * DAY);
+    assert.deepEqual(await devices(), []);
   });
 
   test('an address is the same with a curly apostrophe, and with its domain in any script', async () => {
