@@ -108,8 +108,7 @@ export const account = {
     removeOwn: 'It signed you in here, so you will be signed out too.',
     signedInHere: 'Signed you in here',
     keepTitle: 'Passkeys to keep',
-    keepHint:
-      'A passkey that you keep can still sign in. Switch off any that you do not recognise, and it is removed.',
+    keepHint: 'Keep only your own, since they can still sign in. Those that you switch off are removed.',
   },
   deletion: {
     title: 'Data deletion',
