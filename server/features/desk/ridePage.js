@@ -54,6 +54,7 @@ export function ridePageRoutes(desk, { db, markets, now }) {
     ]);
     return reply.view('desk/views/ride', {
       ride: reservationOf(record),
+      isForReview: record.isForReview,
       rider,
       market: marketOfRide(markets, record) ?? record.market,
       flight: flightOf(record),

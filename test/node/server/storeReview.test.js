@@ -6,7 +6,7 @@ import { listOpenRides } from '../../../server/features/dispatch/deliver.js';
 import { readSettings } from '../../../server/platform/settings/read.js';
 import { DAY, HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
 import { call, fromNewNetwork, ok, refused } from '../../support/clients.js';
-import { deskBrowser, STAFF } from '../../support/desk.js';
+import { deskBrowser, signInAtDesk, STAFF } from '../../support/desk.js';
 import { useStack } from '../../support/useStack.js';
 
 const [EMAIL, CODE] = ['review@example.com', '739104'];
@@ -127,6 +127,7 @@ describe("the stores' reviewer", () => {
     assert.equal((await rider.ride(ride)).cancelReason, 'NOT_ACCEPTED');
     assert.match((await stack.money(ride)).join(), /^voided [\d.]+$/);
     assert.deepEqual([await stack.mail(STAFF[0]), await toldToDispatch(ride)], [mailed, false]);
+    assert.match((await (await signInAtDesk(stack)).open(`/desk/rides/${ride.id}`)).text, /Store review/);
   });
 
   test('gets no car by changing the address, nor by deleting the account', async () => {
