@@ -49,3 +49,9 @@ export const SPREADSHEET = /** @type {const} */ ({
  * @param {string} value
  */
 export const valueCell = (value) => ({ value });
+
+/**
+ * An id of ours or of the gateway's. Programs match rows by it, so it is never marked, even if it looks like a number.
+ * @param {string | null} id
+ */
+export const idCell = (id) => id && valueCell(id);

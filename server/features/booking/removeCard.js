@@ -4,6 +4,7 @@
 /** @import { Payer } from '../cards/payer.js' */
 /** @import { Ride } from '../rides/record.js' */
 import { sql } from 'kysely';
+import { hasExpired } from '../../../src/shared/rules/cards.js';
 import { SECOND } from '../../../src/shared/rules/limits.js';
 import { isOpen } from '../../../src/shared/rules/status.js';
 import { Problem } from '../../platform/problem.js';
@@ -136,8 +137,9 @@ export async function removeCard(context, payer, { id, replacementId }) {
     if (left.length > 0) throw new Problem('CARD_IN_USE', { moved, reservations: left.map(reservationOf) });
 
     const others = (await cardsOf(trx, userId)).filter((other) => other.id !== id);
+    const good = others.filter((other) => !hasExpired(other, now()));
     const heirId =
-      [replacementId, rider.defaultPaymentMethodId, others.at(-1)?.id].find((wanted) =>
+      [replacementId, rider.defaultPaymentMethodId, good.at(-1)?.id, others.at(-1)?.id].find((wanted) =>
         others.some((other) => other.id === wanted),
       ) ?? null;
     await trx

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { Readable } from 'node:stream';
 import { wallClockAt } from '../../../src/shared/rules/localTime.js';
 import { toDecimal } from '../../../src/shared/rules/money.js';
-import { SPREADSHEET, valueCell } from '../../platform/csv.js';
+import { idCell, SPREADSHEET, valueCell } from '../../platform/csv.js';
 import { iso } from '../../platform/time.js';
 import { formOf } from '../pages/page.js';
 import { fullNameOf } from '../riders/riders.js';
@@ -87,13 +87,15 @@ async function* csvOf(db, period) {
       .select(['guest', 'firstName', 'lastName'])
       .execute();
     const records = rows.map((row) => [
-      ...(period.hasEveryDocument ? [row.number ?? row.receiptNumber, row.cites] : []),
+      ...(period.hasEveryDocument ? [row.number ?? row.receiptNumber, row.cites].map(idCell) : []),
       valueCell(wallClockAt(row.at, period.zone).replace('T', ' ')),
       row.currency,
       row.market,
-      row.rideId && referenceOf(row.rideId),
-      row.receiptNumber,
-      row.isInLedger ? row.transactionId : null,
+      ...[
+        row.rideId && referenceOf(row.rideId),
+        row.receiptNumber,
+        row.isInLedger ? row.transactionId : null,
+      ].map(idCell),
       fullNameOf(row),
       row.guest,
       ...[row.sale, row.gratuity, row.taxesFees, row.tax, row.refund].map((amount) =>

@@ -7,7 +7,7 @@ import { AMOUNTS } from '../../../src/shared/rules/statement.js';
 import { translated } from '../../../src/shared/rules/translations.js';
 import { cardName } from '../../../src/shared/text/format.js';
 import { builtOnce } from '../../../src/shared/text/locale.js';
-import { SPREADSHEET, valueCell } from '../../platform/csv.js';
+import { idCell, SPREADSHEET, valueCell } from '../../platform/csv.js';
 
 const BATCH = 200;
 
@@ -26,8 +26,8 @@ function wordColumns(locale) {
     [t('statements.columns.date'), (ride) => valueCell(ride.pickupLocal.slice(0, 10))],
     [t('statements.columns.time'), (ride) => valueCell(ride.pickupLocal.slice(11))],
     [t('statements.columns.timezone'), (ride) => ride.pickupTimezone],
-    [t('receipt.title'), (ride) => ride.receiptNumber],
-    [t('ride.reference'), (ride) => ride.reference],
+    [t('receipt.title'), (ride) => idCell(ride.receiptNumber)],
+    [t('ride.reference'), (ride) => idCell(ride.reference)],
     [t('billing.reference'), (ride) => ride.expenseReference],
     [t('statements.columns.status'), (ride) => word(`statuses.${ride.status}`)],
     [t('statements.columns.guest'), (ride) => ride.passengerName],

@@ -15,7 +15,7 @@ import { dial } from '../../shared/device/dialler.js';
 import { phoneZone } from '../../shared/device/phoneLocale.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { timezoneNamed, wallClockAt } from '../../shared/rules/localTime.js';
-import { marketAt } from '../../shared/rules/markets.js';
+import { marketAt, marketServing } from '../../shared/rules/markets.js';
 import { translated } from '../../shared/rules/translations.js';
 import { formatPhone } from '../../shared/text/formatPhone.js';
 
@@ -42,7 +42,7 @@ function selectLikeliestMarket(state, ride) {
   const markets = selectMarkets(state);
   const places = [state.whereabouts.here, state.saved.lastPickup];
   return (
-    markets.find(({ id }) => id === ride?.marketId) ??
+    (ride && marketServing(markets, ride)) ??
     places.map((place) => place && marketAt(markets, place)).find(Boolean) ??
     marketByZone(markets)
   );

@@ -1,6 +1,7 @@
 /** @import { Reservation } from '../../shared/rules/types.js' */
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useActionScope } from '../../components/actions/actionContext.js';
 import { useAppDispatch } from '../../redux/hooks/useStore.js';
 import { cancellationSeen } from '../../redux/slices/saved.js';
 import { useForeground } from '../../shared/hooks/useForeground.js';
@@ -13,7 +14,8 @@ import { endedWithoutRider } from '../../shared/rides.js';
 export function useEndingSeen(ride) {
   const dispatch = useAppDispatch();
   const focused = useIsFocused();
-  const isShown = useForeground() && focused && endedWithoutRider(ride);
+  const { covered } = useActionScope();
+  const isShown = useForeground() && focused && !covered && endedWithoutRider(ride);
   useEffect(() => {
     if (isShown) dispatch(cancellationSeen(ride.id));
   }, [dispatch, ride.id, isShown]);

@@ -14,3 +14,12 @@ export const isWithin = (area, point) => distanceKm(area, point) <= area.radiusK
  */
 export const marketAt = (markets, point) =>
   markets.find(({ areas }) => areas.some((area) => isWithin(area, point)));
+
+/**
+ * A ride keeps the id that its market had. Once that has left the file, the ride belongs to whichever market has its pickup.
+ * @template {{ id: string, areas: Area[] }} Market
+ * @param {Market[]} markets
+ * @param {{ marketId: string, pickup: Point }} ride
+ */
+export const marketServing = (markets, { marketId, pickup }) =>
+  markets.find(({ id }) => id === marketId) ?? marketAt(markets, pickup);

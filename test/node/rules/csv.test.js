@@ -1,7 +1,7 @@
 import { stringify } from 'csv-stringify/sync';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { SPREADSHEET, valueCell } from '../../../server/platform/csv.js';
+import { idCell, SPREADSHEET, valueCell } from '../../../server/platform/csv.js';
 
 const cellOf = (value) => stringify([[value]], { ...SPREADSHEET, eof: false }).replace(/^"(.*)"$/s, '$1');
 
@@ -37,6 +37,10 @@ test('text that survives as it is stays so, for the programs that read it', () =
     '',
   ];
   for (const text of [...references, ...others]) assert.equal(cellOf(text), text);
+});
+
+test('an id stays as it is, even one that looks like a number', () => {
+  assert.equal(cellOf(idCell('12345e67')), '12345e67');
 });
 
 test('amounts and times are left for the spreadsheet to read', () => {

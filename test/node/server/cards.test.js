@@ -99,6 +99,17 @@ describe('cards', () => {
     await rider.book();
   });
 
+  test('a removed default gives way to a card that has not expired', async () => {
+    const rider = await stack.signUp();
+    const [good, old] = [
+      await rider.addCard('fake-valid-amex-nonce'),
+      await rider.addCard('fake-valid-mastercard-nonce'),
+    ];
+    await stack.db.updateTable('cards').set({ expYear: 2020 }).where('id', '=', old.id).execute();
+    await ok(rider.api('DELETE', `/me/payment-methods/${rider.card.id}`));
+    assert.equal((await ok(rider.api('GET', '/me'))).defaultPaymentMethodId, good.id);
+  });
+
   test('a card that is gone is named as the field at fault', async () => {
     const rider = await stack.signUp();
     const quote = await rider.quote();

@@ -94,6 +94,8 @@ describe('calls and messages', () => {
     const { markets } = await ok(stack.api('GET', '/markets'));
     const number = async () => numberToCall(await rider.ride(ride), markets, stack.now());
     assert.equal(await number(), '+12125550100');
+    const ofRenamedMarket = { ...(await rider.ride(ride)), marketId: 'nyc' };
+    assert.equal(numberToCall(ofRenamedMarket, markets, stack.now()), '+12125550100');
     assert.doesNotMatch(JSON.stringify(await rider.ride(ride)), /5550177/);
 
     await stack.drive(
