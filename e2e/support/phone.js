@@ -12,7 +12,9 @@ async function clickTwice(button) {
   const gap = new Promise((resolve) => setTimeout(resolve, 250));
   button.click();
   await gap;
-  document.elementFromPoint(x + width / 2, y + height / 2)?.click();
+  const there = document.elementFromPoint(x + width / 2, y + height / 2);
+  // A drawing has no `click` of its own.
+  there?.closest(':not(svg, svg *)').click();
 }
 
 /** Runs in the page. */
