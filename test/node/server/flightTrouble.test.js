@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 import { lookUp } from '../../../server/features/flights/search.js';
 import { DAY, HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
 import { dayAt } from '../../../src/shared/rules/localTime.js';
-import { ok, refused } from '../../support/clients.js';
+import { eventually, ok, refused } from '../../support/clients.js';
 import { signInAtDesk, STAFF } from '../../support/desk.js';
 import { useFlights } from '../../support/useFlights.js';
 
@@ -48,7 +48,8 @@ describe('when word of a flight is missing or wrong', () => {
     const { ride, now } = await meeting(flight);
     await stack.fault(DOWN);
     await stack.travelTo(flight.at(-60));
-    assert.equal((await now()).flight.isCurrent, false);
+    // It is lost only after its quick retries, each of which needs the timers to look again.
+    await eventually(async () => assert.equal((await stack.drain().then(now)).flight.isCurrent, false));
     assert.match(await atDesk(`/rides/${ride.id}`), /not followed just now/);
     await stack.heal();
     await stack.advance(MINUTE);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { DAY, HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
 import { dayAt } from '../../../src/shared/rules/localTime.js';
+import { inEnglishOnly } from '../../../src/shared/rules/translations.js';
 import { ok, refused } from '../../support/clients.js';
 import { JFK, PLAZA } from '../../support/places.js';
 import { useFlights } from '../../support/useFlights.js';
@@ -147,7 +148,7 @@ describe('flights', () => {
     assert.deepEqual([where.terminal, pickup.lat, fare], ['Terminal 8', 40.6472, ride.fare]);
     assert.deepEqual(
       [(await atDispatch()).meeting, (await atDispatch()).pickup.address],
-      [where, pickup.address],
+      [inEnglishOnly(where), pickup.address],
     );
     assert.match((await pushes(/meeting point/))[0].body, /arrives at Terminal 8.*\n.*escalator/);
   });

@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { describe, test } from 'node:test';
 import { Webhook } from 'standardwebhooks';
 import { DAY, HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
+import { inEnglishOnly } from '../../../src/shared/rules/translations.js';
 import { ok, refused } from '../../support/clients.js';
 import { PLAZA } from '../../support/places.js';
 import { seedUpcomingRides } from '../../support/seed.js';
@@ -44,7 +45,11 @@ describe('what dispatch can do beyond 0.1.0', () => {
     assert.match(reference, /^[\dA-HJKMNP-TV-Z]{4}-[\dA-HJKMNP-TV-Z]{4}$/);
     assert.deepEqual(
       [reference, distanceMeters, fare],
-      [ride.reference, ride.route.distanceMeters, { lines: ride.charge.lines, total: ride.fare.total }],
+      [
+        ride.reference,
+        ride.route.distanceMeters,
+        { lines: ride.charge.lines.map(inEnglishOnly), total: ride.fare.total },
+      ],
     );
   });
 
