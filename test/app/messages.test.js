@@ -164,6 +164,7 @@ describe('a message', () => {
     for (let screens = 0; screens < 3; screens++) await tap('Back');
     await tap('Profile');
     await tap('Sign out');
+    await tap('Sign out anyway');
     expect(await storedText()).not.toContain('A secret');
   });
 });

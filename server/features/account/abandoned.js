@@ -26,7 +26,7 @@ export const lockWithHolder = (trx, userId, email) =>
     .execute();
 
 /**
- * It holds nothing. If it has a profile, that is the claimant's own by its number, and nobody is signed in to it.
+ * It holds nothing. If it has a profile, that is the claimant's own by its number.
  * @param {Database} trx
  * @param {Rider} holder
  * @param {Rider} claimant
@@ -34,7 +34,7 @@ export const lockWithHolder = (trx, userId, email) =>
 async function isAbandoned(trx, { id, firstName, lastName, phoneE164, billingDetails }, claimant) {
   const hasProfile = Boolean(firstName || lastName || phoneE164);
   if (billingDetails || (hasProfile && (!phoneE164 || phoneE164 !== claimant.phoneE164))) return false;
-  const rowsIn = [...BELONGINGS, ...(hasProfile ? ['sessions'] : [])].map(
+  const rowsIn = BELONGINGS.map(
     (table) => sql`exists (select from ${sql.table(table)} where "userId" = ${id})`,
   );
   return (await sql`select where ${sql.join(rowsIn, sql` or `)}`.execute(trx)).rows.length === 0;

@@ -13,7 +13,7 @@ import { Problem } from '../../platform/problem.js';
 import { formatWait } from '../../platform/time.js';
 import { formOf, localeOf, usePages } from '../pages/page.js';
 import { redeemCode, sendCode } from '../riders/codes.js';
-import { riderWithEmail, selectRider } from '../riders/riders.js';
+import { lockRider, riderWithEmail, selectRider } from '../riders/riders.js';
 import { consequencesFor } from './consequences.js';
 import { requestDeletion } from './deletion.js';
 import { holderOf, passFor } from './deletionPass.js';
@@ -102,10 +102,12 @@ export function deletionPageRoutes(api, context) {
     const rider = userId && (await selectRider(db, userId).executeTakeFirst());
     if (!userId || (rider && rider.email !== email)) throw new Problem('CODE_EXPIRED');
     const seen = Object.entries(fees).flatMap(([id, fee]) => (UUID.test(id) ? [[id, Number(fee) || 0]] : []));
-    await requestDeletion(context, userId, Object.fromEntries(seen)).catch((error) => {
-      // The form was sent twice, or the app got there first.
-      if (error.code !== 'UNAUTHENTICATED') throw error;
-    });
+    await requestDeletion(context, (trx) => lockRider(trx, userId), Object.fromEntries(seen)).catch(
+      (error) => {
+        // The form was sent twice, or the app got there first.
+        if (error.code !== 'UNAUTHENTICATED') throw error;
+      },
+    );
     return { step: 'done' };
   }
 

@@ -90,6 +90,19 @@ async function replaceRidesWithRecords(trx, userId, now) {
 }
 
 /**
+ * What staff have typed about the rider or their rides, and not confirmed.
+ * @param {Database} trx
+ * @param {string} userId
+ * @param {string} email
+ */
+const forgetDeskForms = (trx, userId, email) =>
+  sql`
+    delete from "deskSteps" where strpos(lower("step"::text), ${email}) > 0
+      or split_part("path", '/', 4) in (select "id"::text from "rides" where "userId" = ${userId})`.execute(
+    trx,
+  );
+
+/**
  * @param {Context} context
  * @param {string} userId
  */
@@ -103,13 +116,14 @@ export const eraseRider = (context, userId) =>
     return context.db.transaction().execute(async (trx) => {
       const stillThere = await trx
         .selectFrom('users')
-        .select('id')
+        .select('email')
         .where('id', '=', userId)
         .forUpdate()
         .executeTakeFirst();
       if (!stillThere) return false;
       // Who did what, and for how much, is the operator's own record. A reason may name the rider.
       await trx.updateTable('audit').set({ reason: '' }).where('userId', '=', userId).execute();
+      await forgetDeskForms(trx, userId, stillThere.email);
       await replaceRidesWithRecords(trx, userId, context.now());
       await trx.deleteFrom('outbox').where('recipient', '=', userId).execute();
       await trx.deleteFrom('challenges').where('userId', '=', userId).execute();

@@ -11,7 +11,7 @@ import { UUID } from '../../platform/ids.js';
 import { found, Problem } from '../../platform/problem.js';
 import { keepOnlyPasskeys } from '../passkeys/removal.js';
 import { fullNameOf, lockRider, selectRider, userOf } from '../riders/riders.js';
-import { lockSession, sessionOf, signOutElsewhere } from '../riders/sessions.js';
+import { lockSession, signOutElsewhere } from '../riders/sessions.js';
 import { askToChangeEmail, confirmEmail } from './changeEmail.js';
 import { requestDeletion } from './deletion.js';
 
@@ -114,9 +114,11 @@ export function accountRoutes(api, context) {
   });
 
   api.post('/me/deletion', { schema: DELETE, bodyLimit: DELETION_BODY_LIMIT }, async (request, reply) => {
-    // The token may have been revoked while the body was on its way.
-    if (!(await sessionOf(context, request))) throw new Problem('UNAUTHENTICATED');
-    await requestDeletion(context, request.userId, request.body.expectedFees);
+    await requestDeletion(
+      context,
+      async (trx) => (await lockSession(trx, request)).rider,
+      request.body.expectedFees,
+    );
     reply.code(202).send();
   });
 }

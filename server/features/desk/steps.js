@@ -35,6 +35,10 @@ const pathOf = ({ url }) => url.split('?')[0];
 const only = (form, names) =>
   Object.fromEntries(Object.entries(form).filter(([name]) => names.includes(name)));
 
+/** @param {FastifyRequest} request A ride's questions share a path, and each has its own steps. */
+const subjectOf = (request) =>
+  `${pathOf(request)}?${formOf(request).question ?? ''}`;
+
 /** @param {Task} task */
 const namesIn = ({ fields }) => fields.map(({ name }) => name);
 
@@ -50,7 +54,7 @@ const commit = ({ now }, request, task, id) =>
     await trx
       .deleteFrom('deskSteps')
       .where('tokenHash', '=', tokenHashOf(request))
-      .where('path', '=', pathOf(request))
+      .where('path', '=', subjectOf(request))
       .execute();
     const added = trx
       .insertInto('audit')
@@ -74,7 +78,7 @@ export const takeStep = (context, taskFor) => async (request, reply) => {
     const step = { form: only(form, namesIn(task)), ...answer };
     await context.db
       .insertInto('deskSteps')
-      .values({ id, tokenHash: tokenHashOf(request), path, step })
+      .values({ id, tokenHash: tokenHashOf(request), path: subjectOf(request), step })
       .execute();
     const query = new URLSearchParams({ ...only(form, CARRIED), step: id });
     return reply.redirect(`${path}?${query}`, 303);
@@ -112,7 +116,7 @@ async function findStep({ db }, request, id) {
       .select('step')
       .where('id', '=', id)
       .where('tokenHash', '=', tokenHashOf(request))
-      .where('path', '=', pathOf(request))
+      .where('path', '=', subjectOf(request))
       .executeTakeFirst(),
     auditRecords(db).where('audit.id', '=', id).executeTakeFirst(),
   ]);

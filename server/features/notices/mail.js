@@ -1,23 +1,22 @@
 // Turns a row of the outbox into its email, worded for the ride as it is by then.
-/** @import { Locale } from '../../../src/shared/text/locale.js' */
 /** @import { Context } from '../../context.js' */
 /** @import { Notice } from '../mail/outbox.js' */
 /** @import { Email } from '../mail/send.js' */
 /** @import { Ride } from '../rides/record.js' */
-import { v5 as idFrom } from 'uuid';
 import { translated } from '../../../src/shared/rules/translations.js';
 import { localeFor } from '../../../src/shared/text/locale.js';
 import { iso } from '../../platform/time.js';
 import { textOf } from '../mail/compose.js';
-import { findWaiting, strikeOff } from '../mail/outbox.js';
+import { findWaiting, queueNotices, strikeOff } from '../mail/outbox.js';
 import { sendEmail } from '../mail/send.js';
 import { localeOf, selectRider } from '../riders/riders.js';
 import { marketOfRide } from '../rides/market.js';
+import { noticesAbout } from '../rides/news.js';
 import { findRideAndRider } from '../rides/store.js';
 import { belongsInCalendar, entryOf, removalOf } from './calendar.js';
 import { addressesHolding, forgetEntry, noteEntry } from './calendarEntries.js';
 import { rideDetails } from './sections.js';
-import { entryRemoved, wordsFor } from './wording.js';
+import { wordsFor } from './wording.js';
 
 /**
  * Gives false if the address is refused for good. Any other failure is thrown, and the job tries again.
@@ -49,24 +48,35 @@ async function sendLetter(context, { event, recipient, topic, facts }) {
  * Takes a ride out of a calendar whose owner gets no email about it: confirmations are off, the account is being
  * deleted, or it has another address by now. So it says little more than the reference.
  * @param {Context} context
- * @param {{ event: string, locale: Locale, ride: Ride, address: string }} entry
+ * @param {Notice} notice
  */
-async function removeEntry(context, { event, locale, ride, address }) {
-  const words = entryRemoved(locale, ride);
+async function sendRemoval(context, { event, rideId, facts: { to = '' } }) {
+  const rider = await findRideAndRider(context.db, String(rideId));
+  if (!rider) return;
+  const [ride, locale] = [rider.record, localeOf(rider)];
+  const words = context.topics.entryRemoved.wording?.(locale, ride, {});
+  if (!words) return;
   await deliver(context, {
-    id: idFrom(address, event),
-    to: address,
+    id: event,
+    to,
     locale,
     words,
     footer: [translated(locale, ride.market.operator).name],
-    calendar: removalOf(locale, ride, {
-      organizer: context.mailer.sender,
-      attendee: address,
-      summary: words.title,
-    }),
+    calendar: removalOf(ride, { organizer: context.mailer.sender, attendee: to, summary: words.title }),
   });
-  await forgetEntry(context.db, ride.id, address);
 }
+
+/**
+ * Each is a notice of its own, so that a dead address holds up no other.
+ * @param {Context} context
+ * @param {Ride} ride
+ * @param {string} to
+ */
+const queueRemoval = ({ jobs, now, topics }, ride, to) =>
+  jobs.commitWith(async (trx, queued) => {
+    if (await forgetEntry(trx, ride.id, to).then(([{ numDeletedRows }]) => numDeletedRows > 0))
+      await queueNotices(trx, queued, noticesAbout(topics, 'entryRemoved', ride, { to, at: now() }));
+  });
 
 /**
  * @param {Context} context
@@ -93,7 +103,7 @@ async function sendAboutRide(context, notice, rideId) {
   // Older news of a cancelled ride leaves the removal to the news of its cancellation.
   const removes = !belongs && (topic.isCancellation || ride.type === 'ON_DEMAND');
   for (const address of removes ? holders : [])
-    if (!words || address !== to) await removeEntry(context, { event, locale, ride, address });
+    if (!words || address !== to) await queueRemoval(context, ride, address);
   if (!words) return;
 
   const hasEntry = holders.includes(to) || (changesCalendar && belongs && wantsConfirmations);
@@ -121,7 +131,9 @@ async function sendAboutRide(context, notice, rideId) {
  */
 export async function sendWaitingEmail(context, event) {
   for (const notice of await findWaiting(context.db, { event, channel: 'email' })) {
-    await (notice.rideId ? sendAboutRide(context, notice, notice.rideId) : sendLetter(context, notice));
+    if (!notice.rideId) await sendLetter(context, notice);
+    else if (notice.topic === 'entryRemoved') await sendRemoval(context, notice);
+    else await sendAboutRide(context, notice, notice.rideId);
     await strikeOff(context.db, notice);
   }
 }

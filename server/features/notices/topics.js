@@ -18,6 +18,7 @@ export const TOPICS = {
   booked: { whenBooked: on.isScheduled, ...BOOKING, wording: say.booked },
   edited: { when: on.edited, ...BOOKING, wording: say.edited },
   cancelled: { when: on.cancelledByRider, ...BOOKING, isCancellation: true, wording: say.ending },
+  entryRemoved: { email: 'always', wording: say.entryRemoved },
 
   confirmed: { when: on.confirmed, push: 'confirmed', ...STATUS, wording: say.confirmed },
   assigned: {

@@ -2,7 +2,7 @@
 /** @import { Locale } from '../../../src/shared/text/locale.js' */
 /** @import { Database } from '../../platform/database/tables.js' */
 /** @import { Ride } from '../rides/record.js' */
-/** @import { Facts, Topic, Wording, Words } from './topic.js' */
+/** @import { Facts, Topic, Wording } from './topic.js' */
 import { disruptionOf } from '../../../src/shared/rules/flights.js';
 import { isBeforeBoarding, isOpen } from '../../../src/shared/rules/status.js';
 import { translated } from '../../../src/shared/rules/translations.js';
@@ -237,11 +237,14 @@ export function answer(locale, { id, market }, { text, question = '' }) {
   };
 }
 
-/** @type {(locale: Locale, ride: Ride) => Words} */
-export const entryRemoved = ({ t }, { id }) => ({
-  title: t('mail.entryRemoved.subject', { reference: referenceOf(id) }),
-  sentences: [t('mail.entryRemoved.text')],
-});
+/** @type {Wording} A ride now may have been given a time again. */
+export const entryRemoved = ({ t }, { id, status, type }) =>
+  status === 'CANCELLED' || type === 'ON_DEMAND'
+    ? {
+        title: t('mail.entryRemoved.subject', { reference: referenceOf(id) }),
+        sentences: [t('mail.entryRemoved.text')],
+      }
+    : null;
 
 /**
  * @param {Database} db

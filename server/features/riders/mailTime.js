@@ -6,12 +6,11 @@ const REMEMBERED = 8;
 /** In milliseconds. It starts with a guess. */
 const latest = [250];
 
-/** @param {Promise<unknown>} sending */
-export function timeMail(sending) {
+/** @param {Promise<unknown>} sending Only one that goes is timed: anyone can cause quick refusals. */
+export async function timeMail(sending) {
   const startedAt = performance.now();
-  return sending.finally(() => {
-    if (latest.push(performance.now() - startedAt) > REMEMBERED) latest.shift();
-  });
+  await sending;
+  if (latest.push(performance.now() - startedAt) > REMEMBERED) latest.shift();
 }
 
 export const asLongAsMail = () => sleep(latest[randomInt(latest.length)], undefined, { ref: false });

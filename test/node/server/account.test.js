@@ -152,12 +152,10 @@ describe('an account', () => {
     });
 
     const move = async (rider, email) => confirm(rider, await ask(rider, email));
-    const signOut = (rider) => ok(rider.api('DELETE', '/auth/token'));
 
     test('takes an address that was signed in with and abandoned, whose empty account is erased', async () => {
       const rider = await stack.signUp();
       const [unfinished, left] = [await stack.signIn(), await stack.signUp({ nonce: null })];
-      await signOut(left);
       for (const { email } of [unfinished, left]) {
         assert.equal((await ok(move(rider, email))).email, email);
         assert.equal((await stack.signIn(email)).user.id, rider.user.id);
@@ -187,7 +185,6 @@ describe('an account', () => {
       ]) {
         const owner = await stack.signIn();
         await furnish(owner);
-        await signOut(owner);
         await refused(move(rider, owner.email), 409, 'EMAIL_TAKEN');
       }
     });

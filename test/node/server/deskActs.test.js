@@ -256,6 +256,22 @@ describe('acts of the desk', () => {
     );
   });
 
+  test('answering one question keeps the draft answer to another', async () => {
+    const { rider, ride, desk } = await scene({ settles: false });
+    const drafts = [];
+    for (const text of ['First?', 'Second?']) {
+      const id = crypto.randomUUID();
+      await ok(rider.api('POST', `/reservations/${ride.id}/questions`, { id, kind: 'CHARGE', text }));
+      drafts.push(
+        await desk.submit(await desk.open(`/desk/rides/${ride.id}/answer?question=${id}`), {
+          answer: `To ${text}`,
+        }),
+      );
+    }
+    await desk.submit(drafts[0]);
+    assert.match((await desk.submit(await desk.open(drafts[1].url))).text, /Done: .*To Second/);
+  });
+
   test('an answer is pushed, and one that bounces needs attention until it is sent again or told another way', async () => {
     const { rider, ride, desk } = await scene({ settles: false });
     await ok(rider.api('POST', '/me/devices', { token: rider.email, platform: 'ios' }));

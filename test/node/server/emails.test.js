@@ -7,7 +7,7 @@ import { removalOf } from '../../../server/features/notices/calendar.js';
 import { sendWaitingEmail } from '../../../server/features/notices/mail.js';
 import { DAY, HOUR } from '../../../src/shared/rules/limits.js';
 import { localeFor } from '../../../src/shared/text/locale.js';
-import { ok, refused } from '../../support/clients.js';
+import { eventually, ok, refused } from '../../support/clients.js';
 import { PLAZA } from '../../support/places.js';
 import { bookedRide } from '../../support/seed.js';
 import { dollars, useStack } from '../../support/useStack.js';
@@ -97,6 +97,24 @@ describe('emails', () => {
       assert.deepEqual([await methodsAt(rider.email), await methodsAt(email)], [['REQUEST', 'CANCEL'], []]);
       const removal = (await inbox(rider)).find(({ subject }) => /out of your calendar/.test(subject));
       assert.deepEqual([entryIn(removal).uid, /Plaza/.test(JSON.stringify(removal))], [ride.id, false]);
+    });
+
+    test('and an old address that keeps deferring holds up no other email', async (t) => {
+      const { rider, ride } = await scheduled();
+      const email = `new.${rider.email}`;
+      await ok(rider.api('POST', '/me/email', { email }));
+      await ok(rider.api('POST', '/me/email/confirm', { code: await stack.lastCode(email) }));
+      const { mailer } = stack.context;
+      const { send } = mailer;
+      const full = t.mock.method(mailer, 'send', (mail) =>
+        mail.to === rider.email ? Promise.reject(new Error('452')) : send(mail),
+      );
+      await ok(stack.dispatch(ride, { status: 'CANCELLED' }));
+      await eventually(async () =>
+        assert.equal((await stack.mail(email)).at(-1).subject, 'Your ride was cancelled'),
+      );
+      full.mock.restore();
+      assert.deepEqual(await methodsAt(rider.email), ['REQUEST', 'CANCEL']);
     });
 
     test('and none that was not: with confirmations off, a move is mailed without an entry', async () => {

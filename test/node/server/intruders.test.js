@@ -1,8 +1,11 @@
+import { sql } from 'kysely';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { describe, test } from 'node:test';
+import { lockRider } from '../../../server/features/riders/riders.js';
+import { hashToken } from '../../../server/features/riders/tokens.js';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { QUOTAS } from '../../../server/platform/limits.js';
 import { addPasskey, createAuthenticator, originOf, signInWithPasskey } from '../../support/authenticator.js';
@@ -77,6 +80,30 @@ describe('an intruder', () => {
     assert.equal((await signInWithPasskey(stack, own.key)).user.id, owner.user.id);
     assert.equal((await signInWithPasskey(stack, bystanders.key)).user.id, bystander.user.id);
   });
+
+  test(
+    'cannot delete the account with a request that waited behind their eviction',
+    { skip: !process.env.DATABASE_URL },
+    async () => {
+      const owner = await stack.signIn();
+      const intruder = await stack.signIn(owner.email);
+      const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+      const { deletion } = await stack.db.transaction().execute(async (trx) => {
+        const { id } = owner.user;
+        await lockRider(trx, id);
+        const deletion = intruder.api('POST', '/me/deletion');
+        await eventually(async () => assert.ok((await waiting.execute(stack.db)).rows.length > 0));
+        await trx
+          .deleteFrom('sessions')
+          .where('userId', '=', id)
+          .where('tokenHash', '<>', hashToken(owner.token))
+          .execute();
+        return { deletion };
+      });
+      await refused(deletion, 401, 'UNAUTHENTICATED');
+      assert.deepEqual(await whoIsIn(owner), [true]);
+    },
+  );
 
   test('loses nothing to a change of email that is refused', async () => {
     const [owner, other] = [await stack.signIn(), await stack.signUp({ nonce: null })];

@@ -4,11 +4,12 @@ import { sql } from 'kysely';
 import { DAY, HOUR, MINUTE } from '../../../src/shared/rules/limits.js';
 import { addPasskey, createAuthenticator } from '../../support/authenticator.js';
 import { ok, refused } from '../../support/clients.js';
+import { signInAtDesk, STAFF } from '../../support/desk.js';
 import { JFK } from '../../support/places.js';
 import { dollars, useStack } from '../../support/useStack.js';
 
 describe('deletion and logs', () => {
-  const stack = useStack();
+  const stack = useStack({ env: { DESK_STAFF: STAFF[0] } });
   const isStored = async (rider) =>
     (await stack.db.selectFrom('users').select('id').where('id', '=', rider.user.id).execute()).length > 0;
   const requestDeletion = (rider, body) => rider.api('POST', '/me/deletion', body);
@@ -52,6 +53,13 @@ describe('deletion and logs', () => {
     await ok(rider.api('POST', '/me/email', { email: 'philippa.new@example.com' }));
     await stack.drain();
     const upcoming = await rider.book({ pickup: home, pickupAt: stack.ahead(3 * HOUR) });
+    const desk = await signInAtDesk(stack);
+    await desk.review(upcoming, 'cancel', { reason: 'She rang from hospital' });
+    await desk.submit(await desk.open('/desk/sign-in-limit'), { email: rider.email, reason: 'She rang' });
+    await stack.db
+      .updateTable('deskSessions')
+      .set({ expiresAt: stack.ahead(2 * DAY) })
+      .execute();
     // Or its confirmation could use up the mail server's one refusal below.
     await stack.drain();
     await ok(stack.api('POST', '/auth/code', { body: { email: rider.email } }));
@@ -80,6 +88,7 @@ describe('deletion and logs', () => {
       'By the fountain',
       'My mauve scarf',
       'Her tablet',
+      'from hospital',
       'philippa.new@example.com',
       finished.id,
     ];

@@ -36,7 +36,7 @@ describe('every topic, against every switch', () => {
 
   test('is silenced by the switch that names it, and by no other', async () => {
     // No one ride is in a state to have every kind of news, so here each topic is worded as its own name.
-    const aboutRides = Object.keys(TOPICS).filter((name) => TOPICS[name].wording);
+    const aboutRides = Object.keys(TOPICS).filter((name) => TOPICS[name].wording && name !== 'entryRemoved');
     const topics = { ...TOPICS };
     for (const name of aboutRides)
       topics[name] = {

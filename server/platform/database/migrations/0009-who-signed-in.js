@@ -22,6 +22,9 @@ const SCHEMA = `
   create index on "knownDevices" ("passkeyId") where "passkeyId" is not null;
   create index on "knownDevices" ("expiresAt");
 
+  -- 0.2.0 also counted a check that authenticated nobody, and did not record which those were.
+  update "cards" set "hasMandate" = false where "hasMandate";
+
   alter table "users" add "isForReview" boolean not null default false;
   alter table "codes" add "isFixed" boolean not null default false;
 `;

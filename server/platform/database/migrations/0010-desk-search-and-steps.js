@@ -16,11 +16,13 @@ const search = ({ own, extension }) => String.raw`
     )
   $$;
 
-  -- Without case, accents or apostrophes.
+  -- Without case, accents or apostrophes, and cut to the length that a vector takes.
   create function words(typed text) returns tsvector language sql immutable parallel safe as $$
-    select array_to_tsvector(array_remove(regexp_split_to_array(
-      lower(replace(${own}.unaccented(typed), '''', '')), '[\s.,_+\u30fb-]+'
-    ), ''))
+    select array_to_tsvector(array(
+      select left(word, 200) from regexp_split_to_table(
+        lower(replace(${own}.unaccented(typed), '''', '')), '[\s.,_+\u30fb-]+'
+      ) word where word <> ''
+    ))
   $$;
 
   -- A Japanese, Chinese or Korean name is as often typed without its space.
