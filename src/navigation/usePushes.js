@@ -9,10 +9,11 @@ import { ridesApi } from '../redux/api/ridesApi.js';
 import { useAppDispatch } from '../redux/hooks/useStore.js';
 import { listenForPushes } from '../shared/device/push';
 import { endedWithoutRider, screenFor } from '../shared/rides.js';
+import { i18n } from '../shared/text/i18n.js';
 import { showMessage } from '../shared/toast.js';
 
-/** These already show whatever a push would tell of their ride. */
-const LIVE_SCREENS = ['RideStatus', 'Receipt'];
+/** These keep their ride current. */
+const LIVE_SCREENS = ['RideStatus', 'Receipt', 'Messages'];
 
 /** A push refreshes its ride, and a tap on one opens it. */
 export function usePushes() {
@@ -21,36 +22,35 @@ export function usePushes() {
   const dispatch = useAppDispatch();
 
   useEffect(() => {
-    const saved = () => /** @type {State} */ (store.getState()).saved;
-
     /** @param {string} id No ride is at version 0, so the poll answers at once. */
-    function refresh(id) {
-      const held = { id, version: 0, after: 0, ...(id in saved().threads && { thread: 0 }) };
-      return dispatch(ridesApi.endpoints.awaitRideNews.initiate(held, { track: false }));
-    }
+    const refresh = (id) =>
+      dispatch(ridesApi.endpoints.awaitRideNews.initiate({ id, version: 0, after: 0 }, { track: false }));
 
-    /** @param {Push} push */
-    function isShowing({ rideId, opensHelp, body }) {
+    /** @param {Push} push The screen that is open, if it is where the push would lead or above that. */
+    function screenAbout({ rideId, opensHelp }) {
       const { name = '', params = {} } = navigation?.getCurrentRoute() ?? {};
-      if (!('id' in params) || params.id !== rideId) return false;
-      if (opensHelp) return name === 'Help';
-      if (name === 'Messages') return saved().threads[rideId]?.messages.some(({ text }) => text === body);
-      return LIVE_SCREENS.includes(name);
+      const isAbout =
+        'id' in params && params.id === rideId && (opensHelp ? name === 'Help' : LIVE_SCREENS.includes(name));
+      return isAbout ? name : null;
     }
 
     /** @param {Push} push */
-    async function onArrival(push) {
-      const { rideId: id, opensHelp, title } = push;
+    function onArrival(push) {
+      const { rideId: id, opensHelp, title = '' } = push;
       if (opensHelp) dispatch(questionsApi.endpoints.questions.initiate(id, AFRESH));
-      await refresh(id);
-      if (title && !isShowing(push)) showMessage(title);
+      refresh(id);
+      const screen = screenAbout(push);
+      // A thread shows little of its ride but its messages.
+      const isShown =
+        screen === 'Messages' ? title.endsWith(i18n.t('notices.message.title')) : screen !== null;
+      if (title && !isShown) showMessage(title);
     }
 
     /** @param {Push} push */
     function onTap(push) {
-      if (isShowing(push)) return;
+      if (screenAbout(push)) return;
       const { rideId: id, opensHelp } = push;
-      const ride = saved().rides[id];
+      const ride = /** @type {State} */ (store.getState()).saved.rides[id];
       // Help shows only a ride that the phone holds.
       if (opensHelp) refresh(id);
       // On top of whatever is open, so that nothing typed there is lost.

@@ -48,7 +48,7 @@ test('Home shows a failed payment on a ride that is far down the past', async ()
 test('a change of chauffeur shows on the ride, and between the messages of its thread', async () => {
   const change = { kind: 'CHAUFFEUR', chauffeurFirstName: 'Ben', at: minutesFromNow(-2) };
   const api = await openWith(aCarOnItsWay({ chauffeurChanges: [change] }));
-  expectText('Your chauffeur has changed. Ben is coming now.');
+  expectText('Your chauffeur has changed. Ben is your chauffeur now.');
   await tap('Message');
   for (const [text, ago] of [
     ['Said before', 3],
@@ -58,7 +58,7 @@ test('a change of chauffeur shows on the ride, and between the messages of its t
   await wait(1000);
   expect(screen.getAllByText(/^Said|has changed/).map(({ props }) => props.children)).toEqual([
     'Said before',
-    'Your chauffeur has changed. Ben is coming now.',
+    'Your chauffeur has changed. Ben is your chauffeur now.',
     'Said after',
   ]);
 });
@@ -88,12 +88,24 @@ describe('a push', () => {
     const [ride] = api.rides;
     await tap('Message');
     addMessage(api, ride.id, { from: 'CHAUFFEUR', text: 'Outside' });
-    await act(() => emitPush('arrival', about(ride, { title: 'A message', body: 'Outside' })));
+    await act(() =>
+      emitPush('arrival', about(ride, { title: 'Message from your chauffeur', body: 'Outside' })),
+    );
     await wait();
-    expectNoText('A message');
+    expectNoText('Message from your chauffeur');
     await act(() => emitPush('arrival', about(ride, { title: 'A new time', body: 'At noon' })));
     await wait();
     expectText('A new time');
+  });
+
+  test('that is tapped leaves the rider in its thread', async () => {
+    const api = await openWith(aCarOnItsWay());
+    await tap('Message');
+    await act(() =>
+      emitPush('tap', about(api.rides[0], { title: 'Message from your chauffeur', body: 'Outside' })),
+    );
+    await wait();
+    expect(screen.getByLabelText('Your message')).toBeOnTheScreen();
   });
 
   test('of an answer opens Help for its ride', async () => {

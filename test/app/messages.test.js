@@ -157,6 +157,14 @@ describe('a message', () => {
     expectText('No messages yet');
   });
 
+  test('that waits out the limit of a minute says why', async () => {
+    const api = await openThread();
+    for (let sent = 0; sent < 20; sent++) addMessage(api, 'ride', { from: 'RIDER', text: `No. ${sent}` });
+    api.routes[SEND] = () => refusal(429, 'RATE_LIMITED', { retryAfter: 30 });
+    await write('One more');
+    expectText(/that was many in one minute/);
+  });
+
   test('is not sent for the next rider on the phone', async () => {
     const api = await openThread();
     api.reachable = false;

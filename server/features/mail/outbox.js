@@ -46,6 +46,16 @@ export const outboxRows = (notices) => statement`
   where "channel" = 'email' or "tokenHash" is not null`;
 
 /**
+ * Withdraws a ride's unsent notices of these topics. One that is being struck off is left to that.
+ * @param {string} rideId
+ * @param {TopicName[]} topics
+ */
+export const withdrawnRows = (rideId, topics) => statement`
+  delete from "outbox" where ("event", "channel", "recipient") in (
+    select "event", "channel", "recipient" from "outbox" where "rideId" = ${rideId} and "topic" = any(${topics}) for update skip locked
+  )`;
+
+/**
  * Each channel has its own queue, so that an outage of one holds up nothing on the other.
  * @param {Notice[]} notices
  * @returns {Job[]}

@@ -19,6 +19,9 @@ const SHORTEST = 15 * MINUTE;
 /** @param {Ride} ride */
 export const belongsInCalendar = ({ status, type }) => status !== 'CANCELLED' && type === 'PRE_ARRANGED';
 
+/** @param {Ride} ride */
+export const sequenceOf = ({ version }) => version - 1;
+
 /**
  * A name stands between double quotes, where the format has no escapes, though the library writes some.
  * @param {string} name
@@ -36,16 +39,15 @@ const quotable = (name) =>
  * @param {Locale} locale
  * @param {Ride} ride
  * @param {Parties} parties
- * @param {Partial<ICalEventData>} shown
+ * @param {Partial<ICalEventData> & { belongs: boolean }} entry
  */
-function invitation(locale, ride, { organizer, attendee }, shown) {
-  const belongs = belongsInCalendar(ride);
+function invitation(locale, ride, { organizer, attendee }, { belongs, ...shown }) {
   const method = belongs ? ICalCalendarMethod.REQUEST : ICalCalendarMethod.CANCEL;
   const start = Date.parse(ride.schedule.pickupAt);
   const calendar = ical({ method, prodId: { company: 'Premium Car', product: 'Booking', language: 'EN' } });
   calendar.createEvent({
     id: ride.id,
-    sequence: ride.version - 1,
+    sequence: sequenceOf(ride),
     stamp: new Date(ride.updatedAt),
     status: belongs ? ICalEventStatus.CONFIRMED : ICalEventStatus.CANCELLED,
     start: new Date(start),
@@ -65,6 +67,7 @@ function invitation(locale, ride, { organizer, attendee }, shown) {
  */
 export const entryOf = (locale, ride, { description, ...parties }) =>
   invitation(locale, ride, parties, {
+    belongs: belongsInCalendar(ride),
     summary: namingGuest(
       locale,
       ride.details,
@@ -82,7 +85,7 @@ export const entryOf = (locale, ride, { description, ...parties }) =>
  * A cancellation that names no place and no passenger.
  * @param {Locale} locale
  * @param {Ride} ride
- * @param {Parties & { summary: string }} mail
+ * @param {Parties & { summary: string, sequence?: number }} mail
  */
-export const removalOf = (locale, ride, { summary, ...parties }) =>
-  invitation(locale, ride, parties, { summary });
+export const removalOf = (locale, ride, { summary, sequence = sequenceOf(ride), ...parties }) =>
+  invitation(locale, ride, parties, { belongs: false, summary, sequence });

@@ -13,7 +13,7 @@ import { localeOf, selectRider } from '../riders/riders.js';
 import { marketOfRide } from '../rides/market.js';
 import { noticesAbout } from '../rides/news.js';
 import { findRideAndRider } from '../rides/store.js';
-import { belongsInCalendar, entryOf, removalOf } from './calendar.js';
+import { belongsInCalendar, entryOf, removalOf, sequenceOf } from './calendar.js';
 import { addressesHolding, forgetEntry, noteEntry } from './calendarEntries.js';
 import { rideDetails } from './sections.js';
 import { wordsFor } from './wording.js';
@@ -50,9 +50,10 @@ async function sendLetter(context, { event, recipient, topic, facts }) {
  * @param {Context} context
  * @param {Notice} notice
  */
-async function sendRemoval(context, { event, rideId, facts: { to = '' } }) {
+async function sendRemoval(context, { event, rideId, facts: { to = '', sequence } }) {
   const rider = await findRideAndRider(context.db, String(rideId));
-  if (!rider) return;
+  // It may have been sent the entry again meanwhile.
+  if (!rider || (await addressesHolding(context.db, rider.id)).includes(to)) return;
   const [ride, locale] = [rider.record, localeOf(rider)];
   const words = context.topics.entryRemoved.wording?.(locale, ride, {});
   if (!words) return;
@@ -62,7 +63,12 @@ async function sendRemoval(context, { event, rideId, facts: { to = '' } }) {
     locale,
     words,
     footer: [translated(locale, ride.market.operator).name],
-    calendar: removalOf(ride, { organizer: context.mailer.sender, attendee: to, summary: words.title }),
+    calendar: removalOf(locale, ride, {
+      organizer: context.mailer.sender,
+      attendee: to,
+      summary: words.title,
+      sequence,
+    }),
   });
 }
 
@@ -74,8 +80,14 @@ async function sendRemoval(context, { event, rideId, facts: { to = '' } }) {
  */
 const queueRemoval = ({ jobs, now, topics }, ride, to) =>
   jobs.commitWith(async (trx, queued) => {
+    // Two addresses may share a calendar, in which the entry that the new one is sent must win.
+    const sequence = Math.max(0, sequenceOf(ride) - (belongsInCalendar(ride) ? 1 : 0));
     if (await forgetEntry(trx, ride.id, to).then(([{ numDeletedRows }]) => numDeletedRows > 0))
-      await queueNotices(trx, queued, noticesAbout(topics, 'entryRemoved', ride, { to, at: now() }));
+      await queueNotices(
+        trx,
+        queued,
+        noticesAbout(topics, 'entryRemoved', ride, { to, sequence, at: now() }),
+      );
   });
 
 /**
@@ -102,8 +114,8 @@ async function sendAboutRide(context, notice, rideId) {
   const belongs = belongsInCalendar(ride);
   // Older news of a cancelled ride leaves the removal to the news of its cancellation.
   const removes = !belongs && (topic.isCancellation || ride.type === 'ON_DEMAND');
-  for (const address of removes ? holders : [])
-    if (!words || address !== to) await queueRemoval(context, ride, address);
+  for (const address of holders)
+    if (address === to ? removes && !words : removes || belongs) await queueRemoval(context, ride, address);
   if (!words) return;
 
   const hasEntry = holders.includes(to) || (changesCalendar && belongs && wantsConfirmations);

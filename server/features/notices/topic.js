@@ -18,6 +18,7 @@
  * @property {(db: Database, rideId: string, facts: Facts) => Promise<Facts>} [lookUp] Fetches what people wrote, which is kept only in its own table.
  * @property {Details} [details] What its email shows below the news, if not the trip.
  * @property {boolean} [outlastsAccount] It goes to a rider who has asked for deletion too.
+ * @property {boolean} [replacesUnsent] It can happen again, and an earlier one that is still unsent would say the same.
  * @property {boolean} [changesCalendar]
  * @property {boolean} [isCancellation] It removes every calendar entry that was sent, whatever the switch says.
  * @property {string} [slot] A later push in the same slot takes its place on the phone. By default each topic has its own.
@@ -44,7 +45,8 @@
  * @property {number} [message] Its number in the thread.
  * @property {string} [questionId]
  * @property {string} [question]
- * @property {string} [to] A letter's address, which its account may no longer have.
+ * @property {string} [to] An address that the account may no longer have.
+ * @property {number} [sequence] Of a calendar entry's removal.
  * @property {string} [email] The address that it has.
  * @property {string} [subject]
  * @property {string} [text]

@@ -8,15 +8,16 @@ import * as on from './triggers.js';
 import * as say from './wording.js';
 
 const STATUS = { isOfStatus: true, slot: 'status' };
+const CHAUFFEUR = /** @type {const} */ ({ push: 'always', slot: 'chauffeur', replacesUnsent: true });
 const BOOKING = /** @type {const} */ ({ email: 'bookingEmails', changesCalendar: true });
-const FLIGHT = /** @type {const} */ ({ push: 'flight', ...BOOKING });
+const FLIGHT = /** @type {const} */ ({ push: 'flight', ...BOOKING, replacesUnsent: true });
 const MONEY = /** @type {const} */ ({ email: 'always', outlastsAccount: true, details: receiptDetails });
 
 /** @satisfies {Record<string, Topic>} */
 export const TOPICS = {
   // A ride now is over before an email would be read, so its booking has none.
   booked: { whenBooked: on.isScheduled, ...BOOKING, wording: say.booked },
-  edited: { when: on.edited, ...BOOKING, wording: say.edited },
+  edited: { when: on.edited, ...BOOKING, replacesUnsent: true, wording: say.edited },
   cancelled: { when: on.cancelledByRider, ...BOOKING, isCancellation: true, wording: say.ending },
   entryRemoved: { email: 'always', wording: say.entryRemoved },
 
@@ -28,8 +29,8 @@ export const TOPICS = {
     slot: 'chauffeur',
     wording: say.assigned,
   },
-  unassigned: { when: on.unassigned, push: 'always', slot: 'chauffeur', wording: say.unassigned },
-  reassigned: { when: on.reassigned, push: 'always', slot: 'chauffeur', wording: say.reassigned },
+  unassigned: { when: on.unassigned, ...CHAUFFEUR, wording: say.unassigned },
+  reassigned: { when: on.reassigned, ...CHAUFFEUR, wording: say.reassigned },
   enRoute: { when: on.reached('EN_ROUTE'), push: 'enRoute', ...STATUS, wording: say.enRoute },
   arrived: { when: on.reached('ARRIVED'), push: 'arrived', ...STATUS, wording: say.arrived },
   waiting: { when: on.waitingEnds, push: 'always', ...STATUS, wording: say.waiting },
@@ -41,6 +42,7 @@ export const TOPICS = {
     push: 'always',
     email: 'always',
     changesCalendar: true,
+    replacesUnsent: true,
     slot: 'moved',
     wording: say.moved,
   },
@@ -66,7 +68,7 @@ export const TOPICS = {
   },
   noShow: { when: on.reached('NO_SHOW'), push: 'always', email: 'always', ...STATUS, wording: say.ending },
 
-  card: { when: on.cardFailed, push: 'payment', email: 'always', wording: say.card },
+  card: { when: on.cardFailed, push: 'payment', email: 'always', replacesUnsent: true, wording: say.card },
   expiry: { when: on.cardExpires, push: 'payment', email: 'always', wording: say.expiry },
   waived: { when: on.letOff, email: 'always', wording: say.waived },
   receipt: { when: on.charges, ...MONEY, wording: say.receipt },

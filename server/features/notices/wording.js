@@ -237,14 +237,11 @@ export function answer(locale, { id, market }, { text, question = '' }) {
   };
 }
 
-/** @type {Wording} A ride now may have been given a time again. */
-export const entryRemoved = ({ t }, { id, status, type }) =>
-  status === 'CANCELLED' || type === 'ON_DEMAND'
-    ? {
-        title: t('mail.entryRemoved.subject', { reference: referenceOf(id) }),
-        sentences: [t('mail.entryRemoved.text')],
-      }
-    : null;
+/** @type {Wording} */
+export const entryRemoved = ({ t }, { id }) => ({
+  title: t('mail.entryRemoved.subject', { reference: referenceOf(id) }),
+  sentences: [t('mail.entryRemoved.text')],
+});
 
 /**
  * @param {Database} db

@@ -8,7 +8,7 @@ import { anyOf, batchedById } from '../../platform/database/batched.js';
 import { statement } from '../../platform/database/statement.js';
 import { found } from '../../platform/problem.js';
 import { iso } from '../../platform/time.js';
-import { outboxJobs, outboxRows } from '../mail/outbox.js';
+import { outboxJobs, outboxRows, withdrawnRows } from '../mail/outbox.js';
 import { withDocumentsIssued } from './bill/documents.js';
 import { keepEntries } from './bill/entries.js';
 import { droppedHold, jobsAfter, rowFor, withConsequences } from './consequences.js';
@@ -136,6 +136,10 @@ export const withRides = (context, work, options) =>
       const dropped = droppedHold(before, after);
       if (dropped) queueVoid(after, dropped.transactionId);
       const notices = noticesAfter(context.topics, before, after, now);
+      const replaced = notices
+        .map(({ topic }) => topic)
+        .filter((topic) => context.topics[topic].replacesUnsent);
+      if (replaced.length > 0) write(withdrawnRows(after.id, replaced));
       if (notices.length > 0) write(outboxRows(notices));
       jobs.push(...jobsAfter(before, after, now), ...outboxJobs(notices));
       return after;

@@ -49,6 +49,7 @@ export function Composer({ ride, thread }) {
   const [grownTo, setGrownTo] = useState(ONE_LINE);
   const text = messageField.cast(typed);
   const tooLong = characterCount(text) > LIMITS.messageLength;
+  const hasQuickReplies = isBeforeBoarding(ride.status) || ride.status === 'COMPLETED';
   const ready = !thread.obstacle && messageField.isValidSync(typed);
 
   function send() {
@@ -60,7 +61,7 @@ export function Composer({ ride, thread }) {
   return (
     <>
       <Notice message={problemText(thread.obstacle ?? (tooLong ? 'MESSAGE_TOO_LONG' : null))} />
-      {!thread.obstacle && ride.status !== 'ON_BOARD' && <QuickReplies ride={ride} thread={thread} />}
+      {!thread.obstacle && hasQuickReplies && <QuickReplies ride={ride} thread={thread} />}
       {(!thread.obstacle || typed !== '') && (
         <View style={styles.line}>
           <TextInput

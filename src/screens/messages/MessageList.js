@@ -54,7 +54,7 @@ export function MessageList({ ride, thread }) {
         <EmptyState icon="chatbubble-outline" title={t('messages.empty')} hint={t('messages.emptyHint')} />
       )}
       <Aside>{t('messages.limits', STATED_LIMITS)}</Aside>
-      {relay.until && !obstacle && (
+      {relay.until && !obstacle && ride.status === 'COMPLETED' && (
         <Aside>
           {t('messages.openUntil', {
             time: formatInstant(locale, relay.until, pickupTimezone, 'dayAndClock'),

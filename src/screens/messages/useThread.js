@@ -8,11 +8,11 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectOnline, selectThread } from '../../redux/selectors.js';
 import { messageDiscarded, messageQueued, repliesRead } from '../../redux/slices/saved.js';
 import { useForeground } from '../../shared/hooks/useForeground.js';
-import { LIMITS, SECOND } from '../../shared/rules/limits.js';
+import { LIMITS, MINUTE, SECOND } from '../../shared/rules/limits.js';
 import { isRelayOpen } from '../../shared/rules/relay.js';
 
 /**
- * @typedef {Pick<Message, 'id' | 'from' | 'text' | 'at'> & { state: Message['state'] | 'WAITING', unsent?: Unsent }} Line
+ * @typedef {Pick<Message, 'id' | 'from' | 'text' | 'at'> & { state: Message['state'] | 'WAITING' | 'LIMITED', unsent?: Unsent }} Line
  * @typedef {ReturnType<typeof useThread>} ThreadView
  */
 
@@ -47,7 +47,9 @@ export function useThread(ride) {
     if (looking && upTo > read) dispatch(repliesRead({ rideId: ride.id, upTo }));
   }, [dispatch, ride.id, looking, upTo, read]);
 
-  const waiting = online ? 'SENDING' : 'WAITING';
+  const lately = messages.filter(({ from, at }) => from === 'RIDER' && Date.parse(at) > now - MINUTE);
+  const sending = lately.length >= LIMITS.messagesPerMinute ? 'LIMITED' : 'SENDING';
+  const waiting = online ? sending : 'WAITING';
   /** @type {Line[]} */
   const lines = [
     ...messages,

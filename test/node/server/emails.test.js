@@ -1,4 +1,5 @@
 import ICAL from 'ical.js';
+import { sql } from 'kysely';
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { queueNotices } from '../../../server/features/mail/outbox.js';
@@ -97,6 +98,21 @@ describe('emails', () => {
       assert.deepEqual([await methodsAt(rider.email), await methodsAt(email)], [['REQUEST', 'CANCEL'], []]);
       const removal = (await inbox(rider)).find(({ subject }) => /out of your calendar/.test(subject));
       assert.deepEqual([entryIn(removal).uid, /Plaza/.test(JSON.stringify(removal))], [ride.id, false]);
+    });
+
+    test('from an old address as soon as it would be wrong, below the sequence that the new one gets', async () => {
+      const { rider, ride } = await scheduled();
+      const email = `new.${rider.email}`;
+      await ok(rider.api('POST', '/me/email', { email }));
+      await ok(rider.api('POST', '/me/email/confirm', { code: await stack.lastCode(email) }));
+      await stack.drain();
+      await stack.drive(ride, { pickupAt: stack.ahead(2 * DAY) });
+      assert.deepEqual(
+        [await methodsAt(rider.email), await methodsAt(email)],
+        [['REQUEST', 'CANCEL'], ['REQUEST']],
+      );
+      const [removal, entry] = [(await inbox(rider)).at(-1), (await inbox({ email })).at(-1)].map(entryIn);
+      assert.ok(removal.sequence < entry.sequence);
     });
 
     test('and an old address that keeps deferring holds up no other email', async (t) => {
@@ -229,6 +245,20 @@ describe('emails', () => {
     const [{ messageId }] = await inbox(rider);
     await sendWaitingEmail(stack.context, messageId.match(/<(.*)@/)[1]);
     assert.deepEqual(await subjects(rider), ['Your ride is booked']);
+  });
+
+  test('tell once of a pickup that moved several times while mail was down', async () => {
+    const rider = await stack.signUp();
+    const ride = await rider.book({ pickupAt: stack.ahead(DAY) });
+    await stack.drain();
+    await stack.fault({ service: 'smtp', mode: 'refuse' });
+    const failed = sql`select from pgboss.job where name = 'notice' and state = 'retry'`;
+    for (const moves of [1, 2, 3]) {
+      await ok(stack.dispatch(ride, { pickupAt: stack.ahead(DAY + moves * HOUR) }));
+      await eventually(async () => assert.equal((await failed.execute(stack.db)).rows.length, moves));
+    }
+    await stack.heal();
+    assert.deepEqual(await subjects(rider), ['Your ride is booked', 'Your pickup time has changed']);
   });
 
   test('to the staff and about an account keep their Message-ID when a lost reply makes them go again', async () => {

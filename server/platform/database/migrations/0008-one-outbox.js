@@ -12,6 +12,7 @@ const TABLES = `
     primary key ("event", "channel", "recipient")
   );
   create index on "outbox" ("recipient");
+  create index on "outbox" ("rideId");
 
   -- The addresses whose calendars may hold a ride.
   create table "calendarEntries" (

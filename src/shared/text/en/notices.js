@@ -27,7 +27,7 @@ export const notices = {
   },
   chauffeurChanges: {
     NOBODY: 'Your chauffeur is changing. Your ride is still booked.',
-    CHAUFFEUR: 'Your chauffeur has changed. {{name}} is coming now.',
+    CHAUFFEUR: 'Your chauffeur has changed. {{name}} is your chauffeur now.',
     CAR: 'Your car has changed. {{name}} is still your chauffeur.',
   },
   messages: {
@@ -42,6 +42,7 @@ export const notices = {
     from: { RIDER: 'You: {{text}}', CHAUFFEUR: 'Your chauffeur: {{text}}' },
     states: {
       WAITING: 'Will be sent when you are back online',
+      LIMITED: 'Will be sent in a moment: that was many in one minute',
       SENT: 'Sent',
       FAILED: 'Not delivered',
     },
@@ -85,11 +86,11 @@ export const notices = {
     letters: {
       passkeyAdded: {
         subject: 'A passkey was added to your Premium Car account',
-        text: 'A new passkey can now sign in to your account.\n\nIf you did not add it, sign in with an email code and remove it in Profile.',
+        text: 'A new passkey can now sign in to your account.\n\nIf you did not add it, sign in with an email code, choose Sign out everywhere else in Profile, and keep only your own passkeys.',
       },
       emailChanged: {
         subject: 'Your Premium Car address has changed',
-        text: 'Your account now uses {{email}} in place of this address, and your other devices are signed out.\n\nIf you did not do this, contact us at once.',
+        text: 'Your account now uses {{email}} in place of this address, and your other devices are signed out.\n\nIf you did not do this, contact us at once. Help, on the sign-in screen, says how.',
       },
       farewell: {
         subject: 'Your Premium Car account is being deleted',
@@ -186,7 +187,7 @@ export const notices = {
     },
     completed: {
       title: 'Your ride is complete',
-      text: 'Thank you for riding with us. Your receipt is ready.',
+      text: 'Thank you for riding with us.',
     },
     cancelled: {
       title: 'Your ride was cancelled',

@@ -28,7 +28,7 @@ export const notices = {
   },
   chauffeurChanges: {
     NOBODY: 'Va a cambiar su chófer. Su viaje sigue reservado.',
-    CHAUFFEUR: 'Su chófer ha cambiado. Ahora irá {{name}}.',
+    CHAUFFEUR: 'Su chófer ha cambiado. Ahora es {{name}}.',
     CAR: 'Su coche ha cambiado. {{name}} sigue siendo su chófer.',
   },
   messages: {
@@ -44,6 +44,7 @@ export const notices = {
     from: { RIDER: 'Usted: {{text}}', CHAUFFEUR: 'Su chófer: {{text}}' },
     states: {
       WAITING: 'Se enviará cuando vuelva la conexión',
+      LIMITED: 'Se enviará en un momento: han sido muchos en un minuto',
       SENT: 'Enviado',
       FAILED: 'No entregado',
     },
@@ -90,11 +91,11 @@ export const notices = {
     letters: {
       passkeyAdded: {
         subject: 'Se ha añadido una llave de acceso a su cuenta de Premium Car',
-        text: 'Una nueva llave de acceso puede iniciar sesión en su cuenta.\n\nSi no la ha añadido usted, inicie sesión con un código por correo y elimínela en Perfil.',
+        text: 'Una nueva llave de acceso puede iniciar sesión en su cuenta.\n\nSi no la ha añadido usted, inicie sesión con un código por correo, elija Cerrar las demás sesiones en Perfil y conserve solo sus propias llaves.',
       },
       emailChanged: {
         subject: 'Su dirección de Premium Car ha cambiado',
-        text: 'Su cuenta usa ahora {{email}} en lugar de esta dirección, y se ha cerrado la sesión en sus otros dispositivos.\n\nSi no ha sido usted, póngase en contacto con nosotros de inmediato.',
+        text: 'Su cuenta usa ahora {{email}} en lugar de esta dirección, y se ha cerrado la sesión en sus otros dispositivos.\n\nSi no ha sido usted, póngase en contacto con nosotros de inmediato. Encontrará cómo en Ayuda, en la pantalla de inicio de sesión.',
       },
       farewell: {
         subject: 'Su cuenta de Premium Car se está eliminando',
@@ -188,7 +189,7 @@ export const notices = {
     },
     completed: {
       title: 'Su viaje ha finalizado',
-      text: 'Gracias por viajar con nosotros. Su recibo está listo.',
+      text: 'Gracias por viajar con nosotros.',
     },
     cancelled: {
       title: 'Su viaje se ha cancelado',

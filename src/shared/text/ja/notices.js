@@ -27,7 +27,7 @@ export const notices = {
   },
   chauffeurChanges: {
     NOBODY: 'ドライバーが交代します。予約はそのまま有効です。',
-    CHAUFFEUR: 'ドライバーが交代しました。{{name}}が伺います。',
+    CHAUFFEUR: 'ドライバーが交代しました。新しい担当は{{name}}です。',
     CAR: '車両が変更になりました。担当は引き続き{{name}}です。',
   },
   messages: {
@@ -42,6 +42,7 @@ export const notices = {
     from: { RIDER: '自分：{{text}}', CHAUFFEUR: 'ドライバー：{{text}}' },
     states: {
       WAITING: '接続が戻りしだい送信します',
+      LIMITED: '短時間に多く送信されたため、まもなく送信します',
       SENT: '送信済み',
       FAILED: '届きませんでした',
     },
@@ -89,11 +90,11 @@ export const notices = {
     letters: {
       passkeyAdded: {
         subject: 'Premium Car アカウントにパスキーが追加されました',
-        text: '新しいパスキーでアカウントにログインできるようになりました。\n\nお心当たりがない場合は、メールのコードでログインし、プロフィールから削除してください。',
+        text: '新しいパスキーでアカウントにログインできるようになりました。\n\nお心当たりがない場合は、メールのコードでログインし、プロフィールの「ほかの端末からログアウト」で、ご自身のパスキーだけを残してください。',
       },
       emailChanged: {
         subject: 'Premium Car のメールアドレスが変更されました',
-        text: 'アカウントのメールアドレスが {{email}} に変更され、他の端末はログアウトされました。\n\nお心当たりがない場合は、至急ご連絡ください。',
+        text: 'アカウントのメールアドレスが {{email}} に変更され、他の端末はログアウトされました。\n\nお心当たりがない場合は、至急ご連絡ください。連絡先は、ログイン画面の「ヘルプ」にあります。',
       },
       farewell: {
         subject: 'Premium Car アカウントの削除を受け付けました',
@@ -121,7 +122,7 @@ export const notices = {
     },
   },
   notices: {
-    forGuest: '{{name}} 様：{{title}}',
+    forGuest: '{{name}}様のご乗車：{{title}}',
     booked: {
       title: 'ご予約を承りました',
       price: '料金は定額の{{total}}で、乗車後に請求します。',
@@ -186,7 +187,7 @@ export const notices = {
     },
     completed: {
       title: '乗車が完了しました',
-      text: 'ご利用ありがとうございました。領収書をご覧いただけます。',
+      text: 'ご利用ありがとうございました。',
     },
     cancelled: {
       title: '予約がキャンセルされました',
