@@ -119,7 +119,7 @@ export function AddressSearchScreen({ navigation, route: { params } }) {
       )}
       {/* A recent place came from a search, so it would be among the results twice. */}
       <KnownPlaces {...known} recent={hasFound ? [] : known.recent} onPick={pick} />
-      {(!asked || failure) && known.saved.length + known.recent.length === 0 && (
+      {!asked && known.saved.length + known.recent.length === 0 && (
         <Text tone="muted">{t('search.hint')}</Text>
       )}
       {saving && (

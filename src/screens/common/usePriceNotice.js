@@ -5,7 +5,8 @@ import { formatMoney } from '../../shared/text/format.js';
 
 /**
  * Says so once the price of the same trip has changed before the rider's eyes: in place of the refusal if that
- * was for the price, and otherwise as news of its own, which no other trouble may hide.
+ * was for the price, and otherwise as news of its own, which no other trouble may hide. `accept` is for when the
+ * rider goes ahead at the price shown.
  * @param {QuotedTrip | null} quoted
  * @param {ActionState} action
  */
@@ -22,5 +23,6 @@ export function usePriceNotice(quoted, { phase, problem }) {
           total: formatMoney(locale, quoted.quote.total, quoted.quote.currency),
         })
       : null;
-  return problem?.code === 'PRICE_CHANGED' ? { asRefusal: text } : { asNews: text };
+  const accept = () => setShown({ ...shown, hasChanged: false });
+  return problem?.code === 'PRICE_CHANGED' ? { asRefusal: text, accept } : { asNews: text, accept };
 }

@@ -67,7 +67,9 @@ export function useBooking(onBooked) {
   const confirm = handleSubmit((values) => {
     if (!card) return picker.open();
     const booking = { ...values, ...flight, paymentMethodId: card.id };
-    if (quoted) action.run(book(quoted, booking, bank.ask), { onDone: onBooked });
+    if (!quoted) return;
+    repriced.accept();
+    action.run(book(quoted, booking, bank.ask), { onDone: onBooked });
   });
 
   return {

@@ -124,6 +124,7 @@ export function useRideEdit(liveRide, onSaved) {
     // An edit that has gone along with the flight's move does not undo it.
     const hasFollowed = ride.flight && ride.movedBy !== 'DISPATCH' && when?.instant === ride.pickupAt;
     const seen = hasFollowed ? { ...opened, pickupAt: ride.pickupAt } : opened;
+    repriced.accept();
     action.run(editRide(seen, changes, requoting ? quoted : null, bank.ask), {
       onDone: onSaved,
       onRefused: ({ reservation }) => reservation && setOpened(reservation),
