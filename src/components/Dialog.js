@@ -47,7 +47,7 @@ export function Dialog({ title, onClose, action = NO_ACTION, tall, children }) {
         <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop }]}>
           <View onAccessibilityEscape={close} style={[styles.panel, tall && layout.fill]}>
             <View style={[layout.row, styles.header]}>
-              <Text role="heading" aria-level={1} variant="heading" style={layout.fill}>
+              <Text role="heading" aria-level={1} variant="heading" style={styles.title}>
                 {title}
               </Text>
               <IconButton leaves icon="close-outline" label={t('common.close')} onPress={onClose} />
@@ -75,6 +75,8 @@ const styles = StyleSheet.create({
     borderTopColor: colors.accent,
     backgroundColor: colors.surface,
   },
-  header: { paddingLeft: space.gutter, paddingRight: space.sm, paddingVertical: space.md },
+  // In a browser a long word would otherwise widen the title, and push Close off the screen.
+  title: { flex: 1, minWidth: 0 },
+  header: { gap: 0, paddingLeft: space.gutter, paddingRight: space.sm, paddingVertical: space.md },
   content: { gap: space.lg },
 });
