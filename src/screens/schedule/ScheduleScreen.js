@@ -1,9 +1,10 @@
 /** @import { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller' */
 /** @import { ScreenProps } from '../../shared/types.js' */
-import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { DiscardGuard } from '../../components/actions/DiscardGuard.js';
 import { Button } from '../../components/Button.js';
+import { Chip } from '../../components/Chips.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
@@ -12,7 +13,7 @@ import { Title } from '../../components/Title.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { showAboveHome } from '../../shared/rides.js';
 import { capitalised, localTime, placeName, zoneName } from '../../shared/text/format.js';
-import { layout } from '../../shared/theme.js';
+import { colors, layout, space } from '../../shared/theme.js';
 import { useWayToConfirm } from '../common/useWayToConfirm.js';
 import { Arrival } from './Arrival.js';
 import { ClockFields } from './ClockFields.js';
@@ -33,14 +34,7 @@ export function ScheduleScreen({ navigation, route: { params } }) {
   const { pickup, dropoff } = schedule.draft;
   const scroller = useRef(/** @type {KeyboardAwareScrollViewRef | null} */ (null));
   const clockFields = schedule.byClock && <ClockFields clock={clock} />;
-  const [hasShownFlight, setHasShownFlight] = useState(false);
-  // On most phones the flight's field starts out of sight, and the suggested time would pass it by.
-  const leadsToFlight = arrival.canFollow && !schedule.draft.when && !schedule.isUnsaved && !hasShownFlight;
-
-  function showFlight() {
-    setHasShownFlight(true);
-    scroller.current?.scrollToEnd();
-  }
+  const showFlight = () => scroller.current?.scrollToEnd();
 
   function askForFlight() {
     showFlight();
@@ -68,15 +62,11 @@ export function ScheduleScreen({ navigation, route: { params } }) {
               {capitalised(localTime(locale, instant, timezone))}
             </Text>
           )}
-          {leadsToFlight ? (
-            <Button title={t('flight.add')} onPress={askForFlight} />
-          ) : (
-            <Button
-              title={t(onward ? 'schedule.continue' : 'schedule.confirm')}
-              disabled={!instant || Boolean(refusal)}
-              onPress={schedule.confirm}
-            />
-          )}
+          <Button
+            title={t(onward ? 'schedule.continue' : 'schedule.confirm')}
+            disabled={!instant || Boolean(refusal)}
+            onPress={schedule.confirm}
+          />
         </>
       }
     >
@@ -93,11 +83,23 @@ export function ScheduleScreen({ navigation, route: { params } }) {
             })}
           </Text>
         )}
-        <Text variant="small" tone="muted">
-          {arrival.canFollow
-            ? t('flight.invitation')
-            : t('schedule.zoneNote', { zone: zoneName(locale, timezone) })}
-        </Text>
+        <View style={layout.spread}>
+          <Text variant="small" tone="muted" style={styles.note}>
+            {arrival.canFollow
+              ? t('flight.invitation')
+              : t('schedule.zoneNote', { zone: zoneName(locale, timezone) })}
+          </Text>
+          {/* On most phones the flight's field starts out of sight, under the calendar. */}
+          {arrival.canFollow && !schedule.draft.when?.flight && (
+            <Chip
+              icon="airplane-outline"
+              title={t('flight.add')}
+              leads
+              style={styles.flight}
+              onPress={askForFlight}
+            />
+          )}
+        </View>
       </View>
       {!arrival.canFollow && clockFields}
       <DatePicker value={clock.date} {...schedule.days} onChange={pickDay} />
@@ -112,3 +114,8 @@ export function ScheduleScreen({ navigation, route: { params } }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  flight: { paddingHorizontal: space.sm, borderColor: colors.accent },
+});

@@ -11,7 +11,7 @@ export const airports = {
     title: 'Flight',
     named: 'Flight {{number}}',
     add: 'Add your flight',
-    invitation: 'Choose the day that you land and enter your flight. The pickup will follow it.',
+    invitation: 'Choose the day that you land. The pickup follows your flight.',
     looking: 'Looking up {{number}}…',
     operatedAs: 'Operated as {{number}}',
     from: 'From {{origin}}',

@@ -10,7 +10,7 @@ export const airports = {
     title: 'Vuelo',
     named: 'Vuelo {{number}}',
     add: 'Añadir su vuelo',
-    invitation: 'Elija el día en que aterriza y escriba su vuelo. La recogida se ajustará a él.',
+    invitation: 'Elija el día en que aterriza. La recogida sigue su vuelo.',
     looking: 'Buscando el vuelo {{number}}…',
     operatedAs: 'Operado como {{number}}',
     from: 'Desde {{origin}}',

@@ -10,7 +10,7 @@ export const airports = {
     title: '便名',
     named: '{{number}}便',
     add: '便名を追加',
-    invitation: '到着日を選び、便名を入力してください。到着に合わせてお迎えします。',
+    invitation: '到着日を選んでください。便に合わせてお迎えします。',
     looking: '{{number}}便を調べています…',
     operatedAs: '{{number}}便として運航',
     from: '{{origin}}発',
