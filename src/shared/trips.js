@@ -3,7 +3,7 @@
 import { airportAt, meetingPlace } from './rules/airports.js';
 import { terminalOf } from './rules/flights.js';
 import { flightField } from './rules/inputs.js';
-import { HOUR } from './rules/limits.js';
+import { HOUR, SECOND } from './rules/limits.js';
 import { dayAt, instantsAt, timezoneNamed, wallClockAt } from './rules/localTime.js';
 import { marketAt } from './rules/markets.js';
 import { distanceKm, distanceProblem, pickupTimeProblem } from './rules/trip.js';
@@ -116,14 +116,16 @@ export const reversed = (markets, { pickup, dropoff }) => ({
 const USUAL_STAY = 4 * HOUR;
 
 /**
- * A first guess at a return's time: some hours after the ride out, and on the same day.
- * @param {string} outAt
+ * When a ride arrives, and a first guess at its return: some hours after it leaves, and on the same day. Late in the
+ * evening that is before it arrives, and then only the day is of use.
+ * @param {Reservation} ride
  * @param {string} timezone
  */
-export function returnTime(outAt, timezone) {
-  const [endOfDay] = instantsAt(`${dayAt(outAt, timezone)}T23:45`, timezone);
-  const afterStay = new Date(Date.parse(outAt) + USUAL_STAY).toISOString();
-  return endOfDay < afterStay ? endOfDay : afterStay;
+export function returnTimes({ pickupAt, timeline, route }, timezone) {
+  const arrival = Date.parse(timeline.ON_BOARD ?? pickupAt) + (route?.durationSeconds ?? 0) * SECOND;
+  const [endOfDay] = instantsAt(`${dayAt(pickupAt, timezone)}T23:45`, timezone);
+  const afterStay = new Date(Math.max(Date.parse(pickupAt) + USUAL_STAY, arrival)).toISOString();
+  return { opensAt: endOfDay < afterStay ? endOfDay : afterStay, notBefore: new Date(arrival).toISOString() };
 }
 
 /**

@@ -69,7 +69,7 @@
  *   ProfileSetup: undefined,
  *   Home: undefined,
  *   AddressSearch: { draft: DraftName, end: TripEnd, onward?: boolean } | undefined,
- *   Schedule: { draft: DraftName, timezone: string, onward?: boolean, opensAt?: string },
+ *   Schedule: { draft: DraftName, timezone: string, onward?: boolean, opensAt?: string, notBefore?: string },
  *   Confirm: undefined,
  *   RideStatus: { id: string },
  *   EditRide: { id: string },

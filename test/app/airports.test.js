@@ -374,7 +374,7 @@ describe('a ride booked from another', () => {
     expect(screen.queryByText('Ride now instead')).toBeNull();
     await tap('Continue');
     expectText(/^That class is not offered at this pickup/);
-    await tap('Back');
+    await tap('Change class');
     await tap(/^SUV/, 'radio');
     await tap(/^Book for /);
     expectText(/^That card has been removed/);

@@ -58,11 +58,37 @@ describe('a guest', () => {
     expect(api.rides[1]).toMatchObject({ passengerName: null, classCode: 'SEDAN', passengers: 1 });
   });
 
-  test('who stays in the draft after Confirm is named on Home, where the rider can take their place', async () => {
-    await openWith(aFinishedRide(forGuest(GRACE)));
+  async function reachConfirmAgain() {
+    const api = await openWith(aFinishedRide({ ...forGuest(GRACE), passengers: 3 }));
     await tap('Book again');
     await tap('Continue');
-    await tap('Back');
+    return api;
+  }
+
+  test.each([
+    ['going back from Confirm', 'Back'],
+    ['another drop-off', /^Sedan/],
+  ])('of Book again is left behind by %s', async (_, wayHome) => {
+    const api = await reachConfirmAgain();
+    await tap(wayHome);
+    await tap('Airport');
+    await tap(/^Book (Now|for)/);
+    await tap('Confirm');
+    expect(api.rides[1]).toMatchObject({ passengerName: null, passengers: 1 });
+  });
+
+  test('of Book again stays through a change of class', async () => {
+    const api = await reachConfirmAgain();
+    await tap(/^Sedan/);
+    await tap(/^SUV/, 'radio');
+    await tap(/^Book for /);
+    await tap('Confirm');
+    expect(api.rides[1]).toMatchObject({ passengerName: GRACE.name, passengers: 3, classCode: 'SUV' });
+  });
+
+  test('who stays in the draft is named on Home, where the rider can take their place', async () => {
+    await reachConfirmAgain();
+    await tap(/^Sedan/);
     expectText('This ride is for Grace Hopper.');
     await tap('For me instead');
     expectNoText('This ride is for Grace Hopper.');
@@ -103,6 +129,15 @@ describe('a new price is said', () => {
     expectText(/^The price is now \$120.00/);
   });
 
+  test('only until the rider has confirmed at it', async () => {
+    const api = await reachConfirm({ routes: { 'POST /reservations': () => refusal(402, 'CARD_DECLINED') } });
+    await reprice(api, 13000);
+    expectText(REPRICED);
+    await tap('Confirm');
+    expectText(problemText('CARD_DECLINED'));
+    expectNoText(REPRICED);
+  });
+
   test('beside an edit that failed', async () => {
     const routes = { 'PATCH /reservations/:id': () => refusal(402, 'CARD_DECLINED') };
     const api = await openWith(aLaterRide(600), { routes });
@@ -113,6 +148,13 @@ describe('a new price is said', () => {
     expectText(problemText('CARD_DECLINED'));
     expectText(/^The price is now \$180.00/);
   });
+});
+
+test('a search outage is not blamed on what was typed', async () => {
+  await launchSignedIn({ routes: { 'GET /places/search': () => refusal(503, 'SEARCH_UNAVAILABLE') } });
+  await search('Pickup', 'Grand Central');
+  expectText('Search unavailable');
+  expectNoText(/^Type the full name/);
 });
 
 test('a clash with a ride in another zone names that zone', async () => {

@@ -15,6 +15,8 @@ import { confirmFailed, confirmSent, signedOut } from '../events.js';
  * @property {string | null} editedId
  * @property {RideDetails} details Of the new ride.
  * @property {Partial<Record<CardPurpose, string>>} cards The card chosen for each purpose.
+ * @property {'ONWARD' | 'AT_HOME' | null} repeat Set while the new ride is a copy of an earlier one: on its way to
+ *   Confirm, or brought to Home to be altered.
  * @property {boolean} declined A card has been refused for the new ride.
  * @property {boolean} confirming The Confirm screen is seeing to the pending Confirm.
  * @property {{ code: 'NOT_BOOKED' } | { code: 'PLACE_GONE', label: string } | null} news For Home, until the rider acts.
@@ -27,6 +29,7 @@ const initialState = {
   editedId: null,
   details: USUAL_DETAILS,
   cards: {},
+  repeat: null,
   declined: false,
   confirming: false,
   news: null,
@@ -37,10 +40,20 @@ function clearBooking(state) {
   Object.assign(state, {
     booking: {},
     details: USUAL_DETAILS,
+    repeat: null,
     declined: false,
     confirming: false,
     news: null,
   });
+  delete state.cards.booking;
+}
+
+/**
+ * What a copied ride brought, and Home does not show, belongs to that trip alone.
+ * @param {Drafts} state
+ */
+function leaveRepeatedTrip(state) {
+  Object.assign(state, { details: USUAL_DETAILS, repeat: null });
   delete state.cards.booking;
 }
 
@@ -53,6 +66,9 @@ export const drafts = createSlice({
   reducers: {
     draftChanged(state, /** @type {PayloadAction<{ draft: DraftName } & Partial<Draft>>} */ { payload }) {
       const { draft, ...changes } = payload;
+      // A swap sets both ends, and is still the same journey.
+      const goesElsewhere = draft === 'booking' && 'dropoff' in changes && !('pickup' in changes);
+      if (state.repeat && goesElsewhere) leaveRepeatedTrip(state);
       Object.assign(state[draft], changes);
       state.news = null;
     },
@@ -72,8 +88,14 @@ export const drafts = createSlice({
       state.booking = payload.trip;
       state.details = payload.details;
       state.cards.booking = payload.cardId;
+      state.repeat = 'ONWARD';
     },
-    bookingDropped: clearBooking,
+    repeatBroughtHome(state) {
+      if (state.repeat) state.repeat = 'AT_HOME';
+    },
+    backedOut(state) {
+      if (state.repeat === 'ONWARD') clearBooking(state);
+    },
     editStarted(state, /** @type {PayloadAction<string>} */ { payload }) {
       state.editedId = payload;
       state.edit = {};
@@ -111,11 +133,12 @@ export const drafts = createSlice({
 });
 
 export const {
-  bookingDropped,
+  backedOut,
   bookingRepeated,
   cardChosen,
   confirmGivenUp,
   detailsChanged,
   draftChanged,
   editStarted,
+  repeatBroughtHome,
 } = drafts.actions;

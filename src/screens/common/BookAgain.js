@@ -1,21 +1,21 @@
 /** @import { Reservation } from '../../shared/rules/types.js' */
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chips.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectMarkets } from '../../redux/selectors.js';
-import { bookingDropped, bookingRepeated } from '../../redux/slices/drafts.js';
+import { bookingRepeated, repeatBroughtHome } from '../../redux/slices/drafts.js';
 import { showAboveHome } from '../../shared/rides.js';
 import { marketAt } from '../../shared/rules/markets.js';
 import { detailsOf } from '../../shared/rules/rideDetails.js';
 import { space } from '../../shared/theme.js';
-import { ownPickupOf, returnTime, reversed, timezoneOf } from '../../shared/trips.js';
+import { ownPickupOf, returnTimes, reversed, timezoneOf } from '../../shared/trips.js';
+import { useBackingOut } from './useBackingOut.js';
 
 /**
  * Starts a booking from a ride, either way round, with its class, passenger, card and counts. Its note
- * and its flight were for that day only. Coming back here drops that booking, so that the next one inherits none of it.
+ * and its flight were for that day only.
  * @param {{ ride: Reservation }} props
  */
 export function BookAgain({ ride }) {
@@ -23,19 +23,13 @@ export function BookAgain({ ride }) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const markets = useAppSelector(selectMarkets);
-  const isStarted = useRef(false);
-  useFocusEffect(
-    useCallback(() => {
-      if (isStarted.current) dispatch(bookingDropped());
-      isStarted.current = false;
-    }, [dispatch]),
-  );
+  useBackingOut();
 
   /**
    * @param {ReturnType<typeof reversed>} ends
-   * @param {string} [after] The pickup of the ride that this is the return of.
+   * @param {boolean} [isReturn]
    */
-  function start(ends, after) {
+  function start(ends, isReturn) {
     dispatch(
       bookingRepeated({
         trip: { ...ends, classCode: ride.classCode },
@@ -45,13 +39,15 @@ export function BookAgain({ ride }) {
     );
     // A pickup that is not served has no time worth choosing. Home asks for its prices, and says why there are none.
     const timezone = marketAt(markets, ends.pickup) && timezoneOf(ends.pickup);
-    if (!timezone) return navigation.dispatch(showAboveHome([]));
-    isStarted.current = true;
+    if (!timezone) {
+      dispatch(repeatBroughtHome());
+      return navigation.dispatch(showAboveHome([]));
+    }
     navigation.navigate('Schedule', {
       draft: 'booking',
       timezone,
       onward: true,
-      ...(after && { opensAt: returnTime(after, timezone) }),
+      ...(isReturn && returnTimes(ride, timezone)),
     });
   }
 
@@ -61,7 +57,7 @@ export function BookAgain({ ride }) {
         icon="return-down-back-outline"
         title={t('ride.return')}
         leads
-        onPress={() => start(reversed(markets, ride), ride.pickupAt)}
+        onPress={() => start(reversed(markets, ride), true)}
       />
       <Chip
         icon="repeat-outline"

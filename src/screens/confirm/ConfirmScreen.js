@@ -1,6 +1,5 @@
 /** @import { ScreenProps } from '../../shared/types.js' */
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Submit } from '../../components/actions/Submit.js';
 import { BelowFold } from '../../components/BelowFold.js';
@@ -11,7 +10,8 @@ import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { Section } from '../../components/Section.js';
 import { RideDetailsFields } from '../../components/trip/RideDetailsFields.js';
-import { useAppSelector } from '../../redux/hooks/useStore.js';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks/useStore.js';
+import { repeatBroughtHome } from '../../redux/slices/drafts.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { isCardRefusal } from '../../shared/problem.js';
 import { chargeFacts } from '../../shared/text/receiptOf.js';
@@ -24,8 +24,8 @@ import { PassengerField } from '../common/passenger/PassengerField.js';
 import { TripSummary } from './TripSummary.js';
 import { useBooking } from './useBooking.js';
 
-/** @param {{ booking: ReturnType<typeof useBooking> }} props */
-function ConfirmFooter({ booking }) {
+/** @param {{ booking: ReturnType<typeof useBooking>, onChangeClass: () => void }} props */
+function ConfirmFooter({ booking, onChangeClass }) {
   const { t } = useTranslation();
   const locale = useLocale();
   const { action, planner, picker, draft, quoted, card, repriced } = booking;
@@ -33,14 +33,13 @@ function ConfirmFooter({ booking }) {
   const changeCard = { title: t('ride.changeCard'), onPress: picker.open };
   const expires = card && draft.when && expiresBefore(card, draft.when.instant);
   // The pickup can be changed from here, to one with other classes or no rides now.
-  const navigation = useNavigation();
   const unmet = planner.problem?.code;
   const meetMarket =
     ((unmet === 'NO_ON_DEMAND' || unmet === 'PICKUP_TOO_SOON') && {
       title: t('trip.chooseTime'),
       onPress: planner.chooseTime,
     }) ||
-    (unmet === 'CLASS_NOT_OFFERED' && { title: t('trip.changeClass'), onPress: navigation.goBack });
+    (unmet === 'CLASS_NOT_OFFERED' && { title: t('trip.changeClass'), onPress: onChangeClass });
   const dropoffDoubt = draft.dropoff?.unchosen?.doubt;
   return (
     <>
@@ -96,6 +95,12 @@ export function ConfirmScreen({ navigation }) {
   const { draft, quoted, card, picker } = booking;
   const { pickup, dropoff, classCode } = draft;
 
+  const dispatch = useAppDispatch();
+  const changeClass = useCallback(() => {
+    dispatch(repeatBroughtHome());
+    navigation.goBack();
+  }, [dispatch, navigation]);
+
   // Home says why a trip has lost an end, and asks for it.
   const findingPickup = useAppSelector((state) => state.whereabouts.location === 'finding');
   const incomplete = !dropoff || (!pickup && !findingPickup);
@@ -108,7 +113,7 @@ export function ConfirmScreen({ navigation }) {
       title={t('confirm.title')}
       action={booking.action}
       onBack={navigation.goBack}
-      footer={<ConfirmFooter booking={booking} />}
+      footer={<ConfirmFooter booking={booking} onChangeClass={changeClass} />}
     >
       <TripSummary
         draft={draft}
@@ -116,7 +121,7 @@ export function ConfirmScreen({ navigation }) {
         card={card}
         guest={booking.guest}
         flightNumber={booking.flightNumber}
-        onChangeClass={navigation.goBack}
+        onChangeClass={changeClass}
       />
       <BelowFold>
         <RideDetailsFields

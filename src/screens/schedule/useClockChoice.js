@@ -23,12 +23,12 @@ function nearestBookable(wallClock, timezone, now) {
 
 /**
  * The day and time as the rider sets them, and the instants that they could mean. Until they give a time, one
- * is suggested that can be booked on the day.
+ * is suggested that can be booked on the day, or none if that would be before `notBefore`.
  * @param {string | undefined} current
- * @param {{ timezone: string, opensAt?: string }} opening
+ * @param {{ timezone: string, opensAt?: string, notBefore?: string }} opening
  * @param {number} now
  */
-export function useClockChoice(current, { timezone, opensAt }, now) {
+export function useClockChoice(current, { timezone, opensAt, notBefore }, now) {
   const [opening] = useState(() =>
     current
       ? wallClockAt(current, timezone)
@@ -37,7 +37,9 @@ export function useClockChoice(current, { timezone, opensAt }, now) {
   const [wallClock, setWallClock] = useState(opening);
   const [isSuggested, setSuggested] = useState(!current);
   const [chosen, setChosen] = useState(current);
-  const [date, time] = wallClock.split('T');
+  const [date, heldTime] = wallClock.split('T');
+  const isTooEarly = isSuggested && notBefore !== undefined && wallClock < wallClockAt(notBefore, timezone);
+  const time = isTooEarly ? '' : heldTime;
   const instants = time ? instantsAt(wallClock, timezone) : [];
   return {
     date,
@@ -46,8 +48,8 @@ export function useClockChoice(current, { timezone, opensAt }, now) {
     instant: instants.length === 1 ? instants[0] : instants.find((each) => each === chosen),
     isChanged: wallClock !== opening,
     setDate(/** @type {string} */ picked) {
-      const bookable = nearestBookable(`${picked}T${time}`, timezone, now);
-      setWallClock(isSuggested && bookable.startsWith(picked) ? bookable : `${picked}T${time}`);
+      const bookable = nearestBookable(`${picked}T${heldTime}`, timezone, now);
+      setWallClock(isSuggested && bookable.startsWith(picked) ? bookable : `${picked}T${heldTime}`);
     },
     setTime(/** @type {string} */ picked, day = date) {
       setWallClock(`${day}T${picked}`);
