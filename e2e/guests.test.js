@@ -20,6 +20,28 @@ describe('guests and flights', () => {
     return (await atDispatch(stack, ride)).ride;
   }
 
+  check('on a small phone, alerts and a long name leave room to book and to close', async ({ signInAs }) => {
+    const rider = await returningRider(stack);
+    const guest = { ...GRACE, passengerName: 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Cruz' };
+    for (const hours of [5, 9])
+      await stack.drive(await rider.book({ pickupAt: stack.ahead(hours * HOUR) }, guest), 'CANCELLED');
+    await rider.book({ pickupAt: stack.ahead(30 * HOUR) }, guest);
+    const phone = await signInAs(rider, { width: 320, height: 568 });
+    const box = (name) => phone.find('button', name).first().boundingBox();
+    await phone.sees(/was cancelled$/);
+    await eventually(async () => {
+      const [bar, place, alert] = [await box(/^Reservations/), await box('Airport'), await box('Open ride')];
+      assert.ok(bar.height <= 112);
+      assert.ok(place.y + place.height <= alert.y);
+    });
+
+    await phone.tap(/^Reservations/);
+    await phone.tap(/Maximiliana.*(Requested|Confirmed)|(Requested|Confirmed).*Maximiliana/);
+    await phone.tap('Cancel');
+    const close = await box('Close');
+    assert.ok(close.x + close.width <= 320);
+  });
+
   check('an assistant books for a guest, and then for her again in one tap', async ({ signInAs }) => {
     const rider = await returningRider(stack);
     const phone = await signInAs(rider);

@@ -179,10 +179,14 @@ async function inTrouble(tour) {
   await stack.fault({ service: 'braintree', operation: 'sale', mode: 'decline' });
   await stack.drive(ride, 'ON_BOARD', { status: 'COMPLETED', extras: [{ kind: 'TOLL', amount: 694 }] });
   const { phone, t, like, look, back } = await start(tour, rider);
-  await phone.sees(like('home.paymentNeeded'), like('home.cancelled'));
+  await phone.sees(like('home.alerts.paymentNeeded.own'));
   await look('home-alerts');
+  await phone.tap(like('home.moreAlerts'));
+  await phone.sees(t('home.alerts.cancelled.own'));
+  await look('all-alerts');
+  await phone.tap(t('common.close'));
 
-  await phone.find('button', t('home.openRide')).last().tap();
+  await phone.tap(t('home.openRide'));
   await phone.isOn(t('receipt.title'));
   await look('receipt-unpaid');
   await phone.tap(like('ride.unpaid.closed.button'));

@@ -7,24 +7,43 @@ import { Text } from './Text.js';
 
 /** @typedef {{ title: string, onPress: () => unknown, disabled?: boolean }} NoticeAction */
 
+const BRIEF_LINES = 4;
+
 /**
  * A message beside the thing it is about. Shows nothing without one.
  * @param {object} props
  * @param {string | null | undefined | false} props.message
  * @param {'danger' | 'accent'} [props.tone]
  * @param {NoticeAction | false} [props.action]
+ * @param {NoticeAction | false} [props.otherAction]
+ * @param {string} [props.detail]
+ * @param {boolean} [props.brief] Its height is bounded, for words that can be read in full elsewhere.
  * @param {Ref<View>} [props.ref]
  */
-export function Notice({ message, tone = 'danger', action, ref }) {
+export function Notice({ message, tone = 'danger', action, otherAction, detail, brief, ref }) {
   if (!message) return null;
   return (
     <View ref={ref} style={[layout.spread, styles.notice, { borderLeftColor: colors[tone] }]}>
       <LiveRegion role="alert" message={message} style={styles.message}>
-        <Text variant="small" tone={tone === 'danger' ? 'danger' : 'text'}>
+        <Text
+          variant="small"
+          tone={tone === 'danger' ? 'danger' : 'text'}
+          numberOfLines={brief ? BRIEF_LINES : undefined}
+        >
           {message}
         </Text>
+        {detail && (
+          <Text variant="small" tone="muted" numberOfLines={brief ? 1 : undefined}>
+            {detail}
+          </Text>
+        )}
       </LiveRegion>
-      {action && <Button kind="link" {...action} />}
+      {action && (
+        <View>
+          <Button kind="link" {...action} />
+          {otherAction && <Button kind="link" {...otherAction} />}
+        </View>
+      )}
     </View>
   );
 }

@@ -2,9 +2,7 @@
 /** @import { DraftName, Routes } from '../shared/types.js' */
 /** @import { State } from './store.js' */
 import { createSelector } from '@reduxjs/toolkit';
-import { rideDisruption } from '../shared/flights.js';
 import { classesOf } from '../shared/rateCard.js';
-import { endedWithoutRider, needsAnotherCard } from '../shared/rides.js';
 import { airportAt } from '../shared/rules/airports.js';
 import { LIMITS } from '../shared/rules/limits.js';
 import { marketAt } from '../shared/rules/markets.js';
@@ -57,20 +55,6 @@ export const selectUpcomingRides = createSelector([selectRides], upcomingOf);
 
 export const selectPastRides = createSelector([selectRides], pastOf);
 
-export const selectUnpaidRide = createSelector([selectRides], (rides) =>
-  Object.values(rides).find(needsAnotherCard),
-);
-
-export const selectRideWithoutFlight = createSelector([selectUpcomingRides], (rides) =>
-  rides.find(rideDisruption),
-);
-
-/** The rides that ended without the rider, who has yet to be shown so. */
-export const selectUnseenCancellations = createSelector(
-  [selectPastRides, (/** @type {State} */ state) => state.saved.seenCancellations],
-  (rides, seen) => rides.filter((ride) => endedWithoutRider(ride) && !seen.includes(ride.id)),
-);
-
 /**
  * @param {State} state
  * @param {string} rideId
@@ -83,10 +67,6 @@ export const selectThread = (state, rideId) => state.saved.threads[rideId] ?? NO
  */
 export const selectHasUnread = (state, ride) =>
   ride.relay.lastReply > selectThread(state, ride.id).read && isRelayOpen(ride, serverNow(state));
-
-/** @param {State} state */
-export const selectRideWithUnread = (state) =>
-  Object.values(selectRides(state)).find((ride) => selectHasUnread(state, ride));
 
 /**
  * Until the rider chooses a pickup it is where they are or, once that is known to be out of reach,

@@ -9,6 +9,22 @@ import { MINUTE, SECOND } from './rules/limits.js';
 /** @type {Passenger} */
 export const ME = { passengerName: null, passengerPhone: null };
 
+const SHORT_NAME = 20;
+
+/**
+ * For a sentence that has little room, and must keep its end.
+ * @param {string} name
+ */
+export function shortName(name) {
+  const letters = [...name];
+  return letters.length > SHORT_NAME
+    ? `${letters
+        .slice(0, SHORT_NAME - 1)
+        .join('')
+        .trimEnd()}…`
+    : name;
+}
+
 /** Even a trip round the corner keeps its passenger this long. */
 const SHORTEST_RIDE = 15 * MINUTE;
 

@@ -66,6 +66,24 @@ describe('a cancellation that gets no answer', () => {
     expectText('You cancelled this ride.');
   });
 
+  test.each([
+    ['$35.00', cancelledForFee(3500), 'Your ride was cancelled. The fee is $35.00.'],
+    ['nothing', cancelledFree('RIDER'), 'Your ride was cancelled. No fee was charged.'],
+  ])('and went through for %s is told on Home until the ride has shown it', async (_, ending, told) => {
+    const api = await cancelUnanswered();
+    api.waiting = [];
+    api.change('ride', ending);
+    for (const name of ['Close for now', 'Back', 'Back']) await tap(name);
+    api.reachable = true;
+    await wait(4000);
+    expectText(told);
+    await restart();
+    expectText(told);
+    await tap('Open ride');
+    await tap('Back');
+    expectNoText(told);
+  });
+
   test('is not sent again after a crash, and a ride that still stands says so until the rider decides', async () => {
     const api = await cancelUnanswered();
     await restart();
@@ -91,6 +109,8 @@ describe('a cancellation that gets no answer', () => {
     await wait();
     expectNoText('Cancel this ride?');
     expect(button('Cancelled', 'heading')).toBeOnTheScreen();
+    await restart();
+    expectNoText(/was cancelled/);
   });
 
   test('leaves no doubt behind when it is refused', async () => {

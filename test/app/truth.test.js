@@ -44,7 +44,8 @@ describe('Home', () => {
     expectNoText(/was cancelled/);
     api.change('ride', cancelledFree('DISPATCH'));
     await wait(30_000);
-    expectText('Your ride of Tuesday, January 5 at 8:00 PM, New York time was cancelled');
+    expectText('Your ride was cancelled');
+    expectText('Jan 5, 8:00 PM, New York time');
     await tap('Open ride');
     expectText(/could not provide this ride/);
     await restart();

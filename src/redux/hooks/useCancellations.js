@@ -51,7 +51,8 @@ export function useCancellationRecovery() {
         if (error && error.code !== 'NOT_FOUND') return retryDelay(failures++, TIMEOUTS.longPoll);
         const isBooked = Boolean(data?.reservation && canCancel(data.reservation));
         if (isBooked && wait > 0) return wait;
-        dispatch(cancellationNoted({ id, stands: isBooked ? 'MISSED' : undefined }));
+        const ending = data?.reservation?.status === 'CANCELLED' ? 'DONE' : undefined;
+        dispatch(cancellationNoted({ id, stands: isBooked ? 'MISSED' : ending }));
         return null;
       });
     });

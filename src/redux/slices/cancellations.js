@@ -6,9 +6,9 @@ import { canCancel } from '../../shared/rules/changes.js';
 import { signedIn } from '../events.js';
 
 /**
- * `SENT` while its dialog waits for the answer, `UNKNOWN` once that has stopped without one, and `MISSED` once the
- * ride has been found to stand.
- * @typedef {'SENT' | 'UNKNOWN' | 'MISSED'} Cancellation
+ * `SENT` while its dialog waits for the answer, `UNKNOWN` once that has stopped without one, and then `MISSED`
+ * or `DONE`, as the ride is found to stand or to have been cancelled.
+ * @typedef {'SENT' | 'UNKNOWN' | 'MISSED' | 'DONE'} Cancellation
  * @typedef {Record<string, Cancellation>} Cancellations By ride.
  */
 
@@ -22,9 +22,11 @@ export const followCancellations = (builder) =>
       if (stands) cancellations[id] = stands;
       else delete cancellations[id];
     })
-    .addMatcher(signedIn.match, ({ cancellations, rides }) => {
+    .addMatcher(signedIn.match, ({ cancellations, rides, seenCancellations }) => {
       for (const [id, stands] of Object.entries(cancellations)) {
-        if (!rides[id] || !canCancel(rides[id])) delete cancellations[id];
+        const ride = rides[id];
+        const isUntold = ride?.status === 'CANCELLED' && !seenCancellations.includes(id);
+        if (!ride || !(canCancel(ride) || isUntold)) delete cancellations[id];
         // No dialog outlives a launch.
         else if (stands === 'SENT') cancellations[id] = 'UNKNOWN';
       }

@@ -33,7 +33,7 @@ import { followMessages, messageReducers } from './messages.js';
  * @property {string | null} pendingQuoteId The quote of a Confirm whose outcome is not known yet.
  * @property {Cancellations} cancellations
  * @property {boolean} deletionPending A request for deletion was sent, and its outcome is not known yet.
- * @property {string[]} seenCancellations The rides that ended without the rider, who has since been shown so.
+ * @property {string[]} seenCancellations The rides that ended early, and whose rider has been shown so.
  */
 
 const RECENT_PLACES = 8;

@@ -3,7 +3,7 @@ import { Notice } from '../../components/Notice.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks/useStore.js';
 import { selectOnline, selectPickupFollows } from '../../redux/selectors.js';
 import { detailsChanged } from '../../redux/slices/drafts.js';
-import { ME } from '../../shared/passengers.js';
+import { ME, shortName } from '../../shared/passengers.js';
 import { problemText } from '../../shared/problem.js';
 
 /** Why the pickup is not where the rider is, what has become of their last choice, and whom the ride is for. */
@@ -26,7 +26,7 @@ export function DraftNotices() {
       />
       <Notice
         tone="accent"
-        message={guest && t('home.forGuest', { name: guest })}
+        message={guest && t('home.forGuest', { name: shortName(guest) })}
         action={{ title: t('home.forMe'), onPress: () => dispatch(detailsChanged(ME)) }}
       />
     </>

@@ -17,10 +17,10 @@ import { useLocale } from '../../shared/hooks/useLocale.js';
 import { problemText } from '../../shared/problem.js';
 import { formatInstant } from '../../shared/text/format.js';
 import { colors, layout } from '../../shared/theme.js';
+import { useBackingOut } from '../common/useBackingOut.js';
 import { useTripPlanner } from '../common/useTripPlanner.js';
 import { useWayToConfirm } from '../common/useWayToConfirm.js';
 import { BookingChecks } from './BookingChecks.js';
-import { CancellationAlerts } from './CancellationAlerts.js';
 import { DraftNotices } from './DraftNotices.js';
 import { MapWithPanel } from './MapWithPanel.js';
 import { PlaceChips } from './PlaceChips.js';
@@ -39,6 +39,7 @@ export function HomeScreen({ navigation }) {
   const doubt = useAppSelector(selectPickupDoubt);
   const routeIsStandIn = useAppSelector(selectRouteIsStandIn);
   const { when } = draft;
+  useBackingOut();
 
   const needsTime = problem?.code === 'NO_ON_DEMAND';
 
@@ -80,7 +81,6 @@ export function HomeScreen({ navigation }) {
     <View style={layout.screen}>
       {panel}
       <Footer style={styles.footer}>
-        <CancellationAlerts />
         <RideAlerts />
         <DraftNotices />
         <Notice

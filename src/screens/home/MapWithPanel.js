@@ -10,8 +10,16 @@ import { colors, layout, space } from '../../shared/theme.js';
 const RAISED = 1;
 const SHORTEST = 168;
 const TALLEST = 488;
-/** On a short screen the panel scrolls, so that this much of the map always shows. */
+/** On a short screen the panel scrolls, so that this much of the map shows. */
 const LEAST_MAP = 72;
+/** The map gives way, though, before the saved places do. */
+const DOWN_TO_PLACES = 256;
+
+/** @param {number} room Under the top bar. */
+function snapPointsIn(room) {
+  const raised = Math.max(2, Math.min(TALLEST, room, Math.max(DOWN_TO_PLACES, room - LEAST_MAP)));
+  return [Math.min(SHORTEST, raised - 1), raised];
+}
 
 const Handle = () => (
   <View style={styles.handle}>
@@ -27,10 +35,7 @@ export function MapWithPanel({ top, children, ...map }) {
   const [height, setHeight] = useState(0);
   const [topHeight, setTopHeight] = useState(0);
   const [position, setPosition] = useState(RAISED);
-  const snapPoints = useMemo(
-    () => [SHORTEST, Math.max(SHORTEST + 1, Math.min(TALLEST, height - topHeight - LEAST_MAP))],
-    [height, topHeight],
-  );
+  const snapPoints = useMemo(() => snapPointsIn(height - topHeight), [height, topHeight]);
   const cover = useMemo(
     () => ({ top: topHeight, bottom: snapPoints[position] }),
     [topHeight, snapPoints, position],

@@ -1,81 +1,73 @@
-/** @import { Reservation } from '../../shared/rules/types.js' */
-import { useNavigation } from '@react-navigation/native';
+/** @import { NoticeAction } from '../../components/Notice.js' */
+/** @import { Alert } from './alerts.js' */
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import { Dialog } from '../../components/Dialog.js';
 import { Notice } from '../../components/Notice.js';
 import { useNow } from '../../redux/hooks/useNow.js';
 import { useAppSelector } from '../../redux/hooks/useStore.js';
-import {
-  selectRideWithoutFlight,
-  selectRideWithUnread,
-  selectUnpaidRide,
-  selectUnseenCancellations,
-} from '../../redux/selectors.js';
-import { disruptionText } from '../../shared/flightText.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
+import { shortName } from '../../shared/passengers.js';
 import { screenFor } from '../../shared/rides.js';
-import { DAY, HOUR } from '../../shared/rules/limits.js';
-import { pickupTime } from '../../shared/text/format.js';
-import { namingGuest } from '../../shared/text/newsText.js';
-import { amountDue } from '../../shared/text/rideText.js';
+import { MINUTE } from '../../shared/rules/limits.js';
+import { capitalised, pickupTime } from '../../shared/text/format.js';
+import { alertText, selectAlerts } from './alerts.js';
 
-/**
- * @param {object} props
- * @param {Reservation} props.ride
- * @param {string} props.message
- * @param {'RideStatus' | 'Receipt' | 'Messages'} props.leadsTo
- */
-function RideAlert({ ride, message, leadsTo }) {
+/** @param {Alert} alert */
+function screenOf({ ride, kind }) {
+  if (kind === 'message') return 'Messages';
+  return kind === 'paymentNeeded' || kind === 'bankAsks' ? screenFor(ride) : 'RideStatus';
+}
+
+/** @param {{ alert: Alert, brief?: boolean, more?: NoticeAction | false }} props */
+function RideAlert({ alert, brief, more }) {
   const locale = useLocale();
   const navigation = useNavigation();
-  const isMessage = leadsTo === 'Messages';
+  const { ride, kind } = alert;
+  const name = ride.passengerName;
+  const isCalm = kind === 'message' || kind === 'cancellationUnknown' || kind === 'cancelledAsAsked';
   return (
     <Notice
-      tone={isMessage ? 'accent' : 'danger'}
-      message={namingGuest(locale, ride, message)}
+      tone={isCalm ? 'accent' : 'danger'}
+      message={alertText(locale, alert, name && brief ? shortName(name) : name)}
+      detail={capitalised(pickupTime(locale, ride, brief ? 'briefDayAndClock' : 'dayAndClock'))}
+      brief={brief}
       action={{
-        title: locale.t(isMessage ? 'home.read' : 'home.openRide'),
-        onPress: () => navigation.navigate(leadsTo, { id: ride.id }),
+        title: locale.t(kind === 'message' ? 'home.read' : 'home.openRide'),
+        onPress: () => navigation.navigate(screenOf(alert), { id: ride.id }),
       }}
+      otherAction={more}
     />
   );
 }
 
-/**
- * A chauffeur's message, until it is read; a lost flight, while its ride stands; a failed payment, until it is paid;
- * a ride that ended without the rider, until they have been shown why or it is long past.
- */
+/** @type {(some: Alert[], others: Alert[]) => boolean} */
+const areSame = (some, others) =>
+  some.length === others.length && some.every((alert, place) => shallowEqual(alert, others[place]));
+
+/** Only the most urgent alert takes room from the booking. The others are counted beside it, a tap away. */
 export function RideAlerts() {
-  const locale = useLocale();
-  const { t } = locale;
-  const now = useNow(HOUR);
-  const unpaid = useAppSelector(selectUnpaidRide);
-  const replied = useAppSelector(selectRideWithUnread);
-  const stranded = useAppSelector(selectRideWithoutFlight);
-  const ended = useAppSelector(selectUnseenCancellations).find(
-    ({ pickupAt }) => Date.parse(pickupAt) + DAY > now,
-  );
+  const { t } = useTranslation();
+  const now = useNow(MINUTE);
+  const alerts = useAppSelector((state) => selectAlerts(state, now), areSame);
+  const focused = useIsFocused();
+  const [showsAll, setShowsAll] = useState(false);
+  if (showsAll && (!focused || alerts.length === 0)) setShowsAll(false);
+  if (alerts.length === 0) return null;
+
+  const [first, ...others] = alerts;
+  const more = { title: t('home.moreAlerts', { number: others.length }), onPress: () => setShowsAll(true) };
   return (
     <>
-      {replied && <RideAlert ride={replied} leadsTo="Messages" message={t('home.replied')} />}
-      {stranded && (
-        <RideAlert ride={stranded} leadsTo="RideStatus" message={String(disruptionText(locale, stranded))} />
-      )}
-      {ended && (
-        <RideAlert
-          ride={ended}
-          leadsTo="RideStatus"
-          message={t(ended.status === 'NO_SHOW' ? 'home.noShow' : 'home.cancelled', {
-            time: pickupTime(locale, ended),
-          })}
-        />
-      )}
-      {unpaid && (
-        <RideAlert
-          ride={unpaid}
-          leadsTo={screenFor(unpaid)}
-          message={t(unpaid.charge.needsAuthentication ? 'home.bankAsks' : 'home.paymentNeeded', {
-            amount: amountDue(locale, unpaid),
-          })}
-        />
+      <RideAlert brief alert={first} more={others.length > 0 && more} />
+      {showsAll && (
+        <Dialog title={t('home.allAlerts')} onClose={() => setShowsAll(false)}>
+          {alerts.map((alert) => (
+            <RideAlert key={alert.ride.id + alert.kind} alert={alert} />
+          ))}
+        </Dialog>
       )}
     </>
   );

@@ -24,7 +24,8 @@ function useNextRideText() {
   if (next)
     return {
       label: t('home.nextRide', { status }),
-      summary: [next.passengerName, capitalised(pickupTime(locale, next))].filter(Boolean).join(' · '),
+      guest: next.passengerName,
+      summary: capitalised(pickupTime(locale, next)),
     };
   const summary = hasPast ? t('home.noUpcoming') : t(loaded ? 'reservations.empty' : 'home.yourRides');
   return { label: t('reservations.title'), summary, onlyPast: hasPast };
@@ -34,7 +35,7 @@ function useNextRideText() {
 export const TopBar = memo(function TopBar() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { label, summary, onlyPast } = useNextRideText();
+  const { label, guest, summary, onlyPast } = useNextRideText();
   return (
     <View style={styles.bar}>
       <Tappable
@@ -42,10 +43,15 @@ export const TopBar = memo(function TopBar() {
         style={[layout.row, styles.plate, styles.strip]}
       >
         <View style={layout.fill}>
-          <Text variant="label" tone="accent" maxFontSizeMultiplier={1.3}>
+          <Text variant="label" tone="accent" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {label}
           </Text>
-          <Text variant="small" figures maxFontSizeMultiplier={1.3}>
+          {guest && (
+            <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {guest}
+            </Text>
+          )}
+          <Text variant="small" figures numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {summary}
           </Text>
         </View>

@@ -13,7 +13,7 @@ import { cancellationNoted } from '../../redux/slices/cancellations.js';
 export function MissedCancellation({ ride }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const message = useCancellation(ride) === 'MISSED' && t('cancel.MISSED.here');
+  const message = useCancellation(ride) === 'MISSED' && t('cancel.MISSED');
   const keep = () => dispatch(cancellationNoted({ id: ride.id, stands: undefined }));
   return (
     <Notice ref={useReveal(message)} message={message} action={{ title: t('cancel.keep'), onPress: keep }} />

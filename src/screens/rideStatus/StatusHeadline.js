@@ -22,7 +22,7 @@ export function StatusHeadline({ ride }) {
   const vehicle = useVehicle(ride);
   const status = useStatusName(ride);
   const inDoubt = useCancellation(ride) === 'UNKNOWN';
-  const explanation = inDoubt ? t('cancel.UNKNOWN.here') : statusExplanation(locale, ride);
+  const explanation = inDoubt ? t('cancel.UNKNOWN') : statusExplanation(locale, ride);
   // The usual steps of a ride do not move the page under the rider's thumb.
   const ref = useReveal((inDoubt || !isOpen(ride.status)) && status);
   const minutes = minutesToGo(ride.status, vehicle, useNow());

@@ -5,7 +5,6 @@ import { useActionScope } from '../../components/actions/actionContext.js';
 import { useAppDispatch } from '../../redux/hooks/useStore.js';
 import { cancellationSeen } from '../../redux/slices/saved.js';
 import { useForeground } from '../../shared/hooks/useForeground.js';
-import { endedWithoutRider } from '../../shared/rides.js';
 
 /**
  * Clears Home's alert. Only for the screen whose headline says that the ride has ended, and why.
@@ -15,7 +14,8 @@ export function useEndingSeen(ride) {
   const dispatch = useAppDispatch();
   const focused = useIsFocused();
   const { covered } = useActionScope();
-  const isShown = useForeground() && focused && !covered && endedWithoutRider(ride);
+  const endedEarly = ride.status === 'CANCELLED' || ride.status === 'NO_SHOW';
+  const isShown = useForeground() && focused && !covered && endedEarly;
   useEffect(() => {
     if (isShown) dispatch(cancellationSeen(ride.id));
   }, [dispatch, ride.id, isShown]);

@@ -17,6 +17,7 @@ const STYLES = /** @type {const} */ ({
   day: DAY,
   date: { ...DAY, ...YEAR },
   dayAndClock: { ...DAY, ...CLOCK },
+  briefDayAndClock: { day: 'numeric', month: 'short', ...CLOCK },
   dateAndClock: { ...DAY, ...YEAR, ...CLOCK },
   month: { month: 'long', ...YEAR },
   weekday: { weekday: 'short' },

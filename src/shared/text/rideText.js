@@ -6,22 +6,26 @@ import { isAssignmentPending } from '../rules/status.js';
 import { formatInstant, formatMoney, twoSentences } from './format.js';
 
 /**
+ * The total is what is left of the fee, should the operator have waived it.
+ * @param {Locale} locale
+ * @param {Reservation} ride One that ended early.
+ */
+export const endingFeeText = (locale, { charge: { total, currency } }) =>
+  total > 0
+    ? locale.t('ride.endedForFee', { fee: formatMoney(locale, total, currency) })
+    : locale.t('ride.endedFree');
+
+/**
  * What a ride's status means for the rider and, if it ended early, what that cost.
  * @param {Locale} locale
  * @param {Reservation} ride
  */
 export function statusExplanation(locale, ride) {
-  const { status, charge } = ride;
+  const { status } = ride;
   if (isAssignmentPending(ride)) return locale.t('ride.pendingHint');
   const hint = cancelReasonText(locale, ride) ?? locale.t(`ride.hints.${status}`);
   if (status !== 'CANCELLED' && status !== 'NO_SHOW') return hint;
-  // The total is what is left of the fee, should the operator have waived it.
-  const fee = formatMoney(locale, charge.total, charge.currency);
-  return twoSentences(
-    locale,
-    hint,
-    charge.total > 0 ? locale.t('ride.endedForFee', { fee }) : locale.t('ride.endedFree'),
-  );
+  return twoSentences(locale, hint, endingFeeText(locale, ride));
 }
 
 /**

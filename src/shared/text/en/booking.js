@@ -36,18 +36,51 @@ export const booking = {
     nextRide: 'Reservations · {{status}}',
     noUpcoming: 'No upcoming rides',
     yourRides: 'Your rides',
-    paymentNeeded: 'A payment of {{amount}} failed. That ride needs another card',
-    bankAsks: 'Your bank needs you to confirm {{amount}} for a ride',
-    replied: 'You have a message from your chauffeur',
     read: 'Read',
-    cancelled: 'Your ride of {{time}} was cancelled',
-    noShow: 'Your ride of {{time}} was closed as a no-show',
     placeGone: '“{{label}}” is no longer a saved place. Choose another',
     forGuest: 'This ride is for {{name}}.',
     forMe: 'For me instead',
     openRide: 'Open ride',
     checking: 'Checking whether your last booking went through…',
     found: 'Your booking went through',
+    allAlerts: 'About your rides',
+    moreAlerts: '{{number}} more',
+    alerts: {
+      message: {
+        own: 'You have a message from your chauffeur',
+        guest: 'You have a message from the chauffeur for {{name}}',
+      },
+      cancelled: { own: 'Your ride was cancelled', guest: 'The ride for {{name}} was cancelled' },
+      cancelledAsAsked: { own: 'Your ride was cancelled.', guest: 'The ride for {{name}} was cancelled.' },
+      noShow: {
+        own: 'Your ride was closed as a no-show',
+        guest: 'The ride for {{name}} was closed as a no-show',
+      },
+      cancellationUnknown: {
+        own: 'We cannot tell yet whether your ride was cancelled',
+        guest: 'We cannot tell yet whether the ride for {{name}} was cancelled',
+      },
+      cancellationMissed: {
+        own: 'Your ride was not cancelled, and is still booked',
+        guest: 'The ride for {{name}} was not cancelled, and is still booked',
+      },
+      flightCancelled: {
+        own: 'Flight {{number}} is cancelled. Your ride is still booked, and cancelling it is free.',
+        guest: 'Flight {{number}} is cancelled. The ride for {{name}} is still booked, and free to cancel.',
+      },
+      flightDiverted: {
+        own: 'Flight {{number}} has been diverted. Your ride is still booked, and cancelling it is free.',
+        guest: 'Flight {{number}} is diverted. The ride for {{name}} is still booked, and free to cancel.',
+      },
+      paymentNeeded: {
+        own: 'A payment of {{amount}} failed. That ride needs another card',
+        guest: 'A payment of {{amount}} failed. The ride for {{name}} needs another card',
+      },
+      bankAsks: {
+        own: 'Your bank needs you to confirm {{amount}} for a ride',
+        guest: 'Your bank needs you to confirm {{amount}} for the ride for {{name}}',
+      },
+    },
   },
   pickup: {
     notes: { LAST: 'Last pickup', ROUGH: 'Approximate', OLD: 'Last known' },

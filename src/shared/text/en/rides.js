@@ -152,16 +152,8 @@ export const rides = {
     confirmCharged: 'Cancel and pay {{fee}}',
     keep: 'Keep ride',
     unconfirmed: 'Cancellation unconfirmed',
-    UNKNOWN: {
-      here: 'We cannot tell yet whether this ride was cancelled. We will say so here as soon as we know.',
-      own: 'We cannot tell yet whether the ride of {{time}} was cancelled',
-      guest: 'We cannot tell yet whether the ride for {{name}} on {{time}} was cancelled',
-    },
-    MISSED: {
-      here: 'This ride was not cancelled, and is still booked.',
-      own: 'The ride of {{time}} was not cancelled, and is still booked',
-      guest: 'The ride for {{name}} on {{time}} was not cancelled, and is still booked',
-    },
+    UNKNOWN: 'We cannot tell yet whether this ride was cancelled. We will say so here as soon as we know.',
+    MISSED: 'This ride was not cancelled, and is still booked.',
   },
   reservations: {
     title: 'Reservations',

@@ -36,18 +36,48 @@ export const booking = {
     nextRide: 'Reservas · {{status}}',
     noUpcoming: 'No hay próximos viajes',
     yourRides: 'Sus viajes',
-    paymentNeeded: 'Falló un pago de {{amount}}. Ese viaje necesita otra tarjeta',
-    bankAsks: 'Su banco necesita que confirme {{amount}} de un viaje',
-    replied: 'Tiene un mensaje de su chófer',
     read: 'Leer',
-    cancelled: 'Se canceló su viaje del {{time}}',
-    noShow: 'Su viaje del {{time}} se cerró por no presentación',
     placeGone: '«{{label}}» ya no es un lugar guardado. Elija otro',
     forGuest: 'Este viaje es para {{name}}.',
     forMe: 'Reservar para mí',
     openRide: 'Abrir viaje',
     checking: 'Comprobando si se realizó su última reserva…',
     found: 'Su reserva se realizó',
+    allAlerts: 'Avisos de sus viajes',
+    moreAlerts: '{{number}} más',
+    alerts: {
+      message: { own: 'Tiene un mensaje de su chófer', guest: 'Tiene un mensaje del chófer de {{name}}' },
+      cancelled: { own: 'Se canceló su viaje', guest: 'Se canceló el viaje de {{name}}' },
+      cancelledAsAsked: { own: 'Se canceló su viaje.', guest: 'Se canceló el viaje de {{name}}.' },
+      noShow: {
+        own: 'Su viaje se cerró por no presentación',
+        guest: 'El viaje de {{name}} se cerró por no presentación',
+      },
+      cancellationUnknown: {
+        own: 'Aún no sabemos si se canceló su viaje',
+        guest: 'Aún no sabemos si se canceló el viaje de {{name}}',
+      },
+      cancellationMissed: {
+        own: 'Su viaje no se canceló y sigue reservado',
+        guest: 'El viaje de {{name}} no se canceló y sigue reservado',
+      },
+      flightCancelled: {
+        own: 'El vuelo {{number}} está cancelado. Su viaje sigue reservado y puede cancelarlo gratis.',
+        guest: 'Vuelo {{number}} cancelado. El viaje de {{name}} sigue reservado; cancelarlo es gratis.',
+      },
+      flightDiverted: {
+        own: 'El vuelo {{number}} se ha desviado. Su viaje sigue reservado y puede cancelarlo gratis.',
+        guest: 'Vuelo {{number}} desviado. El viaje de {{name}} sigue reservado; cancelarlo es gratis.',
+      },
+      paymentNeeded: {
+        own: 'Falló un pago de {{amount}}. Ese viaje necesita otra tarjeta',
+        guest: 'Falló un pago de {{amount}}. El viaje de {{name}} necesita otra tarjeta',
+      },
+      bankAsks: {
+        own: 'Su banco necesita que confirme {{amount}} de un viaje',
+        guest: 'Su banco necesita que confirme {{amount}} del viaje de {{name}}',
+      },
+    },
   },
   pickup: {
     notes: { LAST: 'Última recogida', ROUGH: 'Aproximada', OLD: 'Última conocida' },

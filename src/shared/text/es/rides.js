@@ -152,16 +152,8 @@ export const rides = {
     confirmCharged: 'Cancelar y pagar {{fee}}',
     keep: 'Mantener viaje',
     unconfirmed: 'Cancelación sin confirmar',
-    UNKNOWN: {
-      here: 'Aún no sabemos si este viaje se canceló. Se lo diremos aquí en cuanto lo sepamos.',
-      own: 'Aún no sabemos si se canceló el viaje del {{time}}',
-      guest: 'Aún no sabemos si se canceló el viaje de {{name}} del {{time}}',
-    },
-    MISSED: {
-      here: 'Este viaje no se canceló y sigue reservado.',
-      own: 'No se canceló y sigue reservado el viaje del {{time}}',
-      guest: 'No se canceló y sigue reservado el viaje de {{name}} del {{time}}',
-    },
+    UNKNOWN: 'Aún no sabemos si este viaje se canceló. Se lo diremos aquí en cuanto lo sepamos.',
+    MISSED: 'Este viaje no se canceló y sigue reservado.',
   },
   reservations: {
     title: 'Reservas',

@@ -36,18 +36,54 @@ export const booking = {
     nextRide: '予約一覧 · {{status}}',
     noUpcoming: '今後の予約はありません',
     yourRides: 'ご予約と履歴',
-    paymentNeeded: '{{amount}}のお支払いができませんでした。別のカードが必要です',
-    bankAsks: '{{amount}}のお支払いに、カード会社の本人認証が必要です',
-    replied: 'ドライバーからメッセージが届いています',
     read: '読む',
-    cancelled: '{{time}}の予約はキャンセルされました',
-    noShow: '{{time}}の予約は、ご乗車がなかったため終了しました',
     placeGone: '「{{label}}」は保存した場所から削除されています。別の場所を選んでください',
     forGuest: '{{name}}様のご乗車として予約します。',
     forMe: '自分の予約にする',
     openRide: '予約を開く',
     checking: '前回の予約が成立したか確認しています…',
     found: '予約は成立しています',
+    allAlerts: 'ご予約のお知らせ',
+    moreAlerts: 'ほか{{number}}件',
+    alerts: {
+      message: {
+        own: 'ドライバーからメッセージが届いています',
+        guest: '{{name}}様のドライバーからメッセージが届いています',
+      },
+      cancelled: { own: '予約はキャンセルされました', guest: '{{name}}様の予約はキャンセルされました' },
+      cancelledAsAsked: {
+        own: '予約はキャンセルされました。',
+        guest: '{{name}}様の予約はキャンセルされました。',
+      },
+      noShow: {
+        own: '予約は、ご乗車がなかったため終了しました',
+        guest: '{{name}}様の予約は、ご乗車がなかったため終了しました',
+      },
+      cancellationUnknown: {
+        own: '予約のキャンセルは、まだ確認できていません',
+        guest: '{{name}}様の予約のキャンセルは、まだ確認できていません',
+      },
+      cancellationMissed: {
+        own: '予約はキャンセルされておらず、引き続き有効です',
+        guest: '{{name}}様の予約はキャンセルされておらず、引き続き有効です',
+      },
+      flightCancelled: {
+        own: '{{number}}便は欠航になりました。予約は有効のままで、キャンセルは無料です。',
+        guest: '{{number}}便は欠航です。{{name}}様の予約は有効で、キャンセルは無料です。',
+      },
+      flightDiverted: {
+        own: '{{number}}便は到着地が変更されました。予約は有効のままで、キャンセルは無料です。',
+        guest: '{{number}}便は到着地変更です。{{name}}様の予約は有効で、キャンセルは無料です。',
+      },
+      paymentNeeded: {
+        own: '{{amount}}のお支払いができませんでした。別のカードが必要です',
+        guest: '{{name}}様の予約の{{amount}}をお支払いできませんでした。別のカードが必要です',
+      },
+      bankAsks: {
+        own: '{{amount}}のお支払いに、カード会社の本人認証が必要です',
+        guest: '{{name}}様の予約の{{amount}}のお支払いに、カード会社の本人認証が必要です',
+      },
+    },
   },
   pickup: {
     notes: { LAST: '前回の乗車地', ROUGH: 'おおよその位置', OLD: '少し前の位置' },
