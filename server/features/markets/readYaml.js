@@ -10,6 +10,10 @@ const CUT_OFF = new Map(
     /^[ \t]+#(\S|[ \t]+\d)/,
   ]),
 ).set('meetingInstructions', /^[ \t]+#[ \t]*\d/);
+/** A text's field and what follows it, up to the next field. */
+const IN_TEXT = RegExp(
+  `(?:^|[\\s{,])(?:${[...CUT_OFF.keys(), ...LANGUAGES].join('|')}):\\s+(?!\\s|\\{)(?:"[^"]*"|'[^']*'|[^,])*$`,
+);
 const ODD_SPACES = [
   { name: 'a no-break space', pattern: /[\u00a0\u2007\u202f]/ },
   { name: 'a full-width space', pattern: /\u3000/ },
@@ -51,12 +55,32 @@ function refuseOddSpace(source, lines) {
 }
 
 /**
+ * @param {string} source
+ * @param {number} offset Where the parser found a fault.
+ */
+function refuseBareText(source, offset) {
+  const line = lineAt(source, offset);
+  const text = source.split('\n')[line - 1].trim();
+  const before = source.slice(source.lastIndexOf('\n', offset - 1) + 1, offset + 1);
+  // A line that can be read alone is only blamed for its neighbour's indentation.
+  const alone = parseDocument(text);
+  if (IN_TEXT.test(before) && (alone.errors.length > 0 || source[offset] === '*')) {
+    throw new Error(
+      `on line ${line}, a colon, a quotation mark or a leading symbol is read as YAML; put the whole text in quotes, as in 'Note: "Star" Cars' or "O'Hare Cars"`,
+    );
+  }
+}
+
+/**
  * Slips that are still YAML, and would be read as something else.
  * @param {string} source
  * @param {import('yaml').Document} document
  */
 function refuseMisreadings(source, document) {
   visit(document, {
+    Alias(_index, alias) {
+      if (alias.range && !alias.resolve(document)) refuseBareText(source, alias.range[0]);
+    },
     Pair(_index, { key, value }, path) {
       if (!isScalar(key) || !key.range) return;
       const [name, [start, end]] = [String(key), key.range];
@@ -97,6 +121,7 @@ export function readYaml(path) {
     const [first, last] = error.pos.map((offset) => lineAt(source, offset));
     const isJson = Object(document.contents).flow === true;
     refuseOddSpace(isJson ? source.replaceAll('\t', ' ') : source, [first, last, first + 1, first - 1]);
+    refuseBareText(source, error.pos[0]);
   }
   refuseMisreadings(source, document);
   if (error) throw error;

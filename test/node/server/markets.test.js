@@ -160,6 +160,16 @@ describe('the markets file', () => {
     ['es: IVA', 'fr: TVA', /market london: taxName has fr among its languages, which can be en, es, ja/],
     ['es: IVA', 'es: IVA, general', /taxName has general among.*put text that has a comma in quotes/],
     ['encuentro sur.', 'encuentro #2', /# starts a comment.*put the whole meetingInstructions in quotes/],
+    ...[
+      ['encuentro sur.', 'encuentro. Atención: le espera allí'],
+      ['encuentro sur.', 'encuentro, aquí:'],
+      ['es: IVA', 'es: Impuesto: IVA'],
+      ...['"Star" Cars, LLC', "'O'Hare Cars'", '@Home Cars', '*Star Cars', '[VIP] Cars'].map((name) => [
+        'Premium Car New York LLC',
+        name,
+      ]),
+    ].map((slip) => [...slip, /on line \d+, .*put the whole text in quotes/]),
+    ['York LLC\n', 'York LLC\n ', /^(?!.*in quotes).*line \d+/],
     ['encuentro sur.', 'x'.repeat(500), /terminals\[3\]\.meetingInstructions\.es can have up to 500/],
     ['lat: 51.4723', 'lat: 52.4723', /market london: Terminal 5 lies outside the area of LHR/],
     ['code: S\n', 'code: N\n', /LGW has two terminals with the code N/],
