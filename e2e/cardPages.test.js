@@ -218,6 +218,15 @@ describe('the card pages', { timeout: 180_000 }, () => {
     assert.match(verify, /object-src 'none'.*script-src 'self'.*connect-src http/);
     assert.doesNotMatch(form + verify, /script-src[^;]*unsafe/);
   });
+
+  test("only the bank's page stays in touch with a window that it opens", async () => {
+    const openerPolicyOf = async (path) =>
+      (await stack.api('GET', path)).headers.get('cross-origin-opener-policy');
+    assert.deepEqual(
+      [await openerPolicyOf('/card-form'), await openerPolicyOf('/card-form/verify')],
+      ['same-origin', 'unsafe-none'],
+    );
+  });
 });
 
 describe('the card pages with the fraud tools on', { timeout: 120_000 }, () => {

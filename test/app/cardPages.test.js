@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { Linking, Platform } from 'react-native';
 import { LANGUAGES } from '../../src/shared/rules/languages.js';
-import { expectText, reachConfirm, wait } from './support/app.js';
+import { expectNoText, expectText, reachConfirm, wait } from './support/app.js';
 import { refusal } from './support/replies.js';
 
 /** What happened to the web views: each that was made, and each script that was run in one. */
@@ -100,7 +100,7 @@ test('no page can reach files, scripts or the system through a link, and the car
     'shortcuts://run-shortcut?name=x',
     'App-Prefs:root=WIFI',
   ]) {
-    expect([url, mayLoad(sheet(), url)]).toEqual([url, false]);
+    act(() => expect([url, mayLoad(sheet(), url)]).toEqual([url, false]));
     openWindow(sheet(), url);
   }
   for (const url of ['about:blank', 'data:text/html,x', 'http://bank.example']) openWindow(sheet(), url);
@@ -114,6 +114,39 @@ test("the rider is told when the bank's app is not there", async () => {
   await act(async () => mayLoad(sheet(), 'mybank://pay'));
   expectText(/^That could not be opened/);
   expect(sheet()).toBeOnTheScreen();
+});
+
+const withFallback = (address, scheme = '') =>
+  `intent:#Intent;${scheme}package=com.bank;S.browser_fallback_url=${encodeURIComponent(address)};end`;
+
+test("a link's web address is opened when it names no app, or one that is not there", async () => {
+  const openURL = await reachBank();
+  const address = 'https://bank.example/approve?id=1;2';
+  await act(async () => mayLoad(sheet(), withFallback(address)));
+  await act(async () => mayLoad(sheet(), withFallback(address, 'scheme=mybank;')));
+  openURL.mockRejectedValueOnce(new Error('No app'));
+  await act(async () => mayLoad(sheet(), withFallback(address, 'scheme=mybank;')));
+  expect(openURL.mock.calls.flat()).toEqual([address, 'mybank:', 'mybank:', address]);
+  expectNoText(/^That could not be opened/);
+});
+
+test('the rider is told of any link that is refused', async () => {
+  const openURL = await reachBank();
+  for (const url of [
+    '',
+    'about:blank',
+    'http://bank.example',
+    'intent:#Intent;package=com.bank;end',
+    'intent:#Intent;S.browser_fallback_url=https%3A%2F%2Fbank.example%2F%E0%A4;end',
+    withFallback('http://bank.example'),
+    withFallback('other://pay'),
+  ]) {
+    await act(async () => openWindow(sheet(), 'mybank://pay'));
+    expectNoText(/^That could not be opened/);
+    await act(async () => openWindow(sheet(), url));
+    expectText(/^That could not be opened/);
+  }
+  expect(new Set(openURL.mock.calls.flat())).toEqual(new Set(['mybank://pay']));
 });
 
 test('iOS has the purpose strings that an upload needs, in each language, and never asks for location always', () => {

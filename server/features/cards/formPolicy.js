@@ -12,12 +12,14 @@ const CARDINAL_APIS = ['https://*.cardinalcommerce.com', 'https://*.cardinaltrus
 /** Each bank has its challenge on a host of its own, and no list of them exists. */
 const ANY_BANK = ['https:'];
 
-/** Each page sets a policy of its own. Braintree's and the banks' frames are told whose page they are on, and may open windows. */
+/** Each page sets a policy of its own. Braintree's and the banks' frames are told whose page they are on. */
 export const HEADERS = /** @type {const} */ ({
   contentSecurityPolicy: false,
-  crossOriginOpenerPolicy: false,
   referrerPolicy: { policy: 'strict-origin-when-cross-origin' },
 });
+
+/** A bank's frame may open a window and wait to hear from it. */
+export const FOR_BANKS = { 'cross-origin-opener-policy': 'unsafe-none' };
 
 /**
  * A card page's Content-Security-Policy. The page on which a card is typed lets in no bank and nothing of Cardinal's.

@@ -3,7 +3,7 @@
 import { readFileSync } from 'node:fs';
 import { i18n } from '../../../src/shared/text/i18n.js';
 import { localeOf, usePages } from '../pages/page.js';
-import { HEADERS, pagePolicy } from './formPolicy.js';
+import { FOR_BANKS, HEADERS, pagePolicy } from './formPolicy.js';
 
 const OPEN = { config: { public: true } };
 const PAGES = [
@@ -33,11 +33,14 @@ export function cardFormRoutes(api, { settings }) {
       const libraries = ['client', component, ...(fraudTools ? ['data-collector'] : [])].map(
         (name) => `${scriptUrl}/${name}.min.js`,
       );
-      const policy = pagePolicy({ scriptUrl, fraudTools, showsBanks });
+      const headers = {
+        'content-security-policy': pagePolicy({ scriptUrl, fraudTools, showsBanks }),
+        ...(showsBanks && FOR_BANKS),
+      };
       pages.get(url, OPEN, (request, reply) => {
         const { language } = localeOf(request);
         const words = i18n.getResource(language, 'translation', 'cardPage');
-        return reply.header('content-security-policy', policy).view(template, { language, words, libraries });
+        return reply.headers(headers).view(template, { language, words, libraries });
       });
     }
   });

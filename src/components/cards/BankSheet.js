@@ -21,10 +21,10 @@ function Check({ address, onAnswer }) {
   const height = Math.min(TALLEST, useWindowDimensions().height - ROOM_ABOVE);
   const [linkFailed, setLinkFailed] = useState(false);
 
-  /** @param {string} link */
-  function open(link) {
-    setLinkFailed(false);
-    Linking.openURL(link).catch(() => setLinkFailed(true));
+  /** @param {string[]} addresses */
+  function open([first, ...others]) {
+    setLinkFailed(!first);
+    if (first) Linking.openURL(first).catch(() => open(others));
   }
 
   return (

@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { layout } from '../../shared/theme.js';
-import { addressOutside, isForFrame } from './bankLinks.js';
+import { addressesOutside, isForFrame } from './bankLinks.js';
 import { isOwn, messageIn, REFUSED } from './cardPages.js';
 
 /** The web view would judge any other address by itself, and it drops the schemes that the app has not declared. */
@@ -22,10 +22,7 @@ export function CardPage({ title, address, refusals = 0, onMessage, onFailure, o
   }, [refusals]);
 
   /** @param {string} url */
-  function leaveFor(url) {
-    const outside = addressOutside(url);
-    if (outside) onLink?.(outside);
-  }
+  const leaveFor = (url) => onLink?.(addressesOutside(url));
 
   /** @param {{ url: string, isTopFrame: boolean }} request */
   function mayLoad({ url, isTopFrame }) {

@@ -23,11 +23,25 @@ function withoutIntent(url) {
 export const isForFrame = (url) => FOR_FRAMES.includes(schemeOf(url) ?? '');
 
 /**
- * What to hand to the phone for a link that leaves the page, if anything.
+ * The web page that such a link names for a phone that lacks the app.
  * @param {string} url
  */
-export function addressOutside(url) {
-  const address = withoutIntent(url);
+function fallbackOf(url) {
+  const [, encoded = ''] = /^intent:.*#Intent;(?:.*;)?S\.browser_fallback_url=([^;]+);/i.exec(url) ?? [];
+  try {
+    return decodeURIComponent(encoded);
+  } catch {
+    return '';
+  }
+}
+
+/**
+ * What to hand to the phone for a link that leaves the page, in the order to try them. A link that is refused has none.
+ * @param {string} url
+ */
+export function addressesOutside(url) {
+  const [address, fallback] = [withoutIntent(url), fallbackOf(url)];
   const scheme = schemeOf(address);
-  return scheme === 'https' || (scheme && !NEVER_OPENED.test(scheme)) ? address : null;
+  const mayOpen = scheme === 'https' || (scheme && !NEVER_OPENED.test(scheme));
+  return [...(mayOpen ? [address] : []), ...(schemeOf(fallback) === 'https' ? [fallback] : [])];
 }

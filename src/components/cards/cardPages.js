@@ -11,7 +11,8 @@ import { API_ADDRESS } from '../../shared/device/apiAddress';
  * @property {number} [refusals] With each, the form can be sent again, as it was typed.
  * @property {(message: PageMessage) => void} onMessage
  * @property {() => void} onFailure The page itself could not be loaded.
- * @property {(address: string) => void} [onLink] The page wants another app or a new window. A browser sees to that itself.
+ * @property {(addresses: string[]) => void} [onLink] The page wants another app or a new window, at the first of these that
+ *   opens. A browser sees to that itself.
  */
 
 /** All that the app ever says to a page. */
