@@ -13,6 +13,9 @@ const PHONE_TAIL = 7;
 const SHORTEST_NUMBER = 4;
 /** A ride's id. */
 const LONGEST_CODE = 32;
+const TITLES =
+  /^[\p{P}\s]*(?:(?:mrs?|ms|miss|mx|dra?|prof|rev|sir|dame|sra?|srta|señora?|don|doña|herr|frau|mme|mlle)[.\s]+(?=\p{L}))+/iu;
+const HONORIFIC = /(?<=\S)\s*(?:様|さま|さん|殿|氏|先生|御中)[\p{P}\s]*$/u;
 
 /**
  * @template T
@@ -70,6 +73,9 @@ function byPhone(text) {
     sql`right(${sql.ref(column)}, 7) = any(${tails}) and ${sql.ref(column)} like any(${patterns})`;
 }
 
+/** @param {string} name */
+const withoutTitles = (name) => name.replace(TITLES, '').replace(HONORIFIC, '');
+
 /**
  * Each word may be the start of one. The vector's own text quotes its words as a query needs them.
  * @param {string} text
@@ -89,11 +95,14 @@ export function meaningsOf(typed) {
   if (address) return { riders: [sql`"email" = ${emailField.cast(address, { assert: false })}`], rides: [] };
 
   const hasPhone = byPhone(text);
-  // The name may be stored without the spaces that it was typed with.
-  const name = sql`(${startsOf(typed)} || ${startsOf(typed.replaceAll(' ', ''))})`;
+  // A title may also be someone's name, so the text is tried both ways.
+  const names = distinct([typed, withoutTitles(typed)]).map(
+    // The name may be stored without the spaces that it was typed with.
+    (name) => sql`(${startsOf(name)} || ${startsOf(name.replaceAll(' ', ''))})`,
+  );
   /** @type {(words: string, phone: string) => Condition[]} */
   const isPerson = (words, phone) => [
-    sql`${sql.raw(words)} @@ ${name}`,
+    ...names.map((name) => /** @type {Condition} */ (sql`${sql.raw(words)} @@ ${name}`)),
     ...(hasPhone ? [hasPhone(phone)] : []),
   ];
   const guests = isPerson('name_words("guest")', 'guestPhone');

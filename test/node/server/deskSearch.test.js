@@ -34,6 +34,25 @@ describe("the desk's search", () => {
     await finds(await rideOf({ firstName: '架空 一郎', lastName: null }), '架空一郎');
   });
 
+  test('finds a name that is pasted with a title, an honorific or brackets', async () => {
+    await finds(
+      await rideOf({}, guest('見本 次郎')),
+      '見本次郎様',
+      '見本 次郎 さま',
+      '見本さん',
+      '「見本次郎」様',
+    );
+    await finds(await rideOf({}, guest('Dr. Jürgen Müller')), 'Mr Muller', 'Herr Prof. Müller', '(Müller)');
+    await finds(await rideOf({ firstName: 'Inés', lastName: 'Peña' }), 'Sra. Peña', 'Ms.Pena', '“Inés Peña”');
+    await finds(await rideOf({ firstName: 'Frank', lastName: 'Herr' }), 'Herr', 'Herr Frank', 'Mr Herr');
+    assert.match(await find('Mr Nobody'), /Nothing matches/);
+  });
+
+  test('finds a name with or without what comes before its apostrophe', async () => {
+    await finds(await rideOf({}, guest('Aoife O’Brien-Søren')), 'Brien', "O'Brien", 'obrien', 'O Brien');
+    await finds(await rideOf({ lastName: "D'Angelo" }), 'angelo', 'D’Angelo', 'dangelo');
+  });
+
   test('finds a rider who has only a last name', async () => {
     const ride = await rideOf({ lastName: 'Sukarno' });
     await stack.db.updateTable('users').set({ firstName: null }).where('id', '=', ride.userId).execute();
@@ -77,7 +96,7 @@ describe("the desk's search", () => {
     await seedPastRides(stack.db, (await stack.signUp()).user.id, 300);
     await sql`update "rides" set "guest" = "id", "guestPhone" = "id"`.execute(stack.db);
     await sql`vacuum analyze "rides"`.execute(stack.db);
-    const conditions = ['INV-AB12-000003 9GYN-83PW', '07400 123456', 'ada@example.com']
+    const conditions = ['INV-AB12-000003 9GYN-83PW', '07400 123456', 'ada@example.com', 'Mr Muller']
       .map(meaningsOf)
       .flatMap(({ riders, rides }) => [
         ...riders.map((condition) => sql`"users" where ${condition}`),

@@ -20,14 +20,17 @@ const search = ({ own, extension }) => String.raw`
   create function words(typed text) returns tsvector language sql immutable parallel safe as $$
     select array_to_tsvector(array(
       select left(word, 200) from regexp_split_to_table(
-        lower(replace(${own}.unaccented(typed), '''', '')), '[\s.,_+\u30fb-]+'
+        lower(replace(${own}.unaccented(typed), '''', '')), '[\s.,:;!?"()<>_+\u3001\u3002\u300c-\u3011\u30fb-]+'
       ) word where word <> ''
     ))
   $$;
 
-  -- A Japanese, Chinese or Korean name is as often typed without its space.
+  -- A Japanese, Chinese or Korean name is as often typed without its space, and O'Brien without its O.
   create function name_words(name text) returns tsvector language sql immutable parallel safe as $$
-    select ${own}.words(name || ' ' || regexp_replace(name, '(?<=[\u2e80-\U0003ffff])[\s\u30fb]+', '', 'g'))
+    select ${own}.words(
+      name || ' ' || regexp_replace(name, '(?<=[\u2e80-\U0003ffff])[\s\u30fb]+', '', 'g')
+      || ' ' || replace(${own}.unaccented(name), '''', ' ')
+    )
   $$;
 
   alter table "users" add "words" tsvector generated always as (name_words(
