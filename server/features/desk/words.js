@@ -65,7 +65,7 @@ export const marketName = ({ id, name }) =>
  */
 function carOf(ride) {
   const { assignment } = ride.dispatch;
-  const awaited = ride.closedAt ? null : 'No chauffeur yet';
+  const awaited = ride.closedAt || ride.isForReview ? null : 'No chauffeur yet';
   const chauffeur = assignment ? `${assignment.chauffeurFirstName}, ${assignment.plate}` : awaited;
   return [nameOfClass(ride.classCode), chauffeur].filter(Boolean).join(' · ');
 }
@@ -89,6 +89,7 @@ export function summaryOf(row, note) {
     to: ride.itinerary.dropoff.address,
     status: nameOfStatus(ride.status),
     total: money(total, currency),
+    isForReview: ride.isForReview,
     note,
   };
 }

@@ -127,7 +127,9 @@ describe("the stores' reviewer", () => {
     assert.equal((await rider.ride(ride)).cancelReason, 'NOT_ACCEPTED');
     assert.match((await stack.money(ride)).join(), /^voided [\d.]+$/);
     assert.deepEqual([await stack.mail(STAFF[0]), await toldToDispatch(ride)], [mailed, false]);
-    assert.match((await (await signInAtDesk(stack)).open(`/desk/rides/${ride.id}`)).text, /Store review/);
+    const desk = await signInAtDesk(stack);
+    for (const page of [`rides/${ride.id}`, `riders/${rider.user.id}`, `find?q=${ride.reference}`, 'today'])
+      assert.match((await desk.open(`/desk/${page}`)).text, /Store review/, page);
   });
 
   test('gets no car by changing the address, nor by deleting the account', async () => {
