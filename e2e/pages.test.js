@@ -140,6 +140,11 @@ for (const width of [1280, 320]) {
       await look('code');
       await type('Code', await stack.lastCode(STAFF[0]));
       await press('Sign in');
+      await sees('Not accepted by dispatch · 1');
+      await page.goBack();
+      await sees(`You are signed in as ${STAFF[0]}. Open the desk.`);
+      await look('signed-in');
+      await follow('Open the desk');
       for (const heading of [
         'Not accepted by dispatch · 1',
         'Stuck under way · 1',

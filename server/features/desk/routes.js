@@ -14,6 +14,7 @@ import { ridePageRoutes } from './ridePage.js';
 import { signInRoutes, staffOf } from './signIn.js';
 import { todayRoutes } from './today.js';
 import { messageOf } from './typed.js';
+import { signInAddressFor } from './wayBack.js';
 import { HELPERS } from './words.js';
 
 const PAGES = [
@@ -54,7 +55,7 @@ export function deskRoutes(api, context) {
       desk.addHook('preValidation', async (request, reply) => {
         request.staff = await staffOf(context, request);
         if (!request.staff && !request.routeOptions.config.public)
-          return reply.redirect('/desk/sign-in', 303);
+          return reply.redirect(signInAddressFor(request), 303);
         Object.assign(reply, {
           locals: { staff: request.staff, csrf: reply.generateCsrf(), here: request.routeOptions.url },
         });

@@ -1,5 +1,6 @@
 /** @import { Api, FastifyRequest } from 'fastify' */
 /** @import { Context } from '../../context.js' */
+/** @import { Answer } from './signInAnswer.js' */
 import Type from 'typebox';
 import { TEXT_RULES } from '../../../src/shared/rules/inputs.js';
 import { HOUR, SECOND } from '../../../src/shared/rules/limits.js';
@@ -11,12 +12,15 @@ import { formOf } from '../pages/page.js';
 import { redeemCode, sendCodeDiscreetly } from '../riders/codes.js';
 import { DEVICE_LIFE, rememberDevice } from '../riders/knownDevices.js';
 import { hashToken, newToken } from '../riders/tokens.js';
+import { answerKeptBy, forgetAnswer, keepAnswer } from './signInAnswer.js';
 import { messageOf } from './typed.js';
+import { pageFor, SIGN_IN, signInAddress } from './wayBack.js';
 
 const COOKIE = 'desk';
 /** It stays after signing out. */
 const DEVICE_COOKIE = 'desk-device';
 const WORKING_DAY = 12 * HOUR;
+const TOO_LATE = 'Nothing was done: your sign-in had ended. Sign in, and then do it again';
 const emailIn = parserFor(Type.Object({ email: typed(TEXT_RULES.email) }));
 const proofIn = parserFor(Type.Object({ email: typed(TEXT_RULES.email), code: typed(TEXT_RULES.code) }));
 
@@ -76,33 +80,43 @@ export function signInRoutes(desk, context) {
     return mail?.isDown ? 'Mail is down, so no code may arrive. Ask again once it is back' : undefined;
   }
 
-  desk.get('/sign-in', open, (_request, reply) => reply.view('desk/views/signIn', { email: '' }));
+  desk.get('/sign-in', open, (request, reply) => {
+    const { next, after } = formOf(request);
+    const { status = 200, ...answer } = after === 'own' ? answerKeptBy(request) : {};
+    return reply.code(status).view('desk/views/signIn', {
+      email: '',
+      problem: after === 'late' && !request.staff ? TOO_LATE : undefined,
+      ...answer,
+      next: pageFor(next),
+      blankForm: signInAddress(next),
+    });
+  });
 
   desk.post('/sign-in', open, async (request, reply) => {
     const form = formOf(request);
     const hasCode = form.code !== undefined;
+    /** @param {Answer} answer */
+    const leadTo = (answer) => keepAnswer(reply, answer).redirect(signInAddress(form.next, 'own'), 303);
     try {
       if (hasCode) {
         const { token, deviceKey } = await openSession(request, form);
         reply.setCookie(COOKIE, token, { maxAge: WORKING_DAY / SECOND });
         reply.setCookie(DEVICE_COOKIE, deviceKey, { maxAge: DEVICE_LIFE / SECOND });
-        return reply.redirect('/desk', 303);
+        return forgetAnswer(reply).redirect(pageFor(form.next), 303);
       }
       const { email } = emailIn(form);
       const isStaff = settings.deskStaff.includes(email);
       await sendCodeDiscreetly(context, { email, purpose: 'desk' }, callerOf(request), isStaff);
-      return reply.view('desk/views/signIn', { email, asksCode: true, problem: await mailTrouble() });
+      return leadTo({ email, asksCode: true, problem: await mailTrouble() });
     } catch (error) {
       if (!(error instanceof Problem)) throw error;
       const asksCode = hasCode && error.code !== 'CODE_EXPIRED';
-      return reply
-        .code(error.status)
-        .view('desk/views/signIn', { email: form.email ?? '', asksCode, problem: messageOf(error) });
+      return leadTo({ status: error.status, email: form.email ?? '', asksCode, problem: messageOf(error) });
     }
   });
 
   desk.post('/sign-out', { config: { desk: true } }, async (request, reply) => {
     await db.deleteFrom('deskSessions').where('tokenHash', '=', tokenHashOf(request)).execute();
-    return reply.clearCookie(COOKIE).redirect('/desk/sign-in', 303);
+    return reply.clearCookie(COOKIE).redirect(SIGN_IN, 303);
   });
 }

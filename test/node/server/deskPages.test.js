@@ -220,7 +220,7 @@ describe("the desk's pages", () => {
     for (const path of ['/desk/nowhere', '/desk/today/', '/desk/rides/x/y/z', '/desk/sign-out']) {
       const { status, text } = await desk.open(path);
       assert.deepEqual([status, /There is no such page.*Back to the desk/.test(text)], [404, true], path);
-      assert.equal((await stranger.open(path)).url, '/desk/sign-in');
+      assert.equal((await stranger.open(path)).url.split('?')[0], '/desk/sign-in');
     }
     for (const [path, form] of [['/delete-account/'], ['/delete-account/code'], ['/delete-account/x', {}]]) {
       const { status, text } = await stranger.open(`${path}?language=es`, form);

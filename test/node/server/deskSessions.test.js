@@ -11,7 +11,8 @@ import { spendAllOf } from '../../support/strangers.js';
 import { useStack } from '../../support/useStack.js';
 
 const SIGN_IN = '/desk/sign-in';
-const landsOn = async (desk, path, form) => (await desk.open(path, form)).url;
+const pathOf = ({ url }) => url.split('?')[0];
+const landsOn = async (desk, path) => pathOf(await desk.open(path));
 
 describe('a sign-in at the desk', () => {
   const stack = useStack({ env: { DESK_STAFF: STAFF.join() } });
@@ -26,11 +27,69 @@ describe('a sign-in at the desk', () => {
     // The sweeper takes only what expired before now, so at this instant the session is still stored.
     stack.setClock(expiry, true);
     assert.equal(await landsOn(desk, `/desk/rides/${ride.id}`), SIGN_IN);
-    assert.equal((await desk.submit(confirmation)).url, SIGN_IN);
+    assert.equal(pathOf(await desk.submit(confirmation)), SIGN_IN);
     assert.equal((await rider.ride(ride)).status, 'CONFIRMED');
 
     stack.setClock(expiry - 1, true);
     assert.equal(await landsOn(desk, '/desk'), '/desk');
+  });
+
+  /** From a sign-in form, with one slip on the way. */
+  async function signInFrom(desk, form) {
+    await stack.advance(DAY + 1);
+    const asked = await desk.submit(form, { email: STAFF[0] });
+    return desk.submit(await desk.submit(asked, { code: '1' }), { code: await stack.lastCode(STAFF[0]) });
+  }
+
+  test('answers each form with a page that can be fetched again, and has no address in its URL', async () => {
+    const desk = deskBrowser(stack);
+    let page = await desk.open(SIGN_IN);
+    for (const typed of [{ email: 'あ'.repeat(5000) }, { email: STAFF[0] }, { code: '1' }]) {
+      page = await desk.submit(page, typed);
+      const again = await desk.open(page.url);
+      assert.deepEqual([again.status, again.text], [page.status, page.text]);
+      assert.doesNotMatch(page.url, /example/);
+      assert.ok([...desk.cookies.values()].every(({ length }) => length < 4000));
+    }
+    assert.doesNotMatch((await desk.open(SIGN_IN)).html, /desk@example/);
+    await desk.submit(page, { code: await stack.lastCode(STAFF[0]) });
+    const back = await desk.open(page.url);
+    assert.deepEqual([back.status, back.fields.email], [200, '']);
+    assert.match(back.text, /You are signed in/);
+  });
+
+  test('leads back to the page that was asked for, and never out of the desk', async () => {
+    const { ride } = await stack.booked({ lead: 48 * HOUR });
+    for (const path of [`/desk/rides/${ride.id}`, '/desk/find?q=a%26b']) {
+      const desk = deskBrowser(stack);
+      assert.equal((await signInFrom(desk, await desk.open(path))).url, path);
+    }
+    const desk = deskBrowser(stack);
+    assert.equal((await desk.open('/desk/documents.csv?to=1')).fields.next, '/desk/export?to=1');
+    const form = await desk.open(SIGN_IN);
+    for (const next of [
+      '//localhost/desk/today',
+      '/desk/../health',
+      '/desktop',
+      '/desk/sign-out',
+      'http://',
+    ]) {
+      const page = await signInFrom(desk, { ...form, fields: { ...form.fields, next } });
+      assert.equal(page.url, '/desk', next);
+    }
+  });
+
+  test('that has ended says that a confirmed act was not done, and then leads to its ride', async () => {
+    const { rider, ride } = await stack.booked({ lead: 96 * HOUR, events: ['CONFIRMED'] });
+    const desk = await signInAtDesk(stack);
+    const confirmation = await desk.review(ride, 'cancel');
+    await stack.advance(13 * HOUR);
+    const form = await desk.submit(confirmation);
+    assert.match(form.text, /Nothing was done/);
+    assert.equal((await signInFrom(desk, form)).url, `/desk/rides/${ride.id}`);
+    assert.equal((await rider.ride(ride)).status, 'CONFIRMED');
+    await stack.advance(DAY + 1);
+    assert.doesNotMatch((await desk.open('/desk/sign-out', {})).text, /Nothing was done/);
   });
 
   /** What a stranger reads on asking for codes and guessing at them until refused, less the address itself. */
@@ -43,7 +102,7 @@ describe('a sign-in at the desk', () => {
       for (let guess = 0; guess < (round === 0 ? 6 : 1); guess += 1)
         pages.push(await desk.submit(form, { email, code: '000000' }));
     }
-    return pages.map(({ status, text }) => `${status} ${text.replace(email, '')}`);
+    return pages.map(({ status, url, text }) => `${status} ${url} ${text.replace(email, '')}`);
   }
 
   for (const [when, fault] of [
@@ -115,7 +174,7 @@ describe('a sign-in at the desk', () => {
       const { _csrf } = (await browser.open(SIGN_IN)).fields;
       await browser.open('/desk/sign-out', { _csrf });
       const asked = await browser.submit(await browser.open(SIGN_IN), { email: who });
-      return (await browser.submit(asked, { code: await stack.lastCode(who) })).url;
+      return pathOf(await browser.submit(asked, { code: await stack.lastCode(who) }));
     }
     assert.equal(await signInAgain(desk, colleague), '/desk');
     await besiege(email);
@@ -165,7 +224,7 @@ test('someone taken off DESK_STAFF loses their sign-in and gets no other, while 
   const [colleague, removed] = signedIn.map((desk) => carriedOver(desk, after));
   const page = `/desk/rides/${ride.id}`;
   assert.deepEqual([await landsOn(colleague, page), await landsOn(removed, page)], [page, SIGN_IN]);
-  assert.equal((await removed.submit(confirmation)).url, SIGN_IN);
+  assert.equal(pathOf(await removed.submit(confirmation)), SIGN_IN);
   assert.equal((await after.asRider({ token: rider.token }).ride(ride)).status, 'REQUESTED');
 
   const mailed = await after.mail(leaves);

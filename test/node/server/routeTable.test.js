@@ -136,7 +136,7 @@ describe('every route', () => {
           redirect: 'manual',
         });
         assert.deepEqual(
-          [reply.status, reply.headers.get('location')],
+          [reply.status, reply.headers.get('location').split('?')[0]],
           [303, '/desk/sign-in'],
           `${method} ${url}`,
         );
