@@ -1,3 +1,4 @@
+/** @import { Dispatch } from '@reduxjs/toolkit' */
 /** @import { BaseQueryApi, QueryReturnValue } from '@reduxjs/toolkit/query' */
 /** @import { AxiosRequestConfig, AxiosResponse } from 'axios' */
 /** @import { Problem } from '../shared/types.js' */
@@ -65,7 +66,7 @@ export async function revokeToken(token) {
 /**
  * Every call of the rider's goes through here, so this is where the app learns that it is offline or signed out.
  * @param {AxiosRequestConfig} request
- * @param {BaseQueryApi} context
+ * @param {Pick<BaseQueryApi, 'signal' | 'getState'> & { dispatch: Dispatch }} context
  * @returns {Promise<QueryReturnValue<unknown, Problem, {}>>}
  */
 export async function callApi(request, { signal, dispatch, getState }) {

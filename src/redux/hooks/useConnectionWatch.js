@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { onNetworkChange } from '../../shared/device/network';
 import { useForeground } from '../../shared/hooks/useForeground.js';
 import { SECOND } from '../../shared/rules/limits.js';
-import { accountApi } from '../api/accountApi.js';
-import { AFRESH, baseApi } from '../api/baseApi.js';
+import { baseApi } from '../api/baseApi.js';
+import { checkHealth } from '../api/checkHealth.js';
 import { selectOnline } from '../selectors.js';
 import { useAppDispatch, useAppSelector } from './useStore.js';
 
@@ -17,13 +17,11 @@ export function useConnectionWatch() {
   const dispatch = useAppDispatch();
   const online = useAppSelector(selectOnline);
   const foreground = useForeground();
-  // Signing out aborts every call, and a launch's first question may be among them.
-  const isSignedIn = useAppSelector((state) => state.session.token !== null);
   const outages = useAppSelector((state) => state.connection.outages);
 
   useEffect(() => {
     if (!foreground) return;
-    const probe = () => dispatch(accountApi.endpoints.health.initiate(undefined, AFRESH));
+    const probe = () => dispatch(checkHealth());
     if (online) probe();
     const timer = online ? undefined : setInterval(probe, PROBE_INTERVAL);
     const stopListening = onNetworkChange(probe);
@@ -31,7 +29,7 @@ export function useConnectionWatch() {
       clearInterval(timer);
       stopListening();
     };
-  }, [dispatch, online, foreground, isSignedIn]);
+  }, [dispatch, online, foreground]);
 
   // These events are what `refetchOnReconnect` and `refetchOnFocus` answer to.
   useEffect(() => {

@@ -1,8 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { SECOND } from '../../shared/rules/limits.js';
-import { accountApi } from '../api/accountApi.js';
 import { isRefusal } from '../api/baseApi.js';
 import { cardsApi } from '../api/cardsApi.js';
+import { checkHealth } from '../api/checkHealth.js';
 import { apiAnswered, apiUnreachable } from '../events.js';
 
 /** Smaller differences come from latency and from the Date header's whole seconds. */
@@ -14,6 +14,7 @@ export const connection = createSlice({
     online: true,
     /** Counted, since another call can answer before any screen has seen `online` change. */
     outages: 0,
+    isChecking: false,
     sandbox: false,
     standIns: { mail: false, search: false, routes: false },
     passkeyDomain: /** @type {string | null} */ (null),
@@ -33,10 +34,17 @@ export const connection = createSlice({
         if (state.online) state.outages += 1;
         state.online = false;
       })
-      .addMatcher(accountApi.endpoints.health.matchFulfilled, (state, { payload }) => {
+      .addCase(checkHealth.pending, (state) => {
+        state.isChecking = true;
+      })
+      .addCase(checkHealth.fulfilled, (state, { payload }) => {
+        if (!payload) return;
         state.sandbox = payload.sandbox;
         state.passkeyDomain = payload.passkeyDomain ?? null;
         Object.assign(state.standIns, { routes: false }, payload.standIns);
+      })
+      .addMatcher(checkHealth.settled, (state) => {
+        state.isChecking = false;
       })
       .addMatcher(cardsApi.endpoints.paymentsStatus.matchFulfilled, (state) => {
         state.paymentsDown = false;
