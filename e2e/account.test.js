@@ -76,6 +76,9 @@ describe("a rider's account", () => {
     await phone.sees('That is already your address');
     await phone.type('New email', email);
     await phone.tap('Send code');
+    // With no passkey to keep, the address holds an empty choice.
+    await phone.isOn('Check your email');
+    await phone.page.reload();
     await phone.enterCode(email);
     await phone.sees(`Your email is now ${email}`);
     await phone.isOn('Profile');

@@ -35,7 +35,7 @@ describe('passkeys', () => {
   }
 
   check(
-    'one is offered under the first ride booked, and signs in with nothing typed',
+    'one is offered under the first ride booked, and signs in with nothing typed, also once a sign-in has ended',
     async ({ signInAs }) => {
       const rider = await returningRider(stack);
       const phone = await signInAs(rider, { passkeys: true });
@@ -59,6 +59,15 @@ describe('passkeys', () => {
       await phone.sees(/Last used/);
       await phone.tap('Add passkey');
       await phone.sees('This device already has a passkey for your account');
+
+      await phone.tap('Back');
+      await phone.tap('Back');
+      await ok(rider.api('POST', '/me/sign-out-elsewhere'));
+      await phone.page.reload();
+      await phone.sees(/^You have been signed out/);
+      await phone.sees('Sandbox');
+      await phone.tap(SIGN_IN);
+      await phone.isOn('Where to?');
     },
   );
 
@@ -86,9 +95,10 @@ describe('passkeys', () => {
     const email = `new.${rider.email}`;
     await phone.tap('Back');
     await phone.tap(/^Email/);
-    await phone.tap(/^Stranger/, 'switch');
     await phone.type('New email', email);
-    await phone.tap('Send code');
+    await phone.page.keyboard.press('Enter');
+    await phone.sees('1 passkey will stop working.');
+    await phone.tap('Continue');
     await phone.isOn('Check your email');
     await phone.page.reload();
     await phone.enterCode(email);

@@ -140,6 +140,13 @@ async function inSettings({ stack, signInAs, inspect }) {
   await look('remove-passkey-dialog');
   await phone.tap(t('common.keep'));
   await back();
+  await phone.tap(starting(t('signIn.email')));
+  await phone.type(t('changeEmail.field'), `again.${email}`);
+  await phone.tap(t('signIn.send'));
+  await phone.sees(t('passkeys.keepHint'));
+  await look('keep-passkeys-dialog');
+  await phone.tap(t('common.close'));
+  await back();
   await phone.tap(t('signOut.elsewhere'));
   await phone.sees(t('passkeys.keepHint'));
   await look('sign-out-elsewhere-dialog');

@@ -128,7 +128,7 @@ export const SCREENS = {
     path: 'app/email/code',
     load: () => ConfirmEmailScreen,
     above: 'ChangeEmail',
-    opensWith: hasEmail,
+    opensWith: (params) => hasEmail(params) && typeof params.keep === 'string',
   },
   Passkeys: { stage: 'ready', path: 'app/passkeys', load: () => PasskeysScreen, above: 'Profile' },
   Help: { stage: 'ready', path: 'app/help/:id?', load: () => HelpScreen, above: 'Home' },

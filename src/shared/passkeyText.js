@@ -3,14 +3,16 @@
 import { MINUTE } from './rules/limits.js';
 
 /**
- * The day as it was on this phone's clock.
+ * The day and time as they were on this phone's clock.
  * @param {Locale} locale
  * @param {string} instant
  */
-function dayOf(locale, instant) {
+function timeOf(locale, instant) {
   const time = new Date(instant);
   const wallClock = time.getTime() - time.getTimezoneOffset() * MINUTE;
-  return locale.dates({ day: 'numeric', month: 'short', year: 'numeric' }).format(wallClock);
+  return locale
+    .dates({ day: 'numeric', month: 'short', year: 'numeric', minute: '2-digit' })
+    .format(wallClock);
 }
 
 /** @type {(locale: Locale, passkey: Passkey) => string} */
@@ -21,11 +23,12 @@ export const passkeyName = ({ t }, { name }) => name ?? t('passkeys.unnamed');
  * @param {Locale} locale
  * @param {Passkey} passkey
  */
-export function passkeyHistory(locale, { createdAt, lastUsedAt, signedInHere }) {
+export function passkeyHistory(locale, { createdAt, lastUsedAt, signedInHere, addedHere }) {
   const { t } = locale;
   return [
-    t('passkeys.addedOn', { date: dayOf(locale, createdAt) }),
-    lastUsedAt ? t('passkeys.usedOn', { date: dayOf(locale, lastUsedAt) }) : t('passkeys.unused'),
     ...(signedInHere ? [t('passkeys.signedInHere')] : []),
+    ...(addedHere ? [t('passkeys.addedHere')] : []),
+    t('passkeys.addedOn', { date: timeOf(locale, createdAt) }),
+    lastUsedAt ? t('passkeys.usedOn', { date: timeOf(locale, lastUsedAt) }) : t('passkeys.unused'),
   ].join('\n');
 }

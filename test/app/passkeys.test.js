@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { tokenRejected } from '../../src/redux/events.js';
 import {
   button,
   expectNoText,
@@ -28,8 +29,10 @@ const LAPTOP = {
   createdAt: '2027-01-01T02:00:00.000Z',
   lastUsedAt: NOW,
   signedInHere: false,
+  addedHere: false,
 };
 const PHONE = { ...LAPTOP, id: 'phone', name: 'Pixel', signedInHere: true };
+const FRESH = { ...LAPTOP, id: 'fresh', name: 'iPad', lastUsedAt: null, addedHere: true };
 
 const challengesAnswered = () => Passkey.get.mock.calls.map(([{ challenge }]) => challenge);
 
@@ -98,14 +101,14 @@ test('Profile lists, adds and removes them', async () => {
   const api = await launchSignedIn({ passkeyDomain, passkeys: [LAPTOP] });
   await tap('Profile');
   await tap('Passkeys');
-  expectText(/Added Dec 31, 2026\sLast used Jan 5, 2027/);
+  expectText(/Added Dec 31, 2026, 9:00\sPM\sLast used Jan 5, 2027, \d+:\d\d/);
 
   mockPhone.passkeyError = 'NoCreateOption';
   await tap('Add passkey');
   expectText(/has a screen lock/);
   mockPhone.passkeyError = null;
   await tap('Add passkey');
-  expectText(/Not used yet/);
+  expectText(/^Added on this device[^]*Not used yet/);
 
   await tap('Remove Mac');
   await tap(/^Remove$/);
@@ -113,12 +116,17 @@ test('Profile lists, adds and removes them', async () => {
   expect(api.passkeys.map(({ name }) => name)).toEqual([Platform.OS === 'ios' ? 'iPhone' : 'Pixel']);
 });
 
-test('the button and the row are there when the app opens on a sign-in that has ended', async () => {
+test.each([
+  ['before the screen is drawn again', 500, () => {}],
+  // As in a browser, which draws before an aborted call has ended.
+  ['with the screen drawn at once', 500, (store) => act(() => void store.dispatch(tokenRejected()))],
+  ['after the server has said what it offers', 0, () => {}],
+])('the button and the row are there when a sign-in is found ended %s', async (_name, delay, meanwhile) => {
   const api = await launchSignedIn({ passkeyDomain });
-  api.routes['GET /me'] = () => refusal(401, 'UNAUTHENTICATED');
-  api.routes['GET /health'] = () =>
-    new Promise((resolve) => setTimeout(resolve, 500, api.usual['GET /health']()));
-  await restart();
+  const after = (time, answer) => () => new Promise((resolve) => setTimeout(resolve, time, answer));
+  api.routes['GET /me'] = after(300, refusal(401, 'UNAUTHENTICATED'));
+  api.routes['GET /health'] = after(delay, api.usual['GET /health']());
+  meanwhile(await restart());
   await wait(1000);
   expectText(/You have been signed out/);
   api.routes = api.usual;
@@ -153,37 +161,49 @@ describe('putting someone out', () => {
     expectText(/You have been signed out/);
   });
 
-  test('signing out everywhere else asks which passkeys to keep, and keeps the one in use', async () => {
-    const api = await openProfile();
+  test('signing out everywhere else keeps only the passkeys of this sign-in, and says so', async () => {
+    const api = await openProfile({ passkeys: [LAPTOP, PHONE, FRESH] });
     await tap('Sign out everywhere else');
-    expect(button(/^Pixel/, 'switch')).toBeDisabled();
-    await tap(/^Mac/, 'switch');
+    expect(button(/^Pixel\sSigned you in here/, 'switch')).toBeDisabled();
+    expect(button(/^iPad\sAdded on this device/, 'switch')).toBeChecked();
+    expectText('1 passkey will stop working.');
     await tap('Sign out other devices');
     expect(api.callsTo('POST /me/sign-out-elsewhere').map(({ body }) => body)).toEqual([
-      { keepPasskeys: ['phone'] },
+      { keepPasskeys: ['phone', 'fresh'] },
     ]);
     expectText('Your other devices are signed out');
     expectText('Account');
   });
 
-  test('with passkeys off there is nothing to choose', async () => {
-    const api = await openProfile({ passkeyDomain: null });
+  test('a rider with none has nothing to choose, and keeps none that is added meanwhile', async () => {
+    const api = await openProfile({ passkeys: [] });
     await tap('Sign out everywhere else');
     expect(screen.queryByRole('switch')).toBeNull();
     await tap('Sign out other devices');
-    expect(api.callsTo('POST /me/sign-out-elsewhere')[0].body).toEqual({});
+    expect(api.callsTo('POST /me/sign-out-elsewhere')[0].body).toEqual({ keepPasskeys: [] });
+  });
+
+  test('they are asked about even while the app does not know that the server takes them', async () => {
+    await openProfile({ passkeyDomain: null });
+    await tap('Sign out everywhere else');
+    expect(button(/^Mac/, 'switch')).not.toBeChecked();
   });
 
   test.each([
-    [[/^Mac/], ['phone']],
-    [[/^Mac/, /^Pixel/], []],
-  ])('a change of email keeps only the passkeys that were shown and left on', async (off, kept) => {
+    [[], ['phone']],
+    [[/^Mac/], ['laptop', 'phone']],
+    [[/^Pixel/], []],
+  ])('a change of email asks before it sends the code, and with %s tapped keeps %j', async (taps, kept) => {
     const api = await openProfile();
     await tap('Email');
-    expectText(/may go on listing them under your old address/);
-    for (const name of off) await tap(name, 'switch');
     await type('New email', 'moved@example.com');
-    await tap('Send code');
+    fireEvent(screen.getByLabelText('New email'), 'submitEditing');
+    await wait();
+    expectText('Which passkeys are yours?');
+    expectText(/may go on listing those that you keep under your old address/);
+    expect(api.callsTo('POST /me/email')).toEqual([]);
+    for (const name of taps) await tap(name, 'switch');
+    await tap('Continue');
     api.passkeys.push({ ...LAPTOP, id: 'spare' });
     await type('Code', '123456');
     expect([api.user.email, api.passkeys.map(({ id }) => id)]).toEqual(['moved@example.com', kept]);
@@ -197,7 +217,7 @@ describe('putting someone out', () => {
     api.routes = api.usual;
     await tap('Try again');
     await tap('Send code');
-    expectText('Check your email');
+    expectText('Which passkeys are yours?');
   });
 });
 

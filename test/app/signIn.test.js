@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { messageQueued } from '../../src/redux/slices/saved.js';
 import { ja } from '../../src/shared/text/ja.js';
 import {
@@ -92,6 +92,23 @@ test('signing out warns of a message that has not been sent', async () => {
   expect(store.getState().saved.outbox).toHaveLength(1);
   await tap('Sign out');
   await tap('Sign out anyway');
+  expectText('Send code');
+});
+
+test('the warning gives way to a plain Sign out once the message has gone', async () => {
+  const api = await launchSignedIn({ rides: [aRide({ status: 'EN_ROUTE' })] });
+  const store = await restart();
+  api.reachable = false;
+  act(() => void store.dispatch(messageQueued({ rideId: 'ride', id: 'message', text: 'Gate 4', at: NOW })));
+  await tap('Profile');
+  await tap('Sign out');
+  expectText('Sign out anyway');
+  api.reachable = true;
+  await wait(5000);
+  expectText('No message is waiting to be sent now.');
+  expectNoText('Sign out anyway');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await wait();
   expectText('Send code');
 });
 

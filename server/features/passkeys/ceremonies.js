@@ -40,12 +40,15 @@ const passkeysOf = (db, userId) =>
  * @param {Database} db
  * @param {FastifyRequest} request
  */
-export const passkeysFor = (db, request) =>
-  passkeysOf(db, request.userId).select(
-    /** @type {import('kysely').RawBuilder<boolean>} */ (
-      sql`exists (select from "sessions" where "tokenHash" = ${tokenHashOf(request)} and "passkeyId" = "passkeys"."id")`
-    ).as('signedInHere'),
-  );
+export function passkeysFor(db, request) {
+  const tokenHash = tokenHashOf(request);
+  /** @type {import('kysely').RawBuilder<boolean>[]} */
+  const [signedIn, added] = [
+    sql`exists (select from "sessions" where "tokenHash" = ${tokenHash} and "passkeyId" = "passkeys"."id")`,
+    sql`("addedBy" is not distinct from ${tokenHash})`,
+  ];
+  return passkeysOf(db, request.userId).select([signedIn.as('signedInHere'), added.as('addedHere')]);
+}
 
 /**
  * @template {{ challenge: string }} Options
@@ -133,19 +136,19 @@ async function register(context, request, { credential, name }) {
 
   const { id: credentialId, publicKey, counter } = registrationInfo.credential;
   return jobs.commitWith(async (trx, queued) => {
-    const { rider } = await lockSession(trx, request);
+    const { rider, session } = await lockSession(trx, request);
     if ((await passkeysOf(trx, userId).execute()).length >= LIMITS.passkeys)
       throw new Problem('TOO_MANY_PASSKEYS');
     const key = { credentialId, publicKey: isoBase64URL.fromBuffer(publicKey), counter };
     const added = await trx
       .insertInto('passkeys')
-      .values({ id: newId(), userId, name, ...key, createdAt: iso(now()) })
+      .values({ id: newId(), userId, name, ...key, addedBy: session.tokenHash, createdAt: iso(now()) })
       .onConflict((conflict) => conflict.doNothing())
       .returning(SHOWN)
       .executeTakeFirst();
     if (!added) throw new Problem('PASSKEY_REFUSED');
     await queueLetter(trx, queued, rider, 'passkeyAdded');
-    return { ...added, signedInHere: false };
+    return { ...added, signedInHere: false, addedHere: true };
   });
 }
 

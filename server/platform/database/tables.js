@@ -18,7 +18,8 @@
  * @property {{ id: string, email: string, purpose: 'signIn' | 'email' | 'deletion' | 'desk', userId: string | null,
  *   codeHash: string, askedFrom: string, tries: Generated<Record<string, number>>, isFixed: Generated<boolean>,
  *   expiresAt: string }} codes
- * @property {Omit<Passkey, 'signedInHere'> & { userId: string, credentialId: string, publicKey: string, counter: number }} passkeys
+ * @property {Omit<Passkey, 'signedInHere' | 'addedHere'> & { userId: string, credentialId: string, publicKey: string, counter: number,
+ *   addedBy: string | null }} passkeys
  * @property {{ id: string, userId: string | null, expiresAt: string }} challenges
  * @property {{ token: string, tokenHash: string, platform: 'ios' | 'android' }} devices
  * @property {Guest & { userId: string, usedAt: string }} guests

@@ -54,7 +54,7 @@ export const leave = () => ({
 });
 
 /**
- * @param {string[] | undefined} keepPasskeys
+ * @param {string[]} keepPasskeys
  * @returns {Action<null>}
  */
 export const signOutElsewhere = (keepPasskeys) => ({
@@ -91,7 +91,7 @@ export const sendEmailCode = (email) => ({
 });
 
 /**
- * @param {{ email: string, code: string, keepPasskeys?: string[] }} change
+ * @param {{ email: string, code: string, keepPasskeys: string[] }} change
  * @returns {Action<User>}
  */
 export const changeEmail = ({ email, ...proof }) => ({

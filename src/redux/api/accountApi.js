@@ -5,13 +5,11 @@ import { baseApi } from './baseApi.js';
 
 export const accountApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    /** @type {Query<void, { sandbox: boolean, standIns: { mail: boolean, search: boolean, routes?: boolean }, passkeyDomain?: string | null }>} */
-    health: build.query({ query: () => ({ url: '/health' }) }),
     /** @type {Mutation<{ email: string, deviceKey?: string }, null>} */
     sendCode: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/code', data }) }),
     /** @type {Mutation<{ email: string, code: string, deviceKey?: string }, { token: string, user: User, deviceKey: string }>} */
     redeemCode: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/token', data }) }),
-    /** @type {Mutation<{ keepPasskeys?: string[] }, null>} */
+    /** @type {Mutation<{ keepPasskeys: string[] }, null>} */
     signOutElsewhere: build.mutation({
       query: (data) => ({ method: 'POST', url: '/me/sign-out-elsewhere', data }),
     }),
@@ -26,7 +24,7 @@ export const accountApi = baseApi.injectEndpoints({
     reportLocale: build.mutation({ query: (data) => ({ method: 'PATCH', url: '/me', data }) }),
     /** @type {Mutation<{ email: string }, null>} */
     sendEmailCode: build.mutation({ query: (data) => ({ method: 'POST', url: '/me/email', data }) }),
-    /** @type {Mutation<{ code: string, keepPasskeys?: string[] }, User>} */
+    /** @type {Mutation<{ code: string, keepPasskeys: string[] }, User>} */
     confirmEmail: build.mutation({ query: (data) => ({ method: 'POST', url: '/me/email/confirm', data }) }),
     /** @type {Mutation<{ expectedFees: Record<string, number> }, unknown>} */
     requestDeletion: build.mutation({ query: (data) => ({ method: 'POST', url: '/me/deletion', data }) }),

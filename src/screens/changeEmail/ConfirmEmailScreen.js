@@ -8,7 +8,7 @@ import { CodeForm } from '../common/CodeForm.js';
 export function ConfirmEmailScreen({ navigation, route }) {
   const { t } = useTranslation();
   // It is text, so that a browser's reload keeps it.
-  const keepPasskeys = route.params.keep?.split(',').filter(Boolean);
+  const keepPasskeys = route.params.keep.split(',').filter(Boolean);
   return (
     <CodeForm
       email={route.params.email}

@@ -1,23 +1,21 @@
 /** @import { usePasskeyChoice } from './usePasskeyChoice.js' */
-import { Pending } from '../../components/Pending.js';
-import { Section } from '../../components/Section.js';
+import { StyleSheet, View } from 'react-native';
 import { SwitchRow } from '../../components/SwitchRow.js';
 import { Text } from '../../components/Text.js';
 import { useLocale } from '../../shared/hooks/useLocale.js';
 import { passkeyHistory, passkeyName } from '../../shared/passkeyText.js';
+import { space } from '../../shared/theme.js';
 
 /**
- * Shows nothing to a rider who has no passkeys.
  * @param {{ choice: ReturnType<typeof usePasskeyChoice>, keepsOwn?: boolean }} props
  *   With `keepsOwn`, the passkey that signed this device in cannot be switched off.
  */
-export function PasskeyChoice({ choice: { passkeys, keep, choose, isReady, error, refetch }, keepsOwn }) {
+export function PasskeyChoice({ choice: { passkeys, keep, choose }, keepsOwn }) {
   const locale = useLocale();
   const { t } = locale;
-  if (!isReady) return <Pending error={error} onRetry={refetch} />;
-  if (!passkeys?.length) return null;
+  const count = passkeys.length - keep.length;
   return (
-    <Section title={t('passkeys.keepTitle')}>
+    <View>
       <Text variant="small" tone="muted">
         {t('passkeys.keepHint')}
       </Text>
@@ -26,11 +24,16 @@ export function PasskeyChoice({ choice: { passkeys, keep, choose, isReady, error
           key={passkey.id}
           title={passkeyName(locale, passkey)}
           detail={passkeyHistory(locale, passkey)}
-          on={Boolean(keep?.includes(passkey.id))}
+          on={keep.includes(passkey.id)}
           disabled={keepsOwn && passkey.signedInHere}
           onChange={(on) => choose(passkey.id, on)}
         />
       ))}
-    </Section>
+      <Text aria-live="polite" style={styles.outcome}>
+        {count > 0 ? t('passkeys.dropped', { count }) : t('passkeys.noneDropped')}
+      </Text>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ outcome: { marginTop: space.md } });

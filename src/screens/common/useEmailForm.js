@@ -30,5 +30,10 @@ export function useEmailForm(send, onSent) {
       }),
     action.dismiss,
   );
-  return { action, control, submit };
+  /** @param {() => void} next For a question that comes between a good address and its code. */
+  function check(next) {
+    action.dismiss();
+    return handleSubmit(next)();
+  }
+  return { action, control, submit, check };
 }

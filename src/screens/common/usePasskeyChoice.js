@@ -1,24 +1,27 @@
+/** @import { Passkey } from '../../shared/rules/types.js' */
 import { useState } from 'react';
 import { passkeysApi } from '../../redux/api/passkeysApi.js';
-import { useAppSelector } from '../../redux/hooks/useStore.js';
 
-/** Which passkeys to keep. The list is read afresh, since one that it lacks is not kept. */
+/** @param {Passkey} passkey Any other may be an intruder's, whatever it is called. */
+const isOwn = ({ signedInHere, addedHere }) => signedInHere || addedHere;
+
+/**
+ * Which passkeys to keep: this sign-in's own, and those that the rider switches on. The list is read afresh, since one
+ * that it lacks is not kept.
+ */
 export function usePasskeyChoice() {
-  const areOff = useAppSelector((state) => state.connection.passkeyDomain === null);
   const { currentData, error, refetch } = passkeysApi.usePasskeysQuery(undefined, {
-    skip: areOff,
     refetchOnMountOrArgChange: true,
   });
-  const [dropped, setDropped] = useState(/** @type {string[]} */ ([]));
-  const passkeys = currentData?.passkeys;
+  const [chosen, setChosen] = useState(/** @type {Record<string, boolean>} */ ({}));
+  const passkeys = currentData?.passkeys ?? [];
   return {
     passkeys,
     error,
     refetch,
-    isReady: areOff || passkeys !== undefined,
-    keep: passkeys?.map(({ id }) => id).filter((id) => !dropped.includes(id)),
+    isReady: currentData !== undefined,
+    keep: passkeys.filter((passkey) => chosen[passkey.id] ?? isOwn(passkey)).map(({ id }) => id),
     /** @type {(id: string, isKept: boolean) => void} */
-    choose: (id, isKept) =>
-      setDropped((ids) => (isKept ? ids.filter((other) => other !== id) : [...ids, id])),
+    choose: (id, isKept) => setChosen((before) => ({ ...before, [id]: isKept })),
   };
 }

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Submit } from '../../components/actions/Submit.js';
 import { Dialog } from '../../components/Dialog.js';
+import { Pending } from '../../components/Pending.js';
+import { Section } from '../../components/Section.js';
 import { Text } from '../../components/Text.js';
 import { signOutElsewhere } from '../../redux/actions/account.js';
 import { useAction } from '../../redux/hooks/useAction.js';
@@ -23,7 +25,12 @@ export function SignOutElsewhereDialog({ onClose }) {
   return (
     <Dialog title={t('signOut.elsewhereTitle')} action={action} onClose={onClose}>
       <Text tone="muted">{t('signOut.elsewhereBody')}</Text>
-      <PasskeyChoice choice={choice} keepsOwn />
+      {!choice.isReady && <Pending error={choice.error} onRetry={choice.refetch} />}
+      {choice.passkeys.length > 0 && (
+        <Section title={t('passkeys.keepTitle')}>
+          <PasskeyChoice choice={choice} keepsOwn />
+        </Section>
+      )}
       <Submit
         title={t('signOut.elsewhereSubmit')}
         terms={[]}

@@ -49,7 +49,14 @@ export const accountRoutes = (api) => ({
   'POST /me/passkeys': ({ body: { name = null } }) => {
     api.passkeys = [
       ...api.passkeys,
-      { id: `passkey-${api.passkeys.length}`, name, createdAt: NOW, lastUsedAt: null, signedInHere: false },
+      {
+        id: `passkey-${api.passkeys.length}`,
+        name,
+        createdAt: NOW,
+        lastUsedAt: null,
+        signedInHere: false,
+        addedHere: true,
+      },
     ];
     return api.passkeys.at(-1);
   },

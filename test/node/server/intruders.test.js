@@ -137,6 +137,16 @@ describe('an intruder', () => {
     assert.deepEqual(await whoIsIn(intruder, owner), [false, true]);
   });
 
+  test("has no passkey marked as the owner's, whatever it is called", async () => {
+    const owner = await stack.signIn();
+    const intruder = await stack.signIn(owner.email);
+    const added = [await planted(owner, 'Linux'), await planted(intruder, 'Linux')];
+    const marks = (passkeys) => passkeys.map(({ addedHere }) => addedHere);
+    assert.deepEqual(marks(added), [true, true]);
+    assert.deepEqual(marks(await passkeysOf(owner)), [true, false]);
+    assert.deepEqual(marks(await passkeysOf(await stack.signIn(owner.email))), [false, false]);
+  });
+
   test('unlike a rider who drops their own passkey while proving a new address', async () => {
     const { key } = await planted(await stack.signIn());
     const [rider, email] = [await signInWithPasskey(stack, key), newAddress()];

@@ -8,6 +8,9 @@ const SCHEMA = `
     add "deviceHash" text;
   create index on "sessions" ("passkeyId") where "passkeyId" is not null;
 
+  -- The token hash of the sign-in that added it, which it outlasts.
+  alter table "passkeys" add "addedBy" text;
+
   create table "knownDevices" (
     "email" text not null,
     "door" text not null,

@@ -40,6 +40,7 @@ export const passkeyShape = shape(
     createdAt: instant,
     lastUsedAt: orNull(instant),
     signedInHere: described(flag, 'It opened the sign-in that is asking, which ends if it is removed.'),
+    addedHere: described(flag, 'The sign-in that is asking added it.'),
   },
   { title: 'Passkey' },
 );

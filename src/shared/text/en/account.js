@@ -68,6 +68,7 @@ export const account = {
     title: 'Sign out?',
     unsent_one: 'A message to your chauffeur has not been sent. Signing out deletes it.',
     unsent_other: '{{count}} messages to your chauffeur have not been sent. Signing out deletes them.',
+    noneUnsent: 'No message is waiting to be sent now.',
     anyway: 'Sign out anyway',
     stay: 'Stay signed in',
     elsewhere: 'Sign out everywhere else',
@@ -83,8 +84,9 @@ export const account = {
     consequences:
       'A code to the new address confirms it. We then tell your old address and sign out your other devices. Your rides and receipts stay.',
     submit: 'Change email',
+    proceed: 'Continue',
     notRenamed:
-      'Your password manager may go on listing them under your old address. They work all the same.',
+      'Your password manager may go on listing those that you keep under your old address. They work all the same.',
     changed: 'Your email is now {{email}}',
   },
   passkeys: {
@@ -107,8 +109,12 @@ export const account = {
       'Removing it signs out every device that it signed in. An email code will always sign you in.',
     removeOwn: 'It signed you in here, so you will be signed out too.',
     signedInHere: 'Signed you in here',
-    keepTitle: 'Passkeys to keep',
-    keepHint: 'Keep only your own, since they can still sign in. Those that you switch off are removed.',
+    addedHere: 'Added on this device',
+    keepTitle: 'Which passkeys are yours?',
+    keepHint: 'Switch on only your own. Those that are off will stop working.',
+    dropped_one: '1 passkey will stop working.',
+    dropped_other: '{{count}} passkeys will stop working.',
+    noneDropped: 'Every passkey here will still sign in.',
   },
   deletion: {
     title: 'Data deletion',

@@ -73,6 +73,7 @@ export const account = {
     title: '¿Cerrar sesión?',
     unsent_one: 'Hay un mensaje para su chófer sin enviar. Si cierra sesión, se borrará.',
     unsent_other: 'Hay {{count}} mensajes para su chófer sin enviar. Si cierra sesión, se borrarán.',
+    noneUnsent: 'Ya no queda ningún mensaje por enviar.',
     anyway: 'Cerrar sesión igualmente',
     stay: 'Mantener la sesión',
     elsewhere: 'Cerrar las demás sesiones',
@@ -88,8 +89,9 @@ export const account = {
     consequences:
       'Se confirma con un código enviado a la nueva dirección. Después avisamos a la anterior y cerramos la sesión en sus otros dispositivos. Conserva sus viajes y recibos.',
     submit: 'Cambiar correo',
+    proceed: 'Continuar',
     notRenamed:
-      'Puede que su gestor de contraseñas las siga mostrando con la dirección anterior. Funcionan igual.',
+      'Puede que su gestor de contraseñas siga mostrando las que conserve con la dirección anterior. Funcionan igual.',
     changed: 'Su correo ahora es {{email}}',
   },
   passkeys: {
@@ -112,9 +114,12 @@ export const account = {
       'Al eliminarla se cierran todas las sesiones que se iniciaron con ella. Siempre podrá usar un código por correo.',
     removeOwn: 'Aquí inició sesión con ella, así que esta sesión también se cerrará.',
     signedInHere: 'Con ella inició esta sesión',
-    keepTitle: 'Llaves de acceso que conserva',
-    keepHint:
-      'Las que conserve seguirán sirviendo para entrar. Desactive las que no reconozca y se eliminarán.',
+    addedHere: 'Añadida en este dispositivo',
+    keepTitle: '¿Qué llaves de acceso son suyas?',
+    keepHint: 'Active solo las suyas. Las que queden desactivadas dejarán de funcionar.',
+    dropped_one: '1 llave de acceso dejará de funcionar.',
+    dropped_other: '{{count}} llaves de acceso dejarán de funcionar.',
+    noneDropped: 'Todas seguirán sirviendo para entrar.',
   },
   deletion: {
     title: 'Eliminación de datos',
