@@ -86,7 +86,7 @@
  *   Notifications: undefined,
  *   Language: undefined,
  *   ChangeEmail: undefined,
- *   ConfirmEmail: { email: string, keep?: string },
+ *   ConfirmEmail: { email: string, keep: string },
  *   Passkeys: undefined,
  *   Help: { id: string } | undefined,
  *   DataDeletion: undefined,
