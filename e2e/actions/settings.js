@@ -62,7 +62,7 @@ export const SETTINGS_ACTIONS = {
       await typeCode(scene);
       await scene.phone.page.keyboard.press('Enter');
     },
-    meanwhile: (scene) => scene.stack.signUp({ email: newEmail(scene), nonce: null }),
+    meanwhile: (scene) => scene.stack.signUp({ email: newEmail(scene) }),
     async afterChange(scene) {
       await scene.phone.sees(/^Another account has that address/);
       assert.equal((await profileOf(scene)).email, scene.rider.email);
