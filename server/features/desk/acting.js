@@ -6,7 +6,6 @@
 /** @import { Act, Field } from './acts/act.js' */
 import { emailField } from '../../../src/shared/rules/inputs.js';
 import { found, Problem } from '../../platform/problem.js';
-import { iso } from '../../platform/time.js';
 import { repayDebt } from '../account/debts.js';
 import { isInDoubt, readSnapshot } from '../payments/calls.js';
 import { riderWithEmail } from '../riders/riders.js';

@@ -36,8 +36,7 @@ const only = (form, names) =>
   Object.fromEntries(Object.entries(form).filter(([name]) => names.includes(name)));
 
 /** @param {FastifyRequest} request A ride's questions share a path, and each has its own steps. */
-const subjectOf = (request) =>
-  `${pathOf(request)}?${formOf(request).question ?? ''}`;
+const subjectOf = (request) => `${pathOf(request)}?${formOf(request).question ?? ''}`;
 
 /** @param {Task} task */
 const namesIn = ({ fields }) => fields.map(({ name }) => name);
