@@ -121,7 +121,6 @@ async function sendAboutRide(context, notice, rideId) {
   const hasEntry = holders.includes(to) || (changesCalendar && belongs && wantsConfirmations);
   if (hasEntry && belongs && !(await noteEntry(db, ride, to))) return sendAboutRide(context, notice, rideId);
   const details = (topic.details ?? rideDetails)(locale, ride);
-  const description = textOf({ language: locale.language, ...details });
   const isTaken = await deliver(context, {
     id: event,
     to,
@@ -130,7 +129,11 @@ async function sendAboutRide(context, notice, rideId) {
     words,
     ...details,
     calendar: hasEntry
-      ? entryOf(locale, ride, { organizer: mailer.sender, attendee: to, description })
+      ? entryOf(locale, ride, {
+          organizer: mailer.sender,
+          attendee: to,
+          description: textOf({ language: locale.language, ...details }),
+        })
       : undefined,
   });
   if (hasEntry && !belongs) await forgetEntry(db, rideId, to);

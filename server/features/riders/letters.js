@@ -1,8 +1,7 @@
 /** @import { Database } from '../../platform/database/tables.js' */
 /** @import { Job } from '../../platform/jobs.js' */
 /** @import { TopicName } from '../mail/outbox.js' */
-import { v7 as newId } from 'uuid';
-import { queueNotices } from '../mail/outbox.js';
+import { noticesOn, queueNotices } from '../mail/outbox.js';
 
 /**
  * Mail about an account.
@@ -12,13 +11,8 @@ import { queueNotices } from '../mail/outbox.js';
  * @param {TopicName} topic
  */
 export const queueLetter = (trx, jobs, rider, topic) =>
-  queueNotices(trx, jobs, [
-    {
-      event: newId(),
-      channel: 'email',
-      recipient: rider.id,
-      topic,
-      rideId: null,
-      facts: { to: rider.email },
-    },
-  ]);
+  queueNotices(
+    trx,
+    jobs,
+    noticesOn({ email: 'always' }, { recipient: rider.id, topic, rideId: null, facts: { to: rider.email } }),
+  );
